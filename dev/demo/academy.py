@@ -1,0 +1,5 @@
+from dev.demo.context import DemoContext
+
+
+async def load(demo: DemoContext) -> None:
+    pass

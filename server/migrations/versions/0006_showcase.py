@@ -1,0 +1,12 @@
+"""Showcases and their statistics."""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass
+
+
+def downgrade() -> None:
+    pass

@@ -1,0 +1,92 @@
+"""The authenticated member of a request or socket, read from the database each time."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.auth.models import LoginSession
+from ourela.core.clock import get_now, get_today
+from ourela.core.columns import select_columns
+from ourela.core.database import fetch_row, fetch_rows
+from ourela.core.errors import ForbiddenError, InactiveError, UnauthenticatedError
+from ourela.members.models import AccountStatus, Member, Role
+from ourela.plans.models import Module, Plan
+
+
+@dataclass(frozen=True, slots=True)
+class Caller:
+    id: UUID
+    login_session_id: UUID
+    username: str
+    display_name: str
+    account_status: AccountStatus
+    role: Role
+    plan_id: UUID
+    modules: list[str]
+    currency: str
+    time_zone: str
+    locale: str
+
+    @property
+    def today(self) -> date:
+        return get_today(self.time_zone)
+
+    @property
+    def is_moderator(self) -> bool:
+        return self.role in (Role.MODERATOR, Role.ADMIN)
+
+    def check_module(self, module: Module) -> None:
+        if module not in self.modules:
+            message = f"{module.title()} is not part of your plan."
+            raise ForbiddenError("module_locked", message, module=module, member_id=self.id)
+
+
+_CALLERS = (
+    select_columns(
+        Member.id,
+        col(LoginSession.id).label("login_session_id"),
+        Member.username,
+        Member.display_name,
+        Member.account_status,
+        Member.role,
+        Member.plan_id,
+        Plan.modules,
+        Member.currency,
+        Member.time_zone,
+        Member.locale,
+    )
+    .join_from(LoginSession, Member)
+    .join(Plan)
+    .where(col(LoginSession.expires_at) > bindparam("now"))
+)
+_CALLER_BY_SESSION = _CALLERS.where(col(LoginSession.id) == bindparam("login_session_id"))
+
+
+def check_caller(caller: Caller | None) -> Caller:
+    """Return `caller`, or raise if the session has ended or the account is not active."""
+    if caller is None:
+        raise UnauthenticatedError
+    if caller.account_status != AccountStatus.ACTIVE:
+        raise InactiveError(member_id=caller.id, account_status=caller.account_status)
+    return caller
+
+
+async def load_caller(session: AsyncSession, login_session_id: UUID) -> Caller:
+    row = await fetch_row(
+        session, _CALLER_BY_SESSION, login_session_id=login_session_id, now=get_now()
+    )
+    return check_caller(Caller(**row) if row else None)
+
+
+async def load_callers(
+    session: AsyncSession, login_session_ids: Collection[UUID]
+) -> dict[UUID, Caller]:
+    """Map each live session id to its caller, whatever the account's status."""
+    statement = _CALLERS.where(col(LoginSession.id).in_(login_session_ids))
+    rows = await fetch_rows(session, statement, now=get_now())
+    return {row["login_session_id"]: Caller(**row) for row in rows}

@@ -1,0 +1,79 @@
+"""ASGI middleware for every HTTP request."""
+
+from secrets import token_hex
+from time import perf_counter
+
+import structlog
+from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+from ourela.core.error_handlers import build_error_response
+from ourela.core.errors import TooLargeError
+
+logger = structlog.get_logger()
+
+MEBIBYTE = 1024 * 1024
+
+
+class RequestContextMiddleware:
+    """Adds a request id and `nosniff` to the response, and logs the request."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        request_id = token_hex(8)
+        started_at = perf_counter()
+        status_code = 500
+        structlog.contextvars.bind_contextvars(request_id=request_id)
+
+        async def send_with_headers(message: Message) -> None:
+            nonlocal status_code
+            if message["type"] == "http.response.start":
+                status_code = message["status"]
+                message["headers"] = [
+                    *message["headers"],
+                    (b"x-request-id", request_id.encode()),
+                    (b"x-content-type-options", b"nosniff"),
+                ]
+            await send(message)
+
+        try:
+            await self.app(scope, receive, send_with_headers)
+        finally:
+            # The route template is logged instead of the path, which can hold a client link.
+            logger.info(
+                "request",
+                method=scope["method"],
+                route=getattr(scope.get("route"), "path", None),
+                status=status_code,
+                duration_ms=round((perf_counter() - started_at) * 1000, 1),
+            )
+
+
+class BodyLimitErrorMiddleware:
+    """Replaces Starlette's plain-text 413 with an API error that names the route's limit."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or scope["method"] == "GET":
+            await self.app(scope, receive, send)
+            return
+        is_replaced = False
+
+        async def send_or_replace(message: Message) -> None:
+            nonlocal is_replaced
+            if message["type"] == "http.response.start" and message["status"] == 413:
+                is_replaced = True
+                limit = scope[MAX_BODY_SIZE_SCOPE_KEY] // MEBIBYTE
+                error = TooLargeError("too_large", f"That is larger than the {limit} MB limit.")
+                await build_error_response(error)(scope, receive, send)
+            elif not is_replaced:
+                await send(message)
+
+        await self.app(scope, receive, send_or_replace)

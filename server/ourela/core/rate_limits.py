@@ -1,0 +1,75 @@
+"""Rate limits, counted in PostgreSQL so that they hold across processes and without Redis."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from math import ceil
+
+from babel.dates import format_timedelta
+from sqlalchemy import case
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Field, SQLModel, col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.clock import get_now
+from ourela.core.errors import RateLimitError
+from ourela.core.signing import calculate_keyed_hash
+
+
+class RateLimitCounter(SQLModel, table=True):
+    __tablename__ = "rate_limit_counters"
+
+    key: str = Field(primary_key=True)
+    event_count: int
+    expires_at: datetime
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    """At most `max_events` for one subject in a `window` that opens at the first event."""
+
+    name: str
+    max_events: int
+    window: timedelta
+    message: str
+
+    async def consume(self, session: AsyncSession, subject: object) -> None:
+        """Count one event for `subject`, or raise RateLimitError.
+
+        In a transaction the event is rolled back with it; pass an autocommit session to count
+        attempts that fail.
+        """
+        now = get_now()
+        is_expired = col(RateLimitCounter.expires_at) <= now
+        statement = (
+            insert(RateLimitCounter)
+            .values(key=self._build_key(subject), event_count=1, expires_at=now + self.window)
+            .on_conflict_do_update(
+                index_elements=["key"],
+                set_={
+                    "event_count": case((is_expired, 1), else_=RateLimitCounter.event_count + 1),
+                    "expires_at": case(
+                        (is_expired, now + self.window), else_=RateLimitCounter.expires_at
+                    ),
+                },
+            )
+            .returning(col(RateLimitCounter.event_count), col(RateLimitCounter.expires_at))
+        )
+        event_count, expires_at = (await session.exec(statement)).one()
+        if event_count > self.max_events:
+            seconds = ceil((expires_at - now).total_seconds())
+            rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
+            delay = format_timedelta(rounded_up, threshold=1, locale="en")
+            raise RateLimitError(
+                f"{self.message} Try again in {delay}.", retry_after_seconds=seconds
+            )
+
+    async def reset(self, session: AsyncSession, subject: object) -> None:
+        await session.exec(delete(RateLimitCounter).filter_by(key=self._build_key(subject)))
+
+    def _build_key(self, subject: object) -> str:
+        # Hashed, because a subject can be a client's IP address.
+        return calculate_keyed_hash(f"{self.name}:{subject}")
+
+
+async def delete_expired_counters(session: AsyncSession) -> None:
+    await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.expires_at) < get_now()))

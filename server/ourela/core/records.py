@@ -1,0 +1,63 @@
+"""Access to a member's own records, and idempotent creation."""
+
+from hashlib import sha256
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlmodel import SQLModel, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.errors import ConflictError, NotFoundError
+from ourela.core.schemas import RequestModel
+
+RecordT = TypeVar("RecordT", bound=SQLModel)
+
+
+async def get_own_record(
+    session: AsyncSession,
+    model: type[RecordT],
+    *,
+    member_id: UUID,
+    record_id: UUID,
+    for_update: bool = False,
+) -> RecordT:
+    """Return the row, or raise NotFoundError if it is absent or another member owns it."""
+    statement = select(model).filter_by(id=record_id, member_id=member_id)
+    if for_update:
+        statement = statement.with_for_update().execution_options(populate_existing=True)
+    record = (await session.exec(statement)).first()
+    if record is None:
+        raise NotFoundError(model=model.__name__, record_id=record_id, member_id=member_id)
+    return record
+
+
+async def acquire_lock(session: AsyncSession, key: str) -> None:
+    """Serialize transactions on `key` where there is no row to lock yet."""
+    await session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(key, 0))))
+
+
+def calculate_request_digest(body: RequestModel) -> str:
+    return sha256(body.model_dump_json().encode()).hexdigest()
+
+
+async def find_repeated_create(
+    session: AsyncSession,
+    model: type[RecordT],
+    *,
+    member_id: UUID,
+    record_id: UUID,
+    request_digest: str,
+) -> RecordT | None:
+    """Return the row that an identical create already stored, or None for a new `record_id`.
+
+    `model` needs `member_id` and `request_digest` columns. Raises ConflictError when
+    `record_id` exists with other content or another owner.
+    """
+    await acquire_lock(session, str(record_id))
+    record: Any = await session.get(model, record_id)
+    if record is None:
+        return None
+    if record.member_id != member_id or record.request_digest != request_digest:
+        raise ConflictError(model=model.__name__, record_id=record_id)
+    existing: RecordT = record
+    return existing

@@ -1,0 +1,60 @@
+"""The ASGI application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, suppress
+
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+
+from ourela.core.database import dispose_engines
+from ourela.core.error_handlers import add_error_handlers
+from ourela.core.events import close_redis
+from ourela.core.logging import configure_logging
+from ourela.core.middleware import BodyLimitErrorMiddleware, RequestContextMiddleware
+from ourela.core.openapi import get_operation_id
+from ourela.core.settings import get_settings
+from ourela.mail.transport import SendMail, create_smtp_sender
+from ourela.realtime.hub import Hub
+from ourela.routes import router
+from ourela.web.rendering import STATIC_DIRECTORY, render_error_page
+
+SUBSCRIBE_TIMEOUT_SECONDS = 2
+
+
+def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
+    """`send_mail` replaces SMTP. The worker delivers; the API only reports whether it can."""
+
+    @asynccontextmanager
+    async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        settings = get_settings()
+        configure_logging()
+        app.state.can_send_mail = (send_mail or create_smtp_sender(settings)) is not None
+        app.state.hub = hub = Hub()
+        relay_task = asyncio.create_task(hub.relay_events())
+        # The API also starts without Redis; sockets are refused until it is back.
+        with suppress(TimeoutError):
+            await asyncio.wait_for(hub.subscribed.wait(), SUBSCRIBE_TIMEOUT_SECONDS)
+        yield
+        relay_task.cancel()
+        await asyncio.wait([relay_task])
+        await close_redis()
+        await dispose_engines()
+
+    app = FastAPI(
+        title="Ourela",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        generate_unique_id_function=get_operation_id,
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY), name="static")
+    add_error_handlers(app, render_error_page)
+    app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(RequestContextMiddleware)
+    return app
+
+
+app = create_app()

@@ -1,0 +1,46 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKeyConstraint
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import enum_field, id_field, search_text_field, timestamp_field
+
+
+class AccountStatus(StrEnum):
+    ACTIVE = "active"
+    INACTIVE = "inactive"
+    SUSPENDED = "suspended"
+
+
+class Role(StrEnum):
+    MEMBER = "member"
+    MODERATOR = "moderator"
+    ADMIN = "admin"
+
+
+class Member(SQLModel, table=True):
+    __tablename__ = "members"
+    # `uploads` refers back to `members`, so this constraint is added after both tables exist.
+    __table_args__ = (
+        ForeignKeyConstraint(["avatar_id"], ["uploads.id"], ondelete="SET NULL", use_alter=True),
+    )
+
+    id: UUID = id_field()
+    username: str = Field(unique=True)
+    display_name: str
+    search_text: str = search_text_field()
+    email: str | None = None
+    password_hash: str | None = None
+    avatar_id: UUID | None = Field(default=None, index=True)
+    plan_id: UUID = Field(foreign_key="plans.id", index=True)
+    account_status: AccountStatus = enum_field(AccountStatus, default=AccountStatus.ACTIVE)
+    role: Role = enum_field(Role, default=Role.MEMBER)
+    currency: str = "USD"
+    time_zone: str = "UTC"
+    locale: str = "en-US"
+    created_at: datetime = timestamp_field()
+    first_signed_in_at: datetime | None = None
+    rules_accepted_at: datetime | None = None
+    erased_at: datetime | None = None

@@ -1,0 +1,34 @@
+"""The currencies, time zones and locales that a member can have."""
+
+from functools import cache
+from zoneinfo import available_timezones
+
+from babel import Locale, UnknownLocaleError
+from babel.numbers import get_currency_precision, get_territory_currencies
+
+DISPLAY_LOCALE = Locale("en")
+
+
+@cache
+def get_currency_names() -> dict[str, str]:
+    """Map the code of each current two-decimal currency to its English name."""
+    codes = {
+        code
+        for territory in DISPLAY_LOCALE.territories
+        for code in get_territory_currencies(str(territory))
+        if get_currency_precision(code) == 2
+    }
+    return {code: DISPLAY_LOCALE.currencies.get(code, code) for code in sorted(codes)}
+
+
+@cache
+def get_time_zones() -> frozenset[str]:
+    return frozenset(available_timezones() - {"localtime", "Factory"})
+
+
+def is_known_locale(language_tag: str) -> bool:
+    try:
+        Locale.parse(language_tag.replace("-", "_"))
+    except (ValueError, UnknownLocaleError):
+        return False
+    return True

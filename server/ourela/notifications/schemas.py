@@ -1,0 +1,39 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from ourela.core.schemas import ApiModel, RequestModel, SocketFrame, patch_field
+from ourela.notifications.models import Category
+
+
+class PreferencesResponse(ApiModel):
+    chat: bool
+    mentions: bool
+    orders: bool
+    academy: bool
+    push_token: str | None
+
+
+class PreferencesUpdate(RequestModel):
+    chat: bool = patch_field()
+    mentions: bool = patch_field()
+    orders: bool = patch_field()
+    academy: bool = patch_field()
+    push_token: Annotated[str | None, Field(max_length=200)] = None
+
+
+class NotificationResponse(ApiModel):
+    id: UUID
+    category: Category
+    title: str
+    body: str
+    path: str = Field(description="The app route of the subject.")
+    created_at: datetime
+    read_at: datetime | None
+
+
+class NotificationNewFrame(SocketFrame):
+    type: Literal["notification.new"] = "notification.new"
+    notification: NotificationResponse

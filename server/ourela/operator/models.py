@@ -1,0 +1,16 @@
+from sqlalchemy import CheckConstraint
+from sqlmodel import Field, SQLModel
+
+
+class OperatorProfile(SQLModel, table=True):
+    """The organization that runs this community. The table has at most one row."""
+
+    __tablename__ = "operator_profile"
+    __table_args__ = (CheckConstraint("id = 1", name="single_row"),)
+
+    id: int = Field(default=1, primary_key=True)
+    name: str = "Ourela"
+    contact_email: str | None = None
+    contact_phone: str | None = None
+    # Markdown. While it is empty, the rules page shows the default rules.
+    rules: str = ""

@@ -1,0 +1,94 @@
+"""The subscribing side of the event bus: one Redis subscription feeds a process's sockets."""
+
+import asyncio
+from collections import defaultdict
+from collections.abc import Iterable
+from uuid import UUID
+
+import structlog
+
+from ourela.auth.caller import load_callers
+from ourela.core.database import open_read_session
+from ourela.core.events import Event, get_event_channel, get_redis
+from ourela.realtime.connection import CloseCode, Connection
+
+logger = structlog.get_logger()
+
+RESUBSCRIBE_DELAY_SECONDS = 0.5
+PING_INTERVAL_SECONDS = 10
+
+
+async def reauthenticate_connections(connections: list[Connection]) -> None:
+    if not connections:
+        return
+    async with open_read_session() as session:
+        callers = await load_callers(
+            session, [connection.caller.login_session_id for connection in connections]
+        )
+    for connection in connections:
+        connection.replace_caller(callers.get(connection.caller.login_session_id))
+
+
+class Hub:
+    def __init__(self) -> None:
+        self.subscribed = asyncio.Event()
+        self._connections: defaultdict[UUID, set[Connection]] = defaultdict(set)
+
+    def add_connection(self, connection: Connection) -> None:
+        self._connections[connection.caller.id].add(connection)
+
+    def remove_connection(self, connection: Connection) -> None:
+        member_connections = self._connections[connection.caller.id]
+        member_connections.discard(connection)
+        if not member_connections:
+            del self._connections[connection.caller.id]
+
+    async def relay_events(self) -> None:
+        """Run until cancelled. When events may have been missed, close every socket."""
+        while True:
+            try:
+                await self._consume_subscription()
+            except Exception as error:
+                if self.subscribed.is_set():
+                    logger.error("event_subscription_lost", error=str(error))
+            self.subscribed.clear()
+            for connection in self._get_connections(None):
+                connection.close(CloseCode.UNAVAILABLE)
+            await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
+
+    async def _consume_subscription(self) -> None:
+        async with get_redis().pubsub() as subscription:
+            await subscription.subscribe(get_event_channel())
+            is_ping_unanswered = False
+            while True:
+                message = await subscription.get_message(timeout=PING_INTERVAL_SECONDS)
+                if message is None:
+                    if is_ping_unanswered:
+                        raise ConnectionError("Redis did not answer PING")
+                    await subscription.ping()
+                elif message["type"] == "subscribe":
+                    if self.subscribed.is_set():
+                        raise ConnectionError("Redis client resubscribed after a disconnect")
+                    self.subscribed.set()
+                elif message["type"] == "message":
+                    await self._dispatch_event(Event.model_validate_json(message["data"]))
+                is_ping_unanswered = message is None
+
+    async def _dispatch_event(self, event: Event) -> None:
+        connections = self._get_connections(event.member_ids)
+        if event.frame is None:
+            # Awaited in line, so no later event reaches a socket that must close.
+            await reauthenticate_connections(connections)
+            return
+        for connection in connections:
+            caller = connection.caller
+            has_module = event.module is None or event.module in caller.modules
+            if has_module and caller.id not in event.excluded_member_ids:
+                connection.send_text(event.frame)
+
+    def _get_connections(self, member_ids: Iterable[UUID] | None) -> list[Connection]:
+        return [
+            connection
+            for member_id in (self._connections if member_ids is None else member_ids)
+            for connection in self._connections.get(member_id, ())
+        ]

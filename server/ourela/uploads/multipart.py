@@ -1,0 +1,46 @@
+"""Reading a multipart body after authentication.
+
+FastAPI reads the body of an `UploadFile` parameter before it resolves dependencies, so these
+routes take the request instead and describe their body with `MULTIPART_BODY`.
+"""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import Request
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.datastructures import UploadFile
+
+from ourela.core.errors import RuleError
+
+MULTIPART_BODY = {
+    "requestBody": {
+        "required": True,
+        "content": {
+            "multipart/form-data": {
+                "schema": {
+                    "type": "object",
+                    "required": ["file"],
+                    "properties": {
+                        "file": {"type": "string", "format": "binary"},
+                        "name": {"type": "string", "description": "Overrides the file's name."},
+                    },
+                }
+            }
+        },
+    }
+}
+
+
+@asynccontextmanager
+async def receive_file(request: Request, read_session: AsyncSession) -> AsyncIterator[UploadFile]:
+    """Yield the `file` part. `read_session` is closed first, as a slow client would hold it."""
+    await read_session.close()
+    async with request.form(max_files=1, max_fields=5) as form:
+        file, name = form.get("file"), form.get("name")
+        if not isinstance(file, UploadFile):
+            raise RuleError("invalid", "Choose a file.", field="file")
+        # React Native mangles non-ASCII file names in the part's header.
+        if isinstance(name, str) and name:
+            file.filename = name
+        yield file

@@ -1,0 +1,30 @@
+from fastapi.responses import FileResponse
+
+from ourela.core.errors import NotFoundError
+from ourela.uploads import storage
+from ourela.uploads.file_types import PHOTO_MIME_TYPES, VIDEO_MIME_TYPES
+from ourela.uploads.models import Upload
+from ourela.uploads.photos import THUMBNAIL_MIME_TYPE
+
+FILE_HEADERS = {
+    "Cache-Control": "private, max-age=3600",
+    "Vary": "Authorization, Cookie",
+    "Content-Security-Policy": "default-src 'none'; media-src 'self'; sandbox",
+}
+
+
+def build_file_response(upload: Upload, *, thumbnail: bool = False) -> FileResponse:
+    """Serve an upload that the caller has authorized. Range requests are supported."""
+    path = storage.get_thumbnail_path(upload.id) if thumbnail else storage.get_file_path(upload.id)
+    if not path.exists():
+        raise NotFoundError(upload_id=upload.id, thumbnail=thumbnail)
+    if thumbnail:
+        return FileResponse(path, media_type=THUMBNAIL_MIME_TYPE, headers=FILE_HEADERS)
+    is_inline = upload.mime in PHOTO_MIME_TYPES or upload.mime in VIDEO_MIME_TYPES
+    return FileResponse(
+        path,
+        media_type=upload.mime if is_inline else "application/octet-stream",
+        filename=upload.name,
+        content_disposition_type="inline" if is_inline else "attachment",
+        headers=FILE_HEADERS,
+    )

@@ -1,0 +1,104 @@
+"""The pages that request a password link and set a password."""
+
+from fastapi import APIRouter, Request, Response
+from sqlmodel.ext.asyncio.session import AsyncSession
+from wtforms import PasswordField, StringField
+from wtforms.validators import EqualTo, Length
+
+from ourela.auth import password_service
+from ourela.auth.codes import find_code
+from ourela.auth.models import CodePurpose
+from ourela.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
+from ourela.core.database import ReadSession, WriteSession
+from ourela.members.models import Member
+from ourela.operator.service import get_operator_profile
+from ourela.web.forms import PageForm, clean_text, limit_length, require_value
+from ourela.web.rendering import render_notice, render_page
+
+router = APIRouter()
+
+
+class ResetRequestForm(PageForm):
+    username = StringField("Username", [require_value(), limit_length(100)], filters=[clean_text])
+
+
+class SetPasswordForm(PageForm):
+    password = PasswordField(
+        "New password",
+        [
+            Length(MIN_PASSWORD_LENGTH, message=f"Use at least {MIN_PASSWORD_LENGTH} characters."),
+            limit_length(MAX_PASSWORD_LENGTH),
+        ],
+        description=f"At least {MIN_PASSWORD_LENGTH} characters.",
+    )
+    confirmation = PasswordField(
+        "Repeat the password", [EqualTo("password", "The two passwords differ.")]
+    )
+
+
+async def _render_reset_page(
+    request: Request, session: AsyncSession, form: ResetRequestForm, *, is_requested: bool = False
+) -> Response:
+    return render_page(
+        "account/forgot_password.html",
+        form=form,
+        is_requested=is_requested,
+        can_send_mail=request.app.state.can_send_mail,
+        operator=await get_operator_profile(session),
+    )
+
+
+@router.get("/forgot-password")
+async def show_reset_form(request: Request, session: ReadSession) -> Response:
+    return await _render_reset_page(request, session, ResetRequestForm())
+
+
+@router.post("/forgot-password")
+async def request_password_reset(request: Request, session: WriteSession) -> Response:
+    form = await ResetRequestForm.read_request(request)
+    if not form.validate():
+        return await _render_reset_page(request, session, form)
+    await password_service.request_password_reset(session, form.data["username"])
+    return await _render_reset_page(request, session, form, is_requested=True)
+
+
+def _render_expired_link() -> Response:
+    return render_notice(
+        icon="link-2-off",
+        title="This link has expired",
+        message="A link works once, for a limited time. Ask for a new one in the app, under "
+        "“Forgot your password?”.",
+        status_code=410,
+    )
+
+
+async def _render_password_page(
+    session: AsyncSession, code: str, form: SetPasswordForm
+) -> Response:
+    stored_code = await find_code(session, CodePurpose.SET_PASSWORD, code)
+    if stored_code is None:
+        return _render_expired_link()
+    member = await session.get_one(Member, stored_code.member_id)
+    return render_page("account/set_password.html", form=form, member=member)
+
+
+@router.get("/set-password")
+async def show_password_form(session: ReadSession, code: str = "") -> Response:
+    return await _render_password_page(session, code, SetPasswordForm())
+
+
+@router.post("/set-password")
+async def set_password(request: Request, session: WriteSession, code: str = "") -> Response:
+    form = await SetPasswordForm.read_request(request)
+    if not form.validate():
+        return await _render_password_page(session, code, form)
+    member = await password_service.set_password_with_code(
+        session, code=code, password=form.data["password"]
+    )
+    if member is None:
+        return _render_expired_link()
+    return render_notice(
+        icon="check",
+        title="Your password is set",
+        message=f"Open the Ourela app and sign in as {member.username}.",
+    )

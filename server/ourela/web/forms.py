@@ -1,0 +1,37 @@
+"""WTForms support for the pages."""
+
+from typing import Any, Self
+
+from fastapi import Request
+from wtforms import Field, Form
+from wtforms.validators import DataRequired, Length
+
+from ourela.core.errors import DomainError
+from ourela.core.validation_messages import REQUIRED_MESSAGE
+
+
+def clean_text(value: str | None) -> str:
+    """A field filter: trim, use LF line ends, and drop NUL, which PostgreSQL cannot store."""
+    return (value or "").replace("\x00", "").replace("\r\n", "\n").strip()
+
+
+def require_value() -> DataRequired:
+    return DataRequired(REQUIRED_MESSAGE)
+
+
+def limit_length(max_length: int) -> Length:
+    return Length(max=max_length, message=f"Use at most {max_length:,} characters.")
+
+
+class PageForm(Form):
+    @classmethod
+    async def read_request(cls, request: Request, **options: Any) -> Self:
+        return cls(await request.form(max_files=0), **options)
+
+    def add_error(self, error: DomainError) -> None:
+        """Show a service's refusal under its field, or above the form if it has none."""
+        field: Field | None = self._fields.get(error.field or "")
+        if field is None:
+            self.form_errors.append(error.message)
+        else:
+            field.errors = [*field.errors, error.message]

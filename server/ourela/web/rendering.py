@@ -1,0 +1,71 @@
+"""Jinja2 rendering, with the security headers of every page."""
+
+from pathlib import Path
+from typing import Any
+
+from fastapi import Request
+from fastapi.responses import HTMLResponse, RedirectResponse
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from ourela.core.errors import DomainError
+from ourela.core.money import format_money
+from ourela.web.markdown import render_markdown
+from ourela.web.stylesheet import STYLESHEET_URL
+
+STATIC_DIRECTORY = Path(__file__).parent / "static"
+
+PAGE_HEADERS = {
+    "Content-Security-Policy": (
+        "default-src 'self'; img-src 'self' data:; object-src 'none'; base-uri 'none'; "
+        "form-action 'self'; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "same-origin",
+    "Cache-Control": "no-store",
+}
+
+
+def get_initials(name: str) -> str:
+    words = name.split()
+    return "".join(word[0] for word in words[:1] + words[1:][-1:]).upper()
+
+
+templates = Environment(
+    loader=PackageLoader("ourela.web"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+    auto_reload=False,
+)
+templates.globals["stylesheet_url"] = STYLESHEET_URL
+templates.filters.update(money=format_money, markdown=render_markdown, initials=get_initials)
+
+
+def render_page(template: str, *, status_code: int = 200, **context: Any) -> HTMLResponse:
+    html = templates.get_template(template).render(**context)
+    return HTMLResponse(html, status_code, headers=PAGE_HEADERS)
+
+
+def render_notice(*, icon: str, title: str, message: str, status_code: int = 200) -> HTMLResponse:
+    """A page that only reports an outcome."""
+    return render_page(
+        "notice.html", status_code=status_code, icon=icon, title=title, message=message
+    )
+
+
+def render_error_page(request: Request, error: DomainError) -> HTMLResponse:
+    icon, title = {
+        401: ("lock", "You are signed out"),
+        403: ("lock", "This page isn’t available to you"),
+        404: ("link-2-off", "Page not found"),
+        429: ("clock", "One moment"),
+    }.get(error.status_code, ("circle-alert", "That didn’t work"))
+    response = render_notice(
+        icon=icon, title=title, message=error.message, status_code=error.status_code
+    )
+    response.headers.update(error.headers)
+    return response
+
+
+def redirect_to(path: str) -> RedirectResponse:
+    return RedirectResponse(path, status_code=303)

@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
+    <meta name="color-scheme" content="light dark">
+    <title>{% block title %}Ourela{% endblock %}</title>
+    <link rel="icon" href="/static/logo.svg" type="image/svg+xml">
+    <link rel="stylesheet" href="{{ stylesheet_url }}">
+    {% block head %}{% endblock %}
+  </head>
+  <body>
+    {% block body %}
+    <main class="page">{% block content %}{% endblock %}</main>
+    {% endblock %}
+  </body>
+</html>

@@ -1,0 +1,54 @@
+{% macro icon(name) -%}
+<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">{% include "icons/" ~ name ~ ".svg" %}</svg>
+{%- endmacro %}
+
+{% macro brand() -%}
+<p class="brand"><img src="/static/logo.svg" alt="" width="32" height="32">ourela</p>
+{%- endmacro %}
+
+{% macro headline(bold_line, light_line) -%}
+<h1 class="display">{{ bold_line }} <span class="display-light">{{ light_line }}<span class="display-stop">.</span></span></h1>
+{%- endmacro %}
+
+{% macro empty_state(icon_name, title, message, heading="h2") -%}
+<div class="empty-state">
+  <span class="stitched-circle">{{ icon(icon_name) }}</span>
+  <{{ heading }} class="heading">{{ title }}</{{ heading }}>
+  <p class="secondary">{{ message }}</p>
+</div>
+{%- endmacro %}
+
+{# A WTForms field with its label, hint and errors. Extra arguments become attributes. #}
+{% macro field(form_field) -%}
+{% set attributes = dict(kwargs, **{"aria-describedby": form_field.id ~ "-help", "aria-invalid": "true" if form_field.errors else "false"}) %}
+<div class="field">
+  {{ form_field.label }}
+  {{ form_field(**attributes) }}
+  <div id="{{ form_field.id }}-help">
+    {% for error in form_field.errors %}
+    <p class="field-error">{{ icon("circle-alert") }}{{ error }}</p>
+    {% else %}
+    {% if form_field.description %}<p class="small secondary">{{ form_field.description }}</p>{% endif %}
+    {% endfor %}
+  </div>
+</div>
+{%- endmacro %}
+
+{% macro form_errors(form) -%}
+{% for error in form.form_errors %}<p class="notice danger" role="alert">{{ error }}</p>{% endfor %}
+{%- endmacro %}
+
+{% macro operator_contact(operator, lead) -%}
+<section class="card stack">
+  <p><strong>{{ lead }}</strong></p>
+  {% if operator.contact_email %}
+  <a class="contact-link" href="mailto:{{ operator.contact_email }}">{{ icon("mail") }}{{ operator.contact_email }}</a>
+  {% endif %}
+  {% if operator.contact_phone %}
+  <a class="contact-link" href="tel:{{ operator.contact_phone | replace(' ', '') }}">{{ icon("phone") }}{{ operator.contact_phone }}</a>
+  {% endif %}
+  {% if not operator.contact_email and not operator.contact_phone %}
+  <p class="secondary">Speak to the person who runs your community.</p>
+  {% endif %}
+</section>
+{%- endmacro %}
