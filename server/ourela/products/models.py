@@ -1,0 +1,98 @@
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKeyConstraint, Index, text
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import (
+    MONEY,
+    PERCENTAGE,
+    QUANTITY,
+    enum_field,
+    id_field,
+    owner_field,
+    search_text_field,
+    timestamp_field,
+    upload_field,
+)
+from ourela.supplies.units import Unit
+
+
+def _money_field() -> Any:
+    return Field(default=Decimal(0), sa_type=MONEY)
+
+
+def _percentage_field(default: int = 0) -> Any:
+    return Field(default=Decimal(default), sa_type=PERCENTAGE)
+
+
+class Product(SQLModel, table=True):
+    __tablename__ = "products"
+    __table_args__ = (
+        Index(None, "member_id", "search_text", "id"),
+        Index(None, "member_id", "selling_price", "id"),
+        Index(None, "member_id", "profit", "id"),
+        Index(
+            "ix_products_below_margin", "member_id", postgresql_where=text("custom_price < price")
+        ),
+        CheckConstraint("labour_minutes >= 0 AND hourly_rate >= 0", name="labour"),
+        CheckConstraint("batch_size >= 1", name="batch_size"),
+        CheckConstraint("overhead_pct BETWEEN 0 AND 100", name="overhead_pct"),
+        CheckConstraint("margin_pct BETWEEN 0 AND 500", name="margin_pct"),
+        CheckConstraint("waste_pct BETWEEN 0 AND 100", name="waste_pct"),
+        CheckConstraint("fee_pct BETWEEN 0 AND 50", name="fee_pct"),
+        CheckConstraint("custom_price >= 0", name="custom_price"),
+    )
+
+    id: UUID = id_field()
+    member_id: UUID = owner_field()
+    name: str
+    search_text: str = search_text_field()
+    photo_id: UUID | None = upload_field()
+    labour_minutes: int = 0
+    hourly_rate: Decimal = _money_field()
+    overhead_pct: Decimal = _percentage_field()
+    margin_pct: Decimal = _percentage_field()
+    batch_size: int = 1
+    waste_pct: Decimal = _percentage_field()
+    fee_pct: Decimal = _percentage_field()
+    custom_price: Decimal | None = Field(default=None, sa_type=MONEY)
+    # Results of `calculate_pricing`, refreshed whenever the product or a supply of it changes.
+    material: Decimal = _money_field()
+    labour: Decimal = _money_field()
+    overhead: Decimal = _money_field()
+    cost: Decimal = _money_field()
+    price: Decimal = _money_field()
+    selling_price: Decimal = _money_field()
+    profit: Decimal = _money_field()
+    updated_at: datetime = timestamp_field()
+    request_digest: str = ""
+
+
+class ProductSupply(SQLModel, table=True):
+    __tablename__ = "product_supplies"
+    __table_args__ = (
+        # Deferred, so that erasing a member may delete supplies and products in any order.
+        ForeignKeyConstraint(["supply_id"], ["supplies.id"], deferrable=True, initially="DEFERRED"),
+        CheckConstraint("qty > 0", name="qty"),
+    )
+
+    product_id: UUID = Field(foreign_key="products.id", ondelete="CASCADE", primary_key=True)
+    supply_id: UUID = Field(primary_key=True, index=True)
+    position: int
+    qty: Decimal = Field(sa_type=QUANTITY)
+    unit: Unit = enum_field(Unit)
+
+
+class PricingDefaults(SQLModel, table=True):
+    """Initial values of a new product's form. A member without a row has the field defaults."""
+
+    __tablename__ = "pricing_defaults"
+
+    member_id: UUID = owner_field(primary_key=True)
+    hourly_rate: Decimal = _money_field()
+    overhead_pct: Decimal = _percentage_field(10)
+    margin_pct: Decimal = _percentage_field(50)
+    fee_pct: Decimal = _percentage_field()

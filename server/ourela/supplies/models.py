@@ -1,0 +1,55 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, Index, UniqueConstraint
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import (
+    MONEY,
+    QUANTITY,
+    enum_field,
+    id_field,
+    owner_field,
+    search_text_field,
+    timestamp_field,
+)
+from ourela.supplies.units import Unit
+
+
+class Supply(SQLModel, table=True):
+    __tablename__ = "supplies"
+    __table_args__ = (
+        UniqueConstraint("member_id", "name_key"),
+        Index(None, "member_id", "search_text", "id"),
+        Index(None, "member_id", "category", "search_text", "id"),
+        Index(None, "member_id", "updated_at", "id"),
+        CheckConstraint("purchase_qty > 0 AND purchase_price >= 0", name="purchase"),
+    )
+
+    id: UUID = id_field()
+    member_id: UUID = owner_field()
+    name: str
+    # Output of `build_name_key`. Unlike `search_text`, it keeps accents.
+    name_key: str
+    search_text: str = search_text_field()
+    category: str | None = None
+    unit: Unit = enum_field(Unit)
+    purchase_qty: Decimal = Field(sa_type=QUANTITY)
+    purchase_price: Decimal = Field(sa_type=MONEY)
+    updated_at: datetime = timestamp_field()
+    request_digest: str = ""
+
+
+class SupplyPrice(SQLModel, table=True):
+    """One entry of a supply's price history. The highest `id` is the current price."""
+
+    __tablename__ = "supply_prices"
+    __table_args__ = (Index(None, "supply_id", "id"),)
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    supply_id: UUID = Field(foreign_key="supplies.id", ondelete="CASCADE")
+    unit: Unit = enum_field(Unit)
+    purchase_qty: Decimal = Field(sa_type=QUANTITY)
+    purchase_price: Decimal = Field(sa_type=MONEY)
+    created_at: datetime = timestamp_field()
