@@ -39,6 +39,8 @@ def upgrade() -> None:
         ),
         sa.Column("purchase_qty", sa.Numeric(precision=12, scale=4), nullable=False),
         sa.Column("purchase_price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("price_change_pct", sa.Numeric(), nullable=True),
+        sa.Column("price_changed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("request_digest", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.CheckConstraint(

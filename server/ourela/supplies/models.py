@@ -37,6 +37,9 @@ class Supply(SQLModel, table=True):
     unit: Unit = enum_field(Unit)
     purchase_qty: Decimal = Field(sa_type=QUANTITY)
     purchase_price: Decimal = Field(sa_type=MONEY)
+    # The latest change of the cost per unit, in whole percent. None if it has no percentage.
+    price_change_pct: Decimal | None = None
+    price_changed_at: datetime | None = None
     updated_at: datetime = timestamp_field()
     request_digest: str = ""
 

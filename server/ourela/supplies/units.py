@@ -2,6 +2,7 @@
 
 from enum import StrEnum
 from fractions import Fraction
+from typing import Literal
 
 
 class Unit(StrEnum):
@@ -12,16 +13,16 @@ class Unit(StrEnum):
     PIECE = "unit"
 
 
-class BulkUnit(StrEnum):
-    """Accepted as input, and stored as BULK_FACTOR times its STORED_UNITS entry."""
-
-    KILOGRAM = "kg"
-    LITRE = "l"
-
-
+# A purchase in a bulk unit is stored as BULK_FACTOR times its entry in BULK_UNITS.
+PurchaseUnit = Literal["m", "cm", "kg", "g", "l", "ml", "unit"]
+BULK_UNITS = {"kg": Unit.GRAM, "l": Unit.MILLILITRE}
 BULK_FACTOR = 1000
-STORED_UNITS = {BulkUnit.KILOGRAM: Unit.GRAM, BulkUnit.LITRE: Unit.MILLILITRE}
+
 _CENTIMETRES = {Unit.METRE: 100, Unit.CENTIMETRE: 1}
+
+
+def get_stored_unit(unit: PurchaseUnit) -> Unit:
+    return BULK_UNITS.get(unit) or Unit(unit)
 
 
 def is_convertible(source: Unit, target: Unit) -> bool:

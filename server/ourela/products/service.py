@@ -1,0 +1,113 @@
+"""Product writes. Each refreshes the product's stored figures."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.clock import get_now
+from ourela.core.errors import RuleError
+from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
+from ourela.core.search import normalize_search_text
+from ourela.products import queries
+from ourela.products.models import Product, ProductSupply
+from ourela.products.repricing import calculate_figures, load_lines, lock_pricing
+from ourela.products.schemas import ProductCreate, ProductLineInput, ProductUpdate
+from ourela.supplies.models import Supply
+from ourela.supplies.names import MAX_NAME_LENGTH
+from ourela.supplies.units import is_convertible
+from ourela.uploads.service import get_own_upload
+
+COPY_SUFFIX = " (copy)"
+
+
+async def _replace_lines(
+    session: AsyncSession, product: Product, lines: list[ProductLineInput]
+) -> None:
+    statement = select(Supply).where(
+        Supply.member_id == product.member_id,
+        col(Supply.id).in_([line.supply_id for line in lines]),
+    )
+    supplies = {supply.id: supply for supply in await session.exec(statement)}
+    await session.exec(delete(ProductSupply).filter_by(product_id=product.id))
+    used_ids = set()
+    for position, line in enumerate(lines):
+        path = f"supplies.{position}"
+        supply = supplies.get(line.supply_id)
+        if supply is None:
+            message = "This supply no longer exists. Please remove it."
+            raise RuleError("supply_not_found", message, field=f"{path}.supplyId", line=line)
+        if supply.id in used_ids:
+            message = f"{supply.name} is already in this product."
+            raise RuleError("supply_repeated", message, field=f"{path}.supplyId", line=line)
+        unit = line.unit or supply.unit
+        if not is_convertible(unit, supply.unit):
+            message = f"{supply.name} is bought in {supply.unit}, so it can’t be used in {unit}."
+            raise RuleError("unit_mismatch", message, field=f"{path}.unit", line=line)
+        used_ids.add(supply.id)
+        session.add(
+            ProductSupply(
+                product_id=product.id,
+                supply_id=supply.id,
+                position=position,
+                qty=line.qty,
+                unit=unit,
+            )
+        )
+
+
+async def _save_product(session: AsyncSession, product: Product, changes: dict[str, Any]) -> None:
+    if photo_id := changes.get("photo_id"):
+        await get_own_upload(
+            session, member_id=product.member_id, upload_id=photo_id, require_image=True
+        )
+    product.sqlmodel_update(changes)
+    product.search_text = normalize_search_text(product.name)
+    product.updated_at = get_now()
+    session.add(product)
+    if "supplies" in changes:
+        await _replace_lines(session, product, changes["supplies"])
+    lines = (await load_lines(session, [product.id]))[product.id]
+    product.sqlmodel_update(calculate_figures(product.model_dump(), lines.values()))
+    await session.flush()
+
+
+async def create_product(session: AsyncSession, *, member_id: UUID, body: ProductCreate) -> Product:
+    await lock_pricing(session, member_id)
+    digest = calculate_request_digest(body)
+    if repeated := await find_repeated_create(
+        session, Product, member_id=member_id, record_id=body.id, request_digest=digest
+    ):
+        return repeated
+    product = Product(member_id=member_id, name=body.name, request_digest=digest)
+    await _save_product(session, product, dict(body))
+    return product
+
+
+async def _lock_product(session: AsyncSession, member_id: UUID, product_id: UUID) -> Product:
+    await lock_pricing(session, member_id)
+    return await get_own_record(
+        session, Product, member_id=member_id, record_id=product_id, for_update=True
+    )
+
+
+async def update_product(
+    session: AsyncSession, *, member_id: UUID, product_id: UUID, body: ProductUpdate
+) -> None:
+    product = await _lock_product(session, member_id, product_id)
+    await _save_product(session, product, body.get_changes())
+
+
+async def duplicate_product(
+    session: AsyncSession, *, member_id: UUID, product_id: UUID, copy_id: UUID
+) -> None:
+    await lock_pricing(session, member_id)
+    source = await queries.get_product(session, member_id=member_id, product_id=product_id)
+    name = source["name"][: MAX_NAME_LENGTH - len(COPY_SUFFIX)] + COPY_SUFFIX
+    body = ProductCreate.model_validate(source | {"id": copy_id, "name": name})
+    await create_product(session, member_id=member_id, body=body)
+
+
+async def delete_product(session: AsyncSession, *, member_id: UUID, product_id: UUID) -> None:
+    await session.delete(await _lock_product(session, member_id, product_id))

@@ -1,0 +1,111 @@
+"""Supply reads."""
+
+from datetime import datetime, timedelta
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import bindparam, case
+from sqlmodel import col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.clock import get_now
+from ourela.core.columns import select_columns
+from ourela.core.database import Row, fetch_row, fetch_rows
+from ourela.core.errors import NotFoundError
+from ourela.core.pagination import MAX_PAGE_SIZE, PageQuery
+from ourela.core.search import build_search_pattern
+from ourela.products.models import ProductSupply
+from ourela.supplies.models import Supply, SupplyPrice
+from ourela.supplies.schemas import SupplySort
+
+RECENT_CHANGE_PERIOD = timedelta(days=30)
+RECENT_CHANGE_PCT = case(
+    (col(Supply.price_changed_at) > bindparam("recent_cutoff"), Supply.price_change_pct)
+)
+SUPPLY_COLUMNS = (
+    Supply.id,
+    Supply.name,
+    Supply.category,
+    Supply.unit,
+    Supply.purchase_qty,
+    Supply.purchase_price,
+    RECENT_CHANGE_PCT.label("price_change_pct"),
+    Supply.updated_at,
+)
+
+_IS_OWN = col(Supply.member_id) == bindparam("member_id")
+_SUPPLY = select_columns(
+    *SUPPLY_COLUMNS,
+    select(func.count()).where(ProductSupply.supply_id == Supply.id).label("product_count"),
+).where(_IS_OWN, col(Supply.id) == bindparam("supply_id"))
+_HISTORY = (
+    select_columns(SupplyPrice)
+    .where(col(SupplyPrice.supply_id) == bindparam("supply_id"))
+    .order_by(col(SupplyPrice.id).desc())
+    .limit(MAX_PAGE_SIZE)
+)
+_CATEGORIES = (
+    select_columns(col(Supply.category).label("name"), func.count().label("supply_count"))
+    .where(_IS_OWN)
+    .group_by(col(Supply.category))
+    .order_by(func.count().desc(), col(Supply.category))
+)
+
+
+def get_recent_change_cutoff() -> datetime:
+    """Return the `recent_cutoff` parameter of a statement that uses RECENT_CHANGE_PCT."""
+    return get_now() - RECENT_CHANGE_PERIOD
+
+
+@cache
+def _build_page_query(sort: SupplySort, has_search: bool, has_category: bool) -> PageQuery:
+    statement = select_columns(*SUPPLY_COLUMNS, Supply.search_text).where(_IS_OWN)
+    if has_search:
+        statement = statement.where(col(Supply.search_text).like(bindparam("pattern")))
+    if has_category:
+        statement = statement.where(col(Supply.category) == bindparam("category"))
+    if sort == SupplySort.UPDATED:
+        return PageQuery(statement, [Supply.updated_at, Supply.id], descending=True)
+    return PageQuery(statement, [Supply.search_text, Supply.id])
+
+
+async def list_supplies(
+    session: AsyncSession,
+    *,
+    member_id: UUID,
+    query: str,
+    category: str,
+    sort: SupplySort,
+    cursor: str | None,
+    limit: int,
+) -> Row:
+    return await _build_page_query(sort, bool(query), bool(category)).fetch_page(
+        session,
+        cursor=cursor,
+        limit=limit,
+        member_id=member_id,
+        pattern=build_search_pattern(query),
+        category=category,
+        recent_cutoff=get_recent_change_cutoff(),
+    )
+
+
+async def get_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> Row:
+    supply = await fetch_row(
+        session,
+        _SUPPLY,
+        member_id=member_id,
+        supply_id=supply_id,
+        recent_cutoff=get_recent_change_cutoff(),
+    )
+    if supply is None:
+        raise NotFoundError(supply_id=supply_id, member_id=member_id)
+    return supply | {"history": await fetch_rows(session, _HISTORY, supply_id=supply_id)}
+
+
+async def list_categories(session: AsyncSession, member_id: UUID) -> Row:
+    groups = await fetch_rows(session, _CATEGORIES, member_id=member_id)
+    return {
+        "items": [group for group in groups if group["name"] is not None],
+        "supply_count": sum(group["supply_count"] for group in groups),
+    }

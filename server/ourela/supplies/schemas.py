@@ -1,0 +1,74 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from ourela.core.schemas import (
+    ApiModel,
+    DecimalText,
+    Money,
+    MoneyText,
+    Quantity,
+    RequestModel,
+    patch_field,
+)
+from ourela.supplies.names import CategoryName, SingleLineName
+from ourela.supplies.units import PurchaseUnit, Unit
+
+
+class SupplySort(StrEnum):
+    NAME = "name"
+    UPDATED = "updated"
+
+
+class SupplyCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    name: SingleLineName
+    category: CategoryName = None
+    unit: PurchaseUnit
+    purchase_qty: Quantity
+    purchase_price: Money
+
+
+class SupplyUpdate(RequestModel):
+    name: SingleLineName = patch_field()
+    category: CategoryName = None
+    unit: PurchaseUnit = patch_field()
+    purchase_qty: Quantity = patch_field()
+    purchase_price: Money = patch_field()
+
+
+class PurchaseResponse(ApiModel):
+    unit: Unit
+    purchase_qty: DecimalText
+    purchase_price: MoneyText
+
+
+class SupplyResponse(PurchaseResponse):
+    id: UUID
+    name: str
+    category: str | None
+    price_change_pct: DecimalText | None = Field(
+        description="The latest change of the cost per unit, if it was in the last 30 days."
+    )
+    updated_at: datetime
+
+
+class PriceHistoryEntry(PurchaseResponse):
+    created_at: datetime
+
+
+class SupplyDetail(SupplyResponse):
+    product_count: int
+    history: list[PriceHistoryEntry] = Field(description="The latest 100 prices, newest first.")
+
+
+class CategoryCount(ApiModel):
+    name: str
+    supply_count: int
+
+
+class CategoryList(ApiModel):
+    items: list[CategoryCount]
+    supply_count: int = Field(description="Includes the supplies without a category.")

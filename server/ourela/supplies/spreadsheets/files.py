@@ -1,0 +1,81 @@
+"""Turns the bytes of a CSV or XLSX file into rows of cells."""
+
+import csv
+from collections.abc import Iterator
+from decimal import Decimal
+from io import BytesIO, StringIO
+from zipfile import ZipFile
+
+from bs4 import UnicodeDammit
+from openpyxl import load_workbook
+
+from ourela.core.errors import DomainError, RuleError
+from ourela.core.middleware import MEBIBYTE
+
+DELIMITERS = ",;\t|"
+MAX_COLUMN_COUNT = 100
+MAX_UNPACKED_SIZE = 40 * MEBIBYTE
+ZIP_SIGNATURE = b"PK\x03\x04"
+
+# A Decimal is a numeric XLSX cell, which is never ambiguous.
+Cell = str | Decimal
+Rows = Iterator[list[Cell]]
+
+
+def _read_csv_rows(text: str, delimiter: str) -> Rows:
+    stream = StringIO(text, newline="")
+    row_count = 0
+    try:
+        for cells in csv.reader(stream, delimiter=delimiter, skipinitialspace=True, strict=True):
+            row_count += 1
+            yield [cell.strip() for cell in cells]
+    except csv.Error as error:
+        message = f"Row {row_count + 1:,} can’t be read. Check its quotation marks."
+        raise RuleError("unreadable_file", message, field="file", cause=error) from error
+
+
+def _convert_xlsx_value(value: object) -> Cell:
+    if type(value) in (int, float):
+        # Spreadsheets show 15 significant digits, which hides binary rounding error.
+        return Decimal(f"{value:.15g}")
+    return "" if value is None else str(value).strip()
+
+
+def _build_damaged_file_error(cause: Exception) -> DomainError:
+    message = "We couldn’t open that spreadsheet. Save it again as XLSX or CSV."
+    return RuleError("unreadable_file", message, field="file", cause=type(cause).__name__)
+
+
+def _read_xlsx_rows(values: Iterator[tuple[object, ...]]) -> Rows:
+    try:
+        for row in values:
+            yield [_convert_xlsx_value(value) for value in row] if set(row) != {None} else []
+    except Exception as error:  # openpyxl has no common base class for malformed input.
+        raise _build_damaged_file_error(error) from error
+
+
+def _read_xlsx_sheets(content: bytes) -> list[Rows]:
+    try:
+        unpacked_size = sum(entry.file_size for entry in ZipFile(BytesIO(content)).infolist())
+        if unpacked_size <= MAX_UNPACKED_SIZE:
+            sheets = load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets
+            for sheet in sheets:
+                # Some programs write wrong dimensions, which would hide rows.
+                sheet.reset_dimensions()
+            return [
+                _read_xlsx_rows(sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True))
+                for sheet in sheets
+                if sheet.sheet_state == "visible"
+            ]
+    except Exception as error:
+        raise _build_damaged_file_error(error) from error
+    message = f"That spreadsheet unpacks to more than {MAX_UNPACKED_SIZE // MEBIBYTE} MB."
+    raise RuleError("too_large", message, field="file", unpacked_size=unpacked_size)
+
+
+def read_candidate_tables(content: bytes) -> list[Rows]:
+    """Return lazy rows for each sheet of an XLSX file, or for each delimiter of a CSV file."""
+    if content.startswith(ZIP_SIGNATURE):
+        return _read_xlsx_sheets(content)
+    text = UnicodeDammit(content, user_encodings=["utf-8", "windows-1252"]).unicode_markup or ""
+    return [_read_csv_rows(text, delimiter) for delimiter in DELIMITERS]

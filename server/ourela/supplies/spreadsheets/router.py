@@ -1,0 +1,50 @@
+from typing import Annotated
+
+from anyio import to_thread
+from fastapi import APIRouter, Query, Request
+
+from ourela.auth.dependencies import PricingCaller
+from ourela.core.database import ReadSession, open_transaction
+from ourela.core.errors import TooLargeError
+from ourela.core.middleware import MEBIBYTE
+from ourela.supplies.spreadsheets import service
+from ourela.supplies.spreadsheets.schemas import ImportReport
+from ourela.supplies.spreadsheets.table import read_table
+from ourela.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
+from ourela.uploads.multipart import MULTIPART_BODY, receive_file
+from ourela.uploads.service import MULTIPART_OVERHEAD
+
+MAX_FILE_SIZE = 5 * MEBIBYTE
+
+router = APIRouter(max_body_size=MAX_FILE_SIZE + MULTIPART_OVERHEAD)
+
+
+@router.post("/supplies/import", openapi_extra=MULTIPART_BODY)
+async def import_supplies(
+    request: Request,
+    read_session: ReadSession,
+    caller: PricingCaller,
+    dry_run: Annotated[bool, Query(alias="dryRun")] = False,
+    locale: Annotated[str, Query(max_length=35, description="Defaults to the member's.")] = "",
+) -> ImportReport:
+    locale_mark = service.get_decimal_mark(locale or caller.locale)
+    async with receive_file(request, read_session) as file:
+        content = await file.read()
+    if len(content) > MAX_FILE_SIZE:
+        message = f"That is larger than the {MAX_FILE_SIZE // MEBIBYTE} MB limit."
+        raise TooLargeError("too_large", message, field="file", size=len(content))
+    table = await to_thread.run_sync(read_table, content)
+    async with open_transaction() as session:
+        return await service.import_supplies(
+            session, member_id=caller.id, table=table, locale_mark=locale_mark, dry_run=dry_run
+        )
+
+
+@router.get("/supplies/import-template", response_class=XlsxResponse)
+async def get_import_template(caller: PricingCaller) -> XlsxResponse:
+    return await build_xlsx_response(service.TEMPLATE)
+
+
+@router.get("/supplies/export", response_class=XlsxResponse)
+async def export_supplies(session: ReadSession, caller: PricingCaller) -> XlsxResponse:
+    return await build_xlsx_response(await service.build_supplies_sheet(session, caller.id))

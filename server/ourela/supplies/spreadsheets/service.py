@@ -1,0 +1,74 @@
+"""Import and export of supplies."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from anyio import to_thread
+from babel import UnknownLocaleError
+from babel.numbers import get_decimal_symbol
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.columns import select_columns
+from ourela.core.database import Row, fetch_rows
+from ourela.core.errors import RuleError
+from ourela.products.models import ProductSupply
+from ourela.products.repricing import lock_pricing
+from ourela.supplies.models import Supply
+from ourela.supplies.service import save_changes
+from ourela.supplies.spreadsheets.planning import ExistingSupplies, plan_import
+from ourela.supplies.spreadsheets.schemas import ImportReport
+from ourela.supplies.spreadsheets.table import Table
+from ourela.supplies.spreadsheets.vocabulary import HEADINGS
+from ourela.supplies.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
+
+_COLUMNS = [
+    Column("name", HEADINGS["name"], width=40),
+    Column("unit", HEADINGS["unit"], width=10),
+    Column("purchase_qty", HEADINGS["purchase_qty"], width=14),
+    Column("purchase_price", HEADINGS["purchase_price"], width=14, number_format=MONEY_FORMAT),
+    Column("category", HEADINGS["category"], width=24),
+]
+_EXAMPLES = [
+    ("Example: linen", "m", Decimal(2), Decimal(30), "Fabric"),
+    ("Example: buttons", "unit", Decimal(100), Decimal("12.50"), "Hardware"),
+]
+TEMPLATE = Sheet(
+    "Supplies template", _COLUMNS, [dict(zip(HEADINGS, row, strict=True)) for row in _EXAMPLES]
+)
+
+
+def get_decimal_mark(locale: str) -> str:
+    """Return the decimal mark of a BCP 47 `locale`."""
+    try:
+        return get_decimal_symbol(locale.replace("-", "_"))
+    except (ValueError, UnknownLocaleError) as error:
+        message = "We don’t know that language and region."
+        raise RuleError("invalid", message, field="locale", locale=locale) from error
+
+
+async def _load_supplies(session: AsyncSession, member_id: UUID) -> list[Row]:
+    statement = select_columns(Supply).filter_by(member_id=member_id)
+    return await fetch_rows(session, statement.order_by(col(Supply.search_text)))
+
+
+async def import_supplies(
+    session: AsyncSession, *, member_id: UUID, table: Table, locale_mark: str, dry_run: bool
+) -> ImportReport:
+    """Save the rows of `table` that are not refused, or with `dry_run` only report on them."""
+    await lock_pricing(session, member_id)
+    supplies = await _load_supplies(session, member_id)
+    used_ids = await session.exec(
+        select(ProductSupply.supply_id).join(Supply).filter_by(member_id=member_id).distinct()
+    )
+    existing = ExistingSupplies(
+        member_id, {supply["name_key"]: supply for supply in supplies}, set(used_ids)
+    )
+    changes, report = await to_thread.run_sync(plan_import, table, existing, locale_mark)
+    if not dry_run:
+        await save_changes(session, changes)
+    return report
+
+
+async def build_supplies_sheet(session: AsyncSession, member_id: UUID) -> Sheet:
+    return Sheet("Supplies", _COLUMNS, await _load_supplies(session, member_id))

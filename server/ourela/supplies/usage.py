@@ -1,0 +1,72 @@
+"""The products that use a supply, and what another purchase would do to their prices."""
+
+from dataclasses import replace
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.columns import select_columns
+from ourela.core.database import Row
+from ourela.core.pagination import PageQuery
+from ourela.core.records import get_own_record
+from ourela.products.models import Product, ProductSupply
+from ourela.products.repricing import SETTING_COLUMNS, calculate_figures, load_lines
+from ourela.supplies.changes import build_change
+from ourela.supplies.models import Supply
+
+_USAGE_PAGE = PageQuery(
+    select_columns(
+        Product.id,
+        Product.name,
+        Product.search_text,
+        Product.photo_id,
+        Product.price,
+        ProductSupply.qty,
+        ProductSupply.unit,
+        *SETTING_COLUMNS,
+    )
+    .join_from(Product, ProductSupply)
+    .where(
+        col(Product.member_id) == bindparam("member_id"),
+        col(ProductSupply.supply_id) == bindparam("supply_id"),
+    ),
+    [Product.search_text, Product.id],
+)
+
+
+async def _add_new_prices(session: AsyncSession, products: list[Row], supply: Row) -> None:
+    lines_by_product = await load_lines(session, [product["id"] for product in products])
+    for product in products:
+        lines = lines_by_product[product["id"]]
+        # The line is absent if the product was edited between the two autocommit reads.
+        if line := lines.get(supply["id"]):
+            lines[supply["id"]] = replace(
+                line,
+                supply_unit=supply["unit"],
+                purchase_qty=supply["purchase_qty"],
+                purchase_price=supply["purchase_price"],
+            )
+            product["new_price"] = calculate_figures(product, lines.values())["price"]
+
+
+async def list_usage(
+    session: AsyncSession,
+    *,
+    member_id: UUID,
+    supply_id: UUID,
+    purchase: dict[str, Any],
+    cursor: str | None,
+    limit: int,
+) -> Row:
+    """`purchase` holds the PURCHASE_FIELDS to preview, and is empty for no preview."""
+    supply = await get_own_record(session, Supply, member_id=member_id, record_id=supply_id)
+    page = await _USAGE_PAGE.fetch_page(
+        session, cursor=cursor, limit=limit, member_id=member_id, supply_id=supply_id
+    )
+    if purchase and page["items"]:
+        change = build_change(supply.model_dump(), purchase, member_id=member_id, is_in_use=True)
+        await _add_new_prices(session, page["items"], change.current)
+    return page

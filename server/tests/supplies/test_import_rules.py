@@ -1,0 +1,117 @@
+import pytest
+
+from tests.support.pricing import (
+    create_product,
+    create_supply,
+    get_pricing,
+    list_names,
+    list_supply_values,
+    post_import,
+)
+
+HEADER = "Name,Unit,Quantity,Price,Category\n"
+
+
+def list_reasons(response):
+    return [row["reason"] for row in response.json()["rows"] if row["status"] == "refused"]
+
+
+def test_dry_run_reports_each_row_and_saves_nothing(member):
+    create_supply(member)
+    create_supply(member, name="Tape")
+    content = HEADER + "Linen,m,2,36,\nTape,m,2,30,\nSilk,m,1,9,\nWool,yard,1,9,"
+
+    rows = post_import(member, content, dryRun=True).json()["rows"]
+
+    assert [row["status"] for row in rows] == ["updated", "unchanged", "new", "refused"]
+    assert list_names(member, "/supplies") == ["Linen", "Tape"]
+
+
+def test_importing_twice_makes_no_duplicates(member):
+    post_import(member, HEADER + "Linen,m,2,30,")
+    post_import(member, HEADER + " LINEN ,m,2,30,")
+
+    assert list_names(member, "/supplies") == ["Linen"]
+
+
+def test_absent_columns_keep_their_values(member):
+    create_supply(member, category="Fabric")
+
+    post_import(member, "Name,Price\nLinen,36")
+
+    assert list_supply_values(member) == [("Linen", "m", "2", "36.00", "Fabric")]
+
+
+def test_report_names_missing_and_ignored_columns(member):
+    report = post_import(member, "Name,Unit,Quantity,Unit price,Category\nLinen,m,2,15,").json()
+
+    assert (report["missingColumns"], report["ignoredColumns"]) == (["Price"], ["Unit price"])
+
+
+def test_import_reprices_products(member):
+    apron = create_product(member, create_supply(member))
+
+    post_import(member, HEADER + "Linen,m,3,30,")
+
+    assert get_pricing(member, apron)["cost"] == "38.50"
+
+
+def test_import_leaves_same_name_of_another_member(member, other_member):
+    create_supply(other_member)
+
+    post_import(member, HEADER + "Linen,m,2,99,")
+
+    assert list_supply_values(other_member) == [("Linen", "m", "2", "30.00", None)]
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_start"),
+    [
+        (HEADER + 'Silk,m,"1,500",9,', "Row 2, Quantity: “1,500” could mean 1500 or 1.5."),
+        ("Name;Unit;Qty;Price\nSilk;g;1.000;3,50", "Row 2, Qty: “1.000” could mean 1000 or 1."),
+        (HEADER + "Silk,m,two,9,", "Row 2, Quantity: “two” isn’t a number."),
+        (HEADER + "Silk,g,2 KGS,9,", "Row 2, Quantity: “2 KGS” isn’t a number."),
+        (HEADER + "Silk,m,0,9,", "Row 2, Quantity: Enter more than 0."),
+        (HEADER + "Silk,m,1,-9,", "Row 2, Price: “-9” is below zero."),
+        (HEADER + "Silk,m,1,9.1234,", "Row 2, Price: Use at most 2 decimals."),
+        (HEADER + "Silk,m,1", "Row 2, Price: This is empty."),
+        (HEADER + "\n,m,1,9,", "Row 3, Name: This is empty."),
+        (HEADER + "Silk,m²,1,9,", "Row 2, Unit: “m²” isn’t a unit we know."),
+        (HEADER + "Silk,m,1,9,50,Fabric", "Row 2: This row has more cells than headings."),
+        (HEADER + "Silk,m,1,9,50,", "Row 2: This row has more cells than headings."),
+        ("Name,Unit,Quantity\nSilk,m,1", "Row 2, Price: The file has no such column"),
+    ],
+)
+def test_refusal_names_row_column_and_cause(member, content, expected_start):
+    [reason] = list_reasons(post_import(member, content))
+
+    assert reason.startswith(expected_start)
+
+
+def test_repeated_name_is_refused_and_other_rows_are_saved(member):
+    post_import(member, HEADER + "Silk,m,1,9,\nTape,m,1,2,\nsilk,m,1,8,")
+
+    assert list_names(member, "/supplies") == ["Tape"]
+
+
+def test_used_supply_cannot_change_dimension(member):
+    create_product(member, create_supply(member))
+
+    [reason] = list_reasons(post_import(member, HEADER + "Linen,g,2,30,"))
+
+    assert reason.startswith("Row 2, Unit:")
+
+
+def test_failure_while_saving_stores_no_row(member):
+    create_product(member, create_supply(member))
+
+    response = post_import(member, HEADER + "Silk,m,1,9,\nLinen,m,0.0001,99999999,")
+
+    assert response.json()["code"] == "price_too_large"
+    assert list_names(member, "/supplies") == ["Linen"]
+
+
+def test_import_saves_10000_rows(member):
+    post_import(member, HEADER + "".join(f"Supply {index},m,1,9,\n" for index in range(10_000)))
+
+    assert member.get("/supplies/categories").json()["supplyCount"] == 10_000

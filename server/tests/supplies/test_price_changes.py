@@ -1,0 +1,104 @@
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from ourela.core.clock import get_now
+from tests.support.pricing import create_product, create_supply, get_pricing
+
+
+@pytest.fixture
+def linen(member):
+    return create_supply(member)
+
+
+def update_supply(member, supply, **fields):
+    return member.patch(f"/supplies/{supply['id']}", json=fields)
+
+
+def test_new_purchase_reprices_product(member, linen):
+    apron = create_product(member, linen)
+
+    update_supply(member, linen, purchaseQty="3")
+
+    assert get_pricing(member, apron)["cost"] == "38.50"
+
+
+def test_change_from_metres_to_centimetres_keeps_product_line(member, linen):
+    apron = create_product(member, linen)
+
+    update_supply(member, linen, unit="cm", purchaseQty="200")
+
+    assert get_pricing(member, apron)["cost"] == "46.75"
+
+
+@pytest.mark.parametrize("fields", [{"unit": "g"}, {"unit": "g", "purchaseQty": "500"}])
+def test_used_supply_cannot_change_dimension(member, linen, fields):
+    create_product(member, linen)
+
+    response = update_supply(member, linen, **fields)
+
+    assert (response.status_code, response.json()["code"]) == (422, "unit_in_use")
+
+
+def test_unused_supply_can_change_dimension(member, linen):
+    assert update_supply(member, linen, unit="g", purchaseQty="500").json()["unit"] == "g"
+
+
+def test_change_that_overflows_product_price_is_rolled_back(member, linen):
+    create_product(member, linen)
+
+    response = update_supply(member, linen, purchaseQty="0.0001", purchasePrice="99999999")
+
+    assert response.json()["code"] == "price_too_large"
+    assert member.get(f"/supplies/{linen['id']}").json()["purchasePrice"] == "30.00"
+
+
+def test_concurrent_changes_both_reach_the_product(member, linen):
+    silk = create_supply(member, name="Silk")
+    lines = [{"supplyId": supply["id"], "qty": "2"} for supply in (linen, silk)]
+    product = create_product(member, supplies=lines)
+
+    with ThreadPoolExecutor() as executor:
+        for supply in (linen, silk):
+            executor.submit(update_supply, member, supply, purchasePrice="50")
+
+    assert get_pricing(member, product)["material"] == "100.00"
+
+
+def test_history_records_purchases_but_not_renames(member, linen):
+    update_supply(member, linen, purchasePrice="36")
+
+    history = update_supply(member, linen, name="Irish linen").json()["history"]
+
+    assert [entry["purchasePrice"] for entry in history] == ["36.00", "30.00"]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_pct"),
+    [
+        ({"purchasePrice": "36"}, "20"),
+        ({"purchaseQty": "3"}, "-33"),
+        ({"unit": "cm", "purchaseQty": "100"}, "100"),
+        ({"purchaseQty": "4", "purchasePrice": "60"}, None),
+    ],
+)
+def test_price_change_compares_cost_per_unit(member, linen, fields, expected_pct):
+    assert update_supply(member, linen, **fields).json()["priceChangePct"] == expected_pct
+
+
+def test_price_change_is_hidden_after_30_days(member, linen):
+    with time_machine.travel(get_now() - timedelta(days=31)):
+        update_supply(member, linen, purchasePrice="36")
+
+    assert member.get(f"/supplies/{linen['id']}").json()["priceChangePct"] is None
+
+
+def test_preview_gives_new_price_without_saving(member, linen):
+    apron = create_product(member, linen)
+
+    response = member.get(f"/supplies/{linen['id']}/products?purchaseQty=3")
+
+    assert response.json()["items"][0]["newPrice"] == "57.75"
+    assert get_pricing(member, apron)["price"] == "70.13"

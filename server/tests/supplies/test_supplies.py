@@ -1,0 +1,109 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.members import create_member
+from tests.support.pricing import LINEN, create_product, create_supply, list_names
+
+
+def test_create_stores_supply(member):
+    create_supply(member, category="Fabric")
+
+    [supply] = member.get("/supplies").json()["items"]
+
+    assert supply.items() >= (LINEN | {"category": "Fabric"}).items()
+
+
+@pytest.mark.parametrize(("unit", "expected_unit"), [("kg", "g"), ("l", "ml")])
+def test_create_converts_bulk_unit(member, unit, expected_unit):
+    supply = create_supply(member, unit=unit, purchaseQty="1.5")
+
+    assert (supply["unit"], supply["purchaseQty"]) == (expected_unit, "1500")
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_field"),
+    [
+        ({"name": " "}, "name"),
+        ({"name": "x" * 81}, "name"),
+        ({"name": "a\x07b"}, "name"),
+        ({"unit": "yard"}, "unit"),
+        ({"purchaseQty": "0"}, "purchaseQty"),
+        ({"purchaseQty": "0.00001"}, "purchaseQty"),
+        ({"purchaseQty": "100000", "unit": "kg"}, "purchaseQty"),
+        ({"purchasePrice": "-1"}, "purchasePrice"),
+        ({"purchasePrice": "NaN"}, "purchasePrice"),
+        ({"purchasePrice": "100000000"}, "purchasePrice"),
+    ],
+)
+def test_create_reports_invalid_input_at_its_field(member, fields, expected_field):
+    response = member.post("/supplies", json=LINEN | fields)
+
+    assert (response.status_code, list(response.json()["fields"])) == (422, [expected_field])
+
+
+def test_create_rejects_name_differing_only_in_case_and_spaces(member):
+    create_supply(member)
+
+    response = member.post("/supplies", json=LINEN | {"name": " LINEN "})
+
+    assert response.json()["code"] == "name_taken"
+
+
+def test_update_rejects_name_of_another_supply(member):
+    create_supply(member)
+    silk = create_supply(member, name="Silk")
+
+    response = member.patch(f"/supplies/{silk['id']}", json={"name": "linen"})
+
+    assert response.json()["code"] == "name_taken"
+
+
+def test_repeated_create_stores_one_supply(member):
+    supply_id = str(uuid4())
+
+    create_supply(member, id=supply_id)
+    create_supply(member, id=supply_id)
+
+    assert list_names(member, "/supplies") == ["Linen"]
+
+
+def test_delete_removes_unused_supply(member):
+    member.delete(f"/supplies/{create_supply(member)['id']}")
+
+    assert list_names(member, "/supplies") == []
+
+
+def test_delete_of_used_supply_names_its_products(member):
+    linen = create_supply(member)
+    create_product(member, linen)
+    create_product(member, linen, name="Market tote")
+
+    response = member.delete(f"/supplies/{linen['id']}")
+
+    assert (response.status_code, response.json()["code"]) == (422, "supply_in_use")
+    assert "Linen apron and Market tote" in response.json()["message"]
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("GET", ""), ("PATCH", ""), ("DELETE", ""), ("GET", "/products")]
+)
+def test_supply_of_another_member_is_not_found(member, other_member, method, suffix):
+    linen = create_supply(other_member)
+
+    response = member.request(method, f"/supplies/{linen['id']}{suffix}", json={})
+
+    assert response.status_code == 404
+
+
+def test_create_with_id_of_another_member_is_a_conflict(member, other_member):
+    linen = create_supply(other_member)
+
+    assert member.post("/supplies", json=LINEN | {"id": linen["id"]}).status_code == 409
+
+
+@pytest.mark.parametrize("path", ["/supplies", "/supplies/export", "/products"])
+def test_plan_without_pricing_is_refused(client, database, path):
+    member = create_member(client, database, modules=[])
+
+    assert member.get(path).json()["code"] == "module_locked"

@@ -1,0 +1,60 @@
+"""Factories for supplies, products and import files. The defaults are linen and an apron."""
+
+from io import BytesIO
+
+from openpyxl import Workbook, load_workbook
+
+LINEN = {"name": "Linen", "unit": "m", "purchaseQty": "2", "purchasePrice": "30.00"}
+APRON = {
+    "name": "Linen apron",
+    "labourMinutes": 60,
+    "hourlyRate": "20.00",
+    "overheadPct": "10",
+    "marginPct": "50",
+}
+
+
+def create_supply(member, **fields):
+    response = member.post("/supplies", json=LINEN | fields)
+    assert response.status_code == 201, response.text
+    return response.json()
+
+
+def create_product(member, supply=None, **fields):
+    """Create a product with 1.5 of `supply`, if one is given."""
+    lines = [{"supplyId": supply["id"], "qty": "1.5"}] if supply else []
+    response = member.post("/products", json=APRON | {"supplies": lines} | fields)
+    assert response.status_code == 201, response.text
+    return response.json()
+
+
+def get_pricing(member, product):
+    return member.get(f"/products/{product['id']}").json()["pricing"]
+
+
+def list_names(member, path, **params):
+    return [item["name"] for item in member.get(path, params=params).json()["items"]]
+
+
+def list_supply_values(member):
+    fields = ("name", "unit", "purchaseQty", "purchasePrice", "category")
+    supplies = member.get("/supplies").json()["items"]
+    return [tuple(supply[field] for field in fields) for supply in supplies]
+
+
+def post_import(member, content, **params):
+    content = content.encode() if isinstance(content, str) else content
+    return member.post("/supplies/import", params=params, files={"file": ("supplies", content)})
+
+
+def build_xlsx(rows):
+    workbook = Workbook()
+    for row in rows:
+        workbook.active.append(row)
+    content = BytesIO()
+    workbook.save(content)
+    return content.getvalue()
+
+
+def open_worksheet(response):
+    return load_workbook(BytesIO(response.content)).active
