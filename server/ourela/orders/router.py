@@ -1,3 +1,96 @@
-from fastapi import APIRouter
+from datetime import date
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["orders"])
+from fastapi import APIRouter, Query
+
+from ourela.auth.dependencies import OrdersCaller
+from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from ourela.core.records import get_own_record
+from ourela.core.search import SearchQuery
+from ourela.orders import listing, payments, service
+from ourela.orders.models import Order
+from ourela.orders.schemas import (
+    OrderCreate,
+    OrderListItem,
+    OrderResponse,
+    OrderUpdate,
+    PaymentCreate,
+)
+
+router = APIRouter(prefix="/orders", tags=["orders"])
+
+
+@router.get("", response_model=Page[OrderListItem])
+async def list_orders(
+    session: ReadSession,
+    caller: OrdersCaller,
+    status: Annotated[listing.StatusFilter, Query()] = None,
+    due_from: Annotated[date | None, Query(alias="dueFrom")] = None,
+    due_to: Annotated[date | None, Query(alias="dueTo")] = None,
+    q: SearchQuery = "",
+    cursor: Cursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> Row:
+    return await listing.list_orders(
+        session,
+        caller,
+        status=status,
+        due_from=due_from,
+        due_to=due_to,
+        query=q,
+        cursor=cursor,
+        limit=limit,
+    )
+
+
+@router.get("/counts")
+async def count_orders(session: ReadSession, caller: OrdersCaller) -> listing.OrderCounts:
+    return await listing.count_orders(session, caller)
+
+
+@router.post("", status_code=201)
+async def create_order(
+    session: WriteSession, caller: OrdersCaller, body: OrderCreate
+) -> OrderResponse:
+    order = await service.create_order(session, caller, body)
+    return await service.build_order_response(session, order)
+
+
+@router.get("/{order_id}")
+async def get_order(session: ReadSession, caller: OrdersCaller, order_id: UUID) -> OrderResponse:
+    order = await get_own_record(session, Order, member_id=caller.id, record_id=order_id)
+    return await service.build_order_response(session, order)
+
+
+@router.patch("/{order_id}")
+async def update_order(
+    session: WriteSession, caller: OrdersCaller, order_id: UUID, body: OrderUpdate
+) -> OrderResponse:
+    order = await service.lock_order(session, caller, order_id)
+    await service.update_order(session, caller, order, body)
+    return await service.build_order_response(session, order)
+
+
+@router.delete("/{order_id}", status_code=204)
+async def delete_order(session: WriteSession, caller: OrdersCaller, order_id: UUID) -> None:
+    await service.delete_order(session, await service.lock_order(session, caller, order_id))
+
+
+@router.post("/{order_id}/payments", status_code=201)
+async def record_payment(
+    session: WriteSession, caller: OrdersCaller, order_id: UUID, body: PaymentCreate
+) -> OrderResponse:
+    order = await service.lock_order(session, caller, order_id)
+    await payments.record_payment(session, caller, order, body)
+    return await service.build_order_response(session, order)
+
+
+@router.post("/{order_id}/payments/{payment_id}/void")
+async def void_payment(
+    session: WriteSession, caller: OrdersCaller, order_id: UUID, payment_id: UUID
+) -> OrderResponse:
+    order = await service.lock_order(session, caller, order_id)
+    await payments.void_payment(session, order, payment_id)
+    return await service.build_order_response(session, order)

@@ -1,0 +1,22 @@
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint
+from sqlmodel import SQLModel
+
+from ourela.core.columns import owner_field, upload_field
+
+
+class Atelier(SQLModel, table=True):
+    """What a client sees of a member. A member without a row has the defaults."""
+
+    __tablename__ = "ateliers"
+    __table_args__ = (CheckConstraint("default_validity_days BETWEEN 1 AND 365", name="validity"),)
+
+    member_id: UUID = owner_field(primary_key=True)
+    # None stands for the member's display name.
+    name: str | None = None
+    logo_id: UUID | None = upload_field()
+    contact: str | None = None
+    payment_instructions: str | None = None
+    default_notes: str | None = None
+    default_validity_days: int = 14

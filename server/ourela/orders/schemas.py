@@ -1,0 +1,75 @@
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from ourela.ateliers.schemas import Contact, Notes
+from ourela.core.schemas import (
+    ApiModel,
+    BlankAsNone,
+    CalendarDate,
+    Money,
+    MoneyText,
+    Name,
+    RequestModel,
+    patch_field,
+)
+from ourela.orders.models import OrderStatus
+from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
+
+OrderLines = Annotated[list[LineInput], Field(min_length=1, max_length=MAX_LINE_COUNT)]
+
+
+class OrderCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    client_name: Name
+    client_contact: Contact = None
+    items: OrderLines
+    discount: Money = Decimal(0)
+    due_date: CalendarDate
+    notes: Notes = None
+    is_delivered_and_paid: bool = False
+
+
+class OrderUpdate(RequestModel):
+    client_name: Name = patch_field()
+    client_contact: Contact = None
+    items: OrderLines = patch_field()
+    discount: Money = patch_field()
+    due_date: CalendarDate = patch_field()
+    notes: Notes = None
+    status: OrderStatus = patch_field()
+
+
+class PaymentCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    amount: Annotated[Money, Field(gt=0)]
+    paid_on: CalendarDate | None = Field(default=None, description="Defaults to today.")
+    note: Annotated[str | None, Field(max_length=200), BlankAsNone] = None
+
+
+class PaymentResponse(ApiModel):
+    id: UUID
+    order_id: UUID
+    amount: MoneyText
+    paid_on: date
+    paid_at: datetime
+    note: str | None
+    voided_at: datetime | None
+
+
+class OrderListItem(SaleListItem):
+    quote_id: UUID | None
+    status: OrderStatus
+    due_date: date
+    paid: MoneyText
+
+
+class OrderResponse(OrderListItem, SaleDetails):
+    quote_number: int | None
+    deposit: MoneyText | None
+    balance: MoneyText
+    items: list[LineResponse]
+    payments: list[PaymentResponse]

@@ -1,0 +1,89 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends
+
+from ourela.auth.dependencies import QuotesCaller
+from ourela.core.database import WriteSession
+from ourela.orders.schemas import OrderResponse
+from ourela.orders.service import build_order_response
+from ourela.quotes import links, service, transitions
+from ourela.quotes.models import Quote
+from ourela.quotes.schemas import QuoteAcceptance, QuoteCopy, QuoteExtension, QuoteResponse
+
+router = APIRouter(prefix="/quotes/{quote_id}")
+
+
+async def _lock_quote(session: WriteSession, caller: QuotesCaller, quote_id: UUID) -> Quote:
+    return await service.lock_quote(session, caller, quote_id)
+
+
+LockedQuote = Annotated[Quote, Depends(_lock_quote)]
+
+
+@router.post("/send")
+async def send_quote(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote
+) -> QuoteResponse:
+    await transitions.send_quote(session, quote, caller.today)
+    return await service.build_quote_response(session, caller, quote)
+
+
+@router.post("/accept")
+async def accept_quote(
+    session: WriteSession,
+    caller: QuotesCaller,
+    quote: LockedQuote,
+    body: QuoteAcceptance | None = None,
+) -> OrderResponse:
+    due_date = body.due_date if body else None
+    order = await transitions.accept_quote(session, quote, caller.today, due_date)
+    return await build_order_response(session, order)
+
+
+@router.post("/reject")
+async def reject_quote(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote
+) -> QuoteResponse:
+    await transitions.reject_quote(session, quote, caller.today)
+    return await service.build_quote_response(session, caller, quote)
+
+
+@router.post("/extend")
+async def extend_quote(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote, body: QuoteExtension
+) -> QuoteResponse:
+    transitions.extend_quote(quote, caller.today, body.valid_until)
+    return await service.build_quote_response(session, caller, quote)
+
+
+@router.post("/duplicate", status_code=201)
+async def duplicate_quote(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote, body: QuoteCopy | None = None
+) -> QuoteResponse:
+    draft = await service.duplicate_quote(session, caller, quote, body or QuoteCopy())
+    return await service.build_quote_response(session, caller, draft)
+
+
+@router.post("/revise", status_code=201)
+async def revise_quote(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote, body: QuoteCopy | None = None
+) -> QuoteResponse:
+    draft = await service.revise_quote(session, caller, quote, body or QuoteCopy())
+    return await service.build_quote_response(session, caller, draft)
+
+
+@router.post("/link")
+async def create_client_link(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote
+) -> QuoteResponse:
+    links.create_link(quote, caller.today)
+    return await service.build_quote_response(session, caller, quote)
+
+
+@router.delete("/link")
+async def revoke_client_link(
+    session: WriteSession, caller: QuotesCaller, quote: LockedQuote
+) -> QuoteResponse:
+    quote.link_token = None
+    return await service.build_quote_response(session, caller, quote)

@@ -1,0 +1,75 @@
+from datetime import date, datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index, UniqueConstraint
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import MONEY, PERCENTAGE, enum_field, owner_field
+from ourela.sales.columns import Line, Sale, build_line_constraint, build_sale_constraints
+from ourela.sales.totals import calculate_percentage
+
+
+class QuoteStatus(StrEnum):
+    DRAFT = "draft"
+    SENT = "sent"
+    ACCEPTED = "accepted"
+    REJECTED = "rejected"
+    # Never stored: `status.py` derives it from SENT and `valid_until`.
+    EXPIRED = "expired"
+
+
+class Quote(Sale, table=True):
+    __tablename__ = "quotes"
+    __table_args__ = (
+        *build_sale_constraints("quotes"),
+        CheckConstraint("status <> 'expired'", name="status"),
+        CheckConstraint("deposit_pct BETWEEN 0 AND 100", name="deposit"),
+        UniqueConstraint("member_id", "number"),
+        Index(None, "member_id", "status", "number"),
+        Index(None, "member_id", "status", "valid_until", "number"),
+    )
+
+    number: int
+    status: QuoteStatus = enum_field(QuoteStatus, default=QuoteStatus.DRAFT)
+    valid_until: date
+    delivery_date: date | None = None
+    deposit_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
+    link_token: str | None = Field(default=None, unique=True)
+    sent_at: datetime | None = None
+    opened_at: datetime | None = None
+    answered_at: datetime | None = None
+    is_answered_by_client: bool = False
+
+    @property
+    def deposit(self) -> Decimal | None:
+        return calculate_percentage(self.total, self.deposit_pct) if self.deposit_pct else None
+
+
+class QuoteItem(Line, table=True):
+    __tablename__ = "quote_items"
+    __table_args__ = (build_line_constraint(),)
+
+    quote_id: UUID = Field(foreign_key="quotes.id", ondelete="CASCADE", index=True)
+    product_id: UUID | None = Field(
+        default=None, foreign_key="products.id", ondelete="SET NULL", index=True
+    )
+    # Snapshots of the product, which outlive it. None on a free-text line.
+    unit_cost: Decimal | None = Field(default=None, sa_type=MONEY)
+    fee_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
+
+
+class QuoteCounter(SQLModel, table=True):
+    """How many quotes a member has ever created, sent, accepted and rejected.
+
+    `created_count` is the last quote number. The others spare the tabs a scan of the history.
+    """
+
+    __tablename__ = "quote_counters"
+
+    member_id: UUID = owner_field(primary_key=True)
+    created_count: int = 0
+    sent_count: int = 0
+    accepted_count: int = 0
+    rejected_count: int = 0

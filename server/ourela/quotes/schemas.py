@@ -1,0 +1,77 @@
+from datetime import date, datetime
+from decimal import Decimal
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from ourela.ateliers.schemas import Contact, Notes
+from ourela.core.schemas import (
+    CalendarDate,
+    DecimalText,
+    Money,
+    MoneyText,
+    Percentage,
+    RequestModel,
+    patch_field,
+)
+from ourela.quotes.models import QuoteStatus
+from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
+
+
+class QuoteLineInput(LineInput):
+    product_id: UUID | None = None
+
+
+class QuoteUpdate(RequestModel):
+    client_name: Annotated[str, Field(max_length=80)] = ""
+    client_contact: Contact = None
+    items: Annotated[list[QuoteLineInput], Field(max_length=MAX_LINE_COUNT)] = []
+    discount: Money = Decimal(0)
+    deposit_pct: Annotated[Percentage, Field(le=100)] | None = None
+    delivery_date: CalendarDate | None = None
+    valid_until: CalendarDate = patch_field()
+    notes: Notes = None
+
+
+class QuoteCreate(QuoteUpdate):
+    """`validUntil` and `notes`, when omitted, take the atelier's defaults."""
+
+    id: UUID = Field(default_factory=uuid4)
+
+
+class QuoteCopy(RequestModel):
+    id: UUID = Field(default_factory=uuid4, description="The id of the new draft.")
+
+
+class QuoteExtension(RequestModel):
+    valid_until: CalendarDate
+
+
+class QuoteAcceptance(RequestModel):
+    due_date: CalendarDate | None = None
+
+
+class QuoteLineResponse(LineResponse):
+    product_id: UUID | None
+    unit_cost: MoneyText | None
+    fee_pct: DecimalText | None
+
+
+class QuoteListItem(SaleListItem):
+    number: int
+    status: QuoteStatus
+    valid_until: date
+    opened_at: datetime | None
+
+
+class QuoteResponse(QuoteListItem, SaleDetails):
+    deposit_pct: DecimalText | None
+    deposit: MoneyText | None
+    delivery_date: date | None
+    sent_at: datetime | None
+    answered_at: datetime | None
+    is_answered_by_client: bool
+    client_url: str | None
+    order_id: UUID | None
+    items: list[QuoteLineResponse]

@@ -1,0 +1,74 @@
+"""Base classes of the quote and order tables."""
+
+from datetime import datetime
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import (
+    MONEY,
+    QUANTITY,
+    id_field,
+    owner_field,
+    search_text_field,
+    timestamp_field,
+    upload_field,
+)
+from ourela.sales.totals import calculate_line_amount
+from ourela.uploads.urls import build_upload_url
+
+
+class Sale(SQLModel):
+    id: UUID = id_field()
+    member_id: UUID = owner_field()
+    client_name: str
+    client_contact: str | None = None
+    notes: str | None = None
+    currency: str
+    discount: Decimal = Field(default=Decimal(0), sa_type=MONEY)
+    request_digest: str = ""
+    created_at: datetime = timestamp_field()
+    # Written by `refresh_sale`, so that a list reads one table.
+    subtotal: Decimal = Field(default=Decimal(0), sa_type=MONEY)
+    total: Decimal = Field(default=Decimal(0), sa_type=MONEY)
+    first_item_description: str | None = None
+    item_count: int = 0
+    search_text: str = search_text_field()
+    client_search_text: str = search_text_field()
+
+
+class Line(SQLModel):
+    id: UUID = id_field()
+    position: int = 0
+    description: str = ""
+    qty: Decimal = Field(default=Decimal(1), sa_type=QUANTITY)
+    unit_price: Decimal = Field(default=Decimal(0), sa_type=MONEY)
+    photo_id: UUID | None = upload_field()
+
+    @property
+    def amount(self) -> Decimal:
+        return calculate_line_amount(self)
+
+    @property
+    def photo_url(self) -> str | None:
+        return build_upload_url(self.photo_id)
+
+
+def build_sale_constraints(table_name: str) -> tuple[Any, ...]:
+    return (
+        CheckConstraint("discount >= 0 AND total >= 0 AND total = subtotal - discount", "total"),
+        Index(None, "member_id", "created_at"),
+        Index(
+            f"ix_{table_name}_search_text",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
+
+
+def build_line_constraint() -> CheckConstraint:
+    return CheckConstraint("qty > 0 AND unit_price >= 0", name="amount")

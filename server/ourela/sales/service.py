@@ -1,0 +1,83 @@
+from collections.abc import Callable, Sequence
+from typing import TypeVar
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.errors import RuleError
+from ourela.core.money import format_money
+from ourela.core.schemas import MONEY_LIMIT
+from ourela.core.search import normalize_search_text
+from ourela.sales.columns import Line, Sale
+from ourela.sales.schemas import LineInput
+from ourela.sales.totals import calculate_subtotal
+
+LineT = TypeVar("LineT", bound=Line)
+LineInputT = TypeVar("LineInputT", bound=LineInput)
+
+
+def format_quote_number(number: int) -> str:
+    return f"#{number:04}"
+
+
+async def load_lines(session: AsyncSession, model: type[LineT], **parent: object) -> list[LineT]:
+    """Return the lines whose foreign key equals `parent`, such as `quote_id=…`, in order."""
+    statement = select(model).filter_by(**parent).order_by(col(model.position))
+    return list(await session.exec(statement))
+
+
+async def merge_lines(
+    session: AsyncSession,
+    stored_lines: Sequence[LineT],
+    inputs: Sequence[LineInputT],
+    create_line: Callable[[LineInputT], LineT],
+) -> list[LineT]:
+    """Return one line for each of `inputs`, and delete the `stored_lines` that none names."""
+    unused_lines = {line.id: line for line in stored_lines}
+    lines = []
+    for position, line_input in enumerate(inputs):
+        stored = unused_lines.pop(line_input.id, None) if line_input.id else None
+        line = stored or create_line(line_input)
+        line.position = position
+        line.sqlmodel_update(
+            line_input.model_dump(include={"description", "qty", "unit_price"}, by_alias=False)
+        )
+        lines.append(line)
+    for line in unused_lines.values():
+        await session.delete(line)
+    return lines
+
+
+def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
+    """Check the totals of `sale`, and write the columns that derive from `lines`."""
+    subtotal = calculate_subtotal(lines)
+    if subtotal >= MONEY_LIMIT:
+        message = f"The items must add up to less than {MONEY_LIMIT:,}."
+        raise RuleError("total_too_large", message, field="items", subtotal=subtotal)
+    if sale.discount > subtotal:
+        limit = format_money(subtotal, sale.currency, locale)
+        raise RuleError(
+            "discount_too_large",
+            f"The discount can’t be more than the subtotal of {limit}.",
+            field="discount",
+            discount=sale.discount,
+            subtotal=subtotal,
+        )
+    sale.subtotal = subtotal
+    sale.total = subtotal - sale.discount
+    sale.first_item_description = lines[0].description if lines else None
+    sale.item_count = len(lines)
+    sale.client_search_text = normalize_search_text(sale.client_name, sale.client_contact)
+    sale.search_text = normalize_search_text(
+        sale.client_search_text,
+        format_quote_number(number) if number else None,
+        *(line.description for line in lines),
+    )
+
+
+async def store_sale(session: AsyncSession, sale: Sale, lines: Sequence[Line]) -> None:
+    session.add(sale)
+    # The lines refer to `sale`, and without a relationship the ORM does not order the inserts.
+    await session.flush()
+    session.add_all(lines)
+    await session.flush()
