@@ -18,6 +18,8 @@ from ourela.core.settings import get_settings
 from ourela.mail.tasks import delete_undelivered_mail, deliver_pending_mail
 from ourela.mail.transport import SendMail, create_smtp_sender
 from ourela.notifications.tasks import delete_old_notifications, mail_unread_notifications
+from ourela.orders.tasks import remind_of_due_orders
+from ourela.quotes.tasks import remind_of_expiring_quotes
 from ourela.uploads.tasks import delete_orphaned_files, delete_unreferenced_uploads
 
 Job = Callable[[], Awaitable[None]]
@@ -35,6 +37,8 @@ async def delete_expired_rows() -> None:
 # Every job finds its work in PostgreSQL and is idempotent, so a missed run loses nothing.
 SCHEDULE: dict[Job, timedelta] = {
     mail_unread_notifications: timedelta(minutes=1),
+    remind_of_due_orders: timedelta(hours=1),
+    remind_of_expiring_quotes: timedelta(hours=1),
     delete_expired_rows: timedelta(hours=1),
     delete_unreferenced_uploads: timedelta(hours=1),
     delete_orphaned_files: timedelta(days=1),

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -29,7 +30,7 @@ async def update_atelier(session: AsyncSession, *, member_id: UUID, body: Atelie
         await get_own_upload(
             session, member_id=member_id, upload_id=body.logo_id, require_image=True
         )
-    changes = body.get_changes() | {"member_id": member_id}
+    changes: dict[str, Any] = body.get_changes() | {"member_id": member_id}
     await session.exec(
         insert(Atelier)
         .values(Atelier(**changes).model_dump())

@@ -26,7 +26,7 @@ class QuoteLineInput(LineInput):
 class QuoteUpdate(RequestModel):
     client_name: Annotated[str, Field(max_length=80)] = ""
     client_contact: Contact = None
-    items: Annotated[list[QuoteLineInput], Field(max_length=MAX_LINE_COUNT)] = []
+    items: list[QuoteLineInput] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
     discount: Money = Decimal(0)
     deposit_pct: Annotated[Percentage, Field(le=100)] | None = None
     delivery_date: CalendarDate | None = None

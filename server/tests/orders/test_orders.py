@@ -1,0 +1,124 @@
+from itertools import product
+from uuid import uuid4
+
+import pytest
+
+from ourela.plans.models import Module
+from tests.support.members import create_member
+from tests.support.sales import (
+    build_line,
+    create_order,
+    create_quote,
+    get_date,
+    get_order,
+    get_quote,
+    list_client_names,
+    patch_order,
+    post_order,
+    post_payment,
+)
+
+ALLOWED_CHANGES = {
+    "received": {"in_production", "cancelled"},
+    "in_production": {"ready", "cancelled"},
+    "ready": {"delivered", "cancelled"},
+    "delivered": set(),
+    "cancelled": set(),
+}
+
+
+@pytest.mark.parametrize(("current", "requested"), list(product(ALLOWED_CHANGES, repeat=2)))
+def test_status_change_follows_state_machine(member, current, requested):
+    order = create_order(member, current)
+    is_allowed = requested == current or requested in ALLOWED_CHANGES[current]
+
+    response = patch_order(member, order, status=requested)
+
+    assert response.status_code == (200 if is_allowed else 422)
+    assert get_order(member, order)["status"] == (requested if is_allowed else current)
+
+
+def test_market_sale_is_created_delivered_and_paid(member):
+    order = post_order(member, isDeliveredAndPaid=True, dueDate=get_date(-1)).json()
+
+    assert (order["status"], order["balance"]) == ("delivered", "0.00")
+    assert [payment["paidOn"] for payment in order["payments"]] == [get_date(-1)]
+
+
+def test_repeated_create_stores_one_order(member):
+    order_id = str(uuid4())
+    post_order(member, id=order_id, isDeliveredAndPaid=True)
+
+    repeated = post_order(member, id=order_id, isDeliveredAndPaid=True).json()
+
+    assert len(repeated["payments"]) == 1
+    assert list_client_names(member, "/orders") == ["Helena"]
+
+
+def test_editing_items_leaves_quote_unchanged(member):
+    quote = create_quote(member, "accepted")
+    order = get_order(member, {"id": quote["orderId"]})
+
+    edited = patch_order(member, order, items=[*order["items"], build_line("35")]).json()
+
+    assert edited["total"] == "135.00"
+    assert get_quote(member, quote) == quote
+
+
+@pytest.mark.parametrize(
+    ("price", "expected_code"), [("150", None), ("149.99", "total_below_paid")]
+)
+def test_total_stays_at_or_above_paid(member, price, expected_code):
+    order = create_order(member)
+    post_payment(member, order, "150")
+
+    assert patch_order(member, order, items=[build_line(price)]).json().get("code") == expected_code
+
+
+@pytest.mark.parametrize("status", ["delivered", "cancelled"])
+def test_items_of_final_order_cannot_change(member, status):
+    response = patch_order(member, create_order(member, status), items=[build_line()])
+
+    assert response.json()["code"] == "invalid_status"
+
+
+@pytest.mark.parametrize(
+    "fields", [{"items": []}, {"dueDate": None}, {"clientName": " "}, {"status": "lost"}], ids=str
+)
+def test_invalid_update_is_reported_at_its_field(member, fields):
+    response = patch_order(member, create_order(member), **fields)
+
+    assert response.json()["fields"].keys() == fields.keys()
+
+
+def test_order_without_quote_or_payment_can_be_deleted(member):
+    member.delete(f"/orders/{create_order(member)['id']}")
+
+    assert list_client_names(member, "/orders") == []
+
+
+def test_order_with_payment_cannot_be_deleted(member):
+    order = create_order(member, isDeliveredAndPaid=True)
+
+    assert member.delete(f"/orders/{order['id']}").json()["code"] == "order_not_deletable"
+
+
+def test_order_from_quote_cannot_be_deleted(member):
+    order_id = create_quote(member, "accepted")["orderId"]
+
+    assert member.delete(f"/orders/{order_id}").json()["code"] == "order_not_deletable"
+
+
+@pytest.mark.parametrize(
+    ("method", "suffix"), [("GET", ""), ("PATCH", ""), ("DELETE", ""), ("POST", "/payments")]
+)
+def test_another_members_order_is_not_found(member, other_member, method, suffix):
+    path = f"/orders/{create_order(member)['id']}{suffix}"
+
+    assert other_member.request(method, path, json={"amount": "1"}).status_code == 404
+
+
+def test_orders_need_orders_module(client, database):
+    member = create_member(client, database, modules=[Module.QUOTES])
+
+    assert member.get("/orders").json()["code"] == "module_locked"

@@ -1,0 +1,79 @@
+import pytest
+
+from ourela.quotes.summary import get_summary
+from tests.support.members import update_member
+from tests.support.sales import (
+    build_line,
+    create_order,
+    create_quote,
+    create_quote_in_status,
+    get_date,
+    list_client_names,
+    load_summary,
+)
+
+STATUSES = ["draft", "sent", "accepted", "rejected", "expired"]
+
+
+@pytest.fixture
+def quotes_in_each_status(member, database):
+    for status in STATUSES:
+        create_quote_in_status(member, database, status, clientName=status)
+
+
+@pytest.mark.parametrize("status", STATUSES)
+def test_tab_lists_only_its_status(member, quotes_in_each_status, status):
+    assert list_client_names(member, "/quotes", status=status) == [status]
+
+
+def test_counts_match_tabs(member, quotes_in_each_status):
+    expected_counts = dict.fromkeys(STATUSES, 1) | {"openTotal": "200.00", "sentTotal": "100.00"}
+
+    assert member.get("/quotes/counts").json() == expected_counts
+
+
+def test_list_and_counts_exclude_other_members(other_member, quotes_in_each_status):
+    assert list_client_names(other_member, "/quotes") == []
+    assert list_client_names(other_member, "/clients") == []
+    assert other_member.get("/quotes/counts").json()["sent"] == 0
+
+
+def test_sent_tab_pages_by_nearest_expiry(member):
+    for days in (9, 1, 5):
+        create_quote(member, "sent", clientName=str(days), validUntil=get_date(days))
+
+    cursor = member.get("/quotes?status=sent&limit=2").json()["nextCursor"]
+
+    assert list_client_names(member, "/quotes", status="sent", cursor=cursor) == ["9"]
+
+
+@pytest.mark.parametrize("query", ["estudio", "ALGODÃO", "%", "#0002"])
+def test_search_finds_client_line_and_number(member, query):
+    create_quote(member)
+    create_quote(member, clientName="Estúdio Sol", items=[build_line(description="Algodão 100%")])
+
+    assert list_client_names(member, "/quotes", q=query) == ["Estúdio Sol"]
+
+
+def test_summary_totals_only_current_currency(member, database, run_async):
+    create_quote(member, "sent")
+    update_member(database, member, currency="EUR")
+    create_quote(member, items=[build_line("30")])
+
+    summary = load_summary(run_async, member, get_summary)
+
+    assert (summary.open_count, summary.open_total, summary.has_sent_quote) == (2, 30, True)
+
+
+def test_summary_of_new_member_has_no_sent_quote(member, run_async):
+    assert not load_summary(run_async, member, get_summary).has_sent_quote
+
+
+def test_clients_are_suggested_once_with_latest_contact(member):
+    create_quote(member, clientName="Helena", clientContact="old@example.com")
+    create_order(member, clientName="Helena", clientContact="new@example.com")
+    create_order(member, clientName="Rita", items=[build_line(description="Helena’s pattern")])
+
+    suggestions = member.get("/clients?q=hel").json()["items"]
+
+    assert suggestions == [{"clientName": "Helena", "clientContact": "new@example.com"}]

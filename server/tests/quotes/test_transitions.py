@@ -1,0 +1,149 @@
+from datetime import UTC, datetime
+from functools import partial
+
+import pytest
+import time_machine
+
+from ourela.plans.models import Module
+from tests.support.members import create_member, update_member
+from tests.support.sales import (
+    backdate_validity,
+    create_quote,
+    create_quote_in_status,
+    get_date,
+    get_quote,
+    list_client_names,
+    run_concurrently,
+)
+
+STATUSES = ["draft", "sent", "expired", "accepted", "rejected"]
+# For each request, the status that it leaves a quote in. Every other pair is refused.
+ALLOWED_ACTIONS = {
+    ("PATCH", ""): {"draft": "draft"},
+    ("DELETE", ""): {"draft": None},
+    ("POST", "/send"): {"draft": "sent"},
+    ("POST", "/accept"): {"sent": "accepted", "accepted": "accepted"},
+    ("POST", "/reject"): {"sent": "rejected"},
+    ("POST", "/extend"): {"sent": "sent", "expired": "sent"},
+    ("POST", "/revise"): {"sent": "sent", "expired": "expired"},
+    ("POST", "/link"): {"sent": "sent"},
+    ("POST", "/duplicate"): {status: status for status in STATUSES},
+}
+ALL_REQUESTS = [*ALLOWED_ACTIONS, ("GET", ""), ("GET", "/document"), ("DELETE", "/link")]
+
+
+def send_request(member, quote, method, suffix):
+    body = {"validUntil": get_date(30)}
+    return member.request(method, f"/quotes/{quote['id']}{suffix}", json=body)
+
+
+@pytest.mark.parametrize("status", STATUSES)
+@pytest.mark.parametrize(("method", "suffix"), ALLOWED_ACTIONS)
+def test_action_follows_state_machine(member, database, method, suffix, status):
+    quote = create_quote_in_status(member, database, status)
+    outcomes = ALLOWED_ACTIONS[method, suffix]
+
+    response = send_request(member, quote, method, suffix)
+
+    assert response.is_success if status in outcomes else response.status_code == 422
+    stored_status = member.get(f"/quotes/{quote['id']}").json().get("status")
+    assert stored_status == outcomes.get(status, status)
+
+
+@pytest.mark.parametrize(("method", "suffix"), ALL_REQUESTS)
+def test_another_members_quote_is_not_found(member, other_member, method, suffix):
+    quote = create_quote(member, "sent")
+
+    assert send_request(other_member, quote, method, suffix).status_code == 404
+
+
+@pytest.mark.parametrize(("method", "suffix"), ALL_REQUESTS)
+def test_request_needs_quotes_module(client, database, member, method, suffix):
+    locked_member = create_member(client, database, modules=[Module.ORDERS])
+
+    response = send_request(locked_member, create_quote(member), method, suffix)
+
+    assert response.json()["code"] == "module_locked"
+
+
+@pytest.mark.parametrize(
+    "fields", [{"clientName": ""}, {"items": []}, {"validUntil": "2020-01-01"}], ids=str
+)
+def test_send_names_the_missing_field(member, fields):
+    quote = create_quote(member, **fields)
+
+    assert member.post(f"/quotes/{quote['id']}/send").json()["fields"].keys() == fields.keys()
+
+
+def test_accept_copies_quote_to_received_order(member):
+    fields = {"clientContact": "555 0100", "notes": "Ivory", "discount": "10", "depositPct": "50"}
+    quote = create_quote(member, "sent", **fields)
+
+    order = member.post(f"/quotes/{quote['id']}/accept").json()
+
+    assert (order["status"], order["total"], order["deposit"]) == ("received", "90.00", "45.00")
+    assert (order["clientContact"], order["notes"]) == ("555 0100", "Ivory")
+    assert [item["description"] for item in order["items"]] == ["Linen apron"]
+
+
+@pytest.mark.parametrize(
+    ("delivery_days", "due_days", "expected_days"), [(None, None, 14), (20, None, 20), (20, 5, 5)]
+)
+def test_accept_chooses_due_date(member, delivery_days, due_days, expected_days):
+    quote = create_quote(member, "sent", deliveryDate=delivery_days and get_date(delivery_days))
+    body = due_days and {"dueDate": get_date(due_days)}
+
+    order = member.post(f"/quotes/{quote['id']}/accept", json=body).json()
+
+    assert order["dueDate"] == get_date(expected_days)
+
+
+def test_concurrent_accepts_return_the_same_order(member):
+    quote = create_quote(member, "sent")
+
+    responses = run_concurrently(*[partial(member.post, f"/quotes/{quote['id']}/accept")] * 5)
+
+    assert len({response.json()["id"] for response in responses}) == 1
+    assert len(list_client_names(member, "/orders")) == 1
+
+
+def test_accept_without_orders_module_creates_order(client, database):
+    member = create_member(client, database, modules=[Module.QUOTES])
+
+    assert create_quote(member, "accepted")["orderId"] is not None
+
+
+@pytest.mark.parametrize(
+    ("now", "expected_status_code", "expected_status"),
+    [("2027-03-11T02:59Z", 200, "accepted"), ("2027-03-11T03:00Z", 422, "expired")],
+)
+def test_quote_is_valid_until_local_midnight(
+    member, database, now, expected_status_code, expected_status
+):
+    update_member(database, member, time_zone="America/Sao_Paulo")
+    with time_machine.travel(datetime(2027, 3, 1, tzinfo=UTC)) as traveller:
+        quote = create_quote(member, "sent", validUntil="2027-03-10")
+        traveller.move_to(datetime.fromisoformat(now))
+
+        response = member.post(f"/quotes/{quote['id']}/accept")
+
+        assert response.status_code == expected_status_code
+        assert get_quote(member, quote)["status"] == expected_status
+
+
+@pytest.mark.parametrize("status", ["draft", "sent", "accepted", "rejected"])
+def test_only_sent_quote_expires(member, database, status):
+    quote = create_quote(member, status)
+    backdate_validity(database, quote)
+    expected_status = "expired" if status == "sent" else status
+
+    assert get_quote(member, quote)["status"] == expected_status
+    assert member.get("/quotes").json()["items"][0]["status"] == expected_status
+
+
+def test_extend_rejects_earlier_date(member):
+    quote = create_quote(member, "sent")
+
+    response = member.post(f"/quotes/{quote['id']}/extend", json={"validUntil": get_date(1)})
+
+    assert "validUntil" in response.json()["fields"]
