@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Iterable
 from typing import Annotated
 
 from pydantic import AfterValidator, Field
@@ -21,6 +22,16 @@ def normalize_name(text: str) -> str:
 def build_name_key(name: str) -> str:
     """Return the form in which two supply names are compared."""
     return normalize_name(name).casefold()
+
+
+def index_spellings(names: Iterable[str | None]) -> dict[str, str]:
+    """Map the key of each of `names` to its spelling."""
+    return {build_name_key(name): name for name in names if name}
+
+
+def resolve_spelling(name: str | None, spellings: dict[str, str]) -> str | None:
+    """Return the spelling of `name` in `spellings`, to which a new name is added."""
+    return name and spellings.setdefault(build_name_key(name), name)
 
 
 def _validate_optional_name(text: str | None) -> str | None:

@@ -14,6 +14,7 @@ from ourela.products.models import Product, ProductSupply
 from ourela.products.repricing import lock_pricing, reprice_products
 from ourela.supplies.changes import EDITABLE_FIELDS, PURCHASE_FIELDS, SupplyChange, build_change
 from ourela.supplies.models import Supply, SupplyPrice
+from ourela.supplies.names import index_spellings, resolve_spelling
 from ourela.supplies.schemas import SupplyCreate, SupplyUpdate
 
 MAX_NAMED_PRODUCTS = 5
@@ -43,16 +44,15 @@ async def save_changes(session: AsyncSession, changes: Iterable[SupplyChange]) -
         await reprice_products(session, supply_ids)
 
 
-async def _save_with_unique_name(session: AsyncSession, change: SupplyChange) -> None:
+async def _save_form(session: AsyncSession, change: SupplyChange) -> None:
     supply = change.current
-    statement = select(Supply.name).where(
-        Supply.member_id == supply["member_id"],
-        Supply.name_key == supply["name_key"],
-        Supply.id != supply["id"],
-    )
+    is_sibling = (Supply.member_id == supply["member_id"], Supply.id != supply["id"])
+    statement = select(Supply.name).where(*is_sibling, Supply.name_key == supply["name_key"])
     if existing_name := (await session.exec(statement)).first():
         message = f"You already have a supply called {existing_name}."
         raise RuleError("name_taken", message, field="name", supply_id=supply["id"])
+    categories = await session.exec(select(Supply.category).where(*is_sibling).distinct())
+    supply["category"] = resolve_spelling(supply["category"], index_spellings(categories))
     await save_changes(session, [change])
 
 
@@ -82,7 +82,7 @@ async def create_supply(session: AsyncSession, *, member_id: UUID, body: SupplyC
         return
     values = dict(body) | {"request_digest": digest}
     change = build_change(None, values, member_id=member_id, is_in_use=False)
-    await _save_with_unique_name(session, change)
+    await _save_form(session, change)
 
 
 async def update_supply(
@@ -93,7 +93,7 @@ async def update_supply(
     change = build_change(
         supply.model_dump(), body.get_changes(), member_id=member_id, is_in_use=is_in_use
     )
-    await _save_with_unique_name(session, change)
+    await _save_form(session, change)
 
 
 async def delete_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> None:

@@ -115,3 +115,17 @@ def test_import_saves_10000_rows(member):
     post_import(member, HEADER + "".join(f"Supply {index},m,1,9,\n" for index in range(10_000)))
 
     assert member.get("/supplies/categories").json()["supplyCount"] == 10_000
+
+
+def test_category_in_another_case_joins_the_existing_one(member):
+    create_supply(member, category="Fabric")
+
+    post_import(member, HEADER + "Silk,m,1,9,FABRIC")
+
+    assert list_names(member, "/supplies", category="Fabric") == ["Linen", "Silk"]
+
+
+def test_row_with_only_an_ignored_cell_is_skipped(member):
+    content = "Name,Unit,Quantity,Price,Notes\nSilk,m,1,9,\n,,,,Order more in May"
+
+    assert list_reasons(post_import(member, content)) == []

@@ -107,3 +107,9 @@ def test_plan_without_pricing_is_refused(client, database, path):
     member = create_member(client, database, modules=[])
 
     assert member.get(path).json()["code"] == "module_locked"
+
+
+def test_category_in_another_case_joins_the_existing_one(member):
+    create_supply(member, category="Fabric")
+
+    assert create_supply(member, name="Silk", category="fabric")["category"] == "Fabric"

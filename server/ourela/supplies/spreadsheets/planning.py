@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_snake
 from ourela.core.database import Row
 from ourela.core.errors import RuleError
 from ourela.supplies.changes import EDITABLE_FIELDS, PURCHASE_FIELDS, SupplyChange, build_change
-from ourela.supplies.names import MAX_NAME_LENGTH, build_name_key
+from ourela.supplies.names import MAX_NAME_LENGTH, build_name_key, resolve_spelling
 from ourela.supplies.spreadsheets.rows import parse_row, read_text, resolve_decimal_mark
 from ourela.supplies.spreadsheets.schemas import ImportReport, RowStatus
 from ourela.supplies.spreadsheets.table import Table
@@ -22,6 +22,7 @@ class ExistingSupplies:
     member_id: UUID
     by_name_key: dict[str, Row]
     used_ids: set[UUID]
+    category_spellings: dict[str, str]
 
 
 def _build_row_change(values: dict[str, Any], existing: ExistingSupplies) -> SupplyChange:
@@ -32,6 +33,8 @@ def _build_row_change(values: dict[str, Any], existing: ExistingSupplies) -> Sup
     elif missing := [field for field in PURCHASE_FIELDS if field not in values]:
         message = "The file has no such column, and a new supply needs it."
         raise RuleError("column_missing", message, field=missing[0])
+    if category := values.get("category"):
+        values = values | {"category": resolve_spelling(category, existing.category_spellings)}
     is_in_use = previous is not None and previous["id"] in existing.used_ids
     return build_change(previous, values, member_id=existing.member_id, is_in_use=is_in_use)
 

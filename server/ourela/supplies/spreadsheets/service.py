@@ -15,6 +15,7 @@ from ourela.core.errors import RuleError
 from ourela.products.models import ProductSupply
 from ourela.products.repricing import lock_pricing
 from ourela.supplies.models import Supply
+from ourela.supplies.names import index_spellings
 from ourela.supplies.service import save_changes
 from ourela.supplies.spreadsheets.planning import ExistingSupplies, plan_import
 from ourela.supplies.spreadsheets.schemas import ImportReport
@@ -62,7 +63,10 @@ async def import_supplies(
         select(ProductSupply.supply_id).join(Supply).filter_by(member_id=member_id).distinct()
     )
     existing = ExistingSupplies(
-        member_id, {supply["name_key"]: supply for supply in supplies}, set(used_ids)
+        member_id=member_id,
+        by_name_key={supply["name_key"]: supply for supply in supplies},
+        used_ids=set(used_ids),
+        category_spellings=index_spellings(supply["category"] for supply in supplies),
     )
     changes, report = await to_thread.run_sync(plan_import, table, existing, locale_mark)
     if not dry_run:

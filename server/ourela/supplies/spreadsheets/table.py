@@ -17,7 +17,7 @@ MAX_HEADER_ROW_NUMBER = 50
 class Table:
     header: list[str]
     column_indexes: dict[str, int]
-    # The rows that are not empty, by their number in the file.
+    # The rows with a value in a known column, by their number in the file.
     rows: dict[int, list[Cell]]
 
     def get_cell(self, row_number: int, field: str) -> Cell:
@@ -50,10 +50,10 @@ def _choose_column(field: str, indexes: list[int], header: list[str], row_number
     raise RuleError("ambiguous_column", message, field="file", column=field, indexes=indexes)
 
 
-def _read_body(rows: Rows, first_row_number: int) -> dict[int, list[Cell]]:
+def _read_body(rows: Rows, first_row_number: int, indexes: list[int]) -> dict[int, list[Cell]]:
     body = {}
     for row_number, cells in enumerate(rows, first_row_number):
-        if any(cell != "" for cell in cells):
+        if any(cells[index] != "" for index in indexes if index < len(cells)):
             body[row_number] = cells
         if len(body) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
             message = f"That file has more than {MAX_ROW_COUNT:,} rows. Import it in parts."
@@ -86,7 +86,8 @@ def read_table(content: bytes) -> Table:
                 field: _choose_column(field, indexes, header, row_number)
                 for field, indexes in _match_columns(header).items()
             }
-            return Table(header, column_indexes, _read_body(rows, row_number + 1))
+            body = _read_body(rows, row_number + 1, list(column_indexes.values()))
+            return Table(header, column_indexes, body)
     message = (
         "We couldn’t find the headings. Use a CSV or XLSX file with a “Name” column, next to "
         f"“Unit”, “Quantity” and “Price”, in its first {MAX_HEADER_ROW_NUMBER} rows."
