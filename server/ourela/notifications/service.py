@@ -44,7 +44,7 @@ async def _select_recipients(
     return (await session.exec(statement)).all()
 
 
-def _truncate_body(body: str) -> str:
+def truncate_body(body: str) -> str:
     if len(body) <= MAX_BODY_LENGTH:
         return body
     return body[: MAX_BODY_LENGTH - 1].rstrip() + "…"
@@ -77,7 +77,7 @@ async def notify_members(
             member_id=member_id,
             category=category,
             title=title,
-            body=_truncate_body(body),
+            body=truncate_body(body),
             path=path,
             subject_id=subject_id,
             actor_id=actor_id,

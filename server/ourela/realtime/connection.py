@@ -2,7 +2,9 @@
 
 import asyncio
 from collections import deque
+from collections.abc import Awaitable, Callable
 from enum import IntEnum
+from uuid import uuid4
 
 from fastapi import WebSocket
 
@@ -31,6 +33,8 @@ def get_close_code(error: DomainError) -> CloseCode:
 
 class Connection:
     def __init__(self, websocket: WebSocket, caller: Caller) -> None:
+        self.id = uuid4()
+        self.on_close: Callable[[], Awaitable[None]] | None = None
         self.websocket = websocket
         self.caller = caller
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()

@@ -85,6 +85,8 @@ class Hub:
             has_module = event.module is None or event.module in caller.modules
             if has_module and caller.id not in event.excluded_member_ids:
                 connection.send_text(event.frame)
+        # Yield to the writers, so that every socket gets this frame before any gets the next.
+        await asyncio.sleep(0)
 
     def _get_connections(self, member_ids: Iterable[UUID] | None) -> list[Connection]:
         return [

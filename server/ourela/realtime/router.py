@@ -77,6 +77,8 @@ async def _run_socket(websocket: WebSocket, token: str) -> CloseCode:
         return await _serve_connection(connection)
     finally:
         hub.remove_connection(connection)
+        if connection.on_close:
+            await asyncio.shield(connection.on_close())
 
 
 @router.websocket("/ws")

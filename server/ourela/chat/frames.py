@@ -1,0 +1,66 @@
+"""The chat frames of the `/ws` protocol."""
+
+from typing import Annotated, Literal
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from ourela.chat.schemas import Counter, MessageResponse, MessageText, UnreadState
+from ourela.core.schemas import RequestModel, SocketFrame
+
+MAX_MENTION_COUNT = 50
+
+
+class MessageSendFrame(SocketFrame, RequestModel):
+    type: Literal["message.send"] = "message.send"
+    channel_id: UUID
+    client_message_id: Annotated[str, Field(min_length=1, max_length=64)] = Field(
+        default_factory=lambda: str(uuid4())
+    )
+    text: MessageText = None
+    mentions: list[UUID] = Field(default=[], max_length=MAX_MENTION_COUNT)
+    attachment_id: UUID | None = None
+    reply_to_id: UUID | None = None
+
+
+class ChannelReadFrame(SocketFrame, RequestModel):
+    """Moves the read marker forward to `sequence`, or to the latest message without one."""
+
+    type: Literal["channel.read"]
+    channel_id: UUID
+    sequence: Counter | None = None
+
+
+class ChannelViewFrame(SocketFrame, RequestModel):
+    """Names the channel on screen, or none. Repeat it every 25 seconds."""
+
+    type: Literal["channel.view"]
+    channel_id: UUID | None
+
+
+class MessageNewFrame(SocketFrame):
+    type: Literal["message.new"] = "message.new"
+    message: MessageResponse
+
+
+class MessageUpdatedFrame(SocketFrame):
+    """A message was edited or reacted to."""
+
+    type: Literal["message.updated"] = "message.updated"
+    message: MessageResponse
+
+
+class MessageRemovedFrame(SocketFrame):
+    type: Literal["message.removed"] = "message.removed"
+    message: MessageResponse
+
+
+class UnreadUpdateFrame(SocketFrame, UnreadState):
+    type: Literal["unread.update"] = "unread.update"
+    channel_id: UUID
+
+
+class ChannelsChangedFrame(SocketFrame):
+    """A channel, a setting or the member's mute changed: reload the channels and catch up."""
+
+    type: Literal["channels.changed"] = "channels.changed"

@@ -1,0 +1,96 @@
+"""SQL expressions that build the response schemas as JSON.
+
+PostgreSQL serializes a history page several times faster than Python can load and dump its rows.
+"""
+
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import JSON, ColumnElement, literal_column
+from sqlalchemy.orm import aliased
+from sqlmodel import case, col, func
+
+from ourela.chat.models import Message
+from ourela.core.columns import select_columns
+from ourela.members.models import Member
+from ourela.uploads.models import Upload
+
+
+def build_json(**fields: Any) -> ColumnElement[Any]:
+    arguments: list[Any] = []
+    for name, value in fields.items():
+        arguments += [literal_column(f"'{to_camel(name)}'"), value]
+    return func.json_build_object(*arguments, type_=JSON)
+
+
+def build_url_column(upload_id: Any) -> ColumnElement[Any]:
+    """The download path of `upload_id`, or NULL."""
+    return literal_column("'/uploads/'").op("||")(upload_id)
+
+
+def _look_up(value: Any, table: Any, record_id: Any) -> ColumnElement[Any]:
+    """`value` from the row of `table` with `record_id`. A NULL `record_id` costs no lookup."""
+    row = select_columns(value).where(table.id == record_id).correlate_except(table)
+    return case((record_id.is_not(None), row.scalar_subquery()))
+
+
+def build_member_json(member_id: Any) -> ColumnElement[Any]:
+    """MemberSummary."""
+    member = aliased(Member)
+    summary = build_json(
+        id=member.id,
+        display_name=member.display_name,
+        avatar_url=build_url_column(member.avatar_id),
+    )
+    return _look_up(summary, member, member_id)
+
+
+def build_upload_json(upload_id: Any) -> ColumnElement[Any]:
+    """UploadResponse."""
+    upload = aliased(Upload)
+    response = build_json(
+        id=upload.id,
+        url=build_url_column(upload.id),
+        name=upload.name,
+        mime=upload.mime,
+        size=upload.size,
+        width=upload.width,
+        height=upload.height,
+    )
+    return _look_up(response, upload, upload_id)
+
+
+def _build_quote_json() -> ColumnElement[Any]:
+    """QuotedMessage."""
+    quoted, sender = aliased(Message), aliased(Member)
+    quote = build_json(
+        id=quoted.id,
+        sequence=quoted.sequence,
+        sender_id=quoted.sender_id,
+        sender_name=_look_up(sender.display_name, sender, quoted.sender_id),
+        text=quoted.text,
+        attachment=build_upload_json(quoted.attachment_id),
+        removed=quoted.removed,
+    )
+    return _look_up(quote, quoted, col(Message.reply_to_id))
+
+
+# MessageResponse.
+MESSAGE_JSON = build_json(
+    id=Message.id,
+    channel_id=Message.channel_id,
+    client_message_id=Message.client_message_id,
+    sequence=Message.sequence,
+    revision=Message.revision,
+    sender_id=Message.sender_id,
+    sender=build_member_json(Message.sender_id),
+    text=Message.text,
+    mentions=Message.mentions,
+    attachment=build_upload_json(Message.attachment_id),
+    reply_to_id=Message.reply_to_id,
+    reply_to=_build_quote_json(),
+    reactions=Message.reactions,
+    created_at=Message.created_at,
+    edited_at=Message.edited_at,
+    removed=Message.removed,
+)

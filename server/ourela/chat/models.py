@@ -1,0 +1,160 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, CheckConstraint, Index, UniqueConstraint, Uuid
+from sqlalchemy import text as sql_text
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import (
+    enum_field,
+    id_field,
+    owner_field,
+    search_text_field,
+    timestamp_field,
+    upload_field,
+)
+
+
+class ChannelType(StrEnum):
+    GROUP = "group"
+    DIRECT = "direct"
+
+
+class Reaction(StrEnum):
+    LOVE = "love"
+    LIKE = "like"
+    CELEBRATE = "celebrate"
+    LAUGH = "laugh"
+    IDEA = "idea"
+    THANKS = "thanks"
+
+
+class Channel(SQLModel, table=True):
+    """A group channel, which has every Community member, or a direct chat between two."""
+
+    __tablename__ = "channels"
+    __table_args__ = (
+        UniqueConstraint("first_member_id", "second_member_id"),
+        CheckConstraint("(type = 'group') = (first_member_id IS NULL)", name="type"),
+        CheckConstraint("num_nulls(first_member_id, second_member_id) <> 1", name="pair"),
+        CheckConstraint("first_member_id < second_member_id", name="pair_order"),
+    )
+
+    id: UUID = id_field()
+    type: ChannelType = enum_field(ChannelType)
+    name: str = ""
+    description: str = ""
+    image_id: UUID | None = upload_field()
+    first_member_id: UUID | None = Field(default=None, foreign_key="members.id")
+    second_member_id: UUID | None = Field(default=None, foreign_key="members.id", index=True)
+    # Counts the changes to the channel's messages, without gaps.
+    revision: int = Field(default=0, sa_type=BigInteger)
+    created_at: datetime = timestamp_field()
+
+    @property
+    def participant_ids(self) -> set[UUID] | None:
+        """The two members of a direct chat, or None for a group channel."""
+        if self.first_member_id and self.second_member_id:
+            return {self.first_member_id, self.second_member_id}
+        return None
+
+    def increment_revision(self) -> int:
+        """Requires the row lock, so that revisions commit in order."""
+        self.revision += 1
+        return self.revision
+
+
+class Message(SQLModel, table=True):
+    __tablename__ = "messages"
+    __table_args__ = (
+        UniqueConstraint("channel_id", "sequence"),
+        UniqueConstraint("channel_id", "revision"),
+        UniqueConstraint("sender_id", "client_message_id"),
+        CheckConstraint("removed = (text IS NULL AND attachment_id IS NULL)", name="content"),
+        Index(None, "channel_id", "created_at"),
+        Index(None, "created_at", "id"),
+        Index(None, "reply_to_id", postgresql_where=sql_text("reply_to_id IS NOT NULL")),
+        Index(
+            "ix_messages_files",
+            "created_at",
+            "id",
+            postgresql_where=sql_text("attachment_id IS NOT NULL"),
+        ),
+        Index(
+            "ix_messages_mentions",
+            "channel_id",
+            "sequence",
+            postgresql_where=sql_text("cardinality(mentions) > 0"),
+        ),
+        Index(
+            None,
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
+
+    id: UUID = id_field()
+    channel_id: UUID = Field(foreign_key="channels.id", ondelete="CASCADE")
+    sender_id: UUID = Field(foreign_key="members.id")
+    client_message_id: str
+    # The channel's revision at creation, and at the last change.
+    sequence: int = Field(sa_type=BigInteger)
+    revision: int = Field(sa_type=BigInteger)
+    text: str | None = None
+    search_text: str = search_text_field()
+    mentions: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    attachment_id: UUID | None = upload_field()
+    reply_to_id: UUID | None = Field(default=None, foreign_key="messages.id", ondelete="SET NULL")
+    # Maps a member id to that member's Reaction.
+    reactions: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
+    created_at: datetime = timestamp_field()
+    edited_at: datetime | None = None
+    removed: bool = False
+
+    def replace_reaction(self, member_id: UUID, reaction: Reaction | None) -> None:
+        others = {key: value for key, value in self.reactions.items() if key != str(member_id)}
+        self.reactions = others | {str(member_id): reaction} if reaction else others
+
+    def clear_content(self) -> None:
+        self.removed = True
+        self.text = self.attachment_id = self.reply_to_id = self.edited_at = None
+        self.search_text = ""
+        self.mentions = []
+        self.reactions = {}
+
+
+class ChannelState(SQLModel, table=True):
+    """A member's read marker and setting. A member without a row has the defaults."""
+
+    __tablename__ = "channel_states"
+
+    member_id: UUID = owner_field(primary_key=True)
+    channel_id: UUID = Field(
+        foreign_key="channels.id", ondelete="CASCADE", primary_key=True, index=True
+    )
+    read_sequence: int = Field(default=0, sa_type=BigInteger)
+    silenced: bool = False
+
+
+class ChannelViewer(SQLModel, table=True):
+    """A socket whose screen shows a channel. `expires_at` covers a process that is killed."""
+
+    __tablename__ = "channel_viewers"
+
+    connection_id: UUID = Field(primary_key=True)
+    member_id: UUID = owner_field(index=True)
+    channel_id: UUID = Field(foreign_key="channels.id", ondelete="CASCADE", index=True)
+    expires_at: datetime
+
+
+class SavedMessage(SQLModel, table=True):
+    __tablename__ = "saved_messages"
+
+    member_id: UUID = owner_field(primary_key=True)
+    message_id: UUID = Field(
+        foreign_key="messages.id", ondelete="CASCADE", primary_key=True, index=True
+    )
+    saved_at: datetime = timestamp_field()

@@ -1,0 +1,127 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from ourela.chat.models import ChannelType, Reaction
+from ourela.core.pagination import Page
+from ourela.core.schemas import ApiModel, BlankAsNone, Name, RequestModel, patch_field
+from ourela.members.models import Role
+from ourela.uploads.schemas import UploadResponse
+
+MAX_MESSAGE_LENGTH = 4000
+
+MessageText = Annotated[str | None, Field(max_length=MAX_MESSAGE_LENGTH), BlankAsNone]
+Counter = Annotated[int, Field(ge=0, lt=2**53)]
+Description = Annotated[str, Field(max_length=300)]
+
+
+class MemberSummary(ApiModel):
+    id: UUID
+    display_name: str
+    avatar_url: str | None
+
+
+class DirectoryMember(MemberSummary):
+    username: str
+    role: Role
+
+
+class MemberCard(DirectoryMember):
+    created_at: datetime
+    is_available: bool = Field(description="Whether the member is active and has Community.")
+    muted_until: datetime | None = Field(description="Given to moderators only.")
+
+
+class QuotedMessage(ApiModel):
+    id: UUID
+    sequence: int
+    sender_id: UUID
+    sender_name: str
+    text: str | None
+    attachment: UploadResponse | None
+    removed: bool
+
+
+class MessageResponse(ApiModel):
+    id: UUID
+    channel_id: UUID
+    client_message_id: str
+    sequence: int
+    revision: int
+    sender_id: UUID
+    sender: MemberSummary
+    text: str | None
+    mentions: list[UUID]
+    attachment: UploadResponse | None
+    reply_to_id: UUID | None
+    reply_to: QuotedMessage | None
+    reactions: dict[UUID, Reaction] = Field(description="Keyed by member id.")
+    created_at: datetime
+    edited_at: datetime | None
+    removed: bool
+
+
+class MessagePage(Page[MessageResponse]):
+    revision: int = Field(description="The channel's revision when the page was read.")
+
+
+class MessageResult(ApiModel):
+    """A message listed outside its channel."""
+
+    id: UUID
+    channel_name: str
+    message: MessageResponse
+
+
+class UnreadState(ApiModel):
+    unread: int = Field(description="Counting stops at 100.")
+    has_mention: bool
+    read_sequence: int
+    revision: int = Field(description="The channel's revision when `unread` was counted.")
+
+
+class ChannelResponse(UnreadState):
+    id: UUID
+    type: ChannelType
+    name: str
+    description: str
+    image_url: str | None
+    peer_id: UUID | None = Field(description="The other member of a direct chat.")
+    silenced: bool
+    last_message: MessageResponse | None
+
+
+class ChannelDetail(ChannelResponse):
+    member_count: int = Field(description="Members who are active and have Community.")
+    muted_until: datetime | None = Field(description="The end of the caller's mute.")
+    saved_message_ids: list[UUID]
+
+
+class DirectChannelCreate(RequestModel):
+    member_id: UUID
+
+
+class ChannelSettingsUpdate(RequestModel):
+    silenced: bool
+
+
+class GroupChannelCreate(RequestModel):
+    name: Name
+    description: Description = ""
+    image_id: UUID | None = None
+
+
+class GroupChannelUpdate(RequestModel):
+    name: Name = patch_field()
+    description: Description = patch_field()
+    image_id: UUID | None = None
+
+
+class MessageUpdate(RequestModel):
+    text: MessageText
+
+
+class ReactionUpdate(RequestModel):
+    reaction: Reaction | None

@@ -1,0 +1,114 @@
+"""Lists of messages across a member's channels: search results, files and saved messages."""
+
+from enum import StrEnum
+from functools import cache
+from uuid import UUID
+
+from sqlalchemy import String, bindparam
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, delete, exists, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED, READER_ID, get_message
+from ourela.chat.channels import CHANNEL_NAME, IS_PEER, PEER
+from ourela.chat.json_columns import MESSAGE_JSON
+from ourela.chat.models import Channel, Message, SavedMessage
+from ourela.chat.posting_rules import check_not_removed
+from ourela.core.clock import get_now
+from ourela.core.columns import select_columns
+from ourela.core.database import Row
+from ourela.core.pagination import PageQuery
+from ourela.core.search import build_search_pattern
+from ourela.uploads.models import Upload
+
+
+class Content(StrEnum):
+    MESSAGE = "message"
+    FILE = "file"
+    PHOTO = "photo"
+    DOCUMENT = "document"
+
+
+_CHANNEL_NAME = (
+    select(CHANNEL_NAME)
+    .select_from(Channel)
+    .outerjoin(PEER, IS_PEER)
+    .where(Channel.id == Message.channel_id)
+    .correlate(Message)
+    .scalar_subquery()
+)
+_RESULTS = select_columns(
+    Message.id, _CHANNEL_NAME.label("channel_name"), MESSAGE_JSON.label("message")
+).where(
+    col(Message.channel_id).in_(select(Channel.id).where(IS_OWN_CHANNEL)),
+    ~col(Message.removed),
+    IS_UNBLOCKED,
+)
+_SAVED_PAGE = PageQuery(
+    _RESULTS.add_columns(col(SavedMessage.saved_at))
+    .join_from(Message, SavedMessage)
+    .where(col(SavedMessage.member_id) == READER_ID),
+    [SavedMessage.saved_at, Message.id],
+    descending=True,
+)
+# SQLAlchemy quotes the pattern into the statement, so PostgreSQL plans for each search term:
+# the trigram index for a rare one, the date index for a common one.
+_PATTERN = bindparam("pattern", type_=String, literal_execute=True)
+
+
+@cache
+def _build_search_query(content: Content, has_query: bool, has_channel: bool) -> PageQuery:
+    statement = _RESULTS.add_columns(col(Message.created_at))
+    if content != Content.MESSAGE:
+        statement = statement.where(col(Message.attachment_id).is_not(None))
+    if content in (Content.PHOTO, Content.DOCUMENT):
+        width = col(Upload.width)
+        is_kind = width.is_not(None) if content == Content.PHOTO else width.is_(None)
+        statement = statement.where(
+            exists().where(col(Upload.id) == Message.attachment_id, is_kind)
+        )
+    if has_query:
+        statement = statement.where(col(Message.search_text).like(_PATTERN))
+    if has_channel:
+        statement = statement.where(col(Message.channel_id) == bindparam("channel_id"))
+    return PageQuery(statement, [Message.created_at, Message.id], descending=True)
+
+
+async def search_messages(
+    session: AsyncSession,
+    *,
+    member_id: UUID,
+    content: Content,
+    query: str,
+    channel_id: UUID | None,
+    cursor: str | None,
+    limit: int,
+) -> Row:
+    page_query = _build_search_query(content, bool(query), channel_id is not None)
+    return await page_query.fetch_page(
+        session,
+        cursor=cursor,
+        limit=limit,
+        member_id=member_id,
+        channel_id=channel_id,
+        pattern=build_search_pattern(query),
+    )
+
+
+async def list_saved_messages(
+    session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
+) -> Row:
+    return await _SAVED_PAGE.fetch_page(session, cursor=cursor, limit=limit, member_id=member_id)
+
+
+async def save_message(session: AsyncSession, *, member_id: UUID, message_id: UUID) -> None:
+    check_not_removed(await get_message(session, member_id=member_id, message_id=message_id))
+    await session.exec(
+        insert(SavedMessage)
+        .values(member_id=member_id, message_id=message_id, saved_at=get_now())
+        .on_conflict_do_nothing()
+    )
+
+
+async def unsave_message(session: AsyncSession, *, member_id: UUID, message_id: UUID) -> None:
+    await session.exec(delete(SavedMessage).filter_by(member_id=member_id, message_id=message_id))

@@ -1,0 +1,46 @@
+from uuid import UUID
+
+from sqlalchemy import bindparam
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.database import fetch_rows
+from ourela.core.errors import NotFoundError, RuleError
+from ourela.core.events import queue_frame
+from ourela.members.models import Member
+from ourela.moderation.models import Block
+from ourela.moderation.schemas import BlocksChangedFrame
+from ourela.notifications.models import Notification
+
+_BLOCKERS = select(Block.member_id).filter_by(blocked_member_id=bindparam("blocked_member_id"))
+
+
+async def list_blocker_ids(session: AsyncSession, blocked_member_id: UUID) -> list[UUID]:
+    rows = await fetch_rows(session, _BLOCKERS, blocked_member_id=blocked_member_id)
+    return [row["member_id"] for row in rows]
+
+
+async def block_member(session: AsyncSession, *, member_id: UUID, blocked_member_id: UUID) -> None:
+    if blocked_member_id == member_id:
+        raise RuleError("invalid", "You can’t block yourself.", member_id=member_id)
+    if await session.get(Member, blocked_member_id) is None:
+        raise NotFoundError(blocked_member_id=blocked_member_id)
+    await session.exec(
+        insert(Block)
+        .values(member_id=member_id, blocked_member_id=blocked_member_id)
+        .on_conflict_do_nothing()
+    )
+    await session.exec(
+        delete(Notification).filter_by(member_id=member_id, actor_id=blocked_member_id)
+    )
+    queue_frame(session, BlocksChangedFrame(), member_ids=[member_id])
+
+
+async def unblock_member(
+    session: AsyncSession, *, member_id: UUID, blocked_member_id: UUID
+) -> None:
+    await session.exec(
+        delete(Block).filter_by(member_id=member_id, blocked_member_id=blocked_member_id)
+    )
+    queue_frame(session, BlocksChangedFrame(), member_ids=[member_id])

@@ -1,0 +1,45 @@
+"""The record of moderators' actions, kept in the audit log."""
+
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.audit.models import AuditEntry
+from ourela.auth.caller import Caller
+from ourela.chat.json_columns import build_member_json
+from ourela.core.columns import select_columns
+from ourela.core.database import Row
+from ourela.core.pagination import PageQuery
+from ourela.moderation.schemas import ModerationAction
+
+_ENTRIES_PAGE = PageQuery(
+    select_columns(
+        AuditEntry.id,
+        AuditEntry.action,
+        AuditEntry.detail,
+        AuditEntry.created_at,
+        build_member_json(AuditEntry.actor_id).label("moderator"),
+        build_member_json(AuditEntry.subject_member_id).label("subject"),
+    ).where(col(AuditEntry.action).in_([action.value for action in ModerationAction])),
+    [AuditEntry.created_at, AuditEntry.id],
+    descending=True,
+)
+
+
+def record_action(
+    session: AsyncSession,
+    moderator: Caller,
+    action: ModerationAction,
+    subject_member_id: UUID,
+    detail: str = "",
+) -> None:
+    session.add(
+        AuditEntry(
+            actor_id=moderator.id, subject_member_id=subject_member_id, action=action, detail=detail
+        )
+    )
+
+
+async def list_actions(session: AsyncSession, *, cursor: str | None, limit: int) -> Row:
+    return await _ENTRIES_PAGE.fetch_page(session, cursor=cursor, limit=limit)

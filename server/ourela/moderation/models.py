@@ -1,0 +1,49 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Index
+from sqlmodel import Field, SQLModel
+
+from ourela.core.columns import enum_field, id_field, owner_field, timestamp_field, upload_field
+
+
+class ReportReason(StrEnum):
+    SPAM = "spam"
+    HARASSMENT = "harassment"
+    INAPPROPRIATE = "inappropriate"
+    OTHER = "other"
+
+
+class Block(SQLModel, table=True):
+    __tablename__ = "blocks"
+    __table_args__ = (CheckConstraint("member_id <> blocked_member_id", name="other_member"),)
+
+    member_id: UUID = owner_field(primary_key=True)
+    blocked_member_id: UUID = owner_field(primary_key=True, index=True)
+
+
+class Mute(SQLModel, table=True):
+    __tablename__ = "mutes"
+
+    member_id: UUID = owner_field(primary_key=True)
+    muted_until: datetime
+
+
+class Report(SQLModel, table=True):
+    """An open report. Resolving it deletes the row, and with it the copy of the message."""
+
+    __tablename__ = "reports"
+    __table_args__ = (Index(None, "created_at", "id"),)
+
+    id: UUID = id_field()
+    reporter_id: UUID = owner_field(index=True)
+    reported_member_id: UUID = owner_field(index=True)
+    reason: ReportReason = enum_field(ReportReason)
+    note: str | None = None
+    message_id: UUID | None = Field(
+        default=None, foreign_key="messages.id", ondelete="SET NULL", index=True
+    )
+    message_text: str | None = None
+    attachment_id: UUID | None = upload_field()
+    created_at: datetime = timestamp_field()

@@ -1,0 +1,68 @@
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ScalarSelect, bindparam
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.auth.caller import Caller
+from ourela.chat.frames import ChannelsChangedFrame
+from ourela.core.clock import get_now
+from ourela.core.errors import ForbiddenError, NotFoundError
+from ourela.core.events import queue_frame
+from ourela.members.models import Member, Role
+from ourela.moderation.log import record_action
+from ourela.moderation.models import Mute
+from ourela.moderation.schemas import ModerationAction, MuteDuration
+
+MUTE_DURATIONS = {
+    MuteDuration.HOUR: timedelta(hours=1),
+    MuteDuration.DAY: timedelta(days=1),
+    MuteDuration.WEEK: timedelta(weeks=1),
+}
+
+
+def build_mute_end_column(member_id: Any) -> ScalarSelect[datetime]:
+    """The end of the member's mute, or NULL when none is in force at the parameter `now`."""
+    return (
+        select(Mute.muted_until)
+        .where(Mute.member_id == member_id, Mute.muted_until > bindparam("now"))
+        .correlate_except(Mute)
+        .scalar_subquery()
+    )
+
+
+async def _check_can_moderate(session: AsyncSession, moderator: Caller, member_id: UUID) -> None:
+    member = await session.get(Member, member_id)
+    if member is None or member.erased_at:
+        raise NotFoundError(member_id=member_id)
+    if member.id == moderator.id:
+        raise ForbiddenError(message="You can’t mute or unmute yourself.", member_id=member_id)
+    if member.role != Role.MEMBER and moderator.role != Role.ADMIN:
+        message = "Only an administrator can mute or unmute a moderator."
+        raise ForbiddenError(message=message, member_id=member_id, role=member.role)
+
+
+async def mute_member(
+    session: AsyncSession, moderator: Caller, *, member_id: UUID, duration: MuteDuration
+) -> datetime:
+    """Replace any mute of the member, and return the end of the new one."""
+    await _check_can_moderate(session, moderator, member_id)
+    muted_until = get_now() + MUTE_DURATIONS[duration]
+    await session.exec(
+        insert(Mute)
+        .values(member_id=member_id, muted_until=muted_until)
+        .on_conflict_do_update(index_elements=["member_id"], set_={"muted_until": muted_until})
+    )
+    record_action(session, moderator, ModerationAction.MEMBER_MUTED, member_id, duration)
+    queue_frame(session, ChannelsChangedFrame(), member_ids=[member_id])
+    return muted_until
+
+
+async def unmute_member(session: AsyncSession, moderator: Caller, member_id: UUID) -> None:
+    await _check_can_moderate(session, moderator, member_id)
+    if (await session.exec(delete(Mute).filter_by(member_id=member_id))).rowcount:
+        record_action(session, moderator, ModerationAction.MEMBER_UNMUTED, member_id)
+        queue_frame(session, ChannelsChangedFrame(), member_ids=[member_id])

@@ -1,0 +1,82 @@
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Literal, Self
+from uuid import UUID
+
+from pydantic import Field, model_validator
+
+from ourela.chat.schemas import MemberSummary
+from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, SocketFrame
+from ourela.moderation.models import ReportReason
+from ourela.uploads.schemas import UploadResponse
+
+
+class MuteDuration(StrEnum):
+    HOUR = "hour"
+    DAY = "day"
+    WEEK = "week"
+
+
+class ModerationAction(StrEnum):
+    MESSAGE_REMOVED = "message.removed"
+    MEMBER_MUTED = "member.muted"
+    MEMBER_UNMUTED = "member.unmuted"
+    REPORT_DISMISSED = "report.dismissed"
+
+
+class MuteRequest(RequestModel):
+    duration: MuteDuration
+
+
+class MuteResponse(ApiModel):
+    muted_until: datetime
+
+
+class ReportCreate(RequestModel):
+    message_id: UUID | None = None
+    member_id: UUID | None = None
+    reason: ReportReason = ReportReason.OTHER
+    note: Annotated[str | None, Field(max_length=500), BlankAsNone] = None
+
+    @model_validator(mode="after")
+    def require_one_subject(self) -> Self:
+        if (self.message_id is None) == (self.member_id is None):
+            raise ValueError("Choose a message or a member to report.")
+        return self
+
+
+class ReportReceipt(ApiModel):
+    id: UUID
+
+
+class ReportResolution(RequestModel):
+    action: Literal["remove", "mute", "dismiss"]
+    duration: MuteDuration = Field(default=MuteDuration.DAY, description="For `mute`.")
+
+
+class ReportResponse(ApiModel):
+    id: UUID
+    reporter: MemberSummary
+    reported_member: MemberSummary
+    reason: ReportReason
+    note: str | None
+    message_id: UUID | None
+    message_text: str | None = Field(description="The text when it was reported.")
+    attachment: UploadResponse | None
+    channel_name: str | None = Field(description="Null unless the message is in a group channel.")
+    created_at: datetime
+
+
+class ModerationEntry(ApiModel):
+    id: UUID
+    action: ModerationAction
+    detail: str
+    moderator: MemberSummary
+    subject: MemberSummary
+    created_at: datetime
+
+
+class BlocksChangedFrame(SocketFrame):
+    """The member blocked or unblocked someone, so loaded history is out of date."""
+
+    type: Literal["blocks.changed"] = "blocks.changed"

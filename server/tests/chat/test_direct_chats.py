@@ -1,0 +1,96 @@
+from types import SimpleNamespace
+
+import pytest
+
+from tests.support.chat import (
+    open_direct_chat,
+    read_channel,
+    record_frames,
+    search_texts,
+    send_message,
+    try_send,
+)
+from tests.support.members import update_member
+from tests.support.uploads import upload_photo
+
+
+@pytest.fixture
+def direct(ana, bia):
+    channel_id = open_direct_chat(ana, bia)
+    upload_id = upload_photo(ana)["id"]
+    message = send_message(ana, channel_id, "secret", attachmentId=upload_id)
+    return SimpleNamespace(channel_id=channel_id, upload_id=upload_id, message_id=message["id"])
+
+
+def test_both_members_open_the_same_chat(ana, bia):
+    assert open_direct_chat(ana, bia) == open_direct_chat(bia, ana)
+
+
+def test_chat_without_messages_is_not_listed(ana, bia):
+    open_direct_chat(ana, bia)
+
+    assert bia.get("/channels").json()["items"] == []
+
+
+def test_chat_with_oneself_is_rejected(ana):
+    assert ana.post("/channels/direct", json={"memberId": str(ana.id)}).status_code == 422
+
+
+def test_send_to_inactive_member_is_rejected(database, ana, bia, direct):
+    update_member(database, bia, account_status="inactive")
+
+    assert try_send(ana, direct.channel_id)["code"] == "unreachable"
+
+
+def test_participant_downloads_attachment(bia, direct):
+    assert bia.get(f"/uploads/{direct.upload_id}").status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("method", "path", "body"),
+    [
+        ("GET", "/channels/{channel_id}", None),
+        ("PATCH", "/channels/{channel_id}", {"silenced": True}),
+        ("GET", "/channels/{channel_id}/messages", None),
+        ("GET", "/channels/{channel_id}/messages?after=0", None),
+        ("GET", "/messages/{message_id}", None),
+        ("PATCH", "/messages/{message_id}", {"text": "mine"}),
+        ("DELETE", "/messages/{message_id}", None),
+        ("PUT", "/messages/{message_id}/reaction", {"reaction": "like"}),
+        ("PUT", "/saved-messages/{message_id}", None),
+        ("GET", "/uploads/{upload_id}", None),
+        ("GET", "/uploads/{upload_id}/thumbnail", None),
+    ],
+)
+def test_outsider_gets_not_found_even_as_moderator(moderator, direct, method, path, body):
+    assert moderator.request(method, path.format(**vars(direct)), json=body).status_code == 404
+
+
+def test_outsider_finds_nothing_in_lists(moderator, direct):
+    assert moderator.get("/channels").json()["items"] == []
+    assert search_texts(moderator, q="secret") == []
+    assert search_texts(moderator, channelId=direct.channel_id) == []
+    assert search_texts(moderator, has="file") == []
+
+
+def test_outsider_cannot_send_or_read(moderator, direct):
+    assert try_send(moderator, direct.channel_id)["code"] == "not_found"
+    assert read_channel(moderator, direct.channel_id)["code"] == "not_found"
+
+
+def test_outsider_cannot_quote_or_attach_elsewhere(moderator, direct, channel_id):
+    assert try_send(moderator, channel_id, replyToId=direct.message_id)["code"] == "not_found"
+    refusal = try_send(moderator, channel_id, attachmentId=direct.upload_id)
+    assert refusal["code"] == "upload_not_found"
+
+
+def test_outsider_cannot_report(moderator, direct):
+    assert moderator.post("/reports", json={"messageId": direct.message_id}).status_code == 404
+
+
+def test_outsider_receives_no_frame(ana, moderator, direct):
+    with record_frames(moderator) as recording:
+        send_message(ana, direct.channel_id)
+        ana.delete(f"/messages/{direct.message_id}")
+
+    assert recording.frames == []

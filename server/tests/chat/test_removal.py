@@ -1,0 +1,118 @@
+from types import SimpleNamespace
+from uuid import UUID
+
+import pytest
+
+from ourela.chat import group_channels
+from ourela.chat.privacy import erase_member_content, export_messages
+from ourela.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.core.database import open_transaction
+from ourela.core.errors import NotFoundError
+from tests.support.chat import list_history, open_direct_chat, record_frames, send_message
+from tests.support.uploads import post_upload
+
+
+@pytest.fixture
+def call_service(run_async):
+    async def call_in_transaction(service, *arguments):
+        async with open_transaction() as session:
+            return await service(session, *arguments)
+
+    return lambda service, *arguments: run_async(call_in_transaction, service, *arguments)
+
+
+@pytest.fixture
+def shared(ana, bia, channel_id):
+    """A message of ana with a file, which bia is notified of, quotes and saves."""
+    upload = post_upload(ana, "secret.pdf", b"%PDF-1.7").json()
+    message = send_message(ana, channel_id, "@bia secret", attachmentId=upload["id"])
+    send_message(bia, channel_id, "reply", replyToId=message["id"])
+    bia.put(f"/saved-messages/{message['id']}")
+    return SimpleNamespace(path=f"/messages/{message['id']}", id=message["id"], url=upload["url"])
+
+
+def list_leaking_paths(member, channel_id, shared):
+    history = f"/channels/{channel_id}/messages"
+    paths = [history, f"{history}?after=0", shared.path, "/channels", "/notifications"]
+    paths += ["/messages", "/messages?has=file", "/saved-messages"]
+    return [path for path in paths if "secret" in member.get(path).text]
+
+
+def test_removed_message_loses_its_text_everywhere(ana, bia, channel_id, shared):
+    assert len(list_leaking_paths(bia, channel_id, shared)) == 8
+
+    ana.delete(shared.path)
+
+    assert list_leaking_paths(bia, channel_id, shared) == []
+
+
+def test_removed_message_is_marked_in_history_and_quote(ana, bia, channel_id, shared):
+    ana.delete(shared.path)
+
+    reply, original = list_history(bia, channel_id)["items"]
+    assert original["removed"] and reply["replyTo"]["removed"]
+
+
+def test_removed_file_is_unavailable_to_its_uploader_too(ana, bia, shared):
+    ana.delete(shared.path)
+
+    assert [member.get(shared.url).status_code for member in (ana, bia)] == [404, 404]
+
+
+def test_repeated_removal_is_broadcast_once(ana, bia, shared):
+    with record_frames(bia) as recording:
+        ana.delete(shared.path)
+        ana.delete(shared.path)
+
+    assert len(recording.select("message.removed")) == 1
+
+
+def test_erasure_removes_messages_and_report_copies(
+    call_service, ana, bia, moderator, channel_id, shared
+):
+    bia.post("/reports", json={"messageId": shared.id})
+
+    call_service(erase_member_content, ana.id)
+
+    assert list_leaking_paths(bia, channel_id, shared) == []
+    assert moderator.get("/reports").json()["items"] == []
+
+
+def test_erasure_withdraws_reactions_in_a_new_revision(call_service, ana, bia, channel_id):
+    message = send_message(bia, channel_id)
+    ana.put(f"/messages/{message['id']}/reaction", json={"reaction": "love"})
+
+    call_service(erase_member_content, ana.id)
+
+    [change] = list_history(bia, channel_id, after=2)["items"]
+    assert (change["text"], change["reactions"]) == ("Hello", {})
+
+
+def test_export_lists_own_messages_only(call_service, ana, shared):
+    [row] = call_service(export_messages, ana.id)
+
+    assert (row["channel"], row["text"]) == ("Bridal makers", "@bia secret")
+    assert row["attachment"] == "secret.pdf"
+
+
+def test_deleted_channel_takes_files_and_notifications(call_service, ana, bia, channel_id, shared):
+    call_service(group_channels.delete_group_channel, UUID(channel_id))
+
+    assert list_leaking_paths(bia, channel_id, shared) == []
+    assert ana.get(shared.url).status_code == 404
+
+
+def test_created_and_renamed_channel_reaches_members(call_service, ana):
+    with record_frames(ana) as recording:
+        channel = call_service(group_channels.create_group_channel, GroupChannelCreate(name="Old"))
+        call_service(
+            group_channels.update_group_channel, channel.id, GroupChannelUpdate(name="New")
+        )
+
+    assert len(recording.select("channels.changed")) == 2
+    assert [item["name"] for item in ana.get("/channels").json()["items"]] == ["New"]
+
+
+def test_direct_chat_cannot_be_administered(call_service, ana, bia):
+    with pytest.raises(NotFoundError):
+        call_service(group_channels.delete_group_channel, UUID(open_direct_chat(ana, bia)))

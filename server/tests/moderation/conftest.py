@@ -1,0 +1,1 @@
+from tests.support.chat import ana, bia, channel_id, moderator  # noqa: F401
