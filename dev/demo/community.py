@@ -1,5 +1,148 @@
-from dev.demo.context import DemoContext
+"""Four channels and three direct chats, as marina finds them in the morning."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from io import BytesIO
+from uuid import UUID
+
+from PIL import Image
+
+from dev.demo.context import IMAGE_DIRECTORY, DemoContext
+from ourela.chat.channels import open_direct_channel
+from ourela.chat.frames import MessageSendFrame
+from ourela.chat.group_channels import create_group_channel
+from ourela.chat.messages import send_message, set_reaction
+from ourela.chat.models import Message, Reaction
+from ourela.chat.posting_rules import MESSAGE_LIMIT
+from ourela.chat.schemas import GroupChannelCreate
+from ourela.chat.search import save_message
+from ourela.chat.unread import mark_channel_read
+from ourela.core.clock import get_now
+from ourela.moderation.models import ReportReason
+from ourela.moderation.reports import create_report, remove_message_as_moderator
+from ourela.moderation.schemas import ReportCreate
+
+HOUR = 60
+DAY = 24 * HOUR
+
+
+@dataclass
+class Conversation:
+    demo: DemoContext
+    channel_id: UUID
+
+    async def post(
+        self,
+        username: str,
+        age_minutes: int,
+        text: str | None = None,
+        *,
+        photo: str | None = None,
+        document: str | None = None,
+        reply_to: Message | None = None,
+    ) -> Message:
+        session, sender = self.demo.session, self.demo.callers[username]
+        frame = MessageSendFrame(
+            channel_id=self.channel_id, text=text, reply_to_id=reply_to.id if reply_to else None
+        )
+        if photo:
+            frame.attachment_id = await self.demo.upload_image(photo, sender)
+        if document:
+            frame.attachment_id = await self.demo.upload_file(document, build_pdf(), sender)
+        await MESSAGE_LIMIT.reset(session, sender.id)
+        response, _ = await send_message(session, sender, frame)
+        await MESSAGE_LIMIT.reset(session, sender.id)
+        message = await session.get_one(Message, response.id)
+        message.created_at = get_now() - timedelta(minutes=age_minutes)
+        return message
+
+    async def react(self, message: Message, **reactions: Reaction) -> None:
+        for username, reaction in reactions.items():
+            member_id = self.demo.callers[username].id
+            await set_reaction(
+                self.demo.session, member_id=member_id, message_id=message.id, reaction=reaction
+            )
+
+    async def mark_read(self) -> None:
+        member_id = self.demo.callers["marina"].id
+        await mark_channel_read(
+            self.demo.session, member_id=member_id, channel_id=self.channel_id, sequence=None
+        )
+
+
+def build_pdf() -> bytes:
+    content = BytesIO()
+    Image.open(IMAGE_DIRECTORY / "sewing-pattern.png").convert("RGB").save(content, "PDF")
+    return content.getvalue()
+
+
+async def create_channel(demo: DemoContext, name: str, about: str, image: str) -> Conversation:
+    image_id = await demo.upload_image(image, None)
+    body = GroupChannelCreate(name=name, description=about, image_id=image_id)
+    return Conversation(demo, (await create_group_channel(demo.session, body)).id)
+
+
+async def create_direct_chat(demo: DemoContext, username: str) -> Conversation:
+    channel_id = await open_direct_channel(
+        demo.session, member_id=demo.callers["marina"].id, peer_id=demo.callers[username].id
+    )
+    return Conversation(demo, channel_id)
+
+
+async def load_bridal_makers(demo: DemoContext) -> None:
+    chat = await create_channel(demo, "Bridal makers", "Gowns, veils and fittings.", "bridal-dress")
+    await chat.post("tereza", DAY + 50, "How many fittings do you book for a made-to-measure gown?")
+    await chat.post("ines", DAY + 41, "Three: the toile, the first fitting and the hem.")
+    tip = await chat.post("ines", DAY + 40, "Ask her to bring the shoes to the second one.")
+    await chat.react(tip, tereza=Reaction.THANKS, marina=Reaction.IDEA, paula=Reaction.IDEA)
+    await save_message(demo.session, member_id=demo.callers["marina"].id, message_id=tip.id)
+    veil = await chat.post("marina", 21, "Helena’s veil, nearly done!", photo="bridal-veil")
+    await chat.react(veil, paula=Reaction.LOVE, tereza=Reaction.LOVE)
+    await chat.post("paula", 15, document="rolled-hem-guide.pdf")
+    advertisement = await chat.post("tereza", 12, "Selling my old overlocker, ask me for a price.")
+    await remove_message_as_moderator(demo.session, demo.callers["ines"], advertisement)
+    await chat.mark_read()
+    await chat.post("ines", 3, "@marina which tulle is that?", reply_to=veil)
+
+
+async def load_other_channels(demo: DemoContext) -> None:
+    chat = await create_channel(demo, "Pricing help", "What to charge, and why.", "price-tags")
+    await chat.post("marina", 2 * HOUR, "Do you count offcuts in the material cost?")
+    await chat.mark_read()
+    await chat.post("paula", 35, "Always. Linen shrinks in the first wash, too.")
+    await chat.post("tereza", 29, "I add 10% for waste")
+
+    chat = await create_channel(demo, "Suppliers", "Mills, shops and group orders.", "fabric-stack")
+    offer = await chat.post("tereza", 2 * DAY, "Half-price thread at https://threads.example/sale")
+    report = ReportCreate(message_id=offer.id, reason=ReportReason.SPAM, note="Is this an advert?")
+    await create_report(demo.session, demo.callers["paula"].id, report)
+    await chat.post("paula", DAY + 3 * HOUR, document="linen-mills.pdf")
+    await chat.mark_read()
+
+    chat = await create_channel(demo, "Show your work", "Fresh off the table.", "embroidery-hoop")
+    cushion = await chat.post("paula", 3 * DAY, "All from scraps", photo="patchwork-cushion")
+    await chat.react(cushion, marina=Reaction.LOVE, ines=Reaction.CELEBRATE)
+    await chat.post("tereza", 2 * DAY + 5 * HOUR, "For Saturday’s market", photo="market-tote")
+    await chat.post("marina", 2 * DAY, photo="embroidery-hoop")
+    await chat.mark_read()
+
+
+async def load_direct_chats(demo: DemoContext) -> None:
+    chat = await create_direct_chat(demo, "ines")
+    await chat.post("ines", 5 * DAY, "Your hoop would make a lovely catalog piece.")
+    await chat.mark_read()
+
+    chat = await create_direct_chat(demo, "paula")
+    await chat.post("paula", 4 * DAY + 9, "We have the two stalls by the entrance.")
+    await chat.post("marina", 4 * DAY, "See you at the fair!")
+    await chat.mark_read()
+
+    chat = await create_direct_chat(demo, "tereza")
+    await chat.post("tereza", 48, "I loved your linen apron.")
+    await chat.post("tereza", 47, "Could you send the pattern?")
 
 
 async def load(demo: DemoContext) -> None:
-    pass
+    await load_bridal_makers(demo)
+    await load_other_channels(demo)
+    await load_direct_chats(demo)
