@@ -37,7 +37,11 @@ class ServerProcess:
 
     def start(self):
         self.process = subprocess.Popen(
-            self._command, env=self._environment, cwd=SERVER_DIRECTORY, stdout=subprocess.DEVNULL
+            self._command,
+            env=self._environment,
+            cwd=SERVER_DIRECTORY,
+            stdout=subprocess.DEVNULL,
+            stderr=subprocess.DEVNULL,
         )
         wait_until(self.is_listening)
 
