@@ -15,6 +15,9 @@ from ourela.core.settings import get_settings
 
 Row = dict[str, Any]
 
+# The default random_page_cost assumes a spinning disk, and prefers table scans to key lookups.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
+
 
 def _create_engine(**options: Any) -> AsyncEngine:
     settings = get_settings()
@@ -24,7 +27,7 @@ def _create_engine(**options: Any) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=8,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
         **options,
     )
 

@@ -5,8 +5,7 @@ from datetime import datetime, timedelta
 from math import ceil
 
 from babel.dates import format_timedelta
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -21,6 +20,18 @@ class RateLimitCounter(SQLModel, table=True):
     key: str = Field(primary_key=True)
     event_count: int
     expires_at: datetime
+
+
+# Text, because SQLAlchemy compiles an ON CONFLICT construct again for every execution.
+_COUNT_EVENT = text("""
+    INSERT INTO rate_limit_counters AS counter (key, event_count, expires_at)
+    VALUES (:key, 1, :window_end)
+    ON CONFLICT (key) DO UPDATE SET
+        event_count = CASE WHEN counter.expires_at <= :now THEN 1 ELSE counter.event_count + 1 END,
+        expires_at = CASE WHEN counter.expires_at <= :now THEN :window_end
+            ELSE counter.expires_at END
+    RETURNING event_count, expires_at
+""")
 
 
 @dataclass(frozen=True)
@@ -39,22 +50,9 @@ class RateLimit:
         attempts that fail.
         """
         now = get_now()
-        is_expired = col(RateLimitCounter.expires_at) <= now
-        statement = (
-            insert(RateLimitCounter)
-            .values(key=self._build_key(subject), event_count=1, expires_at=now + self.window)
-            .on_conflict_do_update(
-                index_elements=["key"],
-                set_={
-                    "event_count": case((is_expired, 1), else_=RateLimitCounter.event_count + 1),
-                    "expires_at": case(
-                        (is_expired, now + self.window), else_=RateLimitCounter.expires_at
-                    ),
-                },
-            )
-            .returning(col(RateLimitCounter.event_count), col(RateLimitCounter.expires_at))
-        )
-        event_count, expires_at = (await session.exec(statement)).one()
+        parameters = {"key": self._build_key(subject), "now": now, "window_end": now + self.window}
+        connection = await session.connection()
+        event_count, expires_at = (await connection.execute(_COUNT_EVENT, parameters)).one()
         if event_count > self.max_events:
             seconds = ceil((expires_at - now).total_seconds())
             rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
