@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import String, bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, exists, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED, READER_ID, get_message
@@ -51,6 +51,13 @@ _SAVED_PAGE = PageQuery(
     [SavedMessage.saved_at, Message.id],
     descending=True,
 )
+# A scalar subquery is a filter, not a join, so the scan keeps its order and stops at the limit.
+_IS_PHOTO = (
+    select(col(Upload.width).is_not(None))
+    .where(Upload.id == Message.attachment_id)
+    .correlate(Message)
+    .scalar_subquery()
+)
 # SQLAlchemy quotes the pattern into the statement, so PostgreSQL plans for each search term:
 # the trigram index for a rare one, the date index for a common one.
 _PATTERN = bindparam("pattern", type_=String, literal_execute=True)
@@ -62,11 +69,7 @@ def _build_search_query(content: Content, has_query: bool, has_channel: bool) ->
     if content != Content.MESSAGE:
         statement = statement.where(col(Message.attachment_id).is_not(None))
     if content in (Content.PHOTO, Content.DOCUMENT):
-        width = col(Upload.width)
-        is_kind = width.is_not(None) if content == Content.PHOTO else width.is_(None)
-        statement = statement.where(
-            exists().where(col(Upload.id) == Message.attachment_id, is_kind)
-        )
+        statement = statement.where(_IS_PHOTO if content == Content.PHOTO else ~_IS_PHOTO)
     if has_query:
         statement = statement.where(col(Message.search_text).like(_PATTERN))
     if has_channel:
