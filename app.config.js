@@ -1,0 +1,83 @@
+const path = require('node:path');
+
+const { version } = require('./package.json');
+const { PALETTES } = require('./src/ui/tokens');
+
+const VARIANTS = {
+  development: { name: 'Ourela Dev', identifier: 'com.ourela.app.dev' },
+  preview: { name: 'Ourela Preview', identifier: 'com.ourela.app.preview' },
+  production: { name: 'Ourela', identifier: 'com.ourela.app' },
+};
+
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
+const { name, identifier } = VARIANTS[process.env.APP_VARIANT ?? 'production'];
+// The Firebase plugins throw without their service files.
+const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+
+function getAssetPath(fileName) {
+  return path.join(__dirname, 'assets', fileName);
+}
+
+module.exports = {
+  name,
+  slug: 'ourela',
+  version,
+  scheme: 'ourela',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: getAssetPath('icon.png'),
+  ios: {
+    bundleIdentifier: identifier,
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: identifier,
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: getAssetPath('adaptive-icon.png'),
+      monochromeImage: getAssetPath('monochrome-icon.png'),
+      backgroundColor: PALETTES.light.inverse,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Ourela uses the photos you choose for products, chats and your profile.',
+        cameraPermission: 'Ourela uses the camera to photograph your work for products and chats.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: getAssetPath('notification-icon.png'), color: PALETTES.light.accent },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: getAssetPath('splash-icon.png'),
+        imageWidth: 112,
+        backgroundColor: PALETTES.light.background,
+        dark: { backgroundColor: PALETTES.dark.background },
+      },
+    ],
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ...(hasCrashlytics ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+  ],
+  extra: { hasCrashlytics },
+};

@@ -1,0 +1,53 @@
+import { createContext, use } from 'react';
+
+/**
+ * @typedef {object} PickedFile
+ * @property {string} uri
+ * @property {string} name
+ * @property {string} mime
+ * @property {number} size In bytes.
+ * @property {object} formPart The value to append to a FormData.
+ */
+
+/** @typedef {'granted' | 'denied' | 'undetermined'} Permission */
+
+/**
+ * @typedef {object} PushService
+ * @property {() => Promise<string>} register Returns the installation id.
+ * @property {(handler: (notification: object) => void) => () => void} onReceive
+ * @property {(handler: (notification: object) => void) => () => void} onOpen Called on a tap.
+ * @property {() => Promise<Permission>} getPermission
+ * @property {() => Promise<Permission>} requestPermission
+ * @property {(notification: {id: string, title: string, body: string, path: string}) => Promise<void>} show
+ * @property {() => Promise<void>} dismissAll
+ */
+
+/**
+ * @typedef {object} Adapters
+ * @property {{getItem: Function, setItem: Function, deleteItem: Function}} secureStorage
+ * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
+ * @property {PushService} push
+ * @property {{recordError: (error: Error) => void}} crashReporter
+ * @property {object} pickers
+ * @property {(source: 'camera' | 'library') => Promise<PickedFile | null>} pickers.pickPhoto
+ * @property {() => Promise<PickedFile | null>} pickers.pickDocument
+ * @property {object} sharing
+ * @property {(file: {url: string, headers: object, name: string, mime: string}) => Promise<void>} sharing.shareRemoteFile
+ * @property {(document: {html: string, name: string}) => Promise<void>} sharing.sharePdf
+ * @property {(text: string) => Promise<void>} sharing.shareText
+ * @property {object} system
+ * @property {() => Promise<void>} system.openSettings
+ * @property {(url: string) => Promise<void>} system.openUrl
+ * @property {() => void} system.playHaptic
+ * @property {() => Promise<void>} system.clearCachedFiles
+ * @property {() => void} system.restartApp
+ * @property {{Picker: Function, isInline: boolean}} datePicker
+ * @property {Function} WebView
+ */
+
+export const AdaptersContext = createContext(null);
+
+/** @returns {Adapters} */
+export function useAdapters() {
+  return use(AdaptersContext);
+}

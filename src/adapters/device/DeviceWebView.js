@@ -1,0 +1,47 @@
+import { useImperativeHandle, useRef } from 'react';
+import { WebView } from 'react-native-webview';
+
+import { isOwnUrl } from '../../api/config';
+
+/**
+ * Shows pages of our origin only; every other address goes to `onExternalUrl`.
+ * `onNavigate` gets `{title, canGoBack}`, and `ref` has `goBack()`.
+ */
+export function DeviceWebView({
+  ref,
+  url,
+  onNavigate,
+  onProgress,
+  onError,
+  onMessage,
+  onExternalUrl,
+}) {
+  const webViewRef = useRef(null);
+  useImperativeHandle(ref, () => ({ goBack: () => webViewRef.current.goBack() }));
+
+  function shouldLoadRequest(request) {
+    if (isOwnUrl(request.url)) return true;
+    onExternalUrl(request.url);
+    return false;
+  }
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={{ uri: url }}
+      // Keeps the session cookie out of persistent storage.
+      incognito
+      // `originWhitelist` matches by prefix, so the origin is compared in `shouldLoadRequest`.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={shouldLoadRequest}
+      setSupportMultipleWindows={false}
+      onNavigationStateChange={({ title, canGoBack }) => onNavigate({ title, canGoBack })}
+      onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+      onError={onError}
+      // The server answers a 4xx with a page of its own.
+      onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && onError()}
+      onMessage={({ nativeEvent }) => isOwnUrl(nativeEvent.url) && onMessage(nativeEvent.data)}
+      style={{ backgroundColor: 'transparent' }}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { socket } from '../../api/socket';
+import { connectivity } from './connectivity';
+import { crashReporter } from './crashReporter';
+import { datePicker } from './datePicker';
+import { DeviceWebView } from './DeviceWebView';
+import { pickers } from './pickers';
+import { createPushService } from './push';
+import { secureStorage } from './secureStorage';
+import { sharing } from './sharing';
+import { system } from './system';
+
+/** @returns {import('../context').Adapters} */
+export function createDeviceAdapters() {
+  return {
+    connectivity,
+    crashReporter,
+    datePicker,
+    pickers,
+    push: createPushService(socket),
+    secureStorage,
+    sharing,
+    system,
+    WebView: DeviceWebView,
+  };
+}

@@ -1,0 +1,82 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { api, setSessionCallbacks } from '../api/client';
+import { invalidateQueries, queryClient } from '../api/queryClient';
+import { getDeviceRegion } from '../lib/region';
+import { closeUpgradeNotice } from './modules';
+import { useSearchStore } from './search';
+import { useSessionStore } from './store';
+
+const TOKEN_KEY = 'sessionToken';
+const MEMBER_KEY = 'member';
+
+const signOutListeners = new Set();
+
+/** Register the reset of a feature's in-memory state. AsyncStorage is cleared for it. */
+export function addSignOutListener(listener) {
+  signOutListeners.add(listener);
+  return () => signOutListeners.delete(listener);
+}
+
+export async function storeMember(member) {
+  const previous = useSessionStore.getState().member;
+  useSessionStore.setState({ member });
+  if (previous && String(previous.plan.modules) !== String(member.plan.modules)) {
+    invalidateQueries('home', 'plans');
+  }
+  await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member));
+}
+
+/** Reload the profile and plan. On failure the cached member stays. */
+export async function refreshMember() {
+  const { token } = useSessionStore.getState();
+  const member = await api.get('/me').catch(() => null);
+  if (member && token === useSessionStore.getState().token) await storeMember(member);
+}
+
+export async function signIn({ secureStorage }, { username, password }) {
+  const body = { username, password, ...getDeviceRegion() };
+  const { token, member } = await api.post('/auth/login', body);
+  await secureStorage.setItem(TOKEN_KEY, token);
+  await storeMember(member);
+  useSessionStore.setState({ token, signOutReason: null });
+}
+
+/** Remove everything of the member from this device. */
+export async function clearSession({ secureStorage, system, push }, signOutReason = null) {
+  if (!useSessionStore.getState().token) return;
+  useSessionStore.setState({ token: null, signOutReason });
+  queryClient.clear();
+  useSearchStore.setState({ terms: {} });
+  closeUpgradeNotice();
+  signOutListeners.forEach((listener) => listener());
+  await Promise.allSettled([
+    secureStorage.deleteItem(TOKEN_KEY),
+    AsyncStorage.clear(),
+    system.clearCachedFiles(),
+    push.dismissAll(),
+  ]);
+}
+
+/** The device is cleared even when the server cannot be reached. */
+export async function signOut(adapters) {
+  const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
+  await clearSession(adapters);
+  await api.post('/auth/logout', undefined, { headers }).catch(() => null);
+}
+
+/** Resume the stored session, without waiting for the network. */
+export async function restoreSession(adapters) {
+  setSessionCallbacks({
+    getToken: () => useSessionStore.getState().token,
+    onUnauthenticated: (reason) => clearSession(adapters, reason),
+    onModuleLocked: refreshMember,
+  });
+  const [token, memberJson] = await Promise.all([
+    adapters.secureStorage.getItem(TOKEN_KEY).catch(() => null),
+    AsyncStorage.getItem(MEMBER_KEY),
+  ]);
+  // The iOS keychain survives an uninstall, so a token without its member is ignored.
+  const session = token && memberJson ? { token, member: JSON.parse(memberJson) } : {};
+  useSessionStore.setState({ ...session, isRestored: true });
+}

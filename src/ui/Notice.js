@@ -1,0 +1,42 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { mergeClasses, TONES } from './theme';
+import { Touchable } from './Touchable';
+
+/** A tinted message. With `onPress` it is a button; `action` is a control at its right. */
+export function Notice({ tone = 'accent', icon, title, message, action, onPress, className }) {
+  const { background, text, color } = TONES[tone];
+  const Container = onPress ? Touchable : View;
+  const isCalm = tone === 'accent' || tone === 'neutral';
+  return (
+    <Container
+      onPress={onPress}
+      role={onPress ? 'button' : tone === 'danger' ? 'alert' : undefined}
+      className={mergeClasses(
+        'flex-row items-center gap-3 px-4 py-3',
+        title ? 'rounded-card' : 'rounded-picture',
+        background,
+        className,
+      )}
+    >
+      {icon ? <Icon icon={icon} color={color} /> : null}
+      <View className="flex-1 gap-px">
+        {title ? (
+          <Text variant="strong" className={isCalm ? undefined : text}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text variant="small" className={isCalm ? undefined : text}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+      {onPress ? <Icon icon={ChevronRight} size={18} color={color} /> : null}
+    </Container>
+  );
+}

@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { mergeClasses, useColors } from './theme';
+import { Touchable } from './Touchable';
+
+const TAB_BAR_HEIGHT = 60;
+
+function useTabBarOffset() {
+  return Math.max(useSafeAreaInsets().bottom - 10, 12);
+}
+
+/** The distance from the bottom of the screen to the top of the tab bar. */
+export function useTabBarClearance() {
+  return useTabBarOffset() + TAB_BAR_HEIGHT;
+}
+
+function Tab({ icon, title, label, isActive, isLocked, hasDot, onPress }) {
+  return (
+    <Touchable
+      role="tab"
+      aria-label={label}
+      aria-selected={isActive}
+      onPress={onPress}
+      className={mergeClasses(
+        'h-12 min-w-10 flex-row items-center justify-center gap-1.5 rounded-full',
+        isActive ? 'shrink bg-accent px-4' : 'flex-1 bg-transparent',
+      )}
+    >
+      <View className={isLocked && !isActive ? 'opacity-30' : 'opacity-100'}>
+        <Icon icon={icon} size={22} color={isActive ? 'on-accent' : 'foreground'} />
+        {hasDot && !isActive ? (
+          <View className="absolute -right-2 -top-1.5 h-3.5 w-3.5 rounded-full border-2 border-raised bg-accent" />
+        ) : null}
+      </View>
+      {isActive ? (
+        <Text
+          variant="label"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          className="shrink font-bold text-on-accent"
+        >
+          {title}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+export function TabBar({ tabs }) {
+  const bottom = useTabBarOffset();
+  const { scrim } = useColors();
+  return (
+    <View
+      role="tablist"
+      className="absolute left-4 right-4 flex-row items-center rounded-full bg-raised px-1.5"
+      style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: `0 10px 24px -12px ${scrim}` }}
+    >
+      {tabs.map(({ name, ...tab }) => (
+        <Tab key={name} {...tab} />
+      ))}
+    </View>
+  );
+}

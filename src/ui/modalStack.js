@@ -1,0 +1,37 @@
+// iOS presents a modal only from the topmost one, and not while another is being dismissed.
+// This store tracks the mounted modals, so that dialogs, toasts and pickers can respect that.
+import { create } from 'zustand';
+
+export const useModalStack = create(() => ({ layerIds: [], closingIds: [] }));
+
+function addId(listName, id) {
+  useModalStack.setState((state) => ({ [listName]: [...state[listName], id] }));
+  return () =>
+    useModalStack.setState((state) => ({
+      [listName]: state[listName].filter((otherId) => otherId !== id),
+    }));
+}
+
+/** Each of these returns the function that undoes it. */
+export const addLayer = (id) => addId('layerIds', id);
+export const markLayerClosing = (id) => addId('closingIds', id);
+
+export function useIsTopLayer(id) {
+  return useModalStack(({ layerIds }) => layerIds[layerIds.length - 1] === id);
+}
+
+/** Resolve once no modal is being dismissed. */
+export function waitUntilModalsClosed() {
+  return new Promise((resolve) => {
+    const isSettled = () => useModalStack.getState().closingIds.length === 0;
+    // The caller may just have hidden a modal, which React has yet to commit.
+    setTimeout(() => {
+      if (isSettled()) return resolve();
+      const unsubscribe = useModalStack.subscribe(() => {
+        if (!isSettled()) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  });
+}
