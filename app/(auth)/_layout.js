@@ -1,0 +1,1 @@
+export { SignedOutLayout as default } from '../../src/features/shell/layouts/SignedOutLayout';

@@ -1,0 +1,1 @@
+export { WebScreen as default } from '../src/features/web/screens/WebScreen';

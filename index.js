@@ -1,0 +1,4 @@
+import { createDeviceAdapters } from './src/adapters/device/createDeviceAdapters';
+import { registerApp } from './src/root';
+
+registerApp(createDeviceAdapters());

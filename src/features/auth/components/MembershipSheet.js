@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { openWebPage } from '../../../lib/navigation';
+import { MODULES } from '../../../session/modules';
+import { Button } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { IconCircle } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+
+export function MembershipSheet({ visible, onClose }) {
+  const { t } = useTranslation('auth');
+
+  function openMembershipPage() {
+    onClose();
+    openWebPage('/membership');
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      overline={t('membership.overline')}
+      title={t('membership.title')}
+      onClose={onClose}
+      footer={<Button title={t('membership.action')} onPress={openMembershipPage} />}
+    >
+      <Text className="text-secondary">{t('membership.introduction')}</Text>
+      <RowGroup>
+        {Object.entries(MODULES).map(([module, { icon }]) => (
+          <Row
+            key={module}
+            leading={<IconCircle icon={icon} />}
+            title={t(`modules.${module}`)}
+            subtitle={t(`membership.${module}`)}
+            subtitleLines={2}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSessionStore } from '../../../session/store';
+import { Headline, Logo } from '../../../ui/Brand';
+import { RowGroup } from '../../../ui/Card';
+import { IconCircle } from '../../../ui/Icon';
+import { Illustration } from '../../../ui/Illustration';
+import { Notice } from '../../../ui/Notice';
+import { Row } from '../../../ui/Row';
+import { Screen, ScreenScroll } from '../../../ui/Screen';
+import { InactiveSheet } from '../components/InactiveSheet';
+import { MembershipSheet } from '../components/MembershipSheet';
+import { SignInForm } from '../components/SignInForm';
+
+function setSignOutReason(signOutReason) {
+  useSessionStore.setState({ signOutReason });
+}
+
+export function SignInScreen() {
+  const { t } = useTranslation('auth');
+  const signOutReason = useSessionStore((state) => state.signOutReason);
+  const [isMembershipOpen, setIsMembershipOpen] = useState(false);
+  const isInactive = signOutReason === 'inactive';
+
+  return (
+    <Screen>
+      <ScreenScroll className="gap-5 px-6 pt-9">
+        <Logo size={38} />
+        <View className="h-32 flex-row gap-2">
+          <Illustration name="threadSpools" className="flex-1 rounded-card" />
+          <Illustration name="linenApron" className="flex-1 rounded-b-card rounded-t-[56px]" />
+          <Illustration name="embroideryHoop" className="flex-1 rounded-card" />
+        </View>
+        <View className="-mx-1">
+          <Headline boldLine={t('headline.bold')} lightLine={t('headline.light')} />
+        </View>
+        {signOutReason && !isInactive ? (
+          <Notice tone="info" message={t(`signedOut.${signOutReason}`)} />
+        ) : null}
+        <SignInForm onInactive={() => setSignOutReason('inactive')} />
+        <RowGroup>
+          <Row
+            leading={<IconCircle icon={Sparkles} tone="accent" size={44} />}
+            title={t('membership.title')}
+            subtitle={t('membership.subtitle')}
+            hasChevron
+            onPress={() => setIsMembershipOpen(true)}
+          />
+        </RowGroup>
+      </ScreenScroll>
+      <MembershipSheet visible={isMembershipOpen} onClose={() => setIsMembershipOpen(false)} />
+      <InactiveSheet visible={isInactive} onClose={() => setSignOutReason(null)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function useUnreadChatCount() {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function ChatConnection() {
+  return null;
+}

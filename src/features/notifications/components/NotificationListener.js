@@ -1,0 +1,47 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { useAdapters } from '../../../adapters/context';
+import { invalidateQueries } from '../../../api/queryClient';
+import { invalidateNotifications, markNotificationRead, storePushToken } from '../api';
+import { openNotification } from '../openNotification';
+
+// The cached data that a notification of each category makes outdated.
+const QUERY_KEYS_BY_CATEGORY = {
+  orders: ['quotes', 'orders', 'showcase'],
+  academy: ['courses'],
+  moderation: ['reports'],
+};
+
+async function registerDevice(push) {
+  await storePushToken(await push.register());
+  if ((await push.getPermission()) === 'undetermined') await push.requestPermission();
+}
+
+/** Registers the device, displays incoming notifications and opens the tapped ones. */
+export function NotificationListener() {
+  const { push } = useAdapters();
+  const pathname = usePathname();
+
+  const handleNotification = useEffectEvent(async (notification) => {
+    invalidateQueries(...(QUERY_KEYS_BY_CATEGORY[notification.category] ?? []));
+    const isOnScreen =
+      AppState.currentState === 'active' && notification.path.split('?')[0] === pathname;
+    if (isOnScreen) {
+      await markNotificationRead(notification.id);
+      return;
+    }
+    invalidateNotifications();
+    if ((await push.getPermission()) === 'granted') await push.show(notification);
+  });
+
+  useEffect(() => {
+    // Without a connection, registration waits for the next launch.
+    registerDevice(push).catch(() => null);
+    const unsubscribers = [push.onReceive(handleNotification), push.onOpen(openNotification)];
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  }, [push]);
+
+  return null;
+}

@@ -1,0 +1,40 @@
+import House from 'lucide-react-native/icons/house';
+import { useTranslation } from 'react-i18next';
+
+import { MODULES, openUpgradeNotice } from '../../../session/modules';
+import { useMember } from '../../../session/store';
+import { TabBar } from '../../../ui/TabBar';
+import { useUnreadChatCount } from '../../chat/api';
+
+const TAB_MODULES = ['pricing', 'quotes', 'orders', 'community'];
+
+export function ModuleTabBar({ state, navigation }) {
+  const { t } = useTranslation();
+  const { plan } = useMember();
+  const unreadChatCount = useUnreadChatCount();
+  const activeName = state.routes[state.index].name;
+
+  function buildTab(name, icon, title) {
+    const onPress = () => navigation.navigate(name);
+    return { name, icon, title, label: title, isActive: name === activeName, onPress };
+  }
+
+  function buildModuleTab(module) {
+    const tab = buildTab(module, MODULES[module].icon, t(`modules.${module}`));
+    if (!plan.modules.includes(module)) {
+      const label = t('tabs.locked', { name: tab.title });
+      return { ...tab, label, isLocked: true, onPress: () => openUpgradeNotice(module) };
+    }
+    if (module === 'community' && unreadChatCount > 0) {
+      const label = t('tabs.unread', { name: tab.title, count: unreadChatCount });
+      return { ...tab, label, hasDot: true };
+    }
+    return tab;
+  }
+
+  return (
+    <TabBar
+      tabs={[buildTab('index', House, t('modules.home')), ...TAB_MODULES.map(buildModuleTab)]}
+    />
+  );
+}

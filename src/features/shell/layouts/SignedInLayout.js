@@ -1,0 +1,28 @@
+import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
+
+import { useHasModule, useIsSignedIn } from '../../../session/store';
+import { ChatConnection } from '../../chat/components/ChatConnection';
+import { NotificationListener } from '../../notifications/components/NotificationListener';
+import { renderGatedScreen } from '../../plans/components/RequireModule';
+import { UpgradeSheet } from '../../plans/components/UpgradeSheet';
+
+function SignedInStack() {
+  const hasCommunity = useHasModule('community');
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={renderGatedScreen} />
+      <UpgradeSheet />
+      <NotificationListener />
+      {hasCommunity ? <ChatConnection /> : null}
+    </>
+  );
+}
+
+export function SignedInLayout() {
+  const isSignedIn = useIsSignedIn();
+  const href = useUnstableGlobalHref();
+  // A link opened while signed out is kept; the screen that a member signs out from is not.
+  const [params] = useState(isSignedIn || href === '/' ? {} : { next: href });
+  return isSignedIn ? <SignedInStack /> : <Redirect href={{ pathname: '/sign-in', params }} />;
+}

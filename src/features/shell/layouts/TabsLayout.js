@@ -1,0 +1,18 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { BottomOverlayContext } from '../../../ui/Screen';
+import { useTabBarClearance } from '../../../ui/TabBar';
+import { renderGatedScreen } from '../../plans/components/RequireModule';
+import { ModuleTabBar } from '../components/ModuleTabBar';
+
+export function TabsLayout() {
+  return (
+    <BottomOverlayContext value={useTabBarClearance()}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderGatedScreen}
+        tabBar={(props) => <ModuleTabBar {...props} />}
+      />
+    </BottomOverlayContext>
+  );
+}

@@ -1,0 +1,54 @@
+import { useLocalSearchParams } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { queryClient } from '../../../api/queryClient';
+import { goBack } from '../../../lib/navigation';
+import { IconButton } from '../../../ui/Button';
+import { Screen } from '../../../ui/Screen';
+import { BackButton } from '../../../ui/ScreenHeader';
+import { Text } from '../../../ui/Text';
+import { WebPage } from '../components/WebPage';
+
+export function WebScreen() {
+  const { t } = useTranslation();
+  const { path } = useLocalSearchParams();
+  const pageRef = useRef(null);
+  const [{ title, canGoBack }, setNavigation] = useState({ title: '', canGoBack: false });
+
+  useEffect(() => {
+    if (!canGoBack) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      pageRef.current?.goBack();
+      return pageRef.current !== null;
+    });
+    return () => subscription.remove();
+  }, [canGoBack]);
+
+  // A page may have changed anything that the screens beneath show.
+  useEffect(() => () => void queryClient.invalidateQueries(), []);
+
+  function goBackOrClose() {
+    if (canGoBack && pageRef.current) pageRef.current.goBack();
+    else goBack();
+  }
+
+  return (
+    <Screen>
+      <View className="flex-row items-center gap-3 border-b border-muted px-5 py-3">
+        <BackButton onPress={goBackOrClose} />
+        <Text variant="strong" numberOfLines={1} className="flex-1 text-center">
+          {/* Until a page has a title, the WebView reports its address, which holds the code. */}
+          {title.includes('/web/session') ? '' : title}
+        </Text>
+        <IconButton icon={X} label={t('actions.close')} onPress={() => goBack()} />
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <WebPage ref={pageRef} path={path} onNavigate={setNavigation} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
