@@ -40,5 +40,6 @@ def configure_logging() -> None:
     for name in ("uvicorn", "uvicorn.error", "uvicorn.access"):
         logging.getLogger(name).handlers.clear()
         logging.getLogger(name).propagate = True
+        logging.getLogger(name).setLevel(logging.WARNING)
     # RequestContextMiddleware logs each request by its route template instead.
     logging.getLogger("uvicorn.access").disabled = True

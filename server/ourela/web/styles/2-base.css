@@ -6,14 +6,25 @@
 body {
   background: var(--background);
   color: var(--foreground);
-  font: 400 0.9375rem / 1.4 Inter, system-ui, sans-serif;
+  font:
+    400 0.9375rem / 1.4 Inter,
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
   -webkit-text-size-adjust: 100%;
 }
 
-a { color: var(--accent-text); font-weight: 600; }
-strong { font-weight: 600; }
-:focus-visible { outline: 2px solid var(--foreground); outline-offset: 2px; }
+a {
+  color: var(--accent-text);
+  font-weight: 600;
+}
+strong {
+  font-weight: 600;
+}
+:focus-visible {
+  outline: 2px solid var(--foreground);
+  outline-offset: 2px;
+}
 
 .page {
   display: flex;
@@ -24,21 +35,72 @@ strong { font-weight: 600; }
   padding: 24px 16px calc(32px + env(safe-area-inset-bottom));
 }
 
-.stack { display: flex; flex-direction: column; gap: 14px; }
-.centered { display: grid; place-items: center; min-height: 75vh; }
-.inset { padding: 0 4px; }
-.plain-list { padding: 0; list-style: none; }
-.media-row { display: flex; align-items: center; gap: 12px; }
-.link-row { display: flex; justify-content: center; gap: 12px; }
-.link-row a { padding: 12px; text-decoration: none; }
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 14px;
+}
+.centered {
+  display: grid;
+  place-items: center;
+  min-height: 75vh;
+}
+.inset {
+  padding: 0 4px;
+}
+.plain-list {
+  padding: 0;
+  list-style: none;
+}
+.media-row {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
+.link-row {
+  display: flex;
+  justify-content: center;
+  gap: 12px;
+}
+.link-row a {
+  padding: 12px;
+  text-decoration: none;
+}
 
-.display { padding: 0 4px; font-size: 2rem; font-weight: 700; line-height: 1.16; letter-spacing: -1.2px; }
-.display-light { display: block; font-weight: 300; }
-.display-stop { color: var(--accent); font-weight: 700; }
-.title { font-size: 1.6875rem; font-weight: 700; line-height: 1.19; letter-spacing: -0.9px; }
-.heading { font-size: 1.25rem; font-weight: 700; line-height: 1.25; letter-spacing: -0.6px; }
-.small { font-size: 0.8125rem; font-weight: 500; }
-.secondary { color: var(--secondary); }
+.display {
+  padding: 0 4px;
+  font-size: 2rem;
+  font-weight: 700;
+  line-height: 1.16;
+  letter-spacing: -1.2px;
+}
+.display-light {
+  display: block;
+  font-weight: 300;
+}
+.display-stop {
+  color: var(--accent);
+  font-weight: 700;
+}
+.title {
+  font-size: 1.6875rem;
+  font-weight: 700;
+  line-height: 1.19;
+  letter-spacing: -0.9px;
+}
+.heading {
+  font-size: 1.25rem;
+  font-weight: 700;
+  line-height: 1.25;
+  letter-spacing: -0.6px;
+}
+.small {
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+.secondary {
+  color: var(--secondary);
+}
 
 .overline {
   color: var(--accent-text);
@@ -48,14 +110,48 @@ strong { font-weight: 600; }
   text-transform: uppercase;
 }
 
-.prose { font-size: 1rem; line-height: 1.6; }
-.prose > * + *, .prose li + li { margin-top: 0.75em; }
-.prose :is(h1, h2, h3) { font-size: 1.25rem; line-height: 1.25; letter-spacing: -0.6px; }
-.prose > * + :is(h1, h2, h3) { margin-top: 1.25em; }
-.prose :is(ol, ul) { padding-left: 1.4em; }
-.prose ::marker { color: var(--accent-text); font-weight: 700; }
-.prose img { max-width: 100%; border-radius: 16px; }
-.prose blockquote { padding: 14px 16px; border-radius: 16px; background: var(--accent-soft); }
-.prose pre { overflow-x: auto; }
-.prose table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-.prose :is(th, td) { padding: 8px 4px; border-bottom: 1px solid var(--muted); text-align: left; }
+.prose {
+  font-size: 1rem;
+  line-height: 1.6;
+}
+.prose > * + *,
+.prose li + li {
+  margin-top: 0.75em;
+}
+.prose :is(h1, h2, h3) {
+  font-size: 1.25rem;
+  line-height: 1.25;
+  letter-spacing: -0.6px;
+}
+.prose > * + :is(h1, h2, h3) {
+  margin-top: 1.25em;
+}
+.prose :is(ol, ul) {
+  padding-left: 1.4em;
+}
+.prose ::marker {
+  color: var(--accent-text);
+  font-weight: 700;
+}
+.prose img {
+  max-width: 100%;
+  border-radius: 16px;
+}
+.prose blockquote {
+  padding: 14px 16px;
+  border-radius: 16px;
+  background: var(--accent-soft);
+}
+.prose pre {
+  overflow-x: auto;
+}
+.prose table {
+  width: 100%;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+.prose :is(th, td) {
+  padding: 8px 4px;
+  border-bottom: 1px solid var(--muted);
+  text-align: left;
+}

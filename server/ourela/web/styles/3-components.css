@@ -19,10 +19,32 @@
   background: var(--muted);
 }
 
-.brand { display: flex; align-items: center; gap: 10px; padding: 0 4px; font-size: 1.375rem; font-weight: 700; letter-spacing: -0.9px; }
-.card { padding: 18px 16px; border-radius: 24px; background: var(--surface); }
-.dashed-line { border: 0; border-top: 1.5px dashed var(--border); opacity: 0.5; }
-.contact-link { display: flex; align-items: center; gap: 10px; min-height: 30px; text-decoration: none; }
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  padding: 0 4px;
+  font-size: 1.375rem;
+  font-weight: 700;
+  letter-spacing: -0.9px;
+}
+.card {
+  padding: 18px 16px;
+  border-radius: 24px;
+  background: var(--surface);
+}
+.dashed-line {
+  border: 0;
+  border-top: 1.5px dashed var(--border);
+  opacity: 0.5;
+}
+.contact-link {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  min-height: 30px;
+  text-decoration: none;
+}
 
 .button {
   display: inline-flex;
@@ -43,20 +65,61 @@
   cursor: pointer;
 }
 
-.button:active { opacity: 0.7; }
-.button.secondary { background: var(--muted); color: var(--foreground); }
+.button:active {
+  opacity: 0.7;
+}
+.button.secondary {
+  background: var(--muted);
+  color: var(--foreground);
+}
 
-.badge { display: inline-block; padding: 3px 10px; border-radius: 12px; background: var(--muted); color: var(--secondary); font-size: 0.75rem; font-weight: 600; white-space: nowrap; }
-.notice { padding: 14px 16px; border-radius: 16px; background: var(--accent-soft); font-weight: 500; }
+.badge {
+  display: inline-block;
+  padding: 3px 10px;
+  border-radius: 12px;
+  background: var(--muted);
+  color: var(--secondary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.notice {
+  padding: 14px 16px;
+  border-radius: 16px;
+  background: var(--accent-soft);
+  font-weight: 500;
+}
 
-:is(.badge, .notice).success { background: var(--success-soft); color: var(--success); }
-:is(.badge, .notice).warning { background: var(--warning-soft); color: var(--warning); }
-:is(.badge, .notice).info { background: var(--info-soft); color: var(--info); }
-:is(.badge, .notice, .button).danger { background: var(--danger-soft); color: var(--danger); }
+:is(.badge, .notice).success {
+  background: var(--success-soft);
+  color: var(--success);
+}
+:is(.badge, .notice).warning {
+  background: var(--warning-soft);
+  color: var(--warning);
+}
+:is(.badge, .notice).info {
+  background: var(--info-soft);
+  color: var(--info);
+}
+:is(.badge, .notice, .button).danger {
+  background: var(--danger-soft);
+  color: var(--danger);
+}
 
-.field { display: flex; flex-direction: column; gap: 6px; }
-.field > label { padding: 0 4px; font-size: 0.8125rem; font-weight: 600; }
-.field p { padding: 0 4px; }
+.field {
+  display: flex;
+  flex-direction: column;
+  gap: 6px;
+}
+.field > label {
+  padding: 0 4px;
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+.field p {
+  padding: 0 4px;
+}
 
 .field > :is(input, select, textarea) {
   width: 100%;
@@ -70,13 +133,39 @@
   font-size: 1rem;
 }
 
-.field > :focus-visible { outline-offset: -1px; }
-.field > [readonly] { border-color: transparent; background: var(--muted); }
-.field > [aria-invalid='true'] { outline: 2px solid var(--danger); outline-offset: -1px; }
-.field-error { display: flex; gap: 6px; color: var(--danger); font-size: 0.8125rem; font-weight: 500; }
-.field-error .icon { width: 16px; height: 18px; }
+.field > :focus-visible {
+  outline-offset: -1px;
+}
+.field > [readonly] {
+  border-color: transparent;
+  background: var(--muted);
+}
+.field > [aria-invalid='true'] {
+  outline: 2px solid var(--danger);
+  outline-offset: -1px;
+}
+.field-error {
+  display: flex;
+  gap: 6px;
+  color: var(--danger);
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+.field-error .icon {
+  width: 16px;
+  height: 18px;
+}
 
-.empty-state { display: flex; flex-direction: column; align-items: center; gap: 8px; max-width: 340px; margin: 0 auto; padding: 24px 0; text-align: center; }
+.empty-state {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 8px;
+  max-width: 340px;
+  margin: 0 auto;
+  padding: 24px 0;
+  text-align: center;
+}
 
 .stitched-circle {
   display: grid;
@@ -91,4 +180,8 @@
   color: var(--accent-text);
 }
 
-.stitched-circle .icon { width: 38px; height: 38px; stroke-width: 1.6; }
+.stitched-circle .icon {
+  width: 38px;
+  height: 38px;
+  stroke-width: 1.6;
+}

@@ -1,0 +1,51 @@
+import './preview.css';
+
+import { BrowserWebView } from './BrowserWebView';
+import { datePicker } from './datePicker';
+import { pickers } from './pickers';
+import { sharing } from './sharing';
+
+const secureStorage = {
+  getItem: async (key) => localStorage.getItem(`secure.${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure.${key}`, value),
+  deleteItem: async (key) => localStorage.removeItem(`secure.${key}`),
+};
+
+const connectivity = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
+
+/** What a phone would hand to the system is recorded in `window.systemCalls`. */
+function recordCall(name, argument) {
+  (window.systemCalls ??= []).push({ name, argument });
+  console.info(name, argument ?? '');
+}
+
+const system = {
+  openSettings: async () => recordCall('openSettings'),
+  openUrl: async (url) => recordCall('openUrl', url),
+  playHaptic() {},
+  async clearCachedFiles() {},
+  restartApp: () => window.location.reload(),
+};
+
+/** Stand-ins for the native capabilities, for the browser preview and the end-to-end tests. */
+export function createBrowserAdapters() {
+  return {
+    connectivity,
+    crashReporter: { recordError: (error) => recordCall('recordError', error.name) },
+    datePicker,
+    pickers,
+    secureStorage,
+    sharing: { ...sharing, shareText: async (text) => recordCall('shareText', text) },
+    system,
+    WebView: BrowserWebView,
+  };
+}

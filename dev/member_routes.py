@@ -1,0 +1,55 @@
+"""Routes that let end-to-end tests create members and change their accounts."""
+
+from datetime import datetime
+from secrets import token_hex
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from dev.demo.accounts import LOGINS
+from ourela.auth.passwords import hash_password
+from ourela.core.database import WriteSession
+from ourela.core.events import queue_reauthentication
+from ourela.core.schemas import RequestModel
+from ourela.members.models import AccountStatus, Member, Role
+from ourela.members.service import create_member
+from ourela.plans.models import Module, Plan
+
+router = APIRouter(prefix="/dev/members", include_in_schema=False)
+
+
+class MemberOptions(RequestModel):
+    display_name: str = "Marina Costa"
+    email: str | None = None
+    modules: list[str] = [module.value for module in Module]  # noqa: RUF012
+    role: Role = Role.MEMBER
+    account_status: AccountStatus = AccountStatus.ACTIVE
+    rules_accepted_at: datetime | None = None
+
+
+@router.post("")
+async def create_test_member(session: WriteSession, options: MemberOptions) -> dict[str, str]:
+    suffix = token_hex(3)
+    plan = Plan(name=f"Test {suffix}", modules=options.modules)
+    session.add(plan)
+    member = await create_member(
+        session,
+        username=f"member_{suffix}",
+        display_name=options.display_name,
+        plan_id=plan.id,
+        password_hash=await hash_password(LOGINS["password"]),
+    )
+    member.sqlmodel_update(options.model_dump(by_alias=False, exclude={"modules"}))
+    return {"id": str(member.id), "username": member.username, "password": LOGINS["password"]}
+
+
+@router.patch("/{member_id}", status_code=204)
+async def update_test_member(
+    session: WriteSession, member_id: UUID, options: MemberOptions
+) -> None:
+    changes = options.get_changes()
+    member = await session.get_one(Member, member_id)
+    if "modules" in changes:
+        (await session.get_one(Plan, member.plan_id)).modules = changes.pop("modules")
+    member.sqlmodel_update(changes)
+    queue_reauthentication(session, [member_id])

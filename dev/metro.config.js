@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../scripts/create-metro-config');
+
+module.exports = createMetroConfig(__dirname);

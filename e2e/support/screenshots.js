@@ -1,0 +1,77 @@
+const { AxeBuilder } = require('@axe-core/playwright');
+
+const { API_URL } = require('./servers');
+const { expect, test: baseTest } = require('./test');
+
+const OUTPUT_DIRECTORY = process.env.SCREEN_WIDTH
+  ? `screenshots/${process.env.SCREEN_WIDTH}`
+  : 'screenshots';
+const PHONE_INSETS = { top: 47, bottom: 34 };
+
+/** Resolve once images have loaded and two frames in a row have the same layout. */
+function waitUntilSettled(page) {
+  return page.waitForFunction(
+    () => {
+      const positions = [...document.querySelectorAll('[role], img')]
+        .map((element) => element.getBoundingClientRect().top)
+        .join();
+      const isStable = positions === window.previousPositions;
+      window.previousPositions = positions;
+      const isAnimating = document
+        .getAnimations()
+        .some(
+          (animation) =>
+            animation.playState === 'running' &&
+            animation.effect.getTiming().iterations !== Infinity,
+        );
+      const areImagesLoaded = [...document.images].every(
+        (image) => image.complete || image.loading === 'lazy',
+      );
+      return isStable && !isAnimating && areImagesLoaded;
+    },
+    null,
+    { polling: 250 },
+  );
+}
+
+async function findSeriousViolations(page) {
+  // A phone scrolls by touch, and has no need for a scroll view to take the keyboard focus.
+  const options = { iframes: false, rules: { 'scrollable-region-focusable': { enabled: false } } };
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options(options).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
+}
+
+/** Save `<name>-light.png` and `<name>-dark.png`, and check each with axe. */
+async function capture(page, name, options = {}) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await waitUntilSettled(page);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, ...options });
+    expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
+  }
+}
+
+function matchApiPath(path) {
+  return (url) => url.origin === API_URL && url.pathname === path;
+}
+
+/** Leave requests to an API `path` unanswered, for a loading state. `page.unrouteAll()` ends it. */
+function stallRequests(page, path) {
+  return page.route(matchApiPath(path), () => {});
+}
+
+function failRequests(page, path) {
+  return page.route(matchApiPath(path), (route) => route.abort());
+}
+
+const test = baseTest.extend({
+  page: async ({ page, context }, provideFixture) => {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    await provideFixture(page);
+  },
+});
+
+module.exports = { capture, expect, failRequests, stallRequests, test };
