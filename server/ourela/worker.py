@@ -19,6 +19,7 @@ from ourela.mail.tasks import delete_undelivered_mail, deliver_pending_mail
 from ourela.mail.transport import SendMail, create_smtp_sender
 from ourela.notifications.tasks import delete_old_notifications, mail_unread_notifications
 from ourela.orders.tasks import remind_of_due_orders
+from ourela.privacy.tasks import erase_due_members
 from ourela.quotes.tasks import remind_of_expiring_quotes
 from ourela.uploads.tasks import delete_orphaned_files, delete_unreferenced_uploads
 
@@ -41,6 +42,7 @@ SCHEDULE: dict[Job, timedelta] = {
     remind_of_expiring_quotes: timedelta(hours=1),
     delete_expired_rows: timedelta(hours=1),
     delete_unreferenced_uploads: timedelta(hours=1),
+    erase_due_members: timedelta(hours=1),
     delete_orphaned_files: timedelta(days=1),
 }
 MAIL_INTERVAL = timedelta(seconds=5)

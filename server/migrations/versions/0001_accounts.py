@@ -102,6 +102,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "done", name="deletionstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "previous_account_status",
+            sa.Enum(
+                "active",
+                "inactive",
+                "suspended",
+                name="accountstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_deletion_requests_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_member_id"), "deletion_requests", ["member_id"], unique=True
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -290,6 +320,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_table("notification_preferences")
     op.drop_table("login_sessions")
+    op.drop_table("deletion_requests")
     op.drop_table("audit_entries")
     op.drop_table("members")
     op.drop_table("rate_limit_counters")

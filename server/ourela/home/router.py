@@ -1,3 +1,29 @@
 from fastapi import APIRouter
 
+from ourela.auth.dependencies import CurrentCaller
+from ourela.chat import summary as chat_summary
+from ourela.core.database import ReadSession, Row
+from ourela.home.schemas import HomeResponse
+from ourela.notifications.service import has_unread_notifications
+from ourela.orders import summary as orders_summary
+from ourela.plans.models import Module
+from ourela.products import summary as products_summary
+from ourela.quotes import summary as quotes_summary
+
 router = APIRouter(tags=["home"])
+
+SUMMARY_SOURCES = {
+    Module.PRICING: products_summary,
+    Module.QUOTES: quotes_summary,
+    Module.ORDERS: orders_summary,
+    Module.COMMUNITY: chat_summary,
+}
+
+
+@router.get("/home", response_model=HomeResponse)
+async def get_home(session: ReadSession, caller: CurrentCaller) -> Row:
+    home: Row = {"has_unread_notifications": await has_unread_notifications(session, caller.id)}
+    for module, source in SUMMARY_SOURCES.items():
+        if module in caller.modules:
+            home[module] = await source.get_summary(session, caller)
+    return home

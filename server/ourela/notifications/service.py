@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.columns import select_columns
-from ourela.core.database import Row
+from ourela.core.database import Row, fetch_row
 from ourela.core.events import queue_frame
 from ourela.core.pagination import PageQuery
 from ourela.members.models import AccountStatus, Member
@@ -25,6 +25,13 @@ _NOTIFICATIONS_PAGE = PageQuery(
     ).where(col(Notification.member_id) == bindparam("member_id")),
     [Notification.created_at, Notification.id],
     descending=True,
+)
+_FIRST_UNREAD = (
+    select_columns(Notification.id)
+    .where(
+        col(Notification.member_id) == bindparam("member_id"), col(Notification.read_at).is_(None)
+    )
+    .limit(1)
 )
 
 
@@ -99,6 +106,10 @@ async def list_notifications(
     return await _NOTIFICATIONS_PAGE.fetch_page(
         session, cursor=cursor, limit=limit, member_id=member_id
     )
+
+
+async def has_unread_notifications(session: AsyncSession, member_id: UUID) -> bool:
+    return await fetch_row(session, _FIRST_UNREAD, member_id=member_id) is not None
 
 
 async def mark_notifications_read(session: AsyncSession, member_id: UUID, *conditions: Any) -> None:

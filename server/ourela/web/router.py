@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter, Depends
 
+from ourela.web.account.deletion import router as deletion_router
 from ourela.web.account.information import router as information_router
 from ourela.web.account.passwords import router as passwords_router
 from ourela.web.account.session import router as session_router
@@ -22,6 +23,7 @@ for page_router in (
     session_router,
     information_router,
     passwords_router,
+    deletion_router,
     back_office_router,
 ):
     router.include_router(page_router)

@@ -185,3 +185,19 @@
   height: 38px;
   stroke-width: 1.6;
 }
+
+.field > .checkbox,
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  min-height: 44px;
+  font-size: 0.9375rem;
+  font-weight: 500;
+}
+.checkbox input {
+  flex: none;
+  width: 22px;
+  height: 22px;
+  accent-color: var(--accent-text);
+}

@@ -1,6 +1,8 @@
 /* The quote on paper. `5-quote-page.css` rearranges it for a phone's screen. */
 
-@page { margin: 16mm 14mm 18mm; }
+@page {
+  margin: 16mm 14mm 18mm;
+}
 
 .quote {
   background: var(--surface);
@@ -10,37 +12,135 @@
   print-color-adjust: exact;
 }
 
-.quote main { padding: 0 14px; }
-.quote dt, .quote th { color: var(--secondary); font-weight: 500; }
-.quote-name { font-size: 1.2em; font-weight: 600; letter-spacing: -0.3px; }
+.quote main {
+  padding: 0 14px;
+}
+.quote dt,
+.quote th {
+  color: var(--secondary);
+  font-weight: 500;
+}
+.quote-name {
+  font-size: 1.2em;
+  font-weight: 600;
+  letter-spacing: -0.3px;
+}
 
-.quote-header { display: flex; align-items: center; gap: 16px; padding-bottom: 32px; border-bottom: 2px dashed var(--accent); }
-.quote-logo { flex: none; width: 64px; height: 64px; border-radius: 50%; object-fit: cover; }
-.quote-atelier { flex: 1; }
-.quote-number { font-size: 2.3em; font-weight: 700; line-height: 1.2; letter-spacing: -1px; text-align: right; white-space: nowrap; }
-.quote-number .overline { display: block; }
+.quote-header {
+  display: flex;
+  align-items: center;
+  gap: 16px;
+  padding-bottom: 32px;
+  border-bottom: 2px dashed var(--accent);
+}
+.quote-logo {
+  flex: none;
+  width: 64px;
+  height: 64px;
+  border-radius: 50%;
+  object-fit: cover;
+}
+.quote-atelier {
+  flex: 1;
+}
+.quote-number {
+  font-size: 2.3em;
+  font-weight: 700;
+  line-height: 1.2;
+  letter-spacing: -1px;
+  text-align: right;
+  white-space: nowrap;
+}
+.quote-number .overline {
+  display: block;
+}
 
-.quote-facts { display: flex; justify-content: flex-end; gap: 32px; margin: 32px 0; }
-.quote-facts > div { flex: none; }
-.quote-facts > .quote-client { flex: 1; }
+.quote-facts {
+  display: flex;
+  justify-content: flex-end;
+  gap: 32px;
+  margin: 32px 0;
+}
+.quote-facts > div {
+  flex: none;
+}
+.quote-facts > .quote-client {
+  flex: 1;
+}
 
-.quote-lines { width: 100%; border-collapse: collapse; }
-.quote-lines tr { break-inside: avoid; }
-.quote-lines th, .quote-lines td { padding: 14px 0 14px 28px; border-bottom: 1px solid var(--muted); text-align: right; vertical-align: top; white-space: nowrap; }
-.quote-lines tr > :first-child { width: 100%; padding-left: 0; text-align: left; white-space: pre-wrap; }
-.quote-lines td + td, .quote-totals dd { font-variant-numeric: tabular-nums; }
+.quote-lines {
+  width: 100%;
+  border-collapse: collapse;
+}
+.quote-lines tr {
+  break-inside: avoid;
+}
+.quote-lines th,
+.quote-lines td {
+  padding: 14px 0 14px 28px;
+  border-bottom: 1px solid var(--muted);
+  text-align: right;
+  vertical-align: top;
+  white-space: nowrap;
+}
+.quote-lines tr > :first-child {
+  width: 100%;
+  padding-left: 0;
+  text-align: left;
+  white-space: pre-wrap;
+}
+.quote-lines td + td,
+.quote-totals dd {
+  font-variant-numeric: tabular-nums;
+}
 
-.quote-totals { width: 46%; min-width: 280px; margin: 14px 0 32px auto; break-inside: avoid; }
-.quote-totals > div { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 5px 0; }
-.quote-totals dd { font-weight: 600; white-space: nowrap; }
-.quote-totals > .quote-total { margin: 8px -14px; padding: 12px 14px; border-radius: 16px; background: var(--accent-soft); }
-.quote .quote-total dt { color: var(--foreground); font-size: 1.15em; font-weight: 600; }
-.quote-total dd { font-size: 1.7em; font-weight: 700; letter-spacing: -0.6px; }
+.quote-totals {
+  width: 46%;
+  min-width: 280px;
+  margin: 14px 0 32px auto;
+  break-inside: avoid;
+}
+.quote-totals > div {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 16px;
+  padding: 5px 0;
+}
+.quote-totals dd {
+  font-weight: 600;
+  white-space: nowrap;
+}
+.quote-totals > .quote-total {
+  margin: 8px -14px;
+  padding: 12px 14px;
+  border-radius: 16px;
+  background: var(--accent-soft);
+}
+.quote .quote-total dt {
+  color: var(--foreground);
+  font-size: 1.15em;
+  font-weight: 600;
+}
+.quote-total dd {
+  font-size: 1.7em;
+  font-weight: 700;
+  letter-spacing: -0.6px;
+}
 
-.quote-note { margin-top: 22px; }
-.quote-note h2 { margin-bottom: 4px; break-after: avoid; }
-.quote-note p { white-space: pre-wrap; }
+.quote-note {
+  margin-top: 22px;
+}
+.quote-note h2 {
+  margin-bottom: 4px;
+  break-after: avoid;
+}
+.quote-note p {
+  white-space: pre-wrap;
+}
 
 @media print {
-  .quote .screen-only { display: none; }
+  .quote .screen-only {
+    display: none;
+  }
 }

@@ -1,36 +1,156 @@
 @media screen {
-  .quote-page { background: var(--background); font-size: 0.9375rem; }
-  .quote-page main { display: flex; flex-direction: column; max-width: 560px; min-height: 100dvh; margin: 0 auto; padding: 24px 16px 0; }
-  .quote-page .paper-only, .quote-page .quote-number, .quote-page thead { display: none; }
+  .quote-page {
+    background: var(--background);
+    font-size: 0.9375rem;
+  }
+  .quote-page main {
+    display: flex;
+    flex-direction: column;
+    max-width: 560px;
+    min-height: 100dvh;
+    margin: 0 auto;
+    padding: 24px 16px 0;
+  }
+  .quote-page .paper-only,
+  .quote-page .quote-number,
+  .quote-page thead {
+    display: none;
+  }
 
-  .quote-page .quote-header { gap: 12px; padding: 0 4px 24px; border: 0; font-size: 0.8125rem; }
-  .quote-page .quote-name { font-size: 1rem; }
-  .quote-page .quote-logo { width: 44px; height: 44px; }
-  .quote-greeting { margin-bottom: 16px; }
-  .quote-greeting .notice { margin-top: 14px; }
+  .quote-page .quote-header {
+    gap: 12px;
+    padding: 0 4px 24px;
+    border: 0;
+    font-size: 0.8125rem;
+  }
+  .quote-page .quote-name {
+    font-size: 1rem;
+  }
+  .quote-page .quote-logo {
+    width: 44px;
+    height: 44px;
+  }
+  .quote-greeting {
+    margin-bottom: 16px;
+  }
+  .quote-greeting .notice {
+    margin-top: 14px;
+  }
 
-  .quote-page .quote-sheet { display: flex; flex-direction: column; padding: 12px 16px 14px; border-radius: 24px; background: var(--surface); }
-  .quote-page .quote-lines tr { display: grid; grid-template-columns: auto 1fr auto; padding: 6px 0; }
-  .quote-page .quote-lines td { padding: 0; border: 0; text-align: left; }
-  .quote-page .quote-description { grid-area: 1 / 1 / 2 / 3; font-size: 1rem; font-weight: 600; letter-spacing: -0.3px; }
-  .quote-page .quote-quantity, .quote-page .quote-unit-price { grid-row: 2; color: var(--secondary); font-size: 0.8125rem; }
-  .quote-page .quote-quantity::after { content: '\a0×\a0'; }
-  .quote-page .quote-amount { grid-area: 1 / 3 / 3; align-self: center; margin-left: 12px; font-size: 1rem; font-weight: 600; }
+  .quote-page .quote-sheet {
+    display: flex;
+    flex-direction: column;
+    padding: 12px 16px 14px;
+    border-radius: 24px;
+    background: var(--surface);
+  }
+  .quote-page .quote-lines tr {
+    display: grid;
+    grid-template-columns: auto 1fr auto;
+    padding: 6px 0;
+  }
+  .quote-page .quote-lines td {
+    padding: 0;
+    border: 0;
+    text-align: left;
+  }
+  .quote-page .quote-description {
+    grid-area: 1 / 1 / 2 / 3;
+    font-size: 1rem;
+    font-weight: 600;
+    letter-spacing: -0.3px;
+  }
+  .quote-page .quote-quantity,
+  .quote-page .quote-unit-price {
+    grid-row: 2;
+    color: var(--secondary);
+    font-size: 0.8125rem;
+  }
+  .quote-page .quote-quantity::after {
+    content: '\a0×\a0';
+  }
+  .quote-page .quote-amount {
+    grid-area: 1 / 3 / 3;
+    align-self: center;
+    margin-left: 12px;
+    font-size: 1rem;
+    font-weight: 600;
+  }
 
-  .quote-page .quote-totals { width: auto; min-width: 0; margin: 6px 0 0; padding-top: 8px; border-top: 1.5px dashed var(--border); }
-  .quote-page .quote-totals > div { margin: 0; padding: 3px 0; background: none; }
-  .quote-page .quote-facts { display: block; order: 1; margin: 0; }
-  .quote-page .quote-facts > :not(.paper-only) { display: flex; justify-content: space-between; padding: 3px 0; }
-  .quote-page .quote-facts dd { font-weight: 600; }
+  .quote-page .quote-totals {
+    width: auto;
+    min-width: 0;
+    margin: 6px 0 0;
+    padding-top: 8px;
+    border-top: 1.5px dashed var(--border);
+  }
+  .quote-page .quote-totals > div {
+    margin: 0;
+    padding: 3px 0;
+    background: none;
+  }
+  .quote-page .quote-facts {
+    display: block;
+    order: 1;
+    margin: 0;
+  }
+  .quote-page .quote-facts > :not(.paper-only) {
+    display: flex;
+    justify-content: space-between;
+    padding: 3px 0;
+  }
+  .quote-page .quote-facts dd {
+    font-weight: 600;
+  }
 
-  .quote-page .quote-note h2 { margin: 0 4px 8px; }
-  .quote-page .quote-note p { padding: 16px; border-radius: 24px; background: var(--surface); font-weight: 400; }
+  .quote-page .quote-note h2 {
+    margin: 0 4px 8px;
+  }
+  .quote-page .quote-note p {
+    padding: 16px;
+    border-radius: 24px;
+    background: var(--surface);
+    font-weight: 400;
+  }
 
-  .quote-print { align-self: center; min-height: 44px; margin: 12px 0 20px; border: 0; background: none; color: var(--accent-text); font: inherit; font-weight: 600; cursor: pointer; }
-  .quote-answers { position: sticky; bottom: 0; display: flex; gap: 10px; margin: auto -16px 0; padding: 12px 16px calc(16px + env(safe-area-inset-bottom)); border-top: 1px solid var(--muted); background: var(--background); }
-  .quote-answers .button { white-space: nowrap; }
-  .quote-answers .button:last-child { flex: 1; }
+  .quote-print {
+    align-self: center;
+    min-height: 44px;
+    margin: 12px 0 20px;
+    border: 0;
+    background: none;
+    color: var(--accent-text);
+    font: inherit;
+    font-weight: 600;
+    cursor: pointer;
+  }
+  .quote-answers {
+    position: sticky;
+    bottom: 0;
+    display: flex;
+    gap: 10px;
+    margin: auto -16px 0;
+    padding: 12px 16px calc(16px + env(safe-area-inset-bottom));
+    border-top: 1px solid var(--muted);
+    background: var(--background);
+  }
+  .quote-answers .button {
+    white-space: nowrap;
+  }
+  .quote-answers .button:last-child {
+    flex: 1;
+  }
 
-  .quote-dialog { width: min(400px, 100% - 32px); margin: auto; padding: 24px 20px 20px; border: 0; border-radius: 28px; background: var(--background); color: inherit; }
-  .quote-dialog::backdrop { background: rgb(22 17 20 / 55%); }
+  .quote-dialog {
+    width: min(400px, 100% - 32px);
+    margin: auto;
+    padding: 24px 20px 20px;
+    border: 0;
+    border-radius: 28px;
+    background: var(--background);
+    color: inherit;
+  }
+  .quote-dialog::backdrop {
+    background: rgb(22 17 20 / 55%);
+  }
 }

@@ -34,6 +34,13 @@
 </div>
 {%- endmacro %}
 
+{% macro checkbox(form_field) -%}
+<div class="field">
+  <label class="checkbox">{{ form_field() }}<span>{{ form_field.label.text }}</span></label>
+  {% for error in form_field.errors %}<p class="field-error">{{ icon("circle-alert") }}{{ error }}</p>{% endfor %}
+</div>
+{%- endmacro %}
+
 {% macro form_errors(form) -%}
 {% for error in form.form_errors %}<p class="notice danger" role="alert">{{ error }}</p>{% endfor %}
 {%- endmacro %}

@@ -1,0 +1,15 @@
+from ourela.chat.summary import CommunitySummary
+from ourela.core.schemas import ApiModel
+from ourela.orders.summary import OrdersSummary
+from ourela.products.summary import PricingSummary
+from ourela.quotes.summary import QuotesSummary
+
+
+class HomeResponse(ApiModel):
+    """A module that the plan lacks is null."""
+
+    has_unread_notifications: bool
+    pricing: PricingSummary | None = None
+    quotes: QuotesSummary | None = None
+    orders: OrdersSummary | None = None
+    community: CommunitySummary | None = None
