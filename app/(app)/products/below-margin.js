@@ -1,0 +1,1 @@
+export { BelowMarginScreen as default } from '../../../src/features/products/screens/BelowMarginScreen';

@@ -1,0 +1,1 @@
+export { PricingDefaultsScreen as default } from '../../../src/features/products/screens/PricingDefaultsScreen';

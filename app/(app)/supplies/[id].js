@@ -1,0 +1,1 @@
+export { SupplyScreen as default } from '../../../src/features/supplies/screens/SupplyScreen';

@@ -1,0 +1,1 @@
+export { NewSupplyScreen as default } from '../../../src/features/supplies/screens/NewSupplyScreen';

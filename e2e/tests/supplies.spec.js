@@ -1,0 +1,128 @@
+const { getButton, getField, getText, openTab, pickFile } = require('../support/actions');
+const { createMember, openApp } = require('../support/members');
+const { buildCsvFile, createProduct, createSupply } = require('../support/pricing');
+const { expect, test } = require('../support/test');
+
+const LIST_PATH = '/pricing?tab=supplies';
+
+let member;
+test.beforeEach(async () => {
+  member = await createMember();
+});
+
+async function fillSupply(page, { name, quantity, price }) {
+  await getField(page, 'Name').fill(name);
+  await getField(page, 'Quantity bought').fill(quantity);
+  await getField(page, 'Price paid').fill(price);
+}
+
+test('acceptance check 2: linen, 2 m for 30.00, is listed at 15.00 per m', async ({ page }) => {
+  await openApp(page, member, LIST_PATH);
+
+  await getButton(page, 'Add your first supply').click();
+  await fillSupply(page, { name: 'Linen', quantity: '2', price: '30.00' });
+  await getButton(page, 'Save supply').click();
+
+  await expect(getButton(page, /^Linen/)).toContainText(/\$15\.00\s*per m/);
+});
+
+test('acceptance check 4: deleting a supply in use is blocked with an explanation', async ({
+  page,
+}) => {
+  const linen = await createSupply(member);
+  await createProduct(member, linen);
+  await openApp(page, member, `/supplies/${linen.id}`);
+
+  await getButton(page, 'Delete supply').click();
+
+  await expect(getText(page, /can’t be deleted while Linen apron uses it/)).toBeVisible();
+  expect((await member.api.get('/supplies')).items).toHaveLength(1);
+});
+
+test('a deleted supply leaves the list', async ({ page }) => {
+  await createSupply(member);
+  await openApp(page, member, LIST_PATH);
+
+  await getButton(page, /^Linen/).click();
+  await getButton(page, 'Delete supply').click();
+  await getButton(page, 'Delete').click();
+
+  await expect(getText(page, 'No supplies yet')).toBeVisible();
+});
+
+test('a taken name is refused at its field and the input stays', async ({ page }) => {
+  await createSupply(member);
+  await openApp(page, member, '/supplies/new');
+
+  await fillSupply(page, { name: 'linen', quantity: '3', price: '14,99' });
+  await getButton(page, 'Save supply').click();
+
+  await expect(getText(page, 'You already have a supply called Linen.')).toBeVisible();
+  await expect(getField(page, 'Price paid')).toHaveValue('14,99');
+});
+
+test('a new category becomes a filter', async ({ page }) => {
+  await createSupply(member);
+  await createSupply(member, { name: 'Zip' });
+  await openApp(page, member, LIST_PATH);
+
+  await getButton(page, /^Linen/).click();
+  await getButton(page, /^Category/).click();
+  await getField(page, 'Find or add a category').fill('Wovens');
+  await getButton(page, 'Add “Wovens”').click();
+  await expect(getButton(page, 'Category, Wovens')).toBeVisible();
+  await getButton(page, 'Save supply').click();
+  await page.getByRole('tab', { name: /^Wovens/ }).click();
+
+  await expect(getButton(page, /^(Linen|Zip)/)).toHaveText([/^Linen/]);
+});
+
+test('a new price is previewed on its products before it is saved', async ({ page }) => {
+  const linen = await createSupply(member);
+  await createProduct(member, linen);
+  await openApp(page, member, `/supplies/${linen.id}`);
+
+  await getField(page, 'Quantity bought').fill('3');
+
+  await expect(getButton(page, /^Linen apron/)).toContainText(/\$57\.75\s*Was \$70\.13/);
+});
+
+test('the search ignores accents and is kept between screens', async ({ page }) => {
+  await createSupply(member);
+  await createSupply(member, { name: 'Algodão 100%' });
+  await openApp(page, member, LIST_PATH);
+
+  await page.getByRole('searchbox').fill('algodao');
+  await openTab(page, 'Products');
+  await openTab(page, 'Supplies');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('algodao');
+  await expect(getButton(page, /^(Linen|Algodão)/)).toHaveText([/^Algodão 100%/]);
+});
+
+test('an import explains a refused row and saves the others', async ({ page }) => {
+  const file = buildCsvFile('Name;Unit;Qty;Price', 'Silk;metres;2;12,50', 'Wool;yard;1;3');
+  await openApp(page, member, LIST_PATH);
+
+  await getButton(page, 'Import from a spreadsheet').click();
+  await pickFile(page, getButton(page, 'Choose a file'), file);
+  await expect(getText(page, /Row 3, Unit: “yard” isn’t a unit/)).toBeVisible();
+  await getButton(page, 'Import').click();
+
+  await expect(getButton(page, /^(Silk|Wool)/)).toHaveText([/^Silk.*\$6\.25/]);
+});
+
+test('an exported file imports with nothing to change', async ({ page }) => {
+  await createSupply(member);
+  await openApp(page, member, LIST_PATH);
+
+  await getButton(page, 'More').click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export supplies').click(),
+  ]);
+  await page.goto('/supplies/import');
+  await pickFile(page, getButton(page, 'Choose a file'), await download.path());
+
+  await expect(page.getByRole('tab', { name: /^Unchanged/ })).toContainText('1');
+});

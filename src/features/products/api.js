@@ -1,0 +1,76 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { api, createRecord } from '../../api/client';
+import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { usePagedQuery } from '../../api/usePagedQuery';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const DEFAULTS_PATH = '/me/pricing-defaults';
+
+function invalidateProducts() {
+  invalidateQueries('products', 'supplies', 'showcase', 'home');
+}
+
+/** @param {Schemas['ProductResponse']} product */
+function cacheProduct(product) {
+  queryClient.setQueryData(['products', 'detail', product.id], product);
+  invalidateProducts();
+  return product;
+}
+
+/** @param {{q?: string, sort?: Schemas['ProductSort'], belowMargin?: boolean}} params */
+export function useProducts(params) {
+  return usePagedQuery({ queryKey: ['products', 'list'], path: '/products', params });
+}
+
+export function useProduct(productId) {
+  return useQuery({
+    queryKey: ['products', 'detail', productId],
+    queryFn: () => api.get(`/products/${productId}`),
+  });
+}
+
+export function useMarginAlert() {
+  return useQuery({
+    queryKey: ['products', 'marginAlert'],
+    queryFn: () => api.get('/products/margin-alert'),
+  });
+}
+
+/** @param {Schemas['ProductCreate']} body */
+export async function createProduct(body) {
+  return cacheProduct(await createRecord('/products', body));
+}
+
+/** @param {Schemas['ProductUpdate']} changes */
+export async function updateProduct(productId, changes) {
+  return cacheProduct(await api.patch(`/products/${productId}`, changes));
+}
+
+export async function duplicateProduct(productId, copyId) {
+  return cacheProduct(await api.post(`/products/${productId}/duplicate`, { id: copyId }));
+}
+
+export async function deleteProduct(productId) {
+  await api.delete(`/products/${productId}`);
+  queryClient.removeQueries({ queryKey: ['products', 'detail', productId] });
+  invalidateProducts();
+}
+
+/** Clears a product's own price, so that it follows the suggested one. */
+export function useTakeSuggestedPrice(options) {
+  return useMutation({
+    mutationFn: (productId) => updateProduct(productId, { customPrice: null }),
+    ...options,
+  });
+}
+
+export function usePricingDefaults() {
+  return useQuery({ queryKey: ['pricingDefaults'], queryFn: () => api.get(DEFAULTS_PATH) });
+}
+
+/** @param {Schemas['DefaultsUpdate']} changes */
+export async function updatePricingDefaults(changes) {
+  queryClient.setQueryData(['pricingDefaults'], await api.patch(DEFAULTS_PATH, changes));
+}

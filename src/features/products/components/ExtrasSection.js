@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDecimalInput } from '../../../lib/numberInput';
+import { useCurrency } from '../../../session/store';
+import { Button, LinkButton } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { FieldError } from '../../../ui/Field';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { TextField } from '../../../ui/TextField';
+import { useLivePricing } from '../useLivePricing';
+import { useSettingField } from '../useSettingField';
+import { PriceVerdict } from './PriceVerdict';
+import { SettingRow } from './SettingRow';
+
+/** One row, with batch, waste, fee and the own price in a sheet behind it. */
+export function ExtrasSection({ control }) {
+  const { t } = useTranslation('products');
+  const { format, symbol } = useCurrency();
+  const [isOpen, setIsOpen] = useState(false);
+  const live = useLivePricing(control);
+  // Registered here and not in the sheet, so that they are validated while it is closed.
+  const fields = {
+    batchSize: useSettingField(control, 'batchSize'),
+    wastePct: useSettingField(control, 'wastePct'),
+    feePct: useSettingField(control, 'feePct'),
+    customPrice: useSettingField(control, 'customPrice'),
+  };
+  const { batchSize, wastePct, feePct, customPrice } = fields;
+  const entries = Object.entries(fields);
+  const summary = entries
+    .filter(([, { value }]) => value)
+    .map(([name, { value }]) => t(`extras.summary.${name}`, { value }))
+    .join(' · ');
+  const [invalidName, invalidField] = entries.find(([, { error }]) => error) ?? [];
+  const verdict = Number(live?.pricing.price) > 0 ? <PriceVerdict live={live} /> : null;
+  const close = () => setIsOpen(false);
+
+  return (
+    <View className="gap-2.5">
+      <RowGroup>
+        <Row
+          title={t('extras.title')}
+          subtitle={summary || t('extras.hint')}
+          hasChevron
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      <FieldError
+        message={invalidName && `${t(`settings.${invalidName}`)}: ${invalidField.error}`}
+      />
+      {verdict}
+      <Sheet
+        visible={isOpen}
+        overline={
+          live ? t('extras.overline', { price: format(live.pricing.price) }) : t('card.invalid')
+        }
+        title={t('extras.title')}
+        footer={<Button title={t('actions.done')} onPress={close} />}
+        onClose={close}
+      >
+        <RowGroup>
+          <SettingRow name="batchSize" {...batchSize} placeholder="1" inputMode="numeric" />
+          <SettingRow name="wastePct" {...wastePct} suffix="%" />
+          <SettingRow name="feePct" {...feePct} suffix="%" />
+        </RowGroup>
+        <TextField
+          {...customPrice}
+          label={t('settings.customPrice')}
+          prefix={symbol}
+          placeholder={formatDecimalInput(live?.pricing.price)}
+          inputMode="decimal"
+          accessory={
+            customPrice.value ? (
+              <LinkButton
+                title={t('extras.useSuggested')}
+                onPress={() => customPrice.onChangeText('')}
+              />
+            ) : null
+          }
+        />
+        {verdict}
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ActionSheet } from '../../../ui/ActionSheet';
+import { IconButton } from '../../../ui/Button';
+import { PhotoButton } from '../../../ui/PhotoButton';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+
+export function ProductHeader({ control, actions }) {
+  const { t } = useTranslation('products');
+  const name = useWatch({ control, name: 'name' }).trim();
+  const { field: photo } = useController({ control, name: 'photo' });
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <ScreenHeader hasBack overline={t('form.overline')} title={name || t('form.newTitle')}>
+      <PhotoButton
+        label={t('form.photo')}
+        url={photo.value?.url}
+        onChange={(upload) => photo.onChange(upload && { id: upload.id, url: upload.url })}
+      />
+      {actions.isStored ? (
+        <IconButton
+          icon={Ellipsis}
+          label={t('actions.more')}
+          isLoading={actions.pendingAction === 'menu'}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      ) : null}
+      <ActionSheet
+        visible={isMenuOpen}
+        title={name}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          { icon: Copy, title: t('form.duplicate'), isWrite: true, onPress: actions.duplicate },
+          {
+            icon: Trash2,
+            title: t('delete.label'),
+            isWrite: true,
+            isDestructive: true,
+            onPress: actions.remove,
+          },
+        ]}
+      />
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,42 @@
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useDebouncedValue } from '../../../lib/useDebouncedValue';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { SearchField } from '../../../ui/SearchField';
+import { useProducts } from '../api';
+import { ProductRow } from './ProductRow';
+
+/**
+ * A searchable list of products, for a Sheet with `hasList`.
+ * @param {{onSelect: (product: import('../api').Schemas['ProductListItem']) => void}} props
+ */
+export function ProductPicker({ onSelect }) {
+  const { t } = useTranslation('products');
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text.trim());
+  const products = useProducts({ q: query, sort: 'name' });
+  return (
+    <>
+      <View className="px-5 pb-3">
+        <SearchField value={text} onChangeText={setText} placeholder={t('list.search')} />
+      </View>
+      <PagedList
+        query={products}
+        searchQuery={query}
+        horizontalInset={20}
+        empty={
+          <EmptyState
+            icon={Scissors}
+            title={t('list.emptyTitle')}
+            message={t('list.pickerEmptyMessage')}
+          />
+        }
+        renderItem={(product) => <ProductRow product={product} onPress={() => onSelect(product)} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createDecimalRules, findDecimalError, MONEY_LIMITS } from '../../../lib/formRules';
+import { parseDecimalInput } from '../../../lib/numberInput';
+import { useCurrency } from '../../../session/store';
+import { Button } from '../../../ui/Button';
+import { AmountCard } from '../../../ui/Card';
+import { FormField } from '../../../ui/FormField';
+import { Sheet } from '../../../ui/Sheet';
+import { calculateHourlyRate } from '../pricing';
+
+const HOURS_LIMITS = { decimalPlaces: 2, min: 1, max: 31 * 24 };
+
+function parseRate({ income, hours }) {
+  if (findDecimalError(income, MONEY_LIMITS) || findDecimalError(hours, HOURS_LIMITS)) return null;
+  return calculateHourlyRate(parseDecimalInput(income).value, parseDecimalInput(hours).value);
+}
+
+export function RateCalculatorSheet({ visible, onApply, onClose }) {
+  const { t } = useTranslation('products');
+  const { format, symbol } = useCurrency();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { income: '', hours: '' },
+    mode: 'onTouched',
+  });
+  const rate = parseRate(useWatch({ control }));
+  return (
+    <Sheet
+      visible={visible}
+      title={t('calculator.title')}
+      footer={<Button title={t('calculator.apply')} onPress={handleSubmit(() => onApply(rate))} />}
+      onClose={onClose}
+    >
+      <AmountCard overline={t('settings.hourlyRate')} amount={rate ? format(rate) : '—'} />
+      <FormField
+        control={control}
+        name="income"
+        rules={createDecimalRules(MONEY_LIMITS)}
+        label={t('calculator.income')}
+        prefix={symbol}
+        inputMode="decimal"
+      />
+      <FormField
+        control={control}
+        name="hours"
+        rules={createDecimalRules(HOURS_LIMITS)}
+        label={t('calculator.hours')}
+        hint={t('calculator.hoursHint')}
+        suffix={t('labour.hoursSuffix')}
+        inputMode="decimal"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import { Fraction } from 'fraction.js';
+
+import {
+  createDecimalRules,
+  createTextRules,
+  findDecimalError,
+  MONEY_LIMITS,
+  PERCENTAGE_LIMITS,
+  QUANTITY_LIMITS,
+} from '../../lib/formRules';
+import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
+import { convertQuantity, OTHER_LENGTH_UNITS } from '../../lib/units';
+
+export const MAX_SUPPLY_COUNT = 200;
+export const DEFAULT_NAMES = ['hourlyRate', 'overheadPct', 'marginPct', 'feePct'];
+
+// Shorter times are shown in minutes alone.
+const MIN_MINUTES_FOR_HOURS = 120;
+
+// Each may be left empty, which means its `fallback`.
+const SETTINGS = {
+  hours: { limits: { decimalPlaces: 2, max: 10_000 }, fallback: '0' },
+  minutes: { limits: { decimalPlaces: 0, max: 100_000 }, fallback: '0' },
+  hourlyRate: { limits: MONEY_LIMITS, fallback: '0' },
+  overheadPct: { limits: PERCENTAGE_LIMITS, fallback: '0' },
+  marginPct: { limits: { ...PERCENTAGE_LIMITS, max: 500 }, fallback: '0' },
+  batchSize: { limits: { decimalPlaces: 0, min: 1, max: 1_000_000 }, fallback: '1' },
+  wastePct: { limits: PERCENTAGE_LIMITS, fallback: '0' },
+  feePct: { limits: { ...PERCENTAGE_LIMITS, max: 50 }, fallback: '0' },
+  customPrice: { limits: MONEY_LIMITS, fallback: null },
+};
+
+function mapNames(names, getValue) {
+  return Object.fromEntries(names.map((name) => [name, getValue(name)]));
+}
+
+export const PRODUCT_RULES = {
+  name: createTextRules({ maxLength: 80 }),
+  qty: createDecimalRules(QUANTITY_LIMITS),
+  ...mapNames(Object.keys(SETTINGS), (name) =>
+    createDecimalRules({ ...SETTINGS[name].limits, isOptional: true }),
+  ),
+};
+
+/** The form's strings for `names`. A value equal to its fallback shows as the placeholder. */
+export function buildSettingValues(source, names) {
+  return mapNames(names, (name) => {
+    const { fallback } = SETTINGS[name];
+    const isFallback = fallback !== null && Number(source[name]) === Number(fallback);
+    return isFallback ? '' : formatDecimalInput(source[name]);
+  });
+}
+
+/** @param {object} source A stored product, or the pricing defaults for a new one. */
+export function buildProductValues({ labourMinutes = 0, supplies = [], ...source }) {
+  const hours = labourMinutes < MIN_MINUTES_FOR_HOURS ? 0 : Math.floor(labourMinutes / 60);
+  const settings = { ...source, hours, minutes: labourMinutes - hours * 60 };
+  return {
+    name: source.name ?? '',
+    photo: source.photoId ? { id: source.photoId, url: source.photoUrl } : null,
+    supplies: supplies.map(({ supply, qty, unit }) => ({
+      supply,
+      unit,
+      qty: formatDecimalInput(qty),
+    })),
+    ...buildSettingValues(settings, Object.keys(SETTINGS)),
+  };
+}
+
+/** @returns {string | null | undefined} `fallback` for an empty `text`, undefined for a bad one. */
+function parseNumber(text, { limits, fallback }) {
+  if (findDecimalError(text, { ...limits, isOptional: true })) return undefined;
+  return parseDecimalInput(text).value ?? fallback;
+}
+
+export function parseSettings(values, names) {
+  return mapNames(names, (name) => parseNumber(values[name], SETTINGS[name]));
+}
+
+/** An empty or zero quantity counts as nothing while the member is still typing it. */
+export function parseLineQuantity(text) {
+  return parseNumber(text, { limits: { ...QUANTITY_LIMITS, isPositive: false }, fallback: '0' });
+}
+
+/** @returns {object | null} The input of `calculatePricing`, or null while a number is invalid. */
+export function parseProductValues(values) {
+  const { hours, minutes, ...settings } = parseSettings(values, Object.keys(SETTINGS));
+  const supplies = values.supplies.map((line) => ({ ...line, qty: parseLineQuantity(line.qty) }));
+  const numbers = [hours, minutes, ...Object.values(settings), ...supplies.map(({ qty }) => qty)];
+  if (numbers.includes(undefined)) return null;
+  const labourMinutes = new Fraction(hours).mul(60).add(minutes).round().valueOf();
+  return { ...settings, supplies, labourMinutes, batchSize: Number(settings.batchSize) };
+}
+
+/** @returns {import('../../api/schema').components['schemas']['ProductUpdate']} */
+export function buildProductBody(values) {
+  const product = parseProductValues(values);
+  return {
+    ...product,
+    name: values.name,
+    photoId: values.photo?.id ?? null,
+    supplies: product.supplies.map(({ supply, qty, unit }) => ({ supplyId: supply.id, qty, unit })),
+  };
+}
+
+/** The same length in the other of m and cm. */
+export function switchLineUnit({ supply, qty, unit }) {
+  const otherUnit = OTHER_LENGTH_UNITS[unit];
+  const { value } = parseDecimalInput(qty);
+  const otherQty = value ? formatDecimalInput(convertQuantity(value, unit, otherUnit)) : qty;
+  return { supply, unit: otherUnit, qty: otherQty };
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '../../../ui/EditorScreen';
+import { usePricingDefaults } from '../api';
+import { ProductEditor } from '../components/ProductEditor';
+
+export function NewProductScreen() {
+  const { t } = useTranslation('products');
+  return (
+    <EditorScreen
+      query={usePricingDefaults()}
+      overline={t('form.overline')}
+      title={t('form.newTitle')}
+    >
+      {(defaults) => <ProductEditor source={defaults} />}
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,104 @@
+import Calculator from 'lucide-react-native/icons/calculator';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createSubmitHandler } from '../../../lib/formRules';
+import { goBack } from '../../../lib/navigation';
+import { formatDecimalInput } from '../../../lib/numberInput';
+import { useCurrency } from '../../../session/store';
+import { Button } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
+import { QueryView } from '../../../ui/QueryView';
+import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { ListSkeleton } from '../../../ui/Skeleton';
+import { Text } from '../../../ui/Text';
+import { showToast } from '../../../ui/Toast';
+import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+import { updatePricingDefaults, usePricingDefaults } from '../api';
+import { RateCalculatorSheet } from '../components/RateCalculatorSheet';
+import { SettingRow } from '../components/SettingRow';
+import { buildSettingValues, DEFAULT_NAMES, parseSettings } from '../productForm';
+import { useSettingField } from '../useSettingField';
+
+function DefaultRow({ control, name }) {
+  const { symbol } = useCurrency();
+  const affix = name === 'hourlyRate' ? { prefix: symbol } : { suffix: '%' };
+  return <SettingRow name={name} {...useSettingField(control, name)} {...affix} />;
+}
+
+function DefaultsForm({ defaults }) {
+  const { t } = useTranslation('products');
+  const form = useForm({
+    values: buildSettingValues(defaults, DEFAULT_NAMES),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { isDirty, isSubmitting, errors } = form.formState;
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+
+  function applyRate(rate) {
+    form.setValue('hourlyRate', formatDecimalInput(rate), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    setIsCalculatorOpen(false);
+  }
+
+  const save = createSubmitHandler(form, async (values) => {
+    await updatePricingDefaults(parseSettings(values, DEFAULT_NAMES));
+    allowLeaving();
+    showToast(t('defaults.saved'));
+    goBack('/settings');
+  });
+
+  return (
+    <>
+      <ScreenScroll>
+        <Text className="px-1 pb-1 text-secondary">{t('defaults.intro')}</Text>
+        <RowGroup>
+          {DEFAULT_NAMES.map((name) => (
+            <DefaultRow key={name} control={form.control} name={name} />
+          ))}
+        </RowGroup>
+        <Notice
+          icon={Calculator}
+          title={t('calculator.title')}
+          message={t('calculator.hint')}
+          onPress={() => setIsCalculatorOpen(true)}
+        />
+      </ScreenScroll>
+      <Footer error={errors.root?.message}>
+        <Button
+          title={t('defaults.save')}
+          isWrite
+          isLoading={isSubmitting}
+          onPress={save}
+          className="flex-1"
+        />
+      </Footer>
+      <RateCalculatorSheet
+        visible={isCalculatorOpen}
+        onApply={applyRate}
+        onClose={() => setIsCalculatorOpen(false)}
+      />
+    </>
+  );
+}
+
+export function PricingDefaultsScreen() {
+  const { t } = useTranslation('products');
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('defaults.overline')} title={t('defaults.title')} />
+      <QueryView
+        query={usePricingDefaults()}
+        skeleton={<ListSkeleton rowCount={4} hasPicture={false} />}
+      >
+        {(defaults) => <DefaultsForm defaults={defaults} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EditorScreen } from '../../../ui/EditorScreen';
+import { useProduct } from '../api';
+import { ProductEditor } from '../components/ProductEditor';
+
+export function ProductScreen() {
+  const { t } = useTranslation('products');
+  const { id } = useLocalSearchParams();
+  return (
+    <EditorScreen query={useProduct(id)} overline={t('form.overline')}>
+      {(product) => <ProductEditor key={product.id} source={product} />}
+    </EditorScreen>
+  );
+}

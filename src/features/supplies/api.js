@@ -1,0 +1,103 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { ApiError } from '../../api/ApiError';
+import { api, createRecord } from '../../api/client';
+import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { postFile } from '../../api/uploads';
+import { usePagedQuery } from '../../api/usePagedQuery';
+import { i18n } from '../../i18n/i18n';
+import { DEVICE_LOCALE } from '../../lib/region';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const MAX_IMPORT_SIZE = 5 * 1024 * 1024;
+
+function invalidateSupplies() {
+  invalidateQueries('supplies', 'products', 'home');
+}
+
+/** @param {{q?: string, category?: string, sort?: Schemas['SupplySort']}} params */
+export function useSupplies(params) {
+  return usePagedQuery({ queryKey: ['supplies', 'list'], path: '/supplies', params });
+}
+
+export function useCategories() {
+  return useQuery({
+    queryKey: ['supplies', 'categories'],
+    queryFn: () => api.get('/supplies/categories'),
+  });
+}
+
+export function useSupply(supplyId) {
+  return useQuery({
+    queryKey: ['supplies', 'detail', supplyId],
+    queryFn: () => api.get(`/supplies/${supplyId}`),
+  });
+}
+
+/** The products that use a supply. With a `purchase`, each also has its `newPrice`. */
+export function useSupplyUsage(supplyId, purchase) {
+  return usePagedQuery({
+    queryKey: ['supplies', 'usage', supplyId],
+    path: `/supplies/${supplyId}/products`,
+    params: { ...purchase, limit: 20 },
+  });
+}
+
+/** @returns {Promise<string[]>} The first few products that use a supply right now. */
+export async function listProductNames(supplyId) {
+  const { items } = await api.get(`/supplies/${supplyId}/products`, { params: { limit: 5 } });
+  return items.map(({ name }) => name);
+}
+
+/**
+ * @param {Schemas['SupplyCreate']} body
+ * @returns {Promise<Schemas['SupplyDetail']>}
+ */
+export async function createSupply(body) {
+  const supply = await createRecord('/supplies', body);
+  invalidateSupplies();
+  return supply;
+}
+
+/** @param {Schemas['SupplyUpdate']} changes */
+export async function updateSupply(supplyId, changes) {
+  const supply = await api.patch(`/supplies/${supplyId}`, changes);
+  queryClient.setQueryData(['supplies', 'detail', supplyId], supply);
+  invalidateSupplies();
+}
+
+export async function deleteSupply(supplyId) {
+  await api.delete(`/supplies/${supplyId}`);
+  for (const kind of ['detail', 'usage']) {
+    queryClient.removeQueries({ queryKey: ['supplies', kind, supplyId] });
+  }
+  invalidateSupplies();
+}
+
+/** @returns {Promise<Schemas['ImportReport']>} */
+async function postImport(file, dryRun) {
+  if (file.size > MAX_IMPORT_SIZE) {
+    const message = i18n.t('supplies:import.tooLarge');
+    throw new ApiError({ code: 'too_large', message, status: 413 });
+  }
+  return postFile('/supplies/import', file, { params: { dryRun, locale: DEVICE_LOCALE } });
+}
+
+/** What importing the picked `file` would do. Idle while `file` is null. */
+export function useImportPreview(file) {
+  return useQuery({
+    queryKey: ['importPreview', file?.uri],
+    queryFn: () => postImport(file, true),
+    enabled: file !== null,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+export function useImportSupplies() {
+  return useMutation({
+    mutationFn: (file) => postImport(file, false),
+    onSuccess: invalidateSupplies,
+  });
+}

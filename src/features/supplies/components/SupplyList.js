@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
+import Clock from 'lucide-react-native/icons/clock';
+import FileDown from 'lucide-react-native/icons/file-down';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plus from 'lucide-react-native/icons/plus';
+import Spool from 'lucide-react-native/icons/spool';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useShareSpreadsheet } from '../../../api/useShareSpreadsheet';
+import { useSearch } from '../../../session/search';
+import { LinkButton } from '../../../ui/Button';
+import { ChipTabs } from '../../../ui/Chip';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { SearchField } from '../../../ui/SearchField';
+import { ListSkeleton } from '../../../ui/Skeleton';
+import { showErrorToast } from '../../../ui/Toast';
+import { useCategories, useSupplies } from '../api';
+import { PricingHeader } from './PricingHeader';
+import { SupplyRow } from './SupplyRow';
+
+const openNewSupply = () => router.push('/supplies/new');
+const openImport = () => router.push('/supplies/import');
+
+function CategoryChips({ categories, value, onChange }) {
+  const { t } = useTranslation('supplies');
+  if (!categories?.items.length) return null;
+  const options = [
+    { value: '', label: t('list.all'), count: categories.supplyCount },
+    ...categories.items.map(({ name, supplyCount }) => ({
+      value: name,
+      label: name,
+      count: supplyCount,
+    })),
+  ];
+  return <ChipTabs options={options} value={value} onChange={onChange} />;
+}
+
+function NoSupplies() {
+  const { t } = useTranslation('supplies');
+  return (
+    <EmptyState
+      icon={Spool}
+      title={t('list.emptyTitle')}
+      message={t('list.emptyMessage')}
+      action={{ title: t('list.addFirst'), icon: Plus, isWrite: true, onPress: openNewSupply }}
+    >
+      <LinkButton title={t('import.open')} isWrite onPress={openImport} />
+    </EmptyState>
+  );
+}
+
+/** The Supplies half of the Pricing tab. `switcher` is the control between the two halves. */
+export function SupplyList({ switcher }) {
+  const { t } = useTranslation('supplies');
+  const search = useSearch('supplies');
+  const [sort, setSort] = useState('name');
+  const [chosenCategory, setChosenCategory] = useState('');
+  const categories = useCategories();
+  // A category disappears with its last supply.
+  const category = categories.data?.items.some(({ name }) => name === chosenCategory)
+    ? chosenCategory
+    : '';
+  const supplies = useSupplies({ q: search.query, category, sort });
+  const exportSupplies = useShareSpreadsheet({
+    path: '/supplies/export',
+    title: t('title'),
+    onError: showErrorToast,
+  });
+  const sortOptions = [
+    { value: 'name', title: t('sort.name'), icon: ArrowDownAZ },
+    { value: 'updated', title: t('sort.updated'), icon: Clock },
+  ];
+
+  return (
+    <>
+      <PricingHeader
+        title={t('title')}
+        addLabel={t('list.add')}
+        onAdd={openNewSupply}
+        sort={{ options: sortOptions, value: sort, onChange: setSort }}
+        isBusy={exportSupplies.isPending}
+        actions={[
+          { icon: FileUp, title: t('import.open'), isWrite: true, onPress: openImport },
+          {
+            icon: FileDown,
+            title: t('list.export'),
+            isWrite: true,
+            onPress: exportSupplies.mutate,
+          },
+        ]}
+      />
+      <View className="gap-3 px-4 pb-3">
+        {switcher}
+        <SearchField
+          value={search.text}
+          onChangeText={search.setText}
+          placeholder={t('list.search')}
+        />
+        <CategoryChips categories={categories.data} value={category} onChange={setChosenCategory} />
+      </View>
+      <PagedList
+        key={`${sort} ${category}`}
+        query={{
+          ...supplies,
+          refetch: () => Promise.all([supplies.refetch(), categories.refetch()]),
+        }}
+        searchQuery={search.query}
+        skeleton={<ListSkeleton hasPicture={false} />}
+        empty={<NoSupplies />}
+        renderItem={(supply) => (
+          <SupplyRow supply={supply} onPress={() => router.push(`/supplies/${supply.id}`)} />
+        )}
+      />
+    </>
+  );
+}

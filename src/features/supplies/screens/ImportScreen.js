@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../../adapters/context';
+import { getErrorMessage } from '../../../api/ApiError';
+import { goBack } from '../../../lib/navigation';
+import { Button } from '../../../ui/Button';
+import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { showErrorToast, showToast } from '../../../ui/Toast';
+import { useImportPreview, useImportSupplies } from '../api';
+import { ImportGuide } from '../components/ImportGuide';
+import { ImportPreview } from '../components/ImportPreview';
+
+export function ImportScreen() {
+  const { t } = useTranslation('supplies');
+  const { pickers } = useAdapters();
+  const [file, setFile] = useState(null);
+  const preview = useImportPreview(file);
+  const importSupplies = useImportSupplies();
+  const report = preview.data;
+  const error = report ? importSupplies.error : preview.error;
+
+  async function chooseFile() {
+    const pickedFile = await pickers.pickDocument().catch(showErrorToast);
+    if (!pickedFile) return;
+    importSupplies.reset();
+    setFile(pickedFile);
+  }
+
+  function finishImport({ newCount, updatedCount }) {
+    showToast(t('import.done', { count: newCount + updatedCount }));
+    goBack('/pricing?tab=supplies');
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBack
+        overline={t('title')}
+        title={t(report ? 'import.previewTitle' : 'import.title')}
+      />
+      {report ? (
+        <ImportPreview key={file.uri} query={preview} fileName={file.name} />
+      ) : (
+        <ScreenScroll>
+          <ImportGuide />
+        </ScreenScroll>
+      )}
+      <Footer error={error && getErrorMessage(error)}>
+        <Button
+          title={t(report ? 'import.chooseOther' : 'import.choose')}
+          variant={report ? 'secondary' : 'primary'}
+          isWrite
+          disabled={importSupplies.isPending}
+          isLoading={preview.isLoading}
+          onPress={chooseFile}
+          className="flex-1"
+        />
+        {report ? (
+          <Button
+            title={t('import.confirm')}
+            isWrite
+            disabled={report.newCount + report.updatedCount === 0}
+            isLoading={importSupplies.isPending}
+            onPress={() => importSupplies.mutate(file, { onSuccess: finishImport })}
+            className="flex-1"
+          />
+        ) : null}
+      </Footer>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  createDecimalRules,
+  createTextRules,
+  findDecimalError,
+  MONEY_LIMITS,
+  QUANTITY_LIMITS,
+} from '../../lib/formRules';
+import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
+
+export const MAX_NAME_LENGTH = 80;
+
+export const SUPPLY_RULES = {
+  name: createTextRules({ maxLength: MAX_NAME_LENGTH }),
+  purchaseQty: createDecimalRules(QUANTITY_LIMITS),
+  purchasePrice: createDecimalRules(MONEY_LIMITS),
+};
+
+/** The form's strings for a stored supply, or for the given start of a new one. */
+export function buildSupplyValues({ name = '', unit = 'm', category, purchaseQty, purchasePrice }) {
+  return {
+    name,
+    unit,
+    category: category ?? '',
+    purchaseQty: formatDecimalInput(purchaseQty),
+    purchasePrice: formatDecimalInput(purchasePrice),
+  };
+}
+
+/** @returns {{unit: string, purchaseQty: string, purchasePrice: string} | null} Null until valid. */
+export function parsePurchase({ unit, purchaseQty, purchasePrice }) {
+  if (findDecimalError(purchaseQty, QUANTITY_LIMITS)) return null;
+  if (findDecimalError(purchasePrice, MONEY_LIMITS)) return null;
+  return {
+    unit,
+    purchaseQty: parseDecimalInput(purchaseQty).value,
+    purchasePrice: parseDecimalInput(purchasePrice).value,
+  };
+}
+
+/** @returns {import('../../api/schema').components['schemas']['SupplyUpdate']} */
+export function buildSupplyBody(values) {
+  return { name: values.name, category: values.category || null, ...parsePurchase(values) };
+}
+
+export function isSamePurchase(first, second) {
+  return (
+    first.unit === second.unit &&
+    Number(first.purchaseQty) === Number(second.purchaseQty) &&
+    Number(first.purchasePrice) === Number(second.purchasePrice)
+  );
+}

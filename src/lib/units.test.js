@@ -1,0 +1,29 @@
+import { calculateUnitCost, formatQuantity, formatUnitCost } from './units';
+
+test.each([
+  ['30.00', '2', '$15.00'],
+  ['35.00', '100', '$0.35'],
+  ['8.90', '100', '$0.089'],
+  ['3.50', '1000', '$0.0035'],
+  ['10.00', '12', '$0.833'],
+  ['10.00', '3', '$3.33'],
+  ['0', '5', '$0.00'],
+])('formatUnitCost shows %s for %s as %s', (purchasePrice, purchaseQty, expected) => {
+  const unitCost = calculateUnitCost({ purchasePrice, purchaseQty, unit: 'g' });
+
+  expect(formatUnitCost(unitCost, 'USD')).toBe(expected);
+});
+
+test('calculateUnitCost converts to another unit of the dimension', () => {
+  const purchase = { purchasePrice: '3.50', purchaseQty: '1', unit: 'kg' };
+
+  expect(calculateUnitCost(purchase, 'g').toString()).toBe('0.0035');
+});
+
+test.each([
+  ['1', 'unit', '1 unit'],
+  ['4', 'unit', '4 units'],
+  ['1000', 'g', '1,000 g'],
+])('formatQuantity shows %s %s as %s', (quantity, unit, expected) => {
+  expect(formatQuantity(quantity, unit)).toBe(expected);
+});
