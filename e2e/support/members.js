@@ -41,7 +41,8 @@ function updateMember(member, changes) {
 
 /** Open the app at `path` with `member`'s session already stored. */
 async function openApp(page, member, path = '/') {
-  await page.goto('/favicon.ico');
+  // Any static file of the app's origin will do. Playwright aborts the favicon while it routes requests.
+  await page.goto('/metadata.json');
   await page.evaluate(
     ({ token, profile }) => {
       localStorage.clear();
