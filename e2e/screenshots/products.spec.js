@@ -34,6 +34,7 @@ test('product list and pricing', async ({ page, context }) => {
   await getField(page, 'Selling fee').fill('12');
   await getField(page, 'Your own price').fill('24');
   await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await getField(page, 'Name').scrollIntoViewIfNeeded();
   await capture(page, 'products/batch-below-cost');
 

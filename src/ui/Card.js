@@ -37,7 +37,7 @@ export function AmountCard({ overline, amount, badge, trailing, children }) {
 /** The small labelled figure at the right of an AmountCard. */
 export function AmountCardFigure({ label, value }) {
   return (
-    <View className="items-end">
+    <View className="grow items-end">
       <Text variant="caption" className="text-on-inverse-secondary">
         {label}
       </Text>

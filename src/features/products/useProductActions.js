@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createSubmitHandler } from '../../lib/formRules';
@@ -18,7 +18,8 @@ export function useProductActions({ form, storedId, isDirty }) {
   const productId = storedId ?? newId;
   const [isStored, setIsStored] = useState(storedId !== undefined);
   const [pendingAction, setPendingAction] = useState(null);
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  // Arming the guard renders the navigator, which must not delay the first keystroke's price.
+  const allowLeaving = useUnsavedChangesGuard(useDeferredValue(isDirty));
 
   async function storeProduct(values) {
     if (isStored && !isDirty) return;

@@ -57,8 +57,11 @@ def parse_decimal_input(text: str, decimal_mark: str | None) -> Decimal:
     decimal_reading, grouped_reading = min(readings.values()), max(readings.values())
     if decimal_reading == grouped_reading or (decimal_mark and decimal_mark in text):
         return decimal_reading
+    shortest = format_decimal(decimal_reading)
+    # Three decimals are what makes a text ambiguous, so a fourth settles it.
+    unambiguous = f"{shortest}0" if shortest == str(decimal_reading) else shortest
     message = (
-        f"“{text}” could mean {format_decimal(grouped_reading)} or "
-        f"{format_decimal(decimal_reading)}. Write it as {grouped_reading} or {decimal_reading}0."
+        f"“{text}” could mean {grouped_reading} or {shortest}. "
+        f"Write it as {grouped_reading} or {unambiguous}."
     )
     raise RuleError("ambiguous", message, text=text, decimal_mark=decimal_mark)

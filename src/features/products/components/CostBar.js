@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,28 +31,30 @@ export function CostBar({ pricing }) {
   );
 }
 
-export function CostLegend({ pricing }) {
+const LegendItem = memo(function LegendItem({ part, amount }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
+  return (
+    <View accessible className="grow">
+      <View className="flex-row items-center gap-1">
+        <View className={`h-2 w-2 rounded-full ${PART_CLASSES[part]}`} />
+        <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-on-inverse-secondary">
+          {t(`parts.${part}`)}
+        </Text>
+      </View>
+      <Text isTabular maxFontSizeMultiplier={1.3} className="font-semibold text-on-inverse">
+        {amount ? format(amount) : '—'}
+      </Text>
+    </View>
+  );
+});
+
+export function CostLegend({ pricing }) {
   const parts = PARTS.filter((part) => part !== 'fee' || Number(pricing?.fee) > 0);
   return (
     <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-2 gap-y-1">
       {parts.map((part) => (
-        <View key={part} accessible className="grow">
-          <View className="flex-row items-center gap-1">
-            <View className={`h-2 w-2 rounded-full ${PART_CLASSES[part]}`} />
-            <Text
-              variant="caption"
-              maxFontSizeMultiplier={1.3}
-              className="text-on-inverse-secondary"
-            >
-              {t(`parts.${part}`)}
-            </Text>
-          </View>
-          <Text isTabular maxFontSizeMultiplier={1.3} className="font-semibold text-on-inverse">
-            {pricing ? format(pricing[part]) : '—'}
-          </Text>
-        </View>
+        <LegendItem key={part} part={part} amount={pricing?.[part]} />
       ))}
     </View>
   );

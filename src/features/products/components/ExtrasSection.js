@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDecimalInput } from '../../../lib/numberInput';
 import { useCurrency } from '../../../session/store';
 import { Button, LinkButton } from '../../../ui/Button';
 import { RowGroup } from '../../../ui/Card';
@@ -15,12 +14,18 @@ import { useSettingField } from '../useSettingField';
 import { PriceVerdict } from './PriceVerdict';
 import { SettingRow } from './SettingRow';
 
+function SuggestedPrice({ control }) {
+  const { t } = useTranslation('products');
+  const { format } = useCurrency();
+  const live = useLivePricing(control);
+  return live ? t('extras.overline', { price: format(live.pricing.price) }) : t('card.invalid');
+}
+
 /** One row, with batch, waste, fee and the own price in a sheet behind it. */
 export function ExtrasSection({ control }) {
   const { t } = useTranslation('products');
-  const { format, symbol } = useCurrency();
+  const { symbol } = useCurrency();
   const [isOpen, setIsOpen] = useState(false);
-  const live = useLivePricing(control);
   // Registered here and not in the sheet, so that they are validated while it is closed.
   const fields = {
     batchSize: useSettingField(control, 'batchSize'),
@@ -35,7 +40,6 @@ export function ExtrasSection({ control }) {
     .map(([name, { value }]) => t(`extras.summary.${name}`, { value }))
     .join(' · ');
   const [invalidName, invalidField] = entries.find(([, { error }]) => error) ?? [];
-  const verdict = Number(live?.pricing.price) > 0 ? <PriceVerdict live={live} /> : null;
   const close = () => setIsOpen(false);
 
   return (
@@ -51,14 +55,17 @@ export function ExtrasSection({ control }) {
       <FieldError
         message={invalidName && `${t(`settings.${invalidName}`)}: ${invalidField.error}`}
       />
-      {verdict}
+      <PriceVerdict control={control} />
       <Sheet
         visible={isOpen}
-        overline={
-          live ? t('extras.overline', { price: format(live.pricing.price) }) : t('card.invalid')
-        }
+        overline={<SuggestedPrice control={control} />}
         title={t('extras.title')}
-        footer={<Button title={t('actions.done')} onPress={close} />}
+        footer={
+          <>
+            <PriceVerdict control={control} />
+            <Button title={t('actions.done')} onPress={close} />
+          </>
+        }
         onClose={close}
       >
         <RowGroup>
@@ -70,7 +77,7 @@ export function ExtrasSection({ control }) {
           {...customPrice}
           label={t('settings.customPrice')}
           prefix={symbol}
-          placeholder={formatDecimalInput(live?.pricing.price)}
+          placeholder={t('extras.optional')}
           inputMode="decimal"
           accessory={
             customPrice.value ? (
@@ -81,7 +88,6 @@ export function ExtrasSection({ control }) {
             ) : null
           }
         />
-        {verdict}
       </Sheet>
     </View>
   );

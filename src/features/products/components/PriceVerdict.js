@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
@@ -6,10 +7,10 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { TONES } from '../../../ui/theme';
 import { calculateEarnings } from '../pricing';
+import { useLivePricing } from '../useLivePricing';
 import { STATUS_TONES } from './ProductRow';
 
-/** What the member keeps at the price that she charges. `live` is from `useLivePricing`. */
-export function PriceVerdict({ live: { product, pricing, status } }) {
+const VerdictNotice = memo(function VerdictNotice({ live: { product, pricing, status } }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
   const { shortfall, profitSharePct, hourlyEarnings } = calculateEarnings(product, pricing);
@@ -41,4 +42,10 @@ export function PriceVerdict({ live: { product, pricing, status } }) {
       }
     />
   );
+});
+
+/** What the member keeps at the selling price. Deferred, so that the price card is drawn first. */
+export function PriceVerdict({ control }) {
+  const live = useDeferredValue(useLivePricing(control));
+  return Number(live?.pricing.price) > 0 ? <VerdictNotice live={live} /> : null;
 }

@@ -11,6 +11,11 @@ export function DeleteSupplyButton({ supply, onDeleted }) {
   const { t } = useTranslation('supplies');
   const [isLoading, setIsLoading] = useState(false);
 
+  function showProgress(request) {
+    setIsLoading(true);
+    return request.finally(() => setIsLoading(false));
+  }
+
   async function explainUsage(names) {
     const otherCount = supply.productCount - names.length;
     const products = [
@@ -36,19 +41,17 @@ export function DeleteSupplyButton({ supply, onDeleted }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteSupply(supply.id);
+    await showProgress(deleteSupply(supply.id));
     onDeleted();
   }
 
   async function requestDeletion() {
-    setIsLoading(true);
     try {
-      const names = await listProductNames(supply.id);
+      const names = await showProgress(listProductNames(supply.id));
       await (names.length > 0 ? explainUsage(names) : confirmDeletion());
     } catch (error) {
       showErrorToast(error);
     }
-    setIsLoading(false);
   }
 
   return (
