@@ -1,0 +1,1 @@
+export { PasswordScreen as default } from '../../../src/features/settings/screens/PasswordScreen';

@@ -1,0 +1,1 @@
+export { RegionScreen as default } from '../../../src/features/settings/screens/RegionScreen';

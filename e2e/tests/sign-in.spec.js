@@ -1,0 +1,96 @@
+const { getButton, getField, getSystemCalls, getText, submitSignIn } = require('../support/actions');
+const { createMember, openApp, updateMember } = require('../support/members');
+const { API_URL } = require('../support/servers');
+const { expect, test } = require('../support/test');
+
+const getHomeTab = (page) => page.getByRole('tab', { name: 'Home' });
+
+test('acceptance check 1: an inactive account gets the membership notice, not Home', async ({ page }) => {
+  const member = await createMember();
+  await updateMember(member, { accountStatus: 'inactive' });
+  await page.goto('/');
+
+  await submitSignIn(page, member);
+
+  await expect(getText(page, 'Your membership is not active')).toBeVisible();
+  await expect(getHomeTab(page)).toBeHidden();
+});
+
+test('the membership notice opens the membership page', async ({ page }) => {
+  const member = await createMember();
+  await updateMember(member, { accountStatus: 'inactive' });
+  await page.goto('/');
+  await submitSignIn(page, member);
+
+  await getButton(page, 'View membership').click();
+
+  await expect(page.frameLocator('iframe').getByText('One membership')).toBeVisible();
+});
+
+test('a new member signs in and sees three first steps', async ({ page }) => {
+  await page.goto('/');
+
+  await submitSignIn(page, await createMember());
+
+  for (const step of ['Add a supply', 'Price a product', 'Send a quote']) {
+    await expect(getText(page, step)).toBeVisible();
+  }
+});
+
+test('the session survives a restart', async ({ page }) => {
+  await page.goto('/');
+  await submitSignIn(page, await createMember());
+  await expect(getHomeTab(page)).toBeVisible();
+
+  await page.reload();
+
+  await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('an unanswered sign-in times out and succeeds on Retry', async ({ page }) => {
+  await page.route(`${API_URL}/auth/login`, () => {}, { times: 1 });
+  await page.goto('/');
+  await submitSignIn(page, await createMember());
+
+  await getButton(page, 'Retry').click();
+
+  await expect(getHomeTab(page)).toBeVisible();
+});
+
+test('a link opened while signed out opens after sign-in', async ({ page }) => {
+  await page.goto('/settings/password');
+
+  await submitSignIn(page, await createMember());
+
+  await expect(getField(page, 'Current password')).toBeVisible();
+});
+
+test('suspension signs the member out and says why', async ({ page }) => {
+  const member = await createMember();
+  const socketOpened = page.waitForEvent('websocket');
+  await openApp(page, member);
+  await socketOpened;
+
+  await updateMember(member, { accountStatus: 'suspended' });
+
+  await expect(getText(page, 'Your membership is not active')).toBeVisible();
+});
+
+test('the web environment hands other origins to the system', async ({ page }) => {
+  await openApp(page, await createMember(), '/web?path=/membership');
+
+  await page.frameLocator('iframe').getByRole('link', { name: 'hello@makers.example' }).click();
+
+  await expect
+    .poll(() => getSystemCalls(page))
+    .toEqual([{ name: 'openUrl', argument: 'mailto:hello@makers.example' }]);
+});
+
+test('the web environment loads a page on Retry after a failure', async ({ page }) => {
+  await page.route(`${API_URL}/auth/web-session`, (route) => route.abort(), { times: 1 });
+  await openApp(page, await createMember(), '/web?path=/rules');
+
+  await getButton(page, 'Retry').click();
+
+  await expect(page.frameLocator('iframe').getByText('Be kind.')).toBeVisible();
+});

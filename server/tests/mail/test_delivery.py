@@ -1,0 +1,99 @@
+import os
+import socket
+import subprocess
+import sys
+from datetime import timedelta
+from email import message_from_bytes, policy
+
+import pytest
+import time_machine
+from aiosmtpd.controller import Controller
+from sqlmodel import select
+
+from ourela.core.clock import get_now
+from ourela.core.settings import Settings
+from ourela.mail.models import OutgoingMail
+from ourela.mail.tasks import deliver_pending_mail
+from ourela.mail.transport import create_smtp_sender
+from tests.support.databases import SERVER_DIRECTORY
+from tests.support.members import SAME_ORIGIN_HEADERS, update_member
+from tests.support.processes import wait_until
+
+
+class Inbox:
+    def __init__(self):
+        self.messages = []
+        self.is_refusing = False
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        if self.is_refusing:
+            return "451 Try again later"
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+
+@pytest.fixture
+def inbox(monkeypatch):
+    """An SMTP server on the loopback interface, which the settings point to."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        port = listener.getsockname()[1]
+    inbox = Inbox()
+    controller = Controller(inbox, hostname="127.0.0.1", port=port)
+    controller.start()
+    monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
+    monkeypatch.setenv("SMTP_PORT", str(port))
+    monkeypatch.setenv("SMTP_SECURITY", "none")
+    monkeypatch.setenv("SMTP_SENDER", "hello@makers.example")
+    yield inbox
+    controller.stop()
+
+
+@pytest.fixture(autouse=True)
+def queued_mail(client, database, member):
+    update_member(database, member, email="marina@atelie.example")
+    client.post("/forgot-password", data={"username": "marina"}, headers=SAME_ORIGIN_HEADERS)
+
+
+@pytest.fixture
+def start_command():
+    processes = []
+
+    def start(*arguments):
+        command = [sys.executable, "-m", "ourela", *arguments]
+        processes.append(subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ))
+
+    yield start
+    for process in processes:
+        process.terminate()
+    for process in processes:
+        process.wait()
+
+
+def test_worker_delivers_mail_that_was_queued_while_it_was_stopped(inbox, start_command, tmp_path):
+    start_command("worker", "--concurrency=1")
+    start_command("schedule", f"--state-file={tmp_path / 'schedule'}")
+
+    wait_until(lambda: inbox.messages)
+
+    assert "/set-password?code=" in inbox.messages[0].get_body().get_content()
+
+
+def test_refused_mail_is_kept_with_its_error(database, inbox, run_async):
+    inbox.is_refusing = True
+
+    run_async(deliver_pending_mail, create_smtp_sender(Settings()))
+
+    assert "451" in database.exec(select(OutgoingMail)).one().last_error
+
+
+def test_refused_mail_is_delivered_once_when_the_server_recovers(inbox, run_async):
+    send_mail = create_smtp_sender(Settings())
+    inbox.is_refusing = True
+    run_async(deliver_pending_mail, send_mail)
+    inbox.is_refusing = False
+
+    with time_machine.travel(get_now() + timedelta(minutes=2)):
+        run_async(deliver_pending_mail, send_mail)
+        run_async(deliver_pending_mail, send_mail)
+
+    assert len(inbox.messages) == 1

@@ -1,0 +1,45 @@
+import pytest
+
+from tests.support.uploads import post_upload, upload_photo
+
+
+def test_update_changes_only_the_sent_fields(member):
+    profile = member.patch("/me", json={"currency": "EUR"}).json()
+
+    assert (profile["currency"], profile["displayName"]) == ("EUR", "Marina Costa")
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [
+        ("displayName", " "),
+        ("displayName", None),
+        ("displayName", "a\x00b"),
+        ("email", "marina@"),
+        ("email", "marina@atelie.example\nBcc: other@atelie.example"),
+        ("currency", "JPY"),
+        ("timeZone", "../etc/passwd"),
+    ],
+)
+def test_update_refuses_a_bad_value_at_its_field(member, field, value):
+    response = member.patch("/me", json={field: value})
+
+    assert (response.status_code, list(response.json()["fields"])) == (422, [field])
+
+
+def test_avatar_is_visible_to_other_members(member, other_member):
+    profile = member.patch("/me", json={"avatarId": upload_photo(member)["id"]}).json()
+
+    assert other_member.get(profile["avatarUrl"]).status_code == 200
+
+
+def test_avatar_cannot_be_another_members_upload(member, other_member):
+    response = member.patch("/me", json={"avatarId": upload_photo(other_member)["id"]})
+
+    assert response.json()["code"] == "upload_not_found"
+
+
+def test_avatar_must_be_a_photo(member):
+    document = post_upload(member, "notes.txt", b"notes").json()
+
+    assert member.patch("/me", json={"avatarId": document["id"]}).json()["code"] == "not_an_image"

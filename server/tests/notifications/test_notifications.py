@@ -1,0 +1,86 @@
+from datetime import timedelta
+
+import time_machine
+from sqlmodel import select
+
+from ourela.core.clock import get_now
+from ourela.mail.models import OutgoingMail
+from ourela.notifications.tasks import mail_unread_notifications
+from tests.support.members import create_member, update_member
+from tests.support.notifications import list_notification_titles, send_notification
+from tests.support.sockets import open_socket
+
+
+def run_mail_job(database, run_async, *, after_minutes):
+    with time_machine.travel(get_now() + timedelta(minutes=after_minutes)):
+        run_async(mail_unread_notifications)
+    return database.exec(select(OutgoingMail)).all()
+
+
+def test_notification_arrives_on_the_socket(member):
+    with open_socket(member) as socket:
+        send_notification(member, "Helena accepted")
+
+        assert socket.receive_json()["notification"]["title"] == "Helena accepted"
+
+
+def test_notification_is_not_stored_when_its_preference_is_off(member):
+    member.patch("/me/prefs", json={"orders": False})
+
+    send_notification(member)
+
+    assert list_notification_titles(member) == []
+
+
+def test_notification_is_not_stored_without_its_module(client, database):
+    member = create_member(client, database, modules=[])
+
+    send_notification(member)
+
+    assert list_notification_titles(member) == []
+
+
+def test_preference_update_keeps_the_other_preferences(member):
+    member.patch("/me/prefs", json={"chat": False})
+
+    preferences = member.patch("/me/prefs", json={"academy": False}).json()
+
+    assert [preferences[name] for name in ("chat", "mentions", "academy")] == [False, True, False]
+
+
+def test_notifications_are_paged_newest_first(member):
+    for title in ("first", "second", "third"):
+        send_notification(member, title)
+    cursor = member.get("/notifications?limit=2").json()["nextCursor"]
+
+    page = member.get("/notifications", params={"limit": 2, "cursor": cursor}).json()
+
+    assert ([item["title"] for item in page["items"]], page["nextCursor"]) == (["first"], None)
+
+
+def test_unread_notifications_go_out_in_one_mail_after_fifteen_minutes(database, member, run_async):
+    update_member(database, member, email="marina@atelie.example")
+    send_notification(member, "Helena accepted")
+    send_notification(member, "Order due tomorrow")
+
+    assert run_mail_job(database, run_async, after_minutes=14) == []
+    [mail] = run_mail_job(database, run_async, after_minutes=16)
+
+    assert "- Helena accepted\n- Order due tomorrow\n" in mail.body
+
+
+def test_notification_is_mailed_once(database, member, run_async):
+    update_member(database, member, email="marina@atelie.example")
+    send_notification(member)
+    run_mail_job(database, run_async, after_minutes=16)
+
+    assert len(run_mail_job(database, run_async, after_minutes=40)) == 1
+
+
+def test_read_notification_is_not_mailed(database, member, run_async):
+    update_member(database, member, email="marina@atelie.example")
+    send_notification(member)
+
+    member.post("/notifications/read")
+
+    assert run_mail_job(database, run_async, after_minutes=16) == []

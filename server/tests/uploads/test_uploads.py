@@ -1,0 +1,108 @@
+from io import BytesIO
+from urllib.parse import unquote
+
+import pytest
+from PIL import ExifTags, Image
+
+from ourela.uploads.service import MAX_UPLOAD_SIZE
+from tests.support.cases import load_cases
+from tests.support.uploads import build_image, post_upload
+
+FILE_NAMES = load_cases("file-names.json")
+
+
+def build_rotated_photo_with_position():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (38.0, 42.0, 0.0)
+    return build_image((400, 300), "JPEG", exif=exif, xmp=b"<GPSLatitude/>", comment="GPS")
+
+
+def build_blank_png(size):
+    content = BytesIO()
+    Image.new("1", size).save(content, "PNG")
+    return content.getvalue()
+
+
+@pytest.mark.parametrize("name", FILE_NAMES["accepted"])
+def test_download_has_the_uploaded_name_and_bytes(member, name):
+    upload = post_upload(member, name, b"pattern bytes").json()
+
+    response = member.get(upload["url"])
+
+    assert (upload["name"], response.content) == (name, b"pattern bytes")
+    assert name in unquote(response.headers["content-disposition"])
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/thumbnail"])
+def test_photo_is_upright_and_has_no_metadata(member, path_suffix):
+    upload = post_upload(member, "veil.jpg", build_rotated_photo_with_position()).json()
+
+    content = member.get(upload["url"] + path_suffix).content
+
+    image = Image.open(BytesIO(content))
+    assert (image.size, dict(image.getexif()), b"GPS" in content) == ((300, 400), {}, False)
+
+
+def test_executable_names_are_refused(member):
+    codes = {post_upload(member, name, b"text").json()["code"] for name in FILE_NAMES["refused"]}
+
+    assert codes == {"executable_file"}
+
+
+@pytest.mark.parametrize("header", [b"MZ\x90\x00", b"\x7fELF\x02", b"#!/bin/sh\n"])
+def test_renamed_program_is_refused(member, header):
+    assert post_upload(member, "pattern.pdf", header).json()["code"] == "executable_file"
+
+
+def test_file_at_the_size_limit_is_accepted(member):
+    assert post_upload(member, "scan.pdf", b"x" * MAX_UPLOAD_SIZE).status_code == 201
+
+
+@pytest.mark.parametrize("excess", [1, 5_000_000])
+def test_file_past_the_size_limit_is_refused_with_the_limit(member, excess):
+    response = post_upload(member, "scan.pdf", b"x" * (MAX_UPLOAD_SIZE + excess))
+
+    assert (response.status_code, "25 MB" in response.json()["message"]) == (413, True)
+
+
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
+@pytest.mark.parametrize(("width", "expected_status"), [(10_000, 201), (10_001, 422), (30_000, 422)])
+def test_photo_is_limited_to_100_megapixels(member, width, expected_status):
+    response = post_upload(member, "scan.png", build_blank_png((width, 10_000)))
+
+    assert response.status_code == expected_status
+
+
+def test_damaged_photo_is_refused(member):
+    truncated = build_image((400, 300), "JPEG")[:400]
+
+    assert post_upload(member, "veil.jpg", truncated).json()["code"] == "unreadable_image"
+
+
+def test_sixty_first_upload_in_an_hour_is_refused(member):
+    statuses = [post_upload(member, "notes.txt", b"notes").status_code for _ in range(61)]
+
+    assert statuses == [201] * 60 + [429]
+
+
+@pytest.mark.parametrize("name", ["chart.svg", "page.html", "photo.png"])
+def test_markup_is_never_served_inline(member, name):
+    upload = post_upload(member, name, b"<svg onload='alert(1)'/>").json()
+
+    headers = member.get(upload["url"]).headers
+
+    assert headers["content-disposition"].startswith("attachment")
+    assert headers["x-content-type-options"] == "nosniff"
+
+
+def test_unattached_upload_is_hidden_from_other_members(member, other_member):
+    upload = post_upload(member, "notes.txt", b"notes").json()
+
+    assert other_member.get(upload["url"]).status_code == 404
+
+
+def test_name_loses_its_directories_and_control_characters(member):
+    upload = post_upload(member, "../../etc/no\r\ntes.txt", b"notes").json()
+
+    assert upload["name"] == "notes.txt"

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MODULES, openUpgradeNotice } from '../../../session/modules';
+import { useCurrency, useMember } from '../../../session/store';
+import { useUnreadChatCount } from '../../chat/api';
+import { ModuleTile } from './ModuleTile';
+
+/** Each module's `count` and `caption`. Before Home has loaded, only the fixed captions show. */
+function useTileDetails({ pricing, quotes, orders } = {}) {
+  const { t } = useTranslation('home');
+  const { format } = useCurrency();
+  const unreadChatCount = useUnreadChatCount();
+  return {
+    pricing: { caption: pricing && t('tiles.products', { count: pricing.productCount }) },
+    quotes: {
+      count: quotes?.openCount,
+      caption:
+        quotes &&
+        t(quotes.openCount ? 'tiles.openTotal' : 'tiles.open', { total: format(quotes.openTotal) }),
+    },
+    orders: { count: orders?.dueThisWeekCount, caption: t('tiles.dueThisWeek') },
+    community: { count: unreadChatCount, caption: t('tiles.unreadChats') },
+  };
+}
+
+export function ModuleGrid({ home }) {
+  const { t } = useTranslation('home');
+  const { modules } = useMember().plan;
+  const details = useTileDetails(home);
+  const allModules = Object.keys(MODULES);
+  const openModules = allModules.filter((module) => modules.includes(module));
+  const lockedModules = allModules.filter((module) => !modules.includes(module));
+
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {openModules.map((module, index) => (
+        <ModuleTile
+          key={module}
+          variant={index === 0 ? 'featured' : 'plain'}
+          icon={MODULES[module].icon}
+          title={t(`modules.${module}`)}
+          {...details[module]}
+          onPress={() => router.navigate(`/${module}`)}
+        />
+      ))}
+      {lockedModules.map((module) => (
+        <ModuleTile
+          key={module}
+          variant="locked"
+          icon={MODULES[module].icon}
+          title={t(`modules.${module}`)}
+          caption={t('tiles.upgrade')}
+          onPress={() => openUpgradeNotice(module)}
+        />
+      ))}
+    </View>
+  );
+}

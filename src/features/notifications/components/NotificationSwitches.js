@@ -1,0 +1,86 @@
+import { useQuery } from '@tanstack/react-query';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../../adapters/context';
+import { RowGroup } from '../../../ui/Card';
+import { IconCircle } from '../../../ui/Icon';
+import { Notice } from '../../../ui/Notice';
+import { QueryPlaceholder } from '../../../ui/QueryView';
+import { Row } from '../../../ui/Row';
+import { ListSkeleton } from '../../../ui/Skeleton';
+import { Switch } from '../../../ui/Switch';
+import { Text } from '../../../ui/Text';
+import { showErrorToast } from '../../../ui/Toast';
+import { useNotificationPreferences, useUpdatePreferences } from '../api';
+import { CATEGORY_ICONS, SWITCHABLE_CATEGORIES } from '../categories';
+
+/** The query refetches whenever the app returns to the foreground, as from the system settings. */
+function useDevicePermission() {
+  const { push } = useAdapters();
+  return useQuery({
+    queryKey: ['devicePermission'],
+    queryFn: () => push.getPermission(),
+    staleTime: 0,
+    networkMode: 'always',
+  });
+}
+
+export function NotificationSwitches() {
+  const { t } = useTranslation('notifications');
+  const { push, system } = useAdapters();
+  const preferences = useNotificationPreferences();
+  const updatePreferences = useUpdatePreferences();
+  const { data: permission = 'granted', refetch: refetchPermission } = useDevicePermission();
+
+  async function allowNotifications() {
+    if (permission === 'denied') await system.openSettings();
+    else await push.requestPermission();
+    refetchPermission();
+  }
+
+  if (!preferences.data) {
+    return (
+      <QueryPlaceholder
+        query={preferences}
+        skeleton={<ListSkeleton rowCount={4} hasPicture={false} />}
+      />
+    );
+  }
+  return (
+    <>
+      {permission === 'granted' ? null : (
+        <Notice
+          tone="warning"
+          icon={BellOff}
+          title={t('permission.title')}
+          message={t(`permission.${permission}`)}
+          onPress={allowNotifications}
+        />
+      )}
+      <RowGroup>
+        {SWITCHABLE_CATEGORIES.map((category) => (
+          <Row
+            key={category}
+            leading={<IconCircle icon={CATEGORY_ICONS[category]} size={34} />}
+            title={t(`categories.${category}`)}
+            trailing={
+              <Switch
+                label={t(`categories.${category}`)}
+                value={preferences.data[category]}
+                isWrite
+                disabled={permission !== 'granted'}
+                onChange={(value) =>
+                  updatePreferences.mutate({ [category]: value }, { onError: showErrorToast })
+                }
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      <Text variant="small" className="px-1">
+        {t('limit')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import Bell from 'lucide-react-native/icons/bell';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { showErrorToast } from '../../../ui/Toast';
+import { useMarkAllRead, useNotifications } from '../api';
+import { NotificationRow } from '../components/NotificationRow';
+
+export function NotificationsScreen() {
+  const { t } = useTranslation('notifications');
+  const query = useNotifications();
+  const markAllRead = useMarkAllRead();
+  const unreadCount = query.data?.items.filter(({ readAt }) => !readAt).length;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBack
+        overline={unreadCount === undefined ? t('inbox') : t('unread', { count: unreadCount })}
+        title={t('title')}
+      >
+        {unreadCount > 0 ? (
+          <IconButton
+            icon={CheckCheck}
+            label={t('markAllRead')}
+            isWrite
+            isLoading={markAllRead.isPending}
+            onPress={() => markAllRead.mutate(undefined, { onError: showErrorToast })}
+          />
+        ) : null}
+      </ScreenHeader>
+      <PagedList
+        query={query}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
+        empty={<EmptyState icon={Bell} title={t('emptyTitle')} message={t('emptyMessage')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { api } from '../../api/client';
+import { queryClient } from '../../api/queryClient';
+import { shareDownload } from '../../api/uploads';
+import { clearSession, storeMember } from '../../session/lifecycle';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['RegionsResponse']>} */
+export function useRegions() {
+  return useQuery({
+    queryKey: ['regions'],
+    queryFn: () => api.get('/regions'),
+    staleTime: Infinity,
+  });
+}
+
+/** @param {Schemas['ProfileUpdate']} changes */
+export async function updateProfile(changes) {
+  await storeMember(await api.patch('/me', changes));
+  // The name, currency and time zone appear in the data of most screens.
+  queryClient.invalidateQueries();
+}
+
+/** @param {Schemas['PasswordChange']} body */
+export function changePassword(body) {
+  return api.post('/auth/password', body);
+}
+
+export function exportData({ sharing }) {
+  return shareDownload(sharing, {
+    path: '/me/export',
+    name: 'ourela-export.zip',
+    mime: 'application/zip',
+  });
+}
+
+export async function requestDeletion(adapters) {
+  await api.post('/me/deletion-request');
+  await clearSession(adapters, 'deletion');
+}

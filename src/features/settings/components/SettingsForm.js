@@ -1,0 +1,40 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createSubmitHandler } from '../../../lib/formRules';
+import { goBack } from '../../../lib/navigation';
+import { Button } from '../../../ui/Button';
+import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { showToast } from '../../../ui/Toast';
+import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+
+/** The frame of a settings screen that saves one form and returns. */
+export function SettingsForm({ form, title, savedMessage, onSave, children }) {
+  const { t } = useTranslation('settings');
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
+
+  const submitForm = createSubmitHandler(form, async (values) => {
+    await onSave(values);
+    showToast(savedMessage);
+    allowLeaving();
+    goBack('/settings');
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('title')} title={title} />
+      <ScreenScroll className="gap-4">{children}</ScreenScroll>
+      <Footer error={errors.root?.message}>
+        <Button
+          title={t('actions.save')}
+          isWrite
+          isLoading={isSubmitting}
+          className="flex-1"
+          onPress={submitForm}
+        />
+      </Footer>
+    </Screen>
+  );
+}

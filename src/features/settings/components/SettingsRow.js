@@ -1,0 +1,19 @@
+import { ActivityIndicator } from 'react-native';
+
+import { IconCircle } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { useColors } from '../../../ui/theme';
+
+export function SettingsRow({ icon, hasChevron = true, isLoading = false, onPress, ...props }) {
+  const { secondary } = useColors();
+  return (
+    <Row
+      leading={<IconCircle icon={icon} size={34} />}
+      trailing={isLoading ? <ActivityIndicator color={secondary} aria-hidden /> : null}
+      hasChevron={hasChevron && !isLoading}
+      aria-busy={isLoading}
+      onPress={() => isLoading || onPress()}
+      {...props}
+    />
+  );
+}

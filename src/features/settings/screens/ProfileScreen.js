@@ -1,0 +1,74 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createTextRules } from '../../../lib/formRules';
+import { useMember } from '../../../session/store';
+import { FormField } from '../../../ui/FormField';
+import { PhotoButton } from '../../../ui/PhotoButton';
+import { Text } from '../../../ui/Text';
+import { updateProfile } from '../api';
+import { SettingsForm } from '../components/SettingsForm';
+
+export function ProfileScreen() {
+  const { t } = useTranslation('settings');
+  const member = useMember();
+  const form = useForm({
+    defaultValues: {
+      displayName: member.displayName,
+      email: member.email ?? '',
+      avatar: { url: member.avatarUrl },
+    },
+  });
+  const { field: avatar } = useController({ control: form.control, name: 'avatar' });
+
+  function saveProfile({ avatar: { id }, ...fields }) {
+    // `id` is undefined while the photo is unchanged, and null once it is removed.
+    return updateProfile({ ...fields, avatarId: id });
+  }
+
+  return (
+    <SettingsForm
+      form={form}
+      title={t('profile.title')}
+      savedMessage={t('profile.saved')}
+      onSave={saveProfile}
+    >
+      <View className="items-center gap-2 py-2">
+        <PhotoButton
+          label={t('profile.photo')}
+          url={avatar.value.url}
+          size={104}
+          onChange={(upload) => avatar.onChange({ id: upload?.id ?? null, url: upload?.url })}
+        />
+        <Text variant="small">
+          {t('identity', { username: member.username, plan: member.plan.name })}
+        </Text>
+      </View>
+      <FormField
+        control={form.control}
+        name="displayName"
+        rules={createTextRules({ maxLength: 80 })}
+        label={t('profile.name')}
+        hint={t('profile.nameHint')}
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('email')}
+      />
+      <FormField
+        control={form.control}
+        name="email"
+        rules={createTextRules({ maxLength: 254, isOptional: true })}
+        label={t('profile.email')}
+        hint={t('profile.emailHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+    </SettingsForm>
+  );
+}
