@@ -2,12 +2,21 @@
 
 @page {
   margin: 16mm 14mm 18mm;
+
+  @bottom-center {
+    content: counter(page) ' / ' counter(pages);
+    color: #695b60;
+    font:
+      8pt Inter,
+      sans-serif;
+  }
 }
 
 .quote {
   background: var(--surface);
   font-size: 10.5pt;
   font-weight: 500;
+  text-rendering: geometricPrecision;
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
 }

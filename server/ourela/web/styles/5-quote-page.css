@@ -147,10 +147,10 @@
     padding: 24px 20px 20px;
     border: 0;
     border-radius: 28px;
-    background: var(--background);
+    background: var(--surface);
     color: inherit;
   }
   .quote-dialog::backdrop {
-    background: rgb(22 17 20 / 55%);
+    background: rgb(0 0 0 / 55%);
   }
 }
