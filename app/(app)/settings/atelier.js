@@ -1,0 +1,1 @@
+export { AtelierScreen as default } from '../../../src/features/atelier/screens/AtelierScreen';

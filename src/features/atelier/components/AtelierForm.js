@@ -1,0 +1,122 @@
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createDecimalRules, createSubmitHandler, createTextRules } from '../../../lib/formRules';
+import { goBack } from '../../../lib/navigation';
+import { parseDecimalInput } from '../../../lib/numberInput';
+import { Button } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { FormField } from '../../../ui/FormField';
+import { PhotoButton } from '../../../ui/PhotoButton';
+import { Row } from '../../../ui/Row';
+import { Footer, ScreenScroll } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { showToast } from '../../../ui/Toast';
+import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+import { updateAtelier } from '../api';
+
+const LONG_TEXT_RULES = createTextRules({ maxLength: 4000, isOptional: true });
+
+function buildValues(atelier) {
+  return {
+    logo: atelier.logoId && { id: atelier.logoId, url: atelier.logoUrl },
+    name: atelier.name,
+    contact: atelier.contact ?? '',
+    paymentInstructions: atelier.paymentInstructions ?? '',
+    defaultNotes: atelier.defaultNotes ?? '',
+    defaultValidityDays: String(atelier.defaultValidityDays),
+  };
+}
+
+export function AtelierForm({ atelier }) {
+  const { t } = useTranslation('atelier');
+  const form = useForm({ defaultValues: buildValues(atelier) });
+  const { control, formState } = form;
+  const { field: logoField } = useController({ control, name: 'logo' });
+  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+
+  const saveAtelier = createSubmitHandler(form, async ({ logo, defaultValidityDays, ...texts }) => {
+    await updateAtelier({
+      ...texts,
+      logoId: logo?.id ?? null,
+      defaultValidityDays: Number(parseDecimalInput(defaultValidityDays).value),
+    });
+    showToast(t('saved'));
+    allowLeaving();
+    goBack('/settings');
+  });
+
+  return (
+    <>
+      <ScreenScroll className="gap-3">
+        <RowGroup>
+          <Row
+            leading={
+              <PhotoButton
+                label={t('changeLogo')}
+                url={logoField.value?.url}
+                size={56}
+                onChange={logoField.onChange}
+              />
+            }
+            title={t('logo')}
+            subtitle={t('logoHint')}
+            subtitleLines={2}
+          />
+        </RowGroup>
+        <FormField
+          control={control}
+          name="name"
+          rules={createTextRules({ maxLength: 80 })}
+          label={t('name')}
+          autoCapitalize="words"
+          autoComplete="organization"
+        />
+        <FormField
+          control={control}
+          name="contact"
+          rules={createTextRules({ maxLength: 200, isOptional: true })}
+          label={t('contact')}
+          placeholder={t('contactPlaceholder')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <FormField
+          control={control}
+          name="paymentInstructions"
+          rules={LONG_TEXT_RULES}
+          label={t('paymentInstructions')}
+          placeholder={t('paymentPlaceholder')}
+          multiline
+        />
+        <Section title={t('defaults')}>
+          <FormField
+            control={control}
+            name="defaultValidityDays"
+            rules={createDecimalRules({ decimalPlaces: 0, min: 1, max: 365 })}
+            label={t('validity')}
+            suffix={t('days')}
+            inputMode="numeric"
+          />
+          <FormField
+            control={control}
+            name="defaultNotes"
+            rules={LONG_TEXT_RULES}
+            label={t('notes')}
+            placeholder={t('notesPlaceholder')}
+            multiline
+          />
+        </Section>
+      </ScreenScroll>
+      <Footer error={formState.errors.root?.message}>
+        <Button
+          title={t('actions.save')}
+          isWrite
+          isLoading={formState.isSubmitting}
+          className="flex-1"
+          onPress={saveAtelier}
+        />
+      </Footer>
+    </>
+  );
+}

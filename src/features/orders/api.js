@@ -1,0 +1,38 @@
+import { api, createRecord } from '../../api/client';
+import { deleteSale, storeSale, useSale, useSaleList } from '../sales/api';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {{list: {data?: {items: Schemas['OrderListItem'][]}}, counts?: Schemas['OrderCounts']}} */
+export function useOrders(params) {
+  return useSaleList('orders', params);
+}
+
+/** @returns {{data?: Schemas['OrderResponse']}} */
+export function useOrder(id) {
+  return useSale('orders', id);
+}
+
+/** @param {Schemas['OrderCreate']} body */
+export function createOrder(body) {
+  return storeSale('orders', createRecord('/orders', body));
+}
+
+/** @param {Schemas['OrderUpdate']} changes */
+export function updateOrder(id, changes) {
+  return storeSale('orders', api.patch(`/orders/${id}`, changes));
+}
+
+export function deleteOrder(id) {
+  return deleteSale('orders', id);
+}
+
+/** @param {Schemas['PaymentCreate']} body */
+export function recordPayment(orderId, body) {
+  return storeSale('orders', api.post(`/orders/${orderId}/payments`, body));
+}
+
+/** @param {Schemas['PaymentResponse']} payment */
+export function voidPayment({ id, orderId }) {
+  return storeSale('orders', api.post(`/orders/${orderId}/payments/${id}/void`));
+}

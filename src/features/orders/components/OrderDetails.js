@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../../ui/Avatar';
+import { RowGroup } from '../../../ui/Card';
+import { Row } from '../../../ui/Row';
+import { Section } from '../../../ui/Section';
+import { showToast } from '../../../ui/Toast';
+import { formatQuoteNumber } from '../../sales/labels';
+import { DateRow } from '../../sales/components/DateRow';
+import { NotesRow } from '../../sales/components/NotesRow';
+import { useAction } from '../../sales/useAction';
+import { updateOrder } from '../api';
+
+export function OrderDetails({ order, onContact }) {
+  const { t } = useTranslation('orders');
+
+  async function saveChanges(changes) {
+    await updateOrder(order.id, changes);
+    showToast(t('form.saved'));
+  }
+
+  const rescheduling = useAction((dueDate) => saveChanges({ dueDate }));
+  return (
+    <Section title={t('detail.details')}>
+      <RowGroup>
+        <Row
+          leading={<Avatar name={order.clientName} />}
+          title={order.clientName}
+          subtitle={order.clientContact ?? t('sales:client.noContact')}
+          hasChevron
+          onPress={onContact}
+        />
+        <DateRow label={t('dueDate')} value={order.dueDate} isWrite onChangeText={rescheduling.run} />
+        <NotesRow
+          value={order.notes}
+          placeholder={t('notesPlaceholder')}
+          isWrite
+          onChangeText={(notes) => saveChanges({ notes })}
+        />
+        {order.quoteId ? (
+          <Row
+            title={t('detail.quote', { number: formatQuoteNumber(order.quoteNumber) })}
+            hasChevron
+            onPress={() => router.push(`/quotes/${order.quoteId}`)}
+          />
+        ) : null}
+      </RowGroup>
+    </Section>
+  );
+}

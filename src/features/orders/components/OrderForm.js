@@ -1,0 +1,66 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { FormField } from '../../../ui/FormField';
+import { Footer, ScreenScroll } from '../../../ui/Screen';
+import { Section } from '../../../ui/Section';
+import { calculateSaleTotals } from '../../sales/saleForm';
+import { ClientField } from '../../sales/components/ClientField';
+import { DateRow } from '../../sales/components/DateRow';
+import { DiscountField } from '../../sales/components/DiscountField';
+import { LinesField } from '../../sales/components/LinesField';
+import { NotesRow } from '../../sales/components/NotesRow';
+import { TotalsCard } from '../../sales/components/TotalsCard';
+
+/** `children` are further rows, above the due date. */
+export function OrderForm({ form, currency, canEditItems = true, submitLabel, onSubmit, children }) {
+  const { t } = useTranslation('orders');
+  const { control } = form;
+  const { errors, isSubmitting } = form.formState;
+  const values = useWatch({ control });
+  const footerError = errors.root ?? errors.clientName ?? errors.items ?? errors.dueDate;
+  return (
+    <>
+      <ScreenScroll>
+        <ClientField control={control} rules={{ required: t('form.clientMissing') }} />
+        {canEditItems ? (
+          <LinesField
+            control={control}
+            rules={{ required: t('form.itemsMissing') }}
+            currency={currency}
+          />
+        ) : null}
+        <Section title={t('detail.details')}>
+          <RowGroup>
+            {children}
+            <FormField
+              as={DateRow}
+              control={control}
+              name="dueDate"
+              label={t(values.isDeliveredAndPaid ? 'form.soldOn' : 'dueDate')}
+            />
+            {canEditItems ? <DiscountField control={control} currency={currency} /> : null}
+            <FormField
+              as={NotesRow}
+              control={control}
+              name="notes"
+              placeholder={t('notesPlaceholder')}
+            />
+          </RowGroup>
+          <TotalsCard totals={calculateSaleTotals(values)} currency={currency} />
+        </Section>
+      </ScreenScroll>
+      <Footer error={footerError?.message}>
+        <Button
+          title={submitLabel}
+          isWrite
+          isLoading={isSubmitting}
+          className="flex-1"
+          onPress={onSubmit}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '../../../lib/navigation';
+import { ActionSheet } from '../../../ui/ActionSheet';
+import { IconButton } from '../../../ui/Button';
+import { confirmAction } from '../../../ui/Dialog';
+import { showToast } from '../../../ui/Toast';
+import { useAction } from '../../sales/useAction';
+import { deleteOrder, updateOrder } from '../api';
+import { isInProgress } from '../orderRules';
+
+export function OrderMenu({ order, currency, onEdit }) {
+  const { t } = useTranslation('orders');
+  const [isOpen, setIsOpen] = useState(false);
+  const hasPayment = Number(order.paid) > 0;
+
+  function confirmLoss(action, messageKey = 'message') {
+    return confirmAction({
+      title: t(`${action}.title`),
+      message: t(`${action}.${messageKey}`, {
+        name: order.clientName,
+        paid: currency.format(order.paid),
+      }),
+      confirmLabel: t(`${action}.action`),
+      cancelLabel: t('keep'),
+      isDestructive: true,
+    });
+  }
+
+  const cancellation = useAction(async () => {
+    if (!(await confirmLoss('cancel', hasPayment ? 'paidMessage' : 'message'))) return;
+    await updateOrder(order.id, { status: 'cancelled' });
+    showToast(t('cancel.done'));
+  });
+
+  const deletion = useAction(async () => {
+    if (!(await confirmLoss('delete'))) return;
+    await deleteOrder(order.id);
+    showToast(t('delete.done'));
+    goBack('/orders');
+  });
+
+  const destructive = { isDestructive: true, isWrite: true };
+  const isDeletable = !order.quoteId && !hasPayment;
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions.more')}
+        isLoading={cancellation.isRunning || deletion.isRunning}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        overline={t('detail.title')}
+        title={order.clientName}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          { icon: Pencil, title: t('edit'), onPress: onEdit },
+          isInProgress(order) && {
+            ...destructive,
+            icon: CircleX,
+            title: t('cancel.action'),
+            onPress: cancellation.run,
+          },
+          isDeletable && {
+            ...destructive,
+            icon: Trash2,
+            title: t('delete.action'),
+            onPress: deletion.run,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createDecimalRules, createTextRules, MONEY_LIMITS } from '../../../lib/formRules';
+import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
+import { useToday } from '../../../session/store';
+import { Chip } from '../../../ui/Chip';
+import { DateField } from '../../../ui/DateField';
+import { FormField } from '../../../ui/FormField';
+import { showToast } from '../../../ui/Toast';
+import { FormSheet } from '../../sales/components/FormSheet';
+import { recordPayment } from '../api';
+import { getUnpaidDeposit } from '../orderRules';
+
+export function PaymentSheet({ order, currency, visible, onClose }) {
+  const { t } = useTranslation('orders');
+  const today = useToday();
+  const unpaidDeposit = getUnpaidDeposit(order);
+
+  async function savePayment(values) {
+    await recordPayment(order.id, { ...values, amount: parseDecimalInput(values.amount).value });
+    showToast(t('payments.recorded'));
+  }
+
+  function fillAmount(form, amount) {
+    form.setValue('amount', formatDecimalInput(amount), { shouldValidate: true });
+  }
+
+  function fillDeposit(form) {
+    fillAmount(form, unpaidDeposit);
+    if (!form.getValues('note')) form.setValue('note', t('payments.deposit'));
+  }
+
+  return (
+    <FormSheet
+      visible={visible}
+      overline={t('payments.leftToPay', { balance: currency.format(order.balance) })}
+      title={t('payments.sheetTitle')}
+      submitLabel={t('payments.record')}
+      isWrite
+      createValues={() => ({ id: randomUUID(), amount: '', paidOn: today, note: '' })}
+      onSubmit={savePayment}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <FormField
+            control={form.control}
+            name="amount"
+            rules={createDecimalRules({ ...MONEY_LIMITS, isPositive: true })}
+            label={t('payments.amount')}
+            prefix={currency.symbol}
+            inputMode="decimal"
+          />
+          <View className="flex-row flex-wrap gap-2">
+            <Chip label={t('payments.fullBalance')} onPress={() => fillAmount(form, order.balance)} />
+            {unpaidDeposit ? (
+              <Chip label={t('payments.deposit')} onPress={() => fillDeposit(form)} />
+            ) : null}
+          </View>
+          <View className="flex-row flex-wrap gap-2.5">
+            <FormField
+              as={DateField}
+              control={form.control}
+              name="paidOn"
+              label={t('payments.date')}
+              maximumDate={today}
+              className="min-w-40 flex-1"
+            />
+            <FormField
+              control={form.control}
+              name="note"
+              rules={createTextRules({ maxLength: 200, isOptional: true })}
+              label={t('payments.note')}
+              placeholder={t('sales:optional')}
+              className="min-w-40 flex-1"
+            />
+          </View>
+        </>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { getISODay } from 'date-fns/getISODay';
+
+import { addCalendarDays, parseCalendarDate } from '../../lib/dates';
+import { subtractAmounts } from '../../lib/totals';
+
+export const ORDER_STEPS = ['received', 'in_production', 'ready', 'delivered'];
+const DUE_GROUPS = ['overdue', 'thisWeek', 'later', 'unpaid', 'closed'];
+
+export function isInProgress({ status }) {
+  return status !== 'delivered' && status !== 'cancelled';
+}
+
+export function getNextStatus(order) {
+  return isInProgress(order) ? ORDER_STEPS[ORDER_STEPS.indexOf(order.status) + 1] : null;
+}
+
+/** The inclusive date range of each due-date filter. A week ends on Sunday. */
+export function getDueRanges(today) {
+  const sunday = addCalendarDays(today, 7 - getISODay(parseCalendarDate(today)));
+  return {
+    any: {},
+    past: { dueTo: addCalendarDays(today, -1) },
+    today: { dueFrom: today, dueTo: today },
+    thisWeek: { dueFrom: today, dueTo: sunday },
+    nextWeek: { dueFrom: addCalendarDays(sunday, 1), dueTo: addCalendarDays(sunday, 7) },
+    next30Days: { dueFrom: today, dueTo: addCalendarDays(today, 30) },
+  };
+}
+
+export function getDueGroup(order, today) {
+  if (order.status === 'delivered' && order.paid !== order.total) return 'unpaid';
+  if (!isInProgress(order)) return 'closed';
+  if (order.dueDate < today) return 'overdue';
+  return order.dueDate <= getDueRanges(today).thisWeek.dueTo ? 'thisWeek' : 'later';
+}
+
+/** Orders keep their sequence within a group. */
+export function sortByDueGroup(orders, today) {
+  const groups = orders.map((order) => getDueGroup(order, today));
+  return DUE_GROUPS.flatMap((group) => orders.filter((_, index) => groups[index] === group));
+}
+
+/** What is left of the deposit, or null when it is covered or no less than the balance. */
+export function getUnpaidDeposit({ deposit, paid, total }) {
+  const isOwed = deposit && Number(paid) < Number(deposit) && Number(deposit) < Number(total);
+  return isOwed ? subtractAmounts(deposit, paid) : null;
+}

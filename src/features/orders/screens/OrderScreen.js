@@ -1,0 +1,88 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDate } from '../../../lib/dates';
+import { useCurrency, useToday } from '../../../session/store';
+import { IconButton, LinkButton } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { Notice } from '../../../ui/Notice';
+import { RefreshError } from '../../../ui/QueryView';
+import { Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Section } from '../../../ui/Section';
+import { LineRow } from '../../sales/components/LineRow';
+import { isPending, PendingScreen } from '../../sales/components/PendingScreen';
+import { TotalsCard } from '../../sales/components/TotalsCard';
+import { useOrder } from '../api';
+import { BalanceCard } from '../components/BalanceCard';
+import { ContactSheet } from '../components/ContactSheet';
+import { OrderDetails } from '../components/OrderDetails';
+import { OrderFooter } from '../components/OrderFooter';
+import { OrderMenu } from '../components/OrderMenu';
+import { OrderStepper } from '../components/OrderStepper';
+import { PaymentList } from '../components/PaymentList';
+import { isInProgress } from '../orderRules';
+
+export function OrderScreen() {
+  const { t } = useTranslation('orders');
+  const query = useOrder(useLocalSearchParams().id);
+  const order = query.data;
+  const currency = useCurrency(order?.currency);
+  const today = useToday();
+  const [isContacting, setIsContacting] = useState(false);
+  if (isPending(query)) return <PendingScreen title={t('detail.title')} query={query} />;
+
+  function getOverline() {
+    if (!isInProgress(order)) return t(`status.${order.status}`);
+    if (order.dueDate < today)
+      return t('detail.overdue', { date: formatDate(order.dueDate, 'd MMM') });
+    return t('detail.due', { date: formatDate(order.dueDate, 'EEE, d MMM') });
+  }
+
+  const openEditor = () => router.push(`/orders/edit/${order.id}`);
+  const openContacts = () => setIsContacting(true);
+  return (
+    <Screen>
+      <ScreenHeader overline={getOverline()} title={order.clientName} hasBack>
+        <IconButton icon={MessageCircle} label={t('contact.open')} onPress={openContacts} />
+        <OrderMenu order={order} currency={currency} onEdit={openEditor} />
+      </ScreenHeader>
+      <ScreenScroll onRefresh={query.refetch}>
+        <RefreshError query={query} />
+        {order.status === 'cancelled' ? (
+          <Notice tone="warning" icon={CircleX} message={t('cancel.notice')} />
+        ) : (
+          <OrderStepper status={order.status} />
+        )}
+        <BalanceCard order={order} currency={currency} />
+        <Section
+          title={t('sales:lines.title')}
+          action={
+            isInProgress(order) && <LinkButton title={t('detail.editItems')} onPress={openEditor} />
+          }
+        >
+          <RowGroup>
+            {order.items.map((line) => (
+              <LineRow key={line.id} line={line} currency={currency} />
+            ))}
+          </RowGroup>
+          {Number(order.discount) > 0 ? <TotalsCard totals={order} currency={currency} /> : null}
+        </Section>
+        {order.payments.length > 0 ? (
+          <PaymentList payments={order.payments} currency={currency} />
+        ) : null}
+        <OrderDetails order={order} onContact={openContacts} />
+      </ScreenScroll>
+      <OrderFooter order={order} currency={currency} />
+      <ContactSheet
+        order={order}
+        visible={isContacting}
+        onEdit={openEditor}
+        onClose={() => setIsContacting(false)}
+      />
+    </Screen>
+  );
+}

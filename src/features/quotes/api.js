@@ -1,0 +1,49 @@
+import { api, createRecord } from '../../api/client';
+import { invalidateQueries } from '../../api/queryClient';
+import { deleteSale, storeSale, useSale, useSaleList } from '../sales/api';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {{list: {data?: {items: Schemas['QuoteListItem'][]}}, counts?: Schemas['QuoteCounts']}} */
+export function useQuotes(params) {
+  return useSaleList('quotes', params);
+}
+
+/** @returns {{data?: Schemas['QuoteResponse']}} */
+export function useQuote(id, options) {
+  return useSale('quotes', id, options);
+}
+
+/** @param {Schemas['QuoteCreate']} body */
+export function createQuote(body) {
+  return storeSale('quotes', createRecord('/quotes', body));
+}
+
+/** @param {Schemas['QuoteUpdate']} changes */
+export function updateQuote(id, changes) {
+  return storeSale('quotes', api.patch(`/quotes/${id}`, changes));
+}
+
+export function deleteQuote(id) {
+  return deleteSale('quotes', id);
+}
+
+/** @param {'send' | 'reject' | 'extend' | 'duplicate' | 'revise' | 'link'} action */
+export function postQuoteAction(id, action, body) {
+  return storeSale('quotes', api.post(`/quotes/${id}/${action}`, body));
+}
+
+export function revokeClientLink(id) {
+  return storeSale('quotes', api.delete(`/quotes/${id}/link`));
+}
+
+/** @returns {Promise<Schemas['OrderResponse']>} */
+export function acceptQuote(id, dueDate) {
+  const request = api.post(`/quotes/${id}/accept`, { dueDate });
+  return storeSale('orders', request).finally(() => invalidateQueries('quotes'));
+}
+
+/** @returns {Promise<string>} Self-contained HTML. */
+export function fetchQuoteDocument(id) {
+  return api.get(`/quotes/${id}/document`);
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '../../../session/store';
+import { DateField } from '../../../ui/DateField';
+import { FormField } from '../../../ui/FormField';
+import { waitUntilModalsClosed } from '../../../ui/modalStack';
+import { Text } from '../../../ui/Text';
+import { showToast } from '../../../ui/Toast';
+import { getDefaultDueDate } from '../../sales/saleForm';
+import { FormSheet } from '../../sales/components/FormSheet';
+import { acceptQuote } from '../api';
+
+export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
+  const { t } = useTranslation('quotes');
+  const today = useToday();
+
+  async function createOrder({ dueDate }) {
+    const order = await acceptQuote(quote.id, dueDate);
+    onClose();
+    await waitUntilModalsClosed();
+    showToast(t('accept.done'));
+    onAccepted(order.id);
+  }
+
+  return (
+    <FormSheet
+      visible={visible}
+      overline={quote.clientName}
+      title={t('accept.title')}
+      submitLabel={t('accept.confirm')}
+      isWrite
+      createValues={() => ({ dueDate: quote.deliveryDate ?? getDefaultDueDate(today) })}
+      onSubmit={createOrder}
+      onClose={onClose}
+    >
+      {({ control }) => (
+        <>
+          <Text className="text-secondary">
+            {t('accept.message', { total: currency.format(quote.total) })}
+          </Text>
+          <FormField as={DateField} control={control} name="dueDate" label={t('accept.dueDate')} />
+        </>
+      )}
+    </FormSheet>
+  );
+}

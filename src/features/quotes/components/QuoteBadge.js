@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { countDaysBetween, formatDate } from '../../../lib/dates';
+import { useToday } from '../../../session/store';
+import { Badge } from '../../../ui/Badge';
+
+const STATUS_TONES = {
+  draft: 'neutral',
+  accepted: 'success',
+  rejected: 'danger',
+  expired: 'warning',
+};
+
+/** The status, or for a sent quote the most pressing thing to know about it. */
+export function QuoteBadge({ quote: { status, validUntil, openedAt } }) {
+  const { t } = useTranslation('quotes');
+  const remainingDays = countDaysBetween(useToday(), validUntil);
+  if (status !== 'sent') return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
+  if (remainingDays <= 1) {
+    return <Badge label={t(remainingDays === 1 ? 'badge.tomorrow' : 'badge.today')} tone="warning" />;
+  }
+  if (openedAt) return <Badge label={t('badge.seen')} tone="info" />;
+  return <Badge label={t('badge.until', { date: formatDate(validUntil, 'd MMM') })} />;
+}

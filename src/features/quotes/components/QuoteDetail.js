@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDate } from '../../../lib/dates';
+import { useCurrency } from '../../../session/store';
+import { AmountCard, RowGroup } from '../../../ui/Card';
+import { RefreshError } from '../../../ui/QueryView';
+import { Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { formatQuoteNumber } from '../../sales/labels';
+import { LineRow } from '../../sales/components/LineRow';
+import { TotalsCard } from '../../sales/components/TotalsCard';
+import { calculateProfit } from '../profit';
+import { QuoteBadge } from './QuoteBadge';
+import { QuoteFooter } from './QuoteFooter';
+import { QuoteMenu } from './QuoteMenu';
+import { QuoteShortcuts } from './QuoteShortcuts';
+import { SentTerms } from './SentTerms';
+
+/** A quote that has left the draft status, and so can no longer be edited. */
+export function QuoteDetail({ query }) {
+  const { t } = useTranslation('quotes');
+  const quote = query.data;
+  const currency = useCurrency(quote.currency);
+  const profit = calculateProfit(quote);
+  return (
+    <Screen>
+      <ScreenHeader
+        overline={t('detail.sentOn', { date: formatDate(quote.sentAt, 'd MMMM') })}
+        title={t('title', { number: formatQuoteNumber(quote.number) })}
+        hasBack
+      >
+        <QuoteMenu quote={quote} />
+      </ScreenHeader>
+      <ScreenScroll onRefresh={query.refetch}>
+        <RefreshError query={query} />
+        <AmountCard
+          overline={quote.clientName}
+          amount={currency.format(quote.total)}
+          badge={<QuoteBadge quote={quote} />}
+        >
+          {profit ? (
+            <Text variant="small" className="text-on-inverse-secondary">
+              {t('profit.private', { amount: currency.format(profit) })}
+            </Text>
+          ) : null}
+        </AmountCard>
+        <QuoteShortcuts quote={quote} />
+        <Section title={t('sales:lines.title')}>
+          <RowGroup>
+            {quote.items.map((line) => (
+              <LineRow key={line.id} line={line} currency={currency} />
+            ))}
+          </RowGroup>
+          {Number(quote.discount) > 0 ? <TotalsCard totals={quote} currency={currency} /> : null}
+        </Section>
+        <SentTerms quote={quote} currency={currency} />
+      </ScreenScroll>
+      <QuoteFooter quote={quote} currency={currency} />
+    </Screen>
+  );
+}

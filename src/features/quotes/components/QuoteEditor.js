@@ -1,0 +1,49 @@
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrency } from '../../../session/store';
+import { Button, IconButton } from '../../../ui/Button';
+import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+import { formatQuoteNumber } from '../../sales/labels';
+import { ClientField } from '../../sales/components/ClientField';
+import { LinesField } from '../../sales/components/LinesField';
+import { useQuoteEditor } from '../useQuoteEditor';
+import { DraftTerms } from './DraftTerms';
+import { DraftTotals } from './DraftTotals';
+import { QuoteMenu } from './QuoteMenu';
+
+export function QuoteEditor({ quote, product }) {
+  const { t } = useTranslation('quotes');
+  const currency = useCurrency(quote.currency);
+  const { form, saveButton, sendButton, shareButton } = useQuoteEditor(quote, product);
+  const { control } = form;
+  const { errors, isDirty } = form.formState;
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  // These fields cannot take the focus, so their messages would stay out of view.
+  const footerError = errors.root ?? errors.clientName ?? errors.validUntil ?? errors.deliveryDate;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        overline={t(quote.id && isDirty ? 'editor.unsaved' : 'status.draft')}
+        title={quote.id ? t('title', { number: formatQuoteNumber(quote.number) }) : t('new')}
+        hasBack
+      >
+        <IconButton icon={Share} label={t('sharePdf')} {...shareButton} />
+        {quote.id ? <QuoteMenu quote={quote} isDirty={isDirty} onDeleted={allowLeaving} /> : null}
+      </ScreenHeader>
+      <ScreenScroll>
+        <ClientField control={control} />
+        <LinesField control={control} currency={currency} />
+        <DraftTerms control={control} currency={currency} />
+        <DraftTotals control={control} currency={currency} />
+      </ScreenScroll>
+      <Footer error={footerError?.message}>
+        <Button title={t('editor.save')} variant="secondary" className="flex-1" {...saveButton} />
+        <Button title={t('editor.send')} className="flex-1" {...sendButton} />
+      </Footer>
+    </Screen>
+  );
+}

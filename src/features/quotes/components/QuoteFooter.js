@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openUpgradeNotice } from '../../../session/modules';
+import { useHasModule } from '../../../session/store';
+import { Button } from '../../../ui/Button';
+import { confirmAction } from '../../../ui/Dialog';
+import { Footer } from '../../../ui/Screen';
+import { showToast } from '../../../ui/Toast';
+import { useAction } from '../../sales/useAction';
+import { postQuoteAction } from '../api';
+import { useCopyQuote } from '../useCopyQuote';
+import { AcceptSheet } from './AcceptSheet';
+import { ExtendSheet } from './ExtendSheet';
+
+export function QuoteFooter({ quote, currency }) {
+  const { t } = useTranslation('quotes');
+  const hasOrders = useHasModule('orders');
+  const [openSheet, setOpenSheet] = useState(null);
+  const copying = useCopyQuote(quote);
+  const closeSheet = () => setOpenSheet(null);
+
+  const rejection = useAction(async () => {
+    const isConfirmed = await confirmAction({
+      title: t('reject.title'),
+      message: t('reject.message', { name: quote.clientName }),
+      confirmLabel: t('reject.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await postQuoteAction(quote.id, 'reject');
+    showToast(t('reject.done'));
+  });
+
+  function openOrder(orderId) {
+    if (hasOrders) router.push(`/orders/${orderId}`);
+    else openUpgradeNotice('orders');
+  }
+
+  const buttons = {
+    sent: [
+      {
+        title: t('reject.action'),
+        variant: 'secondary',
+        isLoading: rejection.isRunning,
+        onPress: () => rejection.run(),
+      },
+      { title: t('accept.action'), onPress: () => setOpenSheet('accept') },
+    ],
+    expired: [
+      {
+        title: t('revise.action'),
+        variant: 'secondary',
+        isLoading: copying.isRunning,
+        onPress: () => copying.run('revise'),
+      },
+      { title: t('extend.action'), onPress: () => setOpenSheet('extend') },
+    ],
+    accepted: [
+      { title: t('detail.openOrder'), isWrite: false, onPress: () => openOrder(quote.orderId) },
+    ],
+  }[quote.status];
+
+  return (
+    <>
+      {buttons ? (
+        <Footer>
+          {buttons.map((props) => (
+            <Button key={props.title} isWrite className="flex-1" {...props} />
+          ))}
+        </Footer>
+      ) : null}
+      <AcceptSheet
+        quote={quote}
+        currency={currency}
+        visible={openSheet === 'accept'}
+        onAccepted={openOrder}
+        onClose={closeSheet}
+      />
+      <ExtendSheet quote={quote} visible={openSheet === 'extend'} onClose={closeSheet} />
+    </>
+  );
+}

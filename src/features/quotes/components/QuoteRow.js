@@ -1,0 +1,28 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { useTranslation } from 'react-i18next';
+
+import { useCurrency } from '../../../session/store';
+import { Avatar } from '../../../ui/Avatar';
+import { IconCircle } from '../../../ui/Icon';
+import { Row, RowValue } from '../../../ui/Row';
+import { formatQuoteNumber, summarizeLines } from '../../sales/labels';
+import { QuoteBadge } from './QuoteBadge';
+
+export function QuoteRow({ quote, onPress }) {
+  const { t } = useTranslation('quotes');
+  const currency = useCurrency(quote.currency);
+  const { clientName } = quote;
+  return (
+    <Row
+      leading={clientName ? <Avatar name={clientName} /> : <IconCircle icon={FileText} size={44} />}
+      title={clientName || t('list.noClient')}
+      subtitle={`${formatQuoteNumber(quote.number)} · ${summarizeLines(quote) ?? t('list.noItems')}`}
+      trailing={
+        <RowValue value={currency.format(quote.total)}>
+          <QuoteBadge quote={quote} />
+        </RowValue>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { invalidateQueries } from '../../api/queryClient';
+import { confirmAction } from '../../ui/Dialog';
+import { showToast } from '../../ui/Toast';
+import { useAction } from '../sales/useAction';
+import { postQuoteAction } from './api';
+
+/** `run('duplicate' | 'revise')` copies `quote` into a new draft and opens that. */
+export function useCopyQuote(quote) {
+  const { t } = useTranslation('quotes');
+  // It changes only after a success, so a retry makes no second draft.
+  const [draftId, setDraftId] = useState(() => randomUUID());
+
+  function confirmRevision() {
+    return confirmAction({
+      title: t('revise.title'),
+      message: t('revise.message'),
+      confirmLabel: t('revise.confirm'),
+    });
+  }
+
+  return useAction(async (action) => {
+    if (action === 'revise' && !(await confirmRevision())) return;
+    const draft = await postQuoteAction(quote.id, action, { id: draftId });
+    setDraftId(randomUUID());
+    invalidateQueries('quotes');
+    showToast(t('copied'));
+    router.push(`/quotes/${draft.id}`);
+  });
+}

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createSubmitHandler } from '../../lib/formRules';
+import { useRecordId } from '../../lib/useRecordId';
+import { confirmAction } from '../../ui/Dialog';
+import { showToast } from '../../ui/Toast';
+import { buildProductLine } from '../sales/saleForm';
+import { createQuote, postQuoteAction, updateQuote } from './api';
+import { buildQuoteBody, buildQuoteValues } from './quoteForm';
+import { useSharePdf } from './useSharePdf';
+
+/** The form of a draft and its actions. `quote` has no `id` until it is first saved. */
+export function useQuoteEditor(quote, product) {
+  const { t } = useTranslation('quotes');
+  const newId = useRecordId();
+  const sharePdf = useSharePdf();
+  const form = useForm({ defaultValues: buildQuoteValues(quote) });
+  const { isDirty, isSubmitting } = form.formState;
+  const [lastAction, setLastAction] = useState(null);
+
+  // The screen opens on the cached quote. A fresher one replaces it unless something was typed.
+  const showStoredQuote = useEffectEvent(() => isDirty || form.reset(buildQuoteValues(quote)));
+  const storedQuote = quote.id && quote;
+  useEffect(() => {
+    if (storedQuote) showStoredQuote();
+  }, [storedQuote]);
+
+  const addProduct = useEffectEvent(() => {
+    const items = [...form.getValues('items'), buildProductLine(product)];
+    form.setValue('items', items, { shouldDirty: true });
+  });
+  const productId = product?.id;
+  useEffect(() => {
+    if (productId) addProduct();
+  }, [productId]);
+
+  async function saveDraft(values) {
+    if (quote.id && !isDirty) return quote;
+    const body = buildQuoteBody(values);
+    const saved = await (quote.id
+      ? updateQuote(quote.id, body)
+      : createQuote({ ...body, id: newId }));
+    form.reset(buildQuoteValues(saved), { keepIsSubmitted: true });
+    router.setParams({ id: saved.id, productId: undefined });
+    return saved;
+  }
+
+  async function markSent({ id }) {
+    await postQuoteAction(id, 'send');
+    showToast(t('editor.sent'));
+  }
+
+  async function shareAndOfferSending(saved) {
+    await sharePdf(saved);
+    const isSent = await confirmAction({
+      title: t('editor.sharedTitle'),
+      message: t('editor.sharedMessage'),
+      confirmLabel: t('editor.sharedConfirm'),
+      cancelLabel: t('editor.keepDraft'),
+    });
+    if (isSent) await markSent(saved);
+  }
+
+  /** The props of a button that saves the draft, then calls `afterSave` with it. */
+  function createButtonProps(name, afterSave) {
+    const submit = createSubmitHandler(form, async (values) => afterSave(await saveDraft(values)));
+    return {
+      isWrite: true,
+      isLoading: isSubmitting && lastAction === name,
+      onPress() {
+        if (isSubmitting) return;
+        setLastAction(name);
+        submit();
+      },
+    };
+  }
+
+  return {
+    form,
+    saveButton: createButtonProps('save', () => showToast(t('editor.saved'))),
+    sendButton: createButtonProps('send', markSent),
+    shareButton: createButtonProps('share', shareAndOfferSending),
+  };
+}

@@ -1,0 +1,58 @@
+// `resource` is 'quotes' or 'orders': both the API path and the root of the query keys.
+import { useQuery } from '@tanstack/react-query';
+
+import { api } from '../../api/client';
+import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { usePagedQuery } from '../../api/usePagedQuery';
+
+/** @returns {{data?: {items: import('../../api/schema').components['schemas']['ClientSuggestion'][]}}} */
+export function useClientSuggestions(query) {
+  return usePagedQuery({ queryKey: ['clients'], path: '/clients', params: { q: query } });
+}
+
+/** A list and the counts of its tabs. `list.refetch` refreshes both. */
+export function useSaleList(resource, params) {
+  const list = usePagedQuery({ queryKey: [resource, 'list'], path: `/${resource}`, params });
+  const { data: counts, refetch: refetchCounts } = useQuery({
+    queryKey: [resource, 'list', 'counts'],
+    queryFn: () => api.get(`/${resource}/counts`),
+  });
+  const refetch = () => Promise.all([list.refetch(), refetchCounts()]);
+  return { list: { ...list, refetch }, counts };
+}
+
+export function useSale(resource, id, options) {
+  return useQuery({
+    queryKey: [resource, 'detail', id],
+    queryFn: () => api.get(`/${resource}/${id}`),
+    ...options,
+  });
+}
+
+function invalidateLists(resource) {
+  queryClient.invalidateQueries({ queryKey: [resource, 'list'] });
+  invalidateQueries('home', 'clients');
+}
+
+/** Cache the record that `request` gives. After a failure, the cached one may be outdated. */
+export async function storeSale(resource, request) {
+  try {
+    const sale = await request;
+    const queryKey = [resource, 'detail', sale.id];
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, sale);
+    return sale;
+  } catch (error) {
+    queryClient.invalidateQueries({ queryKey: [resource, 'detail'] });
+    throw error;
+  } finally {
+    invalidateLists(resource);
+  }
+}
+
+export async function deleteSale(resource, id) {
+  await api.delete(`/${resource}/${id}`);
+  // The closing screen must not refetch the record and flash "no longer here".
+  queryClient.invalidateQueries({ queryKey: [resource, 'detail', id], refetchType: 'none' });
+  invalidateLists(resource);
+}

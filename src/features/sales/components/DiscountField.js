@@ -1,0 +1,70 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findDecimalError, MONEY_LIMITS, PERCENTAGE_LIMITS } from '../../../lib/formRules';
+import { FieldError } from '../../../ui/Field';
+import { NumberCell } from '../../../ui/NumberCell';
+import { Row } from '../../../ui/Row';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { calculateSaleTotals } from '../saleForm';
+
+/** The row that edits `discount`, as an amount or a percentage. */
+export function DiscountField({ control, currency }) {
+  const { t } = useTranslation('sales');
+
+  function validateDiscount(text, values) {
+    const limits = values.discountUnit === 'percent' ? PERCENTAGE_LIMITS : MONEY_LIMITS;
+    const numberError = findDecimalError(text, { ...limits, isOptional: true });
+    if (numberError) return numberError;
+    const { subtotal, total } = calculateSaleTotals(values);
+    return Number(total) >= 0 || t('discount.tooLarge', { subtotal: currency.format(subtotal) });
+  }
+
+  const { field: unit } = useController({
+    control,
+    name: 'discountUnit',
+    rules: { deps: ['discount'] },
+  });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name: 'discount', rules: { validate: validateDiscount } });
+  const isPercent = unit.value === 'percent';
+
+  return (
+    <View>
+      <Row
+        title={t('discount.label')}
+        className="gap-2"
+        trailing={
+          <>
+            <SegmentedControl
+              label={t('discount.unit')}
+              options={[
+                { value: 'amount', label: currency.symbol },
+                { value: 'percent', label: '%' },
+              ]}
+              value={unit.value}
+              onChange={unit.onChange}
+              className="w-[88px] p-0.5"
+            />
+            <NumberCell
+              ref={ref}
+              label={t('discount.label')}
+              prefix={isPercent ? undefined : currency.symbol}
+              suffix={isPercent ? '%' : undefined}
+              placeholder="0"
+              value={value}
+              error={error}
+              className="max-w-[38%]"
+              onChangeText={onChange}
+              onBlur={onBlur}
+            />
+          </>
+        }
+      />
+      <FieldError message={error?.message} className="px-4 pb-3" />
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  createDecimalRules,
+  createTextRules,
+  MONEY_LIMITS,
+  QUANTITY_LIMITS,
+} from '../../../lib/formRules';
+import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
+import { Button } from '../../../ui/Button';
+import { FormField } from '../../../ui/FormField';
+import { FormSheet } from './FormSheet';
+
+/** Edits `line`, and is closed without one. A line that is not on the list has no `onRemove`. */
+export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
+  const { t } = useTranslation('sales');
+  return (
+    <FormSheet
+      visible={Boolean(line)}
+      overline={line?.unitCost && t('lines.unitCost', { cost: currency.format(line.unitCost) })}
+      title={t(onRemove ? 'lines.editTitle' : 'lines.addTitle')}
+      submitLabel={t(onRemove ? 'actions.done' : 'lines.confirmAdd')}
+      createValues={() => ({
+        description: line.description,
+        qty: formatDecimalInput(line.qty),
+        unitPrice: formatDecimalInput(line.unitPrice),
+      })}
+      onSubmit={({ description, qty, unitPrice }) =>
+        onSave({
+          ...line,
+          description: description.trim(),
+          qty: parseDecimalInput(qty).value,
+          unitPrice: parseDecimalInput(unitPrice).value,
+        })
+      }
+      onClose={onClose}
+    >
+      {({ control, setFocus }) => (
+        <>
+          <FormField
+            control={control}
+            name="description"
+            rules={createTextRules({ maxLength: 500 })}
+            label={t('lines.description')}
+            autoFocus={!line?.description}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('qty')}
+          />
+          <View className="flex-row gap-2.5">
+            <FormField
+              control={control}
+              name="qty"
+              rules={createDecimalRules(QUANTITY_LIMITS)}
+              label={t('lines.quantity')}
+              inputMode="decimal"
+              selectTextOnFocus
+              className="flex-1"
+            />
+            <FormField
+              control={control}
+              name="unitPrice"
+              rules={createDecimalRules(MONEY_LIMITS)}
+              label={t('lines.unitPrice')}
+              prefix={currency.symbol}
+              inputMode="decimal"
+              selectTextOnFocus
+              className="flex-1"
+            />
+          </View>
+          {onRemove ? (
+            <Button title={t('lines.remove')} icon={Trash2} variant="danger" onPress={onRemove} />
+          ) : null}
+        </>
+      )}
+    </FormSheet>
+  );
+}

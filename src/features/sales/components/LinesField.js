@@ -1,0 +1,103 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useHasModule } from '../../../session/store';
+import { LinkButton } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { IconCircle } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { Section } from '../../../ui/Section';
+import { Sheet } from '../../../ui/Sheet';
+import { ProductPicker } from '../../products/components/ProductPicker';
+import { buildProductLine } from '../saleForm';
+import { LineRow } from './LineRow';
+import { LineSheet } from './LineSheet';
+
+const MAX_LINE_COUNT = 200;
+const BLANK_LINE = { description: '', qty: '1', unitPrice: '' };
+
+/** The section that edits `items`. */
+export function LinesField({ control, rules, currency }) {
+  const { t } = useTranslation('sales');
+  const hasPricing = useHasModule('pricing');
+  const { field, fieldState } = useController({ control, name: 'items', rules });
+  const lines = field.value;
+  const [isPicking, setIsPicking] = useState(false);
+  // The line in the sheet. It is on the list unless it is being added.
+  const [openLine, setOpenLine] = useState(null);
+  const isListed = lines.includes(openLine);
+
+  function openNewLine(line) {
+    setIsPicking(false);
+    setOpenLine(line);
+  }
+
+  function startAdding() {
+    if (hasPricing) setIsPicking(true);
+    else openNewLine(BLANK_LINE);
+  }
+
+  function saveLine(saved) {
+    setOpenLine(null);
+    field.onChange(
+      isListed ? lines.map((line) => (line === openLine ? saved : line)) : [...lines, saved],
+    );
+  }
+
+  function removeLine() {
+    setOpenLine(null);
+    field.onChange(lines.filter((line) => line !== openLine));
+  }
+
+  const canAddMore = lines.length > 0 && lines.length < MAX_LINE_COUNT;
+  return (
+    <Section
+      title={t('lines.title')}
+      action={canAddMore && <LinkButton title={t('lines.add')} onPress={startAdding} />}
+    >
+      <RowGroup>
+        {lines.map((line, index) => (
+          <LineRow key={index} line={line} currency={currency} onPress={() => setOpenLine(line)} />
+        ))}
+        {lines.length === 0 && (
+          <Row
+            leading={
+              <IconCircle icon={Plus} tone={fieldState.error ? 'danger' : 'accent'} size={44} />
+            }
+            title={t('lines.addFirst')}
+            subtitle={t(hasPricing ? 'lines.addFirstHint' : 'lines.freeTextHint')}
+            hasChevron
+            onPress={startAdding}
+          />
+        )}
+      </RowGroup>
+      <Sheet
+        visible={isPicking}
+        title={t('lines.pickTitle')}
+        hasList
+        onClose={() => setIsPicking(false)}
+      >
+        <RowGroup className="mx-5 mb-3">
+          <Row
+            leading={<IconCircle icon={PenLine} tone="accent" />}
+            title={t('lines.freeText')}
+            subtitle={t('lines.freeTextHint')}
+            hasChevron
+            onPress={() => openNewLine(BLANK_LINE)}
+          />
+        </RowGroup>
+        <ProductPicker onSelect={(product) => openNewLine(buildProductLine(product))} />
+      </Sheet>
+      <LineSheet
+        line={openLine}
+        currency={currency}
+        onSave={saveLine}
+        onRemove={isListed ? removeLine : undefined}
+        onClose={() => setOpenLine(null)}
+      />
+    </Section>
+  );
+}

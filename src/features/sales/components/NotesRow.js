@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createTextRules } from '../../../lib/formRules';
+import { FormField } from '../../../ui/FormField';
+import { Row } from '../../../ui/Row';
+import { FormSheet } from './FormSheet';
+
+/** With `isWrite`, `onChangeText` saves to the server and may reject. */
+export function NotesRow({ value, placeholder, isWrite, onChangeText }) {
+  const { t } = useTranslation('sales');
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Row
+        title={t('notes')}
+        subtitle={value || placeholder}
+        subtitleLines={4}
+        hasChevron
+        onPress={() => setIsOpen(true)}
+      />
+      <FormSheet
+        visible={isOpen}
+        title={t('notes')}
+        submitLabel={t(isWrite ? 'actions.save' : 'actions.done')}
+        isWrite={isWrite}
+        createValues={() => ({ notes: value ?? '' })}
+        onSubmit={({ notes }) => onChangeText(notes.trim())}
+        onClose={() => setIsOpen(false)}
+      >
+        {({ control }) => (
+          <FormField
+            control={control}
+            name="notes"
+            rules={createTextRules({ maxLength: 4000, isOptional: true })}
+            aria-label={t('notes')}
+            hint={placeholder}
+            multiline
+            autoFocus
+          />
+        )}
+      </FormSheet>
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { QueryPlaceholder } from '../../../ui/QueryView';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+
+export function isPending(query) {
+  return query.data === undefined || query.error?.code === 'not_found';
+}
+
+/** Stands in for a screen whose header and footer need the data of `query`. */
+export function PendingScreen({ title, query }) {
+  return (
+    <Screen>
+      <ScreenHeader title={title} hasBack />
+      <View className="px-4">
+        <QueryPlaceholder query={query} />
+      </View>
+    </Screen>
+  );
+}
