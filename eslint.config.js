@@ -10,16 +10,21 @@ const FEATURE_DEPENDENCIES = {
   chat: ['catalog', 'moderation', 'notifications'],
   home: ['chat', 'orders'],
   products: ['supplies'],
-  quotes: ['atelier', 'orders', 'products'],
+  quotes: ['atelier', 'products'],
+  sales: ['products'],
   settings: ['notifications'],
   shell: ['chat', 'notifications', 'plans'],
 };
+
+// `sales` is the common part of these features, which may use all of it.
+const SALES_FEATURES = ['quotes', 'orders'];
 
 const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
   target: `./src/features/${feature}`,
   from: './src/features',
   except: [
     `./${feature}`,
+    ...(SALES_FEATURES.includes(feature) ? ['./sales'] : []),
     ...(FEATURE_DEPENDENCIES[feature] ?? []).flatMap((other) => [
       `./${other}/api.js`,
       `./${other}/components`,

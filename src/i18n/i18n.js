@@ -18,6 +18,7 @@ import orders from './en/orders.json';
 import plans from './en/plans.json';
 import products from './en/products.json';
 import quotes from './en/quotes.json';
+import sales from './en/sales.json';
 import settings from './en/settings.json';
 import supplies from './en/supplies.json';
 
@@ -43,6 +44,7 @@ i18n.use(initReactI18next).init({
       plans,
       products,
       quotes,
+      sales,
       settings,
       supplies,
     },

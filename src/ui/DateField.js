@@ -18,6 +18,7 @@ export function DateField({
   maximumDate,
   placeholder,
   isCompact = false,
+  isWrite = false,
   hint,
   error,
   className,
@@ -31,6 +32,7 @@ export function DateField({
       {isCompact ? (
         <Touchable
           aria-label={`${label}, ${text || emptyText}`}
+          isWrite={isWrite}
           hitSlop={4}
           onPress={() => setIsOpen(true)}
           className={mergeClasses(

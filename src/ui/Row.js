@@ -11,6 +11,7 @@ export function Row({
   leading,
   title,
   titleAccessory,
+  titleLines = 2,
   subtitle,
   subtitleLines = 1,
   trailing,
@@ -35,7 +36,7 @@ export function Row({
         <View className="flex-row items-center gap-2">
           <Text
             variant="strong"
-            numberOfLines={2}
+            numberOfLines={titleLines}
             className={mergeClasses('shrink', isDestructive && 'text-danger')}
           >
             {title}

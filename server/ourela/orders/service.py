@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -42,7 +43,8 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         request_digest=digest,
         status=OrderStatus.DELIVERED if body.is_delivered_and_paid else OrderStatus.RECEIVED,
     )
-    lines = await merge_lines(session, [], body.items, lambda _: OrderItem(order_id=order.id))
+    create_line = partial(OrderItem, order_id=order.id)
+    lines = await merge_lines(session, caller, [], body.items, create_line)
     refresh_sale(order, lines, number=None, locale=caller.locale)
     await store_sale(session, order, lines)
     if body.is_delivered_and_paid and order.total:
@@ -73,7 +75,8 @@ async def update_order(
         raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
     lines = await load_lines(session, OrderItem, order_id=order.id)
     if inputs := changes.pop("items", None):
-        lines = await merge_lines(session, lines, inputs, lambda _: OrderItem(order_id=order.id))
+        create_line = partial(OrderItem, order_id=order.id)
+        lines = await merge_lines(session, caller, lines, inputs, create_line)
     if status := changes.pop("status", None):
         change_status(order, status)
     order.sqlmodel_update(changes)

@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import MONEY, PERCENTAGE, enum_field, owner_field
+from ourela.products.models import Product
 from ourela.sales.columns import Line, Sale, build_line_constraint, build_sale_constraints
 from ourela.sales.totals import calculate_percentage
 
@@ -58,6 +59,12 @@ class QuoteItem(Line, table=True):
     # Snapshots of the product, which outlive it. None on a free-text line.
     unit_cost: Decimal | None = Field(default=None, sa_type=MONEY)
     fee_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
+
+    def take_snapshot(self, product: Product) -> None:
+        super().take_snapshot(product)
+        self.product_id = product.id
+        self.unit_cost = product.cost
+        self.fee_pct = product.fee_pct
 
 
 class QuoteCounter(SQLModel, table=True):

@@ -19,14 +19,10 @@ from ourela.quotes.models import QuoteStatus
 from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
 
 
-class QuoteLineInput(LineInput):
-    product_id: UUID | None = None
-
-
 class QuoteUpdate(RequestModel):
     client_name: Annotated[str, Field(max_length=80)] = ""
     client_contact: Contact = None
-    items: list[QuoteLineInput] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
+    items: list[LineInput] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
     discount: Money = Decimal(0)
     deposit_pct: Annotated[Percentage, Field(le=100)] | None = None
     delivery_date: CalendarDate | None = None

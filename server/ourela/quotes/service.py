@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from sqlmodel import select
@@ -12,12 +13,12 @@ from ourela.auth.caller import Caller
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.orders.models import Order
 from ourela.quotes.counters import increment_counter
-from ourela.quotes.lines import copy_quote_lines, merge_quote_lines
+from ourela.quotes.lines import copy_quote_lines
 from ourela.quotes.links import build_client_url
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
 from ourela.quotes.schemas import QuoteCopy, QuoteCreate, QuoteResponse, QuoteUpdate
 from ourela.quotes.status import check_status, get_status
-from ourela.sales.service import load_lines, refresh_sale, store_sale
+from ourela.sales.service import load_lines, merge_lines, refresh_sale, store_sale
 
 COPIED_FIELDS = {
     "client_name",
@@ -88,7 +89,8 @@ async def update_quote(
     changes = body.get_changes()
     lines = await load_lines(session, QuoteItem, quote_id=quote.id)
     if "items" in changes:
-        lines = await merge_quote_lines(session, caller, quote.id, lines, changes.pop("items"))
+        create_line = partial(QuoteItem, quote_id=quote.id)
+        lines = await merge_lines(session, caller, lines, changes.pop("items"), create_line)
     quote.sqlmodel_update(changes)
     await _save_draft(session, caller, quote, lines)
 
@@ -105,8 +107,7 @@ async def duplicate_quote(
     quote.sqlmodel_update(source.model_dump(include=COPIED_FIELDS))
     if quote.delivery_date and quote.delivery_date < caller.today:
         quote.delivery_date = None
-    source_lines = await load_lines(session, QuoteItem, quote_id=source.id)
-    lines = await copy_quote_lines(session, caller, source_lines, quote)
+    lines = await copy_quote_lines(session, caller, source, quote)
     await _save_draft(session, caller, quote, lines)
     return quote
 

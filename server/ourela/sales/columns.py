@@ -17,6 +17,7 @@ from ourela.core.columns import (
     timestamp_field,
     upload_field,
 )
+from ourela.products.models import Product
 from ourela.sales.totals import calculate_line_amount
 from ourela.uploads.urls import build_upload_url
 
@@ -55,6 +56,9 @@ class Line(SQLModel):
     @property
     def photo_url(self) -> str | None:
         return build_upload_url(self.photo_id)
+
+    def take_snapshot(self, product: Product) -> None:
+        self.photo_id = product.photo_id
 
 
 def build_sale_constraints(table_name: str) -> tuple[Any, ...]:

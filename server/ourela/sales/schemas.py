@@ -13,6 +13,7 @@ class LineInput(RequestModel):
     id: UUID | None = Field(
         default=None, description="A stored line that this one updates. It keeps its snapshot."
     )
+    product_id: UUID | None = None
     description: Annotated[str, Field(min_length=1, max_length=500)]
     qty: Quantity
     unit_price: Money

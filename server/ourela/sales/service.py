@@ -4,16 +4,17 @@ from typing import TypeVar
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
 from ourela.core.money import format_money
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
 from ourela.sales.columns import Line, Sale
+from ourela.sales.products import get_line_product, load_products
 from ourela.sales.schemas import LineInput
 from ourela.sales.totals import calculate_subtotal
 
 LineT = TypeVar("LineT", bound=Line)
-LineInputT = TypeVar("LineInputT", bound=LineInput)
 
 
 def format_quote_number(number: int) -> str:
@@ -28,16 +29,20 @@ async def load_lines(session: AsyncSession, model: type[LineT], **parent: object
 
 async def merge_lines(
     session: AsyncSession,
+    caller: Caller,
     stored_lines: Sequence[LineT],
-    inputs: Sequence[LineInputT],
-    create_line: Callable[[LineInputT], LineT],
+    inputs: Sequence[LineInput],
+    create_line: Callable[[], LineT],
 ) -> list[LineT]:
     """Return one line for each of `inputs`, and delete the `stored_lines` that none names."""
+    products = await load_products(session, caller, (line.product_id for line in inputs))
     unused_lines = {line.id: line for line in stored_lines}
     lines = []
     for position, line_input in enumerate(inputs):
         stored = unused_lines.pop(line_input.id, None) if line_input.id else None
-        line = stored or create_line(line_input)
+        line = stored or create_line()
+        if not stored and (product := get_line_product(caller, products, line_input)):
+            line.take_snapshot(product)
         line.position = position
         line.sqlmodel_update(
             line_input.model_dump(include={"description", "qty", "unit_price"}, by_alias=False)

@@ -16,7 +16,9 @@ from tests.support.sales import (
     patch_order,
     post_order,
     post_payment,
+    store_product,
 )
+from tests.support.uploads import upload_photo
 
 ALLOWED_CHANGES = {
     "received": {"in_production", "cancelled"},
@@ -43,6 +45,15 @@ def test_market_sale_is_created_delivered_and_paid(member):
 
     assert (order["status"], order["balance"]) == ("delivered", "0.00")
     assert [payment["paidOn"] for payment in order["payments"]] == [get_date(-1)]
+
+
+def test_product_line_takes_the_products_photo(member, database):
+    photo = upload_photo(member)
+    product_id = store_product(database, member, photo_id=photo["id"]).id
+
+    [line] = create_order(member, items=[build_line(productId=str(product_id))])["items"]
+
+    assert line["photoUrl"] == photo["url"]
 
 
 def test_repeated_create_stores_one_order(member):

@@ -28,6 +28,7 @@ export function useProduct(productId) {
   return useQuery({
     queryKey: ['products', 'detail', productId],
     queryFn: () => api.get(`/products/${productId}`),
+    enabled: Boolean(productId),
   });
 }
 

@@ -59,4 +59,3 @@ export function buildProductLine(product) {
     feePct: product.feePct,
   };
 }
-

@@ -31,7 +31,12 @@ export function OrderDetails({ order, onContact }) {
           hasChevron
           onPress={onContact}
         />
-        <DateRow label={t('dueDate')} value={order.dueDate} isWrite onChangeText={rescheduling.run} />
+        <DateRow
+          label={t('dueDate')}
+          value={order.dueDate}
+          isWrite
+          onChangeText={rescheduling.run}
+        />
         <NotesRow
           value={order.notes}
           placeholder={t('notesPlaceholder')}

@@ -15,7 +15,14 @@ import { NotesRow } from '../../sales/components/NotesRow';
 import { TotalsCard } from '../../sales/components/TotalsCard';
 
 /** `children` are further rows, above the due date. */
-export function OrderForm({ form, currency, canEditItems = true, submitLabel, onSubmit, children }) {
+export function OrderForm({
+  form,
+  currency,
+  canEditItems = true,
+  submitLabel,
+  onSubmit,
+  children,
+}) {
   const { t } = useTranslation('orders');
   const { control } = form;
   const { errors, isSubmitting } = form.formState;

@@ -24,7 +24,9 @@ function Step({ label, icon, state }) {
   const { background, color } = STEP_STYLES[state];
   return (
     <View className="flex-1 items-center gap-1.5">
-      <View className={mergeClasses('h-9 w-9 items-center justify-center rounded-full', background)}>
+      <View
+        className={mergeClasses('h-9 w-9 items-center justify-center rounded-full', background)}
+      >
         <Icon icon={state === 'done' ? Check : icon} size={17} color={color} />
       </View>
       <Text

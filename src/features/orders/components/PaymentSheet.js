@@ -54,7 +54,10 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
             inputMode="decimal"
           />
           <View className="flex-row flex-wrap gap-2">
-            <Chip label={t('payments.fullBalance')} onPress={() => fillAmount(form, order.balance)} />
+            <Chip
+              label={t('payments.fullBalance')}
+              onPress={() => fillAmount(form, order.balance)}
+            />
             {unpaidDeposit ? (
               <Chip label={t('payments.deposit')} onPress={() => fillDeposit(form)} />
             ) : null}

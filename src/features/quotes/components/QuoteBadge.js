@@ -17,7 +17,9 @@ export function QuoteBadge({ quote: { status, validUntil, openedAt } }) {
   const remainingDays = countDaysBetween(useToday(), validUntil);
   if (status !== 'sent') return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
   if (remainingDays <= 1) {
-    return <Badge label={t(remainingDays === 1 ? 'badge.tomorrow' : 'badge.today')} tone="warning" />;
+    return (
+      <Badge label={t(remainingDays === 1 ? 'badge.tomorrow' : 'badge.today')} tone="warning" />
+    );
   }
   if (openedAt) return <Badge label={t('badge.seen')} tone="info" />;
   return <Badge label={t('badge.until', { date: formatDate(validUntil, 'd MMM') })} />;

@@ -22,7 +22,8 @@ export function QuoteScreen() {
 
   const requiredQueries = [isNew ? atelierQuery : quoteQuery, ...(productId ? [productQuery] : [])];
   const pendingQuery = requiredQueries.find(isPending);
-  if (pendingQuery) return <PendingScreen title={t(isNew ? 'new' : 'quote')} query={pendingQuery} />;
+  if (pendingQuery)
+    return <PendingScreen title={t(isNew ? 'new' : 'quote')} query={pendingQuery} />;
   if (!isNew && quoteQuery.data.status !== 'draft') return <QuoteDetail query={quoteQuery} />;
 
   const quote = quoteQuery.data ?? {

@@ -1,0 +1,67 @@
+const { getButton, getField, getText } = require('../support/actions');
+const { createMember, openApp, startSession } = require('../support/members');
+const { buildLine, chooseMenuAction, createOrder, getModalButton } = require('../support/sales');
+const { capture, expect, test } = require('../support/screenshots');
+
+test('order list', async ({ page }) => {
+  await openApp(page, await startSession('marina'), '/orders');
+  await expect(getText(page, 'Helena Prado')).toBeVisible();
+  await capture(page, 'orders/list');
+  await getButton(page, 'Filter by due date').click();
+  await capture(page, 'orders/list-due-filter');
+  await getButton(page, 'Due this week').click();
+  await expect(getText(page, 'Rita Moura')).toBeHidden();
+  await capture(page, 'orders/list-filtered');
+
+  await openApp(page, await createMember(), '/orders');
+  await expect(getText(page, 'Nothing on the table')).toBeVisible();
+  await capture(page, 'orders/list-empty');
+  await getButton(page, 'New order').last().click();
+  await getButton(page, 'Create order').click();
+  await capture(page, 'orders/new-refused');
+});
+
+test('order detail', async ({ page }) => {
+  await openApp(page, await startSession('marina'), '/orders');
+  await getButton(page, /Helena Prado/).click();
+  await expect(getText(page, 'Left to pay')).toBeVisible();
+  await capture(page, 'orders/detail');
+  await getButton(page, /^Quote #/).scrollIntoViewIfNeeded();
+  await capture(page, 'orders/detail-end');
+  await getButton(page, 'Contact the client').click();
+  await capture(page, 'orders/contact');
+  await page.keyboard.press('Escape');
+  await chooseMenuAction(page, 'Cancel order');
+  await expect(getButton(page, 'Keep order')).toBeVisible();
+  await capture(page, 'orders/cancel');
+  await getButton(page, 'Keep order').click();
+  await getButton(page, 'Edit items').click();
+  await capture(page, 'orders/edit');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Record payment').click();
+  await getField(page, 'Amount').fill('200.00');
+  await getModalButton(page, 'Record payment').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'orders/payment-refused');
+});
+
+test('final statuses, with long names and amounts', async ({ page }) => {
+  const member = await createMember();
+  const fields = {
+    clientName: 'Cooperativa de Tecelagem Manual e Tinturaria Natural da Serra da Estrela, Lda.',
+    items: [buildLine('9999999.99')],
+  };
+  const delivered = await createOrder(member, { ...fields, isDeliveredAndPaid: true });
+  await member.api.post(`/orders/${delivered.id}/payments/${delivered.payments[0].id}/void`);
+  const cancelled = await createOrder(member);
+  await member.api.patch(`/orders/${cancelled.id}`, { status: 'cancelled' });
+  for (const [name, path] of Object.entries({
+    'list-unpaid': '/orders',
+    delivered: `/orders/${delivered.id}`,
+    cancelled: `/orders/${cancelled.id}`,
+  })) {
+    await openApp(page, member, path);
+    await expect(getText(page, 'Cathedral veil')).toBeVisible();
+    await capture(page, `orders/${name}`);
+  }
+});

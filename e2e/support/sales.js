@@ -1,0 +1,59 @@
+const { getButton, getField } = require('./actions');
+
+function getDate(daysFromToday) {
+  return new Date(Date.now() + daysFromToday * 86_400_000).toISOString().slice(0, 10);
+}
+
+function buildLine(unitPrice, fields) {
+  return { description: 'Cathedral veil', qty: '1', unitPrice, ...fields };
+}
+
+function createDraft(member, fields) {
+  const body = { clientName: 'Beatriz Lima', items: [buildLine('350')], ...fields };
+  return member.api.post('/quotes', body);
+}
+
+async function createSentQuote(member, fields) {
+  return member.api.post(`/quotes/${(await createDraft(member, fields)).id}/send`);
+}
+
+function createOrder(member, fields) {
+  const body = { clientName: 'Helena', items: [buildLine('200')], dueDate: getDate(7), ...fields };
+  return member.api.post('/orders', body);
+}
+
+async function enterClient(page, name) {
+  await getButton(page, /^Add a client/).click();
+  await getField(page, 'Name').fill(name);
+  await getButton(page, 'Done').click();
+}
+
+async function addFreeTextLine(page, description, unitPrice) {
+  await getButton(page, /^(\+ Add item|Add an item)/).click();
+  await getButton(page, /^Write your own/).click();
+  await getField(page, 'Description').fill(description);
+  await getField(page, 'Unit price').fill(unitPrice);
+  await getButton(page, 'Add item').click();
+}
+
+/** A button of the open sheet or dialog, where the screen beneath has one of the same name. */
+function getModalButton(page, name) {
+  return getButton(page.getByRole('dialog').last(), name);
+}
+
+async function chooseMenuAction(page, name) {
+  await getButton(page, 'More').click();
+  await getButton(page, name).click();
+}
+
+module.exports = {
+  addFreeTextLine,
+  buildLine,
+  chooseMenuAction,
+  createDraft,
+  createOrder,
+  createSentQuote,
+  enterClient,
+  getDate,
+  getModalButton,
+};

@@ -1,0 +1,141 @@
+const { getButton, getField, getSystemCalls, getText, pickDate } = require('../support/actions');
+const { createMember, openApp } = require('../support/members');
+const {
+  addFreeTextLine,
+  chooseMenuAction,
+  createOrder,
+  createSentQuote,
+  getDate,
+  getModalButton,
+} = require('../support/sales');
+const { expect, test } = require('../support/test');
+
+let member;
+test.beforeEach(async () => {
+  member = await createMember();
+});
+
+async function openOrder(page, { paid, ...fields } = {}) {
+  const order = await createOrder(member, fields);
+  if (paid) await member.api.post(`/orders/${order.id}/payments`, { amount: paid });
+  await openApp(page, member, `/orders/${order.id}`);
+  return order;
+}
+
+async function recordShortcutPayment(page, shortcut) {
+  await getButton(page, 'Record payment').click();
+  await getModalButton(page, shortcut).click();
+  await getModalButton(page, 'Record payment').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('acceptance check 7: a payment above the balance is refused', async ({ page }) => {
+  const order = await openOrder(page, { paid: '150' });
+  await getButton(page, 'Record payment').click();
+  await getField(page, 'Amount').fill('60');
+
+  await getModalButton(page, 'Record payment').click();
+
+  await expect(page.getByRole('alert')).toHaveText('That is $10.00 more than Helena owes.');
+  expect((await member.api.get(`/orders/${order.id}`)).paid).toBe('150.00');
+});
+
+test('journey: from the client’s Accept to delivered and paid', async ({ page, context }) => {
+  const quote = await createSentQuote(member, { depositPct: '50' });
+  const clientPage = await context.newPage();
+  await Promise.all([clientPage.waitForResponse(/opened$/), clientPage.goto(quote.clientUrl)]);
+  await page.bringToFront();
+  await openApp(page, member, `/quotes/${quote.id}`);
+  await expect(getText(page, 'Seen by client')).toBeVisible();
+
+  await getButton(clientPage, 'Accept quote').click();
+  await getButton(clientPage, 'Yes, accept').click();
+  await expect(clientPage.getByRole('heading', { name: /your order is placed/ })).toBeVisible();
+
+  await getButton(page, 'Open the order').click();
+  await recordShortcutPayment(page, 'Deposit');
+  await expect(getText(page, '$175.00 of $350.00 paid')).toBeVisible();
+  for (const step of ['Start making', 'Mark ready', 'Mark delivered', 'Yes, it’s delivered']) {
+    await getButton(page, step).click();
+  }
+  await expect(page.getByRole('img', { name: 'Delivered, step 4 of 4' })).toBeVisible();
+  await recordShortcutPayment(page, 'Full balance');
+
+  await expect(getText(page, 'Paid in full')).toBeVisible();
+  expect((await member.api.get('/orders')).items).toMatchObject([
+    { status: 'delivered', paid: '350.00' },
+  ]);
+});
+
+test('a voided payment stays listed and no longer counts', async ({ page }) => {
+  await openOrder(page, { paid: '150' });
+
+  await getButton(page, /^Payment/).click();
+  await getButton(page, 'Void this payment').click();
+  await getButton(page, 'Void payment').click();
+
+  await expect(getText(page, '$0.00 of $200.00 paid')).toBeVisible();
+  await expect(getText(page, '$150.00')).toHaveCSS('text-decoration-line', 'line-through');
+});
+
+test('cancelling names what was already paid', async ({ page }) => {
+  await openOrder(page, { paid: '150' });
+
+  await chooseMenuAction(page, 'Cancel order');
+  await expect(getText(page, /Helena has already paid \$150\.00/)).toBeVisible();
+  await getModalButton(page, 'Cancel order').click();
+
+  await expect(getText(page, /This order was cancelled/)).toBeVisible();
+});
+
+test('an item added at a fitting raises the balance', async ({ page }) => {
+  await openOrder(page, { paid: '150' });
+
+  await getButton(page, 'Edit items').click();
+  await addFreeTextLine(page, 'Sleeves', '45');
+  await getButton(page, 'Save order').click();
+
+  await expect(getText(page, '$150.00 of $245.00 paid')).toBeVisible();
+});
+
+test('the due date changes from the detail screen', async ({ page }) => {
+  await openOrder(page);
+
+  await getButton(page, /^Due date/).click();
+  await pickDate(page, '2099-03-10');
+
+  await expect(getText(page, 'Due Tue, 10 Mar')).toBeVisible();
+});
+
+test('tapping Call hands the client’s number to the phone', async ({ page }) => {
+  await openOrder(page, { clientContact: '+1 202 555 0142' });
+
+  await getButton(page, 'Contact the client').click();
+  await getButton(page, /^Call/).click();
+
+  await expect
+    .poll(() => getSystemCalls(page))
+    .toEqual([{ name: 'openUrl', argument: 'tel:+12025550142' }]);
+});
+
+test('a market sale is entered as delivered and paid', async ({ page }) => {
+  await openApp(page, member, '/orders/new');
+  await addFreeTextLine(page, 'Zip pouch', '18');
+  await page.getByRole('switch').click();
+
+  await getButton(page, 'Record sale').click();
+
+  await expect(getText(page, 'Paid in full')).toBeVisible();
+});
+
+test('the due-date filter narrows the list', async ({ page }) => {
+  await createOrder(member, { clientName: 'Rita', dueDate: getDate(-2) });
+  await createOrder(member);
+  await openApp(page, member, '/orders');
+  await expect(getButton(page, /Cathedral veil/)).toHaveCount(2);
+
+  await getButton(page, 'Filter by due date').click();
+  await getButton(page, 'Due before today').click();
+
+  await expect(getButton(page, /Cathedral veil/)).toHaveText([/Rita/]);
+});

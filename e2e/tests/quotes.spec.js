@@ -1,0 +1,273 @@
+const {
+  getButton,
+  getField,
+  getSystemCalls,
+  getText,
+  openTab,
+  pickDate,
+} = require('../support/actions');
+const { createMember, openApp } = require('../support/members');
+const { createProduct, createSupply } = require('../support/pricing');
+const {
+  addFreeTextLine,
+  buildLine,
+  chooseMenuAction,
+  createDraft,
+  createSentQuote,
+  enterClient,
+  getDate,
+  getModalButton,
+} = require('../support/sales');
+const { API_URL } = require('../support/servers');
+const { expect, test } = require('../support/test');
+
+let member;
+test.beforeEach(async () => {
+  member = await createMember();
+});
+
+async function listRecords(path) {
+  return (await member.api.get(path)).items;
+}
+
+async function acceptOpenQuote(page) {
+  await getButton(page, 'Accept').click();
+  await getButton(page, 'Create order').click();
+}
+
+async function createApron() {
+  return createProduct(member, await createSupply(member));
+}
+
+test('acceptance check 5: a discount above the subtotal is rejected', async ({ page }) => {
+  await openApp(page, member, '/quotes/new');
+  await addFreeTextLine(page, 'Alteration', '100');
+  await getField(page, 'Discount').fill('120');
+
+  await getButton(page, 'Save draft').click();
+
+  await expect(page.getByRole('alert')).toContainText('more than the subtotal of $100.00');
+  await expect(getField(page, 'Discount')).toHaveValue('120');
+  expect(await listRecords('/quotes')).toEqual([]);
+});
+
+test('acceptance check 6: accepting a sent quote creates one order', async ({ page }) => {
+  const quote = await createSentQuote(member);
+  await openApp(page, member, `/quotes/${quote.id}`);
+
+  await acceptOpenQuote(page);
+
+  await expect(page.getByRole('img', { name: 'Received, step 1 of 4' })).toBeVisible();
+  expect(await listRecords('/orders')).toMatchObject([{ status: 'received', total: '350.00' }]);
+});
+
+test('acceptance check 10: offline, the banner shows and Save is disabled', async ({
+  page,
+  context,
+}) => {
+  await createDraft(member);
+  await openApp(page, member, '/quotes');
+  await getButton(page, /Beatriz Lima/).click();
+  await expect(getButton(page, 'Save draft')).toBeEnabled();
+
+  await context.setOffline(true);
+
+  await expect(getText(page, 'Connect to the internet to continue').last()).toBeVisible();
+  await expect(getButton(page, 'Save draft')).toBeDisabled();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'New quote')).toBeDisabled();
+});
+
+test('a percentage discount is stored as the amount', async ({ page }) => {
+  const quote = await createDraft(member);
+  await openApp(page, member, `/quotes/${quote.id}`);
+  await page.getByRole('tab', { name: '%' }).click();
+  await getField(page, 'Discount').fill('12,5');
+
+  await getButton(page, 'Save draft').click();
+
+  await expect(getField(page, 'Discount')).toHaveValue('43.75');
+});
+
+test('the editor warns of a loss on product lines', async ({ page }) => {
+  const product = await createApron();
+  await openApp(page, member, `/quotes/new?productId=${product.id}`);
+  await expect(getText(page, 'Your profit: $23.38')).toBeVisible();
+
+  await getField(page, 'Discount').fill('30');
+
+  await expect(getText(page, 'You would lose $6.62')).toBeVisible();
+});
+
+test('a product joins an existing draft once', async ({ page }) => {
+  const [product] = await Promise.all([createApron(), createDraft(member)]);
+  await openApp(page, member, `/quotes/add-product?productId=${product.id}`);
+
+  await getButton(page, /Beatriz Lima/).click();
+  await getButton(page, 'Save draft').click();
+  await expect(getText(page, 'Draft saved')).toBeVisible();
+  await page.reload();
+
+  await expect(getButton(page, /^Linen apron/)).toHaveCount(1);
+  expect(await listRecords('/quotes')).toMatchObject([{ total: '420.13' }]);
+});
+
+test('an earlier client is suggested with the contact', async ({ page }) => {
+  await createDraft(member, { clientContact: 'bia@mail.example' });
+  await openApp(page, member, '/quotes/new');
+  await getButton(page, /^Add a client/).click();
+
+  await getField(page, 'Name').fill('bea');
+  await getButton(page, /^Beatriz Lima/).click();
+
+  await expect(getField(page, 'Phone or email')).toHaveValue('bia@mail.example');
+});
+
+test('a save that is retried after lost responses makes one quote', async ({ page }) => {
+  await openApp(page, member, '/quotes/new');
+  await enterClient(page, 'Joana');
+  await page.route(`${API_URL}/quotes`, (route) => route.fetch().then(() => route.abort()));
+  for (const discount of ['0', '']) {
+    await getField(page, 'Discount').fill(discount);
+    await Promise.all([page.waitForEvent('requestfailed'), getButton(page, 'Save draft').click()]);
+    await expect(page.getByRole('alert')).toContainText('couldn’t reach');
+  }
+  await page.unrouteAll();
+  await addFreeTextLine(page, 'Hem', '15');
+
+  await getButton(page, 'Save draft').click();
+
+  await expect(getText(page, 'Quote #0001')).toBeVisible();
+  expect(await listRecords('/quotes')).toMatchObject([{ total: '15.00' }]);
+});
+
+test('sending without a client says what is missing, until it is added', async ({ page }) => {
+  await openApp(page, member, '/quotes/new');
+  await addFreeTextLine(page, 'Hem', '15');
+  await getButton(page, 'Mark sent').click();
+  await expect(page.getByRole('alert')).toContainText('client’s name');
+
+  await enterClient(page, 'Joana');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await getButton(page, 'Mark sent').click();
+
+  await expect(getButton(page, 'Accept')).toBeVisible();
+});
+
+test('leaving a draft with a changed line asks first', async ({ page }) => {
+  await createDraft(member);
+  await openApp(page, member, '/quotes');
+  await getButton(page, /Beatriz Lima/).click();
+  await getButton(page, /^Cathedral veil/).click();
+  await getButton(page, 'Remove item').click();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, 'Discard your changes?')).toBeVisible();
+});
+
+for (const timezoneId of ['America/Sao_Paulo', 'Pacific/Tongatapu']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('the validity date survives saving and reopening', async ({ page }) => {
+      const { id } = await createDraft(member);
+      await openApp(page, member, `/quotes/${id}`);
+      await getButton(page, /^Valid until/).click();
+      await pickDate(page, '2099-03-10');
+
+      for (const discount of ['1', '2', '3']) {
+        await getField(page, 'Discount').fill(discount);
+        await getButton(page, 'Save draft').click();
+        await expect(getText(page, 'Draft saved')).toBeVisible();
+        await page.reload();
+      }
+
+      await expect(getButton(page, 'Valid until, 10 Mar 2099')).toBeVisible();
+      expect((await member.api.get(`/quotes/${id}`)).validUntil).toBe('2099-03-10');
+    });
+  });
+}
+
+test('a deleted draft leaves the list', async ({ page }) => {
+  await createDraft(member);
+  await openApp(page, member, '/quotes');
+  await getButton(page, /Beatriz Lima/).click();
+
+  await chooseMenuAction(page, 'Delete draft');
+  await getModalButton(page, 'Delete').click();
+
+  await expect(getText(page, 'No drafts yet')).toBeVisible();
+});
+
+test('revising opens a new draft and revokes the link', async ({ page }) => {
+  const quote = await createSentQuote(member);
+  await openApp(page, member, `/quotes/${quote.id}`);
+
+  await chooseMenuAction(page, /^Revise/);
+  await getButton(page, 'Start a revision').click();
+
+  await expect(getText(page, 'Quote #0002')).toBeVisible();
+  await page.goto(quote.clientUrl);
+  await expect(getText(page, 'This link is no longer active')).toBeVisible();
+});
+
+test('extending moves the validity date', async ({ page }) => {
+  const quote = await createSentQuote(member, { validUntil: getDate(1) });
+  await openApp(page, member, `/quotes/${quote.id}`);
+
+  await getButton(page, 'Extend').click();
+  await getButton(page, '+30 days').click();
+  await getButton(page, 'Extend quote').click();
+
+  await expect(getText(page, 'Expires tomorrow')).toBeHidden();
+  expect(await listRecords('/quotes')).toMatchObject([{ validUntil: getDate(31) }]);
+});
+
+test('the client link goes to the share sheet', async ({ page }) => {
+  const quote = await createSentQuote(member);
+  await openApp(page, member, `/quotes/${quote.id}`);
+
+  await getButton(page, 'Client link').click();
+  await getButton(page, /^Share the link/).click();
+
+  await expect
+    .poll(() => getSystemCalls(page))
+    .toEqual([{ name: 'shareText', argument: `Here is your quote #0001: ${quote.clientUrl}` }]);
+});
+
+test('accepting without Orders in the plan opens the upgrade notice', async ({ page }) => {
+  const quotesMember = await createMember({ modules: ['quotes'] });
+  const quote = await createSentQuote(quotesMember);
+  await openApp(page, quotesMember, `/quotes/${quote.id}`);
+
+  await acceptOpenQuote(page);
+
+  await expect(getButton(page, 'Upgrade plan')).toBeVisible();
+  await expect(getText(page, 'Marked accepted')).toBeVisible();
+});
+
+test('a search covers every tab and is kept', async ({ page }) => {
+  await createDraft(member);
+  await createSentQuote(member, { clientName: 'Estúdio Sol', items: [buildLine('20')] });
+  await openApp(page, member, '/quotes');
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('estudio');
+
+  await openTab(page, 'Orders');
+  await openTab(page, 'Quotes');
+
+  await expect(page.getByRole('searchbox')).toHaveValue('estudio');
+  await expect(getButton(page, /#000/)).toHaveText([/Estúdio Sol/]);
+});
+
+test('the atelier’s defaults fill a new quote', async ({ page }) => {
+  await openApp(page, member, '/settings/atelier');
+  await getField(page, 'Notes').fill('Hand wash only.');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Details saved')).toBeVisible();
+
+  await page.goto('/quotes/new');
+
+  await expect(getText(page, 'Hand wash only.')).toBeVisible();
+});
