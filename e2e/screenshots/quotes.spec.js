@@ -57,8 +57,8 @@ test('quote editor', async ({ page }) => {
   await captureSheet(page, '+ Add item', 'quotes/editor-picker');
   await captureSheet(page, /^Linen apron/, 'quotes/editor-line');
   await captureSheet(page, 'More', 'quotes/editor-menu');
-  await getText(page, /^Your profit/).scrollIntoViewIfNeeded();
-  await capture(page, 'quotes/editor-totals');
+  await getButton(page, /^Notes/).scrollIntoViewIfNeeded();
+  await capture(page, 'quotes/editor-end');
   await getField(page, 'Discount').fill('200');
   await getButton(page, 'Save draft').click();
   await capture(page, 'quotes/editor-refused');

@@ -10,6 +10,7 @@ from ourela.core.schemas import (
     ApiModel,
     BlankAsNone,
     CalendarDate,
+    DecimalText,
     Money,
     MoneyText,
     Name,
@@ -61,6 +62,7 @@ class PaymentResponse(ApiModel):
 
 
 class OrderListItem(SaleListItem):
+    first_item_qty: DecimalText
     quote_id: UUID | None
     status: OrderStatus
     due_date: date

@@ -36,6 +36,7 @@ class Sale(SQLModel):
     subtotal: Decimal = Field(default=Decimal(0), sa_type=MONEY)
     total: Decimal = Field(default=Decimal(0), sa_type=MONEY)
     first_item_description: str | None = None
+    first_item_qty: Decimal | None = Field(default=None, sa_type=QUANTITY)
     item_count: int = 0
     search_text: str = search_text_field()
     client_search_text: str = search_text_field()

@@ -71,6 +71,7 @@ def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, local
     sale.subtotal = subtotal
     sale.total = subtotal - sale.discount
     sale.first_item_description = lines[0].description if lines else None
+    sale.first_item_qty = lines[0].qty if lines else None
     sale.item_count = len(lines)
     sale.client_search_text = normalize_search_text(sale.client_name, sale.client_contact)
     sale.search_text = normalize_search_text(

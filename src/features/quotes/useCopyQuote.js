@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { invalidateQueries } from '../../api/queryClient';
-import { confirmAction } from '../../ui/Dialog';
 import { showToast } from '../../ui/Toast';
 import { useAction } from '../sales/useAction';
 import { postQuoteAction } from './api';
@@ -15,20 +14,20 @@ export function useCopyQuote(quote) {
   // It changes only after a success, so a retry makes no second draft.
   const [draftId, setDraftId] = useState(() => randomUUID());
 
-  function confirmRevision() {
-    return confirmAction({
+  function getConfirmation(action) {
+    if (action !== 'revise') return null;
+    return {
       title: t('revise.title'),
       message: t('revise.message'),
       confirmLabel: t('revise.confirm'),
-    });
+    };
   }
 
   return useAction(async (action) => {
-    if (action === 'revise' && !(await confirmRevision())) return;
     const draft = await postQuoteAction(quote.id, action, { id: draftId });
     setDraftId(randomUUID());
     invalidateQueries('quotes');
     showToast(t('copied'));
     router.push(`/quotes/${draft.id}`);
-  });
+  }, getConfirmation);
 }

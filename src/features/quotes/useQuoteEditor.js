@@ -17,12 +17,16 @@ export function useQuoteEditor(quote, product) {
   const { t } = useTranslation('quotes');
   const newId = useRecordId();
   const sharePdf = useSharePdf();
-  const form = useForm({ defaultValues: buildQuoteValues(quote) });
-  const { isDirty, isSubmitting } = form.formState;
-  const [lastAction, setLastAction] = useState(null);
+  // Saving resets the form in the middle of an action, and with it `isSubmitted` and
+  // `isSubmitting`. So fields validate on every change, and the running action is tracked here.
+  const form = useForm({ defaultValues: buildQuoteValues(quote), mode: 'onChange' });
+  const [runningAction, setRunningAction] = useState(null);
+  const { isDirty } = form.formState;
 
   // The screen opens on the cached quote. A fresher one replaces it unless something was typed.
-  const showStoredQuote = useEffectEvent(() => isDirty || form.reset(buildQuoteValues(quote)));
+  const showStoredQuote = useEffectEvent(() => {
+    if (!isDirty) form.reset(buildQuoteValues(quote), { keepErrors: true });
+  });
   const storedQuote = quote.id && quote;
   useEffect(() => {
     if (storedQuote) showStoredQuote();
@@ -43,7 +47,7 @@ export function useQuoteEditor(quote, product) {
     const saved = await (quote.id
       ? updateQuote(quote.id, body)
       : createQuote({ ...body, id: newId }));
-    form.reset(buildQuoteValues(saved), { keepIsSubmitted: true });
+    form.reset(buildQuoteValues(saved));
     router.setParams({ id: saved.id, productId: undefined });
     return saved;
   }
@@ -69,11 +73,13 @@ export function useQuoteEditor(quote, product) {
     const submit = createSubmitHandler(form, async (values) => afterSave(await saveDraft(values)));
     return {
       isWrite: true,
-      isLoading: isSubmitting && lastAction === name,
-      onPress() {
-        if (isSubmitting) return;
-        setLastAction(name);
-        submit();
+      isLoading: runningAction === name,
+      async onPress() {
+        if (runningAction) return;
+        setRunningAction(name);
+        form.clearErrors();
+        await submit();
+        setRunningAction(null);
       },
     };
   }

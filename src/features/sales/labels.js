@@ -1,8 +1,12 @@
+import { formatNumber } from '../../lib/money';
+
 export function formatQuoteNumber(number, prefix = '#') {
   return prefix + String(number).padStart(4, '0');
 }
 
-/** A list row's name for the lines, such as "Linen apron +1". */
-export function summarizeLines({ firstItemDescription, itemCount }) {
-  return itemCount > 1 ? `${firstItemDescription} +${itemCount - 1}` : firstItemDescription;
+/** A list row's name for the lines: "Linen apron +1", or "6 × Linen apron" for an order. */
+export function summarizeLines({ firstItemDescription, firstItemQty = '1', itemCount }) {
+  if (itemCount > 1) return `${firstItemDescription} +${itemCount - 1}`;
+  if (firstItemQty === '1') return firstItemDescription;
+  return `${formatNumber(firstItemQty)} × ${firstItemDescription}`;
 }

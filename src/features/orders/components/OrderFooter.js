@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
 import { Footer } from '../../../ui/Screen';
 import { showToast } from '../../../ui/Toast';
 import { useAction } from '../../sales/useAction';
@@ -16,22 +15,22 @@ export function OrderFooter({ order, currency }) {
   const nextStatus = getNextStatus(order);
   const takesPayment = order.status !== 'cancelled' && Number(order.balance) > 0;
 
-  function confirmDelivery() {
-    return confirmAction({
+  function getConfirmation(status) {
+    if (status !== 'delivered') return null;
+    return {
       title: t('deliver.title'),
       message: t(takesPayment ? 'deliver.unpaidMessage' : 'deliver.message', {
         name: order.clientName,
         balance: currency.format(order.balance),
       }),
       confirmLabel: t('deliver.confirm'),
-    });
+    };
   }
 
-  const advance = useAction(async () => {
-    if (nextStatus === 'delivered' && !(await confirmDelivery())) return;
-    await updateOrder(order.id, { status: nextStatus });
-    showToast(t(`advanced.${nextStatus}`));
-  });
+  const advance = useAction(async (status) => {
+    await updateOrder(order.id, { status });
+    showToast(t(`advanced.${status}`));
+  }, getConfirmation);
 
   return (
     <>
@@ -52,7 +51,7 @@ export function OrderFooter({ order, currency }) {
               isWrite
               isLoading={advance.isRunning}
               className="flex-1 px-2"
-              onPress={() => advance.run()}
+              onPress={() => advance.run(nextStatus)}
             />
           ) : null}
         </Footer>

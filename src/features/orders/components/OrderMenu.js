@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '../../../lib/navigation';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { IconButton } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
 import { showToast } from '../../../ui/Toast';
 import { useAction } from '../../sales/useAction';
 import { deleteOrder, updateOrder } from '../api';
@@ -19,8 +18,8 @@ export function OrderMenu({ order, currency, onEdit }) {
   const [isOpen, setIsOpen] = useState(false);
   const hasPayment = Number(order.paid) > 0;
 
-  function confirmLoss(action, messageKey = 'message') {
-    return confirmAction({
+  function getConfirmation(action, messageKey = 'message') {
+    return {
       title: t(`${action}.title`),
       message: t(`${action}.${messageKey}`, {
         name: order.clientName,
@@ -29,21 +28,25 @@ export function OrderMenu({ order, currency, onEdit }) {
       confirmLabel: t(`${action}.action`),
       cancelLabel: t('keep'),
       isDestructive: true,
-    });
+    };
   }
 
-  const cancellation = useAction(async () => {
-    if (!(await confirmLoss('cancel', hasPayment ? 'paidMessage' : 'message'))) return;
-    await updateOrder(order.id, { status: 'cancelled' });
-    showToast(t('cancel.done'));
-  });
+  const cancellation = useAction(
+    async () => {
+      await updateOrder(order.id, { status: 'cancelled' });
+      showToast(t('cancel.done'));
+    },
+    () => getConfirmation('cancel', hasPayment ? 'paidMessage' : 'message'),
+  );
 
-  const deletion = useAction(async () => {
-    if (!(await confirmLoss('delete'))) return;
-    await deleteOrder(order.id);
-    showToast(t('delete.done'));
-    goBack('/orders');
-  });
+  const deletion = useAction(
+    async () => {
+      await deleteOrder(order.id);
+      showToast(t('delete.done'));
+      goBack('/orders');
+    },
+    () => getConfirmation('delete'),
+  );
 
   const destructive = { isDestructive: true, isWrite: true };
   const isDeletable = !order.quoteId && !hasPayment;

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../lib/dates';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { RowGroup } from '../../../ui/Card';
-import { confirmAction } from '../../../ui/Dialog';
 import { IconCircle } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
@@ -44,17 +43,18 @@ function PaymentRow({ payment, currency, onPress }) {
 export function PaymentList({ payments, currency }) {
   const { t } = useTranslation('orders');
   const [selected, setSelected] = useState(null);
-  const voiding = useAction(async (payment) => {
-    const isConfirmed = await confirmAction({
+  const voiding = useAction(
+    async (payment) => {
+      await voidPayment(payment);
+      showToast(t('payments.voided'));
+    },
+    (payment) => ({
       title: t('payments.voidTitle', { amount: currency.format(payment.amount) }),
       message: t('payments.voidMessage'),
       confirmLabel: t('payments.void'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await voidPayment(payment);
-    showToast(t('payments.voided'));
-  });
+    }),
+  );
 
   return (
     <Section title={t('payments.title')}>

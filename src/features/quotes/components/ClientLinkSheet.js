@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
 import { ActionList } from '../../../ui/ActionSheet';
-import { confirmAction } from '../../../ui/Dialog';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { showToast } from '../../../ui/Toast';
@@ -23,17 +22,18 @@ export function ClientLinkSheet({ quote, visible, onClose }) {
     await sharing.shareText(t('link.shareText', { number, url: clientUrl }));
   });
 
-  const revocation = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const revocation = useAction(
+    async () => {
+      await revokeClientLink(quote.id);
+      showToast(t('link.revoked'));
+    },
+    () => ({
       title: t('link.revokeTitle'),
       message: t('link.revokeMessage', { name: quote.clientName }),
       confirmLabel: t('link.revokeConfirm'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await revokeClientLink(quote.id);
-    showToast(t('link.revoked'));
-  });
+    }),
+  );
 
   return (
     <Sheet visible={visible} overline={quote.clientName} title={t('link.title')} onClose={onClose}>

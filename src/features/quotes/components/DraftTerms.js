@@ -1,29 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { createDecimalRules, PERCENTAGE_LIMITS } from '../../../lib/formRules';
 import { useToday } from '../../../session/store';
 import { IconButton } from '../../../ui/Button';
 import { RowGroup } from '../../../ui/Card';
 import { DateField } from '../../../ui/DateField';
-import { FieldError } from '../../../ui/Field';
 import { FormField } from '../../../ui/FormField';
-import { NumberCell } from '../../../ui/NumberCell';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { DateRow } from '../../sales/components/DateRow';
-import { DiscountField } from '../../sales/components/DiscountField';
 import { NotesRow } from '../../sales/components/NotesRow';
-
-function PercentageRow(props) {
-  return (
-    <View>
-      <Row title={props.label} trailing={<NumberCell suffix="%" placeholder="0" {...props} />} />
-      <FieldError message={props.error} className="px-4 pb-3" />
-    </View>
-  );
-}
 
 function OptionalDateRow({ clearLabel, ...props }) {
   return (
@@ -48,20 +34,12 @@ function OptionalDateRow({ clearLabel, ...props }) {
   );
 }
 
-export function DraftTerms({ control, currency }) {
+export function DraftTerms({ control }) {
   const { t } = useTranslation('quotes');
   const today = useToday();
   return (
     <Section title={t('terms.title')}>
       <RowGroup>
-        <DiscountField control={control} currency={currency} />
-        <FormField
-          as={PercentageRow}
-          control={control}
-          name="depositPct"
-          rules={createDecimalRules({ ...PERCENTAGE_LIMITS, isOptional: true })}
-          label={t('terms.deposit')}
-        />
         <FormField
           as={DateRow}
           control={control}

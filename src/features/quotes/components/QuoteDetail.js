@@ -11,7 +11,7 @@ import { Text } from '../../../ui/Text';
 import { formatQuoteNumber } from '../../sales/labels';
 import { LineRow } from '../../sales/components/LineRow';
 import { TotalsCard } from '../../sales/components/TotalsCard';
-import { calculateProfit } from '../profit';
+import { calculateProfit, isProductLine } from '../profit';
 import { QuoteBadge } from './QuoteBadge';
 import { QuoteFooter } from './QuoteFooter';
 import { QuoteMenu } from './QuoteMenu';
@@ -42,7 +42,10 @@ export function QuoteDetail({ query }) {
         >
           {profit ? (
             <Text variant="small" className="text-on-inverse-secondary">
-              {t('profit.private', { amount: currency.format(profit) })}
+              {t(
+                quote.items.every(isProductLine) ? 'profit.private' : 'profit.privateWithFreeText',
+                { amount: currency.format(profit) },
+              )}
             </Text>
           ) : null}
         </AmountCard>

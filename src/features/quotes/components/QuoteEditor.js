@@ -10,8 +10,8 @@ import { formatQuoteNumber } from '../../sales/labels';
 import { ClientField } from '../../sales/components/ClientField';
 import { LinesField } from '../../sales/components/LinesField';
 import { useQuoteEditor } from '../useQuoteEditor';
+import { DraftPrice } from './DraftPrice';
 import { DraftTerms } from './DraftTerms';
-import { DraftTotals } from './DraftTotals';
 import { QuoteMenu } from './QuoteMenu';
 
 export function QuoteEditor({ quote, product }) {
@@ -37,8 +37,8 @@ export function QuoteEditor({ quote, product }) {
       <ScreenScroll>
         <ClientField control={control} />
         <LinesField control={control} currency={currency} />
-        <DraftTerms control={control} currency={currency} />
-        <DraftTotals control={control} currency={currency} />
+        <DraftPrice control={control} currency={currency} />
+        <DraftTerms control={control} />
       </ScreenScroll>
       <Footer error={footerError?.message}>
         <Button title={t('editor.save')} variant="secondary" className="flex-1" {...saveButton} />

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { openUpgradeNotice } from '../../../session/modules';
 import { useHasModule } from '../../../session/store';
 import { Button } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
 import { Footer } from '../../../ui/Screen';
 import { showToast } from '../../../ui/Toast';
 import { useAction } from '../../sales/useAction';
@@ -21,17 +20,18 @@ export function QuoteFooter({ quote, currency }) {
   const copying = useCopyQuote(quote);
   const closeSheet = () => setOpenSheet(null);
 
-  const rejection = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const rejection = useAction(
+    async () => {
+      await postQuoteAction(quote.id, 'reject');
+      showToast(t('reject.done'));
+    },
+    () => ({
       title: t('reject.title'),
       message: t('reject.message', { name: quote.clientName }),
       confirmLabel: t('reject.confirm'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await postQuoteAction(quote.id, 'reject');
-    showToast(t('reject.done'));
-  });
+    }),
+  );
 
   function openOrder(orderId) {
     if (hasOrders) router.push(`/orders/${orderId}`);

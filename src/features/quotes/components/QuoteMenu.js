@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '../../../lib/navigation';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { IconButton } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
 import { showToast } from '../../../ui/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
 import { useAction } from '../../sales/useAction';
@@ -23,19 +22,20 @@ export function QuoteMenu({ quote, isDirty = false, onDeleted }) {
   const copying = useCopyQuote(quote);
   const number = formatQuoteNumber(quote.number);
 
-  const deletion = useAction(async () => {
-    const isConfirmed = await confirmAction({
+  const deletion = useAction(
+    async () => {
+      await deleteQuote(quote.id);
+      showToast(t('delete.done'));
+      onDeleted();
+      goBack('/quotes');
+    },
+    () => ({
       title: t('delete.title', { number }),
       message: t('delete.message'),
       confirmLabel: t('actions.delete'),
       isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteQuote(quote.id);
-    showToast(t('delete.done'));
-    onDeleted();
-    goBack('/quotes');
-  });
+    }),
+  );
 
   return (
     <>

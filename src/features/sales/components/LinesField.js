@@ -23,16 +23,19 @@ const BLANK_LINE = { description: '', qty: '1', unitPrice: '' };
 export function LinesField({ control, rules, currency }) {
   const { t } = useTranslation('sales');
   const hasPricing = useHasModule('pricing');
-  const { field, fieldState } = useController({ control, name: 'items', rules });
+  const { field, fieldState } = useController({
+    control,
+    name: 'items',
+    rules: { ...rules, deps: ['discount'] },
+  });
   const lines = field.value;
   const [isPicking, setIsPicking] = useState(false);
-  // The line in the sheet. It is on the list unless it is being added.
-  const [openLine, setOpenLine] = useState(null);
-  const isListed = lines.includes(openLine);
+  // The line in the sheet and its `index`, which for a new line is the end of the list.
+  const [editing, setEditing] = useState(null);
 
   function openNewLine(line) {
     setIsPicking(false);
-    setOpenLine(line);
+    setEditing({ line, index: lines.length });
   }
 
   function startAdding() {
@@ -40,16 +43,10 @@ export function LinesField({ control, rules, currency }) {
     else openNewLine(BLANK_LINE);
   }
 
-  function saveLine(saved) {
-    setOpenLine(null);
-    field.onChange(
-      isListed ? lines.map((line) => (line === openLine ? saved : line)) : [...lines, saved],
-    );
-  }
-
-  function removeLine() {
-    setOpenLine(null);
-    field.onChange(lines.filter((line) => line !== openLine));
+  function replaceEditedLine(...replacements) {
+    const { index } = editing;
+    setEditing(null);
+    field.onChange([...lines.slice(0, index), ...replacements, ...lines.slice(index + 1)]);
   }
 
   const canAddMore = lines.length > 0 && lines.length < MAX_LINE_COUNT;
@@ -60,7 +57,12 @@ export function LinesField({ control, rules, currency }) {
     >
       <RowGroup>
         {lines.map((line, index) => (
-          <LineRow key={index} line={line} currency={currency} onPress={() => setOpenLine(line)} />
+          <LineRow
+            key={index}
+            line={line}
+            currency={currency}
+            onPress={() => setEditing({ line, index })}
+          />
         ))}
         {lines.length === 0 && (
           <Row
@@ -92,11 +94,11 @@ export function LinesField({ control, rules, currency }) {
         <ProductPicker onSelect={(product) => openNewLine(buildProductLine(product))} />
       </Sheet>
       <LineSheet
-        line={openLine}
+        line={editing?.line}
         currency={currency}
-        onSave={saveLine}
-        onRemove={isListed ? removeLine : undefined}
-        onClose={() => setOpenLine(null)}
+        onSave={replaceEditedLine}
+        onRemove={editing?.index < lines.length ? () => replaceEditedLine() : undefined}
+        onClose={() => setEditing(null)}
       />
     </Section>
   );

@@ -1,0 +1,52 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildRefusal, renderApp } from '../../../testing/renderApp';
+
+const DRAFT = {
+  id: 'quote-1',
+  number: 19,
+  status: 'draft',
+  currency: 'USD',
+  clientName: 'Estúdio Sol',
+  discount: '0.00',
+  validUntil: '2099-03-10',
+  items: [{ id: 'line-1', description: 'Linen apron', qty: '2', unitPrice: '75.60' }],
+};
+
+function openDraft(responses) {
+  return renderApp('/quotes/quote-1', {
+    responses: { 'GET /quotes/quote-1': DRAFT, ...responses },
+  });
+}
+
+test('hands the document to the share sheet under the quote’s number', async () => {
+  const { adapters } = await openDraft({ 'GET /quotes/quote-1/document': '<html>' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
+
+  await waitFor(() =>
+    expect(adapters.sharing.sharePdf).toHaveBeenCalledWith({
+      html: '<html>',
+      name: 'Quote-0019.pdf',
+    }),
+  );
+});
+
+test('recalculates the total as the discount is typed', async () => {
+  await openDraft();
+
+  fireEvent.changeText(await screen.findByLabelText('Discount'), '15,20');
+
+  expect(await screen.findByText('$136.00')).toBeOnTheScreen();
+});
+
+test('keeps what was typed after a failed save', async () => {
+  const refusal = buildRefusal(503, { code: 'unavailable', message: 'Try again.' });
+  await openDraft({ 'PATCH /quotes/quote-1': refusal });
+  fireEvent.changeText(await screen.findByLabelText('Deposit'), '50');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save draft' }));
+
+  await screen.findByText('Try again.');
+  expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('50');
+});
