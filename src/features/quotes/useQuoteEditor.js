@@ -42,12 +42,12 @@ export function useQuoteEditor(quote, product) {
   }, [productId]);
 
   async function saveDraft(values) {
-    if (quote.id && !isDirty) return quote;
     const body = buildQuoteBody(values);
     const saved = await (quote.id
       ? updateQuote(quote.id, body)
       : createQuote({ ...body, id: newId }));
-    form.reset(buildQuoteValues(saved));
+    const isEditedSince = JSON.stringify(buildQuoteBody(form.getValues())) !== JSON.stringify(body);
+    form.reset(buildQuoteValues(saved), { keepValues: isEditedSince, keepDirty: isEditedSince });
     router.setParams({ id: saved.id, productId: undefined });
     return saved;
   }

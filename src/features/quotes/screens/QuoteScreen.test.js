@@ -50,3 +50,17 @@ test('keeps what was typed after a failed save', async () => {
   await screen.findByText('Try again.');
   expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('50');
 });
+
+test('keeps what was typed while the save was under way', async () => {
+  await openDraft({
+    'PATCH /quotes/quote-1': () => {
+      fireEvent.changeText(screen.getByLabelText('Deposit'), '30');
+      return { ...DRAFT, number: 20 };
+    },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save draft' }));
+
+  await screen.findByText('Quote #0020');
+  expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('30');
+});
