@@ -6,6 +6,7 @@ import time_machine
 
 from ourela.core.clock import get_now
 from tests.support.pricing import create_product, create_supply, get_pricing
+from tests.support.sales import build_line, create_quote, get_quote
 
 
 @pytest.fixture
@@ -23,6 +24,15 @@ def test_new_purchase_reprices_product(member, linen):
     update_supply(member, linen, purchaseQty="3")
 
     assert get_pricing(member, apron)["cost"] == "38.50"
+
+
+def test_new_purchase_leaves_sent_quote(member, linen):
+    line = build_line("70.13", productId=create_product(member, linen)["id"])
+    quote = create_quote(member, "sent", items=[line])
+
+    update_supply(member, linen, purchaseQty="3")
+
+    assert get_quote(member, quote) == quote
 
 
 def test_change_from_metres_to_centimetres_keeps_product_line(member, linen):

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+
+import { buildRefusal, renderApp } from '../../../testing/renderApp';
+
+const linen = { id: 'linen', name: 'Linen', unit: 'm', purchaseQty: '2', purchasePrice: '30.00' };
+const apron = {
+  id: 'apron',
+  name: 'Linen apron',
+  supplies: [{ supply: linen, qty: '1.5', unit: 'm' }],
+  labourMinutes: 60,
+  hourlyRate: '20.00',
+  overheadPct: '10',
+  marginPct: '50',
+  customPrice: null,
+};
+
+async function openApron(responses) {
+  const app = await renderApp('/products/apron', {
+    responses: { 'GET /products/apron': apron, ...responses },
+  });
+  await screen.findByText('$70.13');
+  return app;
+}
+
+test('recalculates the price as a number is typed with a comma', async () => {
+  await openApron();
+
+  fireEvent.changeText(screen.getByLabelText('Hourly rate'), '30,00');
+
+  expect(await screen.findByText('$86.63')).toBeOnTheScreen();
+});
+
+test('shows no price while a number is ambiguous', async () => {
+  await openApron();
+
+  fireEvent.changeText(screen.getByLabelText('Quantity of Linen'), '1,500');
+
+  expect(await screen.findByText('Check your numbers')).toBeOnTheScreen();
+});
+
+test('keeps the input when the save is refused', async () => {
+  const refusal = buildRefusal(422, { code: 'price_too_large', message: 'Too large.' });
+  await openApron({ 'PATCH /products/apron': refusal });
+  fireEvent.changeText(screen.getByLabelText('Minutes'), '90');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  await screen.findByText('Too large.');
+  expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('90');
+});
+
+test('saves the changes before adding the product to a quote', async () => {
+  const { requests, getPathname } = await openApron({ 'PATCH /products/apron': apron });
+  fireEvent.changeText(screen.getByLabelText('Hours'), '2');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add to quote' }));
+
+  await waitFor(() => expect(getPathname()).toBe('/quotes/add-product'));
+  expect(requests.find(({ key }) => key === 'PATCH /products/apron').body.labourMinutes).toBe(180);
+});
+
+test('disables saving while offline', async () => {
+  await openApron();
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
