@@ -194,3 +194,14 @@ test('leaving with unsaved changes asks first', async ({ page }) => {
 
   await expect(getField(page, 'Minutes')).toHaveValue('90');
 });
+
+test('Add to quote saves the product and offers it to a quote', async ({ page }) => {
+  await openApron(page);
+
+  await getField(page, 'Hourly rate').fill('30');
+  await getButton(page, 'Add to quote').click();
+  await getButton(page, /^New quote/).click();
+
+  await expect(getText(page, '$86.63').first()).toBeVisible();
+  await expect(page).toHaveURL(/\/quotes\//);
+});

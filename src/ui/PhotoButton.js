@@ -17,20 +17,25 @@ import { usePickPhoto } from './usePickPhoto';
 /**
  * A round photo that can be replaced from the camera or the library, with progress and retry.
  * `onChange` gets the stored upload (`{id, url}`), or null when the photo is removed.
+ * `onUploadingChange` lets a form hold back its save until the photo has arrived.
  */
-export function PhotoButton({ label, url, size = 44, onChange }) {
+export function PhotoButton({ label, url, size = 44, onChange, onUploadingChange }) {
   const { t } = useTranslation();
   const pickPhoto = usePickPhoto();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [progress, setProgress] = useState(null);
 
+  function endUpload() {
+    setProgress(null);
+    onUploadingChange?.(false);
+  }
+
   async function uploadPhoto(file) {
     setProgress(0);
+    onUploadingChange?.(true);
     try {
-      onChange(await uploadFile(file, { onProgress: setProgress }));
-      setProgress(null);
+      onChange(await uploadFile(file, { onProgress: setProgress }).finally(endUpload));
     } catch (error) {
-      setProgress(null);
       const isConfirmed = await confirmAction({
         title: t('photo.failedTitle'),
         message: getErrorMessage(error),

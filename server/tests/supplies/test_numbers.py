@@ -25,3 +25,11 @@ def test_parse_raises_expected_error(case):
         parse_case(case)
 
     assert raised.value.code == case["expectedError"]
+
+
+@pytest.mark.parametrize(
+    ("locale", "expected_mark"),
+    [("en-DE", ","), ("en-BR", "."), ("pt-JP", ","), ("zh-Hans-US", ".")],
+)
+def test_any_language_and_region_has_a_decimal_mark(locale, expected_mark):
+    assert get_decimal_mark(locale) == expected_mark

@@ -1,5 +1,6 @@
 """Import and export of supplies."""
 
+from contextlib import suppress
 from decimal import Decimal
 from uuid import UUID
 
@@ -40,12 +41,14 @@ TEMPLATE = Sheet(
 
 
 def get_decimal_mark(locale: str) -> str:
-    """Return the decimal mark of a BCP 47 `locale`."""
-    try:
-        return get_decimal_symbol(locale.replace("-", "_"))
-    except (ValueError, UnknownLocaleError) as error:
-        message = "We don’t know that language and region."
-        raise RuleError("invalid", message, field="locale", locale=locale) from error
+    """Return the decimal mark of a BCP 47 `locale`.
+
+    A phone may pair any language with any region, as in `en-BR`. Then the language decides.
+    """
+    for identifier in (locale.replace("-", "_"), locale.split("-")[0]):
+        with suppress(ValueError, UnknownLocaleError):
+            return get_decimal_symbol(identifier)
+    raise RuleError("invalid", "We don’t know that language.", field="locale", locale=locale)
 
 
 async def _load_supplies(session: AsyncSession, member_id: UUID) -> list[Row]:

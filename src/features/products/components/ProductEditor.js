@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -43,6 +43,7 @@ export function ProductEditor({ source }) {
   const { t } = useTranslation('products');
   const form = useForm({ defaultValues: buildProductValues(source), mode: 'onTouched' });
   const { isDirty, errors } = form.formState;
+  const [isUploading, setIsUploading] = useState(false);
   const actions = useProductActions({ form, storedId: source.id, isDirty });
 
   // The cached product is drawn first; a newer one replaces it unless the member has typed.
@@ -55,7 +56,7 @@ export function ProductEditor({ source }) {
 
   return (
     <>
-      <ProductHeader control={form.control} actions={actions} />
+      <ProductHeader control={form.control} actions={actions} onUploadingChange={setIsUploading} />
       <PriceCard control={form.control} />
       <ProductFields form={form} isNew={!source.id} />
       <Footer error={errors.root?.message}>
@@ -63,6 +64,7 @@ export function ProductEditor({ source }) {
           title={t('form.addToQuote')}
           variant="secondary"
           isWrite
+          disabled={isUploading}
           isLoading={actions.pendingAction === 'addToQuote'}
           onPress={actions.addToQuote}
           className="flex-1"
@@ -70,6 +72,7 @@ export function ProductEditor({ source }) {
         <Button
           title={t('actions.save')}
           isWrite
+          disabled={isUploading}
           isLoading={actions.pendingAction === 'save'}
           onPress={actions.save}
           className="flex-1"

@@ -10,7 +10,7 @@ import { IconButton } from '../../../ui/Button';
 import { PhotoButton } from '../../../ui/PhotoButton';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
 
-export function ProductHeader({ control, actions }) {
+export function ProductHeader({ control, actions, onUploadingChange }) {
   const { t } = useTranslation('products');
   const name = useWatch({ control, name: 'name' }).trim();
   const { field: photo } = useController({ control, name: 'photo' });
@@ -19,6 +19,7 @@ export function ProductHeader({ control, actions }) {
     <ScreenHeader hasBack overline={t('form.overline')} title={name || t('form.newTitle')}>
       <PhotoButton
         label={t('form.photo')}
+        onUploadingChange={onUploadingChange}
         url={photo.value?.url}
         onChange={(upload) => photo.onChange(upload && { id: upload.id, url: upload.url })}
       />
