@@ -10,7 +10,16 @@ from ourela.plans.models import Module
 from tests.support.members import create_member
 
 PUBLIC_OPERATIONS = {("POST", "/auth/login"), ("GET", "/health"), ("HEAD", "/ping")}
-ACCOUNT_TAGS = {"ateliers", "auth", "home", "members", "notifications", "plans", "privacy", "uploads"}
+ACCOUNT_TAGS = {
+    "ateliers",
+    "auth",
+    "home",
+    "members",
+    "notifications",
+    "plans",
+    "privacy",
+    "uploads",
+}
 MODULES_BY_TAG = {
     "supplies": Module.PRICING,
     "products": Module.PRICING,

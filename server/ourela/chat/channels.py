@@ -16,7 +16,7 @@ from ourela.chat.access import (
     get_channel,
 )
 from ourela.chat.frames import ChannelsChangedFrame
-from ourela.chat.json_columns import MESSAGE_JSON, build_url_column
+from ourela.chat.json_columns import MESSAGE_JSON
 from ourela.chat.models import Channel, ChannelState, ChannelType, Message, SavedMessage
 from ourela.chat.unread import UNREAD_COLUMNS, select_memberships
 from ourela.core.clock import get_now
@@ -25,6 +25,7 @@ from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.events import queue_frame
 from ourela.members.models import Member
 from ourela.moderation.mutes import build_mute_end_column
+from ourela.uploads.urls import build_url_column
 
 PEER = aliased(Member, name="peer")
 IS_PEER = col(PEER.id) == case(

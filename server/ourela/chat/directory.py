@@ -8,7 +8,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.chat.access import IS_COMMUNITY_MEMBER, READER_ID
-from ourela.chat.json_columns import build_url_column
 from ourela.core.clock import get_now
 from ourela.core.columns import select_columns
 from ourela.core.database import Row, fetch_row, fetch_rows
@@ -18,6 +17,7 @@ from ourela.core.search import build_search_pattern
 from ourela.members.models import Member
 from ourela.moderation.models import Block
 from ourela.moderation.mutes import build_mute_end_column
+from ourela.uploads.urls import build_url_column
 
 _MEMBERS = select_columns(
     Member.id,

@@ -14,6 +14,7 @@ from ourela.chat.models import Message
 from ourela.core.columns import select_columns
 from ourela.members.models import Member
 from ourela.uploads.models import Upload
+from ourela.uploads.urls import build_url_column
 
 
 def build_json(**fields: Any) -> ColumnElement[Any]:
@@ -21,11 +22,6 @@ def build_json(**fields: Any) -> ColumnElement[Any]:
     for name, value in fields.items():
         arguments += [literal_column(f"'{to_camel(name)}'"), value]
     return func.json_build_object(*arguments, type_=JSON)
-
-
-def build_url_column(upload_id: Any) -> ColumnElement[Any]:
-    """The download path of `upload_id`, or NULL."""
-    return literal_column("'/uploads/'").op("||")(upload_id)
 
 
 def _look_up(value: Any, table: Any, record_id: Any) -> ColumnElement[Any]:

@@ -13,6 +13,14 @@ from ourela.core.schemas import RequestModel
 RecordT = TypeVar("RecordT", bound=SQLModel)
 
 
+async def get_record(session: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:
+    """Return a row that no member owns, or raise NotFoundError."""
+    record = await session.get(model, record_id)
+    if record is None:
+        raise NotFoundError(model=model.__name__, record_id=record_id)
+    return record
+
+
 async def get_own_record(
     session: AsyncSession,
     model: type[RecordT],

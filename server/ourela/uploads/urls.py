@@ -1,6 +1,14 @@
+from typing import Any
 from uuid import UUID
+
+from sqlalchemy import ColumnElement, literal_column
 
 
 def build_upload_url(upload_id: UUID | None) -> str | None:
     """Return the download path, relative to the API. Append `/thumbnail` for a photo's."""
     return f"/uploads/{upload_id}" if upload_id else None
+
+
+def build_url_column(upload_id: Any) -> ColumnElement[Any]:
+    """`build_upload_url` as a SQL expression."""
+    return literal_column("'/uploads/'").op("||")(upload_id)

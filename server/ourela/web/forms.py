@@ -25,8 +25,8 @@ def limit_length(max_length: int) -> Length:
 
 class PageForm(Form):
     @classmethod
-    async def read_request(cls, request: Request, **options: Any) -> Self:
-        return cls(await request.form(max_files=0), **options)
+    async def read_request(cls, request: Request, *, max_files: int = 0, **options: Any) -> Self:
+        return cls(await request.form(max_files=max_files), **options)
 
     def add_error(self, error: DomainError) -> None:
         """Show a service's refusal under its field, or above the form if it has none."""

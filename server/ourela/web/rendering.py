@@ -9,6 +9,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from ourela.core.errors import DomainError
 from ourela.core.money import format_money
+from ourela.uploads.urls import build_upload_url
 from ourela.web.markdown import render_markdown
 from ourela.web.stylesheet import STYLESHEET_URL
 
@@ -38,7 +39,9 @@ templates = Environment(
     auto_reload=False,
 )
 templates.globals["stylesheet_url"] = STYLESHEET_URL
-templates.filters.update(money=format_money, markdown=render_markdown, initials=get_initials)
+templates.filters.update(
+    money=format_money, markdown=render_markdown, initials=get_initials, upload_url=build_upload_url
+)
 
 
 def render_page(template: str, *, status_code: int = 200, **context: Any) -> HTMLResponse:

@@ -76,7 +76,10 @@ def test_password_change_signs_out_only_the_other_devices(client, member):
 
 @pytest.mark.parametrize(
     ("passwords", "expected_field"),
-    [({"current_password": "wrong"}, "currentPassword"), ({"new_password": "short"}, "newPassword")],
+    [
+        ({"current_password": "wrong"}, "currentPassword"),
+        ({"new_password": "short"}, "newPassword"),
+    ],
 )
 def test_password_change_names_the_refused_field(member, passwords, expected_field):
     response = change_password(member, **passwords)

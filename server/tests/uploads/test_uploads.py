@@ -67,7 +67,9 @@ def test_file_past_the_size_limit_is_refused_with_the_limit(member, excess):
 
 
 @pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
-@pytest.mark.parametrize(("width", "expected_status"), [(10_000, 201), (10_001, 422), (30_000, 422)])
+@pytest.mark.parametrize(
+    ("width", "expected_status"), [(10_000, 201), (10_001, 422), (30_000, 422)]
+)
 def test_photo_is_limited_to_100_megapixels(member, width, expected_status):
     response = post_upload(member, "scan.png", build_blank_png((width, 10_000)))
 

@@ -1,3 +1,38 @@
-from fastapi import APIRouter
+"""The back office, at /admin. Every section requires an administrator."""
+
+from fastapi import APIRouter, Depends
+
+from ourela.web.back_office import (
+    activity,
+    catalog,
+    channels,
+    deletions,
+    invitations,
+    members,
+    operator,
+    overview,
+    plans,
+    reports,
+    sign_in,
+)
+from ourela.web.back_office.page import get_administrator
+
+SECTIONS = (
+    overview,
+    invitations,
+    members,
+    plans,
+    channels,
+    reports,
+    catalog,
+    deletions,
+    activity,
+    operator,
+)
 
 router = APIRouter()
+router.include_router(sign_in.router, prefix="/admin")
+for section in SECTIONS:
+    router.include_router(
+        section.router, prefix="/admin", dependencies=[Depends(get_administrator)]
+    )

@@ -1,0 +1,1 @@
+export { CatalogItemScreen as default } from '../../../src/features/catalog/screens/CatalogItemScreen';

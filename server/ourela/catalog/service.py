@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.catalog.models import CatalogFavourite, CatalogItem
+from ourela.catalog.queries import list_categories
+from ourela.core.records import get_record
+from ourela.core.search import normalize_search_text
+
+
+async def save_item(session: AsyncSession, item: CatalogItem) -> None:
+    """Store a new or changed item. A category that differs only in case joins the existing one."""
+    spellings = {name.casefold(): name for name in await list_categories(session)}
+    item.category = spellings.get(item.category.casefold(), item.category)
+    item.search_text = normalize_search_text(item.title, item.description, item.category)
+    session.add(item)
+
+
+async def add_favourite(session: AsyncSession, *, member_id: UUID, item_id: UUID) -> None:
+    await get_record(session, CatalogItem, item_id)
+    statement = insert(CatalogFavourite).values(member_id=member_id, item_id=item_id)
+    await session.exec(statement.on_conflict_do_nothing())
+
+
+async def remove_favourite(session: AsyncSession, *, member_id: UUID, item_id: UUID) -> None:
+    await session.exec(delete(CatalogFavourite).filter_by(member_id=member_id, item_id=item_id))

@@ -1,0 +1,49 @@
+"""A pasted list of people to invite, one on each line."""
+
+import csv
+from dataclasses import dataclass
+
+from ourela.core.errors import RuleError
+from ourela.members.schemas import normalize_email
+
+MAX_LINE_COUNT = 200
+MAX_NAME_LENGTH = 80
+
+
+@dataclass(frozen=True)
+class Invitee:
+    line_number: int
+    username: str
+    display_name: str | None
+    email: str | None
+
+
+def build_line_error(line_number: int, message: str) -> RuleError:
+    return RuleError("invalid", f"Line {line_number}: {message}", field="people", line=line_number)
+
+
+def _parse_line(line_number: int, line: str) -> Invitee:
+    # A spreadsheet pastes tabs, and a name in one of its cells may hold a comma.
+    delimiter = next((character for character in "\t;" if character in line), ",")
+    [cells] = csv.reader([line], delimiter=delimiter, skipinitialspace=True)
+    username, *others = (cell.strip() for cell in cells)
+    emails = [cell for cell in others if "@" in cell]
+    names = [cell for cell in others if cell and "@" not in cell]
+    if len(emails) > 1 or len(names) > 1:
+        raise build_line_error(line_number, "Write a username, then a name and an email address.")
+    if names and len(names[0]) > MAX_NAME_LENGTH:
+        raise build_line_error(line_number, f"Use at most {MAX_NAME_LENGTH} characters in a name.")
+    try:
+        email = normalize_email(emails[0] if emails else None)
+    except ValueError as error:
+        raise build_line_error(line_number, str(error)) from error
+    return Invitee(line_number, username.removeprefix("@"), names[0] if names else None, email)
+
+
+def parse_invitation_list(text: str) -> list[Invitee]:
+    """Each line is a username, then optionally a name and an email address in either order."""
+    lines = [(number, line) for number, line in enumerate(text.splitlines(), 1) if line.strip()]
+    if len(lines) > MAX_LINE_COUNT:
+        message = f"Invite at most {MAX_LINE_COUNT} people at a time."
+        raise RuleError("invalid", message, field="people", line_count=len(lines))
+    return [_parse_line(number, line) for number, line in lines]

@@ -1,0 +1,67 @@
+"""An administrator's changes to plans. Each is recorded in the audit log."""
+
+from uuid import UUID
+
+from sqlmodel import col, func, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.audit.models import AuditEntry
+from ourela.core.errors import RuleError
+from ourela.core.events import queue_reauthentication
+from ourela.members.models import Member
+from ourela.plans.models import Module, Plan
+from ourela.plans.service import find_plan_by_name
+
+
+async def count_plan_members(session: AsyncSession) -> dict[UUID, int]:
+    statement = (
+        select(Member.plan_id, func.count())
+        .where(col(Member.erased_at).is_(None))
+        .group_by(col(Member.plan_id))
+    )
+    return dict((await session.exec(statement)).all())
+
+
+async def save_plan(
+    session: AsyncSession,
+    plan: Plan | None,
+    *,
+    actor_id: UUID,
+    name: str,
+    description: str,
+    modules: list[str],
+) -> None:
+    """Update `plan`, or create one for None."""
+    namesake = await find_plan_by_name(session, name)
+    if namesake is not None and namesake is not plan:
+        raise RuleError("name_taken", "There is already a plan with this name.", field="name")
+    action = "plan.changed" if plan else "plan.created"
+    plan = plan or Plan(name=name, modules=[])
+    plan.name, plan.description = name, description
+    plan.modules = [module.value for module in Module if module in modules]
+    session.add(plan)
+    detail = f"{name}: {', '.join(plan.modules) or 'no modules'}"
+    session.add(AuditEntry(actor_id=actor_id, action=action, detail=detail))
+    queue_reauthentication(
+        session, await session.exec(select(Member.id).filter_by(plan_id=plan.id))
+    )
+
+
+async def check_plan_unused(session: AsyncSession, plan: Plan) -> None:
+    if member_count := (await count_plan_members(session)).get(plan.id):
+        members = "1 member is" if member_count == 1 else f"{member_count} members are"
+        message = f"{members} on {plan.name}. Move them to another plan first."
+        raise RuleError("plan_in_use", message, plan_id=plan.id, member_count=member_count)
+
+
+async def delete_plan(session: AsyncSession, plan: Plan, *, actor_id: UUID) -> None:
+    await check_plan_unused(session, plan)
+    # Only erased members can still refer to the plan, and theirs has no meaning.
+    actor = await session.get_one(Member, actor_id)
+    await session.exec(
+        update(Member)
+        .where(col(Member.plan_id) == plan.id, col(Member.erased_at).is_not(None))
+        .values(plan_id=actor.plan_id)
+    )
+    await session.delete(plan)
+    session.add(AuditEntry(actor_id=actor_id, action="plan.deleted", detail=plan.name))

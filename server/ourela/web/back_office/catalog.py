@@ -1,0 +1,105 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from ourela.catalog import queries, service
+from ourela.catalog.models import CatalogItem
+from ourela.core.database import WriteSession
+from ourela.core.errors import RuleError
+from ourela.core.pagination import Cursor
+from ourela.core.records import get_record
+from ourela.core.search import SearchQuery
+from ourela.uploads.urls import build_upload_url
+from ourela.web.back_office import forms
+from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.forms import PageForm
+
+router = APIRouter(prefix="/catalog")
+
+LIST_PATH = "/admin/catalog"
+
+
+class ItemForm(PageForm):
+    title = forms.text_field("Title", 80)
+    category = forms.text_field("Category", 40, description="Members filter the catalog by it.")
+    description = forms.text_field("Description", 2000, multiline=True, render_kw={"rows": 5})
+    image = forms.image_field("Image")
+
+
+async def _render_item_form(page: BackOfficePage, form: ItemForm, item_id: UUID | None) -> Response:
+    if item_id is None:
+        return await page.render_form(
+            form, title="New item", back_path=LIST_PATH, submit_label="Publish"
+        )
+    item = await get_record(page.session, CatalogItem, item_id)
+    return await page.render_form(
+        form,
+        title="Edit item",
+        back_path=LIST_PATH,
+        delete_path=f"{LIST_PATH}/{item_id}/delete",
+        image_url=build_upload_url(item.image_id),
+    )
+
+
+async def _save_item(page: BackOfficePage, session: WriteSession, item_id: UUID | None) -> Response:
+    form = await ItemForm.read_request(page.request, max_files=1)
+    if form.validate():
+        async with forms.show_refusal(session, form):
+            fields = {name: form.data[name] for name in ("title", "category", "description")}
+            item = (
+                await get_record(session, CatalogItem, item_id)
+                if item_id
+                else CatalogItem(**fields)
+            )
+            item.image_id = await forms.store_image(session, form.image) or item.image_id
+            if item.image_id is None:
+                raise RuleError("invalid", "Choose an image.", field="image")
+            await service.save_item(session, item.sqlmodel_update(fields))
+            return redirect_with_notice(LIST_PATH)
+    return await _render_item_form(page, form, item_id)
+
+
+@router.get("")
+async def show_items(page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None) -> Response:
+    items = await queries.list_items(
+        page.session, member_id=page.administrator.id, query=q, cursor=cursor, limit=PAGE_SIZE
+    )
+    return await page.render("catalog.html", items=items)
+
+
+@router.get("/new")
+async def show_new_item(page: BackOfficePage) -> Response:
+    return await _render_item_form(page, ItemForm(), None)
+
+
+@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+async def create_item(page: BackOfficePage, session: WriteSession) -> Response:
+    return await _save_item(page, session, None)
+
+
+@router.get("/{item_id}")
+async def show_item(page: BackOfficePage, item_id: UUID) -> Response:
+    item = await get_record(page.session, CatalogItem, item_id)
+    return await _render_item_form(page, ItemForm(obj=item), item_id)
+
+
+@router.post("/{item_id}", max_body_size=forms.IMAGE_FORM_SIZE)
+async def update_item(page: BackOfficePage, session: WriteSession, item_id: UUID) -> Response:
+    return await _save_item(page, session, item_id)
+
+
+@router.get("/{item_id}/delete")
+async def confirm_item_deletion(page: BackOfficePage, item_id: UUID) -> Response:
+    item = await get_record(page.session, CatalogItem, item_id)
+    return await page.render_confirmation(
+        title=f"Delete {item.title}?",
+        message="It leaves the catalog and every member’s favourites.",
+        action_label="Delete item",
+        back_path=f"{LIST_PATH}/{item_id}",
+    )
+
+
+@router.post("/{item_id}/delete")
+async def delete_item(session: WriteSession, item_id: UUID) -> Response:
+    await session.delete(await get_record(session, CatalogItem, item_id))
+    return redirect_with_notice(LIST_PATH, "deleted")

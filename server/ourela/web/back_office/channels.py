@@ -1,0 +1,98 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from ourela.chat import group_channels
+from ourela.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.core.database import WriteSession
+from ourela.uploads.urls import build_upload_url
+from ourela.web.back_office import forms
+from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
+from ourela.web.forms import PageForm
+
+router = APIRouter(prefix="/channels")
+
+LIST_PATH = "/admin/channels"
+
+
+class ChannelForm(PageForm):
+    name = forms.text_field("Name", 80)
+    description = forms.text_field("Description", 200, required=False)
+    image = forms.image_field("Image")
+
+
+async def _render_channel_form(
+    page: BackOfficePage, form: ChannelForm, channel_id: UUID | None
+) -> Response:
+    if channel_id is None:
+        return await page.render_form(form, title="New channel", back_path=LIST_PATH)
+    channel = await group_channels.get_group_channel(page.session, channel_id)
+    return await page.render_form(
+        form,
+        title="Edit channel",
+        back_path=LIST_PATH,
+        delete_path=f"{LIST_PATH}/{channel_id}/delete",
+        image_url=build_upload_url(channel.image_id),
+    )
+
+
+async def _save_channel(
+    page: BackOfficePage, session: WriteSession, channel_id: UUID | None
+) -> Response:
+    form = await ChannelForm.read_request(page.request, max_files=1)
+    if form.validate():
+        async with forms.show_refusal(session, form):
+            fields = {"name": form.name.data, "description": form.description.data}
+            if image_id := await forms.store_image(session, form.image):
+                fields["image_id"] = image_id
+            if channel_id:
+                changes = GroupChannelUpdate(**fields)
+                await group_channels.update_group_channel(session, channel_id, changes)
+            else:
+                await group_channels.create_group_channel(session, GroupChannelCreate(**fields))
+            return redirect_with_notice(LIST_PATH)
+    return await _render_channel_form(page, form, channel_id)
+
+
+@router.get("")
+async def show_channels(page: BackOfficePage) -> Response:
+    channels = await group_channels.list_group_channels(page.session)
+    return await page.render("channels.html", channels=channels)
+
+
+@router.get("/new")
+async def show_new_channel(page: BackOfficePage) -> Response:
+    return await _render_channel_form(page, ChannelForm(), None)
+
+
+@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+async def create_channel(page: BackOfficePage, session: WriteSession) -> Response:
+    return await _save_channel(page, session, None)
+
+
+@router.get("/{channel_id}")
+async def show_channel(page: BackOfficePage, channel_id: UUID) -> Response:
+    channel = await group_channels.get_group_channel(page.session, channel_id)
+    return await _render_channel_form(page, ChannelForm(obj=channel), channel_id)
+
+
+@router.post("/{channel_id}", max_body_size=forms.IMAGE_FORM_SIZE)
+async def update_channel(page: BackOfficePage, session: WriteSession, channel_id: UUID) -> Response:
+    return await _save_channel(page, session, channel_id)
+
+
+@router.get("/{channel_id}/delete")
+async def confirm_channel_deletion(page: BackOfficePage, channel_id: UUID) -> Response:
+    channel = await group_channels.get_group_channel(page.session, channel_id)
+    return await page.render_confirmation(
+        title=f"Delete {channel.name}?",
+        message="Every message and file in this channel is deleted for all members, for good.",
+        action_label="Delete channel",
+        back_path=f"{LIST_PATH}/{channel_id}",
+    )
+
+
+@router.post("/{channel_id}/delete")
+async def delete_channel(session: WriteSession, channel_id: UUID) -> Response:
+    await group_channels.delete_group_channel(session, channel_id)
+    return redirect_with_notice(LIST_PATH, "deleted")

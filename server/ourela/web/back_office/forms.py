@@ -1,0 +1,85 @@
+"""Form parts of the back office."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Any
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.datastructures import UploadFile
+from wtforms import FileField, Form, StringField, TextAreaField, ValidationError
+
+from ourela.core.errors import DomainError, RuleError
+from ourela.core.events import QUEUED_EVENTS_KEY
+from ourela.members.schemas import normalize_email
+from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
+from ourela.web.forms import PageForm, clean_text, limit_length, require_value
+
+# The `max_body_size` of a route whose form has an image.
+IMAGE_FORM_SIZE = MAX_UPLOAD_SIZE + MULTIPART_OVERHEAD
+
+
+def text_field(
+    label: str, max_length: int, *, required: bool = True, multiline: bool = False, **options: Any
+) -> Any:
+    validators = (
+        [require_value(), limit_length(max_length)] if required else [limit_length(max_length)]
+    )
+    field_type = TextAreaField if multiline else StringField
+    return field_type(label, validators, filters=[clean_text], **options)
+
+
+def _validate_email(form: Form, field: StringField) -> None:
+    try:
+        field.data = normalize_email(field.data)
+    except ValueError as error:
+        raise ValidationError(str(error)) from error
+
+
+def email_field(label: str, **options: Any) -> Any:
+    """An optional address. Its data is None when it is blank."""
+    attributes = {"inputmode": "email", "autocapitalize": "none", "autocomplete": "off"}
+    return StringField(label, [_validate_email], [clean_text], render_kw=attributes, **options)
+
+
+def image_field(label: str) -> Any:
+    return FileField(
+        label,
+        description="JPEG, PNG or WebP, up to 25 MB.",
+        render_kw={"accept": "image/jpeg,image/png,image/webp"},
+    )
+
+
+def get_chosen_file(field: FileField) -> UploadFile | None:
+    """A browser posts an empty part for a file input that was left alone."""
+    return field.data if isinstance(field.data, UploadFile) and field.data.filename else None
+
+
+async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
+    """Store the field's file as the operator's, or return None if none was chosen."""
+    file = get_chosen_file(field)
+    if file is None:
+        return None
+    try:
+        upload = await store_upload(session, file, member_id=None)
+    except DomainError as error:
+        error.field = field.name
+        raise
+    if upload.width is None:
+        raise RuleError("not_an_image", "Choose a JPEG, PNG or WebP image.", field=field.name)
+    return upload.id
+
+
+@asynccontextmanager
+async def show_refusal(session: AsyncSession, form: PageForm) -> AsyncIterator[None]:
+    """Put a service's refusal into `form` and undo the transaction's changes.
+
+    Return from inside the block on success. The code after it runs on a refusal, when every
+    object loaded through `session` has expired.
+    """
+    try:
+        yield
+    except DomainError as error:
+        await session.rollback()
+        session.info.pop(QUEUED_EVENTS_KEY, None)
+        form.add_error(error)

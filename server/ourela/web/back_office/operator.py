@@ -1,0 +1,41 @@
+from fastapi import APIRouter, Response
+
+from ourela.core.database import WriteSession
+from ourela.operator.service import get_operator_profile
+from ourela.web.back_office.forms import email_field, text_field
+from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
+from ourela.web.forms import PageForm
+
+router = APIRouter(prefix="/settings")
+
+
+class OperatorForm(PageForm):
+    name = text_field("Your organization’s name", 80)
+    contact_email = email_field(
+        "Contact email", description="Published on the membership, rules and privacy pages."
+    )
+    contact_phone = text_field("Contact phone", 30, required=False, render_kw={"inputmode": "tel"})
+    rules = text_field(
+        "Community rules",
+        20_000,
+        required=False,
+        multiline=True,
+        description="Markdown. Members accept them before their first post. While this is empty, "
+        "the standard rules show.",
+        render_kw={"rows": 12},
+    )
+
+
+@router.get("")
+async def show_settings(page: BackOfficePage) -> Response:
+    form = OperatorForm(obj=await get_operator_profile(page.session))
+    return await page.render_form(form, title="Settings")
+
+
+@router.post("")
+async def update_settings(page: BackOfficePage, session: WriteSession) -> Response:
+    form = await OperatorForm.read_request(page.request)
+    if not form.validate():
+        return await page.render_form(form, title="Settings")
+    session.add((await get_operator_profile(session)).sqlmodel_update(form.data))
+    return redirect_with_notice("/admin/settings")

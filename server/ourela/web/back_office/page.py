@@ -1,0 +1,93 @@
+"""What every back-office handler shares: the administrator, and rendering in the layout."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Annotated, Any
+from zoneinfo import ZoneInfo
+
+from fastapi import Depends, Request, Response
+from sqlmodel import func, select
+
+from ourela.auth.caller import Caller
+from ourela.auth.dependencies import get_web_caller
+from ourela.core.database import ReadSession
+from ourela.core.errors import DomainError, ForbiddenError, UnauthenticatedError
+from ourela.members.models import Role
+from ourela.moderation.models import Report
+from ourela.web.forms import PageForm
+from ourela.web.rendering import redirect_to, render_page
+
+PAGE_SIZE = 25
+
+
+class SignInRequiredError(DomainError):
+    status_code = 303
+
+    def __init__(self) -> None:
+        super().__init__("unauthenticated", "Please sign in.")
+        self.headers = {"Location": "/admin/sign-in"}
+
+
+def check_administrator(role: Role) -> None:
+    if role != Role.ADMIN:
+        raise ForbiddenError(message="The back office is for administrators.", role=role)
+
+
+async def get_administrator(session: ReadSession, request: Request) -> Caller:
+    try:
+        caller = await get_web_caller(session, request)
+    except UnauthenticatedError as error:
+        raise SignInRequiredError from error
+    check_administrator(caller.role)
+    return caller
+
+
+@dataclass
+class Page:
+    request: Request
+    session: ReadSession
+    administrator: Annotated[Caller, Depends(get_administrator)]
+
+    def format_time(self, moment: datetime) -> str:
+        local = moment.astimezone(ZoneInfo(self.administrator.time_zone))
+        return f"{local.day} {local:%b %Y, %H:%M}"
+
+    async def render(self, template: str, *, status_code: int = 200, **context: Any) -> Response:
+        """Render `back_office/<template>`, which extends the layout."""
+        report_count = (await self.session.exec(select(func.count()).select_from(Report))).one()
+        return render_page(
+            f"back_office/{template}",
+            status_code=status_code,
+            page=self,
+            report_count=report_count,
+            **context,
+        )
+
+    async def render_form(
+        self, form: PageForm, *, template: str = "form.html", **context: Any
+    ) -> Response:
+        """`form.html` takes `title` and `back_path`; optionally `submit_label`, `delete_path`
+        and `image_url`.
+        """
+        status_code = 422 if form.errors else 200
+        return await self.render(template, status_code=status_code, form=form, **context)
+
+    async def render_confirmation(
+        self, *, title: str, message: str, action_label: str, back_path: str
+    ) -> Response:
+        """Ask before a destructive action. The form posts to the current address."""
+        return await self.render(
+            "confirm.html",
+            title=title,
+            message=message,
+            action_label=action_label,
+            back_path=back_path,
+        )
+
+
+BackOfficePage = Annotated[Page, Depends()]
+
+
+def redirect_with_notice(path: str, notice: str = "saved") -> Response:
+    """`notice` is a key of the layout's notices: saved, deleted, resolved or cancelled."""
+    return redirect_to(f"{path}?notice={notice}")

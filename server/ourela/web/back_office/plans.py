@@ -1,0 +1,105 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+from wtforms import SelectMultipleField
+
+from ourela.core.database import WriteSession
+from ourela.core.errors import RuleError
+from ourela.core.records import get_record
+from ourela.plans import administration
+from ourela.plans.models import Module, Plan
+from ourela.plans.service import list_plans
+from ourela.web.back_office.forms import show_refusal, text_field
+from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
+from ourela.web.forms import PageForm
+
+router = APIRouter(prefix="/plans")
+
+LIST_PATH = "/admin/plans"
+
+
+class PlanForm(PageForm):
+    name = text_field("Name", 40)
+    description = text_field(
+        "Description", 200, required=False, description="Shown on the membership page."
+    )
+    modules = SelectMultipleField(
+        "Modules",
+        choices=[(module.value, module.title()) for module in Module],
+        description="Removing a module hides its data from members and deletes none of it.",
+    )
+
+
+async def _render_plan_form(page: BackOfficePage, form: PlanForm, plan_id: UUID | None) -> Response:
+    return await page.render_form(
+        form,
+        title="Edit plan" if plan_id else "New plan",
+        back_path=LIST_PATH,
+        delete_path=plan_id and f"{LIST_PATH}/{plan_id}/delete",
+    )
+
+
+async def _save_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID | None) -> Response:
+    plan = await get_record(session, Plan, plan_id) if plan_id else None
+    form = await PlanForm.read_request(page.request)
+    if form.validate():
+        async with show_refusal(session, form):
+            await administration.save_plan(
+                session, plan, actor_id=page.administrator.id, **form.data
+            )
+            return redirect_with_notice(LIST_PATH)
+    return await _render_plan_form(page, form, plan_id)
+
+
+@router.get("")
+async def show_plans(page: BackOfficePage) -> Response:
+    return await page.render(
+        "plans.html",
+        plans=await list_plans(page.session),
+        member_counts=await administration.count_plan_members(page.session),
+    )
+
+
+@router.get("/new")
+async def show_new_plan(page: BackOfficePage) -> Response:
+    return await _render_plan_form(page, PlanForm(), None)
+
+
+@router.post("/new")
+async def create_plan(page: BackOfficePage, session: WriteSession) -> Response:
+    return await _save_plan(page, session, None)
+
+
+@router.get("/{plan_id}")
+async def show_plan(page: BackOfficePage, plan_id: UUID) -> Response:
+    form = PlanForm(obj=await get_record(page.session, Plan, plan_id))
+    return await _render_plan_form(page, form, plan_id)
+
+
+@router.post("/{plan_id}")
+async def update_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID) -> Response:
+    return await _save_plan(page, session, plan_id)
+
+
+@router.get("/{plan_id}/delete")
+async def confirm_plan_deletion(page: BackOfficePage, plan_id: UUID) -> Response:
+    plan = await get_record(page.session, Plan, plan_id)
+    try:
+        await administration.check_plan_unused(page.session, plan)
+    except RuleError as error:
+        return await page.render(
+            "confirm.html", title="This plan is in use", message=error.message, back_path=LIST_PATH
+        )
+    return await page.render_confirmation(
+        title=f"Delete {plan.name}?",
+        message="No member is on this plan. It disappears from the membership page.",
+        action_label="Delete plan",
+        back_path=f"{LIST_PATH}/{plan_id}",
+    )
+
+
+@router.post("/{plan_id}/delete")
+async def delete_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID) -> Response:
+    plan = await get_record(session, Plan, plan_id)
+    await administration.delete_plan(session, plan, actor_id=page.administrator.id)
+    return redirect_with_notice(LIST_PATH, "deleted")

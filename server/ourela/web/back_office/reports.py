@@ -1,0 +1,45 @@
+from typing import Literal
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from ourela.core.database import WriteSession
+from ourela.core.pagination import Cursor
+from ourela.moderation import reports
+from ourela.moderation.schemas import MuteDuration, ReportResolution
+from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+
+router = APIRouter(prefix="/reports")
+
+LIST_PATH = "/admin/reports"
+
+
+@router.get("")
+async def show_reports(page: BackOfficePage, cursor: Cursor = None) -> Response:
+    rows = await reports.list_reports(
+        page.session, page.administrator, cursor=cursor, limit=PAGE_SIZE
+    )
+    return await page.render("reports.html", reports=rows)
+
+
+@router.get("/{report_id}/remove")
+async def confirm_removal(page: BackOfficePage, report_id: UUID) -> Response:
+    return await page.render_confirmation(
+        title="Remove this message?",
+        message="Everyone sees “Message removed” in its place. Its text and file are deleted.",
+        action_label="Remove message",
+        back_path=LIST_PATH,
+    )
+
+
+@router.post("/{report_id}/{action}")
+async def resolve_report(
+    page: BackOfficePage,
+    session: WriteSession,
+    report_id: UUID,
+    action: Literal["remove", "mute", "dismiss"],
+    duration: MuteDuration = MuteDuration.DAY,
+) -> Response:
+    resolution = ReportResolution(action=action, duration=duration)
+    await reports.resolve_report(session, page.administrator, report_id, resolution)
+    return redirect_with_notice(LIST_PATH, "resolved")

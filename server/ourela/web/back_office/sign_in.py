@@ -1,0 +1,51 @@
+from datetime import timedelta
+
+from fastapi import APIRouter, Request, Response
+
+from ourela.auth import service
+from ourela.auth.dependencies import SESSION_COOKIE, ClientAddress, WebCaller
+from ourela.core.database import ReadSession, WriteSession
+from ourela.web.account.credentials_form import CredentialsForm
+from ourela.web.back_office.forms import show_refusal
+from ourela.web.back_office.page import check_administrator
+from ourela.web.cookies import set_session_cookie
+from ourela.web.rendering import redirect_to, render_page
+
+router = APIRouter()
+
+TEMPLATE = "back_office/sign_in.html"
+SESSION_LIFETIME = timedelta(hours=12)
+
+
+@router.get("/sign-in")
+async def show_sign_in_form() -> Response:
+    return render_page(TEMPLATE, form=CredentialsForm())
+
+
+@router.post("/sign-in")
+async def sign_in_administrator(
+    request: Request,
+    autocommit_session: ReadSession,
+    session: WriteSession,
+    client_address: ClientAddress,
+) -> Response:
+    form = await CredentialsForm.read_request(request)
+    if form.validate():
+        async with show_refusal(session, form):
+            member = await service.verify_credentials(
+                autocommit_session, **form.data, client_address=client_address
+            )
+            check_administrator(member.role)
+            login_session = await service.start_session(session, member, lifetime=SESSION_LIFETIME)
+            response = redirect_to("/admin")
+            set_session_cookie(response, login_session.id)
+            return response
+    return render_page(TEMPLATE, form=form, status_code=422)
+
+
+@router.post("/sign-out")
+async def sign_out_administrator(session: WriteSession, caller: WebCaller) -> Response:
+    await service.end_session(session, caller)
+    response = redirect_to("/admin/sign-in")
+    response.delete_cookie(SESSION_COOKIE)
+    return response

@@ -1,0 +1,22 @@
+{% extends "back_office/layout.html" %}
+{% from "back_office/macros.html" import avatar, empty_list, page_links, row, search_form %}
+{% block title %}Deletions{% endblock %}
+{% block content %}
+{{ search_form(page, "Search by member") }}
+{% if requests["items"] %}
+<div class="rows">
+  {% for request in requests["items"] %}
+  {% if request.status == "pending" %}
+  {% call row(request.display_name, "@" ~ request.username ~ " · erased after " ~ page.format_time(request.created_at + erasure_delay), avatar(request.display_name)) %}
+  <form method="post" action="/admin/deletions/{{ request.id }}/cancel"><button class="button compact secondary">Cancel deletion</button></form>
+  {% endcall %}
+  {% else %}
+  {% call row(request.display_name, "Requested " ~ page.format_time(request.created_at), avatar(request.display_name)) %}<span class="badge">Erased</span>{% endcall %}
+  {% endif %}
+  {% endfor %}
+</div>
+{% else %}
+{{ empty_list(page, "trash", "No deletion requests", "A member’s data is erased 7 days after they ask. Until then you can cancel it here.") }}
+{% endif %}
+{{ page_links(page, requests) }}
+{% endblock %}

@@ -1,0 +1,33 @@
+{% extends "back_office/layout.html" %}
+{% from "macros.html" import checkbox, field, form_errors %}
+{% block title %}{{ title }}{% endblock %}
+{% block content %}
+{% block before_form %}{% endblock %}
+{% set has_file = form | selectattr("type", "eq", "FileField") | list %}
+<form method="post" class="card stack office-form"{% if has_file %} enctype="multipart/form-data"{% endif %}>
+  {{ form_errors(form) }}
+  {% if image_url | default(none) %}<img class="form-image" src="{{ image_url }}/thumbnail" alt="The current image">{% endif %}
+  {% for form_field in form %}
+  {% if form_field.type == "SelectMultipleField" %}
+  <fieldset class="field">
+    <legend>{{ form_field.label.text }}</legend>
+    <div class="checkbox-grid">
+      {% for value, label in form_field.choices %}
+      <label class="checkbox"><input type="checkbox" name="{{ form_field.name }}" value="{{ value }}"{% if value in (form_field.data or []) %} checked{% endif %}>{{ label }}</label>
+      {% endfor %}
+    </div>
+    <p class="small secondary">{{ form_field.errors | join(" ") or form_field.description }}</p>
+  </fieldset>
+  {% elif form_field.type == "BooleanField" %}
+  {{ checkbox(form_field) }}
+  {% else %}
+  {{ field(form_field) }}
+  {% endif %}
+  {% endfor %}
+  <div class="button-row">
+    <button class="button">{{ submit_label | default("Save") }}</button>
+    {% if delete_path | default(none) %}<a class="button danger" href="{{ delete_path }}">Delete</a>{% endif %}
+  </div>
+</form>
+{% block after_form %}{% endblock %}
+{% endblock %}

@@ -1,0 +1,61 @@
+import re
+from uuid import uuid4
+
+import pytest
+from fastapi.routing import iter_route_contexts
+
+from ourela.main import app
+from tests.support.back_office import create_administrator, submit_form
+from tests.support.members import PASSWORD, SAME_ORIGIN_HEADERS, create_member
+
+SESSION_PATHS = {"/admin/sign-in", "/admin/sign-out"}
+ROUTES = [
+    (method, re.sub(r"\{\w+\}", str(uuid4()), route.path))
+    for route in iter_route_contexts(app.routes)
+    if (route.path or "").startswith("/admin") and route.path not in SESSION_PATHS
+    for method in route.methods
+]
+
+
+def collect_statuses(client):
+    return {
+        client.request(
+            method, path, headers=SAME_ORIGIN_HEADERS, follow_redirects=False
+        ).status_code
+        for method, path in ROUTES
+    }
+
+
+@pytest.mark.parametrize("role", ["member", "moderator"])
+def test_every_route_refuses_a_non_administrator(client, database, role):
+    create_member(client, database, role=role).open_web_session()
+
+    assert collect_statuses(client) == {403}
+
+
+def test_every_route_redirects_a_visitor_to_sign_in(client):
+    assert collect_statuses(client) == {303}
+
+
+def test_sign_in_opens_the_overview(client, database):
+    create_member(client, database, username="alice", role="admin")
+
+    response = submit_form(client, "/admin/sign-in", username="alice", password=PASSWORD)
+
+    assert response.url.path == "/admin"
+
+
+def test_sign_in_refuses_a_moderator(client, database):
+    create_member(client, database, username="ines", role="moderator")
+
+    response = submit_form(client, "/admin/sign-in", username="ines", password=PASSWORD)
+
+    assert ("for administrators." in response.text, dict(client.cookies)) == (True, {})
+
+
+def test_sign_out_ends_the_session(client, database):
+    administrator = create_administrator(client, database)
+
+    submit_form(client, "/admin/sign-out")
+
+    assert administrator.get("/me").status_code == 401

@@ -1,0 +1,143 @@
+import re
+
+import pytest
+from sqlmodel import select
+from starlette.websockets import WebSocketDisconnect
+
+from ourela.members.models import Member
+from tests.support.back_office import create_administrator, submit_form
+from tests.support.members import create_member
+from tests.support.sockets import open_socket
+
+
+@pytest.fixture(autouse=True)
+def administrator(client, database):
+    return create_administrator(client, database)
+
+
+@pytest.fixture
+def plan_id(administrator):
+    return administrator.get("/me").json()["planId"]
+
+
+def edit_member(client, member, **changes):
+    profile = member.get("/me").json()
+    fields = {
+        "display_name": profile["displayName"],
+        "plan_id": profile["planId"],
+        "status": "active",
+        "role": profile["role"],
+    }
+    return submit_form(client, f"/admin/members/{member.id}", **fields | changes)
+
+
+def invite_list(client, plan_id, people):
+    return submit_form(client, "/admin/members/invite-list", plan_id=plan_id, people=people)
+
+
+def list_invited(database):
+    members = database.exec(select(Member).filter_by(password_hash=None).order_by(Member.username))
+    return [(member.username, member.display_name, member.email) for member in members]
+
+
+def test_invitation_shows_a_link_that_sets_the_password(client, plan_id):
+    page = submit_form(
+        client, "/admin/members/invite", username="Rita", display_name="Rita Moura", plan_id=plan_id
+    )
+
+    link = re.search(r"http://testserver/set-password\?code=[\w-]+", page.text)[0]
+
+    assert "Hello, Rita" in client.get(link).text
+
+
+def test_taken_username_is_shown_at_its_field_with_the_input_kept(client, plan_id):
+    page = submit_form(
+        client, "/admin/members/invite", username="ALICE", display_name="Alice Two", plan_id=plan_id
+    )
+
+    assert ("That username is taken." in page.text, 'value="Alice Two"' in page.text) == (
+        True,
+        True,
+    )
+
+
+@pytest.mark.parametrize(
+    "people",
+    [
+        "ana, Ana Lima, ana@atelie.example\nrita",
+        "ana\tana@atelie.example\tAna Lima\r\n\r\n@rita\t\t\r\n",
+        'Ana;"Ana Lima";ana@atelie.example\nrita;;',
+    ],
+)
+def test_pasted_list_invites_each_person(client, database, plan_id, people):
+    invite_list(client, plan_id, people)
+
+    assert list_invited(database) == [
+        ("ana", "Ana Lima", "ana@atelie.example"),
+        ("rita", "rita", None),
+    ]
+
+
+@pytest.mark.parametrize("second_line", ["ana", "x", "rita, Rita, rita@", "rita, Moura, Rita"])
+def test_pasted_list_with_a_bad_line_names_it_and_invites_nobody(
+    client, database, plan_id, second_line
+):
+    page = invite_list(client, plan_id, f"ana\n{second_line}")
+
+    assert ("Line 2:" in page.text, list_invited(database)) == (True, [])
+
+
+def test_suspension_closes_the_members_socket(client, member):
+    with open_socket(member) as socket:
+        edit_member(client, member, status="suspended")
+
+        with pytest.raises(WebSocketDisconnect) as disconnect:
+            socket.receive_json()
+
+    assert disconnect.value.code == 4403
+
+
+def test_plan_change_is_announced_on_the_socket(client, member, plan_id):
+    with open_socket(member) as socket:
+        edit_member(client, member, plan_id=plan_id)
+
+        assert socket.receive_json() == {"type": "member.updated"}
+
+
+def test_change_is_recorded_with_its_author(client, member):
+    edit_member(client, member, role="moderator")
+
+    assert "Alice changed the role of Marina Costa" in client.get("/admin/activity").text
+
+
+@pytest.mark.parametrize("change", [{"role": "member"}, {"status": "inactive"}])
+def test_last_administrator_cannot_lose_access(client, administrator, change):
+    page = edit_member(client, administrator, **change)
+
+    assert "only administrator" in page.text
+    assert administrator.get("/me").json()["role"] == "admin"
+
+
+def test_administrator_can_step_down_when_there_is_another(client, database, administrator):
+    create_member(client, database, role="admin")
+
+    edit_member(client, administrator, role="member")
+
+    assert administrator.get("/me").json()["role"] == "member"
+
+
+def test_list_is_searched_without_accents(client, database, member):
+    create_member(client, database, username="ines", display_name="Inês Faria")
+
+    page = client.get("/admin/members?q=INES+f").text
+
+    assert ("Inês Faria" in page, "Marina Costa" in page) == (True, False)
+
+
+def test_list_continues_on_the_next_page(client, database):
+    for index in range(25):
+        create_member(client, database, username=f"maker{index:02}")
+
+    next_query = re.search(r'href="(\?cursor=[^"]+)"', client.get("/admin/members").text)[1]
+
+    assert re.findall(r"@maker\d+", client.get(f"/admin/members{next_query}").text) == ["@maker24"]

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../../../ui/Icon';
+import { Picture } from '../../../ui/Picture';
+import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
+import { Text } from '../../../ui/Text';
+import { Touchable } from '../../../ui/Touchable';
+
+export function CatalogCard({ item }) {
+  const { t } = useTranslation('catalog');
+  return (
+    <Touchable
+      aria-label={item.isFavourite ? t('favouriteItem', { title: item.title }) : item.title}
+      onPress={() => router.push(`/catalog/${item.id}`)}
+      className="flex-1 overflow-hidden rounded-card bg-surface"
+    >
+      <Picture url={item.imageUrl} className="aspect-[8/7] w-full rounded-none" />
+      {item.isFavourite ? (
+        <View className="absolute right-2.5 top-2.5 rounded-full bg-surface p-2">
+          <Icon icon={Heart} size={16} color="accent-text" isFilled />
+        </View>
+      ) : null}
+      <View className="gap-0.5 px-3.5 pb-3.5 pt-2.5">
+        <Text variant="strong" numberOfLines={2}>
+          {item.title}
+        </Text>
+        <Text variant="small" numberOfLines={2}>
+          {item.description}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function CatalogSkeleton() {
+  return (
+    <Skeleton>
+      <View className="flex-row flex-wrap gap-2.5">
+        {[0, 1, 2, 3].map((index) => (
+          <View key={index} className="grow basis-[45%] gap-3 overflow-hidden rounded-card bg-surface pb-5">
+            <SkeletonBlock className="h-36 rounded-none" />
+            <SkeletonBlock className="mx-3.5 w-2/3" />
+            <SkeletonBlock className="mx-3.5 h-2.5 w-1/2" />
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}

@@ -1,0 +1,81 @@
+import { useLocalSearchParams } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { IconCircle } from '../../../ui/Icon';
+import { ImageViewer } from '../../../ui/ImageViewer';
+import { Picture } from '../../../ui/Picture';
+import { QueryView } from '../../../ui/QueryView';
+import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
+import { Text } from '../../../ui/Text';
+import { showErrorToast, showToast } from '../../../ui/Toast';
+import { Touchable } from '../../../ui/Touchable';
+import { useCatalogItem, useSetFavourite } from '../api';
+
+function ItemDetails({ item }) {
+  const { t } = useTranslation('catalog');
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const setFavourite = useSetFavourite(item.id);
+
+  function toggleFavourite() {
+    setFavourite.mutate(!item.isFavourite, {
+      onSuccess: (response, isFavourite) => showToast(t(isFavourite ? 'added' : 'removed')),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <>
+      <ScreenScroll>
+        <Touchable aria-label={t('enlarge')} onPress={() => setIsViewerOpen(true)}>
+          <Picture url={item.imageUrl} isFullSize className="aspect-square w-full rounded-card" />
+          <View className="absolute bottom-3 right-3">
+            <IconCircle icon={Maximize2} className="bg-surface" />
+          </View>
+        </Touchable>
+        <Card>
+          <Text selectable>{item.description}</Text>
+        </Card>
+      </ScreenScroll>
+      <Footer>
+        <Button
+          title={t(item.isFavourite ? 'removeFavourite' : 'addFavourite')}
+          icon={item.isFavourite ? HeartOff : Heart}
+          variant={item.isFavourite ? 'secondary' : 'primary'}
+          isWrite
+          isLoading={setFavourite.isPending}
+          className="flex-1"
+          onPress={toggleFavourite}
+        />
+      </Footer>
+      <ImageViewer visible={isViewerOpen} url={item.imageUrl} label={item.title} onClose={() => setIsViewerOpen(false)} />
+    </>
+  );
+}
+
+export function CatalogItemScreen() {
+  const { t } = useTranslation('catalog');
+  const query = useCatalogItem(useLocalSearchParams().id);
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock className="h-80" />
+      <SkeletonBlock className="h-24" />
+    </Skeleton>
+  );
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={query.data?.category} title={query.data?.title ?? t('title')} />
+      <QueryView query={query} skeleton={skeleton}>
+        {(item) => <ItemDetails item={item} />}
+      </QueryView>
+    </Screen>
+  );
+}
