@@ -50,7 +50,15 @@ test('settings with notifications denied', async ({ page }) => {
 });
 
 test('account pages', async ({ page }) => {
-  const paths = ['membership', 'rules', 'privacy', 'forgot-password', 'request-deletion', 'set-password', 'no-such-page'];
+  const paths = [
+    'membership',
+    'rules',
+    'privacy',
+    'forgot-password',
+    'request-deletion',
+    'set-password',
+    'no-such-page',
+  ];
   for (const path of paths) {
     await page.goto(`${API_URL}/${path}`);
     await capture(page, `web/${path}`, { fullPage: true });

@@ -62,13 +62,18 @@ test('a notification switch is stored', async ({ page }) => {
 test('the push token is sent after sign-in', async ({ page }) => {
   const member = await openSettings(page);
 
-  await expect.poll(async () => (await member.api.get('/me/prefs')).pushToken).toBe('fake-installation');
+  await expect
+    .poll(async () => (await member.api.get('/me/prefs')).pushToken)
+    .toBe('fake-installation');
 });
 
 test('the data export is handed to the share sheet', async ({ page }) => {
   await openSettings(page);
 
-  const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Export my data').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export my data').click(),
+  ]);
 
   expect(download.suggestedFilename()).toBe('ourela-export.zip');
 });

@@ -1,11 +1,19 @@
-const { getButton, getField, getSystemCalls, getText, submitSignIn } = require('../support/actions');
+const {
+  getButton,
+  getField,
+  getSystemCalls,
+  getText,
+  submitSignIn,
+} = require('../support/actions');
 const { createMember, openApp, updateMember } = require('../support/members');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
 const getHomeTab = (page) => page.getByRole('tab', { name: 'Home' });
 
-test('acceptance check 1: an inactive account gets the membership notice, not Home', async ({ page }) => {
+test('acceptance check 1: an inactive account gets the membership notice, not Home', async ({
+  page,
+}) => {
   const member = await createMember();
   await updateMember(member, { accountStatus: 'inactive' });
   await page.goto('/');

@@ -44,7 +44,9 @@ export async function signIn({ secureStorage }, { username, password }) {
 
 /** Remove everything of the member from this device. */
 export async function clearSession({ secureStorage, system, push }, signOutReason = null) {
-  if (!useSessionStore.getState().token) return;
+  const { token } = useSessionStore.getState();
+  // The socket can report the end of a session before the request that ended it is answered.
+  if (!token && signOutReason !== 'deletion') return;
   useSessionStore.setState({ token: null, signOutReason });
   queryClient.clear();
   useSearchStore.setState({ terms: {} });

@@ -13,7 +13,10 @@ export function useCatalog(params) {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CatalogCategories']>} */
 export function useCatalogCategories() {
-  return useQuery({ queryKey: ['catalog', 'categories'], queryFn: () => api.get('/catalog/categories') });
+  return useQuery({
+    queryKey: ['catalog', 'categories'],
+    queryFn: () => api.get('/catalog/categories'),
+  });
 }
 
 function findListedItem(itemId) {

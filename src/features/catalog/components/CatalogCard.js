@@ -40,7 +40,10 @@ export function CatalogSkeleton() {
     <Skeleton>
       <View className="flex-row flex-wrap gap-2.5">
         {[0, 1, 2, 3].map((index) => (
-          <View key={index} className="grow basis-[45%] gap-3 overflow-hidden rounded-card bg-surface pb-5">
+          <View
+            key={index}
+            className="grow basis-[45%] gap-3 overflow-hidden rounded-card bg-surface pb-5"
+          >
             <SkeletonBlock className="h-36 rounded-none" />
             <SkeletonBlock className="mx-3.5 w-2/3" />
             <SkeletonBlock className="mx-3.5 h-2.5 w-1/2" />

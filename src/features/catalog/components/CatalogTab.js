@@ -1,5 +1,66 @@
-import { View } from 'react-native';
+import BookImage from 'lucide-react-native/icons/book-image';
+import Heart from 'lucide-react-native/icons/heart';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSearch } from '../../../session/search';
+import { ChipTabs } from '../../../ui/Chip';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { SearchField } from '../../../ui/SearchField';
+import { useCatalog, useCatalogCategories } from '../api';
+import { CatalogCard, CatalogSkeleton } from './CatalogCard';
+
+const ALL = 'all';
+const FAVOURITES = 'favourites';
+// Keeps a category named "all" apart from the filter of that name.
+const CATEGORY_PREFIX = 'category:';
 
 export function CatalogTab({ header }) {
-  return <View className="gap-3 px-4">{header}</View>;
+  const { t } = useTranslation('catalog');
+  const search = useSearch('catalog');
+  const [filter, setFilter] = useState(ALL);
+  const categories = useCatalogCategories().data?.items ?? [];
+  const query = useCatalog({
+    q: search.query,
+    category: filter.startsWith(CATEGORY_PREFIX) ? filter.slice(CATEGORY_PREFIX.length) : undefined,
+    favourites: filter === FAVOURITES,
+  });
+  const emptyKey = filter === FAVOURITES ? 'noFavourites' : 'empty';
+
+  return (
+    <PagedList
+      query={query}
+      columnCount={2}
+      searchQuery={search.query}
+      renderItem={(item) => <CatalogCard item={item} />}
+      skeleton={<CatalogSkeleton />}
+      header={
+        <>
+          {header}
+          <SearchField
+            value={search.text}
+            onChangeText={search.setText}
+            placeholder={t('search')}
+          />
+          <ChipTabs
+            value={filter}
+            onChange={setFilter}
+            options={[
+              { value: ALL, label: t('all') },
+              { value: FAVOURITES, label: t('favourites') },
+              ...categories.map((name) => ({ value: CATEGORY_PREFIX + name, label: name })),
+            ]}
+          />
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={filter === FAVOURITES ? Heart : BookImage}
+          title={t(`${emptyKey}.title`)}
+          message={t(`${emptyKey}.message`)}
+        />
+      }
+    />
+  );
 }

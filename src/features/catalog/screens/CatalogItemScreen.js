@@ -56,7 +56,12 @@ function ItemDetails({ item }) {
           onPress={toggleFavourite}
         />
       </Footer>
-      <ImageViewer visible={isViewerOpen} url={item.imageUrl} label={item.title} onClose={() => setIsViewerOpen(false)} />
+      <ImageViewer
+        visible={isViewerOpen}
+        url={item.imageUrl}
+        label={item.title}
+        onClose={() => setIsViewerOpen(false)}
+      />
     </>
   );
 }
@@ -72,7 +77,11 @@ export function CatalogItemScreen() {
   );
   return (
     <Screen>
-      <ScreenHeader hasBack overline={query.data?.category} title={query.data?.title ?? t('title')} />
+      <ScreenHeader
+        hasBack
+        overline={query.data?.category}
+        title={query.data?.title ?? t('title')}
+      />
       <QueryView query={query} skeleton={skeleton}>
         {(item) => <ItemDetails item={item} />}
       </QueryView>

@@ -1,11 +1,65 @@
+import { router, useFocusEffect } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/ApiError';
+import { queryClient } from '../../../api/queryClient';
+import { useMember } from '../../../session/store';
+import { Avatar } from '../../../ui/Avatar';
 import { Logo } from '../../../ui/Brand';
+import { IconButton, LinkButton } from '../../../ui/Button';
+import { Notice } from '../../../ui/Notice';
 import { Screen, ScreenScroll } from '../../../ui/Screen';
+import { Touchable } from '../../../ui/Touchable';
+import { useHome } from '../api';
+import { FirstSteps } from '../components/FirstSteps';
+import { Greeting } from '../components/Greeting';
+import { ModuleGrid } from '../components/ModuleGrid';
+import { OrdersOverview } from '../components/OrdersOverview';
+import { isStarting } from '../firstSteps';
+
+function refetchIfStale() {
+  queryClient.refetchQueries({ queryKey: ['home'], stale: true }, { cancelRefetch: false });
+}
 
 export function HomeScreen() {
+  const { t } = useTranslation('home');
+  const member = useMember();
+  const { data: home, error, refetch } = useHome();
+  useFocusEffect(useCallback(() => refetchIfStale(), []));
+
   return (
     <Screen>
-      <ScreenScroll>
-        <Logo />
+      <View className="flex-row items-center gap-2 px-5 py-3">
+        <View className="flex-1">
+          <Logo />
+        </View>
+        <IconButton
+          icon={Bell}
+          label={t(home?.hasUnreadNotifications ? 'unreadNotifications' : 'notifications')}
+          hasDot={home?.hasUnreadNotifications}
+          onPress={() => router.push('/notifications')}
+        />
+        <Touchable aria-label={t('settings')} onPress={() => router.push('/settings')}>
+          <Avatar name={member.displayName} url={member.avatarUrl} tone="solid" />
+        </Touchable>
+      </View>
+      <ScreenScroll onRefresh={refetch}>
+        <Greeting home={home} />
+        {error ? (
+          <Notice
+            tone="danger"
+            message={getErrorMessage(error)}
+            action={
+              <LinkButton title={t('actions.retry')} className="-my-3" onPress={() => refetch()} />
+            }
+          />
+        ) : null}
+        {home && isStarting(home) ? <FirstSteps home={home} /> : null}
+        <ModuleGrid home={home} />
+        {home?.orders ? <OrdersOverview orders={home.orders} /> : null}
       </ScreenScroll>
     </Screen>
   );

@@ -1,0 +1,42 @@
+const { getButton, getText } = require('../support/actions');
+const { createMember, openApp } = require('../support/members');
+const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
+
+const CATALOG_PATH = '/community?tab=catalog';
+
+test('catalog states', async ({ page }) => {
+  await openApp(page, await createMember(), CATALOG_PATH);
+  await page.getByRole('tab', { name: 'Favourites' }).click();
+  await expect(getText(page, 'No favourites yet')).toBeVisible();
+  await capture(page, 'catalog/empty');
+
+  await page.getByRole('tab', { name: 'All' }).click();
+  await getButton(page, 'Two-tier veil').click();
+  await capture(page, 'catalog/item');
+  await getButton(page, 'Add to favourites').click();
+  await getButton(page, 'Enlarge the image').click();
+  await capture(page, 'catalog/zoom');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('searchbox').fill('bride');
+  await expect(getButton(page, 'Washed linens')).toBeHidden();
+  await capture(page, 'catalog/search');
+  await page.getByRole('searchbox').fill('velvet');
+  await expect(getText(page, 'Nothing matches')).toBeVisible();
+  await capture(page, 'catalog/no-results');
+
+  await page.goto('/catalog/00000000-0000-4000-8000-000000000000');
+  await expect(getText(page, 'This is no longer here')).toBeVisible();
+  await capture(page, 'catalog/deleted');
+
+  await stallRequests(page, '/catalog');
+  await page.goto(CATALOG_PATH);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'catalog/loading');
+
+  await failRequests(page, '/catalog');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'catalog/error');
+});
