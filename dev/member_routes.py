@@ -5,15 +5,18 @@ from secrets import token_hex
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import LOGINS
 from ourela.auth.passwords import hash_password
 from ourela.core.database import WriteSession
 from ourela.core.events import queue_reauthentication
+from ourela.core.records import acquire_lock
 from ourela.core.schemas import RequestModel
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.members.service import create_member
 from ourela.plans.models import Module, Plan
+from ourela.plans.service import list_plans
 
 router = APIRouter(prefix="/dev/members", include_in_schema=False)
 
@@ -27,16 +30,24 @@ class MemberOptions(RequestModel):
     rules_accepted_at: datetime | None = None
 
 
+async def _get_plan_id(session: AsyncSession, modules: list[str]) -> UUID:
+    """Return the plan with exactly `modules`, creating it if there is none."""
+    await acquire_lock(session, "test_plans")
+    for plan in await list_plans(session):
+        if set(plan.modules) == set(modules):
+            return plan.id
+    plan = Plan(name=" + ".join(modules).title() or "Empty", modules=modules)
+    session.add(plan)
+    return plan.id
+
+
 @router.post("")
 async def create_test_member(session: WriteSession, options: MemberOptions) -> dict[str, str]:
-    suffix = token_hex(3)
-    plan = Plan(name=f"Test {suffix}", modules=options.modules)
-    session.add(plan)
     member = await create_member(
         session,
-        username=f"member_{suffix}",
+        username=f"member_{token_hex(3)}",
         display_name=options.display_name,
-        plan_id=plan.id,
+        plan_id=await _get_plan_id(session, options.modules),
         password_hash=await hash_password(LOGINS["password"]),
     )
     member.sqlmodel_update(options.model_dump(by_alias=False, exclude={"modules"}))
@@ -50,6 +61,6 @@ async def update_test_member(
     changes = options.get_changes()
     member = await session.get_one(Member, member_id)
     if "modules" in changes:
-        (await session.get_one(Plan, member.plan_id)).modules = changes.pop("modules")
+        member.plan_id = await _get_plan_id(session, changes.pop("modules"))
     member.sqlmodel_update(changes)
     queue_reauthentication(session, [member_id])

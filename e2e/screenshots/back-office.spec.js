@@ -44,7 +44,7 @@ test('back office on a desktop', async ({ page }) => {
     ['plans', 'Studio'],
     ['catalog', 'Two-tier veil'],
   ]) {
-    await page.goto(`${API_URL}/admin/${section}`);
+    await page.goto(`${API_URL}/admin/${section}?q=${linkName}`);
     await followLink(page, linkName);
     await capture(page, `back-office/${section}-edit`, { fullPage: true });
   }

@@ -44,7 +44,7 @@ test('settings screens', async ({ page }) => {
 test('settings with notifications denied', async ({ page }) => {
   await openApp(page, await startSession('marina'));
   await page.evaluate(() => Object.assign(window.pushFake, { permission: 'denied' }).permission);
-  await getButton(page, 'Settings').click();
+  await getButton(page, /^Settings/).click();
   await expect(page.getByRole('switch', { name: 'Chat' })).toBeDisabled();
   await capture(page, 'settings/permission-denied');
 });

@@ -5,7 +5,7 @@ const { expect, test } = require('../support/test');
 async function openSettings(page) {
   const member = await createMember();
   await openApp(page, member);
-  await getButton(page, 'Settings').click();
+  await getButton(page, /^Settings/).click();
   return member;
 }
 

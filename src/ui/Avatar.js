@@ -6,7 +6,7 @@ import { mergeClasses, TONES } from './theme';
 
 const AVATAR_TONES = ['accent', 'info', 'success', 'warning'];
 
-function getInitials(name) {
+export function getInitials(name) {
   const words = name.trim().split(/\s+/);
   const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
   return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');

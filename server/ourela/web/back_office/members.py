@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from wtforms import SelectField
+from wtforms import SelectChoice, SelectField
 
 from ourela.core.columns import select_columns
 from ourela.core.database import WriteSession
@@ -28,17 +28,21 @@ class PlanChoiceForm(PageForm):
     plan_id = SelectField("Plan", coerce=lambda value: UUID(str(value)))
 
     async def load_plans(self, session: AsyncSession) -> None:
-        self.plan_id.choices = [(str(plan.id), plan.name) for plan in await list_plans(session)]
+        self.plan_id.choices = [
+            SelectChoice(str(plan.id), plan.name) for plan in await list_plans(session)
+        ]
 
 
 class MemberForm(PlanChoiceForm):
     status = SelectField(
         "Status",
-        choices=[(status.value, status.title()) for status in AccountStatus],
+        choices=[SelectChoice(status.value, status.title()) for status in AccountStatus],
         coerce=AccountStatus,
         description="An inactive or suspended member is signed out, and keeps their data.",
     )
-    role = SelectField("Role", choices=list(ROLE_NAMES.items()), coerce=Role)
+    role = SelectField(
+        "Role", choices=[SelectChoice(*pair) for pair in ROLE_NAMES.items()], coerce=Role
+    )
     display_name = text_field("Name", 80)
     email = email_field("Email")
 

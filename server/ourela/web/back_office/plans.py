@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from wtforms import SelectMultipleField
+from wtforms import SelectChoice, SelectMultipleField
 
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
@@ -25,7 +25,7 @@ class PlanForm(PageForm):
     )
     modules = SelectMultipleField(
         "Modules",
-        choices=[(module.value, module.title()) for module in Module],
+        choices=[SelectChoice(module.value, module.title()) for module in Module],
         description="Removing a module hides its data from members and deletes none of it.",
     )
 

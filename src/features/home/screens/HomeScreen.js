@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { getErrorMessage } from '../../../api/ApiError';
 import { queryClient } from '../../../api/queryClient';
 import { useMember } from '../../../session/store';
-import { Avatar } from '../../../ui/Avatar';
+import { Avatar, getInitials } from '../../../ui/Avatar';
 import { Logo } from '../../../ui/Brand';
 import { IconButton, LinkButton } from '../../../ui/Button';
 import { Notice } from '../../../ui/Notice';
@@ -42,7 +42,10 @@ export function HomeScreen() {
           hasDot={home?.hasUnreadNotifications}
           onPress={() => router.push('/notifications')}
         />
-        <Touchable aria-label={t('settings')} onPress={() => router.push('/settings')}>
+        <Touchable
+          aria-label={t('settings', { initials: getInitials(member.displayName) })}
+          onPress={() => router.push('/settings')}
+        >
           <Avatar name={member.displayName} url={member.avatarUrl} tone="solid" />
         </Touchable>
       </View>

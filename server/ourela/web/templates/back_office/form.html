@@ -12,8 +12,8 @@
   <fieldset class="field">
     <legend>{{ form_field.label.text }}</legend>
     <div class="checkbox-grid">
-      {% for value, label in form_field.choices %}
-      <label class="checkbox"><input type="checkbox" name="{{ form_field.name }}" value="{{ value }}"{% if value in (form_field.data or []) %} checked{% endif %}>{{ label }}</label>
+      {% for choice in form_field.iter_choices() %}
+      <label class="checkbox"><input type="checkbox" name="{{ form_field.name }}" value="{{ choice.value }}"{% if choice.selected %} checked{% endif %}>{{ choice.label }}</label>
       {% endfor %}
     </div>
     <p class="small secondary">{{ form_field.errors | join(" ") or form_field.description }}</p>
