@@ -63,13 +63,13 @@ class PaymentResponse(ApiModel):
 
 class OrderListItem(SaleListItem):
     first_item_qty: DecimalText
-    quote_id: UUID | None
     status: OrderStatus
     due_date: date
     paid: MoneyText
 
 
 class OrderResponse(OrderListItem, SaleDetails):
+    quote_id: UUID | None
     quote_number: int | None
     deposit: MoneyText | None
     balance: MoneyText

@@ -20,7 +20,10 @@ function openDraft(responses) {
 }
 
 test('hands the document to the share sheet under the quote’s number', async () => {
-  const { adapters } = await openDraft({ 'GET /quotes/quote-1/document': '<html>' });
+  const { adapters } = await openDraft({
+    'PATCH /quotes/quote-1': DRAFT,
+    'GET /quotes/quote-1/document': '<html>',
+  });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
 
