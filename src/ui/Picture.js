@@ -44,7 +44,7 @@ export function Picture({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon icon={icon} color="secondary" />
+        <Icon icon={icon} size={size > 80 ? 32 : 20} color="secondary" />
       )}
     </View>
   );

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
@@ -51,16 +52,29 @@ function Tab({ icon, title, label, isActive, isLocked, hasDot, onPress }) {
 
 export function TabBar({ tabs }) {
   const bottom = useTabBarOffset();
-  const { scrim } = useColors();
+  const { background, scrim } = useColors();
   return (
-    <View
-      role="tablist"
-      className="absolute left-4 right-4 flex-row items-center rounded-full bg-raised px-1.5"
-      style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: `0 10px 24px -12px ${scrim}` }}
-    >
-      {tabs.map(({ name, ...tab }) => (
-        <Tab key={name} {...tab} />
-      ))}
-    </View>
+    <>
+      {/* Content fades out behind the bar instead of showing beneath it. */}
+      <View
+        className="pointer-events-none absolute bottom-0 left-0 right-0"
+        style={{ height: bottom + TAB_BAR_HEIGHT }}
+      >
+        <LinearGradient
+          colors={[`${background}00`, background]}
+          locations={[0, 0.65]}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View
+        role="tablist"
+        className="absolute left-4 right-4 flex-row items-center rounded-full bg-raised px-1.5"
+        style={{ bottom, height: TAB_BAR_HEIGHT, boxShadow: `0 10px 24px -12px ${scrim}` }}
+      >
+        {tabs.map(({ name, ...tab }) => (
+          <Tab key={name} {...tab} />
+        ))}
+      </View>
+    </>
   );
 }

@@ -1,0 +1,42 @@
+import { render } from '@testing-library/react-native';
+import { WebView } from 'react-native-webview';
+
+import { DeviceWebView } from './DeviceWebView';
+
+jest.mock('react-native-webview', () => ({ WebView: jest.fn(() => null) }));
+
+function renderWebView() {
+  const handlers = { onError: jest.fn(), onMessage: jest.fn(), onExternalUrl: jest.fn() };
+  render(<DeviceWebView url="https://api.test/rules" {...handlers} />);
+  return { handlers, props: WebView.mock.lastCall[0] };
+}
+
+test.each([
+  ['https://api.test/lessons/1', true],
+  ['https://api.test.other.example/', false],
+  ['https://api.test@other.example/', false],
+  ['mailto:hello@makers.example', false],
+])('loading %s in place is %s', (url, expected) => {
+  const { props } = renderWebView();
+
+  expect(props.onShouldStartLoadWithRequest({ url })).toBe(expected);
+});
+
+test('a message from another origin is ignored', () => {
+  const { handlers, props } = renderWebView();
+
+  props.onMessage({ nativeEvent: { url: 'https://other.example/', data: 'complete' } });
+
+  expect(handlers.onMessage).not.toHaveBeenCalled();
+});
+
+test.each([
+  [404, 0],
+  [502, 1],
+])('HTTP status %i reports %i errors', (statusCode, expectedCount) => {
+  const { handlers, props } = renderWebView();
+
+  props.onHttpError({ nativeEvent: { statusCode } });
+
+  expect(handlers.onError).toHaveBeenCalledTimes(expectedCount);
+});

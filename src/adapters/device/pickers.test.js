@@ -1,0 +1,57 @@
+import * as DocumentPicker from 'expo-document-picker';
+import * as ImagePicker from 'expo-image-picker';
+
+import { checkFile } from '../../api/uploads';
+import { PermissionDeniedError } from '../errors';
+import { pickers } from './pickers';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn(() => ({ name: 'copy.jpg', size: 30 * 1024 * 1024, type: 'image/jpeg' })),
+}));
+
+test('a 30 MB file whose size the picker omits is refused before upload', async () => {
+  DocumentPicker.getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///a', name: 'scan.pdf' }],
+  });
+
+  const file = await pickers.pickDocument();
+
+  expect(() => checkFile(file)).toThrow('25 MB');
+});
+
+test('a photo without a name or type gets them from its file', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///a' }] });
+
+  expect(await pickers.pickPhoto('library')).toMatchObject({
+    name: 'copy.jpg',
+    mime: 'image/jpeg',
+  });
+});
+
+test('the library is asked for a compatible format instead of HEIC', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true });
+
+  await pickers.pickPhoto('library');
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+});
+
+test('a cancelled picker gives null', async () => {
+  DocumentPicker.getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await pickers.pickDocument()).toBeNull();
+});
+
+test('a denied camera permission is reported', async () => {
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await expect(pickers.pickPhoto('camera')).rejects.toBeInstanceOf(PermissionDeniedError);
+});

@@ -1,0 +1,25 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../testing/renderApp';
+
+/** An answer that Home cannot render. */
+function renderCrash() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  return renderApp('/', { responses: { 'GET /home': { orders: { upNext: null } } } });
+}
+
+test('a rendering error is reported', async () => {
+  const { adapters } = await renderCrash();
+
+  await screen.findByText('Something came undone');
+
+  expect(adapters.crashReporter.recordError).toHaveBeenCalledWith(expect.any(TypeError));
+});
+
+test('the crash screen offers a restart', async () => {
+  const { adapters } = await renderCrash();
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Restart Ourela' }));
+
+  expect(adapters.system.restartApp).toHaveBeenCalled();
+});

@@ -1,0 +1,16 @@
+import { addCalendarDays, getToday, parseCalendarDate, toCalendarDate } from './dates';
+
+test.each([
+  ['America/Sao_Paulo', '2027-03-10'],
+  ['Pacific/Auckland', '2027-03-11'],
+])('today in %s is %s at 02:59 UTC on 11 March', (timeZone, expected) => {
+  expect(getToday(timeZone, new Date('2027-03-11T02:59:00Z'))).toBe(expected);
+});
+
+test('a calendar date survives a round trip through Date', () => {
+  expect(toCalendarDate(parseCalendarDate('2027-03-10'))).toBe('2027-03-10');
+});
+
+test('adding days crosses the end of a month', () => {
+  expect(addCalendarDays('2027-02-20', 14)).toBe('2027-03-06');
+});
