@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { findDecimalError, MONEY_LIMITS, PERCENTAGE_LIMITS } from '../../../lib/formRules';
 import { FieldError } from '../../../ui/Field';
 import { NumberCell } from '../../../ui/NumberCell';
-import { Row } from '../../../ui/Row';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Text } from '../../../ui/Text';
 import { calculateSaleTotals } from '../saleForm';
 
 /** The row that edits `discount`, as an amount or a percentage. */
@@ -34,36 +34,33 @@ export function DiscountField({ control, currency }) {
 
   return (
     <View>
-      <Row
-        title={t('discount.label')}
-        className="gap-2"
-        trailing={
-          <>
-            <SegmentedControl
-              label={t('discount.unit')}
-              options={[
-                { value: 'amount', label: currency.symbol },
-                { value: 'percent', label: '%' },
-              ]}
-              value={unit.value}
-              onChange={unit.onChange}
-              className="w-[88px] p-0.5"
-            />
-            <NumberCell
-              ref={ref}
-              label={t('discount.label')}
-              prefix={isPercent ? undefined : currency.symbol}
-              suffix={isPercent ? '%' : undefined}
-              placeholder="0"
-              value={value}
-              error={error}
-              className="max-w-[38%]"
-              onChangeText={onChange}
-              onBlur={onBlur}
-            />
-          </>
-        }
-      />
+      <View className="min-h-[52px] flex-row flex-wrap items-center gap-2 px-4 py-2">
+        <Text variant="strong">{t('discount.label')}</Text>
+        <View className="ml-auto max-w-full flex-row items-center gap-2">
+          <SegmentedControl
+            label={t('discount.unit')}
+            options={[
+              { value: 'amount', label: currency.symbol },
+              { value: 'percent', label: '%' },
+            ]}
+            value={unit.value}
+            onChange={unit.onChange}
+            className="w-[88px] p-0.5"
+          />
+          <NumberCell
+            ref={ref}
+            label={t('discount.label')}
+            prefix={isPercent ? undefined : currency.symbol}
+            suffix={isPercent ? '%' : undefined}
+            placeholder="0"
+            value={value}
+            error={error}
+            className="shrink"
+            onChangeText={onChange}
+            onBlur={onBlur}
+          />
+        </View>
+      </View>
       <FieldError message={error?.message} className="px-4 pb-3" />
     </View>
   );
