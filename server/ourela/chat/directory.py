@@ -30,7 +30,7 @@ _MEMBERS_PAGE = PageQuery(
     _MEMBERS.add_columns(col(Member.search_text)).where(
         IS_COMMUNITY_MEMBER,
         col(Member.id) != READER_ID,
-        col(Member.search_text).like(bindparam("pattern")),
+        (" " + col(Member.search_text)).like(bindparam("pattern")),
     ),
     [Member.search_text, Member.id],
 )
@@ -49,7 +49,8 @@ _BLOCKED_MEMBERS = (
 async def search_members(
     session: AsyncSession, *, member_id: UUID, query: str, cursor: str | None, limit: int
 ) -> Row:
-    pattern = build_search_pattern(query.strip().removeprefix("@"))
+    """List the members with a name or username that starts with `query`."""
+    pattern = "% " + build_search_pattern(query.strip().removeprefix("@")).removeprefix("%")
     return await _MEMBERS_PAGE.fetch_page(
         session, cursor=cursor, limit=limit, member_id=member_id, pattern=pattern
     )

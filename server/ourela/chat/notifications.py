@@ -15,7 +15,7 @@ from ourela.core.database import fetch_rows
 from ourela.core.events import queue_frame
 from ourela.moderation.models import Block
 from ourela.notifications.models import Category, Notification, NotificationPreferences
-from ourela.notifications.schemas import NotificationNewFrame, NotificationResponse
+from ourela.notifications.schemas import LiveNotification, NotificationNewFrame
 from ourela.notifications.service import notify_members, truncate_body
 from ourela.plans.models import Module
 
@@ -88,7 +88,7 @@ async def notify_of_message(
         recipient_ids = channel.participant_ids - excluded_ids
         await notify(recipient_ids, category=Category.CHAT, title=sender_name)
         return
-    live_notification = NotificationResponse(
+    live_notification = LiveNotification(
         id=message.id,
         category=Category.CHAT,
         title=f"{sender_name}{location}",
@@ -96,6 +96,7 @@ async def notify_of_message(
         path=path,
         created_at=message.created_at,
         read_at=None,
+        is_live_only=True,
     )
     queue_frame(
         session,

@@ -2,23 +2,32 @@
 
 from uuid import UUID
 
-from sqlmodel import col
+from sqlalchemy import bindparam
+from sqlmodel import col, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
 from ourela.auth.caller import Caller
 from ourela.chat.json_columns import build_member_json
+from ourela.core.clock import get_now
 from ourela.core.columns import select_columns
 from ourela.core.database import Row
 from ourela.core.pagination import PageQuery
+from ourela.moderation.models import Mute
 from ourela.moderation.schemas import ModerationAction
 
+_IS_MUTE_ACTIVE = exists().where(
+    col(AuditEntry.action) == ModerationAction.MEMBER_MUTED.value,
+    col(Mute.member_id) == AuditEntry.subject_member_id,
+    col(Mute.muted_until) > bindparam("now"),
+)
 _ENTRIES_PAGE = PageQuery(
     select_columns(
         AuditEntry.id,
         AuditEntry.action,
         AuditEntry.detail,
         AuditEntry.created_at,
+        _IS_MUTE_ACTIVE.label("is_mute_active"),
         build_member_json(AuditEntry.actor_id).label("moderator"),
         build_member_json(AuditEntry.subject_member_id).label("subject"),
     ).where(col(AuditEntry.action).in_([action.value for action in ModerationAction])),
@@ -42,4 +51,4 @@ def record_action(
 
 
 async def list_actions(session: AsyncSession, *, cursor: str | None, limit: int) -> Row:
-    return await _ENTRIES_PAGE.fetch_page(session, cursor=cursor, limit=limit)
+    return await _ENTRIES_PAGE.fetch_page(session, cursor=cursor, limit=limit, now=get_now())

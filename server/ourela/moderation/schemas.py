@@ -73,6 +73,7 @@ class ModerationEntry(ApiModel):
     detail: str
     moderator: MemberSummary
     subject: MemberSummary
+    is_mute_active: bool = Field(description="True for a mute of a member who is still muted.")
     created_at: datetime
 
 

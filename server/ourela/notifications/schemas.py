@@ -34,6 +34,12 @@ class NotificationResponse(ApiModel):
     read_at: datetime | None
 
 
+class LiveNotification(NotificationResponse):
+    """Shown on the device, and never stored."""
+
+    is_live_only: Literal[True]
+
+
 class NotificationNewFrame(SocketFrame):
     type: Literal["notification.new"] = "notification.new"
-    notification: NotificationResponse
+    notification: LiveNotification | NotificationResponse

@@ -50,6 +50,10 @@ def test_member_search_ignores_accents(bia, namesakes):
     assert [member["username"] for member in members] == ["joão"]
 
 
+def test_member_search_matches_the_start_of_a_name(bia, namesakes):
+    assert bia.get("/members", params={"q": "na"}).json()["items"] == []
+
+
 def test_mention_sends_one_notification_that_opens_the_message(ana, bia, channel_id):
     with record_frames(bia) as recording:
         message = send_message(ana, channel_id, "@bia hi", mentions=[str(bia.id)])

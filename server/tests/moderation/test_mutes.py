@@ -52,6 +52,16 @@ def test_mute_is_shown_on_the_card_to_moderators_only(ana, bia, moderator):
     assert bia.get(f"/members/{ana.id}").json()["mutedUntil"] is None
 
 
+def test_log_marks_a_mute_while_it_is_in_force(ana, bia, moderator):
+    mute(moderator, ana)
+    mute(moderator, bia)
+    moderator.delete(f"/mutes/{ana.id}")
+
+    entries = moderator.get("/moderation-actions").json()["items"]
+
+    assert [entry["subject"]["id"] for entry in entries if entry["isMuteActive"]] == [str(bia.id)]
+
+
 def test_only_an_administrator_mutes_a_moderator(client, database, moderator):
     colleague = create_chat_member(client, database, "rita", role="moderator")
     administrator = create_chat_member(client, database, "alice", role="admin")

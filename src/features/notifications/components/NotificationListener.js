@@ -32,7 +32,7 @@ export function NotificationListener() {
       await markNotificationRead(notification.id);
       return;
     }
-    invalidateNotifications();
+    if (!notification.isLiveOnly) invalidateNotifications();
     if ((await push.getPermission()) === 'granted') await push.show(notification);
   });
 
