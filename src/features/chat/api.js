@@ -1,3 +1,120 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { api } from '../../api/client';
+import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { usePagedQuery } from '../../api/usePagedQuery';
+import { storeMember } from '../../session/lifecycle';
+import { useHasModule } from '../../session/store';
+import { CHANNEL_LIST_KEY, updateChannel } from './sync/channelList';
+import { findTimeline } from './sync/timelines';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const CHANNEL_LIST_OPTIONS = { queryKey: CHANNEL_LIST_KEY, queryFn: () => api.get('/channels') };
+
+const buildDetailKey = (channelId) => ['channels', 'detail', channelId];
+
+function countUnreadChats({ items }) {
+  return items.filter((channel) => channel.unread > 0).length;
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<{items: Schemas['ChannelResponse'][]}>} */
+export function useChannels() {
+  return useQuery(CHANNEL_LIST_OPTIONS);
+}
+
+/** @returns {number} The chats with unread messages; 0 without Community. */
 export function useUnreadChatCount() {
-  return 0;
+  const enabled = useHasModule('community');
+  const { data } = useQuery({ ...CHANNEL_LIST_OPTIONS, select: countUnreadChats, enabled });
+  return enabled ? (data ?? 0) : 0;
+}
+
+/**
+ * A channel's details, overlaid with its live entry of the list, which is enough to open a room.
+ * @returns {{query: object, channel: Schemas['ChannelDetail'] | undefined}}
+ */
+export function useChannel(channelId) {
+  const query = useQuery({
+    queryKey: buildDetailKey(channelId),
+    queryFn: () => api.get(`/channels/${channelId}`),
+  });
+  const { data: listed } = useQuery({
+    ...CHANNEL_LIST_OPTIONS,
+    refetchOnMount: false,
+    select: ({ items }) => items.find(({ id }) => id === channelId),
+  });
+  const isAvailable = (query.data || listed) && query.error?.code !== 'not_found';
+  return { query, channel: isAvailable ? { ...query.data, ...listed } : undefined };
+}
+
+/** @param {{q?: string, has?: 'file' | 'photo' | 'document', channelId?: string}} params */
+export function useMessageSearch(params) {
+  const enabled = Boolean(params.q || params.has);
+  return usePagedQuery({ queryKey: ['messages', 'search'], path: '/messages', params, enabled });
+}
+
+export function useSavedMessages() {
+  return usePagedQuery({ queryKey: ['messages', 'saved'], path: '/saved-messages' });
+}
+
+export function useMemberSearch(params, options) {
+  return usePagedQuery({ queryKey: ['members', 'search'], path: '/members', params, ...options });
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberCard']>} */
+export function useMemberCard(memberId) {
+  return useQuery({
+    queryKey: ['members', 'card', memberId],
+    queryFn: () => api.get(`/members/${memberId}`),
+  });
+}
+
+/** @returns {Promise<Schemas['MessageResponse']>} */
+export function fetchMessage(messageId) {
+  return api.get(`/messages/${messageId}`);
+}
+
+/** @returns {Promise<Schemas['ChannelDetail']>} */
+export async function createDirectChat(memberId) {
+  const channel = await api.post('/channels/direct', { memberId });
+  queryClient.setQueryData(buildDetailKey(channel.id), channel);
+  return channel;
+}
+
+export async function setChannelSilenced(channelId, silenced) {
+  const channel = await api.patch(`/channels/${channelId}`, { silenced });
+  queryClient.setQueryData(buildDetailKey(channelId), channel);
+  await updateChannel(channelId, (listed) => ({ ...listed, silenced }));
+}
+
+function storeMessage(message) {
+  findTimeline(message.channelId)?.receive(message);
+}
+
+export function useEditMessage() {
+  return useMutation({
+    mutationFn: ({ id, text }) => api.patch(`/messages/${id}`, { text }),
+    onSuccess: storeMessage,
+  });
+}
+
+export async function removeMessage(messageId) {
+  storeMessage(await api.delete(`/messages/${messageId}`));
+  invalidateQueries('messages', 'reports');
+}
+
+/** @param {Schemas['Reaction'] | null} reaction */
+export async function setReaction(messageId, reaction) {
+  storeMessage(await api.put(`/messages/${messageId}/reaction`, { reaction }));
+}
+
+export async function setMessageSaved({ id, channelId }, isSaved) {
+  await api.request({ method: isSaved ? 'put' : 'delete', url: `/saved-messages/${id}` });
+  invalidateQueries('messages');
+  await queryClient.invalidateQueries({ queryKey: buildDetailKey(channelId) });
+}
+
+export function useAcceptRules() {
+  return useMutation({ mutationFn: () => api.post('/me/accept-rules'), onSuccess: storeMember });
 }

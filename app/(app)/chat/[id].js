@@ -1,0 +1,1 @@
+export { RoomScreen as default } from '../../../src/features/chat/screens/RoomScreen';

@@ -1,0 +1,1 @@
+export { NewChatScreen as default } from '../../../src/features/chat/screens/NewChatScreen';

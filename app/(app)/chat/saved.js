@@ -1,0 +1,1 @@
+export { SavedMessagesScreen as default } from '../../../src/features/chat/screens/SavedMessagesScreen';

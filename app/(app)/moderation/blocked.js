@@ -1,0 +1,1 @@
+export { BlockedMembersScreen as default } from '../../../src/features/moderation/screens/BlockedMembersScreen';

@@ -1,0 +1,1 @@
+export { ModerationScreen as default } from '../../../src/features/moderation/screens/ModerationScreen';

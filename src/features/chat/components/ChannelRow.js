@@ -1,0 +1,67 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatRecentTime } from '../../../lib/dates';
+import { useMember } from '../../../session/store';
+import { Badge } from '../../../ui/Badge';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { describePreview, formatUnreadCount } from '../formatting';
+import { openChannel } from '../navigation';
+import { useDraft } from '../sync/drafts';
+import { useOutboxStore } from '../sync/outbox';
+import { ChannelPicture } from './ChannelPicture';
+
+export function ChannelRow({ channel }) {
+  const { t } = useTranslation('chat');
+  const memberId = useMember().id;
+  const { id, name, unread, hasMention, silenced, lastMessage } = channel;
+  const draft = useDraft(id).trim();
+  const hasUnsent = useOutboxStore(({ entries }) =>
+    entries.some(({ channelId, status }) => channelId === id && status === 'failed'),
+  );
+  const notice = hasUnsent ? t('list.unsent') : draft && t('list.draft', { text: draft });
+  const preview = notice || describePreview(channel, memberId);
+  const time = lastMessage && formatRecentTime(lastMessage.createdAt);
+  const unreadCount = formatUnreadCount(unread);
+  const labelParts = [
+    name,
+    preview,
+    time,
+    unread > 0 && t('list.unread', { unreadCount }),
+    hasMention && t('list.mentioned'),
+    silenced && t('list.silenced'),
+  ];
+
+  return (
+    <Row
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      leading={<ChannelPicture channel={channel} size={46} />}
+      title={name}
+      titleAccessory={silenced ? <Icon icon={BellOff} size={14} color="secondary" /> : null}
+      trailing={
+        <View className="min-h-[42px] items-end gap-1">
+          <Text variant="caption">{time}</Text>
+          {unread > 0 ? (
+            <Badge
+              tone={silenced && !hasMention ? 'neutral' : 'solid'}
+              label={hasMention ? `@ ${unreadCount}` : unreadCount}
+            />
+          ) : null}
+        </View>
+      }
+      className="py-3"
+      onPress={() => openChannel(id)}
+    >
+      <Text
+        variant="small"
+        numberOfLines={1}
+        className={notice && (hasUnsent ? 'text-danger' : 'text-accent-text')}
+      >
+        {preview}
+      </Text>
+    </Row>
+  );
+}

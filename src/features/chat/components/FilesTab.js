@@ -1,0 +1,98 @@
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDate, formatRecentTime } from '../../../lib/dates';
+import { useSearch } from '../../../session/search';
+import {
+  AttachmentThumbnail,
+  describeFile,
+  isPhoto,
+  useAttachmentViewer,
+} from '../../../ui/Attachment';
+import { IconButton } from '../../../ui/Button';
+import { ChipTabs } from '../../../ui/Chip';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { Row } from '../../../ui/Row';
+import { SearchField } from '../../../ui/SearchField';
+import { Text } from '../../../ui/Text';
+import { useMessageSearch } from '../api';
+import { getFirstName } from '../formatting';
+import { openMessage } from '../navigation';
+
+const FILTERS = ['file', 'photo', 'document'];
+
+function FileRow({ result: { message, channelName }, isLoading, onOpen }) {
+  const { t } = useTranslation('chat');
+  const { attachment, sender } = message;
+  const title = (isPhoto(attachment) && message.text) || attachment.name;
+  return (
+    <View className="flex-row items-center pr-3">
+      <Row
+        leading={<AttachmentThumbnail attachment={attachment} size={52} isLoading={isLoading} />}
+        title={title}
+        subtitle={t('files.origin', { name: getFirstName(sender.displayName), channelName })}
+        className="flex-1 pr-2"
+        onPress={() => onOpen(attachment)}
+      >
+        <Text variant="caption" numberOfLines={1}>
+          {describeFile(attachment)} · {formatRecentTime(message.createdAt)}
+        </Text>
+      </Row>
+      <IconButton
+        icon={MessageCircle}
+        label={t('files.showInChat', { title })}
+        className="bg-background"
+        onPress={() => openMessage(message)}
+      />
+    </View>
+  );
+}
+
+export function FilesTab({ header }) {
+  const { t } = useTranslation('chat');
+  const search = useSearch('files');
+  const [filter, setFilter] = useState('file');
+  const query = useMessageSearch({ q: search.query, has: filter });
+  const { openAttachment, viewer, downloadingId } = useAttachmentViewer();
+  const options = FILTERS.map((value) => ({ value, label: t(`files.filters.${value}`) }));
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        searchQuery={search.query}
+        getSection={({ message }) => ({ title: formatDate(message.createdAt, 'MMMM yyyy') })}
+        renderItem={(result) => (
+          <FileRow
+            result={result}
+            isLoading={downloadingId === result.message.attachment.id}
+            onOpen={openAttachment}
+          />
+        )}
+        header={
+          <>
+            {header}
+            <SearchField
+              value={search.text}
+              onChangeText={search.setText}
+              placeholder={t('files.search')}
+            />
+            <ChipTabs options={options} value={filter} onChange={setFilter} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={FolderOpen}
+            title={t(`files.emptyTitle.${filter}`)}
+            message={t('files.emptyMessage')}
+          />
+        }
+      />
+      {viewer}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOnline } from '../../../../api/useIsOnline';
+import { IconButton } from '../../../../ui/Button';
+import { FieldError } from '../../../../ui/Field';
+import { Input } from '../../../../ui/Input';
+import { Text } from '../../../../ui/Text';
+import { completeMention, findCaretIndex, findPartialMention } from '../../messageText';
+import { MentionSuggestions } from './MentionSuggestions';
+
+const MAX_MESSAGE_LENGTH = 4000;
+const TEXT_CLASSES = 'px-4 py-[11px] font-medium text-input leading-[22px]';
+
+/**
+ * The growing text field with mention suggestions, between `leading` and the submit button.
+ * It takes the focus whenever `focusKey` changes to a value.
+ */
+export function MessageInput({
+  channel,
+  text,
+  placeholder,
+  error,
+  focusKey,
+  leading,
+  submit,
+  onChangeText,
+  onMention,
+}) {
+  const { t } = useTranslation('chat');
+  const isOnline = useIsOnline();
+  const inputRef = useRef(null);
+  const [caretIndex, setCaretIndex] = useState(0);
+  const mention = channel.type === 'group' ? findPartialMention(text, caretIndex) : null;
+  const excessLength = [...text.trim()].length - MAX_MESSAGE_LENGTH;
+
+  useEffect(() => {
+    if (focusKey) inputRef.current.focus();
+  }, [focusKey]);
+
+  function changeText(nextText) {
+    setCaretIndex(findCaretIndex(text, nextText));
+    onChangeText(nextText);
+  }
+
+  function selectMember(member) {
+    onChangeText(completeMention(text, mention, member.username));
+    setCaretIndex(0);
+    onMention?.(member);
+    inputRef.current.focus();
+  }
+
+  return (
+    <>
+      {mention ? <MentionSuggestions query={mention.query} onSelect={selectMember} /> : null}
+      <FieldError
+        message={excessLength > 0 ? t('composer.tooLong', { count: excessLength }) : error}
+      />
+      <View className="flex-row items-end gap-2">
+        {leading}
+        <View className="max-h-36 min-h-11 flex-1 overflow-hidden rounded-[22px] bg-surface">
+          {/* An invisible copy of the text gives the field its height. */}
+          <Text aria-hidden className={`opacity-0 ${TEXT_CLASSES}`}>
+            {`${text}\u200b`}
+          </Text>
+          <Input
+            ref={inputRef}
+            multiline
+            aria-label={t('composer.message')}
+            placeholder={isOnline ? placeholder : t('composer.offline')}
+            textAlignVertical="top"
+            value={text}
+            onChangeText={changeText}
+            className={`absolute inset-0 ${TEXT_CLASSES}`}
+          />
+        </View>
+        <IconButton
+          isWrite
+          variant="primary"
+          {...submit}
+          disabled={submit.disabled || excessLength > 0}
+        />
+      </View>
+    </>
+  );
+}

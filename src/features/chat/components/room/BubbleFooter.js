@@ -1,0 +1,89 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LinkButton } from '../../../../ui/Button';
+import { Icon } from '../../../../ui/Icon';
+import { ProgressBar } from '../../../../ui/ProgressBar';
+import { Text } from '../../../../ui/Text';
+import { mergeClasses } from '../../../../ui/theme';
+import { Touchable } from '../../../../ui/Touchable';
+import { countReactions, REACTION_ICONS, toggleReaction } from '../../reactions';
+import { removeEntry, transmitEntry } from '../../sync/outbox';
+import { useRoom } from './RoomContext';
+
+function UploadProgress({ message }) {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="flex-row items-center gap-2">
+      <ProgressBar value={message.progress} label={t('unsent.uploading')} className="w-32" />
+      <LinkButton
+        title={t('actions.cancel')}
+        onPress={() => removeEntry(message.clientMessageId)}
+      />
+    </View>
+  );
+}
+
+function SendFailure({ message }) {
+  const { t } = useTranslation('chat');
+  return (
+    <Touchable
+      onPress={() => transmitEntry(message.clientMessageId)}
+      className="min-h-11 items-end pt-1"
+    >
+      <View className="flex-row items-center gap-1.5">
+        <Icon icon={CircleAlert} size={14} color="danger" />
+        <Text variant="label" className="text-danger">
+          {t('unsent.retry')}
+        </Text>
+      </View>
+      <Text variant="caption" className="text-right">
+        {message.reason}
+      </Text>
+    </Touchable>
+  );
+}
+
+function Reactions({ message }) {
+  const { t } = useTranslation('chat');
+  const { memberId } = useRoom();
+  const counts = countReactions(message.reactions);
+  if (counts.length === 0) return null;
+  return (
+    <View className="mb-1 mt-1 flex-row flex-wrap gap-1">
+      {counts.map(({ reaction, count }) => {
+        const isOwn = message.reactions[memberId] === reaction;
+        const labelKey = isOwn ? 'message.ownReaction' : 'message.reaction';
+        return (
+          <Touchable
+            key={reaction}
+            isWrite
+            hitSlop={{ top: 8, bottom: 8 }}
+            aria-label={t(labelKey, { name: t(`reactions.${reaction}`), count })}
+            onPress={() => toggleReaction(message, memberId, reaction)}
+            className={mergeClasses(
+              'min-h-7 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-2',
+              isOwn ? 'border-accent bg-accent-soft' : 'border-transparent bg-muted',
+            )}
+          >
+            <Icon
+              icon={REACTION_ICONS[reaction]}
+              size={14}
+              color="accent-text"
+              isFilled={reaction === 'love'}
+            />
+            <Text variant="label">{count}</Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** What hangs under a bubble: the upload's progress, the reason it is unsent, or its reactions. */
+export function BubbleFooter({ message }) {
+  if (message.status === 'uploading') return <UploadProgress message={message} />;
+  if (message.status === 'failed') return <SendFailure message={message} />;
+  return <Reactions message={message} />;
+}

@@ -1,0 +1,107 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../../../ui/Badge';
+import { IconButton } from '../../../../ui/Button';
+import { formatUnreadCount } from '../../formatting';
+import { useChannelPresence } from '../../hooks/useChannelPresence';
+import { findAnchorIndex } from '../../messageRows';
+import { MessageRow } from './MessageRow';
+
+const HIGHLIGHT_DURATION_MS = 2500;
+const NEAR_END_DISTANCE = 240;
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+const CONTENT_STYLE = { paddingBottom: 8 };
+
+const getKey = (row) => row.key;
+
+function JumpButton({ unread, onPress }) {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="absolute bottom-3 right-4 items-center gap-1">
+      {unread > 0 ? <Badge tone="solid" label={formatUnreadCount(unread)} /> : null}
+      <IconButton
+        icon={ChevronDown}
+        label={t('room.jumpToLatest')}
+        className="border border-stitch"
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+/** Remount it, with `key`, when the timeline's `generation` changes. */
+export function MessageList({ channel, timeline, state, rows }) {
+  const { anchor, hasNewer, revision } = state;
+  const listRef = useRef(null);
+  const [initialPosition] = useState(() => ({ anchor, index: findAnchorIndex(rows, anchor) }));
+  const [fadedAnchor, setFadedAnchor] = useState(null);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+  const [seenSequence, setSeenSequence] = useState(0);
+  // A message above the cursor may still have unseen ones before it.
+  useChannelPresence(channel, Math.min(seenSequence, revision));
+
+  const scrollToAnchor = useEffectEvent(() => {
+    const index = findAnchorIndex(rows, anchor);
+    if (index === undefined) listRef.current.scrollToEnd({ animated: true });
+    else listRef.current.scrollToIndex({ index, viewPosition: 0.3, animated: true });
+  });
+
+  useEffect(() => {
+    if (anchor !== initialPosition.anchor) scrollToAnchor();
+    if (!anchor.isHighlighted) return undefined;
+    const timer = setTimeout(() => setFadedAnchor(anchor), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [anchor, initialPosition]);
+
+  const highlightedSequence =
+    anchor.isHighlighted && anchor !== fadedAnchor ? anchor.sequence : null;
+  const renderRow = useCallback(
+    ({ item: { key, ...row } }) => (
+      <MessageRow {...row} isHighlighted={row.message.sequence === highlightedSequence} />
+    ),
+    [highlightedSequence],
+  );
+
+  const trackSeenRows = useCallback(({ viewableItems }) => {
+    const sequences = viewableItems.map(({ item }) => item?.message.sequence ?? 0);
+    setSeenSequence((previous) => Math.max(previous, ...sequences));
+  }, []);
+
+  function trackScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    setIsNearEnd(
+      contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE,
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getKey}
+        renderItem={renderRow}
+        initialScrollIndex={initialPosition.index}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer ? undefined : 0.15,
+        }}
+        onStartReached={() => timeline.loadOlder()}
+        onStartReachedThreshold={1.5}
+        onEndReached={() => timeline.loadNewer()}
+        onEndReachedThreshold={1.5}
+        onViewableItemsChanged={trackSeenRows}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onScroll={trackScroll}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={CONTENT_STYLE}
+      />
+      {hasNewer || !isNearEnd ? (
+        <JumpButton unread={channel.unread} onPress={() => timeline.open()} />
+      ) : null}
+    </View>
+  );
+}

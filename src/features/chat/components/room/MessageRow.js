@@ -1,0 +1,113 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '../../../../ui/Avatar';
+import { DashedLine } from '../../../../ui/DashedLine';
+import { Icon } from '../../../../ui/Icon';
+import { Text } from '../../../../ui/Text';
+import { mergeClasses } from '../../../../ui/theme';
+import { Touchable } from '../../../../ui/Touchable';
+import { formatDay } from '../../formatting';
+import { Bubble } from './Bubble';
+import { BubbleFooter } from './BubbleFooter';
+import { useRoom } from './RoomContext';
+import { SwipeToReply } from './SwipeToReply';
+
+function Separator({ label, isAccent }) {
+  const color = isAccent ? 'accent' : 'stitch';
+  return (
+    <View className="flex-row items-center gap-3 px-4 pb-1 pt-3">
+      <DashedLine color={color} className="flex-1" />
+      <Text
+        variant="label"
+        role="heading"
+        className={isAccent ? 'text-accent-text' : 'text-secondary'}
+      >
+        {label}
+      </Text>
+      <DashedLine color={color} className="flex-1" />
+    </View>
+  );
+}
+
+function RemovedMessage() {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="min-h-8 flex-row items-center gap-1.5 rounded-full border border-muted px-3">
+      <Icon icon={Ban} size={14} color="secondary" />
+      <Text variant="small">{t('message.removed')}</Text>
+    </View>
+  );
+}
+
+function SenderButton({ sender }) {
+  const { t } = useTranslation('chat');
+  const { openSheet } = useRoom();
+  return (
+    <Touchable
+      aria-label={t('message.openSender', { name: sender.displayName })}
+      hitSlop={6}
+      onPress={() => openSheet({ type: 'member', member: sender })}
+      className="absolute -left-10 bottom-0"
+    >
+      <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
+    </Touchable>
+  );
+}
+
+export const MessageRow = memo(function MessageRow({
+  message,
+  isNewDay,
+  isFirstUnread,
+  isGroupStart,
+  isGroupEnd,
+  isHighlighted,
+}) {
+  const { t } = useTranslation('chat');
+  const { memberId, isGroup, startReply } = useRoom();
+  const isOwn = message.senderId === memberId;
+  const hasSender = isGroup && !isOwn;
+  return (
+    <View testID="message">
+      {isNewDay ? <Separator label={formatDay(message.createdAt)} /> : null}
+      {isFirstUnread ? <Separator label={t('room.newMessages')} isAccent /> : null}
+      <View
+        className={mergeClasses(
+          isGroupStart && 'mt-1.5',
+          isHighlighted ? 'bg-warning-soft' : 'bg-transparent',
+        )}
+      >
+        <SwipeToReply
+          isEnabled={!message.removed && !message.status}
+          onReply={() => startReply(message)}
+        >
+          <View
+            className={mergeClasses(
+              'py-0.5',
+              isOwn ? 'items-end pl-16 pr-4' : 'items-start pl-4 pr-10',
+              hasSender && 'pl-14',
+            )}
+          >
+            {message.removed ? (
+              <RemovedMessage />
+            ) : (
+              <>
+                <View className="max-w-full">
+                  {hasSender && isGroupEnd ? <SenderButton sender={message.sender} /> : null}
+                  <Bubble
+                    message={message}
+                    hasName={hasSender && isGroupStart}
+                    isGroupEnd={isGroupEnd}
+                  />
+                </View>
+                <BubbleFooter message={message} />
+              </>
+            )}
+          </View>
+        </SwipeToReply>
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { isPhoto } from '../../../../ui/Attachment';
+import { Picture } from '../../../../ui/Picture';
+import { Text } from '../../../../ui/Text';
+import { mergeClasses } from '../../../../ui/theme';
+import { Touchable } from '../../../../ui/Touchable';
+import { describeMessage } from '../../formatting';
+import { useRoom } from './RoomContext';
+
+/** The message that a reply answers. Pressing it goes to that message. */
+export function Quote({ quote, isInverse, className, onLongPress }) {
+  const { t } = useTranslation('chat');
+  const { memberId, blockedIds, jumpToMessage } = useRoom();
+  const isHidden = blockedIds.has(quote.senderId);
+  const name = quote.senderId === memberId ? t('you') : quote.senderName;
+  const text = isHidden ? t('message.hidden') : describeMessage(quote);
+  return (
+    <Touchable
+      aria-label={t('message.goToQuote', { name, text })}
+      onPress={() => (isHidden ? null : jumpToMessage(quote.sequence))}
+      onLongPress={onLongPress}
+      className={mergeClasses(
+        'min-h-11 flex-row items-center justify-between gap-2 rounded-xl px-2.5 py-1',
+        className,
+      )}
+    >
+      <View className="shrink">
+        <Text variant="label" numberOfLines={1} className={isInverse && 'text-on-inverse'}>
+          {name}
+        </Text>
+        <Text
+          variant="small"
+          numberOfLines={2}
+          className={isInverse && 'text-on-inverse-secondary'}
+        >
+          {text}
+        </Text>
+      </View>
+      {quote.attachment && isPhoto(quote.attachment) && !isHidden ? (
+        <Picture url={quote.attachment.url} size={34} className="rounded-lg" />
+      ) : null}
+    </Touchable>
+  );
+}

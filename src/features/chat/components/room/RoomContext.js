@@ -1,0 +1,20 @@
+import { createContext, use } from 'react';
+
+/**
+ * What a bubble needs from its room. It changes rarely, because every bubble renders when it does.
+ * @typedef {object} Room
+ * @property {string} memberId
+ * @property {boolean} isGroup
+ * @property {Set<string>} blockedIds
+ * @property {string | null} downloadingId
+ * @property {(sheet: {type: string, message?: object, member?: object}) => void} openSheet
+ * @property {(upload: object) => void} openAttachment
+ * @property {(message: object) => void} startReply
+ * @property {(sequence: number) => void} jumpToMessage
+ */
+export const RoomContext = createContext(null);
+
+/** @returns {Room} */
+export function useRoom() {
+  return use(RoomContext);
+}

@@ -1,0 +1,64 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { goBack } from '../../../../lib/navigation';
+import { IconButton } from '../../../../ui/Button';
+import { BackButton } from '../../../../ui/ScreenHeader';
+import { Text } from '../../../../ui/Text';
+import { Touchable } from '../../../../ui/Touchable';
+import { ChannelPicture } from '../ChannelPicture';
+
+export function RoomHeader({ channel, onOpenSheet }) {
+  const { t } = useTranslation('chat');
+  const { peerId, name, imageUrl, memberCount } = channel;
+  const details = [
+    peerId
+      ? t('room.directChat')
+      : memberCount !== undefined && t('room.memberCount', { count: memberCount }),
+    channel.silenced && t('list.silenced'),
+  ];
+  const aboutSheet = peerId
+    ? { type: 'member', member: { id: peerId, displayName: name, avatarUrl: imageUrl } }
+    : { type: 'channel' };
+  return (
+    <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
+      <BackButton onPress={() => goBack('/community')} />
+      <Touchable
+        onPress={() => onOpenSheet(aboutSheet)}
+        className="min-h-11 flex-1 flex-row items-center gap-2.5"
+      >
+        <ChannelPicture channel={channel} size={42} />
+        <View className="flex-1">
+          <Text
+            variant="strong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="font-bold"
+          >
+            {name}
+          </Text>
+          <Text
+            variant="small"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            className="min-h-[18px]"
+          >
+            {details.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={Search}
+        label={t('room.search')}
+        onPress={() => onOpenSheet({ type: 'search' })}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label={t('actions.more')}
+        onPress={() => onOpenSheet({ type: 'channel' })}
+      />
+    </View>
+  );
+}

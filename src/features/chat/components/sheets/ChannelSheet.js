@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+
+import { openWebPage } from '../../../../lib/navigation';
+import { ActionList } from '../../../../ui/ActionSheet';
+import { Sheet } from '../../../../ui/Sheet';
+import { Text } from '../../../../ui/Text';
+import { showErrorToast, showToast } from '../../../../ui/Toast';
+import { setChannelSilenced } from '../../api';
+import { useRoom } from '../room/RoomContext';
+
+export function ChannelSheet({ visible, channel, onClose }) {
+  const { t } = useTranslation('chat');
+  const { openSheet } = useRoom();
+  const { id, name, description, silenced, peerId, imageUrl } = channel;
+
+  function toggleSilenced() {
+    const confirmation = t(silenced ? 'channel.unsilenced' : 'channel.silenced');
+    setChannelSilenced(id, !silenced).then(() => showToast(confirmation), showErrorToast);
+  }
+
+  const actions = [
+    {
+      title: t(silenced ? 'channel.unsilence' : 'channel.silence'),
+      subtitle: silenced ? undefined : t('channel.silenceHint'),
+      icon: silenced ? Bell : BellOff,
+      isWrite: true,
+      onPress: toggleSilenced,
+    },
+    peerId && {
+      title: t('channel.viewMember'),
+      icon: User,
+      onPress: () =>
+        openSheet({
+          type: 'member',
+          member: { id: peerId, displayName: name, avatarUrl: imageUrl },
+        }),
+    },
+    { title: t('saved.title'), icon: Bookmark, onPress: () => router.push('/chat/saved') },
+    { title: t('rules.title'), icon: ScrollText, onPress: () => openWebPage('/rules') },
+  ];
+  return (
+    <Sheet
+      visible={visible}
+      overline={t(peerId ? 'room.directChat' : 'channel.overline')}
+      title={name}
+      onClose={onClose}
+    >
+      {description ? <Text className="text-secondary">{description}</Text> : null}
+      <ActionList actions={actions} onClose={onClose} />
+    </Sheet>
+  );
+}

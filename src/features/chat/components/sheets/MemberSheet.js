@@ -1,0 +1,106 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Flag from 'lucide-react-native/icons/flag';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDate } from '../../../../lib/dates';
+import { ActionList } from '../../../../ui/ActionSheet';
+import { Avatar } from '../../../../ui/Avatar';
+import { Badge } from '../../../../ui/Badge';
+import { Section } from '../../../../ui/Section';
+import { Sheet } from '../../../../ui/Sheet';
+import { Text } from '../../../../ui/Text';
+import { showErrorToast, showToast } from '../../../../ui/Toast';
+import { unmuteMember, useIsModerator } from '../../../moderation/api';
+import { useBlockActions } from '../../../moderation/components/useBlockActions';
+import { createDirectChat, useMemberCard } from '../../api';
+import { getFirstName } from '../../formatting';
+import { openChannel } from '../../navigation';
+import { useRoom } from '../room/RoomContext';
+
+function MemberDetails({ member, onClose }) {
+  const { t } = useTranslation('chat');
+  const { isGroup, blockedIds, openSheet } = useRoom();
+  const { data: card } = useMemberCard(member.id);
+  const { block, unblock } = useBlockActions();
+  const isModerator = useIsModerator();
+  const name = getFirstName(member.displayName);
+  const isBlocked = blockedIds.has(member.id);
+
+  const actions = [
+    isGroup &&
+      card?.isAvailable !== false && {
+        title: t('member.message'),
+        icon: MessageCircle,
+        onPress: () =>
+          createDirectChat(member.id).then(({ id }) => openChannel(id), showErrorToast),
+      },
+    {
+      title: t('member.report', { name }),
+      icon: Flag,
+      onPress: () => openSheet({ type: 'report', member }),
+    },
+    {
+      title: isBlocked ? t('member.unblock') : t('member.block', { name }),
+      icon: Ban,
+      isDestructive: !isBlocked,
+      onPress: () => (isBlocked ? unblock(member) : block(member)),
+    },
+  ];
+  const muteAction = card?.mutedUntil
+    ? {
+        title: t('member.unmute', { name }),
+        subtitle: t('member.mutedUntil', { time: formatDate(card.mutedUntil, 'd MMMM, H:mm') }),
+        icon: Volume2,
+        onPress: () =>
+          unmuteMember(member.id).then(
+            () => showToast(t('member.unmuted', { name })),
+            showErrorToast,
+          ),
+      }
+    : {
+        title: t('member.mute', { name }),
+        icon: VolumeX,
+        onPress: () => openSheet({ type: 'mute', member }),
+      };
+  const markAsWrite = (action) => action && { ...action, isWrite: true };
+
+  return (
+    <>
+      <View className="items-center gap-1 pb-1">
+        <Avatar name={member.displayName} url={member.avatarUrl} size={84} />
+        <Text variant="heading" role="heading" className="mt-2 text-center">
+          {member.displayName}
+        </Text>
+        <Text variant="small" className="min-h-[18px] text-center">
+          {card &&
+            t('member.since', {
+              username: card.username,
+              date: formatDate(card.createdAt, 'MMMM yyyy'),
+            })}
+        </Text>
+        {card && card.role !== 'member' ? (
+          <Badge tone="accent" label={t(`member.roles.${card.role}`)} />
+        ) : null}
+      </View>
+      <ActionList actions={actions.map(markAsWrite)} onClose={onClose} />
+      {isModerator ? (
+        <Section title={t('sheet.moderator')}>
+          <ActionList actions={[markAsWrite(muteAction)]} onClose={onClose} />
+        </Section>
+      ) : null}
+    </>
+  );
+}
+
+/** A member's card. */
+export function MemberSheet({ member, onClose }) {
+  return (
+    <Sheet visible={Boolean(member)} label={member?.displayName} onClose={onClose}>
+      {member ? <MemberDetails member={member} onClose={onClose} /> : null}
+    </Sheet>
+  );
+}

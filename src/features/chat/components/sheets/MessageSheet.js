@@ -1,0 +1,127 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
+import Flag from 'lucide-react-native/icons/flag';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionList } from '../../../../ui/ActionSheet';
+import { Icon } from '../../../../ui/Icon';
+import { Section } from '../../../../ui/Section';
+import { Sheet } from '../../../../ui/Sheet';
+import { Text } from '../../../../ui/Text';
+import { mergeClasses } from '../../../../ui/theme';
+import { Touchable } from '../../../../ui/Touchable';
+import { useIsModerator } from '../../../moderation/api';
+import { describeMessage, getFirstName } from '../../formatting';
+import { REACTION_ICONS, toggleReaction } from '../../reactions';
+import { MessageText } from '../room/MessageText';
+import { useRoom } from '../room/RoomContext';
+import { buildCopyAction, confirmRemoval, saveMessage } from './messageActions';
+
+function ReactionPicker({ message, onClose }) {
+  const { t } = useTranslation('chat');
+  const { memberId } = useRoom();
+  return (
+    <View className="flex-row justify-between">
+      {Object.entries(REACTION_ICONS).map(([reaction, icon]) => {
+        const isChosen = message.reactions[memberId] === reaction;
+        const name = t(`reactions.${reaction}`);
+        return (
+          <Touchable
+            key={reaction}
+            isWrite
+            aria-label={isChosen ? t('sheet.withdrawReaction', { name }) : name}
+            className={mergeClasses(
+              'h-11 w-11 items-center justify-center rounded-full',
+              isChosen ? 'bg-accent-soft' : 'bg-surface',
+            )}
+            onPress={() => {
+              onClose();
+              toggleReaction(message, memberId, reaction);
+            }}
+          >
+            <Icon icon={icon} size={22} color={isChosen ? 'accent-text' : 'foreground'} />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function MessageActions({ channel, message, onClose }) {
+  const { t } = useTranslation('chat');
+  const { memberId, startReply, startEdit, openSheet } = useRoom();
+  const isModerator = useIsModerator();
+  const { sender } = message;
+  const isOwn = sender.id === memberId;
+  const isSaved = channel.savedMessageIds?.includes(message.id);
+  const removal = { icon: Trash, isWrite: true, isDestructive: true };
+
+  const actions = [
+    { title: t('sheet.reply'), icon: Reply, onPress: () => startReply(message) },
+    buildCopyAction(message),
+    {
+      title: t(isSaved ? 'sheet.unsave' : 'sheet.save'),
+      icon: isSaved ? BookmarkMinus : Bookmark,
+      isWrite: true,
+      onPress: () => saveMessage(message, !isSaved),
+    },
+    isOwn && {
+      title: t('sheet.edit'),
+      icon: Pencil,
+      isWrite: true,
+      onPress: () => startEdit(message),
+    },
+    isOwn && {
+      title: t('delete.action'),
+      ...removal,
+      onPress: () => confirmRemoval(message, 'delete'),
+    },
+    !isOwn && {
+      title: t('sheet.report'),
+      icon: Flag,
+      isWrite: true,
+      onPress: () => openSheet({ type: 'report', member: sender, message }),
+    },
+  ];
+  const moderatorActions = [
+    {
+      title: t('member.mute', { name: getFirstName(sender.displayName) }),
+      icon: VolumeX,
+      isWrite: true,
+      onPress: () => openSheet({ type: 'mute', member: sender }),
+    },
+    { title: t('remove.action'), ...removal, onPress: () => confirmRemoval(message, 'remove') },
+  ];
+
+  return (
+    <>
+      <View className="gap-0.5 rounded-bubble rounded-bl-corner bg-surface px-3 py-2">
+        <Text variant="label" numberOfLines={1} className="text-secondary">
+          {isOwn ? t('you') : sender.displayName}
+        </Text>
+        <MessageText message={{ ...message, text: describeMessage(message) }} numberOfLines={2} />
+      </View>
+      <ReactionPicker message={message} onClose={onClose} />
+      <ActionList actions={actions} onClose={onClose} />
+      {isModerator && !isOwn ? (
+        <Section title={t('sheet.moderator')}>
+          <ActionList actions={moderatorActions} onClose={onClose} />
+        </Section>
+      ) : null}
+    </>
+  );
+}
+
+export function MessageSheet(props) {
+  const { t } = useTranslation('chat');
+  return (
+    <Sheet visible={Boolean(props.message)} label={t('sheet.label')} onClose={props.onClose}>
+      {props.message ? <MessageActions {...props} /> : null}
+    </Sheet>
+  );
+}

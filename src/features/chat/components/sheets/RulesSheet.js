@@ -1,0 +1,66 @@
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
+import Scissors from 'lucide-react-native/icons/scissors';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../../../api/ApiError';
+import { openWebPage } from '../../../../lib/navigation';
+import { Button } from '../../../../ui/Button';
+import { RowGroup } from '../../../../ui/Card';
+import { FieldError } from '../../../../ui/Field';
+import { IconCircle } from '../../../../ui/Icon';
+import { Row } from '../../../../ui/Row';
+import { Sheet } from '../../../../ui/Sheet';
+import { useAcceptRules } from '../../api';
+
+const RULE_ICONS = {
+  respect: HeartHandshake,
+  ownership: Scissors,
+  spam: MegaphoneOff,
+  moderation: ShieldCheck,
+};
+
+export function RulesSheet({ visible, onClose }) {
+  const { t } = useTranslation('chat');
+  const acceptance = useAcceptRules();
+
+  function openFullRules() {
+    onClose();
+    openWebPage('/rules');
+  }
+
+  const footer = (
+    <>
+      <FieldError message={acceptance.error && getErrorMessage(acceptance.error)} />
+      <Button
+        isWrite
+        title={t('rules.accept')}
+        isLoading={acceptance.isPending}
+        onPress={() => acceptance.mutate(undefined, { onSuccess: onClose })}
+      />
+      <Button title={t('rules.readAll')} variant="plain" onPress={openFullRules} />
+    </>
+  );
+  return (
+    <Sheet
+      visible={visible}
+      overline={t('rules.overline')}
+      title={t('rules.title')}
+      footer={footer}
+      onClose={onClose}
+    >
+      <RowGroup>
+        {Object.entries(RULE_ICONS).map(([rule, icon]) => (
+          <Row
+            key={rule}
+            leading={<IconCircle icon={icon} tone="accent" />}
+            title={t(`rules.${rule}.title`)}
+            subtitle={t(`rules.${rule}.message`)}
+            subtitleLines={6}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import { i18n } from '../../i18n/i18n';
+import { formatDate } from '../../lib/dates';
+import { isPhoto } from '../../ui/Attachment';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+export function getFirstName(displayName) {
+  return displayName.split(' ')[0];
+}
+
+export function formatUnreadCount(count) {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+export function formatDay(timestamp, now = new Date()) {
+  const ageInDays = differenceInCalendarDays(now, timestamp);
+  if (ageInDays === 0) return i18n.t('today');
+  if (ageInDays === 1) return i18n.t('chat:room.yesterday');
+  return formatDate(timestamp, isSameYear(now, timestamp) ? 'EEEE, d MMMM' : 'd MMMM yyyy');
+}
+
+/** A message or a quote in one line. */
+export function describeMessage({ removed, text, attachment }) {
+  if (removed) return i18n.t('chat:message.removed');
+  if (text) return text.replace(/\s+/g, ' ');
+  return isPhoto(attachment) ? i18n.t('chat:message.photo') : attachment.name;
+}
+
+/** A channel's last message, with its sender where the channel's name does not say it. */
+export function describePreview({ lastMessage, type, description }, memberId) {
+  if (!lastMessage) return description || i18n.t('chat:list.noMessages');
+  const text = describeMessage(lastMessage);
+  const isOwn = lastMessage.senderId === memberId;
+  if (lastMessage.removed || (type === 'direct' && !isOwn)) return text;
+  const name = isOwn ? i18n.t('chat:you') : getFirstName(lastMessage.sender.displayName);
+  return `${name}: ${text}`;
+}
+
+function foldText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** The channels whose name has `query`: groups, then direct chats, each by latest message. */
+export function selectChannels(channels, query) {
+  const getTime = ({ lastMessage }) => (lastMessage ? Date.parse(lastMessage.createdAt) : 0);
+  const getRank = ({ type }) => (type === 'group' ? 0 : 1);
+  return channels
+    .filter(({ name }) => foldText(name).includes(foldText(query)))
+    .sort((first, second) => getRank(first) - getRank(second) || getTime(second) - getTime(first));
+}

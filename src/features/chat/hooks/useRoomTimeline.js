@@ -1,0 +1,53 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+
+import { useMember } from '../../../session/store';
+import { showErrorToast } from '../../../ui/Toast';
+import { fetchMessage } from '../api';
+import { buildRows } from '../messageRows';
+import { removeEntry, useOutboxStore } from '../sync/outbox';
+import { getTimeline, registerRoom } from '../sync/timelines';
+
+async function openInitialPosition(timeline, messageId, readSequence) {
+  if (messageId) {
+    const loaded = timeline.state.messages?.find(({ id }) => id === messageId);
+    const message = loaded ?? (await fetchMessage(messageId).catch(showErrorToast));
+    if (message) return timeline.open(message.sequence, true);
+  }
+  return timeline.open(readSequence === null ? null : readSequence + 1);
+}
+
+/** The room's rows. It opens at `messageId`, else at the first unread message, else at the end. */
+export function useRoomTimeline(channel, messageId) {
+  const member = useMember();
+  const [timeline] = useState(() => getTimeline(channel.id));
+  const [readSequence] = useState(channel.unread > 0 ? channel.readSequence : null);
+  const [hasOpened, setHasOpened] = useState(false);
+  const state = useStore(timeline.store);
+  const { messages, hasOlder, hasNewer } = state;
+  const entries = useOutboxStore(
+    useShallow((outbox) => outbox.entries.filter(({ channelId }) => channelId === channel.id)),
+  );
+
+  useEffect(() => registerRoom(channel.id), [channel.id]);
+
+  useEffect(() => {
+    openInitialPosition(timeline, messageId, readSequence).then(() => setHasOpened(true));
+  }, [timeline, messageId, readSequence]);
+
+  // An entry whose confirmation was lost turns up in the history.
+  useEffect(() => {
+    if (entries.length === 0) return;
+    const ownMessages = messages?.filter(({ senderId }) => senderId === member.id) ?? [];
+    ownMessages.forEach(({ clientMessageId }) => removeEntry(clientMessageId));
+  }, [messages, entries, member.id]);
+
+  const rows = useMemo(
+    () =>
+      messages &&
+      buildRows({ messages, entries: hasNewer ? [] : entries, member, readSequence, hasOlder }),
+    [messages, entries, member, readSequence, hasOlder, hasNewer],
+  );
+  return { timeline, state, rows: hasOpened ? rows : null };
+}

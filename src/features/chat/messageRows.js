@@ -1,0 +1,62 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+const GROUP_INTERVAL_MS = 5 * 60_000;
+
+/** Give an outbox entry the fields of a message, so that one bubble draws both. */
+function convertEntry(entry, member) {
+  return {
+    mentions: [],
+    ...entry,
+    senderId: member.id,
+    sender: member,
+    reactions: {},
+    attachment: entry.file && { ...entry.file, ...entry.attachment, localUri: entry.file.uri },
+  };
+}
+
+function isSameGroup(previous, message) {
+  return (
+    previous.senderId === message.senderId &&
+    Boolean(previous.removed) === Boolean(message.removed) &&
+    Date.parse(message.createdAt) - Date.parse(previous.createdAt) < GROUP_INTERVAL_MS
+  );
+}
+
+/**
+ * One row for each message and unconfirmed entry. Separators belong to the row beneath them, so
+ * that every key stays on its message when older pages are added above.
+ * `readSequence` is the read marker when the room opened, or null if nothing was unread.
+ */
+export function buildRows({ messages, entries, member, readSequence, hasOlder }) {
+  const buildKey = ({ senderId, clientMessageId }) => `${senderId}:${clientMessageId}`;
+  const storedKeys = new Set(messages.map(buildKey));
+  const unconfirmed = entries.map((entry) => convertEntry(entry, member));
+  const allMessages = [
+    ...messages,
+    ...unconfirmed.filter((entry) => !storedKeys.has(buildKey(entry))),
+  ];
+  const firstUnread =
+    readSequence !== null &&
+    messages.find(
+      ({ sequence, senderId, removed }) =>
+        sequence > readSequence && senderId !== member.id && !removed,
+    );
+
+  const rows = allMessages.map((message, index) => {
+    const previous = allMessages[index - 1];
+    const isNewDay = previous ? !isSameDay(previous.createdAt, message.createdAt) : !hasOlder;
+    const isFirstUnread = message === firstUnread;
+    const isGroupStart = !previous || isNewDay || isFirstUnread || !isSameGroup(previous, message);
+    return { key: buildKey(message), message, isNewDay, isFirstUnread, isGroupStart };
+  });
+  return rows.map((row, index) => ({ ...row, isGroupEnd: rows[index + 1]?.isGroupStart ?? true }));
+}
+
+/** The row to open at, or undefined for the end of the list. */
+export function findAnchorIndex(rows, { sequence, isHighlighted }) {
+  if (sequence === null) return undefined;
+  const unreadIndex = isHighlighted ? -1 : rows.findIndex((row) => row.isFirstUnread);
+  const index =
+    unreadIndex >= 0 ? unreadIndex : rows.findIndex((row) => row.message.sequence >= sequence);
+  return index >= 0 ? index : undefined;
+}

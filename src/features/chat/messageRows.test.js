@@ -1,0 +1,65 @@
+import { buildMessage } from '../../testing/chat';
+import { buildRows } from './messageRows';
+
+const MEMBER = { id: 'member-1', displayName: 'Marina Costa' };
+
+function listRows(messages, options) {
+  return buildRows({
+    messages,
+    entries: [],
+    member: MEMBER,
+    readSequence: null,
+    hasOlder: false,
+    ...options,
+  });
+}
+
+test.each([
+  ['the same sender a minute later', { createdAt: '2027-01-12T09:01:00' }, false],
+  ['the same sender an hour later', { createdAt: '2027-01-12T10:00:00' }, true],
+  ['another sender', { senderId: 'member-3' }, true],
+])('whether %s starts a group', (description, fields, expectedIsGroupStart) => {
+  const [first, second] = listRows([buildMessage(1), buildMessage(2, fields)]);
+
+  expect([first.isGroupEnd, second.isGroupStart]).toEqual([
+    expectedIsGroupStart,
+    expectedIsGroupStart,
+  ]);
+});
+
+test('each day starts with a separator', () => {
+  const rows = listRows([
+    buildMessage(1),
+    buildMessage(2),
+    buildMessage(3, { createdAt: '2027-01-13T00:00:00' }),
+  ]);
+
+  expect(rows.map(({ isNewDay }) => isNewDay)).toEqual([true, false, true]);
+});
+
+test('the unread separator skips own and removed messages', () => {
+  const messages = [
+    buildMessage(1),
+    buildMessage(2, { senderId: MEMBER.id }),
+    buildMessage(3, { removed: true }),
+    buildMessage(4),
+    buildMessage(5),
+  ];
+
+  const rows = listRows(messages, { readSequence: 1 });
+
+  expect(
+    rows.filter(({ isFirstUnread }) => isFirstUnread).map(({ message }) => message.id),
+  ).toEqual(['m4']);
+});
+
+test('a confirmed message takes over the row of its pending entry', () => {
+  const entries = [
+    { clientMessageId: 'client-1', status: 'pending', createdAt: '2027-01-12T09:00:00' },
+  ];
+  const [pendingRow] = listRows([], { entries });
+
+  const rows = listRows([buildMessage(1, { senderId: MEMBER.id })], { entries });
+
+  expect(rows).toMatchObject([{ key: pendingRow.key, message: { id: 'm1' } }]);
+});

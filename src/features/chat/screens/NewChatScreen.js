@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useTranslation } from 'react-i18next';
+
+import { useSearch } from '../../../session/search';
+import { Avatar } from '../../../ui/Avatar';
+import { Badge } from '../../../ui/Badge';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { SearchField } from '../../../ui/SearchField';
+import { showErrorToast } from '../../../ui/Toast';
+import { createDirectChat, useMemberSearch } from '../api';
+
+export function NewChatScreen() {
+  const { t } = useTranslation('chat');
+  const search = useSearch('members');
+  const query = useMemberSearch({ q: search.query });
+  const creation = useMutation({
+    mutationFn: (memberId) => createDirectChat(memberId),
+    onError: showErrorToast,
+  });
+
+  function startChat(memberId) {
+    creation.mutate(memberId, { onSuccess: ({ id }) => router.replace(`/chat/${id}`) });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('modules.community')} title={t('newChat.title')} />
+      <PagedList
+        query={query}
+        searchQuery={search.query}
+        header={
+          <SearchField
+            value={search.text}
+            onChangeText={search.setText}
+            placeholder={t('newChat.search')}
+          />
+        }
+        renderItem={({ id, displayName, username, avatarUrl, role }) => (
+          <Row
+            isWrite
+            hasChevron
+            leading={<Avatar name={displayName} url={avatarUrl} />}
+            title={displayName}
+            subtitle={`@${username}`}
+            trailing={
+              role === 'member' ? null : <Badge tone="accent" label={t(`member.roles.${role}`)} />
+            }
+            disabled={creation.isPending && creation.variables === id}
+            onPress={() => startChat(id)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t('newChat.emptyTitle')}
+            message={t('newChat.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

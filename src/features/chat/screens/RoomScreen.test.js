@@ -1,0 +1,108 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildChannel, buildMessage } from '../../../testing/chat';
+import { renderApp } from '../../../testing/renderApp';
+import * as messageText from '../messageText';
+import { clearDrafts } from '../sync/drafts';
+import { clearOutbox } from '../sync/outbox';
+import { clearTimelines } from '../sync/timelines';
+
+async function renderRoom(channelFields) {
+  const channel = buildChannel({ revision: 2, readSequence: 2, ...channelFields });
+  await renderApp('/chat/channel-1', {
+    responses: {
+      'GET /channels': { items: [buildChannel({ revision: 2, readSequence: 2 })] },
+      'GET /channels/channel-1': channel,
+      'GET /channels/channel-1/messages': {
+        items: [buildMessage(2), buildMessage(1)],
+        nextCursor: null,
+        revision: 2,
+      },
+    },
+  });
+  await screen.findByText('m2');
+  const webSocket = global.WebSocket.mock.results.at(-1).value;
+  const receiveFrame = (frame) =>
+    act(async () => webSocket.onmessage({ data: JSON.stringify(frame) }));
+  await receiveFrame({ type: 'ready' });
+  const findSentFrame = (type) =>
+    webSocket.send.mock.calls
+      .map(([text]) => JSON.parse(text))
+      .find((frame) => frame.type === type);
+  return { receiveFrame, findSentFrame };
+}
+
+function sendText(text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+beforeEach(() => {
+  clearTimelines();
+  clearOutbox();
+  clearDrafts();
+});
+
+test('typing in the composer renders no bubble', async () => {
+  // Every render of a bubble with text splits that text.
+  const splitText = jest.spyOn(messageText, 'splitMessageText');
+  await renderRoom();
+  expect(splitText).toHaveBeenCalledWith('m1');
+  splitText.mockClear();
+
+  for (const text of ['S', 'Si', 'Silk'])
+    fireEvent.changeText(screen.getByLabelText('Message'), text);
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Silk');
+  expect(splitText).not.toHaveBeenCalled();
+});
+
+test('a message is pending until the server confirms it', async () => {
+  const { receiveFrame, findSentFrame } = await renderRoom();
+  sendText('Silk tulle');
+  await screen.findByRole('button', { name: /^Sending/ });
+  const { clientMessageId, text } = findSentFrame('message.send');
+
+  await receiveFrame({
+    type: 'message.new',
+    message: buildMessage(3, { senderId: 'member-1', clientMessageId, text }),
+  });
+
+  expect(screen.getByRole('button', { name: /^Sent/ })).toBeOnTheScreen();
+  expect(screen.getAllByText('Silk tulle')).toHaveLength(1);
+});
+
+test('a refused message shows its reason and Retry', async () => {
+  const { receiveFrame, findSentFrame } = await renderRoom();
+  sendText('Silk tulle');
+  const { clientMessageId } = findSentFrame('message.send');
+
+  await receiveFrame({
+    type: 'error',
+    clientMessageId,
+    code: 'rate_limited',
+    message: 'Try again in 5 seconds.',
+  });
+
+  expect(screen.getByRole('button', { name: /Not sent · Retry/ })).toHaveTextContent(
+    /Try again in 5 seconds/,
+  );
+});
+
+test('text over the limit is kept and cannot be sent', async () => {
+  await renderRoom();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(4001));
+
+  expect(screen.getByText('That’s 1 character over the limit of 4,000.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+});
+
+test('the composer returns when a mute ends', async () => {
+  await renderRoom({ mutedUntil: new Date(Date.now() + 600_000).toISOString() });
+  await screen.findByText(/You’re muted until/);
+
+  await act(async () => jest.advanceTimersByTime(600_000));
+
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { useSavedMessages } from '../api';
+import { MessageResultRow } from '../components/MessageResultRow';
+import { saveMessage } from '../components/sheets/messageActions';
+
+export function SavedMessagesScreen() {
+  const { t } = useTranslation('chat');
+  const query = useSavedMessages();
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('modules.community')} title={t('saved.title')} />
+      <PagedList
+        query={query}
+        renderItem={({ message, channelName }) => (
+          <View className="flex-row items-center pr-3">
+            <MessageResultRow message={message} channelName={channelName} className="flex-1 pr-2" />
+            <IconButton
+              isWrite
+              icon={BookmarkMinus}
+              label={t('sheet.unsave')}
+              className="bg-background"
+              onPress={() => saveMessage(message, false)}
+            />
+          </View>
+        )}
+        empty={
+          <EmptyState
+            icon={Bookmark}
+            title={t('saved.emptyTitle')}
+            message={t('saved.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

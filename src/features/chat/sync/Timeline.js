@@ -1,0 +1,182 @@
+import { createStore } from 'zustand';
+
+import { mergeMessages } from './mergeMessages';
+
+const CATCH_UP_PAGE_SIZE = 100;
+// Past this many missed revisions, loading the latest page is quicker than catching up.
+const MAX_CATCH_UP_REVISIONS = 2000;
+
+const INITIAL_STATE = {
+  /** An unbroken run of the channel's messages, oldest first. Null until the first load. */
+  messages: null,
+  hasOlder: false,
+  hasNewer: false,
+  /** The cursor: every change up to this revision is in `messages`. */
+  revision: 0,
+  /** Where the list should be: at a sequence, or at the end for null. */
+  anchor: { sequence: null, isHighlighted: false },
+  /** Counts the times that `messages` was replaced by another run. */
+  generation: 0,
+  error: null,
+};
+
+/** The loaded part of one channel's history, kept complete across gaps and reconnections. */
+export class Timeline {
+  store = createStore(() => INITIAL_STATE);
+
+  #fetchPage;
+  #queue = Promise.resolve();
+  #failedTask = null;
+  #highestSeenRevision = 0;
+  #isStale = false;
+
+  /** `fetchPage(params)` resolves to a MessagePage of the channel. */
+  constructor(fetchPage) {
+    this.#fetchPage = fetchPage;
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  /** Move to `sequence`, or to the latest message for null, loading it if necessary. */
+  open(sequence = null, isHighlighted = false) {
+    const anchor = { sequence, isHighlighted };
+    if (!this.#isLoaded(sequence)) return this.#enqueue(() => this.#replaceMessages(anchor));
+    this.store.setState({ anchor });
+    this.syncMissedMessages();
+    return Promise.resolve();
+  }
+
+  /** Load the latest page again, after a change that revisions do not describe. */
+  reload() {
+    return this.#enqueue(() => this.#replaceMessages(INITIAL_STATE.anchor));
+  }
+
+  loadOlder() {
+    return this.#loadAdjacentPage('hasOlder', 'before', 0);
+  }
+
+  loadNewer() {
+    return this.#loadAdjacentPage('hasNewer', 'since', -1);
+  }
+
+  /** Apply a live change. It shows at once, but moves the cursor only if nothing was missed. */
+  receive(message) {
+    this.#highestSeenRevision = Math.max(this.#highestSeenRevision, message.revision);
+    const { messages, revision } = this.state;
+    if (!messages || message.revision <= revision) return;
+    const isNext = message.revision === revision + 1;
+    this.#applyChanges([message], isNext ? message.revision : revision);
+    if (!isNext) this.syncMissedMessages();
+  }
+
+  /** Record that events may have been missed. The next sync asks the server. */
+  markStale() {
+    this.#isStale = true;
+  }
+
+  /** Catch up, or repeat the first load if that failed. */
+  syncMissedMessages() {
+    return this.state.messages ? this.#enqueue(() => {}) : this.retry();
+  }
+
+  retry() {
+    return this.#enqueue(this.#failedTask ?? (() => {}));
+  }
+
+  /** Run one request at a time, and catch up after each. */
+  #enqueue(task) {
+    this.#queue = this.#queue.then(async () => {
+      try {
+        await task();
+        await this.#fetchChanges();
+        if (!this.state.messages) return;
+        this.#failedTask = null;
+        this.store.setState({ error: null });
+      } catch (error) {
+        this.#failedTask = task;
+        this.markStale();
+        this.store.setState({ error });
+      }
+    });
+    return this.#queue;
+  }
+
+  #isLoaded(sequence) {
+    const { messages, hasNewer } = this.state;
+    if (!messages) return false;
+    if (sequence === null) return !hasNewer;
+    return this.#isInRange(sequence) && sequence <= messages.at(-1)?.sequence;
+  }
+
+  #isInRange(sequence) {
+    const { messages, hasOlder, hasNewer } = this.state;
+    return (
+      (!hasOlder || sequence >= messages[0].sequence) &&
+      (!hasNewer || sequence <= messages.at(-1).sequence)
+    );
+  }
+
+  #applyChanges(changes, revision) {
+    const messages = mergeMessages(this.state.messages, changes, (sequence) =>
+      this.#isInRange(sequence),
+    );
+    this.store.setState({ messages, revision });
+  }
+
+  async #replaceMessages(anchor) {
+    this.#isStale = false;
+    const isLatest = anchor.sequence === null;
+    const [older, newer] = await Promise.all([
+      this.#fetchPage(isLatest ? {} : { before: anchor.sequence + 1 }),
+      isLatest ? null : this.#fetchPage({ since: anchor.sequence }),
+    ]);
+    const revisions = [older.revision, (newer ?? older).revision];
+    this.#highestSeenRevision = Math.max(this.#highestSeenRevision, ...revisions);
+    this.store.setState({
+      messages: mergeMessages(older.items, newer?.items ?? []),
+      hasOlder: older.nextCursor !== null,
+      hasNewer: Boolean(newer?.nextCursor),
+      revision: Math.min(...revisions),
+      anchor,
+      generation: this.state.generation + 1,
+    });
+  }
+
+  #loadAdjacentPage(hasMoreKey, parameterName, edgeIndex) {
+    const getEdgeSequence = () => this.state.messages?.at(edgeIndex)?.sequence;
+    const sequence = getEdgeSequence();
+    return this.#enqueue(async () => {
+      if (!this.state[hasMoreKey] || sequence !== getEdgeSequence()) return;
+      const page = await this.#fetchPage({ [parameterName]: sequence });
+      this.store.setState({
+        messages: mergeMessages(this.state.messages, page.items),
+        [hasMoreKey]: page.nextCursor !== null,
+        // Live changes to the page's messages were dropped while it was in transit.
+        revision: Math.min(this.state.revision, page.revision),
+      });
+    });
+  }
+
+  async #fetchChanges() {
+    while (
+      this.state.messages &&
+      (this.#isStale || this.state.revision < this.#highestSeenRevision)
+    ) {
+      this.#isStale = false;
+      const after = this.state.revision;
+      const expectedRevision = this.#highestSeenRevision;
+      const page = await this.#fetchPage({ after, limit: CATCH_UP_PAGE_SIZE });
+      // A database restored from a backup is behind the revisions that were already seen.
+      const isBehind = page.revision < expectedRevision;
+      this.#highestSeenRevision = isBehind ? 0 : Math.max(this.#highestSeenRevision, page.revision);
+      if (isBehind || page.revision - after > MAX_CATCH_UP_REVISIONS) {
+        await this.#replaceMessages(INITIAL_STATE.anchor);
+      } else {
+        const reachedRevision = Number(page.nextCursor ?? page.revision);
+        this.#applyChanges(page.items, Math.max(this.state.revision, reachedRevision));
+      }
+    }
+  }
+}

@@ -1,0 +1,54 @@
+// Keeps the cached channel list current from socket events.
+import { invalidateQueries, queryClient } from '../../../api/queryClient';
+
+export const CHANNEL_LIST_KEY = ['channels', 'list'];
+
+/** Count a new message, and show it or any change to the latest one as the preview. */
+export function applyMessage(channel, message, memberId) {
+  const { lastMessage } = channel;
+  const isNewer = message.sequence > (lastMessage?.sequence ?? 0);
+  const isLastChanged = message.id === lastMessage?.id && message.revision > lastMessage.revision;
+  // `channel.revision` is the revision up to which the server has counted.
+  const isUnread =
+    message.revision === message.sequence &&
+    message.sequence > channel.revision &&
+    message.senderId !== memberId;
+  return {
+    ...channel,
+    lastMessage: isNewer || isLastChanged ? message : lastMessage,
+    unread: channel.unread + (isUnread ? 1 : 0),
+    hasMention: channel.hasMention || (isUnread && message.mentions.includes(memberId)),
+  };
+}
+
+/** @returns The channel with the absolute count, or null if that count misses a known message. */
+export function applyUnreadUpdate(channel, { unread, hasMention, readSequence, revision }) {
+  if (revision < channel.revision || readSequence < channel.readSequence) return channel;
+  if (channel.lastMessage?.sequence > revision) return null;
+  return { ...channel, unread, hasMention, readSequence, revision };
+}
+
+/** A response in transit may predate an event, so the event is applied after it. */
+async function waitForListRequest() {
+  const query = queryClient.getQueryCache().find({ queryKey: CHANNEL_LIST_KEY });
+  while (query?.state.fetchStatus === 'fetching') await query.promise.catch(() => null);
+}
+
+export async function reloadChannels() {
+  await waitForListRequest();
+  invalidateQueries('channels');
+}
+
+/** Replace one channel by `update(channel)`. An unknown channel or a null result reloads the list. */
+export async function updateChannel(channelId, update) {
+  await waitForListRequest();
+  const page = queryClient.getQueryData(CHANNEL_LIST_KEY);
+  const channel = page?.items.find(({ id }) => id === channelId);
+  const updated = channel && update(channel);
+  if (!updated) {
+    await queryClient.invalidateQueries({ queryKey: CHANNEL_LIST_KEY }, { cancelRefetch: false });
+    return;
+  }
+  const items = page.items.map((item) => (item === channel ? updated : item));
+  queryClient.setQueryData(CHANNEL_LIST_KEY, { ...page, items });
+}

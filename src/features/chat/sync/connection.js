@@ -1,0 +1,66 @@
+// Routes socket events to the timelines, the outbox and the cached lists.
+import { invalidateQueries, queryClient } from '../../../api/queryClient';
+import { socket } from '../../../api/socket';
+import { addSignOutListener } from '../../../session/lifecycle';
+import { invalidateNotifications } from '../../notifications/api';
+import { applyMessage, applyUnreadUpdate, reloadChannels, updateChannel } from './channelList';
+import { clearDrafts } from './drafts';
+import { clearOutbox, rejectEntry, removeEntry, resendPendingEntries } from './outbox';
+import { clearTimelines, findTimeline, reloadTimelines, syncTimelines } from './timelines';
+
+addSignOutListener(() => {
+  clearTimelines();
+  clearOutbox();
+  clearDrafts();
+});
+
+/** Search results, files and saved messages must not show a removed message from the cache. */
+function discardMessageLists() {
+  queryClient.removeQueries({ queryKey: ['messages'], type: 'inactive' });
+  invalidateQueries('messages');
+}
+
+function syncChannels() {
+  reloadChannels();
+  syncTimelines();
+  discardMessageLists();
+}
+
+/** @returns {() => void} The function that unsubscribes. */
+export function subscribeToChat(memberId) {
+  function receiveMessage({ message }) {
+    findTimeline(message.channelId)?.receive(message);
+    if (message.senderId === memberId) removeEntry(message.clientMessageId);
+    updateChannel(message.channelId, (channel) => applyMessage(channel, message, memberId));
+    if (message.removed) invalidateNotifications();
+    if (message.removed || message.editedAt) discardMessageLists();
+    else if (message.attachment) invalidateQueries('messages');
+    else queryClient.invalidateQueries({ queryKey: ['messages'], refetchType: 'none' });
+  }
+
+  const handlers = {
+    ready() {
+      syncChannels();
+      resendPendingEntries();
+    },
+    error: rejectEntry,
+    'message.new': receiveMessage,
+    'message.updated': receiveMessage,
+    'message.removed': receiveMessage,
+    'unread.update': (frame) =>
+      updateChannel(frame.channelId, (channel) => applyUnreadUpdate(channel, frame)),
+    'channels.changed': syncChannels,
+    'blocks.changed'() {
+      reloadChannels();
+      reloadTimelines();
+      discardMessageLists();
+      invalidateQueries('blocks');
+    },
+  };
+  const unsubscribers = Object.entries(handlers).map(([type, handler]) =>
+    socket.subscribe(type, handler),
+  );
+  // Nothing was received while the plan lacked Community.
+  if (socket.isReady) syncChannels();
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

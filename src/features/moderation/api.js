@@ -1,0 +1,77 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { api } from '../../api/client';
+import { invalidateQueries } from '../../api/queryClient';
+import { usePagedQuery } from '../../api/usePagedQuery';
+import { useMember } from '../../session/store';
+
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+export function useIsModerator() {
+  return useMember().role !== 'member';
+}
+
+/** @returns {import('@tanstack/react-query').UseQueryResult<{items: Schemas['DirectoryMember'][]}>} */
+export function useBlockedMembers() {
+  return useQuery({ queryKey: ['blocks'], queryFn: () => api.get('/blocks') });
+}
+
+/** @returns {Set<string>} */
+export function useBlockedIds() {
+  const { data } = useBlockedMembers();
+  return useMemo(() => new Set(data?.items.map(({ id }) => id)), [data]);
+}
+
+export async function setMemberBlocked(memberId, isBlocked) {
+  await api.request({ method: isBlocked ? 'put' : 'delete', url: `/blocks/${memberId}` });
+  invalidateQueries('blocks');
+}
+
+/** The mutation takes a `Schemas['ReportCreate']`. */
+export function useCreateReport() {
+  return useMutation({
+    mutationFn: (body) => api.post('/reports', body),
+    onSuccess: () => invalidateQueries('reports'),
+  });
+}
+
+/** The open reports, oldest first. */
+export function useReports() {
+  return usePagedQuery({
+    queryKey: ['reports', 'open'],
+    path: '/reports',
+    enabled: useIsModerator(),
+  });
+}
+
+export function useModerationLog() {
+  return usePagedQuery({
+    queryKey: ['reports', 'log'],
+    path: '/moderation-actions',
+    enabled: useIsModerator(),
+  });
+}
+
+/** Another moderator may have acted first, so the queue is reloaded after a refusal too. */
+async function sendModeration(request) {
+  try {
+    return await api.request(request);
+  } finally {
+    invalidateQueries('reports', 'members');
+  }
+}
+
+/** @param {Schemas['ReportResolution']} resolution */
+export function resolveReport(reportId, resolution) {
+  return sendModeration({ method: 'post', url: `/reports/${reportId}/resolve`, data: resolution });
+}
+
+/** @param {Schemas['MuteDuration']} duration */
+export function muteMember(memberId, duration) {
+  return sendModeration({ method: 'put', url: `/mutes/${memberId}`, data: { duration } });
+}
+
+export function unmuteMember(memberId) {
+  return sendModeration({ method: 'delete', url: `/mutes/${memberId}` });
+}

@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatRecentTime } from '../../../lib/dates';
+import { AttachmentSummary } from '../../../ui/Attachment';
+import { Avatar } from '../../../ui/Avatar';
+import { Badge } from '../../../ui/Badge';
+import { Button } from '../../../ui/Button';
+import { confirmAction } from '../../../ui/Dialog';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+import { showErrorToast, showToast } from '../../../ui/Toast';
+import { Touchable } from '../../../ui/Touchable';
+import { resolveReport } from '../api';
+
+const BUTTON_CLASSES = 'min-h-11 grow px-3';
+
+export function ReportCard({ report, downloadingId, onOpenAttachment, onMute }) {
+  const { t } = useTranslation('moderation');
+  const { id, reportedMember, reporter, messageId, messageText, attachment, channelName, note } =
+    report;
+  const origin = messageId ? (channelName ?? t('queue.directChat')) : t('queue.memberReport');
+
+  function submitResolution(action) {
+    resolveReport(id, { action }).then(() => showToast(t(`queue.done.${action}`)), showErrorToast);
+  }
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirmAction({
+      title: t('queue.removeTitle'),
+      message: t('queue.removeMessage'),
+      confirmLabel: t('queue.removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) submitResolution('remove');
+  }
+
+  return (
+    <View testID="report" className="gap-3 p-4">
+      <Row
+        leading={
+          <Avatar name={reportedMember.displayName} url={reportedMember.avatarUrl} size={40} />
+        }
+        title={reportedMember.displayName}
+        subtitle={`${origin} · ${formatRecentTime(report.createdAt)}`}
+        trailing={<Badge tone="warning" label={t(`queue.reasons.${report.reason}`)} />}
+        className="min-h-0 px-0 py-0"
+      />
+      {messageText || attachment ? (
+        <View className="gap-2 rounded-bubble rounded-bl-corner bg-background px-3 py-2.5">
+          {attachment ? (
+            <Touchable onPress={() => onOpenAttachment(attachment)}>
+              <AttachmentSummary
+                attachment={attachment}
+                isLoading={downloadingId === attachment.id}
+              />
+            </Touchable>
+          ) : null}
+          {messageText ? <Text>{messageText}</Text> : null}
+        </View>
+      ) : null}
+      <Text variant="small">
+        {t(note ? 'queue.reportedWithNote' : 'queue.reported', {
+          name: reporter.displayName,
+          note,
+        })}
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          isWrite
+          title={t('queue.dismiss')}
+          variant="secondary"
+          className={BUTTON_CLASSES}
+          onPress={() => submitResolution('dismiss')}
+        />
+        <Button
+          isWrite
+          title={t('queue.mute')}
+          variant="secondary"
+          className={BUTTON_CLASSES}
+          onPress={onMute}
+        />
+        {messageId ? (
+          <Button
+            isWrite
+            title={t('queue.remove')}
+            variant="danger"
+            className={BUTTON_CLASSES}
+            onPress={confirmRemoval}
+          />
+        ) : null}
+      </View>
+    </View>
+  );
+}

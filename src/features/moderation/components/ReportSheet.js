@@ -1,0 +1,88 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/ApiError';
+import { Button } from '../../../ui/Button';
+import { RowGroup } from '../../../ui/Card';
+import { FieldError } from '../../../ui/Field';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { TextField } from '../../../ui/TextField';
+import { showToast } from '../../../ui/Toast';
+import { useCreateReport } from '../api';
+
+const REASONS = ['spam', 'harassment', 'inappropriate', 'other'];
+const MAX_NOTE_LENGTH = 500;
+
+function ReportForm({ member, messageId, onClose }) {
+  const { t } = useTranslation('moderation');
+  const creation = useCreateReport();
+  const [reason, setReason] = useState(null);
+  const [note, setNote] = useState('');
+
+  function finishReport() {
+    onClose();
+    showToast(t('report.done'));
+  }
+
+  function submitReport() {
+    const subject = messageId ? { messageId } : { memberId: member.id };
+    creation.mutate({ ...subject, reason, note }, { onSuccess: finishReport });
+  }
+
+  return (
+    <>
+      <Text className="text-secondary">{t('report.message', { name: member.displayName })}</Text>
+      <View role="radiogroup" aria-label={t('report.reason')}>
+        <RowGroup>
+          {REASONS.map((option) => (
+            <Row
+              key={option}
+              role="radio"
+              aria-checked={option === reason}
+              title={t(`reasons.${option}`)}
+              trailing={
+                <Icon
+                  icon={option === reason ? CircleCheck : Circle}
+                  size={22}
+                  color={option === reason ? 'accent-text' : 'border'}
+                />
+              }
+              onPress={() => setReason(option)}
+            />
+          ))}
+        </RowGroup>
+      </View>
+      <TextField
+        label={t('report.note')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={MAX_NOTE_LENGTH}
+      />
+      <FieldError message={creation.error && getErrorMessage(creation.error)} />
+      <Button
+        isWrite
+        title={t('report.submit')}
+        disabled={!reason}
+        isLoading={creation.isPending}
+        onPress={submitReport}
+      />
+    </>
+  );
+}
+
+/** Open while `member` is set. It reports their message `messageId`, or else the member. */
+export function ReportSheet(props) {
+  const { t } = useTranslation('moderation');
+  const title = t(props.messageId ? 'report.messageTitle' : 'report.memberTitle');
+  return (
+    <Sheet visible={Boolean(props.member)} title={title} onClose={props.onClose}>
+      {props.member ? <ReportForm {...props} /> : null}
+    </Sheet>
+  );
+}

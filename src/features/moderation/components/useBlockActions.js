@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { confirmAction } from '../../../ui/Dialog';
+import { showErrorToast, showToast } from '../../../ui/Toast';
+import { setMemberBlocked } from '../api';
+
+/** Each action takes `{id, displayName}` and reports its own outcome. Blocking asks first. */
+export function useBlockActions() {
+  const { t } = useTranslation('moderation');
+
+  async function block({ id, displayName: name }) {
+    const isConfirmed = await confirmAction({
+      title: t('block.title', { name }),
+      message: t('block.message'),
+      confirmLabel: t('block.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      setMemberBlocked(id, true).then(() => showToast(t('block.done', { name })), showErrorToast);
+  }
+
+  function unblock({ id, displayName: name }) {
+    setMemberBlocked(id, false).then(() => showToast(t('block.undone', { name })), showErrorToast);
+  }
+
+  return { block, unblock };
+}

@@ -1,0 +1,43 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../../ui/Avatar';
+import { LinkButton } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { PagedList } from '../../../ui/PagedList';
+import { Row } from '../../../ui/Row';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { useBlockedMembers } from '../api';
+import { useBlockActions } from '../components/useBlockActions';
+
+export function BlockedMembersScreen() {
+  const { t } = useTranslation('moderation');
+  const query = useBlockedMembers();
+  const { unblock } = useBlockActions();
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('modules.community')} title={t('blocked.title')} />
+      <PagedList
+        query={query}
+        renderItem={(member) => (
+          <Row
+            leading={<Avatar name={member.displayName} url={member.avatarUrl} />}
+            title={member.displayName}
+            subtitle={`@${member.username}`}
+            trailing={
+              <LinkButton isWrite title={t('blocked.unblock')} onPress={() => unblock(member)} />
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Ban}
+            title={t('blocked.emptyTitle')}
+            message={t('blocked.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
