@@ -1,0 +1,75 @@
+const { getButton, getText } = require('../support/actions');
+const {
+  chatFixtures,
+  chooseMessageAction,
+  openMessageActions,
+  postMessages,
+} = require('../support/chat');
+const { openApp, startSession } = require('../support/members');
+const { capture, expect, test: baseTest } = require('../support/screenshots');
+
+const test = baseTest.extend(chatFixtures);
+
+test('moderator', async ({ page, ana, bia, room }) => {
+  const moderator = await startSession('ines');
+  await postMessages(bia, room, 'Message me for cheap copies of any pattern');
+  const report = await ana.api.post('/reports', { memberId: bia.id, reason: 'harassment' });
+  await openApp(page, moderator, '/community');
+  await expect(getButton(page, /to review/)).toBeVisible();
+  await capture(page, 'moderation/chat-list');
+  await getButton(page, /to review/).click();
+  await expect(getButton(page, 'Dismiss').first()).toBeVisible();
+  await capture(page, 'moderation/reports');
+  await moderator.api.post(`/reports/${report.id}/resolve`, { action: 'dismiss' });
+
+  await page.goto(room.path);
+  await openMessageActions(page, 'cheap copies');
+  await capture(page, 'moderation/message-actions');
+  await getButton(page, 'Remove message').click();
+  await capture(page, 'moderation/remove');
+  await getButton(page, 'Cancel').click();
+  await chooseMessageAction(page, 'cheap copies', 'Mute Bia');
+  await capture(page, 'moderation/mute');
+  await getButton(page, 'For a day').click();
+  await getButton(page, 'About Bia Nunes').click();
+  await expect(getButton(page, /^Unmute/)).toBeVisible();
+  await capture(page, 'moderation/member-card');
+
+  await page.route(/\/reports$/, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.goto('/moderation');
+  await expect(getText(page, 'All clear')).toBeVisible();
+  await capture(page, 'moderation/reports-empty');
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(getButton(page, 'Unmute').first()).toBeVisible();
+  await capture(page, 'moderation/history');
+
+  await openApp(page, bia, room.path);
+  await expect(getText(page, /You’re muted/)).toBeVisible();
+  await capture(page, 'moderation/muted');
+});
+
+test('member', async ({ page, ana, bia }) => {
+  const room = await ana.api.post('/channels/direct', { memberId: bia.id });
+  await postMessages(ana, room, 'No, thank you.');
+  await postMessages(bia, room, 'Buy my course today');
+  await openApp(page, ana, '/moderation/blocked');
+  await expect(getText(page, 'No one is blocked')).toBeVisible();
+  await capture(page, 'moderation/blocked-empty');
+
+  await page.goto(`/chat/${room.id}`);
+  await chooseMessageAction(page, 'Buy my course', 'Report');
+  await page.getByRole('radio', { name: /Spam/ }).click();
+  await capture(page, 'moderation/report');
+  await page.reload();
+  await getButton(page, /^Bia Nunes/).click();
+  await getButton(page, 'Block Bia').click();
+  await capture(page, 'moderation/block');
+  await getButton(page, 'Block').click();
+  await expect(getText(page, 'You blocked Bia Nunes.')).toBeVisible();
+  await capture(page, 'moderation/blocked-chat');
+  await page.goto('/moderation/blocked');
+  await expect(getButton(page, 'Unblock')).toBeVisible();
+  await capture(page, 'moderation/blocked');
+});

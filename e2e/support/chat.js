@@ -1,0 +1,94 @@
+const { getButton, getField } = require('./actions');
+const { createMember } = require('./members');
+
+const PHOTO_PATH = `${__dirname}/../../dev/demo/images/linen-apron.png`;
+const PDF_FILE = {
+  name: 'molde-coração.pdf',
+  mimeType: 'application/pdf',
+  buffer: Buffer.from('%PDF-1.7 pattern'),
+};
+
+function createChatMember(displayName, options) {
+  return createMember({ displayName, rulesAcceptedAt: new Date().toISOString(), ...options });
+}
+
+/** Two members, a channel that is deleted afterwards, and a page in a second browser context. */
+const chatFixtures = {
+  /* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
+  moderator: ({}, provideFixture) =>
+    createChatMember('Rita Moura', { role: 'moderator' }).then(provideFixture),
+  ana: ({}, provideFixture) => createChatMember('Ana Lima').then(provideFixture),
+  bia: ({}, provideFixture) => createChatMember('Bia Nunes').then(provideFixture),
+  room: async ({ ana, bia }, provideFixture) => {
+    const room = await ana.api.post('/dev/channels', { name: 'Quilters' });
+    await provideFixture({ ...room, path: `/chat/${room.id}` });
+    await bia.api.delete(`/dev/channels/${room.id}`).catch(() => null);
+  },
+  otherPage: async ({ browser }, provideFixture) => {
+    const context = await browser.newContext();
+    await provideFixture(await context.newPage());
+    await context.close();
+  },
+};
+
+/** Store messages from `member`. Each of `contents` is a text, or the fields of `message.send`. */
+function postMessages(member, room, ...contents) {
+  const buildFrame = (content) => ({
+    channelId: room.id,
+    ...(typeof content === 'string' ? { text: content } : content),
+  });
+  return member.api.post('/dev/messages', contents.map(buildFrame));
+}
+
+function buildNumberedTexts(count, prefix = 'Note') {
+  return Array.from({ length: count }, (_, index) => `${prefix} ${index + 1}.`);
+}
+
+function getMessage(page, text) {
+  return page.getByTestId('message').filter({ hasText: text, visible: true });
+}
+
+async function sendText(page, text) {
+  await getField(page, 'Message').fill(text);
+  await getButton(page, 'Send').click();
+}
+
+function openMessageActions(page, text) {
+  return getButton(getMessage(page, text).first(), /Message actions$/).click();
+}
+
+async function chooseMessageAction(page, text, action) {
+  await openMessageActions(page, text);
+  await getButton(page.getByRole('dialog'), action).click();
+}
+
+/** Relay the page's socket, so that a test can lose frames in either direction or cut it. */
+async function interceptSocket(page) {
+  const link = { isUp: true, dropsOutgoing: false, dropsIncoming: false, readyCount: 0 };
+  await page.routeWebSocket(/\/ws\?/, (client) => {
+    if (!link.isUp) return client.close();
+    const server = client.connectToServer();
+    client.onMessage((frame) => link.dropsOutgoing || server.send(frame));
+    server.onMessage((frame) => {
+      if (link.dropsIncoming) return;
+      client.send(frame);
+      if (JSON.parse(frame).type === 'ready') link.readyCount += 1;
+    });
+    link.close = () => Promise.all([server.close(), client.close()]);
+  });
+  return link;
+}
+
+module.exports = {
+  PDF_FILE,
+  PHOTO_PATH,
+  buildNumberedTexts,
+  chatFixtures,
+  chooseMessageAction,
+  createChatMember,
+  getMessage,
+  interceptSocket,
+  openMessageActions,
+  postMessages,
+  sendText,
+};
