@@ -8,13 +8,12 @@ import tempfile
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import create_engine, text
+from sqlalchemy import create_engine
 from sqlmodel import Session
 
 from ourela.core.settings import get_settings
 from ourela.main import create_app
-from ourela.tables import metadata
-from tests.support.databases import create_database, drop_database, migrate_database
+from tests.support.databases import create_database, drop_database, empty_tables, migrate_database
 from tests.support.members import create_member
 
 hypothesis_settings.register_profile("seeded", derandomize=True, max_examples=60, deadline=None)
@@ -60,9 +59,7 @@ def database(engine):
     """A synchronous session for arranging and inspecting rows. Tables are emptied afterwards."""
     with Session(engine, expire_on_commit=False) as session:
         yield session
-    deletions = (f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables))
-    with engine.begin() as connection:
-        connection.execute(text(";".join(deletions)))
+    empty_tables(engine)
 
 
 @pytest.fixture

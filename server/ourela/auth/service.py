@@ -18,7 +18,7 @@ from ourela.core.events import queue_reauthentication
 from ourela.core.rate_limits import RateLimit
 from ourela.core.settings import get_settings
 from ourela.members.models import AccountStatus, Member
-from ourela.members.regions import get_currency_names, get_time_zones, is_known_locale
+from ourela.members.regions import find_locale, get_currency_names, get_time_zones
 from ourela.members.service import find_member_by_username
 from ourela.members.usernames import normalize_username
 
@@ -62,8 +62,8 @@ async def start_session(
 async def adopt_device_region(session: AsyncSession, member_id: UUID, region: DeviceRegion) -> None:
     """Take the locale at every sign-in, and the currency and time zone at the first."""
     member = await session.get_one(Member, member_id)
-    if region.locale and is_known_locale(region.locale):
-        member.locale = region.locale
+    if locale := find_locale(region.locale or ""):
+        member.locale = str(locale).replace("_", "-")
     if member.first_signed_in_at:
         return
     member.first_signed_in_at = get_now()

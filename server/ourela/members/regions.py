@@ -1,5 +1,6 @@
 """The currencies, time zones and locales that a member can have."""
 
+from contextlib import suppress
 from functools import cache
 from zoneinfo import available_timezones
 
@@ -26,9 +27,9 @@ def get_time_zones() -> frozenset[str]:
     return frozenset(available_timezones() - {"localtime", "Factory"})
 
 
-def is_known_locale(language_tag: str) -> bool:
-    try:
-        Locale.parse(language_tag.replace("-", "_"))
-    except (ValueError, UnknownLocaleError):
-        return False
-    return True
+def find_locale(language_tag: str) -> Locale | None:
+    """A phone may pair any language with any region, as in `en-BR`. Then the language decides."""
+    for identifier in (language_tag, language_tag.split("-")[0]):
+        with suppress(ValueError, UnknownLocaleError):
+            return Locale.parse(identifier.replace("-", "_"))
+    return None

@@ -7,7 +7,9 @@ import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
+
+from ourela.tables import metadata
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 SERVER_URL = make_url(os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432"))
@@ -38,3 +40,9 @@ def build_alembic_config(url):
 
 def migrate_database(url):
     command.upgrade(build_alembic_config(url), "head")
+
+
+def empty_tables(engine):
+    deletions = (f"DELETE FROM {table.name}" for table in reversed(metadata.sorted_tables))
+    with engine.begin() as connection:
+        connection.execute(text(";".join(deletions)))

@@ -1,11 +1,9 @@
 """Import and export of supplies."""
 
-from contextlib import suppress
 from decimal import Decimal
 from uuid import UUID
 
 from anyio import to_thread
-from babel import UnknownLocaleError
 from babel.numbers import get_decimal_symbol
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.columns import select_columns
 from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RuleError
+from ourela.members.regions import find_locale
 from ourela.products.models import ProductSupply
 from ourela.products.repricing import lock_pricing
 from ourela.supplies.models import Supply
@@ -41,13 +40,9 @@ TEMPLATE = Sheet(
 
 
 def get_decimal_mark(locale: str) -> str:
-    """Return the decimal mark of a BCP 47 `locale`.
-
-    A phone may pair any language with any region, as in `en-BR`. Then the language decides.
-    """
-    for identifier in (locale.replace("-", "_"), locale.split("-")[0]):
-        with suppress(ValueError, UnknownLocaleError):
-            return get_decimal_symbol(identifier)
+    """Return the decimal mark of a BCP 47 `locale`."""
+    if known_locale := find_locale(locale):
+        return get_decimal_symbol(known_locale)
     raise RuleError("invalid", "We don’t know that language.", field="locale", locale=locale)
 
 

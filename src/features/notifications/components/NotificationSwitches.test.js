@@ -51,5 +51,5 @@ test('a switch returns to its value when saving fails', async () => {
   fireEvent.press(await screen.findByRole('switch', { name: 'Chat' }));
   await screen.findByText('Try again.');
 
-  expect(getChatSwitch()).toBeChecked();
+  await waitFor(() => expect(getChatSwitch()).toBeChecked());
 });

@@ -1,0 +1,65 @@
+"""Every route that names a record, tried by a member who may not see the record."""
+
+import pytest
+
+from ourela.main import app
+from tests.support.chat import create_chat_member, open_direct_chat, send_message
+from tests.support.notifications import send_notification
+from tests.support.pricing import create_product, create_supply
+from tests.support.sales import create_order, create_quote, get_date, post_payment
+from tests.support.uploads import upload_photo
+
+# These name content that every member shares, or a member.
+SHARED_PARAMETERS = ("{item_id}", "{member_id}", "{course_id}", "{lesson_id}")
+# The least that passes validation, so that the route gets as far as the record.
+REQUEST_BODIES = {
+    "/messages/{message_id}": {"text": "Edited"},
+    "/messages/{message_id}/reaction": {"reaction": "love"},
+    "/channels/{channel_id}": {"silenced": True},
+    "/quotes/{quote_id}/extend": {"validUntil": get_date(60)},
+    "/orders/{order_id}/payments": {"amount": "1"},
+    "/reports/{report_id}/resolve": {"action": "dismiss"},
+}
+EXPECTED_STATUSES = {
+    ("POST", "/reports/{report_id}/resolve"): 403,
+    # Removes the caller's own bookmark, if any, and reveals nothing.
+    ("DELETE", "/saved-messages/{message_id}"): 204,
+}
+RECORD_ROUTES = [
+    (method.upper(), path)
+    for path, operations in app.openapi()["paths"].items()
+    for method in operations
+    if "{" in path and not any(parameter in path for parameter in SHARED_PARAMETERS)
+]
+
+
+@pytest.fixture
+def record_ids(client, database):
+    owner = create_chat_member(client, database, "ana")
+    peer = create_chat_member(client, database, "bia")
+    send_notification(owner)
+    order = create_order(owner)
+    channel_id = open_direct_chat(owner, peer)
+    message_id = send_message(peer, channel_id)["id"]
+    return {
+        "supply_id": create_supply(owner)["id"],
+        "product_id": create_product(owner)["id"],
+        "quote_id": create_quote(owner, "sent")["id"],
+        "order_id": order["id"],
+        "payment_id": post_payment(owner, order, "10").json()["payments"][0]["id"],
+        "upload_id": upload_photo(owner)["id"],
+        "notification_id": owner.get("/notifications").json()["items"][0]["id"],
+        "channel_id": channel_id,
+        "message_id": message_id,
+        "report_id": owner.post("/reports", json={"messageId": message_id}).json()["id"],
+    }
+
+
+@pytest.mark.parametrize(("method", "path"), RECORD_ROUTES)
+def test_record_route_refuses_another_member(client, database, record_ids, method, path):
+    outsider = create_chat_member(client, database, "rita")
+    body = None if method in ("GET", "DELETE") else REQUEST_BODIES.get(path, {})
+
+    response = outsider.request(method, path.format(**record_ids), json=body)
+
+    assert response.status_code == EXPECTED_STATUSES.get((method, path), 404), response.text
