@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.models import LoginSession
 from ourela.core.clock import get_now, get_today
 from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row, fetch_rows
+from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import ForbiddenError, InactiveError, UnauthenticatedError
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.plans.models import Module, Plan
@@ -67,6 +67,11 @@ _CALLERS = (
 _CALLER_BY_SESSION = _CALLERS.where(col(LoginSession.id) == bindparam("login_session_id"))
 
 
+def _build_caller(row: Row) -> Caller:
+    enums: Row = {"account_status": AccountStatus(row["account_status"]), "role": Role(row["role"])}
+    return Caller(**row | enums)
+
+
 def check_caller(caller: Caller | None) -> Caller:
     """Return `caller`, or raise if the session has ended or the account is not active."""
     if caller is None:
@@ -80,7 +85,7 @@ async def load_caller(session: AsyncSession, login_session_id: UUID) -> Caller:
     row = await fetch_row(
         session, _CALLER_BY_SESSION, login_session_id=login_session_id, now=get_now()
     )
-    return check_caller(Caller(**row) if row else None)
+    return check_caller(_build_caller(row) if row else None)
 
 
 async def load_callers(
@@ -89,4 +94,4 @@ async def load_callers(
     """Map each live session id to its caller, whatever the account's status."""
     statement = _CALLERS.where(col(LoginSession.id).in_(login_session_ids))
     rows = await fetch_rows(session, statement, now=get_now())
-    return {row["login_session_id"]: Caller(**row) for row in rows}
+    return {row["login_session_id"]: _build_caller(row) for row in rows}

@@ -6,17 +6,14 @@ from functools import cache
 from typing import Annotated, Any
 
 from fastapi import Depends
-from sqlalchemy import Executable
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core import driver
 from ourela.core.events import publish_queued_events
 from ourela.core.settings import get_settings
 
-Row = dict[str, Any]
-
-# The default random_page_cost assumes a spinning disk, and prefers table scans to key lookups.
-CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
+Row = driver.Row
 
 
 def _create_engine(**options: Any) -> AsyncEngine:
@@ -25,9 +22,9 @@ def _create_engine(**options: Any) -> AsyncEngine:
         settings.sqlalchemy_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_timeout=8,
+        pool_timeout=driver.POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
+        connect_args=driver.CONNECTION_ARGUMENTS,
         **options,
     )
 
@@ -45,6 +42,7 @@ def get_write_engine() -> AsyncEngine:
 async def dispose_engines() -> None:
     await get_read_engine().dispose()
     await get_write_engine().dispose()
+    await driver.close_pool()
 
 
 def open_read_session() -> AsyncSession:
@@ -61,8 +59,13 @@ async def open_transaction() -> AsyncIterator[AsyncSession]:
 
 
 async def _provide_read_session() -> AsyncIterator[AsyncSession]:
-    async with open_read_session() as session:
+    session = open_read_session()
+    try:
         yield session
+    finally:
+        # A session that only `fetch_rows` used has no connection to release.
+        if session.in_transaction():
+            await session.close()
 
 
 async def _provide_transaction() -> AsyncIterator[AsyncSession]:
@@ -75,20 +78,24 @@ ReadSession = Annotated[AsyncSession, Depends(_provide_read_session, scope="func
 WriteSession = Annotated[AsyncSession, Depends(_provide_transaction, scope="function")]
 
 
-async def fetch_rows(session: AsyncSession, statement: Executable, **parameters: Any) -> list[Row]:
+async def fetch_rows(
+    session: AsyncSession, statement: driver.Statement, **parameters: Any
+) -> list[Row]:
     """Run `statement` without the ORM and return its rows keyed by column label.
 
-    `parameters` fill the statement's `bindparam`s. A statement that is built once and reused
-    is faster than one built for each call.
+    `parameters` fill the statement's `bindparam`s, and enum columns come back as strings.
+    Build a statement once and reuse it: each statement object is compiled at its first use.
     """
-    if session.new or session.dirty or session.deleted:
-        await session.flush()
-    connection = await session.connection()
-    result = await connection.execute(statement, parameters)
-    labels = tuple(result.keys())
-    return [dict(zip(labels, row, strict=True)) for row in result.all()]
+    if session.bind is get_read_engine():
+        return await driver.run_pooled_select(statement, parameters)
+    await session.flush()
+    connection = await (await session.connection()).get_raw_connection()
+    driver_connection: Any = connection.driver_connection
+    return await driver.run_select(driver_connection, statement, parameters)
 
 
-async def fetch_row(session: AsyncSession, statement: Executable, **parameters: Any) -> Row | None:
+async def fetch_row(
+    session: AsyncSession, statement: driver.Statement, **parameters: Any
+) -> Row | None:
     rows = await fetch_rows(session, statement, **parameters)
     return rows[0] if rows else None

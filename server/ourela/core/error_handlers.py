@@ -30,6 +30,7 @@ HANDLED_TYPES = (
     sqlalchemy_errors.IntegrityError,
     sqlalchemy_errors.OperationalError,
     sqlalchemy_errors.TimeoutError,
+    psycopg.DataError,
     psycopg.OperationalError,
     OSError,
     Exception,
@@ -47,7 +48,7 @@ def convert_to_domain_error(error: Exception) -> DomainError:
             converted.status_code = error.status_code
             converted.headers = dict(error.headers or {})
             return converted
-        case sqlalchemy_errors.DataError():
+        case sqlalchemy_errors.DataError() | psycopg.DataError():
             return RuleError("invalid", "Something you entered is out of range or not allowed.")
         case sqlalchemy_errors.IntegrityError():
             # Services check their rules first, so a violated constraint is a lost race.

@@ -17,7 +17,7 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     upload_directory: Path
     public_url: str = Field(pattern=r"^https?://")
-    database_pool_size: int = 10
+    database_pool_size: int = 8
 
     smtp_host: str | None = None
     smtp_port: int = 587

@@ -48,6 +48,8 @@ def _select_recent_clients(module: Module) -> Select[Any]:
 @router.get("/clients", response_model=Page[ClientSuggestion])
 async def suggest_clients(session: ReadSession, caller: CurrentCaller, q: SearchQuery = "") -> Row:
     """The most recent clients that match, each with the latest contact. There is one page."""
+    if Module.ORDERS not in caller.modules:
+        caller.check_module(Module.QUOTES)
     candidates: list[Row] = []
     for module in SOURCES:
         if module in caller.modules:

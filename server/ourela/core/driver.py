@@ -1,0 +1,79 @@
+"""Runs SELECT statements on psycopg directly.
+
+SQLAlchemy still builds and compiles them, once each. Skipping its session and result layers
+saves about a third of the CPU time of a list request.
+"""
+
+from functools import cache, lru_cache
+from typing import Any
+
+import psycopg
+from psycopg.rows import dict_row
+from psycopg_pool import AsyncConnectionPool, PoolTimeout
+from sqlalchemy import CompoundSelect, Select
+from sqlalchemy.dialects.postgresql import psycopg as psycopg_dialect
+from sqlalchemy.sql.compiler import SQLCompiler
+
+from ourela.core.settings import get_settings
+
+Row = dict[str, Any]
+Statement = Select[Any] | CompoundSelect[Any]
+
+POOL_TIMEOUT_SECONDS = 5
+CONNECTION_ARGUMENTS = {
+    "connect_timeout": 5,
+    # The default random_page_cost assumes a spinning disk, and prefers table scans to key lookups.
+    "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
+}
+
+_dialect = psycopg_dialect.dialect()  # type: ignore[no-untyped-call]
+
+
+@cache
+def _get_pool() -> AsyncConnectionPool:
+    settings = get_settings()
+    return AsyncConnectionPool(
+        settings.database_url,
+        kwargs={"autocommit": True, **CONNECTION_ARGUMENTS},
+        min_size=1,
+        max_size=settings.database_pool_size,
+        timeout=POOL_TIMEOUT_SECONDS,
+        # The pool's backoff would grow with an outage. After this, the next request reconnects.
+        reconnect_timeout=2,
+        open=False,
+    )
+
+
+async def close_pool() -> None:
+    await _get_pool().close()
+    _get_pool.cache_clear()
+
+
+@lru_cache(maxsize=512)
+def _compile_statement(statement: Statement) -> SQLCompiler:
+    return statement.compile(dialect=_dialect)
+
+
+async def run_select(
+    connection: psycopg.AsyncConnection[Any], statement: Statement, parameters: Row
+) -> list[Row]:
+    expanded = _compile_statement(statement).construct_expanded_state(parameters)
+    cursor = connection.cursor(row_factory=dict_row)
+    await cursor.execute(expanded.statement, expanded.parameters)
+    return await cursor.fetchall()
+
+
+async def run_pooled_select(statement: Statement, parameters: Row) -> list[Row]:
+    """Run `statement` on an autocommit connection, which is held for this query only."""
+    pool = _get_pool()
+    if pool.closed:
+        await pool.open()
+    try:
+        async with pool.connection() as connection:
+            return await run_select(connection, statement, parameters)
+    except PoolTimeout:
+        raise
+    except psycopg.OperationalError:
+        # After a restart of PostgreSQL the idle connections are broken too.
+        await pool.check()
+        raise
