@@ -4,7 +4,7 @@ from enum import StrEnum
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import String, bindparam
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -58,9 +58,6 @@ _IS_PHOTO = (
     .correlate(Message)
     .scalar_subquery()
 )
-# SQLAlchemy quotes the pattern into the statement, so PostgreSQL plans for each search term:
-# the trigram index for a rare one, the date index for a common one.
-_PATTERN = bindparam("pattern", type_=String, literal_execute=True)
 
 
 @cache
@@ -71,7 +68,10 @@ def _build_search_query(content: Content, has_query: bool, has_channel: bool) ->
     if content in (Content.PHOTO, Content.DOCUMENT):
         statement = statement.where(_IS_PHOTO if content == Content.PHOTO else ~_IS_PHOTO)
     if has_query:
-        statement = statement.where(col(Message.search_text).like(_PATTERN))
+        statement = statement.where(col(Message.search_text).like(bindparam("pattern")))
+        # PostgreSQL then plans for each term: the trigram index for a rare one, the date index
+        # for a common one.
+        statement = statement.execution_options(prepare=False)
     if has_channel:
         statement = statement.where(col(Message.channel_id) == bindparam("channel_id"))
     return PageQuery(statement, [Message.created_at, Message.id], descending=True)

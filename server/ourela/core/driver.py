@@ -59,7 +59,9 @@ async def run_select(
 ) -> list[Row]:
     expanded = _compile_statement(statement).construct_expanded_state(parameters)
     cursor = connection.cursor(row_factory=dict_row)
-    await cursor.execute(expanded.statement, expanded.parameters)
+    # A statement opts out of psycopg's automatic preparation with the `prepare=False` option.
+    prepare = statement.get_execution_options().get("prepare")
+    await cursor.execute(expanded.statement, expanded.parameters, prepare=prepare)
     return await cursor.fetchall()
 
 
