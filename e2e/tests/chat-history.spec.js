@@ -57,6 +57,24 @@ test('new messages scroll into view at the end of the list', async ({ page, ana,
   await expect.poll(async () => (await ana.api.get(`/channels/${room.id}`)).unread).toBe(0);
 });
 
+test('a new message does not move a member who has scrolled up', async ({
+  page,
+  ana,
+  bia,
+  room,
+}) => {
+  await postMessages(ana, room, ...buildNumberedTexts(40));
+  await openApp(page, ana, room.path);
+  await getMessage(page, 'Note 40.').hover();
+  await page.mouse.wheel(0, -900);
+  await expect(getButton(page, 'Jump to latest message')).toBeVisible();
+
+  await postMessages(bia, room, 'Fresh');
+
+  await expect(getText(page, '1')).toBeVisible();
+  await expect(getMessage(page, 'Note 20.')).toBeInViewport();
+});
+
 test('pressing a quote goes to a message that was not loaded', async ({ page, ana, room }) => {
   const messages = await postMessages(ana, room, ...buildNumberedTexts(150));
   await postMessages(ana, room, { text: 'About that', replyToId: messages[19].id });

@@ -31,6 +31,7 @@ export function buildChannel(fields) {
     peerId: null,
     silenced: false,
     unread: 0,
+    firstUnreadSequence: null,
     hasMention: false,
     readSequence: 0,
     revision: 0,

@@ -77,6 +77,7 @@ class MessageResult(ApiModel):
 
 class UnreadState(ApiModel):
     unread: int = Field(description="Counting stops at 100.")
+    first_unread_sequence: int | None
     has_mention: bool
     read_sequence: int
     revision: int = Field(description="The channel's revision when `unread` was counted.")

@@ -3,7 +3,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.chat.access import IS_OWN_CHANNEL, READER_ID
-from ourela.chat.unread import UNREAD_COUNT, select_memberships
+from ourela.chat.unread import FIRST_UNREAD_SEQUENCE, select_memberships
 from ourela.core.database import fetch_row
 from ourela.core.schemas import ApiModel
 from ourela.members.models import Member
@@ -13,9 +13,9 @@ class CommunitySummary(ApiModel):
     unread_chat_count: int
 
 
-_SUMMARY = select_memberships(
-    func.count().filter(UNREAD_COUNT > 0).label("unread_chat_count")
-).where(col(Member.id) == READER_ID, IS_OWN_CHANNEL)
+_SUMMARY = select_memberships(func.count(FIRST_UNREAD_SEQUENCE).label("unread_chat_count")).where(
+    col(Member.id) == READER_ID, IS_OWN_CHANNEL
+)
 
 
 async def get_summary(session: AsyncSession, caller: Caller) -> CommunitySummary:

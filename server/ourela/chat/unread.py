@@ -47,15 +47,15 @@ _IS_UNREAD = and_(
     ~col(Message.removed),
     build_unblocked_condition(Member.id),
 )
-_UNREAD_MESSAGES = (
+_UNREAD_SEQUENCES = (
     select(Message.sequence)
     .where(_IS_UNREAD)
     .order_by(col(Message.sequence))
-    .limit(literal_column(str(MAX_UNREAD_COUNT)))
     .correlate_except(Message)
-    .subquery()
 )
-UNREAD_COUNT = select(func.count()).select_from(_UNREAD_MESSAGES).scalar_subquery()
+FIRST_UNREAD_SEQUENCE = _UNREAD_SEQUENCES.limit(literal_column("1")).scalar_subquery()
+_COUNTED_SEQUENCES = _UNREAD_SEQUENCES.limit(literal_column(str(MAX_UNREAD_COUNT))).subquery()
+_UNREAD_COUNT = select(func.count()).select_from(_COUNTED_SEQUENCES).scalar_subquery()
 _HAS_MENTION = (
     exists()
     .where(_IS_UNREAD, func.cardinality(Message.mentions) > _ZERO)
@@ -63,7 +63,8 @@ _HAS_MENTION = (
     .correlate_except(Message)
 )
 UNREAD_COLUMNS = (
-    UNREAD_COUNT.label("unread"),
+    _UNREAD_COUNT.label("unread"),
+    FIRST_UNREAD_SEQUENCE.label("first_unread_sequence"),
     _HAS_MENTION.label("has_mention"),
     _READ_SEQUENCE.label("read_sequence"),
     Channel.revision,

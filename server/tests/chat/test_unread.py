@@ -55,6 +55,14 @@ def test_unread_leaves_out_history_from_before_joining(client, database, ana, ch
     assert get_channel(newcomer, channel_id)["unread"] == 1
 
 
+def test_first_unread_skips_own_messages(ana, bia, channel_id):
+    send_message(bia, channel_id)
+
+    message = send_message(ana, channel_id)
+
+    assert get_channel(bia, channel_id)["firstUnreadSequence"] == message["sequence"]
+
+
 def test_mention_mark_lasts_until_the_mention_is_read(ana, bia, channel_id):
     send_message(ana, channel_id, "@bia look")
     send_message(ana, channel_id, "more")

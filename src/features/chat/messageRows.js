@@ -25,9 +25,9 @@ function isSameGroup(previous, message) {
 /**
  * One row for each message and unconfirmed entry. Separators belong to the row beneath them, so
  * that every key stays on its message when older pages are added above.
- * `readSequence` is the read marker when the room opened, or null if nothing was unread.
+ * `firstUnreadSequence` is from when the room opened, or null if nothing was unread.
  */
-export function buildRows({ messages, entries, member, readSequence, hasOlder }) {
+export function buildRows({ messages, entries, member, firstUnreadSequence, hasOlder }) {
   const buildKey = ({ senderId, clientMessageId }) => `${senderId}:${clientMessageId}`;
   const storedKeys = new Set(messages.map(buildKey));
   const unconfirmed = entries.map((entry) => convertEntry(entry, member));
@@ -35,17 +35,11 @@ export function buildRows({ messages, entries, member, readSequence, hasOlder })
     ...messages,
     ...unconfirmed.filter((entry) => !storedKeys.has(buildKey(entry))),
   ];
-  const firstUnread =
-    readSequence !== null &&
-    messages.find(
-      ({ sequence, senderId, removed }) =>
-        sequence > readSequence && senderId !== member.id && !removed,
-    );
 
   const rows = allMessages.map((message, index) => {
     const previous = allMessages[index - 1];
     const isNewDay = previous ? !isSameDay(previous.createdAt, message.createdAt) : !hasOlder;
-    const isFirstUnread = message === firstUnread;
+    const isFirstUnread = message.sequence === firstUnreadSequence;
     const isGroupStart = !previous || isNewDay || isFirstUnread || !isSameGroup(previous, message);
     return { key: buildKey(message), message, isNewDay, isFirstUnread, isGroupStart };
   });
@@ -53,10 +47,7 @@ export function buildRows({ messages, entries, member, readSequence, hasOlder })
 }
 
 /** The row to open at, or undefined for the end of the list. */
-export function findAnchorIndex(rows, { sequence, isHighlighted }) {
-  if (sequence === null) return undefined;
-  const unreadIndex = isHighlighted ? -1 : rows.findIndex((row) => row.isFirstUnread);
-  const index =
-    unreadIndex >= 0 ? unreadIndex : rows.findIndex((row) => row.message.sequence >= sequence);
+export function findAnchorIndex(rows, { sequence }) {
+  const index = sequence === null ? -1 : rows.findIndex((row) => row.message.sequence >= sequence);
   return index >= 0 ? index : undefined;
 }

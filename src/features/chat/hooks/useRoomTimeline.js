@@ -9,20 +9,20 @@ import { buildRows } from '../messageRows';
 import { removeEntry, useOutboxStore } from '../sync/outbox';
 import { getTimeline, registerRoom } from '../sync/timelines';
 
-async function openInitialPosition(timeline, messageId, readSequence) {
+async function openInitialPosition(timeline, messageId, firstUnreadSequence) {
   if (messageId) {
     const loaded = timeline.state.messages?.find(({ id }) => id === messageId);
     const message = loaded ?? (await fetchMessage(messageId).catch(showErrorToast));
     if (message) return timeline.open(message.sequence, true);
   }
-  return timeline.open(readSequence === null ? null : readSequence + 1);
+  return timeline.open(firstUnreadSequence);
 }
 
 /** The room's rows. It opens at `messageId`, else at the first unread message, else at the end. */
 export function useRoomTimeline(channel, messageId) {
   const member = useMember();
   const [timeline] = useState(() => getTimeline(channel.id));
-  const [readSequence] = useState(channel.unread > 0 ? channel.readSequence : null);
+  const [firstUnreadSequence] = useState(channel.firstUnfirstUnreadSequence);
   const [hasOpened, setHasOpened] = useState(false);
   const state = useStore(timeline.store);
   const { messages, hasOlder, hasNewer } = state;
@@ -33,8 +33,8 @@ export function useRoomTimeline(channel, messageId) {
   useEffect(() => registerRoom(channel.id), [channel.id]);
 
   useEffect(() => {
-    openInitialPosition(timeline, messageId, readSequence).then(() => setHasOpened(true));
-  }, [timeline, messageId, readSequence]);
+    openInitialPosition(timeline, messageId, firstUnreadSequence).then(() => setHasOpened(true));
+  }, [timeline, messageId, firstUnreadSequence]);
 
   // An entry whose confirmation was lost turns up in the history.
   useEffect(() => {
@@ -46,8 +46,14 @@ export function useRoomTimeline(channel, messageId) {
   const rows = useMemo(
     () =>
       messages &&
-      buildRows({ messages, entries: hasNewer ? [] : entries, member, readSequence, hasOlder }),
-    [messages, entries, member, readSequence, hasOlder, hasNewer],
+      buildRows({
+        messages,
+        entries: hasNewer ? [] : entries,
+        member,
+        firstUnreadSequence,
+        hasOlder,
+      }),
+    [messages, entries, member, firstUnreadSequence, hasOlder, hasNewer],
   );
   return { timeline, state, rows: hasOpened ? rows : null };
 }

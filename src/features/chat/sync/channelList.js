@@ -13,19 +13,22 @@ export function applyMessage(channel, message, memberId) {
     message.revision === message.sequence &&
     message.sequence > channel.revision &&
     message.senderId !== memberId;
+  const previewed = isNewer || isLastChanged ? { ...channel, lastMessage: message } : channel;
+  if (!isUnread) return previewed;
   return {
-    ...channel,
-    lastMessage: isNewer || isLastChanged ? message : lastMessage,
-    unread: channel.unread + (isUnread ? 1 : 0),
-    hasMention: channel.hasMention || (isUnread && message.mentions.includes(memberId)),
+    ...previewed,
+    unread: channel.unread + 1,
+    firstUnreadSequence: Math.min(channel.firstUnreadSequence ?? Infinity, message.sequence),
+    hasMention: channel.hasMention || message.mentions.includes(memberId),
   };
 }
 
 /** @returns The channel with the absolute count, or null if that count misses a known message. */
-export function applyUnreadUpdate(channel, { unread, hasMention, readSequence, revision }) {
+export function applyUnreadUpdate(channel, { type, channelId, ...unreadState }) {
+  const { revision, readSequence } = unreadState;
   if (revision < channel.revision || readSequence < channel.readSequence) return channel;
   if (channel.lastMessage?.sequence > revision) return null;
-  return { ...channel, unread, hasMention, readSequence, revision };
+  return { ...channel, ...unreadState };
 }
 
 /** A response in transit may predate an event, so the event is applied after it. */

@@ -8,11 +8,11 @@ import { Badge } from '../../../../ui/Badge';
 import { IconButton } from '../../../../ui/Button';
 import { formatUnreadCount } from '../../formatting';
 import { useChannelPresence } from '../../hooks/useChannelPresence';
+import { useFollowEnd } from '../../hooks/useFollowEnd';
 import { findAnchorIndex } from '../../messageRows';
 import { MessageRow } from './MessageRow';
 
 const HIGHLIGHT_DURATION_MS = 2500;
-const NEAR_END_DISTANCE = 240;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 const CONTENT_STYLE = { paddingBottom: 8 };
 
@@ -39,7 +39,10 @@ export function MessageList({ channel, timeline, state, rows }) {
   const listRef = useRef(null);
   const [initialPosition] = useState(() => ({ anchor, index: findAnchorIndex(rows, anchor) }));
   const [fadedAnchor, setFadedAnchor] = useState(null);
-  const [isNearEnd, setIsNearEnd] = useState(true);
+  const { isNearEnd, trackScroll, trackLastRow } = useFollowEnd(
+    listRef,
+    hasNewer ? null : rows.at(-1).key,
+  );
   const [seenSequence, setSeenSequence] = useState(0);
   // A message above the cursor may still have unseen ones before it.
   useChannelPresence(channel, Math.min(seenSequence, revision));
@@ -66,15 +69,11 @@ export function MessageList({ channel, timeline, state, rows }) {
     [highlightedSequence],
   );
 
-  const trackSeenRows = useCallback(({ viewableItems }) => {
-    const sequences = viewableItems.map(({ item }) => item?.message.sequence ?? 0);
+  function trackSeenRows({ viewableItems }) {
+    const seenRows = viewableItems.map(({ item }) => item).filter(Boolean);
+    const sequences = seenRows.map(({ message }) => message.sequence ?? 0);
     setSeenSequence((previous) => Math.max(previous, ...sequences));
-  }, []);
-
-  function trackScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    setIsNearEnd(
-      contentSize.height - contentOffset.y - layoutMeasurement.height < NEAR_END_DISTANCE,
-    );
+    trackLastRow(seenRows.at(-1)?.key);
   }
 
   return (

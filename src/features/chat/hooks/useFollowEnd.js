@@ -1,0 +1,32 @@
+import { useEffect, useRef, useState } from 'react';
+
+const FOLLOW_DISTANCE = 80;
+const NEAR_END_DISTANCE = 240;
+
+/**
+ * Once the row with `latestKey` has been on screen, scroll to each newer one, until the member
+ * scrolls up. FlashList's own threshold loses the end when rows arrive during its scroll.
+ */
+export function useFollowEnd(listRef, latestKey) {
+  const isFollowingRef = useRef(false);
+  const offsetRef = useRef(0);
+  const [isNearEnd, setIsNearEnd] = useState(true);
+
+  useEffect(() => {
+    if (isFollowingRef.current && latestKey) listRef.current.scrollToEnd({ animated: true });
+  }, [listRef, latestKey]);
+
+  function trackLastRow(lastVisibleKey) {
+    if (lastVisibleKey === latestKey) isFollowingRef.current = true;
+  }
+
+  function trackScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    const isScrollingUp = contentOffset.y < offsetRef.current;
+    offsetRef.current = contentOffset.y;
+    if (isScrollingUp && distanceToEnd > FOLLOW_DISTANCE) isFollowingRef.current = false;
+    setIsNearEnd(distanceToEnd < NEAR_END_DISTANCE);
+  }
+
+  return { isNearEnd, trackScroll, trackLastRow };
+}
