@@ -50,7 +50,7 @@ test('chat lists', async ({ page }) => {
   await expect(getButton(page, /bring the shoes/)).toBeVisible();
   await capture(page, 'chat/saved');
   await page.goto('/chat/new');
-  await expect(getButton(page, /@ines/)).toBeVisible();
+  await expect(getButton(page, /@admin/)).toBeVisible();
   await capture(page, 'chat/new');
 });
 
@@ -74,7 +74,7 @@ test('room', async ({ page }) => {
   await getButton(page, 'Reply').click();
   await expect(getText(page, 'Replying to Inês Faria')).toBeVisible();
   await getField(page, 'Message').pressSequentially(
-    'It came from the mill that was recommended by @',
+    'It came from the mill that was recommended by @te',
   );
   await expect(getButton(page, /@tereza/)).toBeVisible();
   await capture(page, 'chat/reply-and-mention');

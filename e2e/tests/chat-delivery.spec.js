@@ -119,7 +119,7 @@ test('the next member on the phone sees nothing of the previous one', async ({
 
   await postMessages(sender, room, `@${ana.username} hello`);
 
-  await getButton(page, /^Quilters, Carla.* 1 unread$/).click();
+  await getButton(page, /^Quilters Carla.* 1 unread$/).click();
   await expect(page.getByTestId('message')).toHaveCount(1);
   await expect(getField(page, 'Message')).toHaveValue('');
   expect(await getShownNotifications(page)).toEqual([]);

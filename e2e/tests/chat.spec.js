@@ -77,13 +77,13 @@ test('the unread count follows messages, a removal and reading', async ({
   await openChatList(page, bia);
 
   const [first] = await postMessages(ana, room, 'One', 'Two');
-  await expect(getButton(page, /^Quilters, Ana: Two.* 2 unread/)).toBeVisible();
+  await expect(getButton(page, /^Quilters Ana: Two.* 2 unread/)).toBeVisible();
   await ana.api.delete(`/messages/${first.id}`);
   await getButton(page, /^Quilters.* 1 unread/).click();
   await expect(getText(page, 'New messages')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, /^Quilters, Ana: Two, [\d:]+$/)).toBeVisible();
+  await expect(getButton(page, /^Quilters Ana: Two [\d:]+$/)).toBeVisible();
 });
 
 test('a direct chat starts from a member search and reaches the other list', async ({
@@ -100,7 +100,7 @@ test('a direct chat starts from a member search and reaches the other list', asy
   await getButton(page, new RegExp(bia.username)).click();
   await sendText(page, 'Hello Bia');
 
-  await expect(getButton(otherPage, /^Ana Lima, Hello Bia.* 1 unread/)).toBeVisible();
+  await expect(getButton(otherPage, /^Ana Lima Hello Bia.* 1 unread/)).toBeVisible();
 });
 
 test('the first post waits for the rules', async ({ page, room }) => {
@@ -118,7 +118,7 @@ test('a draft is kept for its channel across a restart', async ({ page, ana, roo
 
   await getField(page, 'Message').fill('Half a thought');
   await page.goto('/community');
-  await getButton(page, /^Quilters, Draft: Half a thought/).click();
+  await getButton(page, /^Quilters Draft: Half a thought/).click();
 
   await expect(getField(page, 'Message')).toHaveValue('Half a thought');
 });
@@ -214,6 +214,6 @@ test('a silenced channel counts messages without notifying', async ({ page, ana,
 
   await postMessages(ana, room, 'One', 'Two');
 
-  await expect(getButton(page, /^Quilters.* 2 unread, Silenced/)).toBeVisible();
+  await expect(getButton(page, /^Quilters Silenced.* 2 unread/)).toBeVisible();
   expect(await getShownNotifications(page)).toEqual([]);
 });

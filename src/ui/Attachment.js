@@ -52,10 +52,10 @@ export function AttachmentThumbnail({ attachment, size = 40, isLoading }) {
   );
 }
 
-export function AttachmentSummary({ attachment, isLoading, isInverse, className }) {
+export function AttachmentSummary({ attachment, thumbnailSize, isLoading, isInverse, className }) {
   return (
     <View className={mergeClasses('flex-row items-center gap-2.5', className)}>
-      <AttachmentThumbnail attachment={attachment} isLoading={isLoading} />
+      <AttachmentThumbnail attachment={attachment} size={thumbnailSize} isLoading={isLoading} />
       <View className="shrink">
         <Text
           numberOfLines={2}

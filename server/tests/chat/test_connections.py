@@ -1,13 +1,15 @@
-from types import SimpleNamespace
-
 import pytest
 from starlette.websockets import WebSocketDisconnect
+from websockets.exceptions import ConnectionClosed
+from websockets.sync.client import connect
 
 from ourela.core.database import open_transaction
-from ourela.core.events import queue_reauthentication
+from ourela.core.events import queue_frame, queue_reauthentication
 from ourela.members.models import AccountStatus, Member
-from ourela.realtime.connection import MAX_QUEUED_FRAMES, CloseCode, Connection
+from ourela.realtime.connection import CloseCode
+from ourela.realtime.schemas import ErrorFrame
 from tests.support.chat import send_message
+from tests.support.processes import create_api_process
 from tests.support.sockets import open_socket
 
 
@@ -27,11 +29,27 @@ def test_suspended_member_gets_nothing_and_is_disconnected(run_async, ana, bia, 
     assert disconnect.value.code == CloseCode.INACTIVE
 
 
-def test_connection_that_does_not_drain_is_closed_without_blocking(run_async):
-    async def overflow_queue():
-        connection = Connection(SimpleNamespace(), SimpleNamespace())
-        for _ in range(MAX_QUEUED_FRAMES + 1):
-            connection.send_text("{}")
-        return connection.close_code.result()
+def test_slow_client_is_disconnected_and_delays_no_other(run_async, ana, bia):
+    batch_size, batch_count = 50, 30
 
-    assert run_async(overflow_queue) == CloseCode.SLOW_CONSUMER
+    async def publish_batch():
+        async with open_transaction() as session:
+            for _ in range(batch_size):
+                queue_frame(
+                    session, ErrorFrame(code="filler", message="x" * 30_000), member_ids=None
+                )
+
+    with (
+        create_api_process() as api,
+        connect(f"ws://127.0.0.1:{api.port}/ws?token={ana.token}", max_queue=1) as slow_socket,
+        connect(f"ws://127.0.0.1:{api.port}/ws?token={bia.token}") as fast_socket,
+    ):
+        for socket in (slow_socket, fast_socket):
+            assert "ready" in socket.recv(timeout=10)
+        for _ in range(batch_count):
+            run_async(publish_batch)
+            assert all("filler" in fast_socket.recv(timeout=10) for _ in range(batch_size))
+
+        with pytest.raises(ConnectionClosed):
+            for _ in range(batch_size * batch_count):
+                slow_socket.recv(timeout=10)

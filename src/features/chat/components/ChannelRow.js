@@ -14,10 +14,26 @@ import { useDraft } from '../sync/drafts';
 import { useOutboxStore } from '../sync/outbox';
 import { ChannelPicture } from './ChannelPicture';
 
+function UnreadBadge({ channel: { unread, hasMention, silenced } }) {
+  const { t } = useTranslation('chat');
+  const unreadCount = formatUnreadCount(unread);
+  return (
+    <View
+      role="img"
+      aria-label={t(hasMention ? 'list.unreadWithMention' : 'list.unread', { unreadCount })}
+    >
+      <Badge
+        tone={silenced && !hasMention ? 'neutral' : 'solid'}
+        label={hasMention ? `@ ${unreadCount}` : unreadCount}
+      />
+    </View>
+  );
+}
+
 export function ChannelRow({ channel }) {
   const { t } = useTranslation('chat');
   const memberId = useMember().id;
-  const { id, name, unread, hasMention, silenced, lastMessage } = channel;
+  const { id, name, unread, silenced, lastMessage } = channel;
   const draft = useDraft(id).trim();
   const hasUnsent = useOutboxStore(({ entries }) =>
     entries.some(({ channelId, status }) => channelId === id && status === 'failed'),
@@ -25,31 +41,22 @@ export function ChannelRow({ channel }) {
   const notice = hasUnsent ? t('list.unsent') : draft && t('list.draft', { text: draft });
   const preview = notice || describePreview(channel, memberId);
   const time = lastMessage && formatRecentTime(lastMessage.createdAt);
-  const unreadCount = formatUnreadCount(unread);
-  const labelParts = [
-    name,
-    preview,
-    time,
-    unread > 0 && t('list.unread', { unreadCount }),
-    hasMention && t('list.mentioned'),
-    silenced && t('list.silenced'),
-  ];
 
   return (
     <Row
-      aria-label={labelParts.filter(Boolean).join(', ')}
       leading={<ChannelPicture channel={channel} size={46} />}
       title={name}
-      titleAccessory={silenced ? <Icon icon={BellOff} size={14} color="secondary" /> : null}
+      titleAccessory={
+        silenced ? (
+          <View role="img" aria-label={t('list.silenced')}>
+            <Icon icon={BellOff} size={14} color="secondary" />
+          </View>
+        ) : null
+      }
       trailing={
         <View className="min-h-[42px] items-end gap-1">
           <Text variant="caption">{time}</Text>
-          {unread > 0 ? (
-            <Badge
-              tone={silenced && !hasMention ? 'neutral' : 'solid'}
-              label={hasMention ? `@ ${unreadCount}` : unreadCount}
-            />
-          ) : null}
+          {unread > 0 ? <UnreadBadge channel={channel} /> : null}
         </View>
       }
       className="py-3"

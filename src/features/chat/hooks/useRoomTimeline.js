@@ -22,7 +22,7 @@ async function openInitialPosition(timeline, messageId, firstUnreadSequence) {
 export function useRoomTimeline(channel, messageId) {
   const member = useMember();
   const [timeline] = useState(() => getTimeline(channel.id));
-  const [firstUnreadSequence] = useState(channel.firstUnfirstUnreadSequence);
+  const [firstUnreadSequence] = useState(channel.firstUnreadSequence);
   const [hasOpened, setHasOpened] = useState(false);
   const state = useStore(timeline.store);
   const { messages, hasOlder, hasNewer } = state;

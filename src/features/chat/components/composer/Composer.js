@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
-import { AttachmentSummary } from '../../../../ui/Attachment';
+import { AttachmentSummary, isPhoto } from '../../../../ui/Attachment';
 import { selectMentionedIds } from '../../messageText';
 import { setDraft, useDraft } from '../../sync/drafts';
 import { sendMessage } from '../../sync/outbox';
@@ -61,7 +61,11 @@ export function Composer({ channel, replyTo, onClearReply, onSend }) {
       ) : null}
       {file ? (
         <ComposerBanner closeLabel={t('composer.removeFile')} onClose={() => changeFile(null)}>
-          <AttachmentSummary attachment={file} className="flex-1 py-1.5" />
+          <AttachmentSummary
+            attachment={file}
+            thumbnailSize={isPhoto(file) ? 88 : undefined}
+            className="flex-1 py-1.5"
+          />
         </ComposerBanner>
       ) : null}
       <MessageInput

@@ -72,7 +72,7 @@ export function Bubble({ message, hasName, isGroupEnd }) {
       accessible={false}
       onLongPress={openActions}
       className={mergeClasses(
-        'max-w-full gap-0.5 rounded-bubble pb-1.5',
+        'shrink gap-0.5 rounded-bubble pb-1.5',
         appearance.bubble,
         isGroupEnd && (isOwn ? 'rounded-br-corner' : 'rounded-bl-corner'),
       )}

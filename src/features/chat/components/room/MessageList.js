@@ -14,7 +14,6 @@ import { MessageRow } from './MessageRow';
 
 const HIGHLIGHT_DURATION_MS = 2500;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
-const CONTENT_STYLE = { paddingBottom: 8 };
 
 const getKey = (row) => row.key;
 
@@ -96,7 +95,6 @@ export function MessageList({ channel, timeline, state, rows }) {
         viewabilityConfig={VIEWABILITY_CONFIG}
         onScroll={trackScroll}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={CONTENT_STYLE}
       />
       {hasNewer || !isNearEnd ? (
         <JumpButton unread={channel.unread} onPress={() => timeline.open()} />

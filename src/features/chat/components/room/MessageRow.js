@@ -18,7 +18,7 @@ import { SwipeToReply } from './SwipeToReply';
 function Separator({ label, isAccent }) {
   const color = isAccent ? 'accent' : 'stitch';
   return (
-    <View className="flex-row items-center gap-3 px-4 pb-1 pt-3">
+    <View className="flex-row items-center gap-3 px-4 pb-2.5 pt-1.5">
       <DashedLine color={color} className="flex-1" />
       <Text
         variant="label"
@@ -46,13 +46,10 @@ function SenderButton({ sender }) {
   const { t } = useTranslation('chat');
   const { openSheet } = useRoom();
   return (
-    <Touchable
-      aria-label={t('message.openSender', { name: sender.displayName })}
-      hitSlop={6}
-      onPress={() => openSheet({ type: 'member', member: sender })}
-      className="absolute -left-10 bottom-0"
-    >
-      <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
+    <Touchable hitSlop={6} onPress={() => openSheet({ type: 'member', member: sender })}>
+      <View role="img" aria-label={t('message.openSender', { name: sender.displayName })}>
+        <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
+      </View>
     </Touchable>
   );
 }
@@ -75,7 +72,7 @@ export const MessageRow = memo(function MessageRow({
       {isFirstUnread ? <Separator label={t('room.newMessages')} isAccent /> : null}
       <View
         className={mergeClasses(
-          isGroupStart && 'mt-1.5',
+          isGroupEnd && 'mb-1.5',
           isHighlighted ? 'bg-warning-soft' : 'bg-transparent',
         )}
       >
@@ -87,24 +84,27 @@ export const MessageRow = memo(function MessageRow({
             className={mergeClasses(
               'py-0.5',
               isOwn ? 'items-end pl-16 pr-4' : 'items-start pl-4 pr-10',
-              hasSender && 'pl-14',
             )}
           >
-            {message.removed ? (
-              <RemovedMessage />
-            ) : (
-              <>
-                <View className="max-w-full">
-                  {hasSender && isGroupEnd ? <SenderButton sender={message.sender} /> : null}
-                  <Bubble
-                    message={message}
-                    hasName={hasSender && isGroupStart}
-                    isGroupEnd={isGroupEnd}
-                  />
+            <View className="max-w-full flex-row items-end">
+              {hasSender ? (
+                <View className="w-10 items-start">
+                  {isGroupEnd && !message.removed ? <SenderButton sender={message.sender} /> : null}
                 </View>
-                <BubbleFooter message={message} />
-              </>
-            )}
+              ) : null}
+              {message.removed ? (
+                <RemovedMessage />
+              ) : (
+                <Bubble
+                  message={message}
+                  hasName={hasSender && isGroupStart}
+                  isGroupEnd={isGroupEnd}
+                />
+              )}
+            </View>
+            <View className={hasSender ? 'pl-10' : 'pl-0'}>
+              <BubbleFooter message={message} />
+            </View>
           </View>
         </SwipeToReply>
       </View>
