@@ -1,6 +1,7 @@
 """The ASGI application."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 
@@ -20,6 +21,8 @@ from ourela.routes import router
 from ourela.web.rendering import STATIC_DIRECTORY, render_error_page
 
 SUBSCRIBE_TIMEOUT_SECONDS = 2
+# At the default of 700, the collector runs during every list request.
+GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 
 def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
@@ -29,6 +32,7 @@ def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         settings = get_settings()
         configure_logging()
+        gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
         app.state.can_send_mail = (send_mail or create_smtp_sender(settings)) is not None
         app.state.hub = hub = Hub()
         relay_task = asyncio.create_task(hub.relay_events())
