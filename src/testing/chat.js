@@ -59,7 +59,11 @@ export function createChannelFake({ pageSize = 3 } = {}) {
         ? ascending.filter(({ sequence }) => sequence < before).reverse()
         : ascending.filter((message) => message[key] > start);
     const items = matches.slice(0, pageSize);
-    return { items, nextCursor: items.length === pageSize ? String(items.at(-1)[key]) : null, revision };
+    return {
+      items,
+      nextCursor: items.length === pageSize ? String(items.at(-1)[key]) : null,
+      revision,
+    };
   }
 
   const post = (fields) => storeMessage(buildMessage(++revision, fields));

@@ -2,6 +2,9 @@
 // This store tracks the mounted modals, so that dialogs, toasts and pickers can respect that.
 import { create } from 'zustand';
 
+// iOS reports no dismissal for a modal that it failed to present.
+const DISMISSAL_TIMEOUT_MS = 1000;
+
 export const useModalStack = create(() => ({ layerIds: [], closingIds: [] }));
 
 function addId(listName, id) {
@@ -21,17 +24,19 @@ export function useIsTopLayer(id) {
 }
 
 /** Resolve once no modal is being dismissed. */
-export function waitUntilModalsClosed() {
-  return new Promise((resolve) => {
-    const isSettled = () => useModalStack.getState().closingIds.length === 0;
-    // The caller may just have hidden a modal, which React has yet to commit.
-    setTimeout(() => {
-      if (isSettled()) return resolve();
-      const unsubscribe = useModalStack.subscribe(() => {
-        if (!isSettled()) return;
-        unsubscribe();
-        resolve();
-      });
-    });
+export async function waitUntilModalsClosed() {
+  // The caller may just have hidden a modal, which React has yet to commit.
+  await new Promise((resolve) => setTimeout(resolve));
+  if (useModalStack.getState().closingIds.length === 0) return;
+  await new Promise((resolve) => {
+    const timer = setTimeout(stopWaiting, DISMISSAL_TIMEOUT_MS);
+    const unsubscribe = useModalStack.subscribe(
+      ({ closingIds }) => closingIds.length === 0 && stopWaiting(),
+    );
+    function stopWaiting() {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
   });
 }

@@ -22,6 +22,7 @@ def _create_engine(**options: Any) -> AsyncEngine:
         settings.sqlalchemy_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_pre_ping=True,
         pool_timeout=driver.POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args=driver.CONNECTION_ARGUMENTS,
@@ -36,7 +37,7 @@ def get_read_engine() -> AsyncEngine:
 
 @cache
 def get_write_engine() -> AsyncEngine:
-    return _create_engine(pool_pre_ping=True)
+    return _create_engine()
 
 
 async def dispose_engines() -> None:

@@ -1,6 +1,6 @@
 import { socket } from '../../api/socket';
 import { connectivity } from './connectivity';
-import { crashReporter } from './crashReporter';
+import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
 import { DeviceWebView } from './DeviceWebView';
 import { pickers } from './pickers';
@@ -13,7 +13,7 @@ import { system } from './system';
 export function createDeviceAdapters() {
   return {
     connectivity,
-    crashReporter,
+    crashReporter: createCrashReporter(),
     datePicker,
     pickers,
     push: createPushService(socket),
