@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from ourela.academy import summary as academy_summary
 from ourela.auth.dependencies import CurrentCaller
 from ourela.chat import summary as chat_summary
 from ourela.core.database import ReadSession, Row
@@ -17,6 +18,7 @@ SUMMARY_SOURCES = {
     Module.QUOTES: quotes_summary,
     Module.ORDERS: orders_summary,
     Module.COMMUNITY: chat_summary,
+    Module.ACADEMY: academy_summary,
 }
 
 

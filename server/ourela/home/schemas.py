@@ -1,3 +1,4 @@
+from ourela.academy.summary import AcademySummary
 from ourela.chat.summary import CommunitySummary
 from ourela.core.schemas import ApiModel
 from ourela.orders.summary import OrdersSummary
@@ -13,3 +14,4 @@ class HomeResponse(ApiModel):
     quotes: QuotesSummary | None = None
     orders: OrdersSummary | None = None
     community: CommunitySummary | None = None
+    academy: AcademySummary | None = None

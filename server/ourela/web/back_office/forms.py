@@ -12,6 +12,7 @@ from wtforms import FileField, Form, StringField, TextAreaField, ValidationError
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.events import QUEUED_EVENTS_KEY
 from ourela.members.schemas import normalize_email
+from ourela.uploads.models import Upload
 from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
 from ourela.web.forms import PageForm, clean_text, limit_length, require_value
 
@@ -50,9 +51,24 @@ def image_field(label: str) -> Any:
     )
 
 
-def get_chosen_file(field: FileField) -> UploadFile | None:
+def is_chosen_file(value: object) -> bool:
     """A browser posts an empty part for a file input that was left alone."""
-    return field.data if isinstance(field.data, UploadFile) and field.data.filename else None
+    return isinstance(value, UploadFile) and bool(value.filename)
+
+
+def get_chosen_file(field: FileField) -> UploadFile | None:
+    return field.data if is_chosen_file(field.data) else None
+
+
+async def store_file(
+    session: AsyncSession, file: UploadFile, field_name: str, *, max_size: int = MAX_UPLOAD_SIZE
+) -> Upload:
+    """Store `file` as the operator's. A refusal names `field_name`."""
+    try:
+        return await store_upload(session, file, member_id=None, max_size=max_size)
+    except DomainError as error:
+        error.field = field_name
+        raise
 
 
 async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
@@ -60,11 +76,7 @@ async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
     file = get_chosen_file(field)
     if file is None:
         return None
-    try:
-        upload = await store_upload(session, file, member_id=None)
-    except DomainError as error:
-        error.field = field.name
-        raise
+    upload = await store_file(session, file, field.name)
     if upload.width is None:
         raise RuleError("not_an_image", "Choose a JPEG, PNG or WebP image.", field=field.name)
     return upload.id

@@ -1,0 +1,49 @@
+"""A lesson's images and downloads. The links in its body decide which uploads it refers to."""
+
+import re
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.academy.models import Lesson, LessonFile
+from ourela.core.errors import RuleError
+from ourela.uploads.models import Upload
+from ourela.uploads.urls import build_upload_url
+
+# The look-behind skips a path inside another site's address.
+UPLOAD_LINK_PATTERN = re.compile(
+    r"(?<![\w/-])/uploads/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})"
+)
+MARKDOWN_SYNTAX_PATTERN = re.compile(r"[\\`*_~&<>\[\]/]")
+
+
+def build_file_link(upload: Upload) -> str:
+    """Return the Markdown that shows a photo, or that downloads any other file."""
+    label = MARKDOWN_SYNTAX_PATTERN.sub(r"\\\g<0>", upload.name)
+    return f"{'!' if upload.width else ''}[{label}]({build_upload_url(upload.id)})"
+
+
+async def _check_linked_uploads(session: AsyncSession, upload_ids: Collection[UUID]) -> None:
+    """Refuse an upload that no lesson has, so that a link cannot publish a member's file."""
+    statement = select(LessonFile.upload_id).where(col(LessonFile.upload_id).in_(upload_ids))
+    unknown_ids = set(upload_ids) - set((await session.exec(statement)).all())
+    if unknown_ids:
+        url = build_upload_url(min(unknown_ids))
+        message = f"{url} is not a lesson’s file. Remove that link and add the file below."
+        raise RuleError("unknown_file", message, field="body", upload_ids=unknown_ids)
+
+
+async def store_file_references(
+    session: AsyncSession, lesson: Lesson, new_uploads: Sequence[Upload]
+) -> None:
+    """Append links to `new_uploads` to the body, and make the lesson's references match it."""
+    linked_ids = {UUID(text) for text in UPLOAD_LINK_PATTERN.findall(lesson.body)}
+    await _check_linked_uploads(session, linked_ids)
+    lesson.body = "\n\n".join([lesson.body, *map(build_file_link, new_uploads)]).strip()
+    await session.exec(delete(LessonFile).filter_by(lesson_id=lesson.id))
+    session.add_all(
+        LessonFile(lesson_id=lesson.id, upload_id=upload_id)
+        for upload_id in linked_ids | {upload.id for upload in new_uploads}
+    )

@@ -1,0 +1,85 @@
+from sqlmodel.ext.asyncio.session import AsyncSession
+from wtforms import BooleanField, FileField, Form, MultipleFileField, StringField, ValidationError
+
+from ourela.academy import authoring
+from ourela.academy.models import Lesson
+from ourela.academy.schemas import MAX_DURATION_MINUTES
+from ourela.core.errors import RuleError
+from ourela.core.middleware import MEBIBYTE
+from ourela.uploads.service import MAX_UPLOAD_SIZE
+from ourela.web.back_office import forms
+from ourela.web.forms import PageForm
+
+MAX_VIDEO_SIZE = 500 * MEBIBYTE
+MAX_BODY_LENGTH = 50_000
+MAX_FILE_COUNT = 100
+# The body takes up to 4 bytes a character.
+LESSON_FORM_SIZE = MAX_VIDEO_SIZE + forms.IMAGE_FORM_SIZE + 4 * MAX_BODY_LENGTH
+# Both phone platforms play these containers. iOS does not play WebM.
+VIDEO_MIME_TYPES = ("video/mp4", "video/x-m4v", "video/quicktime")
+
+
+def _parse_minutes(form: Form, field: StringField) -> None:
+    text = (field.data or "").strip()
+    if text and not (text.isdecimal() and len(text) < 5 and 0 < int(text) <= MAX_DURATION_MINUTES):
+        raise ValidationError(f"Enter whole minutes, from 1 to {MAX_DURATION_MINUTES}.")
+    field.data = text
+
+
+class LessonForm(PageForm):
+    title = forms.text_field("Title", 80)
+    body = forms.text_field(
+        "Text",
+        MAX_BODY_LENGTH,
+        required=False,
+        multiline=True,
+        description="Markdown: ## heading, **bold**, - list, > tip. With a video, it is the notes.",
+        render_kw={"rows": 14},
+    )
+    files = MultipleFileField(
+        "Add images and downloads",
+        description=f"Up to {MAX_UPLOAD_SIZE // MEBIBYTE} MB at a time. Saving puts each "
+        "at the end of the text: move its line where you like, or delete the line to remove it.",
+        render_kw={"data-max-megabytes": MAX_UPLOAD_SIZE // MEBIBYTE},
+    )
+    video = FileField(
+        "Video",
+        description=f"MP4 or MOV (H.264), up to {MAX_VIDEO_SIZE // MEBIBYTE} MB.",
+        render_kw={
+            "accept": ",".join(VIDEO_MIME_TYPES),
+            "data-max-megabytes": MAX_VIDEO_SIZE // MEBIBYTE,
+        },
+    )
+    remove_video = BooleanField("Remove the current video")
+    duration_minutes = StringField(
+        "Length in minutes",
+        [_parse_minutes],
+        description="Needed for a video. Left empty, a text lesson shows its reading time.",
+        render_kw={"inputmode": "numeric"},
+    )
+    is_published = BooleanField("Published: members are notified the first time")
+
+    def has_new_files(self) -> bool:
+        return any(map(forms.is_chosen_file, self.files.data or []))
+
+    async def _save_video(self, session: AsyncSession, lesson: Lesson) -> None:
+        if file := forms.get_chosen_file(self.video):
+            video = await forms.store_file(session, file, "video", max_size=MAX_VIDEO_SIZE)
+            if video.mime not in VIDEO_MIME_TYPES:
+                raise RuleError("not_a_video", "Choose an MP4 or MOV video.", field="video")
+            await authoring.replace_video(session, lesson, video.id)
+        elif self.remove_video.data:
+            await authoring.replace_video(session, lesson, None)
+
+    async def save_lesson(self, session: AsyncSession, lesson: Lesson) -> None:
+        """Store the validated form's files, and its values in `lesson`."""
+        await self._save_video(session, lesson)
+        new_uploads = [
+            await forms.store_file(session, file, "files")
+            for file in filter(forms.is_chosen_file, self.files.data or [])
+        ]
+        minutes = self.duration_minutes.data
+        lesson.sqlmodel_update(
+            self.data, update={"duration_minutes": int(minutes) if minutes else None}
+        )
+        await authoring.save_lesson(session, lesson, new_uploads)

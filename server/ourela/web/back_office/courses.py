@@ -1,0 +1,133 @@
+from uuid import UUID
+
+from fastapi import APIRouter, Request, Response
+from wtforms import BooleanField
+
+from ourela.academy import authoring
+from ourela.academy.authoring_queries import COURSES_PAGE, LESSONS_PAGE
+from ourela.academy.models import Course
+from ourela.academy.ordering import Direction, move_record
+from ourela.core.database import WriteSession
+from ourela.core.pagination import Cursor
+from ourela.core.records import get_record
+from ourela.core.search import SearchQuery, build_search_pattern
+from ourela.uploads.urls import build_upload_url
+from ourela.web.back_office import forms
+from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.forms import PageForm
+from ourela.web.rendering import redirect_to
+
+router = APIRouter(prefix="/courses")
+
+LIST_PATH = "/admin/courses"
+
+
+class CourseForm(PageForm):
+    title = forms.text_field("Title", 80)
+    description = forms.text_field(
+        "Description", 500, required=False, multiline=True, render_kw={"rows": 3}
+    )
+    cover = forms.image_field("Cover")
+    is_published = BooleanField("Published: members with Academy see its published lessons")
+
+
+def redirect_to_same_page(request: Request, list_path: str) -> Response:
+    """Return to the list after a move, at the `cursor` that the form's address carries."""
+    return redirect_to(f"{list_path}?{request.url.remove_query_params('direction').query}")
+
+
+async def _render_course_form(
+    page: BackOfficePage, form: CourseForm, course_id: UUID | None
+) -> Response:
+    if course_id is None:
+        return await page.render_form(form, title="New course", back_path=LIST_PATH)
+    course = await get_record(page.session, Course, course_id)
+    return await page.render_form(
+        form,
+        title="Edit course",
+        back_path=f"{LIST_PATH}/{course_id}",
+        delete_path=f"{LIST_PATH}/{course_id}/delete",
+        image_url=build_upload_url(course.cover_id),
+    )
+
+
+async def _save_course(
+    page: BackOfficePage, session: WriteSession, course_id: UUID | None
+) -> Response:
+    form = await CourseForm.read_request(page.request, max_files=1)
+    if form.validate():
+        async with forms.show_refusal(session, form):
+            course = await get_record(session, Course, course_id) if course_id else Course()
+            course.cover_id = await forms.store_image(session, form.cover) or course.cover_id
+            await authoring.save_course(session, course.sqlmodel_update(form.data))
+            return redirect_with_notice(f"{LIST_PATH}/{course.id}")
+    return await _render_course_form(page, form, course_id)
+
+
+@router.get("")
+async def show_courses(
+    page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None
+) -> Response:
+    courses = await COURSES_PAGE.fetch_page(
+        page.session, cursor=cursor, limit=PAGE_SIZE, pattern=build_search_pattern(q)
+    )
+    return await page.render("courses.html", courses=courses)
+
+
+@router.get("/new")
+async def show_new_course(page: BackOfficePage) -> Response:
+    return await _render_course_form(page, CourseForm(), None)
+
+
+@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+async def create_course(page: BackOfficePage, session: WriteSession) -> Response:
+    return await _save_course(page, session, None)
+
+
+@router.get("/{course_id}")
+async def show_course_lessons(
+    page: BackOfficePage, course_id: UUID, q: SearchQuery = "", cursor: Cursor = None
+) -> Response:
+    course = await get_record(page.session, Course, course_id)
+    pattern = build_search_pattern(q)
+    lessons = await LESSONS_PAGE.fetch_page(
+        page.session, cursor=cursor, limit=PAGE_SIZE, course_id=course_id, pattern=pattern
+    )
+    return await page.render("course.html", course=course, lessons=lessons, back_path=LIST_PATH)
+
+
+@router.get("/{course_id}/edit")
+async def show_course(page: BackOfficePage, course_id: UUID) -> Response:
+    course = await get_record(page.session, Course, course_id)
+    return await _render_course_form(page, CourseForm(obj=course), course_id)
+
+
+@router.post("/{course_id}/edit", max_body_size=forms.IMAGE_FORM_SIZE)
+async def update_course(page: BackOfficePage, session: WriteSession, course_id: UUID) -> Response:
+    return await _save_course(page, session, course_id)
+
+
+@router.post("/{course_id}/move")
+async def move_course(
+    request: Request, session: WriteSession, course_id: UUID, direction: Direction
+) -> Response:
+    await move_record(session, await get_record(session, Course, course_id), direction)
+    return redirect_to_same_page(request, LIST_PATH)
+
+
+@router.get("/{course_id}/delete")
+async def confirm_course_deletion(page: BackOfficePage, course_id: UUID) -> Response:
+    course = await get_record(page.session, Course, course_id)
+    return await page.render_confirmation(
+        title=f"Delete {course.title}?",
+        message="Its lessons, their files and every member’s progress are deleted for good. "
+        "To hide it for now, make it a draft instead.",
+        action_label="Delete course",
+        back_path=f"{LIST_PATH}/{course_id}/edit",
+    )
+
+
+@router.post("/{course_id}/delete")
+async def delete_course(session: WriteSession, course_id: UUID) -> Response:
+    await authoring.delete_course(session, await get_record(session, Course, course_id))
+    return redirect_with_notice(LIST_PATH, "deleted")

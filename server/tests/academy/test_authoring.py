@@ -1,0 +1,127 @@
+import pytest
+
+from ourela.academy import authoring
+from tests.support.academy import VIDEO, create_course, create_lesson, submit_lesson
+from tests.support.back_office import submit_form
+from tests.support.notifications import list_notification_titles
+
+MARKUP = '<img src=x onerror="alert(1)">'
+
+
+def list_lesson_titles(member, course_id):
+    return [lesson["title"] for lesson in member.get(f"/courses/{course_id}").json()["lessons"]]
+
+
+@pytest.mark.parametrize(
+    ("index", "direction", "expected_titles"),
+    [
+        (2, "up", ["One", "Three", "Two"]),
+        (0, "down", ["Two", "One", "Three"]),
+        (0, "up", ["One", "Two", "Three"]),
+    ],
+)
+def test_lesson_moves(client, member, course_id, lessons, index, direction, expected_titles):
+    submit_form(client, f"/admin/courses/lessons/{lessons[index].id}/move?direction={direction}")
+
+    assert list_lesson_titles(member, course_id) == expected_titles
+
+
+def test_course_moves(client, database, member, course_id, lessons):
+    create_lesson(client, database, create_course(client, title="Finishes"))
+
+    submit_form(client, f"/admin/courses/{course_id}/move?direction=down")
+
+    titles = [course["title"] for course in member.get("/courses").json()["items"]]
+    assert titles == ["Finishes", "Pricing"]
+
+
+def test_lesson_notifies_once_although_republished(client, database, member, course_id):
+    lesson = create_lesson(client, database, course_id)
+
+    for is_published in ("", "y"):
+        submit_lesson(client, f"lessons/{lesson.id}", is_published=is_published)
+
+    assert list_notification_titles(member) == ["New lesson in Pricing"]
+
+
+def test_publishing_a_course_notifies_once_for_its_lessons(client, database, member):
+    course_id = create_course(client, is_published="")
+    for title, is_published in [("One", "y"), ("Two", "y"), ("Three", "")]:
+        create_lesson(client, database, course_id, title, is_published=is_published)
+
+    submit_form(client, f"/admin/courses/{course_id}/edit", title="Pricing", is_published="y")
+
+    assert list_notification_titles(member) == ["2 new lessons"]
+
+
+def test_notification_follows_plan_and_preference(
+    client, database, administrator, member, course_id
+):
+    member.patch("/me/prefs", json={"academy": False})
+
+    create_lesson(client, database, course_id)
+
+    assert list_notification_titles(member) + list_notification_titles(administrator) == []
+
+
+def test_deleting_a_course_removes_it_and_its_notifications(client, member, course_id, lessons):
+    member.put(f"/lessons/{lessons[0].id}/completion")
+
+    submit_form(client, f"/admin/courses/{course_id}/delete")
+
+    assert (member.get("/courses").json()["items"], list_notification_titles(member)) == ([], [])
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_message"),
+    [
+        ({"body": ""}, "Write the lesson or add a video"),
+        ({"body": "x" * 50_001}, "at most 50,000 characters"),
+        ({"duration_minutes": "1.5"}, "Enter whole minutes"),
+        ({"duration_minutes": "601"}, "Enter whole minutes"),
+        ({"files": {"video": ("hem.mp4", VIDEO)}}, "Say how long the video is"),
+        ({"files": {"video": ("hem.mp4", b"text")}}, "Choose an MP4 or MOV video"),
+        ({"files": {"files": ("setup.exe", b"MZ")}}, "Programs can’t be shared"),
+    ],
+    ids=["empty", "long", "fraction", "range", "no-length", "not-video", "executable"],
+)
+@pytest.mark.parametrize("is_new", [True, False])
+def test_refusal_keeps_the_input(client, database, course_id, is_new, fields, expected_message):
+    lesson = create_lesson(client, database, course_id)
+    path = f"{course_id}/lessons/new" if is_new else f"lessons/{lesson.id}"
+
+    page = submit_lesson(client, path, title="Kept", **fields)
+
+    assert (expected_message in page.text, 'value="Kept"' in page.text) == (True, True)
+
+
+def test_lesson_above_the_limit_is_refused(client, course_id, lessons, monkeypatch):
+    monkeypatch.setattr(authoring, "MAX_LESSON_COUNT", len(lessons))
+
+    assert "holds up to 3 lessons" in submit_lesson(client, f"{course_id}/lessons/new").text
+
+
+def test_course_list_searches_without_accents(client, course_id):
+    create_course(client, title="Véus")
+
+    html = client.get("/admin/courses?q=veus").text
+
+    assert ("Véus" in html, "Pricing" in html) == (True, False)
+
+
+def test_lesson_list_searches(client, course_id, lessons):
+    html = client.get(f"/admin/courses/{course_id}?q=three").text
+
+    assert ("<strong>Three" in html, "<strong>Two" in html) == (True, False)
+
+
+def test_markup_is_shown_as_text_on_every_page(client, database):
+    course_id = create_course(client, title=MARKUP, description=MARKUP)
+    lesson = create_lesson(client, database, course_id, MARKUP, body=MARKUP)
+    suffixes = ["", f"/{course_id}", f"/{course_id}/edit", f"/{course_id}/delete"]
+    suffixes += [f"/lessons/{lesson.id}", f"/lessons/{lesson.id}/delete"]
+    paths = [f"/admin/courses{suffix}" for suffix in suffixes] + [f"/lessons/{lesson.id}/page"]
+
+    pages = [client.get(path).text for path in paths]
+
+    assert {("<img src=x" in html, "&lt;img src=x" in html) for html in pages} == {(False, True)}

@@ -1,0 +1,69 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+from sqlmodel import select
+
+from ourela.core.clock import get_now
+from ourela.uploads.models import Upload
+from ourela.uploads.tasks import delete_unreferenced_uploads
+from ourela.web.back_office import course_lesson_form
+from tests.support.academy import VIDEO, create_lesson, submit_lesson
+from tests.support.back_office import submit_form
+from tests.support.uploads import build_image
+
+FILES = [("files", ("seam.png", build_image())), ("files", ("a_[b]_<i>.pdf", b"%PDF-1.4"))]
+
+
+@pytest.fixture
+def lesson(client, database, course_id):
+    return create_lesson(client, database, course_id, files=FILES)
+
+
+def list_names_after_clean_up(database, run_async):
+    with time_machine.travel(get_now() + timedelta(days=2)):
+        run_async(delete_unreferenced_uploads)
+    return set(database.exec(select(Upload.name)).all())
+
+
+def test_page_shows_an_image_and_links_to_a_download(client, lesson):
+    html = client.get(f"/lessons/{lesson.id}/page").text
+
+    assert ('alt="seam.png"' in html, ">a_[b]_&lt;i&gt;.pdf</a>" in html) == (True, True)
+
+
+def test_lesson_response_names_its_files(member, lesson):
+    files = member.get(f"/lessons/{lesson.id}").json()["files"]
+
+    assert {file["mime"] for file in files} == {"image/png", "application/pdf"}
+
+
+def test_clean_up_keeps_only_the_files_still_linked(client, database, run_async, lesson):
+    submit_lesson(client, f"lessons/{lesson.id}", body=lesson.body.rpartition("\n")[0])
+
+    assert list_names_after_clean_up(database, run_async) == {"seam.png"}
+
+
+def test_copied_link_outlives_the_first_lesson(client, database, run_async, lesson):
+    create_lesson(client, database, lesson.course_id, "Copy", body=lesson.body)
+
+    submit_form(client, f"/admin/courses/lessons/{lesson.id}/delete")
+
+    assert len(list_names_after_clean_up(database, run_async)) == 2
+
+
+def test_video_may_exceed_the_upload_limit(client, database, course_id):
+    files = {"video": ("long.mp4", VIDEO + bytes(26 * 1024 * 1024))}
+
+    lesson = create_lesson(client, database, course_id, files=files, duration_minutes="40")
+
+    assert lesson.video_id is not None
+
+
+def test_video_above_its_limit_is_refused_at_the_field(client, course_id, monkeypatch):
+    monkeypatch.setattr(course_lesson_form, "MAX_VIDEO_SIZE", 1024 * 1024)
+    files = {"video": ("long.mp4", VIDEO + bytes(1024 * 1024))}
+
+    page = submit_lesson(client, f"{course_id}/lessons/new", files, duration_minutes="40")
+
+    assert (page.status_code, "larger than the 1 MB limit" in page.text) == (422, True)
