@@ -1,5 +1,6 @@
 import './preview.css';
 
+import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { BrowserWebView } from './BrowserWebView';
 import { datePicker } from './datePicker';
 import { pickers } from './pickers';
@@ -46,6 +47,7 @@ export function createBrowserAdapters() {
     secureStorage,
     sharing: { ...sharing, shareText: async (text) => recordCall('shareText', text) },
     system,
+    VideoPlayer: BrowserVideoPlayer,
     WebView: BrowserWebView,
   };
 }

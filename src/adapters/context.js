@@ -42,6 +42,7 @@ import { createContext, use } from 'react';
  * @property {() => Promise<void>} system.clearCachedFiles
  * @property {() => void} system.restartApp
  * @property {{Picker: Function, isInline: boolean}} datePicker
+ * @property {Function} VideoPlayer
  * @property {Function} WebView
  */
 

@@ -56,6 +56,7 @@ function createAdapters(token) {
       clearCachedFiles: jest.fn(),
       restartApp: jest.fn(),
     },
+    VideoPlayer: (props) => <View testID="video-player" {...props} />,
     WebView: (props) => <View testID="web-view" {...props} />,
   };
 }

@@ -2,6 +2,7 @@ import { socket } from '../../api/socket';
 import { connectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
+import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 import { DeviceWebView } from './DeviceWebView';
 import { pickers } from './pickers';
 import { createPushService } from './push';
@@ -20,6 +21,7 @@ export function createDeviceAdapters() {
     secureStorage,
     sharing,
     system,
+    VideoPlayer: DeviceVideoPlayer,
     WebView: DeviceWebView,
   };
 }

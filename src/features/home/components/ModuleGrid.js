@@ -8,7 +8,7 @@ import { useUnreadChatCount } from '../../chat/api';
 import { ModuleTile } from './ModuleTile';
 
 /** Each module's `count` and `caption`. Before Home has loaded, only the fixed captions show. */
-function useTileDetails({ pricing, quotes, orders } = {}) {
+function useTileDetails({ pricing, quotes, orders, academy } = {}) {
   const { t } = useTranslation('home');
   const { format } = useCurrency();
   const unreadChatCount = useUnreadChatCount();
@@ -22,6 +22,7 @@ function useTileDetails({ pricing, quotes, orders } = {}) {
     },
     orders: { count: orders?.dueThisWeekCount, caption: t('tiles.dueThisWeek') },
     community: { count: unreadChatCount, caption: t('tiles.unreadChats') },
+    academy: { caption: academy && t('tiles.courses', { count: academy.courseCount }) },
   };
 }
 

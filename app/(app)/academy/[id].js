@@ -1,0 +1,1 @@
+export { CourseScreen as default } from '../../../src/features/academy/screens/CourseScreen';

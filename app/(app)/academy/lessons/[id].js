@@ -1,0 +1,1 @@
+export { LessonScreen as default } from '../../../../src/features/academy/screens/LessonScreen';

@@ -1,0 +1,114 @@
+const {
+  getLessonPage,
+  openDemoLesson,
+  seekVideo,
+  VIDEO_LESSON_TITLE,
+  VIDEO_PATH,
+  waitForVideo,
+} = require('../support/academy');
+const { getButton, getField, getShownNotifications, getText } = require('../support/actions');
+const { followLink, signInToBackOffice } = require('../support/backOffice');
+const { createMember, openApp } = require('../support/members');
+const { API_URL } = require('../support/servers');
+const { expect, test } = require('../support/test');
+
+async function openNewLessonForm(page, courseTitle) {
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/courses/new`);
+  await getField(page, 'Title').fill(courseTitle);
+  await page.getByLabel('Cover').setInputFiles('dev/demo/images/zip-pouch.png');
+  await page.getByLabel(/^Published/).check();
+  await getButton(page, 'Save').click();
+  await followLink(page, 'New lesson');
+}
+
+test('reading to the end completes a lesson, offers the next and updates the progress', async ({
+  page,
+}) => {
+  await openDemoLesson(page, 'Count every material');
+
+  await getLessonPage(page).getByRole('separator').scrollIntoViewIfNeeded();
+  await getButton(page, 'Next lesson').click();
+  await expect(getText(page, 'Lesson 3 of 8')).toBeVisible();
+  await getButton(page, 'Mark complete').click();
+  await expect(getText(page, 'Lesson complete')).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, '2 of 8 lessons')).toBeVisible();
+});
+
+test('a video resumes where the member stopped', async ({ page }) => {
+  await openDemoLesson(page, VIDEO_LESSON_TITLE);
+  await seekVideo(page, 20, { shouldPause: true });
+  await getButton(page, 'Back').click();
+  await expect(getText(page, /Stopped at 0:20/)).toBeVisible();
+
+  await page.goto('/academy');
+  await getButton(page, /^Continue · Lesson 4 of 8/).click();
+
+  const video = await waitForVideo(page);
+  expect(await video.evaluate((element) => element.currentTime)).toBeGreaterThanOrEqual(20);
+});
+
+test('the end of a video completes its lesson', async ({ page }) => {
+  await openDemoLesson(page, VIDEO_LESSON_TITLE);
+
+  await seekVideo(page, 35);
+
+  await expect(getText(page, 'Next: Overhead without the headache')).toBeVisible();
+});
+
+test('a lesson’s download is handed to the member', async ({ page }) => {
+  await openDemoLesson(page, 'Time yourself honestly');
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    followLink(getLessonPage(page), 'time-sheet.csv'),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('time-sheet.csv');
+});
+
+test('a lesson published in the back office reaches a member', async ({ page, browser }) => {
+  await openApp(page, await createMember(), '/academy');
+  await expect(getText(page, 'Fine finishes')).toBeVisible();
+  // The administrator needs a cookie jar of her own.
+  const officePage = await browser.newPage();
+  await openNewLessonForm(officePage, 'Zips');
+
+  await getField(officePage, 'Title').fill('The lapped zip');
+  await officePage.getByLabel('Add images').setInputFiles('dev/demo/images/zip-pouch.png');
+  await officePage.getByLabel('Video', { exact: true }).setInputFiles(VIDEO_PATH);
+  await getField(officePage, 'Length in minutes').fill('1');
+  await officePage.getByLabel(/^Published/).check();
+  await getButton(officePage, 'Save').click();
+
+  await expect
+    .poll(() => getShownNotifications(page))
+    .toMatchObject([{ title: 'New lesson in Zips', body: 'The lapped zip' }]);
+  await getButton(page, /^Zips/).click();
+  await getButton(page, 'Start course').click();
+  await waitForVideo(page);
+  await expect(getLessonPage(page).getByRole('img')).toHaveJSProperty('naturalWidth', 900);
+
+  await followLink(officePage, 'Back');
+  await followLink(officePage, 'Edit course');
+  await followLink(officePage, 'Delete');
+  await getButton(officePage, 'Delete course').click();
+  await officePage.close();
+  await page.reload();
+  await expect(getText(page, 'This is no longer here')).toBeVisible();
+});
+
+test('an oversized file is refused before the lesson form is sent', async ({ page }) => {
+  await openNewLessonForm(page, 'Large files');
+  const input = page.getByLabel('Add images');
+
+  await input.setInputFiles({
+    name: 'patterns.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(26 * 1024 * 1024),
+  });
+
+  await expect(input).toHaveJSProperty('validationMessage', 'That is larger than the 25 MB limit.');
+});

@@ -1,0 +1,21 @@
+import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+
+import { Picture } from '../../../ui/Picture';
+import { Row } from '../../../ui/Row';
+import { CourseProgress, useProgressText } from './CourseProgress';
+
+export function CourseRow({ course }) {
+  const progressText = useProgressText(course);
+  return (
+    <Row
+      leading={<Picture url={course.coverUrl} icon={GraduationCap} size={72} />}
+      title={course.title}
+      subtitle={progressText}
+      aria-label={`${course.title}, ${progressText}`}
+      onPress={() => router.push(`/academy/${course.id}`)}
+    >
+      <CourseProgress course={course} className="mt-2" />
+    </Row>
+  );
+}

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/ApiError';
+import { Button } from '../../../ui/Button';
+import { IconCircle } from '../../../ui/Icon';
+import { Footer } from '../../../ui/Screen';
+import { Text } from '../../../ui/Text';
+import { CourseProgress, isCourseComplete } from './CourseProgress';
+
+function NextStep({ lesson: { course, nextLesson } }) {
+  const { t } = useTranslation('academy');
+  return (
+    <View className="flex-1 gap-3">
+      <View className="flex-row items-center gap-3 px-1">
+        <IconCircle icon={Check} tone="success" />
+        <View className="flex-1 gap-px">
+          <Text variant="strong" aria-live="polite">
+            {t(isCourseComplete(course) ? 'courseComplete' : 'lessonComplete')}
+          </Text>
+          <Text variant="small" numberOfLines={1}>
+            {nextLesson ? t('next', { title: nextLesson.title }) : course.title}
+          </Text>
+        </View>
+        <CourseProgress course={course} className="w-14" />
+      </View>
+      {nextLesson ? (
+        <Button
+          title={t('nextLesson')}
+          icon={ArrowRight}
+          onPress={() => router.replace(`/academy/lessons/${nextLesson.id}`)}
+        />
+      ) : (
+        <Button
+          title={t('backToCourse')}
+          onPress={() => router.dismissTo(`/academy/${course.id}`)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** `completion` is the mutation that `onComplete` runs. */
+export function LessonFooter({ lesson, completion, onComplete }) {
+  const { t } = useTranslation('academy');
+  if (lesson.isCompleted) {
+    return (
+      <Footer>
+        <NextStep lesson={lesson} />
+      </Footer>
+    );
+  }
+  return (
+    <Footer error={completion.error && getErrorMessage(completion.error)}>
+      <Button
+        title={t('markComplete')}
+        icon={Check}
+        isWrite
+        isLoading={completion.isPending}
+        className="flex-1"
+        onPress={onComplete}
+      />
+    </Footer>
+  );
+}

@@ -1,0 +1,43 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../ui/Button';
+import { PagedList } from '../../../ui/PagedList';
+import { Footer, Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { DetailSkeleton } from '../../../ui/Skeleton';
+import { useCourse } from '../api';
+import { CourseOverview } from '../components/CourseOverview';
+import { LessonRow } from '../components/LessonRow';
+
+export function CourseScreen() {
+  const { t } = useTranslation('academy');
+  const query = useCourse(useLocalSearchParams().id);
+  // A course that was unpublished or deleted must not stay on screen from the cache.
+  const course = query.error?.code === 'not_found' ? undefined : query.data;
+  const currentLessonId = course?.currentLesson?.id;
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('modules.academy')} title={course?.title ?? t('course')} />
+      <PagedList
+        query={{ ...query, data: course }}
+        items={course?.lessons}
+        header={course ? <CourseOverview course={course} /> : null}
+        getSection={() => ({ title: t('lessons') })}
+        renderItem={(lesson) => (
+          <LessonRow lesson={lesson} isCurrent={lesson.id === currentLessonId} />
+        )}
+        skeleton={<DetailSkeleton />}
+      />
+      {currentLessonId ? (
+        <Footer>
+          <Button
+            title={t(course.isStarted ? 'continue' : 'start')}
+            className="flex-1"
+            onPress={() => router.push(`/academy/lessons/${currentLessonId}`)}
+          />
+        </Footer>
+      ) : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '../../../ui/QueryView';
+import { Screen } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { useLesson } from '../api';
+import { LessonContent } from '../components/LessonContent';
+
+export function LessonScreen() {
+  const { t } = useTranslation('academy');
+  const query = useLesson(useLocalSearchParams().id);
+  const { number, course } = query.data ?? {};
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBack
+        overline={course ? t('lessonNumber', { number, total: course.lessonIds.length }) : null}
+        title={course?.title ?? t('lesson')}
+      />
+      <QueryView query={query}>
+        {(lesson) => <LessonContent key={lesson.id} lesson={lesson} />}
+      </QueryView>
+    </Screen>
+  );
+}
