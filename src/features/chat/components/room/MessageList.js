@@ -94,6 +94,7 @@ export function MessageList({ channel, timeline, state, rows }) {
         onViewableItemsChanged={trackSeenRows}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onScroll={trackScroll}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
       />
       {hasNewer || !isNearEnd ? (
