@@ -1,7 +1,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from ourela.auth.dependencies import CommunityCaller
 from ourela.chat import messages, search
@@ -9,7 +9,7 @@ from ourela.chat.access import get_message
 from ourela.chat.history import build_message_response
 from ourela.chat.schemas import MessageResponse, MessageResult, MessageUpdate, ReactionUpdate
 from ourela.chat.search import Content
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
 from ourela.moderation.reports import remove_message_as_moderator
@@ -28,9 +28,9 @@ async def search_messages(
     channel_id: ChannelFilter = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
+) -> Response:
     """Search text and file names, newest first. With `has`, list the shared files."""
-    return await search.search_messages(
+    page = await search.search_messages(
         session,
         member_id=caller.id,
         content=Content(has or Content.MESSAGE),
@@ -39,6 +39,7 @@ async def search_messages(
         cursor=cursor,
         limit=limit,
     )
+    return Response(page, media_type="application/json")
 
 
 @router.get("/messages/{message_id}")
@@ -84,10 +85,11 @@ async def list_saved_messages(
     caller: CommunityCaller,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await search.list_saved_messages(
+) -> Response:
+    page = await search.list_saved_messages(
         session, member_id=caller.id, cursor=cursor, limit=limit
     )
+    return Response(page, media_type="application/json")
 
 
 @router.put("/saved-messages/{message_id}", status_code=204)

@@ -52,10 +52,7 @@ def test_page_has_exactly_the_fields_of_its_schema(ana, channel_id):
 
     page = list_history(ana, channel_id)
 
-    expected_page = MessagePage.model_validate(page).model_dump(mode="json")
-    for item in page["items"] + expected_page["items"]:
-        item["createdAt"] = item["createdAt"][:19]
-    assert page == expected_page
+    assert page == MessagePage.model_validate(page).model_dump(mode="json")
 
 
 @pytest.mark.parametrize(
