@@ -11,7 +11,7 @@ test('catalog states', async ({ page }) => {
   await capture(page, 'catalog/empty');
 
   await page.getByRole('tab', { name: 'All' }).click();
-  await getButton(page, 'Two-tier veil').click();
+  await getButton(page, /^Two-tier veil/).click();
   await capture(page, 'catalog/item');
   await getButton(page, 'Add to favourites').click();
   await getButton(page, 'Enlarge the image').click();
@@ -20,7 +20,7 @@ test('catalog states', async ({ page }) => {
   await getButton(page, 'Back').click();
 
   await page.getByRole('searchbox').fill('bride');
-  await expect(getButton(page, 'Washed linens')).toBeHidden();
+  await expect(getButton(page, /^Washed linens/)).toBeHidden();
   await capture(page, 'catalog/search');
   await page.getByRole('searchbox').fill('velvet');
   await expect(getText(page, 'Nothing matches')).toBeVisible();

@@ -15,17 +15,17 @@ test('acceptance check 11: the Catalog search is kept after opening Orders', asy
   await openTab(page, 'Catalog');
 
   await expect(page.getByRole('searchbox', { name: 'Search the catalog' })).toHaveValue('bride');
-  await expect(getButton(page, 'Two-tier veil')).toBeVisible();
+  await expect(getButton(page, /^Two-tier veil/)).toBeVisible();
 });
 
 test('a favourite appears under Favourites', async ({ page }) => {
-  await getButton(page, 'A-line gown').click();
+  await getButton(page, /^A-line gown/).click();
 
   await getButton(page, 'Add to favourites').click();
   await expect(getButton(page, 'Remove from favourites')).toBeVisible();
   await getButton(page, 'Back').click();
   await openTab(page, 'Favourites');
 
-  await expect(getButton(page, 'Two-tier veil')).toBeHidden();
-  await expect(getButton(page, 'A-line gown, a favourite')).toBeVisible();
+  await expect(getButton(page, /^Two-tier veil/)).toBeHidden();
+  await expect(getButton(page, /^A-line gown.*A favourite$/)).toBeVisible();
 });

@@ -36,7 +36,7 @@ export function DialogHost() {
     <BaseModal visible={dialog !== null} label={dialog?.title} onClose={() => answerDialog(false)}>
       {dialog ? (
         <View className="flex-1 items-center justify-center bg-scrim px-6 py-16">
-          <View className="w-full max-w-sm shrink gap-2 rounded-sheet bg-background p-5 pt-6">
+          <View className="w-full max-w-sm shrink gap-2 rounded-sheet border border-muted bg-background p-5 pt-6">
             <ScrollView className="mb-3 grow-0" contentContainerClassName="gap-2 px-1">
               <Text variant="heading" role="heading">
                 {dialog.title}

@@ -97,6 +97,8 @@
   }
   .office-sidebar nav :is(a, button) {
     gap: 6px;
+    width: auto;
+    min-height: 36px;
     padding: 0 13px;
     background: var(--muted);
     font-size: 0.8125rem;

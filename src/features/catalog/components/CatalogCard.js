@@ -13,7 +13,10 @@ export function CatalogCard({ item }) {
   const { t } = useTranslation('catalog');
   return (
     <Touchable
-      aria-label={item.isFavourite ? t('favouriteItem', { title: item.title }) : item.title}
+      aria-label={t(item.isFavourite ? 'favouriteItem' : 'item', {
+        title: item.title,
+        description: item.description,
+      })}
       onPress={() => router.push(`/catalog/${item.id}`)}
       className="flex-1 overflow-hidden rounded-card bg-surface"
     >

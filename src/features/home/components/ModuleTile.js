@@ -29,27 +29,13 @@ export function ModuleTile({ variant, icon, title, caption, count, onPress }) {
   const isLocked = variant === 'locked';
   return (
     <Touchable
-      aria-label={[title, count, caption].filter((part) => part !== undefined).join(', ')}
+      aria-label={[title, caption, count].filter((part) => part !== undefined).join(', ')}
       onPress={onPress}
       className={mergeClasses(
-        'min-h-28 grow basis-[45%] justify-between gap-2 rounded-card border-[1.5px] p-3',
+        'min-h-28 grow basis-[45%] flex-col-reverse justify-between gap-2 rounded-card border-[1.5px] p-3',
         classes.container,
       )}
     >
-      <View className="flex-row justify-between">
-        <IconCircle
-          icon={icon}
-          tone={variant === 'featured' ? 'solid' : 'neutral'}
-          className={isLocked && 'opacity-50'}
-        />
-        {count === undefined ? (
-          <Icon icon={isLocked ? Lock : ArrowUpRight} color={classes.markColor} />
-        ) : (
-          <Text variant="title" className={classes.title}>
-            {formatNumber(count)}
-          </Text>
-        )}
-      </View>
       <View>
         <Text variant="strong" className={classes.title}>
           {title}
@@ -65,6 +51,20 @@ export function ModuleTile({ variant, icon, title, caption, count, onPress }) {
               variant === 'featured' && 'bg-inverse-muted',
             )}
           />
+        )}
+      </View>
+      <View className="flex-row justify-between">
+        <IconCircle
+          icon={icon}
+          tone={variant === 'featured' ? 'solid' : 'neutral'}
+          className={isLocked && 'opacity-50'}
+        />
+        {count === undefined ? (
+          <Icon icon={isLocked ? Lock : ArrowUpRight} color={classes.markColor} />
+        ) : (
+          <Text variant="title" className={classes.title}>
+            {formatNumber(count)}
+          </Text>
         )}
       </View>
     </Touchable>
