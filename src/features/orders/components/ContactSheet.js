@@ -1,20 +1,12 @@
-import Mail from 'lucide-react-native/icons/mail';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../../adapters/context';
 import { ActionSheet } from '../../../ui/ActionSheet';
-import { showErrorToast } from '../../../ui/Toast';
-import { findContactLinks } from '../contactLinks';
-
-const ICONS = { call: Phone, message: MessageCircle, mail: Mail };
+import { useContactActions } from '../../../ui/useContactActions';
 
 export function ContactSheet({ order, visible, onEdit, onClose }) {
   const { t } = useTranslation('orders');
-  const { system } = useAdapters();
-  const links = findContactLinks(order.clientContact);
+  const contactActions = useContactActions(order.clientContact);
   return (
     <ActionSheet
       visible={visible}
@@ -22,15 +14,10 @@ export function ContactSheet({ order, visible, onEdit, onClose }) {
       title={order.clientName}
       onClose={onClose}
       actions={[
-        ...links.map(({ kind, address, url }) => ({
-          icon: ICONS[kind],
-          title: t(`contact.${kind}`),
-          subtitle: address,
-          onPress: () => system.openUrl(url).catch(showErrorToast),
-        })),
+        ...contactActions,
         {
           icon: Pencil,
-          title: t(links.length ? 'contact.edit' : 'contact.add'),
+          title: t(contactActions.length ? 'contact.edit' : 'contact.add'),
           onPress: onEdit,
         },
       ]}
