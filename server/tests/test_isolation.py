@@ -7,6 +7,7 @@ from tests.support.chat import create_chat_member, open_direct_chat, send_messag
 from tests.support.notifications import send_notification
 from tests.support.pricing import create_product, create_supply
 from tests.support.sales import create_order, create_quote, get_date, post_payment
+from tests.support.showcase import list_quote_requests, save_showcase, send_quote_request
 from tests.support.uploads import upload_photo
 
 # These name content that every member shares, or a member.
@@ -41,7 +42,10 @@ def record_ids(client, database):
     order = create_order(owner)
     channel_id = open_direct_chat(owner, peer)
     message_id = send_message(peer, channel_id)["id"]
+    save_showcase(owner)
+    send_quote_request(client)
     return {
+        "request_id": list_quote_requests(owner)[0]["id"],
         "supply_id": create_supply(owner)["id"],
         "product_id": create_product(owner)["id"],
         "quote_id": create_quote(owner, "sent")["id"],

@@ -10,6 +10,7 @@ from ourela.orders import summary as orders_summary
 from ourela.plans.models import Module
 from ourela.products import summary as products_summary
 from ourela.quotes import summary as quotes_summary
+from ourela.showcase import summary as showcase_summary
 
 router = APIRouter(tags=["home"])
 
@@ -19,6 +20,7 @@ SUMMARY_SOURCES = {
     Module.ORDERS: orders_summary,
     Module.COMMUNITY: chat_summary,
     Module.ACADEMY: academy_summary,
+    Module.NETWORK: showcase_summary,
 }
 
 

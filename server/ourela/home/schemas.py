@@ -4,6 +4,7 @@ from ourela.core.schemas import ApiModel
 from ourela.orders.summary import OrdersSummary
 from ourela.products.summary import PricingSummary
 from ourela.quotes.summary import QuotesSummary
+from ourela.showcase.summary import NetworkSummary
 
 
 class HomeResponse(ApiModel):
@@ -15,3 +16,4 @@ class HomeResponse(ApiModel):
     orders: OrdersSummary | None = None
     community: CommunitySummary | None = None
     academy: AcademySummary | None = None
+    network: NetworkSummary | None = None

@@ -1,3 +1,76 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["showcase"])
+from ourela.auth.dependencies import NetworkCaller
+from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from ourela.core.records import get_own_record
+from ourela.notifications.service import delete_subject_notifications
+from ourela.showcase import quote_requests, service, stats
+from ourela.showcase.models import QuoteRequest
+from ourela.showcase.schemas import (
+    QuoteRequestResponse,
+    ReportPeriod,
+    ShowcaseReport,
+    ShowcaseResponse,
+)
+
+router = APIRouter(prefix="/showcase", tags=["showcase"])
+
+
+@router.get("")
+async def get_showcase(session: ReadSession, caller: NetworkCaller) -> ShowcaseResponse:
+    return await service.build_showcase_response(session, caller)
+
+
+@router.get("/stats", response_model=ShowcaseReport)
+async def get_showcase_report(
+    session: ReadSession, caller: NetworkCaller, days: ReportPeriod = ReportPeriod.MONTH
+) -> Row:
+    return await stats.build_report(session, caller, days)
+
+
+@router.get("/requests", response_model=Page[QuoteRequestResponse])
+async def list_quote_requests(
+    session: ReadSession,
+    caller: NetworkCaller,
+    cursor: Cursor = None,
+    limit: PageSize = DEFAULT_PAGE_SIZE,
+) -> Row:
+    return await quote_requests.list_requests(
+        session, member_id=caller.id, cursor=cursor, limit=limit
+    )
+
+
+@router.get("/requests/{request_id}", response_model=QuoteRequestResponse)
+async def get_quote_request(
+    session: ReadSession, caller: NetworkCaller, request_id: UUID
+) -> QuoteRequest:
+    return await get_own_record(session, QuoteRequest, member_id=caller.id, record_id=request_id)
+
+
+@router.post("/requests/{request_id}/read", status_code=204)
+async def mark_quote_request_read(
+    session: WriteSession, caller: NetworkCaller, request_id: UUID
+) -> None:
+    request = await quote_requests.lock_request(session, caller, request_id)
+    await quote_requests.mark_request_read(session, request)
+
+
+@router.post("/requests/{request_id}/quote", response_model=QuoteRequestResponse)
+async def convert_quote_request(
+    session: WriteSession, caller: NetworkCaller, request_id: UUID
+) -> QuoteRequest:
+    """Needs Quotes too. A repeat returns the same `quoteId`."""
+    request = await quote_requests.lock_request(session, caller, request_id)
+    await quote_requests.convert_request(session, caller, request)
+    return request
+
+
+@router.delete("/requests/{request_id}", status_code=204)
+async def delete_quote_request(
+    session: WriteSession, caller: NetworkCaller, request_id: UUID
+) -> None:
+    await session.delete(await quote_requests.lock_request(session, caller, request_id))
+    await delete_subject_notifications(session, request_id)

@@ -15,6 +15,7 @@ from ourela.web.back_office import (
     overview,
     plans,
     reports,
+    showcases,
     sign_in,
 )
 from ourela.web.back_office.page import get_administrator
@@ -29,6 +30,7 @@ SECTIONS = (
     catalog,
     courses,
     course_lessons,
+    showcases,
     deletions,
     activity,
     operator,

@@ -16,7 +16,7 @@
 {%- endmacro %}
 
 {% macro thumbnail(url, icon_name="image") -%}
-{% if url %}<img class="thumbnail" src="{{ url }}/thumbnail" alt="">{% else %}<span class="thumbnail">{{ icon(icon_name) }}</span>{% endif %}
+{% if url %}<img class="thumbnail" src="{{ url }}/thumbnail" alt="" loading="lazy">{% else %}<span class="thumbnail">{{ icon(icon_name) }}</span>{% endif %}
 {%- endmacro %}
 
 {# A row of a `.rows` card. The caller's block fills its right side. #}
@@ -58,6 +58,9 @@
   "message.removed": "removed a message by",
   "report.dismissed": "dismissed a report about",
   "deletion.cancelled": "cancelled the deletion of",
+  "showcase.slug_changed": "changed the showcase address of",
+  "showcase.blocked": "unpublished the showcase of",
+  "showcase.unblocked": "allowed the showcase of",
   "plan.created": "created a plan",
   "plan.changed": "changed a plan",
   "plan.deleted": "deleted a plan",

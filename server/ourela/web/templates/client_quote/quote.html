@@ -12,7 +12,8 @@
     <meta property="og:title" content="Your quote from {{ atelier.name }}">
     <link rel="icon" href="/static/logo.svg" type="image/svg+xml">
     <link rel="stylesheet" href="{{ stylesheet_url }}">
-    <script defer src="/static/client-quote.js" data-opened-url="/q/{{ quote.link_token }}/opened"></script>
+    <script defer src="/static/client-quote.js"></script>
+    <script defer src="/static/visit-beacon.js" data-url="/q/{{ quote.link_token }}/opened"></script>
     {% else %}
     <style>{{ embedded_styles | safe }}</style>
     {% endif %}

@@ -1,0 +1,137 @@
+"""Visitors' quote requests, and their conversion to drafts."""
+
+from datetime import timedelta
+from uuid import UUID, uuid5
+
+from sqlalchemy import bindparam
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.ateliers.service import get_atelier
+from ourela.auth.caller import Caller
+from ourela.core.columns import select_columns
+from ourela.core.database import Row
+from ourela.core.pagination import PageQuery
+from ourela.core.rate_limits import RateLimit
+from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
+from ourela.notifications.models import Category, Notification
+from ourela.notifications.service import mark_notifications_read, notify_members
+from ourela.plans.models import Module
+from ourela.quotes.schemas import QuoteCreate
+from ourela.quotes.service import create_quote
+from ourela.sales.products import load_products
+from ourela.sales.schemas import LineInput
+from ourela.showcase.models import Metric, QuoteRequest
+from ourela.showcase.queries import ShowcaseView, list_displayed_products
+from ourela.showcase.schemas import QuoteRequestCreate, QuoteRequestResponse
+from ourela.showcase.stats import increment_metric
+from ourela.showcase.visits import Visitor
+
+MAX_NOTES_LENGTH = 4000
+REQUEST_LIMIT = RateLimit("quote-request", 5, timedelta(hours=1), "That was 5 requests in an hour.")
+
+_REQUESTS_PAGE = PageQuery(
+    select_columns(
+        *(getattr(QuoteRequest, name) for name in QuoteRequestResponse.model_fields)
+    ).where(col(QuoteRequest.member_id) == bindparam("member_id")),
+    [QuoteRequest.created_at, QuoteRequest.id],
+    descending=True,
+)
+
+
+async def create_request(
+    session: AsyncSession,
+    showcase: ShowcaseView,
+    visitor: Visitor,
+    *,
+    form_id: UUID,
+    body: QuoteRequestCreate,
+) -> QuoteRequest:
+    """Store, count and announce a request. Resending `body` with one `form_id` stores one row."""
+    digest = calculate_request_digest(body)
+    # Derived from the content too, so that a form that is edited and resent is a new request.
+    request_id = uuid5(form_id, digest)
+    if existing := await find_repeated_create(
+        session,
+        QuoteRequest,
+        member_id=showcase.member_id,
+        record_id=request_id,
+        request_digest=digest,
+    ):
+        return existing
+    await REQUEST_LIMIT.consume(session, f"{showcase.member_id}:{visitor.address}")
+    names = {row["id"]: row["name"] for row in await list_displayed_products(session, showcase)}
+    request = QuoteRequest(
+        **body.model_dump(by_alias=False, exclude={"product_id"}),
+        id=request_id,
+        member_id=showcase.member_id,
+        product_id=body.product_id if body.product_id in names else None,
+        product_name=names.get(body.product_id),
+        request_digest=digest,
+    )
+    session.add(request)
+    if not visitor.is_owner:
+        await increment_metric(session, showcase, Metric.QUOTE_REQUESTS)
+    await notify_members(
+        session,
+        [showcase.member_id],
+        category=Category.ORDERS,
+        module=Module.NETWORK,
+        title=f"{body.client_name} asked for a quote",
+        body=body.message,
+        path=f"/network/requests/{request_id}",
+        subject_id=request_id,
+    )
+    return request
+
+
+async def list_requests(
+    session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
+) -> Row:
+    return await _REQUESTS_PAGE.fetch_page(session, cursor=cursor, limit=limit, member_id=member_id)
+
+
+async def lock_request(session: AsyncSession, caller: Caller, request_id: UUID) -> QuoteRequest:
+    return await get_own_record(
+        session, QuoteRequest, member_id=caller.id, record_id=request_id, for_update=True
+    )
+
+
+async def mark_request_read(session: AsyncSession, request: QuoteRequest) -> None:
+    request.is_new = False
+    await mark_notifications_read(
+        session, request.member_id, col(Notification.subject_id) == request.id
+    )
+
+
+async def _build_lines(
+    session: AsyncSession, caller: Caller, request: QuoteRequest
+) -> list[LineInput]:
+    if Module.PRICING not in caller.modules:
+        return []
+    products = await load_products(session, caller, [request.product_id])
+    return [
+        LineInput(
+            product_id=product.id, description=product.name, qty=1, unit_price=product.selling_price
+        )
+        for product in products.values()
+    ]
+
+
+async def convert_request(session: AsyncSession, caller: Caller, request: QuoteRequest) -> None:
+    """Give `request` a draft quote, unless it already has a quote."""
+    caller.check_module(Module.QUOTES)
+    if request.quote_id:
+        return
+    default_notes = (await get_atelier(session, caller.id)).default_notes
+    notes = "\n\n".join(filter(None, [default_notes, f"Your request: {request.message}"]))
+    body = QuoteCreate(
+        client_name=request.client_name,
+        client_contact=request.client_contact,
+        items=await _build_lines(session, caller, request),
+        notes=notes[:MAX_NOTES_LENGTH],
+    )
+    quote = await create_quote(session, caller, body)
+    await session.flush()
+    request.quote_id = quote.id
+    await mark_request_read(session, request)

@@ -1,0 +1,75 @@
+from datetime import date, datetime
+from enum import IntEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from ourela.core.schemas import ApiModel, RequestModel
+
+
+class ReportPeriod(IntEnum):
+    WEEK = 7
+    MONTH = 30
+    QUARTER = 90
+
+
+class ShowcaseResponse(ApiModel):
+    name: str
+    headline: str
+    is_published: bool
+    is_blocked: bool
+    url: str | None = Field(description="The public address. Null while unpublished.")
+    owner_url: str | None = Field(
+        description="Redirects to `url`, and excludes that browser from the statistics."
+    )
+    photo_urls: list[str]
+    new_request_count: int
+
+
+class MetricValues(ApiModel):
+    views: int
+    contact_clicks: int
+    quote_requests: int
+
+
+class ShowcaseStatResponse(MetricValues):
+    day: date
+
+
+class ShowcaseReport(ApiModel):
+    member_id: UUID
+    items: list[ShowcaseStatResponse] = Field(description="One for each day, ending today.")
+    totals: MetricValues
+    previous_totals: MetricValues
+
+
+class QuoteRequestResponse(ApiModel):
+    id: UUID
+    client_name: str
+    client_contact: str
+    message: str
+    product_name: str | None
+    quote_id: UUID | None
+    is_new: bool
+    created_at: datetime
+
+
+class QuoteRequestCreate(RequestModel):
+    """The visitor's form, after validation."""
+
+    client_name: str
+    client_contact: str
+    message: str
+    product_id: UUID | None = None
+
+
+class ShowcaseUpdate(RequestModel):
+    """The editor's form, after validation."""
+
+    name: str
+    contact: str
+    headline: str
+    introduction: str
+    product_ids: list[UUID]
+    priced_product_ids: list[UUID]
+    is_published: bool

@@ -1,0 +1,112 @@
+"""The member's editor and preview, which the app opens in its web environment."""
+
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Request, Response
+from sqlmodel.ext.asyncio.session import AsyncSession
+from wtforms import BooleanField, SelectMultipleField
+
+from ourela.ateliers.service import get_atelier
+from ourela.auth.caller import Caller
+from ourela.auth.dependencies import WebCaller
+from ourela.core.database import ReadSession, WriteSession
+from ourela.plans.models import Module
+from ourela.showcase import service
+from ourela.showcase.administration import get_showcase_settings
+from ourela.showcase.queries import find_own_showcase
+from ourela.showcase.schemas import ShowcaseUpdate
+from ourela.showcase.slugs import build_showcase_url
+from ourela.web.back_office.forms import show_refusal, text_field
+from ourela.web.forms import PageForm
+from ourela.web.rendering import redirect_to, render_page
+from ourela.web.showcase.pages import load_page_context
+
+router = APIRouter(prefix="/showcase")
+
+EDITOR_PATH = "/showcase/edit"
+
+
+async def get_editing_member(caller: WebCaller) -> Caller:
+    caller.check_module(Module.NETWORK)
+    return caller
+
+
+EditingMember = Annotated[Caller, Depends(get_editing_member)]
+
+
+class ShowcaseForm(PageForm):
+    name = text_field("Atelier name", 80)
+    headline = text_field(
+        "What you make",
+        60,
+        required=False,
+        description="A few words, like “Veils and linen goods”.",
+    )
+    introduction = text_field(
+        "Introduction", 600, required=False, multiline=True, render_kw={"rows": 3}
+    )
+    contact = text_field(
+        "Contact",
+        200,
+        required=False,
+        description="An email, a phone number or a link. It is public, and also on your quotes.",
+        render_kw={"autocapitalize": "none"},
+    )
+    product_ids = SelectMultipleField(coerce=UUID, choices=[], validate_choice=False)
+    priced_product_ids = SelectMultipleField(coerce=UUID, choices=[], validate_choice=False)
+    # The value of the submit button that was pressed.
+    is_published = BooleanField()
+
+
+async def _render_editor(
+    session: AsyncSession, caller: Caller, form: ShowcaseForm | None, *, is_saved: bool = False
+) -> Response:
+    """Without `form`, the fields have the stored values."""
+    showcase = await find_own_showcase(session, caller.id)
+    products = await service.list_product_choices(session, caller)
+    if form is None:
+        atelier = await get_atelier(session, caller.id)
+        form = ShowcaseForm(
+            obj=showcase,
+            name=atelier.name,
+            contact=atelier.contact,
+            product_ids=[str(row["id"]) for row in products if row["position"] is not None],
+            priced_product_ids=[str(row["id"]) for row in products if row["shows_price"]],
+        )
+    return render_page(
+        "showcase/editor.html",
+        status_code=422 if form.errors else 200,
+        caller=caller,
+        form=form,
+        showcase=showcase,
+        url=showcase and build_showcase_url(showcase.slug),
+        products=products,
+        product_limit=(await get_showcase_settings(session)).product_limit,
+        blocked_message=service.BLOCKED_MESSAGE,
+        is_saved=is_saved,
+    )
+
+
+@router.get("/edit")
+async def show_editor(session: ReadSession, caller: EditingMember, saved: bool = False) -> Response:
+    return await _render_editor(session, caller, None, is_saved=saved)
+
+
+@router.post("/edit")
+async def save_showcase(request: Request, session: WriteSession, caller: EditingMember) -> Response:
+    form = await ShowcaseForm.read_request(request)
+    if form.validate():
+        async with show_refusal(session, form):
+            await service.save_showcase(session, caller, ShowcaseUpdate(**form.data))
+            return redirect_to(f"{EDITOR_PATH}?saved=true")
+    return await _render_editor(session, caller, form)
+
+
+@router.get("/preview")
+async def show_preview(session: ReadSession, caller: EditingMember) -> Response:
+    showcase = await find_own_showcase(session, caller.id)
+    if showcase is None:
+        return redirect_to(EDITOR_PATH)
+    context = await load_page_context(session, showcase, is_preview=True)
+    return render_page("showcase/showcase.html", **context)

@@ -1,0 +1,126 @@
+.showcase {
+  min-height: 100dvh;
+}
+.showcase-wide {
+  max-width: 880px;
+}
+.showcase-header {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+}
+.showcase-logo {
+  display: grid;
+  place-items: center;
+  width: 64px;
+  height: 64px;
+  margin: 0 4px 4px;
+  border-radius: 50%;
+  background: var(--accent-soft);
+  color: var(--accent-text);
+  font-size: 1.375rem;
+  font-weight: 700;
+  object-fit: cover;
+}
+.showcase-text {
+  max-width: 60ch;
+  white-space: pre-line;
+}
+.showcase-footer {
+  margin-top: auto;
+  padding: 16px 4px 0;
+  border-top: 1.5px dashed var(--muted);
+  text-align: center;
+}
+
+.showcase-actions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+}
+.showcase-actions .button {
+  padding: 0 20px;
+}
+.showcase-actions .button:is(:not(.secondary), :only-child) {
+  flex-grow: 1;
+}
+
+.showcase-grid {
+  display: grid;
+  grid-template-columns: repeat(2, minmax(0, 1fr));
+  gap: 10px;
+}
+.showcase-product {
+  display: flex;
+  flex-direction: column;
+  height: 100%;
+  padding-bottom: 14px;
+  overflow: hidden;
+  border-radius: 24px;
+  background: var(--surface);
+  color: inherit;
+  text-decoration: none;
+}
+.showcase-product:active {
+  opacity: 0.7;
+}
+.showcase-product > :not(.showcase-photo) {
+  padding: 0 14px;
+}
+.showcase-product strong {
+  font-size: 1rem;
+  letter-spacing: -0.3px;
+}
+.showcase-photo {
+  display: grid;
+  place-items: center;
+  width: 100%;
+  margin-bottom: 10px;
+  aspect-ratio: 8 / 7;
+  background: var(--muted);
+  color: var(--secondary);
+  object-fit: cover;
+}
+
+@media (min-width: 640px) {
+  .showcase {
+    padding-top: 56px;
+  }
+  .showcase-wide .showcase-actions {
+    max-width: 380px;
+    margin-bottom: 12px;
+  }
+  .showcase-grid {
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+    gap: 16px;
+  }
+}
+
+.product-choice {
+  flex-wrap: wrap;
+  row-gap: 0;
+}
+.product-choice > .row-text {
+  flex: 1 1 180px;
+  flex-direction: row;
+}
+.product-choice .price-choice {
+  gap: 6px;
+  margin-left: auto;
+  color: var(--secondary);
+  font-size: 0.8125rem;
+}
+.product-choice:not(:has([name='product_ids']:checked)) .price-choice {
+  display: none;
+}
+.editor-actions {
+  position: sticky;
+  bottom: 0;
+  margin: 0 -16px calc(-32px - env(safe-area-inset-bottom));
+  padding: 12px 16px calc(16px + env(safe-area-inset-bottom));
+  border-top: 1px solid var(--muted);
+  background: var(--background);
+}
+html:has(.editor-actions) {
+  scroll-padding-bottom: 120px;
+}

@@ -1,0 +1,16 @@
+{% extends "showcase/layout.html" %}
+{% from "macros.html" import headline, icon %}
+{% block title %}Contact {{ atelier.name }}{% endblock %}
+{% block head %}<script src="/static/visit-beacon.js" data-url="{{ path }}/visits/contact_clicks" defer></script>{% endblock %}
+{% block content %}
+{{ headline("Get in touch", "Ask anything") }}
+{% if atelier.contact %}
+<section class="card stack">
+  <p class="showcase-text heading">{{ atelier.contact }}</p>
+  {% for link in links %}
+  <a class="button{% if not loop.first %} secondary{% endif %}" href="{{ link.url }}" rel="nofollow ugc">{{ icon(link.icon) }}{{ link.label }}</a>
+  {% endfor %}
+</section>
+{% endif %}
+<a class="button secondary" href="{{ path }}/request">Request a quote</a>
+{% endblock %}

@@ -1,0 +1,111 @@
+import pytest
+
+from tests.support.members import create_member, update_member
+from tests.support.pricing import create_product, create_supply
+from tests.support.showcase import PAGE_PATH, save_showcase, set_modules
+from tests.support.uploads import upload_photo
+
+MARKUP = '"><img src=x>'
+
+
+@pytest.fixture
+def product(member):
+    """It costs 46.75 and sells for 70.13."""
+    return create_product(member, create_supply(member), photoId=upload_photo(member)["id"])
+
+
+def get_image(client, upload_id):
+    return client.get(f"{PAGE_PATH}/images/{upload_id}")
+
+
+def test_page_shows_a_chosen_price_and_no_cost(client, member, product):
+    save_showcase(member, product_ids=product["id"], priced_product_ids=product["id"])
+
+    page = client.get(PAGE_PATH).text
+
+    assert ("$70.13" in page, "46.75" in page) == (True, False)
+
+
+def test_page_hides_a_price_that_was_not_chosen(client, member, product):
+    save_showcase(member, product_ids=product["id"])
+
+    page = client.get(PAGE_PATH).text
+
+    assert ("Linen apron" in page, "70.13" in page) == (True, False)
+
+
+def test_link_preview_image_is_public(client, member, product):
+    save_showcase(member, product_ids=product["id"])
+    image_url = f"http://testserver{PAGE_PATH}/images/{product['photoId']}"
+
+    assert f'property="og:image" content="{image_url}"' in client.get(PAGE_PATH).text
+    assert client.get(image_url).headers["content-type"] == "image/webp"
+
+
+def test_photo_of_an_unchosen_product_is_private(client, member, product):
+    save_showcase(member)
+
+    assert get_image(client, product["photoId"]).status_code == 404
+
+
+@pytest.mark.parametrize(
+    "withdraw",
+    [
+        lambda database, member: save_showcase(member, is_published=""),
+        lambda database, member: update_member(database, member, account_status="suspended"),
+        lambda database, member: set_modules(database, member, ["pricing"]),
+        lambda database, member: member.post("/me/deletion-request"),
+    ],
+    ids=["unpublished", "suspended", "plan without Network", "deletion requested"],
+)
+def test_page_and_images_disappear(client, database, member, product, withdraw):
+    save_showcase(member, product_ids=product["id"])
+
+    withdraw(database, member)
+
+    responses = (client.get(PAGE_PATH), get_image(client, product["photoId"]))
+    assert [response.status_code for response in responses] == [404, 404]
+
+
+def test_page_has_no_products_without_pricing(client, database, member, product):
+    save_showcase(member, product_ids=product["id"])
+
+    set_modules(database, member, ["network"])
+
+    assert "Linen apron" not in client.get(PAGE_PATH).text
+    assert get_image(client, product["photoId"]).status_code == 404
+
+
+@pytest.mark.parametrize(
+    "path",
+    ["{}", "{}/contact", "{}/request", "{}/request/sent", "/showcase/edit", "/showcase/preview"],
+)
+def test_markup_shows_as_text(client, database, path):
+    member = create_member(client, database)
+    product = create_product(member, name=MARKUP)
+    save_showcase(member)
+    fields = dict.fromkeys(("name", "headline", "introduction", "contact"), MARKUP)
+    save_showcase(member, product_ids=product["id"], **fields)
+    member.open_web_session()
+
+    page = client.get(path.format(PAGE_PATH)).text
+
+    assert ("<img src=x>" in page, "&lt;img src=x&gt;" in page) == (False, True)
+
+
+@pytest.mark.parametrize(
+    ("contact", "expected_url"),
+    [
+        ("Write to rosa@atelie.example", "mailto:rosa@atelie.example"),
+        ("+55 (11) 91234-5678", "tel:+5511912345678"),
+        ("https://atelie.example/chat", "https://atelie.example/chat"),
+    ],
+)
+def test_contact_page_links_the_contact(client, member, contact, expected_url):
+    save_showcase(member, contact=contact)
+
+    assert f'href="{expected_url}"' in client.get(f"{PAGE_PATH}/contact").text
+
+
+def test_malformed_address_is_not_found(client):
+    assert client.get("/s/a%00b").status_code == 404

@@ -1,0 +1,134 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.notifications import list_notification_titles
+from tests.support.pricing import create_product
+from tests.support.showcase import (
+    get_report,
+    list_quote_requests,
+    save_showcase,
+    send_quote_request,
+    set_modules,
+)
+
+
+@pytest.fixture(autouse=True)
+def product(member):
+    product = create_product(member, customPrice="42.00")
+    save_showcase(member, product_ids=product["id"])
+    return product
+
+
+@pytest.fixture
+def request_path(client, member, product):
+    send_quote_request(client, product_id=product["id"])
+    return f"/showcase/requests/{list_quote_requests(member)[0]['id']}"
+
+
+def convert_request(member, request_path):
+    quote_id = member.post(f"{request_path}/quote").json()["quoteId"]
+    return member.get(f"/quotes/{quote_id}").json()
+
+
+def test_request_is_listed_counted_and_notified(client, member):
+    send_quote_request(client)
+
+    assert [request["message"] for request in list_quote_requests(member)] == ["A veil for June"]
+    assert get_report(member)["totals"]["quoteRequests"] == 1
+    assert list_notification_titles(member) == ["Beatriz Alves asked for a quote"]
+
+
+def test_owners_own_request_is_not_counted(client, member):
+    member.open_web_session()
+
+    send_quote_request(client)
+
+    assert len(list_quote_requests(member)) == 1
+    assert get_report(member)["totals"]["quoteRequests"] == 0
+
+
+@pytest.mark.parametrize(("second_message", "expected_count"), [("First", 1), ("Edited", 2)])
+def test_resent_form_is_stored_only_if_edited(client, member, second_message, expected_count):
+    form_id = uuid4()
+    send_quote_request(client, form_id, message="First")
+
+    send_quote_request(client, form_id, message=second_message)
+
+    assert len(list_quote_requests(member)) == expected_count
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"client_name": " "},
+        {"client_name": "a" * 81},
+        {"client_contact": "no"},
+        {"product_id": "1"},
+    ],
+)
+def test_invalid_request_keeps_the_message(client, member, fields):
+    response = send_quote_request(client, **fields)
+
+    assert (response.status_code, "A veil for June" in response.text) == (422, True)
+    assert list_quote_requests(member) == []
+
+
+def test_sixth_request_in_an_hour_is_refused_with_the_input_kept(client, member):
+    *_, response = [send_quote_request(client) for _ in range(6)]
+
+    assert (response.status_code, "A veil for June" in response.text) == (429, True)
+    assert len(list_quote_requests(member)) == 5
+
+
+def test_product_that_is_not_displayed_is_dropped(client, member, other_member):
+    send_quote_request(client, product_id=create_product(other_member)["id"])
+
+    assert list_quote_requests(member)[0]["productName"] is None
+
+
+def test_reading_clears_the_new_count_and_the_notification(member, request_path):
+    member.post(f"{request_path}/read")
+
+    home = member.get("/home").json()
+    assert (home["network"]["newRequestCount"], home["hasUnreadNotifications"]) == (0, False)
+
+
+def test_draft_has_the_client_product_and_message(member, request_path):
+    quote = convert_request(member, request_path)
+
+    assert [quote[key] for key in ("status", "clientName", "total", "notes")] == [
+        "draft",
+        "Beatriz Alves",
+        "42.00",
+        "Your request: A veil for June",
+    ]
+
+
+def test_converting_twice_gives_one_draft(member, request_path):
+    assert convert_request(member, request_path) == convert_request(member, request_path)
+
+
+def test_request_converts_again_after_its_draft_is_deleted(member, request_path):
+    member.delete(f"/quotes/{convert_request(member, request_path)['id']}")
+
+    assert convert_request(member, request_path)["number"] == 2
+
+
+def test_request_for_a_deleted_product_gives_an_empty_draft(member, product, request_path):
+    member.delete(f"/products/{product['id']}")
+
+    assert convert_request(member, request_path)["items"] == []
+
+
+def test_request_can_only_be_read_without_quotes(database, member, request_path):
+    set_modules(database, member, ["network"])
+
+    assert member.get(request_path).status_code == 200
+    assert member.post(f"{request_path}/quote").json()["code"] == "module_locked"
+
+
+def test_deleting_a_request_deletes_its_notification(member, request_path):
+    member.delete(request_path)
+
+    assert (list_quote_requests(member), list_notification_titles(member)) == ([], [])
