@@ -25,7 +25,7 @@ export function updateQuote(id, changes) {
 }
 
 export function deleteQuote(id) {
-  return deleteSale('quotes', id);
+  return deleteSale('quotes', id).then(() => invalidateQueries('showcase'));
 }
 
 /** @param {'send' | 'reject' | 'extend' | 'duplicate' | 'revise' | 'link'} action */

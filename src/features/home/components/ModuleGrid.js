@@ -7,8 +7,13 @@ import { useCurrency, useMember } from '../../../session/store';
 import { useUnreadChatCount } from '../../chat/api';
 import { ModuleTile } from './ModuleTile';
 
+function getNetworkCaption(t, { isPublished, newRequestCount, weekViewCount }) {
+  if (newRequestCount) return t('tiles.newRequests', { count: newRequestCount });
+  return isPublished ? t('tiles.views', { count: weekViewCount }) : t('tiles.unpublished');
+}
+
 /** Each module's `count` and `caption`. Before Home has loaded, only the fixed captions show. */
-function useTileDetails({ pricing, quotes, orders, academy } = {}) {
+function useTileDetails({ pricing, quotes, orders, academy, network } = {}) {
   const { t } = useTranslation('home');
   const { format } = useCurrency();
   const unreadChatCount = useUnreadChatCount();
@@ -23,6 +28,10 @@ function useTileDetails({ pricing, quotes, orders, academy } = {}) {
     orders: { count: orders?.dueThisWeekCount, caption: t('tiles.dueThisWeek') },
     community: { count: unreadChatCount, caption: t('tiles.unreadChats') },
     academy: { caption: academy && t('tiles.courses', { count: academy.courseCount }) },
+    network: {
+      count: network?.newRequestCount || undefined,
+      caption: network && getNetworkCaption(t, network),
+    },
   };
 }
 

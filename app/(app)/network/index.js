@@ -1,0 +1,1 @@
+export { NetworkScreen as default } from '../../../src/features/network/screens/NetworkScreen';

@@ -1,0 +1,1 @@
+export { RequestScreen as default } from '../../../../src/features/network/screens/RequestScreen';

@@ -1,0 +1,1 @@
+export { RequestsScreen as default } from '../../../../src/features/network/screens/RequestsScreen';

@@ -1,0 +1,108 @@
+const { getButton, getField, getText, openTab } = require('../support/actions');
+const { followLink, signInToBackOffice } = require('../support/backOffice');
+const { createMember, openApp, startSession } = require('../support/members');
+const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
+const { API_URL } = require('../support/servers');
+const { getChart, publishShowcase, sendQuoteRequest } = require('../support/showcase');
+
+const DESKTOP_SIZE = { width: 1100, height: 760 };
+const LONG_NAME = 'Maria Aparecida de Albuquerque Vasconcelos e Bittencourt, Noivas e Enxovais';
+
+test('network reports', async ({ page, context }) => {
+  await openApp(page, await startSession('marina'), '/network');
+  await expect(getChart(page, 'Views')).toBeVisible();
+  await capture(page, 'network/30-days');
+  for (const dayCount of [7, 90]) {
+    await openTab(page, `${dayCount} days`);
+    await expect(getChart(page, 'Views')).toHaveAccessibleName(new RegExp(`last ${dayCount} days`));
+    if (dayCount === 90) await getChart(page, 'Views').click();
+    await capture(page, `network/${dayCount}-days`);
+  }
+  await context.setOffline(true);
+  await capture(page, 'network/offline');
+  await context.setOffline(false);
+
+  await getButton(page, /new quote request/).click();
+  await expect(getText(page, 'Teresa Lima')).toBeVisible();
+  await capture(page, 'network/requests');
+  await getButton(page, /Marta Nunes/).click();
+  await expect(getButton(page, 'Create draft quote')).toBeVisible();
+  await capture(page, 'network/request');
+  await getButton(page, 'Delete request').click();
+  await capture(page, 'network/request-delete');
+
+  await stallRequests(page, '/showcase');
+  await page.goto('/network');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'network/loading');
+  await failRequests(page, '/showcase');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'network/error');
+});
+
+test('network of a new member without Pricing or Quotes', async ({ page, playwright }) => {
+  const member = await createMember({ displayName: LONG_NAME, modules: ['network'] });
+  await openApp(page, member, '/network');
+  await expect(getChart(page, 'Views')).toBeVisible();
+  await capture(page, 'network/unpublished');
+  await getButton(page, /Quote requests/).click();
+  await expect(getText(page, 'No requests yet')).toBeVisible();
+  await capture(page, 'network/requests-empty');
+
+  await page.goto('/web?path=/showcase/edit');
+  const editor = page.frameLocator('iframe');
+  await getButton(editor, 'Publish').click();
+  await expect(editor.getByRole('alert')).toBeVisible();
+  await capture(page, 'network/editor-refused');
+
+  await page.goto(await publishShowcase(playwright, member, { name: LONG_NAME }));
+  await capture(page, 'showcase/no-products');
+  await followLink(page, 'Request a quote');
+  await sendQuoteRequest(page, { name: LONG_NAME });
+  await capture(page, 'showcase/request-sent');
+  await openApp(page, member, '/network/requests');
+  await getButton(page, /A veil for June/).click();
+  await expect(getButton(page, 'Create draft quote')).toBeVisible();
+  await capture(page, 'network/request-locked');
+});
+
+test('showcase pages', async ({ page }) => {
+  const marina = await startSession('marina');
+  await page.goto((await marina.api.post('/auth/web-session', {})).url);
+  await page.goto(`${API_URL}/showcase/edit`);
+  await capture(page, 'showcase/editor');
+  await page.getByText('Visitors never see').scrollIntoViewIfNeeded();
+  await capture(page, 'showcase/editor-products');
+  await followLink(page, 'Preview the saved page');
+  await capture(page, 'showcase/preview');
+
+  const { url } = await marina.api.get('/showcase');
+  await page.goto(url);
+  await capture(page, 'showcase/page');
+  await followLink(page, 'Cathedral veil');
+  await getField(page, 'What would you like made?').fill('In ivory, 3 m long.');
+  await getField(page, 'Your name').fill('Beatriz Alves');
+  await capture(page, 'showcase/request');
+  await getField(page, 'Email or phone').fill('beatriz');
+  await getButton(page, 'Send request').click();
+  await capture(page, 'showcase/request-refused');
+  await page.goto(`${url}/contact`);
+  await capture(page, 'showcase/contact');
+  await page.goto(`${API_URL}/s/unknown`);
+  await capture(page, 'showcase/not-found');
+  await page.setViewportSize(DESKTOP_SIZE);
+  await page.goto(url);
+  await capture(page, 'showcase/desktop');
+});
+
+test('showcases in the back office', async ({ page }) => {
+  await page.setViewportSize(DESKTOP_SIZE);
+  await signInToBackOffice(page);
+  await followLink(page, 'Showcases');
+  await capture(page, 'back-office/showcases');
+  await followLink(page, 'Marina Costa');
+  await capture(page, 'back-office/showcases-edit');
+  await page.goto(`${API_URL}/admin/showcases/settings`);
+  await capture(page, 'back-office/showcases-settings');
+});

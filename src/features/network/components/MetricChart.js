@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LineChart } from 'react-native-gifted-charts';
+import { LinearGradient, Stop } from 'react-native-svg';
+
+import { formatDate } from '../../../lib/dates';
+import { formatNumber } from '../../../lib/money';
+import { Text } from '../../../ui/Text';
+import { useColors } from '../../../ui/theme';
+import { findNearestIndex, findPeak, isWeekPeriod } from '../reportRules';
+
+const MARKER_SIZE = 9;
+// Keeps the markers inside the chart, on all four sides.
+const INSET = 6;
+// LineChart adds this much to its `height`.
+const EXTRA_HEIGHT = 4;
+
+function Marker({ color, fillColor }) {
+  return (
+    <View
+      testID="chart-marker"
+      className="rounded-full border-2"
+      style={{
+        width: MARKER_SIZE,
+        height: MARKER_SIZE,
+        borderColor: color,
+        backgroundColor: fillColor,
+      }}
+    />
+  );
+}
+
+/** Sits above the chart. Its spacers place it over the point, and keep it inside the card. */
+function Tooltip({ point, ratio }) {
+  const { t } = useTranslation('network');
+  const values = { day: formatDate(point.day, 'EEE d MMM'), value: formatNumber(point.value) };
+  return (
+    <View className="absolute -top-4 left-0 right-0 flex-row" style={{ pointerEvents: 'none' }}>
+      <View style={{ flexGrow: ratio }} />
+      <View className="shrink rounded-full bg-inverse px-2 py-0.5">
+        <Text variant="caption" numberOfLines={1} className="font-semibold text-on-inverse">
+          {t('reports.point', values)}
+        </Text>
+      </View>
+      <View style={{ flexGrow: 1 - ratio }} />
+    </View>
+  );
+}
+
+/** A line of `{day, value}` points that shows the value under the finger. `color` is a token. */
+export function MetricChart({ points, color, height }) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(null);
+  const lineColor = colors[color];
+  const plotWidth = width - 2 * INSET;
+  const unitHeight = (height - 2 * INSET) / Math.max(findPeak(points).value, 1);
+
+  function selectPoint({ nativeEvent }) {
+    setSelectedIndex(findNearestIndex((nativeEvent.locationX - INSET) / plotWidth, points.length));
+  }
+
+  return (
+    <View
+      testID="metric-chart"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={selectPoint}
+      onResponderMove={selectPoint}
+    >
+      <View
+        aria-hidden
+        className="overflow-hidden"
+        style={{ height: height + EXTRA_HEIGHT, pointerEvents: 'none' }}
+      >
+        {width > 0 ? (
+          <LineChart
+            data={points.map(({ value }, index) => ({
+              value: INSET + value * unitHeight,
+              hideDataPoint: !isWeekPeriod(points) && index !== selectedIndex,
+            }))}
+            width={width}
+            height={height}
+            maxValue={height}
+            spacing={plotWidth / (points.length - 1)}
+            initialSpacing={INSET}
+            endSpacing={INSET}
+            color={lineColor}
+            thickness={isWeekPeriod(points) ? 2.5 : 1.75}
+            areaChart
+            areaGradientId={`area-${color}`}
+            areaGradientComponent={() => (
+              <LinearGradient id={`area-${color}`} x1="0" y1="0" x2="0" y2="1">
+                <Stop offset="0" stopColor={lineColor} stopOpacity={0.24} />
+                <Stop offset="1" stopColor={lineColor} stopOpacity={0.1} />
+              </LinearGradient>
+            )}
+            dataPointsWidth={MARKER_SIZE}
+            dataPointsHeight={MARKER_SIZE}
+            customDataPoint={(item, index) => (
+              <Marker
+                color={lineColor}
+                fillColor={index === selectedIndex ? lineColor : colors.surface}
+              />
+            )}
+            hideAxesAndRules
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            disableScroll
+          />
+        ) : null}
+      </View>
+      {selectedIndex === null ? null : (
+        <Tooltip point={points[selectedIndex]} ratio={selectedIndex / (points.length - 1)} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatRecentTime } from '../../../lib/dates';
+import { Avatar } from '../../../ui/Avatar';
+import { Badge } from '../../../ui/Badge';
+import { Row } from '../../../ui/Row';
+import { Text } from '../../../ui/Text';
+
+export function RequestRow({ request }) {
+  const { t } = useTranslation('network');
+  return (
+    <Row
+      leading={<Avatar name={request.clientName} />}
+      title={request.clientName}
+      titleLines={1}
+      subtitle={[request.productName, request.message].filter(Boolean).join(' · ')}
+      subtitleLines={2}
+      trailing={
+        <View className="items-end gap-1 self-start">
+          <Text variant="caption">{formatRecentTime(request.createdAt)}</Text>
+          {request.isNew ? <Badge tone="solid" label={t('requests.newBadge')} /> : null}
+          {request.quoteId ? <Badge tone="success" label={t('requests.quotedBadge')} /> : null}
+        </View>
+      }
+      onPress={() => router.push(`/network/requests/${request.id}`)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import Inbox from 'lucide-react-native/icons/inbox';
+import { useTranslation } from 'react-i18next';
+
+import { useHasModule } from '../../../session/store';
+import { RowGroup } from '../../../ui/Card';
+import { IconCircle } from '../../../ui/Icon';
+import { Row } from '../../../ui/Row';
+
+export function RequestsLink({ newCount }) {
+  const { t } = useTranslation('network');
+  const hintKey = useHasModule('quotes') ? 'requests.convertHint' : 'requests.readHint';
+  return (
+    <RowGroup>
+      <Row
+        leading={
+          <IconCircle icon={Inbox} size={44} iconSize={20} tone={newCount ? 'accent' : 'neutral'} />
+        }
+        title={t('requests.new', { count: newCount })}
+        subtitle={t(newCount ? hintKey : 'requests.noneNew')}
+        hasChevron
+        onPress={() => router.push('/network/requests')}
+      />
+    </RowGroup>
+  );
+}

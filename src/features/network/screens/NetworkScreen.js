@@ -1,0 +1,68 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../../adapters/context';
+import { queryClient } from '../../../api/queryClient';
+import { openWebPage } from '../../../lib/navigation';
+import { IconButton } from '../../../ui/Button';
+import { QueryView } from '../../../ui/QueryView';
+import { Screen, ScreenScroll } from '../../../ui/Screen';
+import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
+import { showErrorToast } from '../../../ui/Toast';
+import { useShowcase } from '../api';
+import { PublishPrompt } from '../components/PublishPrompt';
+import { Reports } from '../components/Reports';
+import { RequestsLink } from '../components/RequestsLink';
+import { ShowcaseCard } from '../components/ShowcaseCard';
+
+function openEditor() {
+  openWebPage('/showcase/edit');
+}
+
+function refreshScreen() {
+  return queryClient.invalidateQueries({ queryKey: ['showcase'] });
+}
+
+export function NetworkScreen() {
+  const { t } = useTranslation('network');
+  const { sharing } = useAdapters();
+  const query = useShowcase();
+  const url = query.data?.url;
+  const skeleton = (
+    <Skeleton>
+      <SkeletonBlock className="h-40" />
+      <SkeletonBlock className="h-16" />
+      <SkeletonBlock className="mt-8 h-11" />
+      <SkeletonBlock className="h-48" />
+    </Skeleton>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('overline')} title={t('modules.network')}>
+        <IconButton icon={Pencil} label={t('edit')} isWrite onPress={openEditor} />
+        {url ? (
+          <IconButton
+            icon={Share}
+            label={t('share')}
+            onPress={() => sharing.shareText(url).catch(showErrorToast)}
+          />
+        ) : null}
+      </ScreenHeader>
+      <QueryView query={query} skeleton={skeleton}>
+        {(showcase) => (
+          <ScreenScroll onRefresh={refreshScreen}>
+            <ShowcaseCard showcase={showcase} />
+            {showcase.isPublished ? null : (
+              <PublishPrompt isBlocked={showcase.isBlocked} onEdit={openEditor} />
+            )}
+            <RequestsLink newCount={showcase.newRequestCount} />
+            <Reports />
+          </ScreenScroll>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
