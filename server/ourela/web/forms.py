@@ -10,9 +10,11 @@ from ourela.core.errors import DomainError
 from ourela.core.validation_messages import REQUIRED_MESSAGE
 
 
-def clean_text(value: str | None) -> str:
+def clean_text(value: object) -> str:
     """A field filter: trim, use LF line ends, and drop NUL, which PostgreSQL cannot store."""
-    return (value or "").replace("\x00", "").replace("\r\n", "\n").strip()
+    # A multipart body can carry a file under a text field's name.
+    text = value if isinstance(value, str) else ""
+    return text.replace("\x00", "").replace("\r\n", "\n").strip()
 
 
 def require_value() -> DataRequired:
