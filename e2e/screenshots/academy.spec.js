@@ -20,6 +20,9 @@ function editCourseList(page, editList) {
   });
 }
 
+// `capture` starts in dark mode, and Chromium can drop a change of mode during a render.
+test.use({ colorScheme: 'dark' });
+
 test('courses', async ({ page }) => {
   await openApp(page, await startSession('marina'), '/academy');
   await expect(getText(page, '3 of 8 lessons')).toBeVisible();
@@ -34,14 +37,18 @@ test('courses', async ({ page }) => {
   await getButton(page, /^After the fair/).click();
   await expect(getLessonPage(page).getByRole('heading')).toBeVisible();
   await capture(page, 'academy/last-lesson');
+  await getButton(page, 'Back to the course').click();
+  await expect(getText(page, 'Is this fair worth it?')).toBeVisible();
 });
 
-test('text lessons', async ({ page, context }) => {
+test('text lesson', async ({ page }) => {
   await openDemoLesson(page, 'Cost is not price');
   await capture(page, 'academy/text-lesson');
-  await getButton(page, 'Mark complete').click();
-  await getButton(page, 'Next lesson').click();
-  await getLessonPage(page).getByRole('img').waitFor();
+});
+
+test('completed and offline lessons', async ({ page, context }) => {
+  await openDemoLesson(page, 'Count every material');
+  await expect(getLessonPage(page).getByRole('img')).toHaveJSProperty('complete', true);
   await getLessonPage(page).getByRole('separator').scrollIntoViewIfNeeded();
   await expect(getText(page, 'Lesson complete')).toBeVisible();
   await capture(page, 'academy/lesson-completed');

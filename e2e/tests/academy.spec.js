@@ -12,14 +12,13 @@ const { createMember, openApp } = require('../support/members');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
-async function openNewLessonForm(page, courseTitle) {
+async function createCourse(page, courseTitle) {
   await signInToBackOffice(page);
   await page.goto(`${API_URL}/admin/courses/new`);
   await getField(page, 'Title').fill(courseTitle);
   await page.getByLabel('Cover').setInputFiles('dev/demo/images/zip-pouch.png');
   await page.getByLabel(/^Published/).check();
   await getButton(page, 'Save').click();
-  await followLink(page, 'New lesson');
 }
 
 test('reading to the end completes a lesson, offers the next and updates the progress', async ({
@@ -72,9 +71,10 @@ test('a lesson’s download is handed to the member', async ({ page }) => {
 test('a lesson published in the back office reaches a member', async ({ page, browser }) => {
   await openApp(page, await createMember(), '/academy');
   await expect(getText(page, 'Fine finishes')).toBeVisible();
-  // The administrator needs a cookie jar of her own.
+  // The administrator needs a cookie jar apart from the member's.
   const officePage = await browser.newPage();
-  await openNewLessonForm(officePage, 'Zips');
+  await createCourse(officePage, 'Zips');
+  await followLink(officePage, 'New lesson');
 
   await getField(officePage, 'Title').fill('The lapped zip');
   await officePage.getByLabel('Add images').setInputFiles('dev/demo/images/zip-pouch.png');
@@ -101,7 +101,9 @@ test('a lesson published in the back office reaches a member', async ({ page, br
 });
 
 test('an oversized file is refused before the lesson form is sent', async ({ page }) => {
-  await openNewLessonForm(page, 'Large files');
+  await signInToBackOffice(page);
+  for (const linkName of ['Courses', 'Fine finishes', 'New lesson'])
+    await followLink(page, linkName);
   const input = page.getByLabel('Add images');
 
   await input.setInputFiles({

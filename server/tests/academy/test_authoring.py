@@ -1,6 +1,10 @@
+import re
+from html import unescape
+
 import pytest
 
 from ourela.academy import authoring
+from ourela.web.back_office import courses
 from tests.support.academy import VIDEO, create_course, create_lesson, submit_lesson
 from tests.support.back_office import submit_form
 from tests.support.notifications import list_notification_titles
@@ -95,6 +99,12 @@ def test_refusal_keeps_the_input(client, database, course_id, is_new, fields, ex
     assert (expected_message in page.text, 'value="Kept"' in page.text) == (True, True)
 
 
+def test_file_in_a_text_field_is_refused(client):
+    page = submit_form(client, "/admin/courses/new", {"title": ("title.txt", b"Pricing")})
+
+    assert page.status_code == 422
+
+
 def test_lesson_above_the_limit_is_refused(client, course_id, lessons, monkeypatch):
     monkeypatch.setattr(authoring, "MAX_LESSON_COUNT", len(lessons))
 
@@ -107,6 +117,16 @@ def test_course_list_searches_without_accents(client, course_id):
     html = client.get("/admin/courses?q=veus").text
 
     assert ("Véus" in html, "Pricing" in html) == (True, False)
+
+
+def test_move_returns_to_the_same_page(client, course_id, lessons, monkeypatch):
+    monkeypatch.setattr(courses, "PAGE_SIZE", 1)
+    first_page = client.get(f"/admin/courses/{course_id}").text
+    next_query = unescape(re.search(r'href="(\?[^"]+)">Next page', first_page)[1])
+    second_page = client.get(f"/admin/courses/{course_id}{next_query}").text
+    move_path = unescape(re.search(r'formaction="([^"]+direction=down[^"]+)"', second_page)[1])
+
+    assert "<strong>Three" in submit_form(client, move_path).text
 
 
 def test_lesson_list_searches(client, course_id, lessons):

@@ -8,7 +8,7 @@ from ourela.core.errors import RuleError
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.service import MAX_UPLOAD_SIZE
 from ourela.web.back_office import forms
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, clean_text
 
 MAX_VIDEO_SIZE = 500 * MEBIBYTE
 MAX_BODY_LENGTH = 50_000
@@ -20,7 +20,7 @@ VIDEO_MIME_TYPES = ("video/mp4", "video/x-m4v", "video/quicktime")
 
 
 def _parse_minutes(form: Form, field: StringField) -> None:
-    text = (field.data or "").strip()
+    text = clean_text(field.data)
     if text and not (text.isdecimal() and len(text) < 5 and 0 < int(text) <= MAX_DURATION_MINUTES):
         raise ValidationError(f"Enter whole minutes, from 1 to {MAX_DURATION_MINUTES}.")
     field.data = text

@@ -53,10 +53,10 @@ async def _save_lesson(
             if form.has_new_files():
                 return redirect_with_notice(_build_lesson_path(lesson.id))
             return redirect_with_notice(f"{LIST_PATH}/{course_id}")
-    if form.has_new_files() or forms.get_chosen_file(form.video):
-        form.form_errors.append(
-            "Nothing was saved. Fix the field below and choose your files again."
-        )
+    # The form is long, so the field with the error can be out of view.
+    has_files = form.has_new_files() or forms.get_chosen_file(form.video)
+    next_step = "Choose your files again, too." if has_files else ""
+    form.form_errors.append(f"Not saved yet: check the form below. {next_step}")
     return await _render_lesson_form(page, form, course_id, stored)
 
 

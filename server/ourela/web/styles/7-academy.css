@@ -77,6 +77,9 @@
   flex: 1;
   min-width: 0;
 }
+.ordered-row .row > .icon {
+  display: none;
+}
 .ordered-row form {
   display: flex;
   margin-right: -8px;
@@ -99,7 +102,6 @@
 }
 
 @media (max-width: 760px) {
-  .ordered-row .row > .icon,
   .ordered-row .badge.success {
     display: none;
   }

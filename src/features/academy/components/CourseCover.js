@@ -1,17 +1,25 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { View } from 'react-native';
 
+import { IconCircle } from '../../../ui/Icon';
 import { Picture } from '../../../ui/Picture';
 
 const BANNER_STYLE = { aspectRatio: 1.88 };
 
 /** The top of a card. */
 export function CourseCover({ course }) {
+  if (!course.coverUrl) {
+    return (
+      <View className="w-full items-center justify-center bg-accent-soft" style={BANNER_STYLE}>
+        <IconCircle icon={GraduationCap} tone="accent" size={96} className="bg-surface" />
+      </View>
+    );
+  }
   return (
     <Picture
       url={course.coverUrl}
-      icon={GraduationCap}
       isFullSize
-      className="w-full rounded-none bg-accent-soft"
+      className="w-full rounded-none"
       style={BANNER_STYLE}
     />
   );

@@ -5,10 +5,10 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
 import { Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { DetailSkeleton } from '../../../ui/Skeleton';
 import { useCourses } from '../api';
 import { ContinueCard } from '../components/ContinueCard';
 import { CourseRow } from '../components/CourseRow';
+import { CourseSkeleton } from '../components/CourseSkeleton';
 
 export function AcademyScreen() {
   const { t } = useTranslation('academy');
@@ -26,7 +26,7 @@ export function AcademyScreen() {
         header={currentCourse?.currentLesson ? <ContinueCard course={currentCourse} /> : null}
         getSection={() => ({ title: t('yourCourses') })}
         renderItem={(course) => <CourseRow course={course} />}
-        skeleton={<DetailSkeleton />}
+        skeleton={<CourseSkeleton />}
         empty={
           <EmptyState icon={GraduationCap} title={t('emptyTitle')} message={t('emptyMessage')} />
         }

@@ -5,9 +5,9 @@ import { Button } from '../../../ui/Button';
 import { PagedList } from '../../../ui/PagedList';
 import { Footer, Screen } from '../../../ui/Screen';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { DetailSkeleton } from '../../../ui/Skeleton';
 import { useCourse } from '../api';
 import { CourseOverview } from '../components/CourseOverview';
+import { CourseSkeleton } from '../components/CourseSkeleton';
 import { LessonRow } from '../components/LessonRow';
 
 export function CourseScreen() {
@@ -27,7 +27,7 @@ export function CourseScreen() {
         renderItem={(lesson) => (
           <LessonRow lesson={lesson} isCurrent={lesson.id === currentLessonId} />
         )}
-        skeleton={<DetailSkeleton />}
+        skeleton={<CourseSkeleton />}
       />
       {currentLessonId ? (
         <Footer>

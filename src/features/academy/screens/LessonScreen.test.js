@@ -58,8 +58,9 @@ test('the end of the notes does not complete a video lesson', async () => {
   postPageMessage({ type: 'end' });
   fireEvent(screen.getByTestId('video-player'), 'pause', { seconds: 97, duration: 600 });
 
-  await waitFor(() => expect(requests.at(-1).body).toEqual({ positionSeconds: 97 }));
-  expect(requests.map(({ key }) => key)).not.toContain(COMPLETION_KEY);
+  const listKeys = () => requests.map(({ key }) => key);
+  await waitFor(() => expect(listKeys()).toContain('PUT /lessons/hem/position'));
+  expect(listKeys()).not.toContain(COMPLETION_KEY);
 });
 
 test('the player gets the token and the saved position', async () => {

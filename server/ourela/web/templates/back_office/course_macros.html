@@ -13,7 +13,7 @@
   {% if not page.request.query_params.get("q") %}
   <form method="post">
     {% for direction, is_disabled in [("up", is_first), ("down", is_last)] %}
-    <button class="round-button" formaction="{{ path }}/move?{{ {'direction': direction, 'cursor': cursor or ''} | urlencode }}" aria-label="Move {{ record.title }} {{ direction }}"{% if is_disabled %} disabled{% endif %}>{{ icon("chevron-" ~ direction) }}</button>
+    <button class="round-button" formaction="{{ path }}/move?{{ {'direction': direction, 'cursor': cursor or ''} | urlencode }}" aria-label="Move {{ record.title }} {{ direction }}"{% if is_disabled %} disabled{% endif %}>{{ icon("arrow-" ~ direction) }}</button>
     {% endfor %}
   </form>
   {% endif %}
