@@ -38,7 +38,7 @@ test('each day starts with a separator', () => {
 });
 
 test('the unread separator breaks a group', () => {
-  const rows = listRows([buildMessage(1), buildMessage(2)], { firstUnfirstUnreadSequence: 2 });
+  const rows = listRows([buildMessage(1), buildMessage(2)], { firstUnreadSequence: 2 });
 
   expect(rows).toMatchObject([
     { isFirstUnread: false, isGroupEnd: true },

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { goBack } from '../../../../lib/navigation';
 import { IconButton } from '../../../../ui/Button';
@@ -10,8 +10,12 @@ import { Text } from '../../../../ui/Text';
 import { Touchable } from '../../../../ui/Touchable';
 import { ChannelPicture } from '../ChannelPicture';
 
+// On a narrower screen the name needs the picture's space.
+const MIN_WIDTH_FOR_PICTURE = 360;
+
 export function RoomHeader({ channel, onOpenSheet }) {
   const { t } = useTranslation('chat');
+  const hasPicture = useWindowDimensions().width >= MIN_WIDTH_FOR_PICTURE;
   const { peerId, name, imageUrl, memberCount } = channel;
   const details = [
     peerId
@@ -29,7 +33,7 @@ export function RoomHeader({ channel, onOpenSheet }) {
         onPress={() => onOpenSheet(aboutSheet)}
         className="min-h-11 flex-1 flex-row items-center gap-2.5"
       >
-        <ChannelPicture channel={channel} size={42} />
+        {hasPicture ? <ChannelPicture channel={channel} size={42} /> : null}
         <View className="flex-1">
           <Text
             variant="strong"
