@@ -1,12 +1,16 @@
 """WTForms support for the pages."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Any, Self
 
 from fastapi import Request
-from wtforms import Field, Form
+from sqlmodel.ext.asyncio.session import AsyncSession
+from wtforms import Field, Form, StringField, TextAreaField
 from wtforms.validators import DataRequired, Length
 
 from ourela.core.errors import DomainError
+from ourela.core.events import QUEUED_EVENTS_KEY
 from ourela.core.validation_messages import REQUIRED_MESSAGE
 
 
@@ -25,6 +29,16 @@ def limit_length(max_length: int) -> Length:
     return Length(max=max_length, message=f"Use at most {max_length:,} characters.")
 
 
+def text_field(
+    label: str, max_length: int, *, required: bool = True, multiline: bool = False, **options: Any
+) -> Any:
+    validators = (
+        [require_value(), limit_length(max_length)] if required else [limit_length(max_length)]
+    )
+    field_type = TextAreaField if multiline else StringField
+    return field_type(label, validators, filters=[clean_text], **options)
+
+
 class PageForm(Form):
     @classmethod
     async def read_request(cls, request: Request, *, max_files: int = 0, **options: Any) -> Self:
@@ -37,3 +51,18 @@ class PageForm(Form):
             self.form_errors.append(error.message)
         else:
             field.errors = [*field.errors, error.message]
+
+
+@asynccontextmanager
+async def show_refusal(session: AsyncSession, form: PageForm) -> AsyncIterator[None]:
+    """Put a service's refusal into `form` and undo the transaction's changes.
+
+    Return from inside the block on success. The code after it runs on a refusal, when every
+    object loaded through `session` has expired.
+    """
+    try:
+        yield
+    except DomainError as error:
+        await session.rollback()
+        session.info.pop(QUEUED_EVENTS_KEY, None)
+        form.add_error(error)

@@ -8,7 +8,7 @@ from ourela.core.database import WriteSession
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/channels")
 
@@ -16,8 +16,8 @@ LIST_PATH = "/admin/channels"
 
 
 class ChannelForm(PageForm):
-    name = forms.text_field("Name", 80)
-    description = forms.text_field("Description", 200, required=False)
+    name = text_field("Name", 80)
+    description = text_field("Description", 200, required=False)
     image = forms.image_field("Image")
 
 
@@ -41,7 +41,7 @@ async def _save_channel(
 ) -> Response:
     form = await ChannelForm.read_request(page.request, max_files=1)
     if form.validate():
-        async with forms.show_refusal(session, form):
+        async with show_refusal(session, form):
             fields = {"name": form.name.data, "description": form.description.data}
             if image_id := await forms.store_image(session, form.image):
                 fields["image_id"] = image_id

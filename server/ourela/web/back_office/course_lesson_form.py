@@ -8,7 +8,7 @@ from ourela.core.errors import RuleError
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.service import MAX_UPLOAD_SIZE
 from ourela.web.back_office import forms
-from ourela.web.forms import PageForm, clean_text
+from ourela.web.forms import PageForm, clean_text, text_field
 
 MAX_VIDEO_SIZE = 500 * MEBIBYTE
 MAX_BODY_LENGTH = 50_000
@@ -27,8 +27,8 @@ def _parse_minutes(form: Form, field: StringField) -> None:
 
 
 class LessonForm(PageForm):
-    title = forms.text_field("Title", 80)
-    body = forms.text_field(
+    title = text_field("Title", 80)
+    body = text_field(
         "Text",
         MAX_BODY_LENGTH,
         required=False,

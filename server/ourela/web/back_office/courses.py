@@ -14,7 +14,7 @@ from ourela.core.search import SearchQuery, build_search_pattern
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, show_refusal, text_field
 from ourela.web.rendering import redirect_to
 
 router = APIRouter(prefix="/courses")
@@ -23,8 +23,8 @@ LIST_PATH = "/admin/courses"
 
 
 class CourseForm(PageForm):
-    title = forms.text_field("Title", 80)
-    description = forms.text_field(
+    title = text_field("Title", 80)
+    description = text_field(
         "Description", 500, required=False, multiline=True, render_kw={"rows": 3}
     )
     cover = forms.image_field("Cover")
@@ -56,7 +56,7 @@ async def _save_course(
 ) -> Response:
     form = await CourseForm.read_request(page.request, max_files=1)
     if form.validate():
-        async with forms.show_refusal(session, form):
+        async with show_refusal(session, form):
             course = await get_record(session, Course, course_id) if course_id else Course()
             course.cover_id = await forms.store_image(session, form.cover) or course.cover_id
             await authoring.save_course(session, course.sqlmodel_update(form.data))

@@ -1,33 +1,20 @@
 """Form parts of the back office."""
 
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from typing import Any
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
-from wtforms import FileField, Form, StringField, TextAreaField, ValidationError
+from wtforms import FileField, Form, StringField, ValidationError
 
 from ourela.core.errors import DomainError, RuleError
-from ourela.core.events import QUEUED_EVENTS_KEY
 from ourela.members.schemas import normalize_email
 from ourela.uploads.models import Upload
 from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
-from ourela.web.forms import PageForm, clean_text, limit_length, require_value
+from ourela.web.forms import clean_text
 
 # The `max_body_size` of a route whose form has an image.
 IMAGE_FORM_SIZE = MAX_UPLOAD_SIZE + MULTIPART_OVERHEAD
-
-
-def text_field(
-    label: str, max_length: int, *, required: bool = True, multiline: bool = False, **options: Any
-) -> Any:
-    validators = (
-        [require_value(), limit_length(max_length)] if required else [limit_length(max_length)]
-    )
-    field_type = TextAreaField if multiline else StringField
-    return field_type(label, validators, filters=[clean_text], **options)
 
 
 def _validate_email(form: Form, field: StringField) -> None:
@@ -80,18 +67,3 @@ async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
     if upload.width is None:
         raise RuleError("not_an_image", "Choose a JPEG, PNG or WebP image.", field=field.name)
     return upload.id
-
-
-@asynccontextmanager
-async def show_refusal(session: AsyncSession, form: PageForm) -> AsyncIterator[None]:
-    """Put a service's refusal into `form` and undo the transaction's changes.
-
-    Return from inside the block on success. The code after it runs on a refusal, when every
-    object loaded through `session` has expired.
-    """
-    try:
-        yield
-    except DomainError as error:
-        await session.rollback()
-        session.info.pop(QUEUED_EVENTS_KEY, None)
-        form.add_error(error)

@@ -9,9 +9,10 @@ from ourela.members import administration
 from ourela.members.invitation_list import build_line_error, parse_invitation_list
 from ourela.members.models import Member
 from ourela.members.usernames import USERNAME_MESSAGE
-from ourela.web.back_office.forms import email_field, show_refusal, text_field
+from ourela.web.back_office.forms import email_field
 from ourela.web.back_office.members import PlanChoiceForm
 from ourela.web.back_office.page import BackOfficePage
+from ourela.web.forms import show_refusal, text_field
 
 router = APIRouter(prefix="/members")
 

@@ -14,9 +14,9 @@ from ourela.members.models import AccountStatus, Member, Role
 from ourela.plans.models import Plan
 from ourela.plans.service import list_plans
 from ourela.web.back_office.activity import fetch_activity
-from ourela.web.back_office.forms import email_field, show_refusal, text_field
+from ourela.web.back_office.forms import email_field
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/members")
 

@@ -2,9 +2,9 @@ from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession
 from ourela.operator.service import get_operator_profile
-from ourela.web.back_office.forms import email_field, text_field
+from ourela.web.back_office.forms import email_field
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, text_field
 
 router = APIRouter(prefix="/settings")
 

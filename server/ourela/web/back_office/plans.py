@@ -9,9 +9,8 @@ from ourela.core.records import get_record
 from ourela.plans import administration
 from ourela.plans.models import Module, Plan
 from ourela.plans.service import list_plans
-from ourela.web.back_office.forms import show_refusal, text_field
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/plans")
 

@@ -12,9 +12,8 @@ from ourela.members.models import Member
 from ourela.showcase import administration
 from ourela.showcase.models import MAX_PRODUCT_LIMIT, Showcase
 from ourela.showcase.slugs import MAX_SLUG_LENGTH
-from ourela.web.back_office.forms import show_refusal, text_field
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/showcases")
 

@@ -6,9 +6,9 @@ from ourela.auth import service
 from ourela.auth.dependencies import SESSION_COOKIE, ClientAddress, WebCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.web.account.credentials_form import CredentialsForm
-from ourela.web.back_office.forms import show_refusal
 from ourela.web.back_office.page import check_administrator
 from ourela.web.cookies import set_session_cookie
+from ourela.web.forms import show_refusal
 from ourela.web.rendering import redirect_to, render_page
 
 router = APIRouter()

@@ -17,8 +17,7 @@ from ourela.showcase.administration import get_showcase_settings
 from ourela.showcase.queries import find_own_showcase
 from ourela.showcase.schemas import ShowcaseUpdate
 from ourela.showcase.slugs import build_showcase_url
-from ourela.web.back_office.forms import show_refusal, text_field
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, show_refusal, text_field
 from ourela.web.rendering import redirect_to, render_page
 from ourela.web.showcase.pages import load_page_context
 

@@ -10,8 +10,7 @@ from ourela.core.database import ReadSession, WriteSession
 from ourela.core.errors import RateLimitError
 from ourela.showcase.quote_requests import create_request
 from ourela.showcase.schemas import QuoteRequestCreate
-from ourela.web.back_office.forms import text_field
-from ourela.web.forms import PageForm
+from ourela.web.forms import PageForm, text_field
 from ourela.web.rendering import redirect_to, render_page
 from ourela.web.showcase.contact_links import find_contact_links
 from ourela.web.showcase.pages import PublicShowcase, load_page_context
