@@ -106,3 +106,17 @@ test('showcases in the back office', async ({ page }) => {
   await page.goto(`${API_URL}/admin/showcases/settings`);
   await capture(page, 'back-office/showcases-settings');
 });
+
+test('a showcase that an administrator unpublished', async ({ page, playwright }) => {
+  const member = await createMember({ displayName: 'Rosa Matos' });
+  await publishShowcase(playwright, member);
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/showcases/${member.id}`);
+  await page.getByLabel(/^Unpublish/).check();
+  await getButton(page, 'Save').click();
+
+  await openApp(page, member, '/network');
+
+  await expect(getText(page, 'Your showcase was unpublished')).toBeVisible();
+  await capture(page, 'network/blocked');
+});

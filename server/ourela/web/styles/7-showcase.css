@@ -39,10 +39,11 @@
   gap: 8px;
 }
 .showcase-actions .button {
-  padding: 0 20px;
-}
-.showcase-actions .button:is(:not(.secondary), :only-child) {
   flex-grow: 1;
+  padding: 0 14px;
+}
+.showcase-actions .button:not(.secondary) {
+  flex-grow: 3;
 }
 
 .showcase-grid {
