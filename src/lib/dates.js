@@ -29,12 +29,22 @@ export function countDaysBetween(fromDate, toDate) {
 
 const dateFormatters = new Map();
 
-/** The calendar date in an IANA `timeZone`. Hermes has no `formatToParts` on iOS. */
-export function getToday(timeZone, now = new Date()) {
-  if (!dateFormatters.has(timeZone)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-    dateFormatters.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+function createDateFormatter(timeZone) {
+  const options = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...options, timeZone });
+  } catch {
+    // Hermes uses the operating system's time zone database, which can be older than the server's.
+    return new Intl.DateTimeFormat('en-US', options);
   }
+}
+
+/**
+ * The calendar date in an IANA `timeZone`, or in the device's if it does not know `timeZone`.
+ * Hermes has no `formatToParts` on iOS.
+ */
+export function getToday(timeZone, now = new Date()) {
+  if (!dateFormatters.has(timeZone)) dateFormatters.set(timeZone, createDateFormatter(timeZone));
   const [month, day, year] = dateFormatters.get(timeZone).format(now).match(/\d+/g);
   return `${year}-${month}-${day}`;
 }

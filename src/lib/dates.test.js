@@ -7,6 +7,10 @@ test.each([
   expect(getToday(timeZone, new Date('2027-03-11T02:59:00Z'))).toBe(expected);
 });
 
+test('a time zone that the device does not know gives the device date', () => {
+  expect(getToday('Europe/Unknown', new Date(2027, 2, 10, 12))).toBe('2027-03-10');
+});
+
 test('a calendar date survives a round trip through Date', () => {
   expect(toCalendarDate(parseCalendarDate('2027-03-10'))).toBe('2027-03-10');
 });
