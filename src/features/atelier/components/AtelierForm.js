@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -33,6 +34,7 @@ export function AtelierForm({ atelier }) {
   const form = useForm({ defaultValues: buildValues(atelier) });
   const { control, formState } = form;
   const { field: logoField } = useController({ control, name: 'logo' });
+  const [isUploading, setIsUploading] = useState(false);
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
   const saveAtelier = createSubmitHandler(form, async ({ logo, defaultValidityDays, ...texts }) => {
@@ -57,6 +59,7 @@ export function AtelierForm({ atelier }) {
                 url={logoField.value?.url}
                 size={56}
                 onChange={logoField.onChange}
+                onUploadingChange={setIsUploading}
               />
             }
             title={t('logo')}
@@ -112,6 +115,7 @@ export function AtelierForm({ atelier }) {
         <Button
           title={t('actions.save')}
           isWrite
+          disabled={isUploading}
           isLoading={formState.isSubmitting}
           className="flex-1"
           onPress={saveAtelier}

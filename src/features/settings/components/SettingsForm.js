@@ -10,7 +10,7 @@ import { showToast } from '../../../ui/Toast';
 import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
 
 /** The frame of a settings screen that saves one form and returns. */
-export function SettingsForm({ form, title, savedMessage, onSave, children }) {
+export function SettingsForm({ form, title, savedMessage, isSaveDisabled, onSave, children }) {
   const { t } = useTranslation('settings');
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowLeaving = useUnsavedChangesGuard(isDirty);
@@ -30,6 +30,7 @@ export function SettingsForm({ form, title, savedMessage, onSave, children }) {
         <Button
           title={t('actions.save')}
           isWrite
+          disabled={isSaveDisabled}
           isLoading={isSubmitting}
           className="flex-1"
           onPress={submitForm}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +22,7 @@ export function ProfileScreen() {
     },
   });
   const { field: avatar } = useController({ control: form.control, name: 'avatar' });
+  const [isUploading, setIsUploading] = useState(false);
 
   function saveProfile({ avatar: { id }, ...fields }) {
     // `id` is undefined while the photo is unchanged, and null once it is removed.
@@ -32,6 +34,7 @@ export function ProfileScreen() {
       form={form}
       title={t('profile.title')}
       savedMessage={t('profile.saved')}
+      isSaveDisabled={isUploading}
       onSave={saveProfile}
     >
       <View className="items-center gap-2 py-2">
@@ -40,6 +43,7 @@ export function ProfileScreen() {
           url={avatar.value.url}
           size={104}
           onChange={(upload) => avatar.onChange({ id: upload?.id ?? null, url: upload?.url })}
+          onUploadingChange={setIsUploading}
         />
         <Text variant="small">
           {t('identity', { username: member.username, plan: member.plan.name })}
