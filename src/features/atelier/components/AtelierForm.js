@@ -31,7 +31,8 @@ function buildValues(atelier) {
 
 export function AtelierForm({ atelier }) {
   const { t } = useTranslation('atelier');
-  const form = useForm({ defaultValues: buildValues(atelier) });
+  // The showcase editor also writes the name and contact, so the cached `atelier` can be outdated.
+  const form = useForm({ values: buildValues(atelier), resetOptions: { keepDirtyValues: true } });
   const { control, formState } = form;
   const { field: logoField } = useController({ control, name: 'logo' });
   const [isUploading, setIsUploading] = useState(false);
