@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -19,14 +19,16 @@ export function WebScreen() {
   const pageRef = useRef(null);
   const [{ title, canGoBack }, setNavigation] = useState({ title: '', canGoBack: false });
 
-  useEffect(() => {
-    if (!canGoBack) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      pageRef.current?.goBack();
-      return pageRef.current !== null;
-    });
-    return () => subscription.remove();
-  }, [canGoBack]);
+  useFocusEffect(
+    useCallback(() => {
+      if (!canGoBack) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        pageRef.current?.goBack();
+        return pageRef.current !== null;
+      });
+      return () => subscription.remove();
+    }, [canGoBack]),
+  );
 
   // A page may have changed anything that the screens beneath show.
   useEffect(() => () => void queryClient.invalidateQueries(), []);
