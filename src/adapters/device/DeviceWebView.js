@@ -40,6 +40,9 @@ export function DeviceWebView({
       onError={onError}
       // The server answers a 4xx with a page of its own.
       onHttpError={({ nativeEvent }) => nativeEvent.statusCode >= 500 && onError()}
+      // The operating system can end the page's process, which leaves a blank view.
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
       onMessage={({ nativeEvent }) => isOwnUrl(nativeEvent.url) && onMessage(nativeEvent.data)}
       style={{ backgroundColor: 'transparent' }}
     />

@@ -40,3 +40,14 @@ test.each([
 
   expect(handlers.onError).toHaveBeenCalledTimes(expectedCount);
 });
+
+test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
+  '%s reports an error',
+  (eventName) => {
+    const { handlers, props } = renderWebView();
+
+    props[eventName]();
+
+    expect(handlers.onError).toHaveBeenCalledTimes(1);
+  },
+);
