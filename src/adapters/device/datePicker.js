@@ -1,9 +1,22 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 const isInline = Platform.OS === 'ios';
 
+/** A function with a constant identity that calls the latest `callback`. */
+function useStableCallback(callback) {
+  const callbackRef = useRef(callback);
+  useEffect(() => {
+    callbackRef.current = callback;
+  });
+  return useCallback((...parameters) => callbackRef.current(...parameters), []);
+}
+
 function Picker({ value, minimumDate, maximumDate, accentColor, onChange, onDismiss }) {
+  // On Android, a change of either handler resets the open dialog's selection to `value`.
+  const handleValueChange = useStableCallback((event, date) => onChange(date));
+  const handleDismiss = useStableCallback(onDismiss);
   return (
     <DateTimePicker
       mode="date"
@@ -12,8 +25,8 @@ function Picker({ value, minimumDate, maximumDate, accentColor, onChange, onDism
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       accentColor={accentColor}
-      onValueChange={(event, date) => onChange(date)}
-      onDismiss={onDismiss}
+      onValueChange={handleValueChange}
+      onDismiss={handleDismiss}
     />
   );
 }
