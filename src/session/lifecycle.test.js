@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { api } from '../api/client';
 import { buildMember, buildRefusal, renderApp } from '../testing/renderApp';
 
 const INACTIVE_RESPONSES = { 'GET /home': buildRefusal(403, { code: 'inactive', message: '' }) };
@@ -10,6 +11,18 @@ test('an inactive response signs the member out and says why', async () => {
   await screen.findByText('Your membership is not active');
 
   expect(await adapters.secureStorage.getItem('sessionToken')).toBeNull();
+});
+
+test('a dialog closes when the session ends', async () => {
+  const responses = { 'GET /plans/current': INACTIVE_RESPONSES['GET /home'] };
+  await renderApp('/settings', { responses });
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+  await screen.findByText('Sign out of Ourela?');
+
+  await act(() => api.get('/plans/current').catch(() => null));
+  await screen.findByText('Your membership is not active');
+
+  expect(screen.queryByText('Sign out of Ourela?')).not.toBeOnTheScreen();
 });
 
 test('a module_locked response reloads the plan and shows the upgrade notice', async () => {

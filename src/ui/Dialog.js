@@ -29,6 +29,11 @@ function answerDialog(isConfirmed) {
   useDialogStore.setState({ dialog: null });
 }
 
+/** Close the open dialog, if any, as not confirmed. */
+export function dismissDialog() {
+  answerDialog(false);
+}
+
 export function DialogHost() {
   const { t } = useTranslation();
   const dialog = useDialogStore((state) => state.dialog);

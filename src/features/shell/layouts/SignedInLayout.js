@@ -1,7 +1,9 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { addSignOutListener } from '../../../session/lifecycle';
 import { useHasModule, useIsSignedIn } from '../../../session/store';
+import { dismissDialog } from '../../../ui/Dialog';
 import { ChatConnection } from '../../chat/components/ChatConnection';
 import { NotificationListener } from '../../notifications/components/NotificationListener';
 import { renderGatedScreen } from '../../plans/components/RequireModule';
@@ -9,6 +11,7 @@ import { UpgradeSheet } from '../../plans/components/UpgradeSheet';
 
 function SignedInStack() {
   const hasCommunity = useHasModule('community');
+  useEffect(() => addSignOutListener(dismissDialog), []);
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderGatedScreen} />
