@@ -19,8 +19,15 @@ const CATEGORY_PREFIX = 'category:';
 export function CatalogTab({ header }) {
   const { t } = useTranslation('catalog');
   const search = useSearch('catalog');
-  const [filter, setFilter] = useState(ALL);
+  const [chosenFilter, setChosenFilter] = useState(ALL);
   const categories = useCatalogCategories().data?.items ?? [];
+  const options = [
+    { value: ALL, label: t('all') },
+    { value: FAVOURITES, label: t('favourites') },
+    ...categories.map((name) => ({ value: CATEGORY_PREFIX + name, label: name })),
+  ];
+  // A category disappears with its last item.
+  const filter = options.some(({ value }) => value === chosenFilter) ? chosenFilter : ALL;
   const query = useCatalog({
     q: search.query,
     category: filter.startsWith(CATEGORY_PREFIX) ? filter.slice(CATEGORY_PREFIX.length) : undefined,
@@ -43,15 +50,7 @@ export function CatalogTab({ header }) {
             onChangeText={search.setText}
             placeholder={t('search')}
           />
-          <ChipTabs
-            value={filter}
-            onChange={setFilter}
-            options={[
-              { value: ALL, label: t('all') },
-              { value: FAVOURITES, label: t('favourites') },
-              ...categories.map((name) => ({ value: CATEGORY_PREFIX + name, label: name })),
-            ]}
-          />
+          <ChipTabs value={filter} onChange={setChosenFilter} options={options} />
         </>
       }
       empty={
