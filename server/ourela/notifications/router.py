@@ -4,12 +4,12 @@ from fastapi import APIRouter
 
 from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import ReadSession, Row, WriteSession
-from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from ourela.core.records import get_own_record
 from ourela.notifications import preferences, service
 from ourela.notifications.models import Notification, NotificationPreferences
 from ourela.notifications.schemas import (
-    NotificationResponse,
+    NotificationPage,
     PreferencesResponse,
     PreferencesUpdate,
 )
@@ -29,7 +29,7 @@ async def update_preferences(
     return await preferences.update_preferences(session, caller.id, body)
 
 
-@router.get("/notifications", response_model=Page[NotificationResponse])
+@router.get("/notifications", response_model=NotificationPage)
 async def list_notifications(
     session: ReadSession,
     caller: CurrentCaller,

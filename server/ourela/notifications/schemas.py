@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from ourela.core.pagination import Page
 from ourela.core.schemas import ApiModel, RequestModel, SocketFrame, patch_field
 from ourela.notifications.models import Category
 
@@ -32,6 +33,10 @@ class NotificationResponse(ApiModel):
     path: str = Field(description="The app route of the subject.")
     created_at: datetime
     read_at: datetime | None
+
+
+class NotificationPage(Page[NotificationResponse]):
+    unread_count: int = Field(description="Of all pages.")
 
 
 class LiveNotification(NotificationResponse):

@@ -4,12 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, select, update
+from sqlmodel import col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row
+from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.events import queue_frame
 from ourela.core.pagination import PageQuery
 from ourela.members.models import AccountStatus, Member
@@ -26,13 +26,12 @@ _NOTIFICATIONS_PAGE = PageQuery(
     [Notification.created_at, Notification.id],
     descending=True,
 )
-_FIRST_UNREAD = (
-    select_columns(Notification.id)
-    .where(
-        col(Notification.member_id) == bindparam("member_id"), col(Notification.read_at).is_(None)
-    )
-    .limit(1)
+_IS_UNREAD = (
+    col(Notification.member_id) == bindparam("member_id"),
+    col(Notification.read_at).is_(None),
 )
+_FIRST_UNREAD = select_columns(Notification.id).where(*_IS_UNREAD).limit(1)
+_UNREAD_COUNT = select_columns(func.count().label("unread_count")).where(*_IS_UNREAD)
 
 
 async def _select_recipients(
@@ -103,9 +102,11 @@ async def notify_members(
 async def list_notifications(
     session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
 ) -> Row:
-    return await _NOTIFICATIONS_PAGE.fetch_page(
+    page = await _NOTIFICATIONS_PAGE.fetch_page(
         session, cursor=cursor, limit=limit, member_id=member_id
     )
+    [counts] = await fetch_rows(session, _UNREAD_COUNT, member_id=member_id)
+    return page | counts
 
 
 async def has_unread_notifications(session: AsyncSession, member_id: UUID) -> bool:

@@ -58,6 +58,16 @@ def test_notifications_are_paged_newest_first(member):
     assert ([item["title"] for item in page["items"]], page["nextCursor"]) == (["first"], None)
 
 
+def test_unread_count_includes_later_pages(member):
+    send_notification(member, "older")
+    send_notification(member, "newer")
+    [newer] = member.get("/notifications?limit=1").json()["items"]
+
+    member.post(f"/notifications/{newer['id']}/read")
+
+    assert member.get("/notifications?limit=1").json()["unreadCount"] == 1
+
+
 def test_unread_notifications_go_out_in_one_mail_after_fifteen_minutes(database, member, run_async):
     update_member(database, member, email="marina@atelie.example")
     send_notification(member, "Helena accepted")

@@ -12,7 +12,7 @@ export function invalidateNotifications() {
   invalidateQueries('notifications', 'home');
 }
 
-/** Items: `Schemas['NotificationResponse']`, newest first. */
+/** `data` is a `Schemas['NotificationPage']`, newest first. */
 export function useNotifications() {
   return usePagedQuery({ queryKey: ['notifications'], path: '/notifications', staleTime: 0 });
 }

@@ -15,7 +15,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation('notifications');
   const query = useNotifications();
   const markAllRead = useMarkAllRead();
-  const unreadCount = query.data?.items.filter(({ readAt }) => !readAt).length;
+  const unreadCount = query.data?.unreadCount;
 
   return (
     <Screen>
