@@ -1,6 +1,7 @@
 import subprocess
 import sys
 
+from ourela.plans.models import Plan
 from tests.support.databases import SERVER_DIRECTORY
 
 
@@ -18,6 +19,13 @@ def test_create_member_makes_an_administrator_with_every_module(client):
     member = client.post("/auth/login", json=body).json()["member"]
 
     assert (member["role"], len(member["plan"]["modules"])) == ("admin", 6)
+
+
+def test_create_member_avoids_the_name_of_a_reduced_plan(database):
+    database.add(Plan(name="Complete", modules=["pricing"]))
+    database.commit()
+
+    assert "plan=Complete 2" in run_create_member("alice").stdout
 
 
 def test_create_member_names_an_unknown_plan(database):

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from itertools import count
 
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -21,10 +22,16 @@ async def find_plan_by_name(session: AsyncSession, name: str) -> Plan | None:
 
 async def get_or_create_full_plan(session: AsyncSession) -> Plan:
     """Return a plan that has every module."""
-    for plan in await list_plans(session):
+    plans = await list_plans(session)
+    for plan in plans:
         if set(plan.modules) >= set(Module):
             return plan
-    plan = Plan(name=FULL_PLAN_NAME, modules=[module.value for module in Module])
+    # An administrator can have removed a module from the plan named FULL_PLAN_NAME.
+    used_names = {plan.name.lower() for plan in plans}
+    name, suffixes = FULL_PLAN_NAME, count(2)
+    while name.lower() in used_names:
+        name = f"{FULL_PLAN_NAME} {next(suffixes)}"
+    plan = Plan(name=name, modules=[module.value for module in Module])
     session.add(plan)
     await session.flush()
     return plan
