@@ -19,6 +19,13 @@ def test_update_of_one_setting_keeps_lines_and_reprices(member, linen):
     assert (updated["pricing"]["cost"], updated["pricing"]["price"]) == ("57.75", "86.63")
 
 
+def test_product_holds_200_supplies(member):
+    supplies = [create_supply(member, name=f"Supply {index}") for index in range(200)]
+    lines = [{"supplyId": supply["id"], "qty": "1"} for supply in supplies]
+
+    assert len(create_product(member, supplies=lines)["supplies"]) == 200
+
+
 def test_update_replaces_lines_in_the_given_order(member, linen):
     apron = create_product(member, linen)
     supplies = [create_supply(member, name="Silk"), linen]

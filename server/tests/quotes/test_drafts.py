@@ -25,6 +25,10 @@ def test_subtotal_matches_case(member, case):
     assert create_quote(member, items=items)["subtotal"] == case["expectedSubtotal"]
 
 
+def test_quote_holds_200_lines(member):
+    assert len(create_quote(member, items=[build_line()] * 200)["items"]) == 200
+
+
 def test_discount_equal_to_subtotal_gives_zero_total(member):
     quote = create_quote(member, items=[build_line("10.01", "2.5")], discount="25.03")
 

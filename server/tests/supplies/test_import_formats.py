@@ -82,5 +82,12 @@ def test_unusable_file_is_refused(member, content, expected_code):
     assert post_import(member, content).json()["code"] == expected_code
 
 
+def test_file_of_5_mb_is_imported(member):
+    rows = [f"Supply {index},m,1,9,{'x' * 5220}" for index in range(1000)]
+    content = "\n".join(["name,unit,quantity,price,remarks", *rows]).ljust(5 * 1024 * 1024, "x")
+
+    assert post_import(member, content).json()["newCount"] == 1000
+
+
 def test_unknown_locale_is_refused(member):
     assert list(post_import(member, PLAIN, locale="xx-nope").json()["fields"]) == ["locale"]
