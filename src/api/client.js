@@ -12,7 +12,7 @@ export function setSessionCallbacks(callbacks) {
   sessionCallbacks = callbacks;
 }
 
-export function getAuthorizationHeaders() {
+function getAuthorizationHeaders() {
   const token = sessionCallbacks.getToken();
   return token ? { Authorization: `Bearer ${token}` } : {};
 }

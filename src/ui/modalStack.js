@@ -5,7 +5,7 @@ import { create } from 'zustand';
 // iOS reports no dismissal for a modal that it failed to present.
 const DISMISSAL_TIMEOUT_MS = 1000;
 
-export const useModalStack = create(() => ({ layerIds: [], closingIds: [] }));
+const useModalStack = create(() => ({ layerIds: [], closingIds: [] }));
 
 function addId(listName, id) {
   useModalStack.setState((state) => ({ [listName]: [...state[listName], id] }));

@@ -32,8 +32,8 @@ async def save_plan(
     modules: list[str],
 ) -> None:
     """Update `plan`, or create one for None."""
-    namesake = await find_plan_by_name(session, name)
-    if namesake is not None and namesake is not plan:
+    existing_plan = await find_plan_by_name(session, name)
+    if existing_plan is not None and existing_plan is not plan:
         raise RuleError("name_taken", "There is already a plan with this name.", field="name")
     action = "plan.changed" if plan else "plan.created"
     plan = plan or Plan(name=name, modules=[])
