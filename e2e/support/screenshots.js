@@ -45,6 +45,8 @@ async function findSeriousViolations(page) {
 
 /** Save `<name>-light.png` and `<name>-dark.png`, and check each with axe. */
 async function capture(page, name, options = {}) {
+  // Chromium can drop the change event of a media query that a render is reading.
+  await waitUntilSettled(page);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await waitUntilSettled(page);

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
@@ -8,6 +8,8 @@ import { mergeClasses, useColors } from './theme';
 import { Touchable } from './Touchable';
 
 const TAB_BAR_HEIGHT = 60;
+// On a narrower screen the active tab has room for its label only.
+const MIN_WIDTH_FOR_ACTIVE_ICON = 360;
 
 function useTabBarOffset() {
   return Math.max(useSafeAreaInsets().bottom - 10, 12);
@@ -19,6 +21,8 @@ export function useTabBarClearance() {
 }
 
 function Tab({ icon, title, label, isActive, isLocked, hasDot, onPress }) {
+  const { width } = useWindowDimensions();
+  const hasIcon = !isActive || width >= MIN_WIDTH_FOR_ACTIVE_ICON;
   return (
     <Touchable
       role="tab"
@@ -30,12 +34,14 @@ function Tab({ icon, title, label, isActive, isLocked, hasDot, onPress }) {
         isActive ? 'shrink bg-accent px-4' : 'flex-1 bg-transparent',
       )}
     >
-      <View className={isLocked && !isActive ? 'opacity-30' : 'opacity-100'}>
-        <Icon icon={icon} size={22} color={isActive ? 'on-accent' : 'foreground'} />
-        {hasDot && !isActive ? (
-          <View className="absolute -right-2 -top-1.5 h-3.5 w-3.5 rounded-full border-2 border-raised bg-accent" />
-        ) : null}
-      </View>
+      {hasIcon ? (
+        <View className={isLocked && !isActive ? 'opacity-30' : 'opacity-100'}>
+          <Icon icon={icon} size={22} color={isActive ? 'on-accent' : 'foreground'} />
+          {hasDot && !isActive ? (
+            <View className="absolute -right-2 -top-1.5 h-3.5 w-3.5 rounded-full border-2 border-raised bg-accent" />
+          ) : null}
+        </View>
+      ) : null}
       {isActive ? (
         <Text
           variant="label"

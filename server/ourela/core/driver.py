@@ -9,7 +9,7 @@ from typing import Any
 
 import psycopg
 from psycopg.rows import dict_row
-from psycopg_pool import AsyncConnectionPool, PoolTimeout
+from psycopg_pool import AsyncConnectionPool
 from sqlalchemy import CompoundSelect, Select
 from sqlalchemy.dialects.postgresql import psycopg as psycopg_dialect
 from sqlalchemy.sql.compiler import SQLCompiler
@@ -70,12 +70,12 @@ async def run_pooled_select(statement: Statement, parameters: Row) -> list[Row]:
     pool = _get_pool()
     if pool.closed:
         await pool.open()
+    connection = await pool.getconn()
     try:
-        async with pool.connection() as connection:
-            return await run_select(connection, statement, parameters)
-    except PoolTimeout:
-        raise
-    except psycopg.OperationalError:
-        # After a restart of PostgreSQL the idle connections are broken too.
-        await pool.check()
-        raise
+        return await run_select(connection, statement, parameters)
+    finally:
+        is_broken = connection.broken
+        await pool.putconn(connection)
+        if is_broken:
+            # After a restart of PostgreSQL the idle connections are broken too.
+            await pool.check()
