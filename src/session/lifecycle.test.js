@@ -14,13 +14,15 @@ test('an inactive response signs the member out and says why', async () => {
 });
 
 test('a dialog closes when the session ends', async () => {
-  const responses = { 'GET /plans/current': INACTIVE_RESPONSES['GET /home'] };
+  const responses = {
+    'GET /plans/current': buildRefusal(401, { code: 'unauthenticated', message: '' }),
+  };
   await renderApp('/settings', { responses });
   fireEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
   await screen.findByText('Sign out of Ourela?');
 
   await act(() => api.get('/plans/current').catch(() => null));
-  await screen.findByText('Your membership is not active');
+  await screen.findByRole('button', { name: 'Sign in' });
 
   expect(screen.queryByText('Sign out of Ourela?')).not.toBeOnTheScreen();
 });
