@@ -47,6 +47,13 @@ def reject_executable(name: str, header: bytes) -> None:
         )
 
 
+def reject_heic_photo(header: bytes) -> None:
+    """Pillow cannot decode HEIC, so its GPS position could not be removed."""
+    if filetype.guess_mime(header) == "image/heic":
+        message = "A HEIC file can reveal where it was taken. Add it as a photo, or as a JPEG."
+        raise RuleError("heic_photo", message, field="file")
+
+
 def detect_mime_type(name: str, header: bytes) -> str:
     """Trust the content for anything served inline, and the extension for the rest."""
     content_type: str | None = filetype.guess_mime(header)

@@ -56,6 +56,7 @@ async def store_upload(
     if not header:
         raise RuleError("empty_file", "That file is empty.", field="file")
     file_types.reject_executable(name, header)
+    file_types.reject_heic_photo(header)
     mime = file_types.detect_mime_type(name, header)
     upload = Upload(id=uuid4(), member_id=member_id, name=name, mime=mime, size=0)
     try:

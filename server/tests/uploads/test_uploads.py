@@ -44,6 +44,12 @@ def test_photo_is_upright_and_has_no_metadata(member, path_suffix):
     assert (image.size, dict(image.getexif()), b"GPS" in content) == ((300, 400), {}, False)
 
 
+def test_heic_photo_is_refused(member):
+    header = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
+
+    assert post_upload(member, "veil.heic", header).json()["code"] == "heic_photo"
+
+
 def test_executable_names_are_refused(member):
     codes = {post_upload(member, name, b"text").json()["code"] for name in FILE_NAMES["refused"]}
 
