@@ -5,6 +5,8 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
+from ourela.auth.codes import revoke_codes
+from ourela.auth.models import CodePurpose
 from ourela.auth.password_service import invite_member
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.events import queue_reauthentication
@@ -97,6 +99,9 @@ async def update_member(
             _record_action(session, actor_id, member, action, f"{old_value} → {new_value}")
     if (display_name, email) != (member.display_name, member.email):
         _record_action(session, actor_id, member, "member.profile_changed")
+    if member.email not in (None, email):
+        # A link that was mailed to a mistyped address must not open the account.
+        await revoke_codes(session, CodePurpose.SET_PASSWORD, member.id)
     member.display_name = display_name
     member.search_text = normalize_search_text(display_name, member.username)
     member.email = email

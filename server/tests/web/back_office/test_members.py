@@ -9,6 +9,8 @@ from tests.support.back_office import create_administrator, submit_form
 from tests.support.members import create_member
 from tests.support.sockets import open_socket
 
+LINK_PATTERN = r"http://testserver/set-password\?code=[\w-]+"
+
 
 @pytest.fixture(autouse=True)
 def administrator(client, database):
@@ -45,9 +47,25 @@ def test_invitation_shows_a_link_that_sets_the_password(client, plan_id):
         client, "/admin/members/invite", username="Rita", display_name="Rita Moura", plan_id=plan_id
     )
 
-    link = re.search(r"http://testserver/set-password\?code=[\w-]+", page.text)[0]
+    link = re.search(LINK_PATTERN, page.text)[0]
 
     assert "Hello, Rita" in client.get(link).text
+
+
+@pytest.mark.parametrize(
+    ("old_email", "expected_status"),
+    [("rtia@atelie.example", 410), ("rita@atelie.example", 200), (None, 200)],
+)
+def test_replacing_an_address_revokes_the_sign_in_link(
+    client, database, old_email, expected_status
+):
+    rita = create_member(client, database, username="rita", email=old_email)
+    page = submit_form(client, f"/admin/members/{rita.id}/link")
+    link = re.search(LINK_PATTERN, page.text)[0]
+
+    edit_member(client, rita, email="rita@atelie.example")
+
+    assert client.get(link).status_code == expected_status
 
 
 def test_taken_username_is_shown_at_its_field_with_the_input_kept(client, plan_id):
