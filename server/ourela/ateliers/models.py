@@ -5,6 +5,8 @@ from sqlmodel import SQLModel
 
 from ourela.core.columns import owner_field, upload_field
 
+DEFAULT_VALIDITY_DAYS = 14
+
 
 class Atelier(SQLModel, table=True):
     """What a client sees of a member. A member without a row has the defaults."""
@@ -19,4 +21,4 @@ class Atelier(SQLModel, table=True):
     contact: str | None = None
     payment_instructions: str | None = None
     default_notes: str | None = None
-    default_validity_days: int = 14
+    default_validity_days: int = DEFAULT_VALIDITY_DAYS

@@ -1,28 +1,40 @@
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import select
+from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.ateliers.models import Atelier
+from ourela.ateliers.models import DEFAULT_VALIDITY_DAYS, Atelier
 from ourela.ateliers.schemas import AtelierResponse, AtelierUpdate
+from ourela.core.columns import select_columns
+from ourela.core.database import fetch_rows
 from ourela.members.models import Member
 from ourela.uploads.service import get_own_upload
-from ourela.uploads.urls import build_upload_url
+from ourela.uploads.urls import build_url_column
+
+_ATELIER = (
+    select_columns(
+        func.coalesce(Atelier.name, Member.display_name).label("name"),
+        Atelier.logo_id,
+        build_url_column(Atelier.logo_id).label("logo_url"),
+        Atelier.contact,
+        Atelier.payment_instructions,
+        Atelier.default_notes,
+        func.coalesce(Atelier.default_validity_days, DEFAULT_VALIDITY_DAYS).label(
+            "default_validity_days"
+        ),
+    )
+    .outerjoin_from(Member, Atelier)
+    .where(col(Member.id) == bindparam("member_id"))
+)
 
 
 async def get_atelier(session: AsyncSession, member_id: UUID) -> AtelierResponse:
     """Return the member's atelier. Its name defaults to the member's display name."""
-    statement = (
-        select(Member.display_name, Atelier).outerjoin(Atelier).where(Member.id == member_id)
-    )
-    display_name, stored = (await session.exec(statement)).one()
-    atelier = stored or Atelier(member_id=member_id)
-    return AtelierResponse.model_validate(
-        atelier.model_dump()
-        | {"name": atelier.name or display_name, "logo_url": build_upload_url(atelier.logo_id)}
-    )
+    [row] = await fetch_rows(session, _ATELIER, member_id=member_id)
+    return AtelierResponse.model_validate(row)
 
 
 async def update_atelier(session: AsyncSession, *, member_id: UUID, body: AtelierUpdate) -> None:

@@ -5,14 +5,14 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.models import LoginSession
 from ourela.core.clock import get_now, get_today
 from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
+from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import ForbiddenError, InactiveError, UnauthenticatedError
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.plans.models import Module, Plan
@@ -63,8 +63,8 @@ _CALLERS = (
     .join_from(LoginSession, Member)
     .join(Plan)
     .where(col(LoginSession.expires_at) > bindparam("now"))
+    .where(col(LoginSession.id) == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
 )
-_CALLER_BY_SESSION = _CALLERS.where(col(LoginSession.id) == bindparam("login_session_id"))
 
 
 def _build_caller(row: Row) -> Caller:
@@ -81,17 +81,13 @@ def check_caller(caller: Caller | None) -> Caller:
     return caller
 
 
-async def load_caller(session: AsyncSession, login_session_id: UUID) -> Caller:
-    row = await fetch_row(
-        session, _CALLER_BY_SESSION, login_session_id=login_session_id, now=get_now()
-    )
-    return check_caller(_build_caller(row) if row else None)
-
-
 async def load_callers(
     session: AsyncSession, login_session_ids: Collection[UUID]
 ) -> dict[UUID, Caller]:
     """Map each live session id to its caller, whatever the account's status."""
-    statement = _CALLERS.where(col(LoginSession.id).in_(login_session_ids))
-    rows = await fetch_rows(session, statement, now=get_now())
+    rows = await fetch_rows(session, _CALLERS, session_ids=list(login_session_ids), now=get_now())
     return {row["login_session_id"]: _build_caller(row) for row in rows}
+
+
+async def load_caller(session: AsyncSession, login_session_id: UUID) -> Caller:
+    return check_caller((await load_callers(session, [login_session_id])).get(login_session_id))

@@ -5,9 +5,9 @@ from typing import Annotated, Any
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from ourela.auth.caller import Caller, load_caller
+from ourela.auth.caller import Caller
+from ourela.auth.caller_batch import caller_batcher
 from ourela.auth.tokens import decode_token
-from ourela.core.database import ReadSession
 from ourela.core.errors import ForbiddenError, UnauthenticatedError
 from ourela.plans.models import Module
 
@@ -18,23 +18,23 @@ BearerCredentials = Annotated[
 ]
 
 
-async def get_current_caller(session: ReadSession, credentials: BearerCredentials) -> Caller:
+async def get_current_caller(credentials: BearerCredentials) -> Caller:
     if credentials is None:
         raise UnauthenticatedError
-    return await load_caller(session, decode_token(credentials.credentials, "api"))
+    return await caller_batcher.load_caller(decode_token(credentials.credentials, "api"))
 
 
-async def get_web_caller(session: ReadSession, request: Request) -> Caller:
-    return await load_caller(session, decode_token(request.cookies.get(SESSION_COOKIE, ""), "web"))
+async def get_web_caller(request: Request) -> Caller:
+    return await caller_batcher.load_caller(
+        decode_token(request.cookies.get(SESSION_COOKIE, ""), "web")
+    )
 
 
-async def get_download_caller(
-    session: ReadSession, request: Request, credentials: BearerCredentials
-) -> Caller:
+async def get_download_caller(request: Request, credentials: BearerCredentials) -> Caller:
     """Accept the bearer token or the web cookie. For GET routes only: there is no CSRF check."""
     if credentials is None:
-        return await get_web_caller(session, request)
-    return await get_current_caller(session, credentials)
+        return await get_web_caller(request)
+    return await get_current_caller(credentials)
 
 
 CurrentCaller = Annotated[Caller, Depends(get_current_caller)]
@@ -45,8 +45,8 @@ DownloadCaller = Annotated[Caller, Depends(get_download_caller)]
 def require_module(module: Module) -> Any:
     """Return a dependency that gives the caller, or refuses a plan without `module`."""
 
-    async def get_module_caller(session: ReadSession, credentials: BearerCredentials) -> Caller:
-        caller = await get_current_caller(session, credentials)
+    async def get_module_caller(credentials: BearerCredentials) -> Caller:
+        caller = await get_current_caller(credentials)
         caller.check_module(module)
         return caller
 

@@ -11,12 +11,13 @@ from sqlmodel import case, cast, col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED
-from ourela.chat.json_columns import MESSAGE_JSON, build_json
+from ourela.chat.json_columns import MESSAGE_JSON
 from ourela.chat.models import Channel, Message
 from ourela.chat.schemas import MessageResponse
 from ourela.core.columns import select_columns
 from ourela.core.database import fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
+from ourela.core.sql_json import build_json
 
 MAX_SEQUENCE = 2**53
 

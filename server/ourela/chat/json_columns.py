@@ -1,34 +1,17 @@
-"""SQL expressions that build the response schemas as JSON.
-
-PostgreSQL serializes a history page several times faster than Python can load and dump its rows.
-"""
+"""SQL expressions that build chat's response schemas as JSON."""
 
 from typing import Any
 
-from pydantic.alias_generators import to_camel
-from sqlalchemy import JSON, ColumnElement, literal_column
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
-from sqlmodel import case, col, func
+from sqlmodel import case, col
 
 from ourela.chat.models import Message
 from ourela.core.columns import select_columns
+from ourela.core.sql_json import build_json, format_timestamp
 from ourela.members.models import Member
 from ourela.uploads.models import Upload
 from ourela.uploads.urls import build_url_column
-
-_TIMESTAMP_FORMAT: Any = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
-
-
-def build_json(**fields: Any) -> ColumnElement[Any]:
-    arguments: list[Any] = []
-    for name, value in fields.items():
-        arguments += [literal_column(f"'{to_camel(name)}'"), value]
-    return func.json_build_object(*arguments, type_=JSON)
-
-
-def _format_timestamp(timestamp: Any) -> ColumnElement[Any]:
-    """Pydantic's form, with `Z`. Every database session is in UTC."""
-    return func.to_char(timestamp, _TIMESTAMP_FORMAT)
 
 
 def _look_up(value: Any, table: Any, record_id: Any) -> ColumnElement[Any]:
@@ -93,7 +76,7 @@ MESSAGE_JSON = build_json(
     reply_to_id=Message.reply_to_id,
     reply_to=_build_quote_json(),
     reactions=Message.reactions,
-    created_at=_format_timestamp(Message.created_at),
-    edited_at=_format_timestamp(Message.edited_at),
+    created_at=format_timestamp(Message.created_at),
+    edited_at=format_timestamp(Message.edited_at),
     removed=Message.removed,
 )

@@ -1,25 +1,24 @@
 """Lists of messages across a member's channels: search results, files and saved messages."""
 
-import json
 from enum import StrEnum
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import cast, col, delete, select
+from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED, READER_ID, get_message
 from ourela.chat.channels import CHANNEL_NAME, IS_PEER, PEER
-from ourela.chat.json_columns import MESSAGE_JSON, build_json
+from ourela.chat.json_columns import MESSAGE_JSON
 from ourela.chat.models import Channel, Message, SavedMessage
 from ourela.chat.posting_rules import check_not_removed
 from ourela.core.clock import get_now
 from ourela.core.columns import select_columns
-from ourela.core.database import Row
 from ourela.core.pagination import PageQuery
 from ourela.core.search import build_search_pattern
+from ourela.core.sql_json import build_item_column, serialize_page
 from ourela.uploads.models import Upload
 
 
@@ -39,8 +38,8 @@ _CHANNEL_NAME = (
     .scalar_subquery()
 )
 # MessageResult.
-_RESULT_JSON = build_json(id=Message.id, channel_name=_CHANNEL_NAME, message=MESSAGE_JSON)
-_RESULTS = select_columns(Message.id, cast(_RESULT_JSON, Text).label("json")).where(
+_RESULT_JSON = build_item_column(id=Message.id, channel_name=_CHANNEL_NAME, message=MESSAGE_JSON)
+_RESULTS = select_columns(Message.id, _RESULT_JSON).where(
     col(Message.channel_id).in_(select(Channel.id).where(IS_OWN_CHANNEL)),
     ~col(Message.removed),
     IS_UNBLOCKED,
@@ -78,12 +77,6 @@ def _build_search_query(content: Content, has_query: bool, has_channel: bool) ->
     return PageQuery(statement, [Message.created_at, Message.id], descending=True)
 
 
-def _serialize_page(page: Row) -> str:
-    """Join the rows' JSON into a `Page[MessageResult]`, without parsing it."""
-    items = ",".join(row["json"] for row in page["items"])
-    return f'{{"items":[{items}],"nextCursor":{json.dumps(page["next_cursor"])}}}'
-
-
 async def search_messages(
     session: AsyncSession,
     *,
@@ -103,14 +96,14 @@ async def search_messages(
         channel_id=channel_id,
         pattern=build_search_pattern(query),
     )
-    return _serialize_page(page)
+    return serialize_page(page)
 
 
 async def list_saved_messages(
     session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
 ) -> str:
     page = await _SAVED_PAGE.fetch_page(session, cursor=cursor, limit=limit, member_id=member_id)
-    return _serialize_page(page)
+    return serialize_page(page)
 
 
 async def save_message(session: AsyncSession, *, member_id: UUID, message_id: UUID) -> None:

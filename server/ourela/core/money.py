@@ -2,6 +2,7 @@
 
 from decimal import Decimal
 from fractions import Fraction
+from functools import lru_cache
 from math import floor
 
 from babel.numbers import format_currency
@@ -13,6 +14,7 @@ def round_to_cents(amount: Fraction) -> Decimal:
     return Decimal(cents if amount >= 0 else -cents).scaleb(-2)
 
 
+@lru_cache(maxsize=4096)
 def format_money(amount: Decimal, currency: str, locale: str) -> str:
     """Format `amount` for a BCP 47 `locale` such as `pt-BR`."""
     return format_currency(amount, currency, locale=locale.replace("-", "_"))

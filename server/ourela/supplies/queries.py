@@ -4,8 +4,8 @@ from datetime import datetime, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, case
-from sqlmodel import col, func, select
+from sqlalchemy import Text, bindparam, case
+from sqlmodel import cast, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
@@ -14,6 +14,7 @@ from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
 from ourela.core.pagination import MAX_PAGE_SIZE, PageQuery
 from ourela.core.search import build_search_pattern
+from ourela.core.sql_json import build_item_column, format_timestamp, serialize_page
 from ourela.products.models import ProductSupply
 from ourela.supplies.models import Supply, SupplyPrice
 from ourela.supplies.schemas import SupplySort
@@ -31,6 +32,18 @@ SUPPLY_COLUMNS = (
     Supply.purchase_price,
     RECENT_CHANGE_PCT.label("price_change_pct"),
     Supply.updated_at,
+)
+
+# SupplyResponse.
+_SUPPLY_JSON = build_item_column(
+    id=Supply.id,
+    name=Supply.name,
+    category=Supply.category,
+    unit=Supply.unit,
+    purchase_qty=cast(func.trim_scale(Supply.purchase_qty), Text),
+    purchase_price=cast(Supply.purchase_price, Text),
+    price_change_pct=cast(func.trim_scale(RECENT_CHANGE_PCT), Text),
+    updated_at=format_timestamp(Supply.updated_at),
 )
 
 _IS_OWN = col(Supply.member_id) == bindparam("member_id")
@@ -59,14 +72,14 @@ def get_recent_change_cutoff() -> datetime:
 
 @cache
 def _build_page_query(sort: SupplySort, has_search: bool, has_category: bool) -> PageQuery:
-    statement = select_columns(*SUPPLY_COLUMNS, Supply.search_text).where(_IS_OWN)
+    is_newest_first = sort == SupplySort.UPDATED
+    sort_columns = [Supply.updated_at if is_newest_first else Supply.search_text, Supply.id]
+    statement = select_columns(_SUPPLY_JSON, *sort_columns).where(_IS_OWN)
     if has_search:
         statement = statement.where(col(Supply.search_text).like(bindparam("pattern")))
     if has_category:
         statement = statement.where(col(Supply.category) == bindparam("category"))
-    if sort == SupplySort.UPDATED:
-        return PageQuery(statement, [Supply.updated_at, Supply.id], descending=True)
-    return PageQuery(statement, [Supply.search_text, Supply.id])
+    return PageQuery(statement, sort_columns, descending=is_newest_first)
 
 
 async def list_supplies(
@@ -78,8 +91,9 @@ async def list_supplies(
     sort: SupplySort,
     cursor: str | None,
     limit: int,
-) -> Row:
-    return await _build_page_query(sort, bool(query), bool(category)).fetch_page(
+) -> str:
+    """Return a serialized `Page[SupplyResponse]`."""
+    page = await _build_page_query(sort, bool(query), bool(category)).fetch_page(
         session,
         cursor=cursor,
         limit=limit,
@@ -88,6 +102,7 @@ async def list_supplies(
         category=category,
         recent_cutoff=get_recent_change_cutoff(),
     )
+    return serialize_page(page)
 
 
 async def get_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> Row:

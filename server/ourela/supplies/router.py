@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from ourela.auth.dependencies import PricingCaller
 from ourela.core.database import ReadSession, Row, WriteSession
@@ -34,8 +34,8 @@ async def list_supplies(
     sort: SupplySort = SupplySort.NAME,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await queries.list_supplies(
+) -> Response:
+    page = await queries.list_supplies(
         session,
         member_id=caller.id,
         query=q,
@@ -44,6 +44,7 @@ async def list_supplies(
         cursor=cursor,
         limit=limit,
     )
+    return Response(page, media_type="application/json")
 
 
 @router.get("/supplies/categories", response_model=CategoryList)

@@ -62,11 +62,14 @@ async def list_usage(
     limit: int,
 ) -> Row:
     """`purchase` holds the PURCHASE_FIELDS to preview, and is empty for no preview."""
-    supply = await get_own_record(session, Supply, member_id=member_id, record_id=supply_id)
     page = await _USAGE_PAGE.fetch_page(
         session, cursor=cursor, limit=limit, member_id=member_id, supply_id=supply_id
     )
-    if purchase and page["items"]:
+    # A product of the member's proves that the supply is theirs.
+    if page["items"] and not purchase:
+        return page
+    supply = await get_own_record(session, Supply, member_id=member_id, record_id=supply_id)
+    if page["items"]:
         change = build_change(supply.model_dump(), purchase, member_id=member_id, is_in_use=True)
         await _add_new_prices(session, page["items"], change.current)
     return page

@@ -51,3 +51,12 @@ def test_list_omits_supplies_of_other_members(member, other_member):
     create_supply(other_member)
 
     assert list_names(member, "/supplies") == []
+
+
+def test_list_item_has_the_values_of_the_detail(member):
+    supply = create_supply(member, name='Lace "A" \\ é', purchaseQty="100", category="Trims")
+    detail = member.patch(f"/supplies/{supply['id']}", json={"purchasePrice": "36"}).json()
+
+    [item] = member.get("/supplies").json()["items"]
+
+    assert item == {name: detail[name] for name in detail.keys() - {"productCount", "history"}}

@@ -33,9 +33,9 @@ def check_administrator(role: Role) -> None:
         raise ForbiddenError(message="The back office is for administrators.", role=role)
 
 
-async def get_administrator(session: ReadSession, request: Request) -> Caller:
+async def get_administrator(request: Request) -> Caller:
     try:
-        caller = await get_web_caller(session, request)
+        caller = await get_web_caller(request)
     except UnauthenticatedError as error:
         raise SignInRequiredError from error
     check_administrator(caller.role)

@@ -7,7 +7,7 @@ from typing import Annotated, Literal
 from fastapi import APIRouter, Depends, Request, Response
 
 from ourela.auth.dependencies import ClientAddress, get_web_caller
-from ourela.core.database import ReadSession, WriteSession
+from ourela.core.database import WriteSession
 from ourela.core.errors import InactiveError, UnauthenticatedError
 from ourela.core.settings import get_settings
 from ourela.showcase.models import Metric
@@ -23,11 +23,11 @@ OWNER_COOKIE_LIFETIME = timedelta(days=400)
 
 
 async def get_visitor(
-    session: ReadSession, request: Request, showcase: PublicShowcase, address: ClientAddress
+    request: Request, showcase: PublicShowcase, address: ClientAddress
 ) -> Visitor:
     is_owner = request.cookies.get(OWNER_COOKIE) == calculate_owner_key(showcase.member_id)
     with suppress(UnauthenticatedError, InactiveError):
-        is_owner = is_owner or (await get_web_caller(session, request)).id == showcase.member_id
+        is_owner = is_owner or (await get_web_caller(request)).id == showcase.member_id
     return Visitor(address, request.headers.get("user-agent", ""), is_owner)
 
 
