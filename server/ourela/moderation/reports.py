@@ -3,8 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam
-from sqlmodel import col, delete, func, select
+from sqlalchemy import ColumnElement, String, Uuid, bindparam
+from sqlmodel import col, delete, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
@@ -19,6 +19,7 @@ from ourela.core.errors import ForbiddenError, NotFoundError, RuleError
 from ourela.core.pagination import PageQuery
 from ourela.core.rate_limits import RateLimit
 from ourela.core.records import acquire_lock
+from ourela.core.search import build_search_pattern
 from ourela.members.models import Member, Role
 from ourela.moderation.log import record_action
 from ourela.moderation.models import Report
@@ -30,7 +31,7 @@ from ourela.plans.models import Module
 
 REPORT_LIMIT = RateLimit("report", 30, timedelta(hours=1), "That was 30 reports in an hour.")
 
-_REPORTS_PAGE = PageQuery(
+_REPORTS = (
     select_columns(
         Report.id,
         Report.reason,
@@ -46,9 +47,16 @@ _REPORTS_PAGE = PageQuery(
     .select_from(Report)
     .outerjoin(Message, col(Message.id) == Report.message_id)
     .outerjoin(Channel, col(Channel.id) == Message.channel_id)
-    .where(col(Report.reported_member_id).is_distinct_from(bindparam("hidden_id", type_=Uuid))),
-    [Report.created_at, Report.id],
+    .where(col(Report.reported_member_id).is_distinct_from(bindparam("hidden_id", type_=Uuid)))
 )
+_MATCHES_SEARCH = or_(
+    col(Report.reported_member_id).in_(
+        select(Member.id).where(col(Member.search_text).like(bindparam("pattern")))
+    ),
+    func.strpos(func.lower(Report.message_text), func.lower(bindparam("query", type_=String))) > 0,
+)
+_REPORTS_PAGE = PageQuery(_REPORTS, [Report.created_at, Report.id])
+_SEARCH_PAGE = PageQuery(_REPORTS.where(_MATCHES_SEARCH), [Report.created_at, Report.id])
 
 
 def _get_hidden_subject_id(moderator: Caller) -> UUID | None:
@@ -101,11 +109,19 @@ async def create_report(session: AsyncSession, reporter_id: UUID, body: ReportCr
 
 
 async def list_reports(
-    session: AsyncSession, moderator: Caller, *, cursor: str | None, limit: int
+    session: AsyncSession, moderator: Caller, *, cursor: str | None, limit: int, query: str = ""
 ) -> Row:
-    """Return a page of ReportResponse rows, oldest first."""
-    return await _REPORTS_PAGE.fetch_page(
-        session, cursor=cursor, limit=limit, hidden_id=_get_hidden_subject_id(moderator)
+    """Return a page of ReportResponse rows, oldest first.
+
+    `query` matches the name of the reported member or the reported text.
+    """
+    return await (_SEARCH_PAGE if query else _REPORTS_PAGE).fetch_page(
+        session,
+        cursor=cursor,
+        limit=limit,
+        hidden_id=_get_hidden_subject_id(moderator),
+        pattern=build_search_pattern(query),
+        query=query.replace("\x00", "").strip(),
     )
 
 

@@ -5,9 +5,11 @@ from fastapi import APIRouter, Response
 from ourela.chat import group_channels
 from ourela.chat.schemas import GroupChannelCreate, GroupChannelUpdate
 from ourela.core.database import WriteSession
+from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
+from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
 from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/channels")
@@ -55,9 +57,13 @@ async def _save_channel(
 
 
 @router.get("")
-async def show_channels(page: BackOfficePage) -> Response:
+async def show_channels(
+    page: BackOfficePage, q: SearchQuery = "", cursor: OffsetCursor = 0
+) -> Response:
     channels = await group_channels.list_group_channels(page.session)
-    return await page.render("channels.html", channels=channels)
+    return await page.render(
+        "channels.html", channels=build_search_page(channels, query=q, offset=cursor)
+    )
 
 
 @router.get("/new")

@@ -6,10 +6,12 @@ from wtforms import SelectChoice, SelectMultipleField
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
 from ourela.core.records import get_record
+from ourela.core.search import SearchQuery
 from ourela.plans import administration
 from ourela.plans.models import Module, Plan
 from ourela.plans.service import list_plans
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
+from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
 from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/plans")
@@ -51,10 +53,12 @@ async def _save_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID 
 
 
 @router.get("")
-async def show_plans(page: BackOfficePage) -> Response:
+async def show_plans(
+    page: BackOfficePage, q: SearchQuery = "", cursor: OffsetCursor = 0
+) -> Response:
     return await page.render(
         "plans.html",
-        plans=await list_plans(page.session),
+        plans=build_search_page(await list_plans(page.session), query=q, offset=cursor),
         member_counts=await administration.count_plan_members(page.session),
     )
 

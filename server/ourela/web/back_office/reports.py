@@ -5,6 +5,7 @@ from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession
 from ourela.core.pagination import Cursor
+from ourela.core.search import SearchQuery
 from ourela.moderation import reports
 from ourela.moderation.schemas import MuteDuration, ReportResolution
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
@@ -15,9 +16,11 @@ LIST_PATH = "/admin/reports"
 
 
 @router.get("")
-async def show_reports(page: BackOfficePage, cursor: Cursor = None) -> Response:
+async def show_reports(
+    page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None
+) -> Response:
     rows = await reports.list_reports(
-        page.session, page.administrator, cursor=cursor, limit=PAGE_SIZE
+        page.session, page.administrator, query=q, cursor=cursor, limit=PAGE_SIZE
     )
     return await page.render("reports.html", reports=rows)
 

@@ -2,6 +2,7 @@ import pytest
 from sqlmodel import select
 
 from ourela.plans.models import Plan
+from ourela.web.back_office import short_lists
 from tests.support.back_office import create_administrator, publish_catalog_item, submit_form
 from tests.support.chat import create_channel, create_chat_member, list_history, send_message
 from tests.support.members import update_member
@@ -125,3 +126,31 @@ def test_typed_html_shows_as_text(client, database, member, path):
     page = client.get(path).text
 
     assert ("<img src=x" in page, "&lt;img src=x" in page) == (False, True)
+
+
+@pytest.mark.parametrize("path", ["/admin/plans", "/admin/channels"])
+def test_search_results_are_paged(client, monkeypatch, path):
+    monkeypatch.setattr(short_lists, "PAGE_SIZE", 1)
+    names = ["Linen", "Véu one", "Véu two"]
+    for name in names:
+        submit_form(client, f"{path}/new", name=name)
+
+    first_page = client.get(f"{path}?q=VEU").text
+    last_page = client.get(f"{path}?q=VEU&cursor=1").text
+
+    assert [name for name in names if name in first_page] == ["Véu one"]
+    assert 'href="?q=VEU&amp;cursor=1"' in first_page
+    assert [name for name in names if name in last_page] == ["Véu two"]
+    assert "Next page" not in last_page
+
+
+@pytest.mark.parametrize(
+    ("query", "is_listed"), [("RITA", True), ("PROMOÇÃO", True), ("%", False), ("zz\x00", False)]
+)
+def test_reports_are_searched_by_member_or_text(client, database, member, query, is_listed):
+    _, report_id = report_message(client, database, member, "Grande promoção")
+
+    response = client.get("/admin/reports", params={"q": query})
+
+    assert response.status_code == 200
+    assert (report_id in response.text) is is_listed

@@ -1,8 +1,9 @@
 {% extends "back_office/layout.html" %}
-{% from "back_office/macros.html" import avatar, empty_list, page_links %}
+{% from "back_office/macros.html" import avatar, empty_list, page_links, search_form %}
 {% block title %}Reports{% endblock %}
 {% block overline %}{{ report_count }} open{% endblock %}
 {% block content %}
+{{ search_form(page, "Search by member or message") }}
 {% for report in reports["items"] %}
 {% set path = "/admin/reports/" ~ report.id %}
 <article class="card stack">
