@@ -1,18 +1,18 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import delete
+from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.catalog.models import CatalogFavourite, CatalogItem
-from ourela.catalog.queries import list_categories
 from ourela.core.records import get_record
 from ourela.core.search import normalize_search_text
 
 
 async def save_item(session: AsyncSession, item: CatalogItem) -> None:
-    """Store a new or changed item. A category that differs only in case joins the existing one."""
-    spellings = {name.casefold(): name for name in await list_categories(session)}
+    """Store a new or changed item. A category that differs only in case joins other items'."""
+    other_categories = select(CatalogItem.category).where(CatalogItem.id != item.id).distinct()
+    spellings = {name.casefold(): name for name in await session.exec(other_categories)}
     item.category = spellings.get(item.category.casefold(), item.category)
     item.search_text = normalize_search_text(item.title, item.description, item.category)
     session.add(item)

@@ -1,7 +1,7 @@
 import pytest
 
 from ourela.plans.models import Module
-from tests.support.back_office import create_administrator, publish_catalog_item
+from tests.support.back_office import create_administrator, publish_catalog_item, submit_form
 from tests.support.members import create_member
 
 
@@ -69,3 +69,13 @@ def test_image_needs_the_community_module(client, database, member):
     image_url = list_items(member)[0]["imageUrl"]
 
     assert (member.get(image_url).status_code, outsider.get(image_url).status_code) == (200, 404)
+
+
+def test_editing_the_only_item_corrects_the_case_of_its_category(client, database, member):
+    [item] = list_items(member, category="Fabrics")
+    create_administrator(client, database, username="olga")
+
+    fields = {"title": "Linen", "description": "Plain", "category": "FABRICS"}
+    submit_form(client, f"/admin/catalog/{item['id']}", **fields)
+
+    assert member.get("/catalog/categories").json()["items"] == ["FABRICS", "Patterns"]
