@@ -7,6 +7,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { queryClient } from '../../../api/queryClient';
 import { goBack } from '../../../lib/navigation';
+import { useIsSignedIn } from '../../../session/store';
 import { IconButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { BackButton } from '../../../ui/ScreenHeader';
@@ -18,6 +19,16 @@ export function WebScreen() {
   const { path } = useLocalSearchParams();
   const pageRef = useRef(null);
   const [{ title, canGoBack }, setNavigation] = useState({ title: '', canGoBack: false });
+  const isSignedIn = useIsSignedIn();
+  const [wasOpenedSignedIn] = useState(isSignedIn);
+  const hasSessionEnded = wasOpenedSignedIn && !isSignedIn;
+
+  // This route is also public, so no layout redirects it to the sign-in screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasSessionEnded) goBack();
+    }, [hasSessionEnded]),
+  );
 
   useFocusEffect(
     useCallback(() => {
