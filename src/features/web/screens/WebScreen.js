@@ -12,7 +12,11 @@ import { IconButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { BackButton } from '../../../ui/ScreenHeader';
 import { Text } from '../../../ui/Text';
+import { confirmDiscard, useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
 import { WebPage } from '../components/WebPage';
+
+// Posted by the server's `static/unsaved-changes.js`.
+const FORM_EDITED_MESSAGE = 'form-edited';
 
 export function WebScreen() {
   const { t } = useTranslation();
@@ -22,6 +26,12 @@ export function WebScreen() {
   const isSignedIn = useIsSignedIn();
   const [wasOpenedSignedIn] = useState(isSignedIn);
   const hasSessionEnded = wasOpenedSignedIn && !isSignedIn;
+  const [isDirty, setIsDirty] = useState(false);
+  useUnsavedChangesGuard(isDirty && !hasSessionEnded);
+
+  const goBackInPage = useCallback(async () => {
+    if (!isDirty || (await confirmDiscard())) pageRef.current?.goBack();
+  }, [isDirty]);
 
   // This route is also public, so no layout redirects it to the sign-in screen.
   useFocusEffect(
@@ -34,19 +44,29 @@ export function WebScreen() {
     useCallback(() => {
       if (!canGoBack) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        pageRef.current?.goBack();
-        return pageRef.current !== null;
+        if (!pageRef.current) return false;
+        goBackInPage();
+        return true;
       });
       return () => subscription.remove();
-    }, [canGoBack]),
+    }, [canGoBack, goBackInPage]),
   );
 
   // A page may have changed anything that the screens beneath show.
   useEffect(() => () => void queryClient.invalidateQueries(), []);
 
   function goBackOrClose() {
-    if (canGoBack && pageRef.current) pageRef.current.goBack();
+    if (canGoBack && pageRef.current) goBackInPage();
     else goBack();
+  }
+
+  function handleNavigate(navigation) {
+    setNavigation(navigation);
+    setIsDirty(false);
+  }
+
+  function handleMessage(message) {
+    if (message === FORM_EDITED_MESSAGE) setIsDirty(true);
   }
 
   return (
@@ -60,7 +80,7 @@ export function WebScreen() {
         <IconButton icon={X} label={t('actions.close')} onPress={() => goBack()} />
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <WebPage ref={pageRef} path={path} onNavigate={setNavigation} />
+        <WebPage ref={pageRef} path={path} onNavigate={handleNavigate} onMessage={handleMessage} />
       </KeyboardAvoidingView>
     </Screen>
   );

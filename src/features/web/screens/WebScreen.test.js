@@ -26,9 +26,31 @@ test('the page releases the hardware back button to a screen opened above it', a
 });
 
 test('the page closes when the session ends', async () => {
-  const { adapters, getPathname } = await openEditor();
+  const { adapters, getPathname, webView } = await openEditor();
+  fireEvent(webView, 'message', 'form-edited');
 
   await act(() => clearSession(adapters, 'inactive'));
 
   await waitFor(() => expect(getPathname()).toBe('/sign-in'));
+});
+
+test.each(['Close', 'Back'])('%s asks before discarding an edited form', async (name) => {
+  const { getPathname, webView } = await openEditor();
+  fireEvent(webView, 'message', 'form-edited');
+
+  fireEvent.press(screen.getByRole('button', { name }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  expect(getPathname()).toBe('/web');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Keep editing' })));
+});
+
+test('a navigation resets the unsaved state', async () => {
+  const { getPathname, webView } = await openEditor();
+  fireEvent(webView, 'message', 'form-edited');
+  fireEvent(webView, 'navigate', { title: 'Edit your showcase', canGoBack: true });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  await waitFor(() => expect(getPathname()).toBe('/'));
 });

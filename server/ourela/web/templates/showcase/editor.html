@@ -2,6 +2,7 @@
 {% from "macros.html" import field, form_errors, headline, icon %}
 {% from "back_office/macros.html" import thumbnail %}
 {% block title %}Edit your showcase{% endblock %}
+{% block head %}<script type="module" src="/static/unsaved-changes.js"></script>{% endblock %}
 {% block content %}
 {% set is_published = showcase and showcase.is_published %}
 {% set is_blocked = showcase and showcase.is_blocked %}
