@@ -43,6 +43,11 @@ export function createPushFake(socket, device) {
       await device?.show(notification);
     },
 
+    async dismiss(id) {
+      fake.shown = fake.shown.filter((notification) => notification.id !== id);
+      await device?.dismiss(id);
+    },
+
     async dismissAll() {
       fake.shown = [];
       await device?.dismissAll();

@@ -76,6 +76,7 @@ export function createPushService(socket) {
       });
     },
 
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   };
 }
