@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -50,4 +51,13 @@ test('the tap that launched the app opens the shown notification', async () => {
   push.onOpen(handler);
 
   expect(handler).toHaveBeenCalledWith({ id: 'n1', path: '/chat/1' });
+});
+
+test('dismiss uses the identifier of the shown notification', async () => {
+  await push.show(NOTIFICATION);
+  const [{ identifier }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+
+  await push.dismiss(NOTIFICATION.id);
+
+  expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier);
 });

@@ -1,13 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
+import { useImperativeHandle } from 'react';
+import { BackHandler, View } from 'react-native';
 
 import { openWebPage } from '../../../lib/navigation';
 import { clearSession } from '../../../session/lifecycle';
 import { renderApp } from '../../../testing/renderApp';
 
-async function openEditor() {
-  const app = await renderApp('/', { responses: { 'POST /auth/web-session': { code: 'c' } } });
+async function openEditor(adapters) {
+  const app = await renderApp('/', {
+    adapters,
+    responses: { 'POST /auth/web-session': { code: 'c' } },
+  });
   await screen.findAllByText(/Marina/);
   await act(async () => openWebPage('/showcase/edit'));
   return { ...app, webView: await screen.findByTestId('web-view') };
@@ -53,4 +57,22 @@ test('a navigation resets the unsaved state', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
   await waitFor(() => expect(getPathname()).toBe('/'));
+});
+
+test('going back in the page history waits for the discard confirmation', async () => {
+  const page = { goBack: jest.fn() };
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => page);
+    return <View testID="web-view" {...props} />;
+  }
+  const { webView } = await openEditor({ WebView });
+  fireEvent(webView, 'navigate', { title: 'Edit plan', canGoBack: true });
+  fireEvent(webView, 'message', 'form-edited');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  const discardButton = await screen.findByRole('button', { name: 'Discard' });
+  expect(page.goBack).not.toHaveBeenCalled();
+  await act(async () => fireEvent.press(discardButton));
+
+  await waitFor(() => expect(page.goBack).toHaveBeenCalledTimes(1));
 });
