@@ -17,7 +17,7 @@ from ourela.core.openapi import get_operation_id
 from ourela.core.settings import get_settings
 from ourela.mail.transport import SendMail, create_smtp_sender
 from ourela.realtime.hub import Hub
-from ourela.routes import router
+from ourela.routes import add_routes
 from ourela.web.rendering import STATIC_DIRECTORY, render_error_page
 
 SUBSCRIBE_TIMEOUT_SECONDS = 2
@@ -52,8 +52,9 @@ def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
         generate_unique_id_function=get_operation_id,
         docs_url=None,
         redoc_url=None,
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
-    app.include_router(router)
+    add_routes(app)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY), name="static")
     add_error_handlers(app, render_error_page)
     app.add_middleware(BodyLimitErrorMiddleware)

@@ -1,6 +1,6 @@
 """Every router of the server."""
 
-from fastapi import APIRouter
+from fastapi import FastAPI
 
 from ourela.academy.router import router as academy_router
 from ourela.ateliers.router import router as ateliers_router
@@ -26,14 +26,10 @@ from ourela.uploads.router import router as uploads_router
 from ourela.web.router import router as web_router
 
 MAX_BODY_SIZE = MEBIBYTE
-
-router = APIRouter(
-    max_body_size=MAX_BODY_SIZE,
-    responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
-)
+ERROR_RESPONSE = {"model": ErrorResponse, "description": "The request was refused."}
 
 # Routes are matched in this order, so the most requested come first.
-for domain_router in (
+ROUTERS = (
     supplies_router,
     chat_router,
     home_router,
@@ -54,5 +50,9 @@ for domain_router in (
     realtime_router,
     health_router,
     web_router,
-):
-    router.include_router(domain_router)
+)
+
+
+def add_routes(app: FastAPI) -> None:
+    for router in ROUTERS:
+        app.include_router(router, max_body_size=MAX_BODY_SIZE, responses={"4XX": ERROR_RESPONSE})
