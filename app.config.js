@@ -1,5 +1,7 @@
 const path = require('node:path');
 
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const { version } = require('./package.json');
 const { PALETTES } = require('./src/ui/tokens');
 
@@ -17,6 +19,14 @@ const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 
 function getAssetPath(fileName) {
   return path.join(__dirname, 'assets', fileName);
+}
+
+/** expo-notifications asks for remote push, but Ourela's notifications are local. */
+function removePushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
 }
 
 module.exports = {
@@ -43,14 +53,16 @@ module.exports = {
       monochromeImage: getAssetPath('monochrome-icon.png'),
       backgroundColor: PALETTES.light.inverse,
     },
+    // WRITE_EXTERNAL_STORAGE stays: before Android 10, the image picker needs it for the camera.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [
+    // First in the list, so that it runs last.
+    removePushEntitlement,
     'expo-router',
     'expo-localization',
     '@react-native-community/datetimepicker',
