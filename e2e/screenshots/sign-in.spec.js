@@ -48,3 +48,28 @@ test('locked modules and unknown links', async ({ page }) => {
   await expect(getButton(page, 'Go to Home')).toBeVisible();
   await capture(page, 'shell/unknown-link');
 });
+
+test('a failed web page, an ended session and a locked deep link', async ({ page }) => {
+  const member = await createMember({ modules: ['pricing'] });
+  await openApp(page, member, '/network');
+  await expect(getText(page, /Part of the/)).toBeVisible();
+  await capture(page, 'plans/locked-deep-link');
+
+  await failRequests(page, '/auth/web-session');
+  await getButton(page, 'Upgrade plan').click();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'shell/web-error');
+
+  await member.api.post('/auth/logout');
+  await expect(getText(page, /You were signed out/)).toBeVisible();
+  await capture(page, 'sign-in/session-ended');
+});
+
+test('the crash screen', async ({ page, consoleErrors }) => {
+  await page.route('**/home', (route) => route.fulfill({ json: { orders: { upNext: null } } }));
+  await openApp(page, await createMember());
+  await expect(getButton(page, 'Restart Ourela')).toBeVisible();
+  await capture(page, 'shell/crash');
+  // React logs the error that this test caused.
+  expect(consoleErrors.splice(0)).not.toEqual([]);
+});

@@ -46,6 +46,7 @@ export function SignInScreen() {
             leading={<IconCircle icon={Sparkles} tone="accent" size={44} />}
             title={t('membership.title')}
             subtitle={t('membership.subtitle')}
+            subtitleLines={2}
             hasChevron
             onPress={() => setIsMembershipOpen(true)}
           />

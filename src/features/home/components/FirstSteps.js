@@ -31,6 +31,7 @@ export function FirstSteps({ home }) {
           }
           title={t(`steps.${name}.title`)}
           subtitle={t(isDone ? 'actions.done' : `steps.${name}.subtitle`)}
+          subtitleLines={2}
           hasChevron
           onPress={() => router.push(href)}
         />
