@@ -18,7 +18,8 @@ const appCommands = [
 module.exports = defineConfig({
   timeout: 60_000,
   expect: { timeout: 10_000 },
-  workers: process.env.CI ? 2 : 1,
+  // The tests share one community, where a message or a lesson notifies every member.
+  workers: 1,
   reporter: 'list',
   use: {
     baseURL: APP_URL,

@@ -124,7 +124,7 @@ test('an empty database leads to a first draft quote', async ({ browser, page })
 
   await setPasswordAndSignIn(page, link);
   await page.goto('/community?tab=catalog');
-  await expect(getButton(page, 'Short veil')).toBeVisible();
+  await expect(getButton(page, /^Short veil/)).toBeVisible();
   await finishLesson(page);
   const showcaseUrl = await publishShowcase(page);
 
