@@ -125,5 +125,5 @@ test('the client’s pages and the document', async ({ page }) => {
   const { id } = await findDemoQuote(marina, 'q=estudio');
   await page.setExtraHTTPHeaders({ Authorization: `Bearer ${marina.token}` });
   await page.goto(`${API_URL}/quotes/${id}/document`);
-  await page.pdf({ path: 'screenshots/client-quote/document.pdf', format: 'A4' });
+  await page.pdf({ path: 'screenshots/quote-document.pdf', format: 'A4' });
 });

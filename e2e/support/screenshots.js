@@ -2,10 +2,10 @@ const { AxeBuilder } = require('@axe-core/playwright');
 
 const { API_URL } = require('./servers');
 const { expect, test: baseTest } = require('./test');
+const { applyTextScale } = require('./textScale');
 
-const OUTPUT_DIRECTORY = process.env.SCREEN_WIDTH
-  ? `screenshots/${process.env.SCREEN_WIDTH}`
-  : 'screenshots';
+const { SCREEN_WIDTH = '390', TEXT_SCALE = '1' } = process.env;
+const OUTPUT_DIRECTORY = `screenshots/${SCREEN_WIDTH}-wide-${TEXT_SCALE}x-text`;
 const PHONE_INSETS = { top: 47, bottom: 34 };
 
 /** Resolve once images have loaded and two frames in a row have the same layout. */
@@ -49,6 +49,7 @@ async function capture(page, name, options = {}) {
   await waitUntilSettled(page);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(applyTextScale, Number(TEXT_SCALE));
     await waitUntilSettled(page);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, ...options });
     expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
