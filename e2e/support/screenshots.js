@@ -4,7 +4,8 @@ const { API_URL } = require('./servers');
 const { expect, test: baseTest } = require('./test');
 const { applyTextScale } = require('./textScale');
 
-const { SCREEN_WIDTH = '390', TEXT_SCALE = '1' } = process.env;
+const SCREEN_WIDTH = process.env.SCREEN_WIDTH ?? 390;
+const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
 const OUTPUT_DIRECTORY = `screenshots/${SCREEN_WIDTH}-wide-${TEXT_SCALE}x-text`;
 const PHONE_INSETS = { top: 47, bottom: 34 };
 
@@ -49,7 +50,7 @@ async function capture(page, name, options = {}) {
   await waitUntilSettled(page);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(applyTextScale, Number(TEXT_SCALE));
+    await page.evaluate(applyTextScale, TEXT_SCALE);
     await waitUntilSettled(page);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, ...options });
     expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
