@@ -5,8 +5,10 @@ import unicodedata
 from pathlib import PurePosixPath, PureWindowsPath
 
 import filetype
+from pillow_heif import get_file_mimetype
 
 from ourela.core.errors import RuleError
+from ourela.uploads.videos import CONTAINER_FORMATS
 
 MAX_NAME_LENGTH = 200
 
@@ -26,10 +28,27 @@ EXECUTABLE_SIGNATURES = (
     b"dex\n",
     b"#!",
 )
+# Most of these are TIFF files whose first page is only a preview, so a copy would lose the photo.
+CAMERA_RAW_EXTENSIONS = {
+    "arw",
+    "cr2",
+    "cr3",
+    "dng",
+    "nef",
+    "nrw",
+    "orf",
+    "pef",
+    "raf",
+    "rw2",
+    "srw",
+}
+TIFF_MIME_TYPE = "image/tiff"
 PHOTO_MIME_TYPES = frozenset(
     {"image/jpeg", "image/png", "image/apng", "image/webp", "image/gif", "image/avif"}
 )
-VIDEO_MIME_TYPES = frozenset({"video/mp4", "video/x-m4v", "video/quicktime", "video/webm"})
+VIDEO_MIME_TYPES = frozenset(CONTAINER_FORMATS)
+# The types whose files are rewritten without their metadata.
+CLEANED_MIME_TYPES = PHOTO_MIME_TYPES | VIDEO_MIME_TYPES | {TIFF_MIME_TYPE}
 
 
 def clean_file_name(name: str) -> str:
@@ -39,27 +58,44 @@ def clean_file_name(name: str) -> str:
     return printable.strip(" .")[-MAX_NAME_LENGTH:] or "file"
 
 
+def _get_extension(name: str) -> str:
+    return PurePosixPath(name).suffix.lower().removeprefix(".")
+
+
 def reject_executable(name: str, header: bytes) -> None:
-    extension = PurePosixPath(name).suffix.lower().removeprefix(".")
+    extension = _get_extension(name)
     if extension in EXECUTABLE_EXTENSIONS or header.startswith(EXECUTABLE_SIGNATURES):
         raise RuleError(
             "executable_file", "Programs can’t be shared here.", field="file", extension=extension
         )
 
 
-def reject_heic_photo(header: bytes) -> None:
-    """Pillow cannot decode HEIC, so its GPS position could not be removed."""
-    if filetype.guess_mime(header) == "image/heic":
-        message = "A HEIC file can reveal where it was taken. Add it as a photo, or as a JPEG."
-        raise RuleError("heic_photo", message, field="file")
+def reject_camera_raw(name: str) -> None:
+    extension = _get_extension(name)
+    if extension in CAMERA_RAW_EXTENSIONS:
+        message = "A RAW photo can reveal where it was taken. Save it as a JPEG first."
+        raise RuleError("camera_raw_file", message, field="file", extension=extension)
 
 
-def detect_mime_type(name: str, header: bytes) -> str:
-    """Trust the content for anything served inline, and the extension for the rest."""
+def _detect_content_type(header: bytes) -> str | None:
     content_type: str | None = filetype.guess_mime(header)
-    if content_type in PHOTO_MIME_TYPES or content_type in VIDEO_MIME_TYPES:
+    if header[4:8] != b"ftyp" or content_type in CLEANED_MIME_TYPES:
         return content_type
+    # HEIF and MP4 share one container, with more brands than `filetype` knows.
+    return "image/heic" if get_file_mimetype(header) else "video/mp4"
+
+
+def detect_stored_type(name: str, header: bytes) -> tuple[str, str]:
+    """Return the name and MIME type to store, which for a HEIC photo are those of a JPEG.
+
+    The content decides for anything that is cleaned or served inline, and the extension otherwise.
+    """
+    content_type = _detect_content_type(header)
+    if content_type == "image/heic":
+        return PurePosixPath(name).with_suffix(".jpg").name, "image/jpeg"
+    if content_type in CLEANED_MIME_TYPES:
+        return name, content_type
     extension_type, _ = mimetypes.guess_type(name)
-    if extension_type in PHOTO_MIME_TYPES or extension_type in VIDEO_MIME_TYPES:
+    if extension_type in CLEANED_MIME_TYPES:
         extension_type = None
-    return extension_type or content_type or "application/octet-stream"
+    return name, extension_type or content_type or "application/octet-stream"

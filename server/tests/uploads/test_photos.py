@@ -1,0 +1,125 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageSequence
+
+from ourela.uploads import photos
+from tests.support.uploads import build_image, post_upload
+
+ROTATE_90_DEGREES = 6
+
+
+def build_rotated_photo_with_position(image_format):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_DEGREES
+    exif[ExifTags.Base.ImageDescription] = "GPS"
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (38.0, 42.0, 0.0)
+    metadata = {"exif": exif.tobytes(), "xmp": b"<GPSLatitude/>", "comment": "GPS"}
+    return build_image((400, 300), image_format, **metadata)
+
+
+def build_blank_png(size):
+    content = BytesIO()
+    Image.new("1", size).save(content, "PNG")
+    return content.getvalue()
+
+
+def build_tiff(pages):
+    content = BytesIO()
+    pages[0].save(content, "TIFF", save_all=True, append_images=pages[1:])
+    return content.getvalue()
+
+
+def download_image(member, upload, path_suffix=""):
+    return Image.open(BytesIO(member.get(upload["url"] + path_suffix).content))
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "AVIF", "HEIF", "TIFF"])
+def test_image_loses_its_metadata(member, image_format):
+    upload = post_upload(member, "veil", build_rotated_photo_with_position(image_format)).json()
+
+    content = member.get(upload["url"]).content
+
+    assert b"GPS" not in content
+    assert ExifTags.IFD.GPSInfo not in Image.open(BytesIO(content)).getexif()
+
+
+def test_thumbnail_has_no_metadata(member):
+    upload = post_upload(member, "veil.jpg", build_rotated_photo_with_position("JPEG")).json()
+
+    thumbnail = download_image(member, upload, "/thumbnail")
+
+    assert thumbnail.info.keys().isdisjoint({"exif", "xmp"})
+
+
+@pytest.mark.parametrize(
+    ("image_format", "path_suffix"),
+    [("JPEG", ""), ("JPEG", "/thumbnail"), ("HEIF", ""), ("TIFF", "")],
+)
+def test_image_is_turned_upright(member, image_format, path_suffix):
+    upload = post_upload(member, "veil", build_rotated_photo_with_position(image_format)).json()
+
+    assert download_image(member, upload, path_suffix).size == (300, 400)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "TIFF"])
+def test_scanned_pattern_keeps_its_print_scale(member, image_format):
+    scan = build_image(image_format=image_format, dpi=(300, 300))
+
+    upload = post_upload(member, "bodice", scan).json()
+
+    assert download_image(member, upload).info["dpi"] == pytest.approx((300, 300), abs=0.01)
+
+
+@pytest.mark.parametrize("brand", [b"heic", b"heix"])
+def test_heic_file_is_stored_as_a_jpeg_photo(member, brand):
+    content = build_image(image_format="HEIF").replace(b"ftypheic", b"ftyp" + brand)
+
+    upload = post_upload(member, "IMG_0042.HEIC", content).json()
+
+    assert (upload["name"], upload["mime"], upload["width"]) == ("IMG_0042.jpg", "image/jpeg", 40)
+    assert download_image(member, upload).format == "JPEG"
+
+
+def test_tiff_keeps_the_pixels_of_every_page(member):
+    pages = [Image.effect_noise((40, 30), 64).convert(mode) for mode in ("1", "RGB", "CMYK")]
+
+    upload = post_upload(member, "bodice.tif", build_tiff(pages)).json()
+
+    stored_pages = ImageSequence.Iterator(download_image(member, upload))
+    assert [page.tobytes() for page in stored_pages] == [page.tobytes() for page in pages]
+
+
+@pytest.mark.parametrize(
+    ("limit_name", "limit", "expected_code"),
+    [("MAX_PAGE_COUNT", 2, "too_many_pages"), ("MAX_PIXEL_COUNT", 250, "image_too_large")],
+)
+def test_tiff_limits_count_all_pages(member, monkeypatch, limit_name, limit, expected_code):
+    monkeypatch.setattr(photos, limit_name, limit)
+
+    response = post_upload(member, "bodice.tif", build_tiff([Image.new("1", (10, 10))] * 3))
+
+    assert response.json()["code"] == expected_code
+
+
+def test_camera_raw_file_is_refused(member):
+    response = post_upload(member, "IMG_0042.DNG", build_image(image_format="TIFF"))
+
+    assert response.json()["code"] == "camera_raw_file"
+
+
+@pytest.mark.filterwarnings("ignore::PIL.Image.DecompressionBombWarning")
+@pytest.mark.parametrize(
+    ("width", "expected_status"), [(10_000, 201), (10_001, 422), (30_000, 422)]
+)
+def test_photo_is_limited_to_100_megapixels(member, width, expected_status):
+    response = post_upload(member, "scan.png", build_blank_png((width, 10_000)))
+
+    assert response.status_code == expected_status
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "HEIF", "TIFF"])
+def test_damaged_image_is_refused(member, image_format):
+    truncated = build_image((400, 300), image_format)[:400]
+
+    assert post_upload(member, "veil", truncated).json()["code"] == "unreadable_image"
