@@ -18,6 +18,8 @@ function applyTextScale(textScale) {
     element.dataset.isScaled = '';
   }
 
+  // A server-rendered page has no React root, and its content security policy refuses the style.
+  if (!document.getElementById('root')) return;
   window.textScaleStyle ??= document.head.appendChild(document.createElement('style'));
   window.textScaleStyle.textContent = `[data-is-scaled] {
     font-size: var(--font-size) !important;
