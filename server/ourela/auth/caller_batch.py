@@ -1,6 +1,7 @@
-"""Authenticates the requests that arrive together with one query.
+"""Authenticates concurrent requests with one query.
 
-Nothing is cached: a request joins only a batch whose query has not started.
+Requests that arrive while a query runs share the next one. Nothing is cached: a request joins
+only a batch whose query has not started.
 """
 
 import asyncio
@@ -9,21 +10,29 @@ from uuid import UUID
 from ourela.auth.caller import Caller, check_caller, load_callers
 from ourela.core.database import open_read_session
 
+# Bounds the wait for a previous query whose connection has stalled.
+MAX_WAIT_SECONDS = 0.1
+
+BatchTask = asyncio.Task[dict[UUID, Caller]]
+
 
 class CallerBatcher:
     def __init__(self) -> None:
         self._session_ids: set[UUID] = set()
-        self._task: asyncio.Task[dict[UUID, Caller]] | None = None
+        self._open_task: BatchTask | None = None
+        self._running_task: BatchTask | None = None
 
     async def load_caller(self, login_session_id: UUID) -> Caller:
         self._session_ids.add(login_session_id)
-        # The task starts in the event loop's next iteration, after this one's other requests.
-        self._task = self._task or asyncio.create_task(self._load_batch())
-        callers = await asyncio.shield(self._task)
+        self._open_task = self._open_task or asyncio.create_task(self._load_batch())
+        callers = await asyncio.shield(self._open_task)
         return check_caller(callers.get(login_session_id))
 
     async def _load_batch(self) -> dict[UUID, Caller]:
-        session_ids, self._session_ids, self._task = self._session_ids, set(), None
+        if self._running_task and not self._running_task.done():
+            await asyncio.wait([self._running_task], timeout=MAX_WAIT_SECONDS)
+        self._running_task, self._open_task = self._open_task, None
+        session_ids, self._session_ids = self._session_ids, set()
         return await load_callers(open_read_session(), session_ids)
 
 
