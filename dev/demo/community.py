@@ -11,11 +11,12 @@ from dev.demo.context import IMAGE_DIRECTORY, DemoContext
 from ourela.chat.channels import open_direct_channel
 from ourela.chat.frames import MessageSendFrame
 from ourela.chat.group_channels import create_group_channel
-from ourela.chat.messages import send_message, set_reaction
+from ourela.chat.messages import set_reaction
 from ourela.chat.models import Message, Reaction
 from ourela.chat.posting_rules import MESSAGE_LIMIT
 from ourela.chat.schemas import GroupChannelCreate
 from ourela.chat.search import save_message
+from ourela.chat.sending import send_message
 from ourela.chat.unread import mark_channel_read
 from ourela.core.clock import get_now
 from ourela.moderation.models import ReportReason

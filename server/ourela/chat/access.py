@@ -44,10 +44,13 @@ def build_unblocked_condition(member_id: Any) -> ColumnElement[bool]:
 IS_OWN_CHANNEL = build_membership_condition(READER_ID)
 IS_UNBLOCKED = build_unblocked_condition(READER_ID)
 
-_OWN_CHANNEL = select(Channel).where(Channel.id == bindparam("channel_id"), IS_OWN_CHANNEL)
-_LOCKED_OWN_CHANNEL = _OWN_CHANNEL.with_for_update(key_share=True).execution_options(
-    populate_existing=True
+# `populate_existing`, because sending a message changes the revision outside the ORM.
+_OWN_CHANNEL = (
+    select(Channel)
+    .where(Channel.id == bindparam("channel_id"), IS_OWN_CHANNEL)
+    .execution_options(populate_existing=True)
 )
+_LOCKED_OWN_CHANNEL = _OWN_CHANNEL.with_for_update(key_share=True)
 
 
 async def get_channel(

@@ -4,7 +4,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
-from sqlmodel import case, col
+from sqlmodel import case
 
 from ourela.chat.models import Message
 from ourela.core.columns import select_columns
@@ -46,7 +46,7 @@ def build_upload_json(upload_id: Any) -> ColumnElement[Any]:
     return _look_up(response, upload, upload_id)
 
 
-def _build_quote_json() -> ColumnElement[Any]:
+def _build_quote_json(message_id: Any) -> ColumnElement[Any]:
     """QuotedMessage."""
     quoted, sender = aliased(Message), aliased(Member)
     quote = build_json(
@@ -58,25 +58,29 @@ def _build_quote_json() -> ColumnElement[Any]:
         attachment=build_upload_json(quoted.attachment_id),
         removed=quoted.removed,
     )
-    return _look_up(quote, quoted, col(Message.reply_to_id))
+    return _look_up(quote, quoted, message_id)
 
 
-# MessageResponse.
-MESSAGE_JSON = build_json(
-    id=Message.id,
-    channel_id=Message.channel_id,
-    client_message_id=Message.client_message_id,
-    sequence=Message.sequence,
-    revision=Message.revision,
-    sender_id=Message.sender_id,
-    sender=build_member_json(Message.sender_id),
-    text=Message.text,
-    mentions=Message.mentions,
-    attachment=build_upload_json(Message.attachment_id),
-    reply_to_id=Message.reply_to_id,
-    reply_to=_build_quote_json(),
-    reactions=Message.reactions,
-    created_at=format_timestamp(Message.created_at),
-    edited_at=format_timestamp(Message.edited_at),
-    removed=Message.removed,
-)
+def build_message_json(message: Any) -> ColumnElement[Any]:
+    """MessageResponse, from the Message model or from columns of the same names."""
+    return build_json(
+        id=message.id,
+        channel_id=message.channel_id,
+        client_message_id=message.client_message_id,
+        sequence=message.sequence,
+        revision=message.revision,
+        sender_id=message.sender_id,
+        sender=build_member_json(message.sender_id),
+        text=message.text,
+        mentions=message.mentions,
+        attachment=build_upload_json(message.attachment_id),
+        reply_to_id=message.reply_to_id,
+        reply_to=_build_quote_json(message.reply_to_id),
+        reactions=message.reactions,
+        created_at=format_timestamp(message.created_at),
+        edited_at=format_timestamp(message.edited_at),
+        removed=message.removed,
+    )
+
+
+MESSAGE_JSON = build_message_json(Message)

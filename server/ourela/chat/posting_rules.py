@@ -6,28 +6,23 @@ from zoneinfo import ZoneInfo
 
 from babel.dates import format_datetime
 from sqlalchemy import bindparam
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import IS_COMMUNITY_MEMBER, READER_ID
+from ourela.chat.access import IS_COMMUNITY_MEMBER
 from ourela.chat.models import Channel, Message
-from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
+from ourela.chat.posting_context import PostingContext
 from ourela.core.database import fetch_rows
 from ourela.core.errors import RuleError
 from ourela.core.rate_limits import RateLimit
 from ourela.members.models import Member
 from ourela.moderation.models import Block
-from ourela.moderation.mutes import build_mute_end_column
 
 MESSAGE_LIMIT = RateLimit(
     "message", 20, timedelta(seconds=10), "That was 20 messages in 10 seconds."
 )
 
-_STANDING = select_columns(
-    Member.rules_accepted_at, build_mute_end_column(READER_ID).label("muted_until")
-).where(col(Member.id) == READER_ID)
 _COMMUNITY_MEMBER = select(Member.id).where(Member.id == bindparam("peer_id"), IS_COMMUNITY_MEMBER)
 
 
@@ -44,12 +39,13 @@ async def check_direct_chat_open(session: AsyncSession, channel: Channel, member
         raise RuleError("unreachable", "This member can’t receive your messages.", peer_id=peer_id)
 
 
-async def check_can_post(session: AsyncSession, caller: Caller, channel: Channel) -> None:
-    [standing] = await fetch_rows(session, _STANDING, member_id=caller.id, now=get_now())
-    if standing["rules_accepted_at"] is None:
+async def check_can_post(
+    session: AsyncSession, caller: Caller, channel: Channel, context: PostingContext
+) -> None:
+    if context.rules_accepted_at is None:
         message = "Accept the community rules before you post."
         raise RuleError("rules_not_accepted", message, member_id=caller.id)
-    if muted_until := standing["muted_until"]:
+    if muted_until := context.muted_until:
         time_zone = ZoneInfo(caller.time_zone)
         end = format_datetime(muted_until, "d MMMM, HH:mm", tzinfo=time_zone, locale="en")
         raise RuleError("muted", f"You are muted until {end}.", muted_until=muted_until)

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller, load_caller
 from ourela.chat.frames import ChannelReadFrame, ChannelViewFrame, MessageNewFrame, MessageSendFrame
-from ourela.chat.messages import send_message
+from ourela.chat.sending import send_message
 from ourela.chat.unread import mark_channel_read
 from ourela.chat.viewers import set_viewed_channel
 from ourela.core.database import open_transaction

@@ -88,11 +88,11 @@ async def fetch_rows(
     Build a statement once and reuse it: each statement object is compiled at its first use.
     """
     if session.bind is get_read_engine():
-        return await driver.run_pooled_select(statement, parameters)
+        return await driver.run_pooled_statement(statement, parameters)
     await session.flush()
     connection = await (await session.connection()).get_raw_connection()
     driver_connection: Any = connection.driver_connection
-    return await driver.run_select(driver_connection, statement, parameters)
+    return await driver.run_statement(driver_connection, statement, parameters)
 
 
 async def fetch_row(

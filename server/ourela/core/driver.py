@@ -1,4 +1,4 @@
-"""Runs SELECT statements on psycopg directly.
+"""Runs statements that return rows on psycopg directly.
 
 SQLAlchemy still builds and compiles them, once each. Skipping its session and result layers
 saves about a third of the CPU time of a list request.
@@ -10,14 +10,14 @@ from typing import Any
 import psycopg
 from psycopg.rows import dict_row
 from psycopg_pool import AsyncConnectionPool
-from sqlalchemy import CompoundSelect, Select
+from sqlalchemy import CompoundSelect, Insert, Select
 from sqlalchemy.dialects.postgresql import psycopg as psycopg_dialect
 from sqlalchemy.sql.compiler import SQLCompiler
 
 from ourela.core.settings import get_settings
 
 Row = dict[str, Any]
-Statement = Select[Any] | CompoundSelect[Any]
+Statement = Select[Any] | CompoundSelect[Any] | Insert
 
 POOL_TIMEOUT_SECONDS = 5
 CONNECTION_ARGUMENTS = {
@@ -54,7 +54,7 @@ def _compile_statement(statement: Statement) -> SQLCompiler:
     return statement.compile(dialect=_dialect)
 
 
-async def run_select(
+async def run_statement(
     connection: psycopg.AsyncConnection[Any], statement: Statement, parameters: Row
 ) -> list[Row]:
     expanded = _compile_statement(statement).construct_expanded_state(parameters)
@@ -65,14 +65,14 @@ async def run_select(
     return await cursor.fetchall()
 
 
-async def run_pooled_select(statement: Statement, parameters: Row) -> list[Row]:
+async def run_pooled_statement(statement: Statement, parameters: Row) -> list[Row]:
     """Run `statement` on an autocommit connection, which is held for this query only."""
     pool = _get_pool()
     if pool.closed:
         await pool.open()
     connection = await pool.getconn()
     try:
-        return await run_select(connection, statement, parameters)
+        return await run_statement(connection, statement, parameters)
     finally:
         is_broken = connection.broken
         await pool.putconn(connection)

@@ -3,13 +3,16 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import ceil
+from typing import Any
 
 from babel.dates import format_timedelta
-from sqlalchemy import text
+from sqlalchemy import bindparam, case
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
+from ourela.core.database import fetch_rows
 from ourela.core.errors import RateLimitError
 from ourela.core.signing import calculate_keyed_hash
 
@@ -22,16 +25,20 @@ class RateLimitCounter(SQLModel, table=True):
     expires_at: datetime
 
 
-# Text, because SQLAlchemy compiles an ON CONFLICT construct again for every execution.
-_COUNT_EVENT = text("""
-    INSERT INTO rate_limit_counters AS counter (key, event_count, expires_at)
-    VALUES (:key, 1, :window_end)
-    ON CONFLICT (key) DO UPDATE SET
-        event_count = CASE WHEN counter.expires_at <= :now THEN 1 ELSE counter.event_count + 1 END,
-        expires_at = CASE WHEN counter.expires_at <= :now THEN :window_end
-            ELSE counter.expires_at END
-    RETURNING event_count, expires_at
-""")
+_WINDOW_END: Any = bindparam("window_end")
+_IS_EXPIRED = col(RateLimitCounter.expires_at) <= bindparam("now")
+_COUNT_EVENT = (
+    insert(RateLimitCounter)
+    .values(key=bindparam("key"), event_count=1, expires_at=_WINDOW_END)
+    .on_conflict_do_update(
+        index_elements=["key"],
+        set_={
+            "event_count": case((_IS_EXPIRED, 1), else_=RateLimitCounter.event_count + 1),
+            "expires_at": case((_IS_EXPIRED, _WINDOW_END), else_=RateLimitCounter.expires_at),
+        },
+    )
+    .returning(col(RateLimitCounter.event_count), col(RateLimitCounter.expires_at))
+)
 
 
 @dataclass(frozen=True)
@@ -50,11 +57,15 @@ class RateLimit:
         attempts that fail.
         """
         now = get_now()
-        parameters = {"key": self._build_key(subject), "now": now, "window_end": now + self.window}
-        connection = await session.connection()
-        event_count, expires_at = (await connection.execute(_COUNT_EVENT, parameters)).one()
-        if event_count > self.max_events:
-            seconds = ceil((expires_at - now).total_seconds())
+        [counter] = await fetch_rows(
+            session,
+            _COUNT_EVENT,
+            key=self._build_key(subject),
+            now=now,
+            window_end=now + self.window,
+        )
+        if counter["event_count"] > self.max_events:
+            seconds = ceil((counter["expires_at"] - now).total_seconds())
             rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
             delay = format_timedelta(rounded_up, threshold=1, locale="en")
             raise RateLimitError(

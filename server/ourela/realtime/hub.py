@@ -16,6 +16,7 @@ logger = structlog.get_logger()
 
 RESUBSCRIBE_DELAY_SECONDS = 0.5
 PING_INTERVAL_SECONDS = 10
+DISPATCH_BATCH_SIZE = 50
 
 
 async def reauthenticate_connections(connections: list[Connection]) -> None:
@@ -80,13 +81,14 @@ class Hub:
             # Awaited in line, so no later event reaches a socket that must close.
             await reauthenticate_connections(connections)
             return
-        for connection in connections:
-            caller = connection.caller
-            has_module = event.module is None or event.module in caller.modules
-            if has_module and caller.id not in event.excluded_member_ids:
-                connection.send_text(event.frame)
-        # Yield to the writers, so that every socket gets this frame before any gets the next.
-        await asyncio.sleep(0)
+        for start in range(0, len(connections), DISPATCH_BATCH_SIZE):
+            for connection in connections[start : start + DISPATCH_BATCH_SIZE]:
+                caller = connection.caller
+                has_module = event.module is None or event.module in caller.modules
+                if has_module and caller.id not in event.excluded_member_ids:
+                    connection.send_text(event.frame)
+            # Yield to the writers and to requests, so that a large audience delays neither.
+            await asyncio.sleep(0)
 
     def _get_connections(self, member_ids: Iterable[UUID] | None) -> list[Connection]:
         return [
