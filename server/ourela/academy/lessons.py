@@ -48,7 +48,7 @@ async def get_lesson(session: AsyncSession, *, member_id: UUID, lesson_id: UUID)
     lesson = await get_visible_lesson(session, lesson_id)
     course = await get_course(session, member_id=member_id, course_id=lesson["course_id"])
     for index, summary in enumerate(course["lessons"]):
-        if summary["id"] == lesson_id:
+        if summary["id"] == str(lesson_id):
             return {
                 **summary,
                 "course": course,

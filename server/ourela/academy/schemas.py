@@ -2,13 +2,16 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from ourela.core.pagination import Page
 from ourela.core.schemas import ApiModel, RequestModel
 from ourela.uploads.schemas import UploadResponse
 
 MAX_DURATION_MINUTES = 600
+
+# A page of courses has hundreds of lesson ids, so they stay text instead of being parsed.
+UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
 
 
 class LessonSummary(ApiModel):
@@ -25,7 +28,7 @@ class CourseSummary(ApiModel):
     id: UUID
     title: str
     cover_url: str | None
-    lesson_ids: list[UUID]
+    lesson_ids: list[UuidText]
     completed_count: int
     required_module: Literal["academy"] = "academy"
 
