@@ -3,8 +3,8 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, String, Uuid, bindparam
-from sqlmodel import col, delete, func, or_, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam
+from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
@@ -19,7 +19,6 @@ from ourela.core.errors import ForbiddenError, NotFoundError, RuleError
 from ourela.core.pagination import PageQuery
 from ourela.core.rate_limits import RateLimit
 from ourela.core.records import acquire_lock
-from ourela.core.search import build_search_pattern
 from ourela.members.models import Member, Role
 from ourela.moderation.log import record_action
 from ourela.moderation.models import Report
@@ -49,14 +48,9 @@ _REPORTS = (
     .outerjoin(Channel, col(Channel.id) == Message.channel_id)
     .where(col(Report.reported_member_id).is_distinct_from(bindparam("hidden_id", type_=Uuid)))
 )
-_MATCHES_SEARCH = or_(
-    col(Report.reported_member_id).in_(
-        select(Member.id).where(col(Member.search_text).like(bindparam("pattern")))
-    ),
-    func.strpos(func.lower(Report.message_text), func.lower(bindparam("query", type_=String))) > 0,
-)
+_IS_SELECTED = col(Report.id) == any_(bindparam("report_ids", type_=ARRAY(Uuid)))
 _REPORTS_PAGE = PageQuery(_REPORTS, [Report.created_at, Report.id])
-_SEARCH_PAGE = PageQuery(_REPORTS.where(_MATCHES_SEARCH), [Report.created_at, Report.id])
+_SELECTION_PAGE = PageQuery(_REPORTS.where(_IS_SELECTED), [Report.created_at, Report.id])
 
 
 def _get_hidden_subject_id(moderator: Caller) -> UUID | None:
@@ -109,19 +103,20 @@ async def create_report(session: AsyncSession, reporter_id: UUID, body: ReportCr
 
 
 async def list_reports(
-    session: AsyncSession, moderator: Caller, *, cursor: str | None, limit: int, query: str = ""
+    session: AsyncSession,
+    moderator: Caller,
+    *,
+    cursor: str | None,
+    limit: int,
+    report_ids: list[UUID] | None = None,
 ) -> Row:
-    """Return a page of ReportResponse rows, oldest first.
-
-    `query` matches the name of the reported member or the reported text.
-    """
-    return await (_SEARCH_PAGE if query else _REPORTS_PAGE).fetch_page(
+    """Return a page of ReportResponse rows, oldest first: of all reports, or of `report_ids`."""
+    return await (_REPORTS_PAGE if report_ids is None else _SELECTION_PAGE).fetch_page(
         session,
         cursor=cursor,
         limit=limit,
         hidden_id=_get_hidden_subject_id(moderator),
-        pattern=build_search_pattern(query),
-        query=query.replace("\x00", "").strip(),
+        report_ids=report_ids,
     )
 
 

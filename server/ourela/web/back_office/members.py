@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from sqlmodel import col, func, select
+from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import SelectChoice, SelectField
 
@@ -16,11 +16,16 @@ from ourela.plans.service import list_plans
 from ourela.web.back_office.activity import fetch_activity
 from ourela.web.back_office.forms import email_field
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.back_office.short_lists import find_matching_ids
 from ourela.web.forms import PageForm, show_refusal, text_field
 
 router = APIRouter(prefix="/members")
 
 IS_LISTED = col(Member.erased_at).is_(None)
+# A search pattern is ASCII, so these few addresses are matched in memory.
+NON_ASCII_EMAILS = select_columns(Member.id, Member.email).where(
+    col(Member.email).regexp_match("[^[:ascii:]]")
+)
 ROLE_NAMES = {Role.MEMBER: "Member", Role.MODERATOR: "Moderator", Role.ADMIN: "Administrator"}
 
 
@@ -61,10 +66,15 @@ async def list_members(
     cursor: Cursor = None,
 ) -> Response:
     pattern = build_search_pattern(q)
+    is_match = or_(
+        col(Member.search_text).like(pattern),
+        col(Member.email).ilike(pattern),
+        col(Member.id).in_(await find_matching_ids(page.session, NON_ASCII_EMAILS, q)),
+    )
     statement = (
         select_columns(Member, col(Plan.name).label("plan_name"))
         .join(Plan)
-        .where(IS_LISTED, col(Member.search_text).like(pattern) | col(Member.email).ilike(pattern))
+        .where(IS_LISTED, is_match)
     )
     if status:
         statement = statement.where(col(Member.account_status) == status)

@@ -2,25 +2,35 @@ from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from sqlmodel import col
 
+from ourela.core.columns import select_columns
 from ourela.core.database import WriteSession
 from ourela.core.pagination import Cursor
 from ourela.core.search import SearchQuery
+from ourela.members.models import Member
 from ourela.moderation import reports
+from ourela.moderation.models import Report
 from ourela.moderation.schemas import MuteDuration, ReportResolution
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.back_office.short_lists import find_matching_ids
 
 router = APIRouter(prefix="/reports")
 
 LIST_PATH = "/admin/reports"
+
+_REPORT_TEXTS = select_columns(
+    Report.id, Member.search_text, Report.message_text, Report.note
+).join(Member, col(Member.id) == Report.reported_member_id)
 
 
 @router.get("")
 async def show_reports(
     page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None
 ) -> Response:
+    report_ids = await find_matching_ids(page.session, _REPORT_TEXTS, q) if q else None
     rows = await reports.list_reports(
-        page.session, page.administrator, query=q, cursor=cursor, limit=PAGE_SIZE
+        page.session, page.administrator, cursor=cursor, limit=PAGE_SIZE, report_ids=report_ids
     )
     return await page.render("reports.html", reports=rows)
 

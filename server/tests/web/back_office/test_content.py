@@ -145,7 +145,8 @@ def test_search_results_are_paged(client, monkeypatch, path):
 
 
 @pytest.mark.parametrize(
-    ("query", "is_listed"), [("RITA", True), ("PROMOÇÃO", True), ("%", False), ("zz\x00", False)]
+    ("query", "is_listed"),
+    [("RITA", True), ("PROMOÇÃO", True), ("promocao", True), ("%", False), ("zz\x00", False)],
 )
 def test_reports_are_searched_by_member_or_text(client, database, member, query, is_listed):
     _, report_id = report_message(client, database, member, "Grande promoção")

@@ -144,12 +144,18 @@ def test_administrator_can_step_down_when_there_is_another(client, database, adm
     assert administrator.get("/me").json()["role"] == "member"
 
 
-def test_list_is_searched_without_accents(client, database, member):
-    create_member(client, database, username="ines", display_name="Inês Faria")
+@pytest.mark.parametrize("query", ["INES f", "inês", "COSTUREIRA@", "ateliê.example", "atelie.ex"])
+def test_list_is_searched_without_case_or_accents(client, database, member, query):
+    email = "costureira@ateliê.example"
+    create_member(client, database, username="ines", display_name="Inês Faria", email=email)
 
-    page = client.get("/admin/members?q=INES+f").text
+    page = client.get("/admin/members", params={"q": query}).text
 
     assert ("Inês Faria" in page, "Marina Costa" in page) == (True, False)
+
+
+def test_search_form_keeps_the_status_filter(client):
+    assert 'name="status" value="inactive"' in client.get("/admin/members?status=inactive").text
 
 
 def test_list_continues_on_the_next_page(client, database):

@@ -4,10 +4,11 @@
 <a class="button compact" href="{{ path }}">{{ icon("plus") }}{{ label }}</a>
 {%- endmacro %}
 
-{% macro search_form(page, label) -%}
+{% macro search_form(page, label, status=none) -%}
 <form class="search" role="search">
   {{ icon("search") }}
   <input type="search" name="q" value="{{ page.request.query_params.get('q', '') }}" placeholder="{{ label }}" aria-label="{{ label }}" maxlength="200">
+  {% if status %}<input type="hidden" name="status" value="{{ status }}">{% endif %}
 </form>
 {%- endmacro %}
 

@@ -4,7 +4,7 @@
 {% block overline %}{{ counts.active }} active{% endblock %}
 {% block actions %}{{ create_button("/admin/members/invite", "Invite member") }}{% endblock %}
 {% block content %}
-{{ search_form(page, "Search members") }}
+{{ search_form(page, "Search members", status) }}
 {% set url = page.request.url.remove_query_params(["cursor", "notice", "status"]) %}
 <nav class="chips" aria-label="Status">
   <a href="?{{ url.query }}"{% if not status %} aria-current="true"{% endif %}>All <span>{{ counts.values() | sum }}</span></a>
