@@ -31,6 +31,7 @@ HANDLED_TYPES = (
     sqlalchemy_errors.OperationalError,
     sqlalchemy_errors.TimeoutError,
     psycopg.DataError,
+    psycopg.IntegrityError,
     psycopg.OperationalError,
     OSError,
     Exception,
@@ -50,9 +51,11 @@ def convert_to_domain_error(error: Exception) -> DomainError:
             return converted
         case sqlalchemy_errors.DataError() | psycopg.DataError():
             return RuleError("invalid", "Something you entered is out of range or not allowed.")
-        case sqlalchemy_errors.IntegrityError():
+        case sqlalchemy_errors.IntegrityError() | psycopg.IntegrityError():
             # Services check their rules first, so a violated constraint is a lost race.
-            logger.warning("constraint_violated", error_type=type(error.orig).__name__)
+            logger.warning(
+                "constraint_violated", error_type=type(error.__cause__ or error).__name__
+            )
             return ConflictError()
         case (
             sqlalchemy_errors.OperationalError()

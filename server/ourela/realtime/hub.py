@@ -7,7 +7,7 @@ from uuid import UUID
 
 import structlog
 
-from ourela.auth.caller import load_callers
+from ourela.auth.caller import Caller, load_caller, load_callers
 from ourela.core.database import open_read_session
 from ourela.core.events import Event, get_event_channel, get_redis
 from ourela.realtime.connection import CloseCode, Connection
@@ -22,10 +22,8 @@ DISPATCH_BATCH_SIZE = 50
 async def reauthenticate_connections(connections: list[Connection]) -> None:
     if not connections:
         return
-    async with open_read_session() as session:
-        callers = await load_callers(
-            session, [connection.caller.login_session_id for connection in connections]
-        )
+    session_ids = [connection.caller.login_session_id for connection in connections]
+    callers = await load_callers(open_read_session(), session_ids)
     for connection in connections:
         connection.replace_caller(callers.get(connection.caller.login_session_id))
 
@@ -34,6 +32,16 @@ class Hub:
     def __init__(self) -> None:
         self.subscribed = asyncio.Event()
         self._connections: defaultdict[UUID, set[Connection]] = defaultdict(set)
+        self._reauthentication_count = 0
+
+    async def authenticate_session(self, login_session_id: UUID) -> Caller:
+        """Load a new socket's caller. Await nothing between this and `add_connection`."""
+        while True:
+            initial_count = self._reauthentication_count
+            caller = await load_caller(open_read_session(), login_session_id)
+            # An event during the query missed this socket, and can have outdated the result.
+            if self._reauthentication_count == initial_count:
+                return caller
 
     def add_connection(self, connection: Connection) -> None:
         self._connections[connection.caller.id].add(connection)
@@ -78,6 +86,7 @@ class Hub:
     async def _dispatch_event(self, event: Event) -> None:
         connections = self._get_connections(event.member_ids)
         if event.frame is None:
+            self._reauthentication_count += 1
             # Awaited in line, so no later event reaches a socket that must close.
             await reauthenticate_connections(connections)
             return

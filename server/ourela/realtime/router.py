@@ -5,9 +5,7 @@ from typing import Any
 import structlog
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
-from ourela.auth.caller import load_caller
 from ourela.auth.tokens import decode_token
-from ourela.core.database import open_read_session
 from ourela.core.error_handlers import convert_to_domain_error
 from ourela.realtime.connection import CloseCode, Connection, get_close_code
 from ourela.realtime.frames import handle_frame
@@ -63,9 +61,7 @@ async def _serve_connection(connection: Connection) -> CloseCode:
 async def _run_socket(websocket: WebSocket, token: str) -> CloseCode:
     hub: Hub = websocket.app.state.hub
     try:
-        login_session_id = decode_token(token, "api")
-        async with open_read_session() as session:
-            caller = await load_caller(session, login_session_id)
+        caller = await hub.authenticate_session(decode_token(token, "api"))
     except Exception as error:
         return get_close_code(convert_to_domain_error(error))
     if not hub.subscribed.is_set():

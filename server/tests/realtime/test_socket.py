@@ -1,8 +1,11 @@
+import asyncio
 import json
+from unittest.mock import patch
 
 import pytest
 from starlette.websockets import WebSocketDisconnect
 
+from ourela.auth.caller import load_caller
 from ourela.members.models import AccountStatus
 from ourela.realtime.router import MAX_FRAME_SIZE
 from tests.support.members import update_member
@@ -43,6 +46,21 @@ def test_sign_out_closes_the_socket(member):
     with open_socket(member) as socket:
         member.post("/auth/logout")
 
+        assert receive_close_code(socket) == 4401
+
+
+def test_sign_out_during_the_handshake_closes_the_socket(client, member):
+    async def load_then_sign_out(session, login_session_id):
+        caller = await load_caller(session, login_session_id)
+        await asyncio.to_thread(member.post, "/auth/logout")
+        await asyncio.to_thread(receive_close_code, earlier_socket)
+        return caller
+
+    with (
+        open_socket(member) as earlier_socket,
+        patch("ourela.realtime.hub.load_caller", load_then_sign_out),
+        client.websocket_connect(f"/ws?token={member.token}") as socket,
+    ):
         assert receive_close_code(socket) == 4401
 
 
