@@ -109,6 +109,15 @@ def test_service_resumes_after_a_database_outage(engine, member):
     assert list_names(member, "/supplies") == ["After", "Before"]
 
 
+def test_first_read_after_an_unnoticed_database_restart_succeeds(engine, member):
+    create_supply(member, name="Linen")
+    member.get("/supplies")
+    with interrupt_database(engine):
+        pass
+
+    assert list_names(member, "/supplies") == ["Linen"]
+
+
 def test_pricing_quotes_and_orders_work_without_redis(remote_member, redis_server):
     redis_server.kill()
 

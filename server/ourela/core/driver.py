@@ -73,9 +73,12 @@ async def run_pooled_statement(statement: Statement, parameters: Row) -> list[Ro
     connection = await pool.getconn()
     try:
         return await run_statement(connection, statement, parameters)
+    except psycopg.OperationalError:
+        if not connection.broken:
+            raise
     finally:
-        is_broken = connection.broken
         await pool.putconn(connection)
-        if is_broken:
-            # After a restart of PostgreSQL the idle connections are broken too.
-            await pool.check()
+    # After a restart of PostgreSQL every idle connection is broken. Replace them and try again.
+    await pool.check()
+    async with pool.connection() as connection:
+        return await run_statement(connection, statement, parameters)
