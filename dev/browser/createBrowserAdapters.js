@@ -3,6 +3,7 @@ import './preview.css';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { BrowserWebView } from './BrowserWebView';
 import { datePicker } from './datePicker';
+import { overrideFontScale } from './fontScale';
 import { pickers } from './pickers';
 import { sharing } from './sharing';
 
@@ -39,6 +40,7 @@ const system = {
 
 /** Stand-ins for the native capabilities, for the browser preview and the end-to-end tests. */
 export function createBrowserAdapters() {
+  overrideFontScale();
   return {
     connectivity,
     crashReporter: { recordError: (error) => recordCall('recordError', error.name) },

@@ -28,7 +28,7 @@ test('Home states', async ({ page, context }) => {
 
   await stallRequests(page, '/home');
   await openApp(page, marina);
-  await expect(getButton(page, /^Settings/)).toBeVisible();
+  await expect(getButton(page, /^Community, Unread chats, [1-9]/)).toBeVisible();
   await capture(page, 'home/loading');
 
   await failRequests(page, '/home');

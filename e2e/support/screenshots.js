@@ -74,6 +74,8 @@ const test = baseTest.extend({
   page: async ({ page, context }, provideFixture) => {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    // Read by dev/browser/fontScale.js.
+    await context.addInitScript(`globalThis.fontScale = ${TEXT_SCALE}`);
     await provideFixture(page);
   },
 });

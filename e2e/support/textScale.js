@@ -2,7 +2,7 @@
  * Enlarge the app's text as a phone's text size setting does. Runs in the page.
  *
  * react-native-web ignores `maxFontSizeMultiplier` and `adjustsFontSizeToFit`, so both are read
- * from the React element. `useWindowDimensions().fontScale` stays 1.
+ * from the React element.
  */
 function applyTextScale(textScale) {
   function findTextProps(element) {

@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'neutral', icon, className }) {
   return (
     <View
       className={mergeClasses(
-        'min-h-[22px] min-w-[22px] flex-row items-center justify-center gap-1 rounded-full px-2',
+        'min-h-[22px] min-w-[22px] max-w-full flex-row items-center justify-center gap-1 rounded-full px-2',
         background,
         className,
       )}

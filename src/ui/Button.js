@@ -30,7 +30,7 @@ export function Button({
       aria-busy={Boolean(isLoading)}
       onPress={isLoading ? undefined : onPress}
       className={mergeClasses(
-        'min-h-[52px] flex-row items-center justify-center gap-2 rounded-full px-4 py-1',
+        'min-h-[52px] flex-row items-center justify-center gap-2 rounded-sheet px-4 py-1',
         background,
         className,
       )}
@@ -38,7 +38,11 @@ export function Button({
     >
       {isLoading ? <ActivityIndicator color={colors[color]} aria-hidden /> : null}
       {icon && !isLoading ? <Icon icon={icon} size={18} color={color} /> : null}
-      <Text variant="strong" className={mergeClasses('shrink text-center font-bold', text)}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={1.6}
+        className={mergeClasses('shrink text-center font-bold', text)}
+      >
         {title}
       </Text>
     </Touchable>

@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { Children } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { mergeClasses } from './theme';
+import { mergeClasses, useIsLargeText } from './theme';
 
 export function FieldError({ message, className }) {
   if (!message) return null;
@@ -35,6 +36,18 @@ export function Field({ label, hint, error, children, className }) {
           {hint}
         </Text>
       ) : null}
+    </View>
+  );
+}
+
+/** Fields of equal width side by side, or stacked when the text is large. */
+export function FieldRow({ children }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View className={isLargeText ? 'gap-3' : 'flex-row gap-2.5'}>
+      {Children.map(children, (field) => (
+        <View className={isLargeText ? undefined : 'flex-1'}>{field}</View>
+      ))}
     </View>
   );
 }

@@ -12,10 +12,10 @@ export function OfflineBanner() {
   return (
     <View
       role="alert"
-      className="mx-4 my-1 min-h-9 flex-row items-center gap-2 rounded-full bg-warning-soft px-3.5 py-1"
+      className="mx-4 my-1 min-h-9 flex-row items-center gap-2 rounded-bubble bg-warning-soft px-3.5 py-1"
     >
       <Icon icon={WifiOff} size={16} color="warning" />
-      <Text variant="label" className="flex-1 text-warning">
+      <Text variant="label" maxFontSizeMultiplier={1.6} className="flex-1 text-warning">
         {t('offline')}
       </Text>
     </View>

@@ -50,10 +50,10 @@ export function QueryPlaceholder({ query, skeleton = <DetailSkeleton /> }) {
   return skeleton;
 }
 
-/** Reports a failed refresh above content that stays on screen. */
-export function RefreshError({ query, className }) {
+/** A failed query's message, with Retry. */
+export function QueryErrorNotice({ query, className }) {
   const { t } = useTranslation();
-  if (!query.error || !query.data) return null;
+  if (!query.error) return null;
   return (
     <Notice
       tone="danger"
@@ -64,6 +64,11 @@ export function RefreshError({ query, className }) {
       className={className}
     />
   );
+}
+
+/** Reports a failed refresh above content that stays on screen. */
+export function RefreshError({ query, className }) {
+  return query.data ? <QueryErrorNotice query={query} className={className} /> : null;
 }
 
 /** Calls `children(data)` once the query has data. */

@@ -3,10 +3,13 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { mergeClasses } from './theme';
+import { mergeClasses, useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
 
-/** A list row. With `onPress` the whole row is a button, so `trailing` must not be a control. */
+/**
+ * A list row. With `onPress` the whole row is a button, so `trailing` must not be a control.
+ * `trailing` moves below the text when it would leave the text too narrow.
+ */
 export function Row({
   leading,
   title,
@@ -22,6 +25,8 @@ export function Row({
   ...props
 }) {
   const Container = props.onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
+  const lineFactor = isLargeText ? 2 : 1;
   return (
     <Container
       className={mergeClasses(
@@ -32,25 +37,32 @@ export function Row({
       {...props}
     >
       {leading}
-      <View className="flex-1 gap-px">
-        <View className="flex-row items-center gap-2">
-          <Text
-            variant="strong"
-            numberOfLines={titleLines}
-            className={mergeClasses('shrink', isDestructive && 'text-danger')}
-          >
-            {title}
-          </Text>
-          {titleAccessory}
+      <View
+        className={mergeClasses(
+          'flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1',
+          !isLargeText && 'justify-end',
+        )}
+      >
+        <View className={mergeClasses('grow gap-px', isLargeText ? 'basis-[65%]' : 'basis-[72px]')}>
+          <View className="flex-row items-center gap-2">
+            <Text
+              variant="strong"
+              numberOfLines={titleLines * lineFactor}
+              className={mergeClasses('shrink', isDestructive && 'text-danger')}
+            >
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
+          {subtitle ? (
+            <Text variant="small" numberOfLines={subtitleLines * lineFactor}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
         </View>
-        {subtitle ? (
-          <Text variant="small" numberOfLines={subtitleLines}>
-            {subtitle}
-          </Text>
-        ) : null}
-        {children}
+        {trailing}
       </View>
-      {trailing}
       {hasChevron ? <Icon icon={ChevronRight} size={18} color="secondary" /> : null}
     </Container>
   );
@@ -58,8 +70,9 @@ export function Row({
 
 /** A row's figure, over a caption or over `children` such as a Badge. */
 export function RowValue({ value, caption, children }) {
+  const layout = useIsLargeText() ? 'flex-row flex-wrap items-center gap-x-2' : 'items-end gap-px';
   return (
-    <View className="max-w-[55%] items-end gap-px">
+    <View className={mergeClasses('max-w-full', layout)}>
       <Text variant="strong" isTabular>
         {value}
       </Text>

@@ -30,6 +30,7 @@ export function SegmentedControl({ options, value, onChange, label, className })
             <Text
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.6}
               className={isSelected ? 'font-semibold' : 'font-medium text-secondary'}
             >
               {option.label}

@@ -1,8 +1,10 @@
 import { clsx } from 'clsx';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { extendTailwindMerge } from 'tailwind-merge';
 
 import { PALETTES, RADII, TYPE_SCALE } from './tokens';
+
+const LARGE_FONT_SCALE = 1.4;
 
 const mergeTailwindClasses = extendTailwindMerge({
   extend: {
@@ -19,6 +21,11 @@ export function mergeClasses(...classNames) {
 /** The current palette, by token name, for props that take a colour instead of a class. */
 export function useColors() {
   return PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+}
+
+/** Whether the phone's text size is so large that side-by-side content should stack. */
+export function useIsLargeText() {
+  return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
 }
 
 /** A soft background with the text and icon colour that is readable on it. */

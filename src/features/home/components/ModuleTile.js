@@ -6,7 +6,7 @@ import { formatNumber } from '../../../lib/money';
 import { Icon, IconCircle } from '../../../ui/Icon';
 import { SkeletonBlock } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
-import { mergeClasses } from '../../../ui/theme';
+import { mergeClasses, useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 
 const VARIANTS = {
@@ -27,12 +27,14 @@ const VARIANTS = {
 export function ModuleTile({ variant, icon, title, caption, count, onPress }) {
   const classes = VARIANTS[variant];
   const isLocked = variant === 'locked';
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={[title, caption, count].filter((part) => part !== undefined).join(', ')}
       onPress={onPress}
       className={mergeClasses(
-        'min-h-28 grow basis-[45%] flex-col-reverse justify-between gap-2 rounded-card border-[1.5px] p-3',
+        'min-h-28 grow flex-col-reverse justify-between gap-2 rounded-card border-[1.5px] p-3',
+        isLargeText ? 'basis-full' : 'basis-[45%]',
         classes.container,
       )}
     >

@@ -22,7 +22,7 @@ export function OrdersOverview({ orders }) {
     <>
       {hasUpNext ? (
         <View>
-          <View className="flex-row items-center justify-between pl-1">
+          <View className="flex-row flex-wrap items-center justify-between pl-1">
             <Text variant="heading" role="heading">
               {t('upNext')}
             </Text>

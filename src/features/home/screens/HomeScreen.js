@@ -4,13 +4,12 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../../../api/ApiError';
 import { queryClient } from '../../../api/queryClient';
 import { useMember } from '../../../session/store';
 import { Avatar, getInitials } from '../../../ui/Avatar';
 import { Logo } from '../../../ui/Brand';
-import { IconButton, LinkButton } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
+import { IconButton } from '../../../ui/Button';
+import { QueryErrorNotice } from '../../../ui/QueryView';
 import { Screen, ScreenScroll } from '../../../ui/Screen';
 import { Touchable } from '../../../ui/Touchable';
 import { useHome } from '../api';
@@ -27,7 +26,8 @@ function refetchIfStale() {
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const member = useMember();
-  const { data: home, error, refetch } = useHome();
+  const query = useHome();
+  const home = query.data;
   useFocusEffect(useCallback(() => refetchIfStale(), []));
 
   return (
@@ -49,17 +49,9 @@ export function HomeScreen() {
           <Avatar name={member.displayName} url={member.avatarUrl} tone="solid" />
         </Touchable>
       </View>
-      <ScreenScroll onRefresh={refetch}>
+      <ScreenScroll onRefresh={query.refetch}>
         <Greeting home={home} />
-        {error ? (
-          <Notice
-            tone="danger"
-            message={getErrorMessage(error)}
-            action={
-              <LinkButton title={t('actions.retry')} className="-my-3" onPress={() => refetch()} />
-            }
-          />
-        ) : null}
+        <QueryErrorNotice query={query} />
         {home && isStarting(home) ? <FirstSteps home={home} /> : null}
         <ModuleGrid home={home} />
         {home?.orders ? <OrdersOverview orders={home.orders} /> : null}
