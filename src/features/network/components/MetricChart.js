@@ -13,15 +13,18 @@ import { findNearestIndex, findPeak, isWeekPeriod } from '../reportRules';
 const MARKER_SIZE = 9;
 // Keeps the markers inside the chart, on all four sides.
 const INSET = 6;
-// LineChart adds this much to its `height`.
+// LineChart adds this much above its `height`.
 const EXTRA_HEIGHT = 4;
 
-function Marker({ color, fillColor }) {
+/** Drawn over the chart, because LineChart's `customDataPoint` can go missing on Android. */
+function Marker({ x, y, color, fillColor }) {
   return (
     <View
       testID="chart-marker"
-      className="rounded-full border-2"
+      className="absolute rounded-full border-2"
       style={{
+        left: x - MARKER_SIZE / 2,
+        bottom: y - MARKER_SIZE / 2,
         width: MARKER_SIZE,
         height: MARKER_SIZE,
         borderColor: color,
@@ -56,6 +59,8 @@ export function MetricChart({ points, color, height }) {
   const lineColor = colors[color];
   const plotWidth = width - 2 * INSET;
   const unitHeight = (height - 2 * INSET) / Math.max(findPeak(points).value, 1);
+  const spacing = plotWidth / (points.length - 1);
+  const heights = points.map(({ value }) => INSET + value * unitHeight);
 
   function selectPoint({ nativeEvent }) {
     setSelectedIndex(findNearestIndex((nativeEvent.locationX - INSET) / plotWidth, points.length));
@@ -68,6 +73,8 @@ export function MetricChart({ points, color, height }) {
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectPoint}
       onResponderMove={selectPoint}
+      // The touch turned into a scroll of the screen.
+      onResponderTerminate={() => setSelectedIndex(null)}
     >
       <View
         aria-hidden
@@ -76,14 +83,11 @@ export function MetricChart({ points, color, height }) {
       >
         {width > 0 ? (
           <LineChart
-            data={points.map(({ value }, index) => ({
-              value: INSET + value * unitHeight,
-              hideDataPoint: !isWeekPeriod(points) && index !== selectedIndex,
-            }))}
+            data={heights.map((value) => ({ value }))}
             width={width}
             height={height}
             maxValue={height}
-            spacing={plotWidth / (points.length - 1)}
+            spacing={spacing}
             initialSpacing={INSET}
             endSpacing={INSET}
             color={lineColor}
@@ -96,14 +100,7 @@ export function MetricChart({ points, color, height }) {
                 <Stop offset="1" stopColor={lineColor} stopOpacity={0.1} />
               </LinearGradient>
             )}
-            dataPointsWidth={MARKER_SIZE}
-            dataPointsHeight={MARKER_SIZE}
-            customDataPoint={(item, index) => (
-              <Marker
-                color={lineColor}
-                fillColor={index === selectedIndex ? lineColor : colors.surface}
-              />
-            )}
+            hideDataPoints
             hideAxesAndRules
             yAxisLabelWidth={0}
             yAxisThickness={0}
@@ -111,6 +108,17 @@ export function MetricChart({ points, color, height }) {
             disableScroll
           />
         ) : null}
+        {heights.map((y, index) =>
+          width > 0 && (isWeekPeriod(points) || index === selectedIndex) ? (
+            <Marker
+              key={points[index].day}
+              x={INSET + index * spacing}
+              y={y}
+              color={lineColor}
+              fillColor={index === selectedIndex ? lineColor : colors.surface}
+            />
+          ) : null,
+        )}
       </View>
       {selectedIndex === null ? null : (
         <Tooltip point={points[selectedIndex]} ratio={selectedIndex / (points.length - 1)} />

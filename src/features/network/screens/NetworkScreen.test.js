@@ -58,3 +58,15 @@ test('a measured chart of 7 days has 7 markers', async () => {
 
   expect(screen.getAllByTestId('chart-marker', { includeHiddenElements: true })).toHaveLength(7);
 });
+
+test('a touch that turns into a scroll leaves no day selected', async () => {
+  await renderNetwork();
+  const [chart] = await screen.findAllByTestId('metric-chart');
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+  fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 0 } });
+  expect(screen.getByText('Fri 1 Jan · 2')).toBeOnTheScreen();
+
+  fireEvent(chart, 'responderTerminate');
+
+  expect(screen.queryByText('Fri 1 Jan · 2')).toBeNull();
+});
