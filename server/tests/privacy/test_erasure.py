@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 import time_machine
@@ -113,3 +113,14 @@ def test_web_page_takes_an_inactive_members_request(
     submit_form(client, "/request-deletion", username="marina", password=password, confirmation="y")
 
     assert len(database.exec(select(DeletionRequest)).all()) == expected_count
+
+
+def test_web_page_names_the_erasure_date_in_the_members_time_zone(client, database, member):
+    update_member(database, member, time_zone="America/Sao_Paulo")
+
+    with time_machine.travel(datetime(2030, 3, 10, 1, tzinfo=UTC)):
+        page = submit_form(
+            client, "/request-deletion", username="marina", password=PASSWORD, confirmation="y"
+        )
+
+    assert "erased on 16 March 2030" in page.text

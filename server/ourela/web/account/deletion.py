@@ -1,5 +1,7 @@
 """The deletion request for members who cannot use the app, such as inactive ones."""
 
+from zoneinfo import ZoneInfo
+
 from fastapi import APIRouter, Request, Response
 from wtforms import BooleanField
 from wtforms.validators import DataRequired
@@ -50,9 +52,10 @@ async def submit_deletion_form(
     except DomainError as error:
         form.add_error(error)
         return render_page(TEMPLATE, form=form, status_code=422)
+    erases_at = deletion.erases_at.astimezone(ZoneInfo(member.time_zone))
     return render_notice(
         icon="check",
         title="We have your request",
         message="Your account is closed, and your data will be erased on "
-        f"{deletion.erases_at.day} {deletion.erases_at:%B %Y}.",
+        f"{erases_at.day} {erases_at:%B %Y}.",
     )

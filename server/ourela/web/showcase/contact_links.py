@@ -4,7 +4,7 @@ import re
 from typing import NamedTuple
 
 CONTACT_PATTERN = re.compile(
-    r"(?P<website>(?i:https?)://[^\s,;<>]+)"
+    r"(?P<website>(?i:https?://|\bwww\.)[^\s,;<>]*[^\s,;<>.!?)])"
     r"|(?P<email>[^\s@<>(),;:?&#%/]+@[\w-]+(?:\.[\w-]+)+)"
     r"|(?P<phone>\+?\(?\d(?:[ ().-]{0,2}\d){6,14})"
 )
@@ -18,7 +18,8 @@ class ContactLink(NamedTuple):
 
 def _build_link(match: re.Match[str]) -> ContactLink:
     if match["website"]:
-        return ContactLink("globe", "Open the link", match[0])
+        url = match[0] if "://" in match[0] else f"https://{match[0]}"
+        return ContactLink("globe", "Open the link", url)
     if match["email"]:
         return ContactLink("mail", "Send an email", f"mailto:{match[0]}")
     return ContactLink("phone", "Call", "tel:" + re.sub(r"[^\d+]", "", match[0]))
