@@ -7,6 +7,7 @@ const {
 const { getButton, getField, getText } = require('../support/actions');
 const { followLink, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
+const { captureBothSizes } = require('../support/pageScreenshots');
 const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 const { API_URL } = require('../support/servers');
 
@@ -108,27 +109,26 @@ test('academy states', async ({ page }) => {
 });
 
 test('courses in the back office', async ({ page }) => {
-  await page.setViewportSize({ width: 1100, height: 760 });
   await signInToBackOffice(page);
   await followLink(page, 'Courses');
-  await capture(page, 'back-office/courses');
+  await captureBothSizes(page, 'back-office/courses');
   await followLink(page, 'Pricing with confidence');
-  await capture(page, 'back-office/course-lessons');
+  await captureBothSizes(page, 'back-office/course-lessons');
   const courseUrl = page.url();
   await followLink(page, 'Edit course');
-  await capture(page, 'back-office/course-edit');
+  await captureBothSizes(page, 'back-office/course-edit');
 
   await page.goto(courseUrl);
   await followLink(page, VIDEO_LESSON_TITLE);
-  await capture(page, 'back-office/lesson-edit', { fullPage: true });
+  await captureBothSizes(page, 'back-office/lesson-edit', { fullPage: true });
   await getField(page, 'Length in minutes').fill('');
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Say how long the video is.')).toBeVisible();
-  await capture(page, 'back-office/lesson-refused', { fullPage: true });
+  await captureBothSizes(page, 'back-office/lesson-refused', { fullPage: true });
 
-  await page.setViewportSize({ width: 390, height: 844 });
-  await page.goto(courseUrl);
-  await capture(page, 'back-office/course-lessons-phone');
+  await followLink(page, 'Back');
+  await captureBothSizes(page, 'back-office/discard');
+  await getButton(page, 'Discard').click();
   await followLink(page, 'Cost is not price');
   await page.goto(await page.getByRole('link', { name: 'Preview' }).evaluate((link) => link.href));
   await capture(page, 'web/lesson');

@@ -1,10 +1,12 @@
-const { getButton, getField } = require('../support/actions');
+const { getButton, getField, getText } = require('../support/actions');
 const { followLink, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
+const { captureBothSizes } = require('../support/pageScreenshots');
 const { capture, expect, test } = require('../support/screenshots');
 const { API_URL } = require('../support/servers');
 
-const DESKTOP_SIZE = { width: 1100, height: 760 };
+const LONG_NAME =
+  'Clara Aparecida de Albuquerque Vasconcelos e Bittencourt Dias da Fonseca Noronha';
 const SECTIONS = [
   'members',
   'plans',
@@ -16,28 +18,28 @@ const SECTIONS = [
   'settings',
 ];
 
-test('back office on a desktop', async ({ page }) => {
-  const leavingMember = await createMember({ displayName: 'Clara Dias' });
+test('back office in a browser', async ({ page }) => {
+  const leavingMember = await createMember({ displayName: LONG_NAME });
   await leavingMember.api.post('/me/deletion-request');
-  await page.setViewportSize(DESKTOP_SIZE);
   await page.goto(`${API_URL}/admin`);
-  await capture(page, 'back-office/sign-in');
+  await captureBothSizes(page, 'back-office/sign-in');
   await signInToBackOffice(page);
-  await capture(page, 'back-office/overview');
+  await captureBothSizes(page, 'back-office/overview');
 
   await page.goto(`${API_URL}/admin/members/invite`);
   await getField(page, 'Username').fill('marina');
   await getField(page, 'Name').fill('Rita Moura');
   await getButton(page, 'Invite').click();
-  await capture(page, 'back-office/invite-refused');
+  await expect(getText(page, 'That username is taken.')).toBeVisible();
+  await captureBothSizes(page, 'back-office/invite-refused');
   await getField(page, 'Username').fill(`rita${Date.now()}`);
   await getButton(page, 'Invite').click();
-  await capture(page, 'back-office/invite-link');
   const link = await page.getByLabel('Link for').inputValue();
+  await captureBothSizes(page, 'back-office/invite-link');
 
   for (const section of SECTIONS) {
     await page.goto(`${API_URL}/admin/${section}`);
-    await capture(page, `back-office/${section}`);
+    await captureBothSizes(page, `back-office/${section}`);
   }
   for (const [section, linkName] of [
     ['members', 'Rita Moura'],
@@ -46,12 +48,11 @@ test('back office on a desktop', async ({ page }) => {
   ]) {
     await page.goto(`${API_URL}/admin/${section}?q=${linkName}`);
     await followLink(page, linkName);
-    await capture(page, `back-office/${section}-edit`, { fullPage: true });
+    await captureBothSizes(page, `back-office/${section}-edit`, { fullPage: true });
   }
   await followLink(page, 'Delete');
-  await capture(page, 'back-office/confirm');
+  await captureBothSizes(page, 'back-office/confirm');
 
-  await page.setViewportSize({ width: 390, height: 844 });
   await page.goto(link);
   await capture(page, 'web/set-password-form');
 });

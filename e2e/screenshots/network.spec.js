@@ -1,12 +1,14 @@
 const { getButton, getField, getText, openTab } = require('../support/actions');
-const { followLink, signInToBackOffice } = require('../support/backOffice');
+const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
+const { captureBothSizes } = require('../support/pageScreenshots');
 const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 const { API_URL } = require('../support/servers');
 const { getChart, publishShowcase, sendQuoteRequest } = require('../support/showcase');
 
-const DESKTOP_SIZE = { width: 1100, height: 760 };
 const LONG_NAME = 'Maria Aparecida de Albuquerque Vasconcelos e Bittencourt, Noivas e Enxovais';
+const LONG_PRODUCT_NAME =
+  'Hand-embroidered cathedral veil in silk tulle with a Chantilly lace border, 4 m';
 
 test('network reports', async ({ page, context }) => {
   await openApp(page, await startSession('marina'), '/network');
@@ -79,32 +81,58 @@ test('showcase pages', async ({ page }) => {
 
   const { url } = await marina.api.get('/showcase');
   await page.goto(url);
-  await capture(page, 'showcase/page');
+  await captureBothSizes(page, 'showcase/page');
   await followLink(page, 'Cathedral veil');
   await getField(page, 'What would you like made?').fill('In ivory, 3 m long.');
   await getField(page, 'Your name').fill('Beatriz Alves');
   await capture(page, 'showcase/request');
   await getField(page, 'Email or phone').fill('beatriz');
   await getButton(page, 'Send request').click();
+  await expect(getText(page, /Enter an email address/)).toBeVisible();
   await capture(page, 'showcase/request-refused');
-  await page.goto(`${url}/contact`);
-  await capture(page, 'showcase/contact');
+  await followLink(page, 'Back to the showcase');
+  await getButton(page, 'Discard').click();
+  await followLink(page, /^Contact$/);
+  await captureBothSizes(page, 'showcase/contact');
   await page.goto(`${API_URL}/s/unknown`);
   await capture(page, 'showcase/not-found');
-  await page.setViewportSize(DESKTOP_SIZE);
-  await page.goto(url);
-  await capture(page, 'showcase/desktop');
+});
+
+test('a showcase with a long product name and the highest price', async ({
+  context,
+  page,
+  playwright,
+}) => {
+  const member = await createMember();
+  const { id } = await member.api.post('/products', {
+    name: LONG_PRODUCT_NAME,
+    labourMinutes: 0,
+    hourlyRate: '0',
+    overheadPct: '0',
+    marginPct: '0',
+    customPrice: '9999999.99',
+    supplies: [],
+  });
+  const fields = { headline: 'Made to last!', product_ids: id, priced_product_ids: id };
+  await page.goto(await publishShowcase(playwright, member, fields));
+  await capture(page, 'showcase/long-product');
+
+  await page.goto((await member.api.post('/auth/web-session', { path: '/showcase/edit' })).url);
+  await context.setOffline(true);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.getByText('Visitors never see').scrollIntoViewIfNeeded();
+  await capture(page, 'showcase/editor-offline');
 });
 
 test('showcases in the back office', async ({ page }) => {
-  await page.setViewportSize(DESKTOP_SIZE);
   await signInToBackOffice(page);
   await followLink(page, 'Showcases');
-  await capture(page, 'back-office/showcases');
+  await captureBothSizes(page, 'back-office/showcases');
   await followLink(page, 'Marina Costa');
-  await capture(page, 'back-office/showcases-edit');
+  await captureBothSizes(page, 'back-office/showcases-edit');
   await page.goto(`${API_URL}/admin/showcases/settings`);
-  await capture(page, 'back-office/showcases-settings');
+  await captureBothSizes(page, 'back-office/showcases-settings');
 });
 
 test('a showcase that an administrator unpublished', async ({ page, playwright }) => {
@@ -113,7 +141,7 @@ test('a showcase that an administrator unpublished', async ({ page, playwright }
   await signInToBackOffice(page);
   await page.goto(`${API_URL}/admin/showcases/${member.id}`);
   await page.getByLabel(/^Unpublish/).check();
-  await getButton(page, 'Save').click();
+  await saveForm(page);
 
   await openApp(page, member, '/network');
 

@@ -14,4 +14,9 @@ function followLink(page, name) {
   return page.getByRole('link', { name }).first().click();
 }
 
-module.exports = { followLink, signInToBackOffice };
+/** Submit the open form, and wait for the page that confirms it. */
+async function saveForm(page, buttonName = 'Save') {
+  await Promise.all([page.waitForEvent('load'), getButton(page, buttonName).click()]);
+}
+
+module.exports = { followLink, saveForm, signInToBackOffice };

@@ -7,7 +7,7 @@ const {
   waitForVideo,
 } = require('../support/academy');
 const { getButton, getField, getShownNotifications, getText } = require('../support/actions');
-const { followLink, signInToBackOffice } = require('../support/backOffice');
+const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp } = require('../support/members');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
@@ -18,7 +18,7 @@ async function createCourse(page, courseTitle) {
   await getField(page, 'Title').fill(courseTitle);
   await page.getByLabel('Cover').setInputFiles('dev/demo/images/zip-pouch.png');
   await page.getByLabel(/^Published/).check();
-  await getButton(page, 'Save').click();
+  await saveForm(page);
 }
 
 test('reading to the end completes a lesson, offers the next and updates the progress', async ({
@@ -79,9 +79,9 @@ test('a lesson published in the back office reaches a member', async ({ page, br
   await getField(officePage, 'Title').fill('The lapped zip');
   await officePage.getByLabel('Add images').setInputFiles('dev/demo/images/zip-pouch.png');
   await officePage.getByLabel('Video', { exact: true }).setInputFiles(VIDEO_PATH);
-  await getField(officePage, 'Length in minutes').fill('1');
+  await expect(getField(officePage, 'Length in minutes')).toHaveValue('1');
   await officePage.getByLabel(/^Published/).check();
-  await getButton(officePage, 'Save').click();
+  await saveForm(officePage);
 
   await expect
     .poll(() => getShownNotifications(page))
@@ -98,19 +98,4 @@ test('a lesson published in the back office reaches a member', async ({ page, br
   await officePage.close();
   await page.reload();
   await expect(getText(page, 'This is no longer here')).toBeVisible();
-});
-
-test('an oversized file is refused before the lesson form is sent', async ({ page }) => {
-  await signInToBackOffice(page);
-  for (const linkName of ['Courses', 'Fine finishes', 'New lesson'])
-    await followLink(page, linkName);
-  const input = page.getByLabel('Add images');
-
-  await input.setInputFiles({
-    name: 'patterns.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.alloc(26 * 1024 * 1024),
-  });
-
-  await expect(input).toHaveJSProperty('validationMessage', 'That is larger than the 25 MB limit.');
 });

@@ -6,7 +6,7 @@ const {
   getText,
   submitSignIn,
 } = require('../support/actions');
-const { followLink, signInToBackOffice } = require('../support/backOffice');
+const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const {
   HOST_MAPPING_ARGUMENT,
   runPythonModule,
@@ -39,7 +39,7 @@ async function createPlan(office) {
   for (const module of ['Quotes', 'Community', 'Academy', 'Network']) {
     await office.getByLabel(module).check();
   }
-  await getButton(office, 'Save').click();
+  await saveForm(office);
 }
 
 /** Returns the member's sign-in link. */
@@ -60,7 +60,7 @@ async function publishCatalogItem(office) {
   await getField(office, 'Category').fill('Patterns');
   await getField(office, 'Description').fill('A first veil.');
   await office.getByLabel('Image').setInputFiles(IMAGE_PATH);
-  await getButton(office, 'Publish').click();
+  await saveForm(office, 'Publish');
 }
 
 async function publishCourse(office) {
@@ -69,13 +69,12 @@ async function publishCourse(office) {
   await getField(office, 'Title').fill('First stitches');
   await office.getByLabel('Cover').setInputFiles(IMAGE_PATH);
   await office.getByLabel(/^Published/).check();
-  await getButton(office, 'Save').click();
+  await saveForm(office);
   await followLink(office, 'New lesson');
   await getField(office, 'Title').fill('The running stitch');
   await getField(office, 'Text').fill('Keep every stitch the same length.\n\n'.repeat(40));
   await office.getByLabel(/^Published/).check();
-  await getButton(office, 'Save').click();
-  await expect(office.getByRole('status')).toHaveText('Saved.');
+  await saveForm(office);
 }
 
 async function setPasswordAndSignIn(page, link) {

@@ -99,12 +99,20 @@ def test_markup_shows_as_text(client, database, path):
         ("Write to rosa@atelie.example", "mailto:rosa@atelie.example"),
         ("+55 (11) 91234-5678", "tel:+5511912345678"),
         ("https://atelie.example/chat", "https://atelie.example/chat"),
+        ("See www.atelie.example.", "https://www.atelie.example"),
     ],
 )
 def test_contact_page_links_the_contact(client, member, contact, expected_url):
     save_showcase(member, contact=contact)
 
     assert f'href="{expected_url}"' in client.get(f"{PAGE_PATH}/contact").text
+
+
+@pytest.mark.parametrize(("headline", "has_stop"), [("Veils.", True), ("Made to last!", False)])
+def test_headline_ends_with_one_punctuation_mark(client, member, headline, has_stop):
+    save_showcase(member, headline=headline)
+
+    assert ("display-stop" in client.get(PAGE_PATH).text) is has_stop
 
 
 def test_malformed_address_is_not_found(client):

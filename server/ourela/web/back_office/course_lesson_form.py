@@ -6,7 +6,6 @@ from ourela.academy.models import Lesson
 from ourela.academy.schemas import MAX_DURATION_MINUTES
 from ourela.core.errors import RuleError
 from ourela.core.middleware import MEBIBYTE
-from ourela.uploads.service import MAX_UPLOAD_SIZE
 from ourela.web.back_office import forms
 from ourela.web.forms import PageForm, clean_text, text_field
 
@@ -19,7 +18,7 @@ LESSON_FORM_SIZE = MAX_VIDEO_SIZE + forms.IMAGE_FORM_SIZE + 4 * MAX_BODY_LENGTH
 VIDEO_MIME_TYPES = ("video/mp4", "video/x-m4v", "video/quicktime")
 
 
-def _parse_minutes(form: Form, field: StringField) -> None:
+def _validate_minutes(form: Form, field: StringField) -> None:
     text = clean_text(field.data)
     if text and not (text.isdecimal() and len(text) < 5 and 0 < int(text) <= MAX_DURATION_MINUTES):
         raise ValidationError(f"Enter whole minutes, from 1 to {MAX_DURATION_MINUTES}.")
@@ -38,9 +37,9 @@ class LessonForm(PageForm):
     )
     files = MultipleFileField(
         "Add images and downloads",
-        description=f"Up to {MAX_UPLOAD_SIZE // MEBIBYTE} MB at a time. Saving puts each "
+        description=f"Up to {forms.MAX_UPLOAD_MEGABYTES} MB at a time. Saving puts each "
         "at the end of the text: move its line where you like, or delete the line to remove it.",
-        render_kw={"data-max-megabytes": MAX_UPLOAD_SIZE // MEBIBYTE},
+        render_kw={"data-max-megabytes": forms.MAX_UPLOAD_MEGABYTES},
     )
     video = FileField(
         "Video",
@@ -48,12 +47,13 @@ class LessonForm(PageForm):
         render_kw={
             "accept": ",".join(VIDEO_MIME_TYPES),
             "data-max-megabytes": MAX_VIDEO_SIZE // MEBIBYTE,
+            "data-minutes-field": "duration_minutes",
         },
     )
     remove_video = BooleanField("Remove the current video")
     duration_minutes = StringField(
         "Length in minutes",
-        [_parse_minutes],
+        [_validate_minutes],
         description="Needed for a video. Left empty, a text lesson shows its reading time.",
         render_kw={"inputmode": "numeric"},
     )

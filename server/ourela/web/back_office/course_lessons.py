@@ -7,7 +7,6 @@ from ourela.academy.models import Course, Lesson
 from ourela.academy.ordering import Direction, move_record
 from ourela.core.database import WriteSession
 from ourela.core.records import get_record
-from ourela.web.back_office import forms
 from ourela.web.back_office.course_lesson_form import LESSON_FORM_SIZE, MAX_FILE_COUNT, LessonForm
 from ourela.web.back_office.courses import LIST_PATH, redirect_to_same_page
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
@@ -54,10 +53,6 @@ async def _save_lesson(
             if form.has_new_files():
                 return redirect_with_notice(_build_lesson_path(lesson.id))
             return redirect_with_notice(f"{LIST_PATH}/{course_id}")
-    # The form is long, so the field with the error can be out of view.
-    has_files = form.has_new_files() or forms.get_chosen_file(form.video)
-    next_step = "Choose your files again, too." if has_files else ""
-    form.form_errors.append(f"Not saved yet: check the form below. {next_step}")
     return await _render_lesson_form(page, form, course_id, stored)
 
 

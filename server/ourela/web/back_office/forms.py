@@ -8,11 +8,13 @@ from starlette.datastructures import UploadFile
 from wtforms import FileField, Form, StringField, ValidationError
 
 from ourela.core.errors import DomainError, RuleError
+from ourela.core.middleware import MEBIBYTE
 from ourela.members.schemas import normalize_email
 from ourela.uploads.models import Upload
 from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
 from ourela.web.forms import clean_text
 
+MAX_UPLOAD_MEGABYTES = MAX_UPLOAD_SIZE // MEBIBYTE
 # The `max_body_size` of a route whose form has an image.
 IMAGE_FORM_SIZE = MAX_UPLOAD_SIZE + MULTIPART_OVERHEAD
 
@@ -33,8 +35,11 @@ def email_field(label: str, **options: Any) -> Any:
 def image_field(label: str) -> Any:
     return FileField(
         label,
-        description="JPEG, PNG or WebP, up to 25 MB.",
-        render_kw={"accept": "image/jpeg,image/png,image/webp"},
+        description=f"JPEG, PNG or WebP, up to {MAX_UPLOAD_MEGABYTES} MB.",
+        render_kw={
+            "accept": "image/jpeg,image/png,image/webp",
+            "data-max-megabytes": MAX_UPLOAD_MEGABYTES,
+        },
     )
 
 

@@ -18,6 +18,7 @@ from ourela.web.forms import PageForm
 from ourela.web.rendering import redirect_to, render_page
 
 PAGE_SIZE = 25
+SESSION_ENDED_MESSAGE = "You were signed out. Sign in again in another tab, then try again here."
 
 
 class SignInRequiredError(DomainError):
@@ -37,6 +38,9 @@ async def get_administrator(request: Request) -> Caller:
     try:
         caller = await get_web_caller(request)
     except UnauthenticatedError as error:
+        # `editor-form.js` keeps its form on screen, so a redirect would only lose the input.
+        if request.headers.get("accept") == "application/json":
+            raise UnauthenticatedError(message=SESSION_ENDED_MESSAGE) from error
         raise SignInRequiredError from error
     check_administrator(caller.role)
     return caller
@@ -89,5 +93,5 @@ BackOfficePage = Annotated[Page, Depends()]
 
 
 def redirect_with_notice(path: str, notice: str = "saved") -> Response:
-    """`notice` is a key of the layout's notices: saved, deleted, resolved or cancelled."""
+    """`notice` is a key of `notices` in `back_office/layout.html`."""
     return redirect_to(f"{path}?notice={notice}")

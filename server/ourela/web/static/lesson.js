@@ -1,9 +1,7 @@
 // Reports to the app's lesson screen. In an ordinary browser the page works without it.
-const END_TOLERANCE_PX = 32;
+import { isInApp, postToApp } from './app-bridge.js';
 
-function postToApp(message) {
-  window.ReactNativeWebView?.postMessage(JSON.stringify(message));
-}
+const END_TOLERANCE_PX = 32;
 
 /** Runs on scroll only, so opening a lesson that fits on the screen does not complete it. */
 function reportEndIfReached() {
@@ -20,10 +18,11 @@ window.addEventListener('load', () => {
   reportEndIfReached();
 });
 
-// A WebView cannot save a download, so the app fetches the file and opens the share sheet.
+// A WebView cannot save a download, and another page of ours must not replace the lesson.
 document.addEventListener('click', (event) => {
-  const link = event.target.closest('a[href^="/uploads/"]');
-  if (!link || !window.ReactNativeWebView) return;
+  const link = event.target.closest('a[href]');
+  if (!isInApp() || link?.origin !== window.location.origin) return;
   event.preventDefault();
-  postToApp({ type: 'download', url: link.pathname });
+  const type = link.pathname.startsWith('/uploads/') ? 'download' : 'link';
+  postToApp({ type, path: link.pathname + link.search });
 });

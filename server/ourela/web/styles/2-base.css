@@ -2,6 +2,9 @@
   box-sizing: border-box;
   margin: 0;
 }
+[hidden] {
+  display: none !important;
+}
 
 body {
   background: var(--background);
@@ -59,8 +62,9 @@ strong {
 }
 .link-row {
   display: flex;
+  flex-wrap: wrap;
   justify-content: center;
-  gap: 12px;
+  gap: 0 12px;
 }
 .link-row a {
   padding: 12px;

@@ -42,7 +42,8 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  min-height: 30px;
+  min-height: 44px;
+  margin: -7px 0;
   text-decoration: none;
 }
 
@@ -67,6 +68,27 @@
 
 .button:active {
   opacity: 0.7;
+}
+.button:disabled:not([aria-busy='true']) {
+  opacity: 0.4;
+}
+.button[aria-busy='true']::before {
+  content: '';
+  width: 18px;
+  height: 18px;
+  border: 2px solid;
+  border-right-color: transparent;
+  border-radius: 50%;
+  box-sizing: border-box;
+  animation: spin 0.8s linear infinite;
+}
+.button[aria-busy='true'] .icon {
+  display: none;
+}
+@keyframes spin {
+  to {
+    rotate: 1turn;
+  }
 }
 .button.secondary {
   background: var(--muted);
@@ -133,6 +155,17 @@
   font-size: 1rem;
 }
 
+.field > textarea {
+  resize: vertical;
+}
+.field > select {
+  padding-right: 44px;
+  background-image: url('/static/chevron-down.svg');
+  background-position: right 14px center;
+  background-repeat: no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
 .field > :focus-visible {
   outline-offset: -1px;
 }
@@ -154,6 +187,24 @@
 .field-error .icon {
   width: 16px;
   height: 18px;
+}
+
+.upload-progress {
+  width: 100%;
+  accent-color: var(--accent);
+}
+
+.dialog {
+  width: min(384px, 100% - 48px);
+  margin: auto;
+  padding: 24px 20px 20px;
+  border: 1px solid var(--muted);
+  border-radius: 28px;
+  background: var(--background);
+  color: inherit;
+}
+.dialog::backdrop {
+  background: rgb(0 0 0 / 55%);
 }
 
 .empty-state {

@@ -53,6 +53,10 @@
   font-size: 0.75rem;
   text-align: center;
 }
+.office-sidebar [aria-current] .count {
+  background: var(--on-accent);
+  color: var(--accent);
+}
 
 .office-main {
   display: flex;
@@ -91,17 +95,30 @@
   .office .row-heading {
     display: none;
   }
-  .office-sidebar nav {
-    flex-flow: row wrap;
+  .office-sidebar nav,
+  .office .chips {
+    flex-flow: row nowrap;
     gap: 6px;
+    margin: -4px -16px;
+    padding: 4px 16px;
+    overflow-x: auto;
+    white-space: nowrap;
+    scrollbar-width: none;
   }
   .office-sidebar nav :is(a, button) {
+    flex: none;
     gap: 6px;
     width: auto;
-    min-height: 36px;
-    padding: 0 13px;
-    background: var(--muted);
-    font-size: 0.8125rem;
+    padding: 0 16px;
+    background: var(--surface);
+  }
+  .office-header,
+  .office .row:has(form) {
+    flex-wrap: wrap;
+  }
+  .office-header > div,
+  .office .row:has(form) .row-text {
+    flex-basis: 150px;
   }
   .office-sidebar nav .icon {
     display: none;

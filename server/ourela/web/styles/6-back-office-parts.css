@@ -53,8 +53,8 @@
   gap: 6px;
 }
 .chips a {
-  padding: 9px 14px;
-  border-radius: 18px;
+  padding: 13px 16px;
+  border-radius: 22px;
   background: var(--muted);
   color: inherit;
   font-size: 0.8125rem;

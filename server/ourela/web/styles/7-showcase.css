@@ -122,6 +122,9 @@
   border-top: 1px solid var(--muted);
   background: var(--background);
 }
+.editor-actions .notice {
+  width: 100%;
+}
 html:has(.editor-actions) {
   scroll-padding-bottom: 120px;
 }

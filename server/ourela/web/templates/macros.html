@@ -7,7 +7,7 @@
 {%- endmacro %}
 
 {% macro headline(bold_line, light_line) -%}
-<h1 class="display">{{ bold_line }} <span class="display-light">{{ light_line }}<span class="display-stop">.</span></span></h1>
+<h1 class="display">{{ bold_line }} <span class="display-light">{{ light_line }}{% if light_line[-1:] not in "!?…" %}<span class="display-stop">.</span>{% endif %}</span></h1>
 {%- endmacro %}
 
 {% macro empty_state(icon_name, title, message, heading="h2") -%}
@@ -43,6 +43,25 @@
 
 {% macro form_errors(form) -%}
 {% for error in form.form_errors %}<p class="notice danger" role="alert">{{ error }}</p>{% endfor %}
+{%- endmacro %}
+
+{# Inside a `form[data-editor]`: where `editor-form.js` shows an upload's progress and a failure. #}
+{% macro editor_status() -%}
+<progress class="upload-progress" aria-label="Upload" hidden></progress>
+<p class="notice danger" role="alert" data-failure hidden></p>
+{%- endmacro %}
+
+{# After a `form[data-editor]`: its script, and the question before its edits are discarded. #}
+{% macro editor_support() -%}
+<script type="module" src="/static/editor-form.js"></script>
+<dialog id="discard-dialog" class="dialog" aria-labelledby="discard-title">
+  <form method="dialog" class="stack">
+    <h2 id="discard-title" class="heading">Discard your changes?</h2>
+    <p class="secondary">What you changed here hasn’t been saved.</p>
+    <button class="button secondary">Keep editing</button>
+    <button class="button danger" value="discard">Discard</button>
+  </form>
+</dialog>
 {%- endmacro %}
 
 {% macro operator_contact(operator, lead) -%}

@@ -37,6 +37,14 @@ def test_every_route_redirects_a_visitor_to_sign_in(client):
     assert collect_statuses(client) == {303}
 
 
+def test_editor_script_is_told_that_the_session_ended(client):
+    headers = SAME_ORIGIN_HEADERS | {"Accept": "application/json"}
+
+    response = client.post("/admin/plans/new", data={"name": "Gold"}, headers=headers)
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+
+
 def test_sign_in_opens_the_overview(client, database):
     create_member(client, database, username="alice", role="admin")
 

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
 import { shareDownload } from '../../../api/uploads';
+import { openWebPage } from '../../../lib/navigation';
 import { showErrorToast } from '../../../ui/Toast';
 import { WebPage } from '../../web/components/WebPage';
 import { useCompleteLesson } from '../api';
@@ -17,15 +18,15 @@ export function LessonContent({ lesson }) {
     completion.mutate(undefined, { onSuccess: () => system.playHaptic() });
   }
 
-  function downloadFile(url) {
-    const file = lesson.files.find((candidate) => candidate.url === url);
-    if (file) shareDownload(sharing, { ...file, path: url }).catch(showErrorToast);
+  function downloadFile(path) {
+    const file = lesson.files.find(({ url }) => url === path);
+    if (file) shareDownload(sharing, { ...file, path }).catch(showErrorToast);
   }
 
-  /** The page's script, `lesson.js`, posts `{type: 'end'}` and `{type: 'download', url}`. */
-  function handlePageMessage(text) {
-    const { type, url } = JSON.parse(text);
-    if (type === 'download') downloadFile(url);
+  /** The server's `lesson.js` posts `{type: 'end'}` and `{type: 'download' | 'link', path}`. */
+  function handlePageMessage({ type, path }) {
+    if (type === 'download') downloadFile(path);
+    if (type === 'link') openWebPage(path);
     if (type === 'end' && lesson.kind === 'text') completeLesson();
   }
 

@@ -95,9 +95,17 @@ test('a download link opens the share sheet on the file', async () => {
   const { adapters } = await openLesson(textLesson);
   adapters.sharing.shareRemoteFile.mockResolvedValue();
 
-  postPageMessage({ type: 'download', url: file.url });
+  postPageMessage({ type: 'download', path: file.url });
 
   expect(adapters.sharing.shareRemoteFile).toHaveBeenCalledWith(
     expect.objectContaining({ url: 'https://api.test/uploads/sheet', name: 'sheet.pdf' }),
   );
+});
+
+test('a link to another page of ours opens above the lesson', async () => {
+  const { getPathname } = await openLesson(textLesson);
+
+  postPageMessage({ type: 'link', path: '/rules' });
+
+  await waitFor(() => expect(getPathname()).toBe('/web'));
 });

@@ -14,7 +14,14 @@ const EXTERNAL_URL_PATTERN = /^(https?|mailto|tel|sms):/i;
 
 function ignoreEvent() {}
 
-function PageAttempt({ ref, path, onNavigate = ignoreEvent, onMessage = ignoreEvent, onRetry }) {
+function PageAttempt({
+  ref,
+  path,
+  onNavigate = ignoreEvent,
+  onMessage = ignoreEvent,
+  onError = ignoreEvent,
+  onRetry,
+}) {
   const { t } = useTranslation();
   const { WebView, system } = useAdapters();
   const { mutate: requestUrl, data: url, isError } = useMutation({ mutationFn: createPageUrl });
@@ -25,6 +32,11 @@ function PageAttempt({ ref, path, onNavigate = ignoreEvent, onMessage = ignoreEv
 
   function openExternalUrl(externalUrl) {
     if (EXTERNAL_URL_PATTERN.test(externalUrl)) system.openUrl(externalUrl).catch(showErrorToast);
+  }
+
+  function handleError() {
+    setHasLoadFailed(true);
+    onError();
   }
 
   if (isError || hasLoadFailed) {
@@ -45,8 +57,8 @@ function PageAttempt({ ref, path, onNavigate = ignoreEvent, onMessage = ignoreEv
           url={url}
           onNavigate={onNavigate}
           onProgress={setProgress}
-          onError={() => setHasLoadFailed(true)}
-          onMessage={onMessage}
+          onError={handleError}
+          onMessage={(text) => onMessage(JSON.parse(text))}
           onExternalUrl={openExternalUrl}
         />
       ) : null}
@@ -63,7 +75,7 @@ function PageAttempt({ ref, path, onNavigate = ignoreEvent, onMessage = ignoreEv
 
 /**
  * A server page at `path`, signed in, with progress and an error state.
- * `onMessage` gets the strings that the page posts to `window.ReactNativeWebView`.
+ * `onMessage` gets the objects that the page posts with the server's `app-bridge.js`.
  */
 export function WebPage(props) {
   // A code works once, so each retry mounts a new attempt.

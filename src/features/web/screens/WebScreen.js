@@ -15,9 +15,6 @@ import { Text } from '../../../ui/Text';
 import { confirmDiscard, useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
 import { WebPage } from '../components/WebPage';
 
-// Posted by the server's `static/unsaved-changes.js`.
-const FORM_EDITED_MESSAGE = 'form-edited';
-
 export function WebScreen() {
   const { t } = useTranslation();
   const { path } = useLocalSearchParams();
@@ -30,7 +27,9 @@ export function WebScreen() {
   useUnsavedChangesGuard(isDirty && !hasSessionEnded);
 
   const goBackInPage = useCallback(async () => {
-    if (!isDirty || (await confirmDiscard())) pageRef.current?.goBack();
+    if (isDirty && !(await confirmDiscard())) return;
+    setIsDirty(false);
+    pageRef.current?.goBack();
   }, [isDirty]);
 
   // This route is also public, so no layout redirects it to the sign-in screen.
@@ -60,13 +59,9 @@ export function WebScreen() {
     else goBack();
   }
 
-  function handleNavigate(navigation) {
-    setNavigation(navigation);
-    setIsDirty(false);
-  }
-
+  /** The server's `unsaved-changes.js` posts `{type: 'form', isDirty}`. */
   function handleMessage(message) {
-    if (message === FORM_EDITED_MESSAGE) setIsDirty(true);
+    if (message.type === 'form') setIsDirty(message.isDirty);
   }
 
   return (
@@ -80,7 +75,13 @@ export function WebScreen() {
         <IconButton icon={X} label={t('actions.close')} onPress={() => goBack()} />
       </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <WebPage ref={pageRef} path={path} onNavigate={handleNavigate} onMessage={handleMessage} />
+        <WebPage
+          ref={pageRef}
+          path={path}
+          onNavigate={setNavigation}
+          onMessage={handleMessage}
+          onError={() => setIsDirty(false)}
+        />
       </KeyboardAvoidingView>
     </Screen>
   );

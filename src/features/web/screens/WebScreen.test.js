@@ -17,6 +17,10 @@ async function openEditor(adapters) {
   return { ...app, webView: await screen.findByTestId('web-view') };
 }
 
+function postFormState(webView, isDirty) {
+  fireEvent(webView, 'message', JSON.stringify({ type: 'form', isDirty }));
+}
+
 test('the page releases the hardware back button to a screen opened above it', async () => {
   await renderApp('/web?path=/rules', { responses: { 'POST /auth/web-session': { code: 'c' } } });
   const webView = await screen.findByTestId('web-view');
@@ -31,7 +35,7 @@ test('the page releases the hardware back button to a screen opened above it', a
 
 test('the page closes when the session ends', async () => {
   const { adapters, getPathname, webView } = await openEditor();
-  fireEvent(webView, 'message', 'form-edited');
+  postFormState(webView, true);
 
   await act(() => clearSession(adapters, 'inactive'));
 
@@ -40,7 +44,7 @@ test('the page closes when the session ends', async () => {
 
 test.each(['Close', 'Back'])('%s asks before discarding an edited form', async (name) => {
   const { getPathname, webView } = await openEditor();
-  fireEvent(webView, 'message', 'form-edited');
+  postFormState(webView, true);
 
   fireEvent.press(screen.getByRole('button', { name }));
 
@@ -49,10 +53,24 @@ test.each(['Close', 'Back'])('%s asks before discarding an edited form', async (
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Keep editing' })));
 });
 
-test('a navigation resets the unsaved state', async () => {
+test('an edit made before the page finished loading still needs confirmation', async () => {
+  const { webView } = await openEditor();
+  postFormState(webView, true);
+  fireEvent(webView, 'navigate', { title: 'Edit your showcase', canGoBack: false });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Keep editing' })));
+});
+
+test.each([
+  ['a save', (webView) => postFormState(webView, false)],
+  ['a page error', (webView) => fireEvent(webView, 'error')],
+])('Close needs no confirmation after %s', async (name, endEditing) => {
   const { getPathname, webView } = await openEditor();
-  fireEvent(webView, 'message', 'form-edited');
-  fireEvent(webView, 'navigate', { title: 'Edit your showcase', canGoBack: true });
+  postFormState(webView, true);
+  endEditing(webView);
 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
@@ -67,7 +85,7 @@ test('going back in the page history waits for the discard confirmation', async 
   }
   const { webView } = await openEditor({ WebView });
   fireEvent(webView, 'navigate', { title: 'Edit plan', canGoBack: true });
-  fireEvent(webView, 'message', 'form-edited');
+  postFormState(webView, true);
 
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
   const discardButton = await screen.findByRole('button', { name: 'Discard' });

@@ -1,10 +1,10 @@
 {% extends "back_office/layout.html" %}
-{% from "macros.html" import checkbox, field, form_errors %}
+{% from "macros.html" import checkbox, editor_status, editor_support, field, form_errors %}
 {% block title %}{{ title }}{% endblock %}
 {% block content %}
 {% block before_form %}{% endblock %}
 {% set has_file = form | selectattr("type", "eq", "FileField") | list %}
-<form method="post" class="card stack office-form"{% if has_file %} enctype="multipart/form-data"{% endif %}>
+<form method="post" class="card stack office-form" data-editor{% if has_file %} enctype="multipart/form-data"{% endif %}>
   {{ form_errors(form) }}
   {% if image_url | default(none) %}<img class="form-image" src="{{ image_url }}/thumbnail" alt="The current image">{% endif %}
   {% for form_field in form %}
@@ -24,10 +24,12 @@
   {{ field(form_field) }}
   {% endif %}
   {% endfor %}
+  {{ editor_status() }}
   <div class="button-row">
     <button class="button">{{ submit_label | default("Save") }}</button>
     {% if delete_path | default(none) %}<a class="button danger" href="{{ delete_path }}">Delete</a>{% endif %}
   </div>
 </form>
+{{ editor_support() }}
 {% block after_form %}{% endblock %}
 {% endblock %}

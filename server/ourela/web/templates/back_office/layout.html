@@ -20,7 +20,7 @@
   "cancelled": "The deletion is cancelled, and the account is back as it was.",
   "queued": "The mail will be tried again in a moment.",
 } %}
-{% block head %}<script type="module" src="/static/unsaved-changes.js"></script>{% endblock %}
+{% block head %}<script type="module" src="/static/back-office.js"></script>{% endblock %}
 {% block body %}
 {% set current_section = page.request.url.path.split("/")[:3] | join("/") %}
 <div class="office">

@@ -1,6 +1,5 @@
 {% extends "back_office/form.html" %}
 {% from "macros.html" import icon %}
-{% block head %}{{ super() }}<script type="module" src="/static/file-size-limit.js"></script>{% endblock %}
 {% block overline %}{{ course.title }}{% endblock %}
 {% block actions %}
 {% if lesson %}<a class="button compact secondary" href="/lessons/{{ lesson.id }}/page" target="_blank">{{ icon("eye") }}Preview</a>{% endif %}

@@ -8,6 +8,7 @@
   <label for="link-{{ loop.index }}">Link for {{ member.display_name }} (@{{ member.username }})</label>
   <textarea id="link-{{ loop.index }}" rows="3" readonly>{{ link }}</textarea>
   <p class="small secondary">{{ "Also mailed to " ~ member.email ~ "." if member.email and can_send_mail else "Not mailed. Please hand it over yourself." }}</p>
+  <div class="button-row"><button class="button compact secondary" data-copy="link-{{ loop.index }}">Copy link</button></div>
 </div>
 {% endfor %}
 {% endblock %}

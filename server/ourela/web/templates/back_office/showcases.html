@@ -18,7 +18,7 @@
   {% endfor %}
 </div>
 {% else %}
-{{ empty_list(page, "store", "No showcases yet", "A member with Network appears here once she saves her showcase.") }}
+{{ empty_list(page, "store", "No showcases yet", "A member with Network appears here after saving their showcase.") }}
 {% endif %}
 {{ page_links(page, showcases) }}
 {% endblock %}

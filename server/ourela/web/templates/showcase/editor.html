@@ -1,8 +1,7 @@
 {% extends "base.html" %}
-{% from "macros.html" import field, form_errors, headline, icon %}
+{% from "macros.html" import editor_status, editor_support, field, form_errors, headline, icon %}
 {% from "back_office/macros.html" import thumbnail %}
 {% block title %}Edit your showcase{% endblock %}
-{% block head %}<script type="module" src="/static/unsaved-changes.js"></script>{% endblock %}
 {% block content %}
 {% set is_published = showcase and showcase.is_published %}
 {% set is_blocked = showcase and showcase.is_blocked %}
@@ -20,7 +19,7 @@
   </a>
 </div>
 {% endif %}
-<form method="post" action="/showcase/edit" class="stack">
+<form method="post" action="/showcase/edit" class="stack" data-editor>
   {{ field(form.name) }}
   {{ field(form.headline) }}
   {{ field(form.introduction) }}
@@ -52,6 +51,7 @@
 
   {# The Enter key presses the first button, which keeps the current state. #}
   <div class="showcase-actions editor-actions">
+    {{ editor_status() }}
     {% if is_published %}
     <button class="button" name="is_published" value="true">Save</button>
     <button class="button secondary">Unpublish</button>
@@ -61,4 +61,5 @@
     {% endif %}
   </div>
 </form>
+{{ editor_support() }}
 {% endblock %}

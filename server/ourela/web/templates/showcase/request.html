@@ -1,14 +1,16 @@
 {% extends "showcase/layout.html" %}
-{% from "macros.html" import field, form_errors, headline, icon %}
+{% from "macros.html" import editor_status, editor_support, field, form_errors, headline, icon %}
 {% block title %}Request a quote from {{ atelier.name }}{% endblock %}
 {% block content %}
 {{ headline("Request a quote", "No commitment") }}
-<form method="post" action="{{ path }}/request?form_id={{ form_id }}" class="stack">
+<form method="post" action="{{ path }}/request?form_id={{ form_id }}" class="stack" data-editor>
   {{ form_errors(form) }}
   {% if products %}{{ field(form.product_id) }}{% endif %}
   {{ field(form.message) }}
   {{ field(form.client_name) }}
   {{ field(form.client_contact) }}
+  {{ editor_status() }}
   <button class="button">{{ icon("send") }}Send request</button>
 </form>
+{{ editor_support() }}
 {% endblock %}

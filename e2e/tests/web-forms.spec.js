@@ -1,0 +1,185 @@
+const { VIDEO_PATH } = require('../support/academy');
+const { getButton, getField, getText } = require('../support/actions');
+const { followLink, signInToBackOffice } = require('../support/backOffice');
+const { createMember, openApp, startSession } = require('../support/members');
+const { API_URL } = require('../support/servers');
+const { publishShowcase } = require('../support/showcase');
+const { expect, test } = require('../support/test');
+
+const DISCARD_TITLE = 'Discard your changes?';
+
+/** Fill a field once the scripts of its page have run. */
+async function editField(scope, label, text) {
+  const field = getField(scope, label);
+  await expect.poll(() => field.evaluate(() => document.readyState)).toBe('complete');
+  await field.fill(text);
+}
+
+async function startNewPlan(page, name = 'Weekend') {
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/plans/new`);
+  await editField(page, 'Name', name);
+}
+
+async function startNewLesson(page) {
+  await signInToBackOffice(page);
+  for (const name of ['Courses', 'Fine finishes', 'New lesson']) await followLink(page, name);
+  await editField(page, 'Title', 'The lapped zip');
+}
+
+function getVideoInput(page) {
+  return page.getByLabel('Video', { exact: true });
+}
+
+test('Keep editing stays on a form whose link was followed', async ({ page }) => {
+  await startNewPlan(page);
+
+  await followLink(page, 'Members');
+  await getButton(page, 'Keep editing').click();
+
+  await expect(getField(page, 'Name')).toHaveValue('Weekend');
+});
+
+test('Discard follows the link', async ({ page }) => {
+  await startNewPlan(page);
+
+  await followLink(page, 'Members');
+  await getButton(page, 'Discard').click();
+
+  await expect(page).toHaveURL(`${API_URL}/admin/members`);
+});
+
+test('another form of the page is sent only after Discard', async ({ page }) => {
+  await startNewPlan(page);
+
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page).toHaveURL(`${API_URL}/admin/sign-in`);
+});
+
+test('closing the browser tab asks first', async ({ page }) => {
+  await startNewPlan(page);
+  await getField(page, 'Description').click();
+
+  const [dialog] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({ runBeforeUnload: true }),
+  ]);
+
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.accept();
+});
+
+test('leaving a refused form asks first', async ({ page }) => {
+  await startNewPlan(page, 'Studio');
+  await getButton(page, 'Save').click();
+  await expect(getText(page, /already a plan with this name/)).toBeVisible();
+
+  await followLink(page, 'Members');
+
+  await expect(getText(page, DISCARD_TITLE)).toBeVisible();
+});
+
+test('closing a refused form in the app asks first', async ({ page }) => {
+  await openApp(page, await createMember(), '/network');
+  await getButton(page, 'Set up and publish').click();
+  const editor = page.frameLocator('iframe');
+  await editField(editor, 'What you make', 'Quilts');
+  await getButton(editor, 'Publish').click();
+  await expect(getField(editor, 'Contact')).toBeFocused();
+
+  await getButton(page, 'Close').click();
+
+  await expect(getText(page, DISCARD_TITLE)).toBeVisible();
+});
+
+test('a link that would open a tab asks first in the app', async ({ page }) => {
+  await openApp(page, await startSession('admin'), '/web?path=/admin/courses');
+  const office = page.frameLocator('iframe');
+  for (const name of ['Pricing with confidence', 'Cost is not price']) {
+    await followLink(office, name);
+  }
+  await editField(office, 'Title', 'Why cost is not price');
+
+  await followLink(office, 'Preview');
+
+  await expect(getText(office, DISCARD_TITLE)).toBeVisible();
+});
+
+test('a request that failed offline is kept and can be sent again', async ({
+  context,
+  page,
+  playwright,
+}) => {
+  const member = await createMember();
+  await page.goto(`${await publishShowcase(playwright, member)}/request`);
+  await getField(page, 'What would you like made?').fill('A veil for June');
+  await getField(page, 'Your name').fill('Beatriz Alves');
+  await getField(page, 'Email or phone').fill('beatriz@alves.example');
+  await context.setOffline(true);
+  await getButton(page, 'Send request').click();
+  await expect(page.getByRole('alert')).toContainText('Check your connection');
+  await context.setOffline(false);
+
+  await getButton(page, 'Send request').click();
+
+  await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
+});
+
+test('a form outlives the session of the back office', async ({ context, page }) => {
+  await startNewPlan(page);
+  await context.clearCookies();
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('You were signed out');
+  await expect(getField(page, 'Name')).toHaveValue('Weekend');
+});
+
+test('an oversized file is refused when it is chosen', async ({ page }) => {
+  await startNewLesson(page);
+  const input = page.getByLabel('Add images');
+
+  await input.setInputFiles({
+    name: 'patterns.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(26 * 1024 * 1024),
+  });
+
+  await expect(page.getByRole('alert')).toContainText('larger than the 25 MB limit');
+  await expect(input).toHaveValue('');
+});
+
+test('choosing a video fills in its length', async ({ page }) => {
+  await startNewLesson(page);
+
+  await getVideoInput(page).setInputFiles(VIDEO_PATH);
+
+  await expect(getField(page, 'Length in minutes')).toHaveValue('1');
+});
+
+test('a refused lesson keeps its chosen video', async ({ page }) => {
+  await startNewLesson(page);
+  await getVideoInput(page).setInputFiles(VIDEO_PATH);
+  await expect(getField(page, 'Length in minutes')).toHaveValue('1');
+  await getField(page, 'Length in minutes').fill('1.5');
+
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, /Enter whole minutes/)).toBeVisible();
+  await expect(getVideoInput(page)).toHaveValue(/hourly-rate\.mp4$/);
+});
+
+test('Copy link copies an invitation', async ({ context, page }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/members/${(await createMember()).id}`);
+  await getButton(page, 'New sign-in link').click();
+  await page.waitForURL(/\/link$/);
+
+  await getButton(page, 'Copy link').click();
+
+  await expect(getButton(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('/set-password?code');
+});
