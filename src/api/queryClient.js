@@ -14,7 +14,12 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetch every query whose key starts with one of `rootKeys`, such as `'supplies'`. */
-export function invalidateQueries(...rootKeys) {
-  for (const rootKey of rootKeys) queryClient.invalidateQueries({ queryKey: [rootKey] });
+/** Refetch every query whose key starts with one of `prefixes`: `'supplies'` or `['quotes', 'list']`. */
+export function invalidateQueries(...prefixes) {
+  for (const prefix of prefixes) {
+    const queryKey = [prefix].flat();
+    // Invalidation alone keeps a first load that is in flight, whose response predates the change.
+    queryClient.cancelQueries({ queryKey, predicate: (query) => query.state.data === undefined });
+    queryClient.invalidateQueries({ queryKey });
+  }
 }
