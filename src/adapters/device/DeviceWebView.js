@@ -3,6 +3,9 @@ import { WebView } from 'react-native-webview';
 
 import { isOwnUrl } from '../../api/config';
 
+// iOS defaults to no momentum, and Android accepts only a number.
+const NORMAL_DECELERATION_RATE = 0.998;
+
 /**
  * Shows pages of our origin only; every other address goes to `onExternalUrl`.
  * `onNavigate` gets `{title, canGoBack}`, and `ref` has `goBack()`.
@@ -29,8 +32,10 @@ export function DeviceWebView({
     <WebView
       ref={webViewRef}
       source={{ uri: url }}
-      // Keeps the session cookie out of persistent storage.
+      // iOS keeps the session cookie in memory; Android drops earlier cookies at each mount.
       incognito
+      allowsInlineMediaPlayback
+      decelerationRate={NORMAL_DECELERATION_RATE}
       // `originWhitelist` matches by prefix, so the origin is compared in `shouldLoadRequest`.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldLoadRequest}
