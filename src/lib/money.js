@@ -3,6 +3,7 @@ import { Fraction } from 'fraction.js';
 import { DEVICE_LOCALE } from './region';
 
 const formatters = new Map();
+const currencySymbols = new Map();
 
 /** Constructing an Intl.NumberFormat is slow on Hermes, so each is kept. */
 function getFormatter(options) {
@@ -47,5 +48,8 @@ export function formatNumber(value) {
 }
 
 export function getCurrencySymbol(currency) {
-  return formatMoney('0', currency).replace(/0[.,]00|\s/g, '');
+  if (!currencySymbols.has(currency)) {
+    currencySymbols.set(currency, formatMoney('0', currency).replace(/0[.,]00|\s/g, ''));
+  }
+  return currencySymbols.get(currency);
 }
