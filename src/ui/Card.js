@@ -12,7 +12,7 @@ export function Card({ className, ...props }) {
 export function AmountCard({ overline, amount, badge, trailing, children }) {
   return (
     <Card className="gap-1 bg-inverse">
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
         <Text variant="overline" numberOfLines={1} className="shrink text-accent">
           {overline}
         </Text>

@@ -21,7 +21,12 @@ export function ScreenHeader({ overline, title = '', hasBack = false, onBack, ch
       {hasBack ? <BackButton onPress={onBack} /> : null}
       <View className={hasBack ? 'flex-1 pl-2' : 'flex-1'}>
         {overline ? (
-          <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant="overline"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
             {overline}
           </Text>
         ) : null}

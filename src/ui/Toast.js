@@ -55,7 +55,7 @@ export function ToastHost() {
     >
       <View
         role="status"
-        className="max-w-full flex-row items-center gap-2.5 rounded-card bg-foreground px-4 py-3"
+        className="max-w-full flex-row items-center gap-2.5 rounded-card border-2 border-background bg-foreground px-4 py-3"
       >
         <Icon icon={toast.isError ? CircleAlert : CircleCheck} size={18} color="background" />
         <Text className="shrink font-semibold text-background">{toast.message}</Text>
