@@ -3,6 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 
 import { invalidateQueries, queryClient } from './queryClient';
 
+afterEach(() => queryClient.clear());
+
 test.each([['supplies'], [['supplies', 'list']]])(
   'invalidating %j replaces a first load that is in flight',
   async (prefix) => {
