@@ -38,6 +38,7 @@ async def _get_plan_id(session: AsyncSession, modules: list[str]) -> UUID:
             return plan.id
     plan = Plan(name=" + ".join(modules).title() or "Empty", modules=modules)
     session.add(plan)
+    await session.flush()
     return plan.id
 
 
