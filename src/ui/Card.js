@@ -38,10 +38,10 @@ export function AmountCard({ overline, amount, badge, trailing, children }) {
 export function AmountCardFigure({ label, value }) {
   return (
     <View className="grow items-end">
-      <Text variant="caption" className="text-on-inverse-secondary">
+      <Text variant="caption" maxFontSizeMultiplier={1.3} className="text-on-inverse-secondary">
         {label}
       </Text>
-      <Text variant="heading" className="text-on-inverse">
+      <Text variant="heading" maxFontSizeMultiplier={1.3} className="text-on-inverse">
         {value}
       </Text>
     </View>

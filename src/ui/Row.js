@@ -43,12 +43,12 @@ export function Row({
           !isLargeText && 'justify-end',
         )}
       >
-        <View className={mergeClasses('grow gap-px', isLargeText ? 'basis-[65%]' : 'basis-[72px]')}>
+        <View className={mergeClasses('grow gap-px', isLargeText ? 'basis-[65%]' : 'basis-[88px]')}>
           <View className="flex-row items-center gap-2">
             <Text
               variant="strong"
               numberOfLines={titleLines * lineFactor}
-              className={mergeClasses('shrink', isDestructive && 'text-danger')}
+              className={mergeClasses('min-w-0 shrink', isDestructive && 'text-danger')}
             >
               {title}
             </Text>
