@@ -33,8 +33,9 @@ export function applyUnreadUpdate(channel, { type, channelId, ...unreadState }) 
 
 /** A response in transit may predate an event, so the event is applied after it. */
 async function waitForListRequest() {
-  const query = queryClient.getQueryCache().find({ queryKey: CHANNEL_LIST_KEY });
-  while (query?.state.fetchStatus === 'fetching') await query.promise.catch(() => null);
+  // Sign-out removes the query from the cache and leaves it `fetching`, so it is looked up each time.
+  const findQuery = () => queryClient.getQueryCache().find({ queryKey: CHANNEL_LIST_KEY });
+  while (findQuery()?.state.fetchStatus === 'fetching') await findQuery().promise.catch(() => null);
 }
 
 export async function reloadChannels() {

@@ -66,3 +66,13 @@ test('an event during a list request is applied to the response', async () => {
 
   expect(queryClient.getQueryData(CHANNEL_LIST_KEY).items[0].unread).toBe(2);
 });
+
+test('an event that waits for a list request is dropped at sign-out', async () => {
+  queryClient.clear();
+  queryClient.prefetchQuery({ queryKey: CHANNEL_LIST_KEY, queryFn: () => new Promise(() => {}) });
+  const update = updateChannel(CHANNEL.id, (channel) => channel);
+
+  queryClient.clear();
+
+  await expect(update).resolves.toBeUndefined();
+});
