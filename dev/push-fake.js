@@ -37,6 +37,7 @@ export function createPushFake(socket, device) {
     onOpen: (handler) => addHandler(openHandlers, handler),
     getPermission: async () => (device ? device.getPermission() : fake.permission),
     requestPermission: async () => (device ? device.requestPermission() : fake.permission),
+    listShown: async () => (device ? device.listShown() : fake.shown),
 
     async show(notification) {
       fake.shown.push(notification);

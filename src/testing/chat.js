@@ -1,3 +1,11 @@
+import { act } from '@testing-library/react-native';
+
+/** Deliver `frame` on the socket of the app that `renderApp` rendered. */
+export function receiveFrame(frame) {
+  const webSocket = global.WebSocket.mock.results.at(-1).value;
+  return act(async () => webSocket.onmessage({ data: JSON.stringify(frame) }));
+}
+
 /** A message whose id, text and revision follow from its `sequence`. */
 export function buildMessage(sequence, fields) {
   const senderId = fields?.senderId ?? 'member-2';

@@ -76,6 +76,15 @@ export function createPushService(socket) {
       });
     },
 
+    async listShown() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      // Android also lists entries that the system made, which have no data.
+      return notifications.map(({ request }) => ({
+        id: request.identifier,
+        path: request.content.data?.path,
+      }));
+    },
+
     dismiss: (id) => Notifications.dismissNotificationAsync(id),
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   };

@@ -9,6 +9,7 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -60,4 +61,16 @@ test('dismiss uses the identifier of the shown notification', async () => {
   await push.dismiss(NOTIFICATION.id);
 
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith(identifier);
+});
+
+test('listShown gives the id and path of each notification on the phone', async () => {
+  await push.show(NOTIFICATION);
+  const [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  const groupSummary = { identifier: 'summary', content: { data: null } };
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request },
+    { request: groupSummary },
+  ]);
+
+  expect(await push.listShown()).toEqual([{ id: 'n1', path: '/chat/1' }, { id: 'summary' }]);
 });

@@ -2,8 +2,10 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { useAdapters } from '../../../adapters/context';
 import { socket } from '../../../api/socket';
 import { invalidateNotifications } from '../../notifications/api';
+import { dismissChannelNotifications } from '../sync/shownNotifications';
 
 const VIEW_RENEWAL_INTERVAL_MS = 25_000;
 
@@ -20,6 +22,7 @@ const getIsPresent = () => socket.isReady && AppState.currentState !== 'backgrou
 
 /** While the room is on screen, tell the server so, and mark it read up to `seenSequence`. */
 export function useChannelPresence({ id: channelId, readSequence }, seenSequence) {
+  const { push } = useAdapters();
   const isFocused = useIsFocused();
   const isViewing = useSyncExternalStore(subscribeToPresence, getIsPresent) && isFocused;
 
@@ -27,6 +30,7 @@ export function useChannelPresence({ id: channelId, readSequence }, seenSequence
     if (!isViewing) return undefined;
     const sendView = () => socket.send({ type: 'channel.view', channelId });
     sendView();
+    dismissChannelNotifications(push, channelId);
     const timer = setInterval(sendView, VIEW_RENEWAL_INTERVAL_MS);
     return () => {
       clearInterval(timer);
@@ -34,7 +38,7 @@ export function useChannelPresence({ id: channelId, readSequence }, seenSequence
       // Reading a message also reads its notification.
       invalidateNotifications();
     };
-  }, [isViewing, channelId]);
+  }, [isViewing, channelId, push]);
 
   const hasSeenMore = seenSequence > readSequence;
   useEffect(() => {

@@ -1,10 +1,9 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
 import { invalidateQueries } from '../../../api/queryClient';
-import { socket } from '../../../api/socket';
 import { invalidateNotifications, markNotificationRead, storePushToken } from '../api';
 import { openNotification } from '../openNotification';
 
@@ -24,7 +23,6 @@ async function registerDevice(push) {
 export function NotificationListener() {
   const { push } = useAdapters();
   const pathname = usePathname();
-  const notificationIdsByMessageId = useRef(new Map());
 
   const handleNotification = useEffectEvent(async (notification) => {
     invalidateQueries(...(QUERY_KEYS_BY_CATEGORY[notification.category] ?? []));
@@ -35,24 +33,13 @@ export function NotificationListener() {
       return;
     }
     if (!notification.isLiveOnly) invalidateNotifications();
-    const messageId = notification.path.split('?message=')[1];
-    if (messageId) notificationIdsByMessageId.current.set(messageId, notification.id);
     if ((await push.getPermission()) === 'granted') await push.show(notification);
-  });
-
-  const dismissMessageNotification = useEffectEvent(({ message }) => {
-    const notificationId = notificationIdsByMessageId.current.get(message.id);
-    if (notificationId) push.dismiss(notificationId);
   });
 
   useEffect(() => {
     // Without a connection, registration waits for the next launch.
     registerDevice(push).catch(() => null);
-    const unsubscribers = [
-      push.onReceive(handleNotification),
-      push.onOpen(openNotification),
-      socket.subscribe('message.removed', dismissMessageNotification),
-    ];
+    const unsubscribers = [push.onReceive(handleNotification), push.onOpen(openNotification)];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [push]);
 

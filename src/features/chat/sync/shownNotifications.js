@@ -1,0 +1,44 @@
+// Withdraws message notifications from the phone's notification list.
+import { socket } from '../../../api/socket';
+import { fetchMessage } from '../api';
+import { parseMessagePath } from '../navigation';
+
+async function listMessageNotifications(push) {
+  const notifications = await push.listShown();
+  return notifications
+    .map(({ id, path }) => ({ id, ...parseMessagePath(path) }))
+    .filter(({ messageId }) => messageId);
+}
+
+/** `isObsolete({channelId, messageId})` may be asynchronous, and is called for one at a time. */
+async function dismissNotifications(push, isObsolete) {
+  for (const notification of await listMessageNotifications(push)) {
+    if (await isObsolete(notification)) await push.dismiss(notification.id);
+  }
+}
+
+/** After any failure but `not_found`, the next connection checks again. */
+function checkIsRemoved({ messageId }) {
+  return fetchMessage(messageId).then(
+    (message) => message.removed,
+    (error) => error.code === 'not_found',
+  );
+}
+
+export function dismissChannelNotifications(push, channelId) {
+  return dismissNotifications(push, (notification) => notification.channelId === channelId);
+}
+
+/**
+ * Dismiss the notifications of removed messages, also of those removed while disconnected.
+ * @returns {() => void} The function that unsubscribes.
+ */
+export function subscribeToRemovals(push) {
+  const unsubscribers = [
+    socket.subscribe('message.removed', ({ message }) =>
+      dismissNotifications(push, ({ messageId }) => messageId === message.id),
+    ),
+    socket.subscribe('ready', () => dismissNotifications(push, checkIsRemoved)),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
