@@ -23,6 +23,44 @@ test('a room opens at the first unread message, and jumps to the latest', async 
   await expect.poll(async () => (await ana.api.get(`/channels/${room.id}`)).unread).toBe(0);
 });
 
+test('a room that opens at its first message offers the jump to the latest', async ({
+  page,
+  ana,
+  bia,
+  room,
+}) => {
+  await postMessages(bia, room, ...buildNumberedTexts(30));
+  await openApp(page, ana, room.path);
+
+  await getButton(page, 'Jump to latest message').click();
+
+  await expect(getMessage(page, 'Note 30.')).toBeInViewport();
+});
+
+test('a room keeps its opening message when an older page arrives at once', async ({
+  page,
+  ana,
+  room,
+}) => {
+  await postMessages(
+    ana,
+    room,
+    ...buildNumberedTexts(70),
+    'Oldest loaded',
+    ...buildNumberedTexts(49, 'Later'),
+  );
+  await openApp(page, ana, '/community');
+  await getButton(page, /^Quilters/).click();
+  await expect(getMessage(page, 'Later 49.')).toBeInViewport();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('searchbox').fill('Oldest loaded');
+  await getButton(page, /Oldest loaded/).click();
+
+  await expect(getMessage(page, 'Note 70.')).toBeAttached();
+  await expect(getMessage(page, 'Later 1.')).toBeInViewport();
+});
+
 test('an older page is added without moving the messages on screen', async ({
   page,
   ana,

@@ -17,7 +17,10 @@ export function useFollowEnd(listRef, latestKey) {
   }, [listRef, latestKey]);
 
   function trackLastRow(lastVisibleKey) {
-    if (lastVisibleKey === latestKey) isFollowingRef.current = true;
+    const isLatestVisible = lastVisibleKey === latestKey;
+    if (isLatestVisible) isFollowingRef.current = true;
+    // A list that opens at its first row has had no scroll event.
+    if (offsetRef.current === 0) setIsNearEnd(isLatestVisible);
   }
 
   function trackScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {

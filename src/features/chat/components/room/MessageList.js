@@ -36,7 +36,9 @@ function JumpButton({ unread, onPress }) {
 export function MessageList({ channel, timeline, state, rows }) {
   const { anchor, hasNewer, revision } = state;
   const listRef = useRef(null);
-  const [initialPosition] = useState(() => ({ anchor, index: findAnchorIndex(rows, anchor) }));
+  const [initialAnchor] = useState(anchor);
+  // FlashList reapplies this index for 100 ms, in which an older page can shift the rows.
+  const initialIndex = findAnchorIndex(rows, initialAnchor);
   const [fadedAnchor, setFadedAnchor] = useState(null);
   const { isNearEnd, trackScroll, trackLastRow } = useFollowEnd(
     listRef,
@@ -53,11 +55,11 @@ export function MessageList({ channel, timeline, state, rows }) {
   });
 
   useEffect(() => {
-    if (anchor !== initialPosition.anchor) scrollToAnchor();
+    if (anchor !== initialAnchor) scrollToAnchor();
     if (!anchor.isHighlighted) return undefined;
     const timer = setTimeout(() => setFadedAnchor(anchor), HIGHLIGHT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [anchor, initialPosition]);
+  }, [anchor, initialAnchor]);
 
   const highlightedSequence =
     anchor.isHighlighted && anchor !== fadedAnchor ? anchor.sequence : null;
@@ -82,7 +84,7 @@ export function MessageList({ channel, timeline, state, rows }) {
         data={rows}
         keyExtractor={getKey}
         renderItem={renderRow}
-        initialScrollIndex={initialPosition.index}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer ? undefined : 0.15,
