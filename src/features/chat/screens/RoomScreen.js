@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 
 import { QueryPlaceholder } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
@@ -7,11 +7,15 @@ import { useChannel } from '../api';
 import { Room } from '../components/room/Room';
 import { RoomSkeleton } from '../components/room/RoomHistory';
 
+// From iOS 26 a right swipe anywhere goes back by default, which would take swipe-to-reply's touch.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RoomScreen() {
   const { id, message: messageId } = useLocalSearchParams();
   const { query, channel } = useChannel(id);
   return (
     <Screen>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       {channel ? (
         <Room key={id} channel={channel} messageId={messageId} />
       ) : (

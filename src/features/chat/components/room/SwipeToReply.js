@@ -22,8 +22,8 @@ export function SwipeToReply({ isEnabled, onReply, children }) {
     .activeOffsetX(ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate((event) => offset.set(Math.min(Math.max(event.translationX, 0), MAX_DISTANCE)))
-    .onEnd((event) => {
-      if (event.translationX >= REPLY_DISTANCE) scheduleOnRN(onReply);
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && event.translationX >= REPLY_DISTANCE) scheduleOnRN(onReply);
     })
     .onFinalize(() => offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS })));
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
