@@ -1,7 +1,14 @@
 const { readFileSync } = require('node:fs');
 
 const { getButton, getText, pickFile } = require('../support/actions');
-const { chatFixtures, getMessage, PDF_FILE, PHOTO_PATH, sendText } = require('../support/chat');
+const {
+  chatFixtures,
+  chooseMessageAction,
+  getMessage,
+  PDF_FILE,
+  PHOTO_PATH,
+  sendText,
+} = require('../support/chat');
 const { openApp } = require('../support/members');
 const { failRequests, stallRequests } = require('../support/screenshots');
 const { expect, test: baseTest } = require('../support/test');
@@ -83,4 +90,15 @@ test('an upload can be cancelled', async ({ page }) => {
   await getButton(page, 'Cancel').click();
 
   await expect(getText(page, 'No messages yet')).toBeVisible();
+});
+
+test('a chosen file is still attached after an edit', async ({ page }) => {
+  await sendText(page, 'Pattern follows');
+  await expect(getButton(page, /^Sent/)).toBeVisible();
+  await attachFile(page, PDF_FILE);
+
+  await chooseMessageAction(page, 'Pattern follows', 'Edit');
+  await getButton(page, 'Cancel edit').click();
+
+  await expect(getText(page, PDF_FILE.name)).toBeVisible();
 });

@@ -158,13 +158,7 @@ test('a long press opens the actions, and a reaction shows under the message', a
   await expect(getButton(page, 'Celebrate, 1, including yours')).toBeVisible();
 });
 
-test('an edit and a deletion reach the other member', async ({
-  page,
-  otherPage,
-  ana,
-  bia,
-  room,
-}) => {
+test('an edit reaches the other member', async ({ page, otherPage, ana, bia, room }) => {
   await postMessages(ana, room, '22 a metre');
   await openApp(otherPage, bia, room.path);
   await openApp(page, ana, room.path);
@@ -173,11 +167,32 @@ test('an edit and a deletion reach the other member', async ({
   await expect(getField(page, 'Message')).toHaveValue('22 a metre');
   await getField(page, 'Message').fill('24 a metre');
   await getButton(page, 'Save changes').click();
+
   await expect(getMessage(otherPage, '24 a metre')).toContainText('Edited');
-  await chooseMessageAction(page, '24 a metre', 'Delete');
+});
+
+test('a deletion reaches the other member', async ({ page, otherPage, ana, bia, room }) => {
+  await postMessages(ana, room, '22 a metre');
+  await openApp(otherPage, bia, room.path);
+  await openApp(page, ana, room.path);
+
+  await chooseMessageAction(page, '22 a metre', 'Delete');
   await getButton(page, 'Delete message').click();
 
   await expect(otherPage.getByTestId('message')).toContainText('Message removed');
+});
+
+test('starting a reply during an edit asks first', async ({ page, ana, room }) => {
+  await postMessages(ana, room, '22 a metre');
+  await openApp(page, ana, room.path);
+  await chooseMessageAction(page, '22 a metre', 'Edit');
+  await expect(getField(page, 'Message')).toHaveValue('22 a metre');
+  await getField(page, 'Message').fill('24 a metre');
+
+  await chooseMessageAction(page, '22 a metre', 'Reply');
+  await getButton(page, 'Keep editing').click();
+
+  await expect(getField(page, 'Message')).toHaveValue('24 a metre');
 });
 
 test('a saved message is listed and leads back to its chat', async ({ page, ana, bia, room }) => {

@@ -63,6 +63,26 @@ test('a mute replaces the composer until it is lifted', async ({
   await expect(getField(otherPage, 'Message')).toBeVisible();
 });
 
+test('a moderator mutes the sender of a reported direct message and removes it', async ({
+  page,
+  ana,
+  bia,
+  moderator,
+}) => {
+  const room = await bia.api.post('/channels/direct', { memberId: ana.id });
+  const [message] = await postMessages(bia, room, 'Send me your card number');
+  await ana.api.post('/reports', { messageId: message.id });
+  await openApp(page, moderator, '/moderation');
+
+  await getButton(page.getByTestId('report').filter({ hasText: 'card number' }), 'Mute').click();
+  await page.getByRole('switch', { name: 'Also remove the message' }).click();
+  await getButton(page, 'For a week').click();
+
+  await expect(getText(page, 'Bia Nunes is muted')).toBeVisible();
+  expect(await ana.api.get(`/messages/${message.id}`)).toMatchObject({ removed: true });
+  expect((await bia.api.get(`/channels/${room.id}`)).mutedUntil).not.toBeNull();
+});
+
 test('a member is offered no moderator action', async ({ page, ana, bia, room }) => {
   await postMessages(bia, room, 'Hello');
   await openApp(page, ana, room.path);

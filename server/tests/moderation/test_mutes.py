@@ -6,21 +6,21 @@ import time_machine
 from tests.support.chat import create_chat_member, get_channel, send_message, try_send
 
 
-def mute(moderator, member, duration="hour"):
+def mute_member(moderator, member, duration="hour"):
     return moderator.put(f"/mutes/{member.id}", json={"duration": duration})
 
 
 def test_muted_member_cannot_send_or_edit(ana, moderator, channel_id):
     message = send_message(ana, channel_id)
 
-    mute(moderator, ana)
+    mute_member(moderator, ana)
 
     assert try_send(ana, channel_id)["code"] == "muted"
     assert ana.patch(f"/messages/{message['id']}", json={"text": "new"}).json()["code"] == "muted"
 
 
 def test_muted_member_is_told_the_end(ana, moderator, channel_id):
-    muted_until = mute(moderator, ana).json()["mutedUntil"]
+    muted_until = mute_member(moderator, ana).json()["mutedUntil"]
 
     assert get_channel(ana, channel_id)["mutedUntil"] == muted_until
 
@@ -28,7 +28,7 @@ def test_muted_member_is_told_the_end(ana, moderator, channel_id):
 @pytest.mark.parametrize(("duration", "hours"), [("hour", 1), ("day", 24), ("week", 168)])
 def test_mute_ends_after_its_duration(ana, moderator, channel_id, duration, hours):
     with time_machine.travel(datetime.now(UTC), tick=False) as clock:
-        mute(moderator, ana, duration)
+        mute_member(moderator, ana, duration)
         clock.shift(timedelta(hours=hours, seconds=-1))
         answer_before_end = try_send(ana, channel_id)
         clock.shift(timedelta(seconds=1))
@@ -38,7 +38,7 @@ def test_mute_ends_after_its_duration(ana, moderator, channel_id, duration, hour
 
 
 def test_unmuted_member_can_send(ana, moderator, channel_id):
-    mute(moderator, ana)
+    mute_member(moderator, ana)
 
     moderator.delete(f"/mutes/{ana.id}")
 
@@ -46,15 +46,15 @@ def test_unmuted_member_can_send(ana, moderator, channel_id):
 
 
 def test_mute_is_shown_on_the_card_to_moderators_only(ana, bia, moderator):
-    mute(moderator, ana)
+    mute_member(moderator, ana)
 
     assert moderator.get(f"/members/{ana.id}").json()["mutedUntil"] is not None
     assert bia.get(f"/members/{ana.id}").json()["mutedUntil"] is None
 
 
 def test_log_marks_a_mute_while_it_is_in_force(ana, bia, moderator):
-    mute(moderator, ana)
-    mute(moderator, bia)
+    mute_member(moderator, ana)
+    mute_member(moderator, bia)
     moderator.delete(f"/mutes/{ana.id}")
 
     entries = moderator.get("/moderation-actions").json()["items"]
@@ -66,13 +66,13 @@ def test_only_an_administrator_mutes_a_moderator(client, database, moderator):
     colleague = create_chat_member(client, database, "rita", role="moderator")
     administrator = create_chat_member(client, database, "alice", role="admin")
 
-    assert mute(colleague, moderator).status_code == 403
-    assert mute(administrator, moderator).status_code == 200
+    assert mute_member(colleague, moderator).status_code == 403
+    assert mute_member(administrator, moderator).status_code == 200
 
 
 def test_actions_are_recorded_with_their_moderator(ana, moderator, channel_id):
     moderator.delete(f"/messages/{send_message(ana, channel_id)['id']}")
-    mute(moderator, ana)
+    mute_member(moderator, ana)
     moderator.delete(f"/mutes/{ana.id}")
 
     entries = moderator.get("/moderation-actions").json()["items"]

@@ -11,8 +11,17 @@ export function getFirstName(displayName) {
   return displayName.split(' ')[0];
 }
 
+/** The other member of a direct chat, or null for a group channel. */
+export function getPeer({ peerId, name, imageUrl }) {
+  return peerId ? { id: peerId, displayName: name, avatarUrl: imageUrl } : null;
+}
+
 export function formatUnreadCount(count) {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+export function formatMuteEnd(timestamp) {
+  return formatDate(timestamp, 'd MMMM, H:mm');
 }
 
 export function formatDay(timestamp, now = new Date()) {

@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { api } from '../../api/client';
-import { invalidateQueries } from '../../api/queryClient';
+import { invalidateQueries, queryClient } from '../../api/queryClient';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { useMember } from '../../session/store';
 
@@ -58,7 +58,8 @@ async function sendModeration(request) {
   try {
     return await api.request(request);
   } finally {
-    invalidateQueries('reports', 'members');
+    invalidateQueries('members');
+    await queryClient.invalidateQueries({ queryKey: ['reports'] });
   }
 }
 

@@ -1,15 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildChannel, buildMessage } from '../../../testing/chat';
-import { renderApp } from '../../../testing/renderApp';
+import { buildChannel, buildMessage, receiveFrame } from '../../../testing/chat';
+import { buildMember, renderApp } from '../../../testing/renderApp';
 import * as messageText from '../messageText';
 import { clearDrafts } from '../sync/drafts';
 import { clearOutbox } from '../sync/outbox';
 import { clearTimelines } from '../sync/timelines';
 
-async function renderRoom(channelFields) {
+async function renderRoom(channelFields, member) {
   const channel = buildChannel({ revision: 2, readSequence: 2, ...channelFields });
   await renderApp('/chat/channel-1', {
+    member,
     responses: {
       'GET /channels': { items: [buildChannel({ revision: 2, readSequence: 2 })] },
       'GET /channels/channel-1': channel,
@@ -22,19 +24,22 @@ async function renderRoom(channelFields) {
   });
   await screen.findByText('m2');
   const webSocket = global.WebSocket.mock.results.at(-1).value;
-  const receiveFrame = (frame) =>
-    act(async () => webSocket.onmessage({ data: JSON.stringify(frame) }));
   await receiveFrame({ type: 'ready' });
   const findSentFrame = (type) =>
     webSocket.send.mock.calls
       .map(([text]) => JSON.parse(text))
       .find((frame) => frame.type === type);
-  return { receiveFrame, findSentFrame };
+  return { findSentFrame };
 }
 
 function sendText(text) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+}
+
+async function chooseAction(name) {
+  fireEvent.press(screen.getAllByRole('button', { name: /Message actions$/ })[0]);
+  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 beforeEach(() => {
@@ -58,7 +63,7 @@ test('typing in the composer renders no bubble', async () => {
 });
 
 test('a message is pending until the server confirms it', async () => {
-  const { receiveFrame, findSentFrame } = await renderRoom();
+  const { findSentFrame } = await renderRoom();
   sendText('Silk tulle');
   await screen.findByRole('button', { name: /^Sending/ });
   const { clientMessageId, text } = findSentFrame('message.send');
@@ -73,7 +78,7 @@ test('a message is pending until the server confirms it', async () => {
 });
 
 test('a refused message shows its reason and Retry', async () => {
-  const { receiveFrame, findSentFrame } = await renderRoom();
+  const { findSentFrame } = await renderRoom();
   sendText('Silk tulle');
   const { clientMessageId } = findSentFrame('message.send');
 
@@ -105,4 +110,45 @@ test('the composer returns when a mute ends', async () => {
   await act(async () => jest.advanceTimersByTime(600_000));
 
   expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('an unsent message cannot be retried offline', async () => {
+  const { findSentFrame } = await renderRoom();
+  sendText('Silk tulle');
+  await receiveFrame({ ...findSentFrame('message.send'), type: 'error', message: 'Refused.' });
+
+  act(() => onlineManager.setOnline(false));
+
+  expect(screen.getByRole('button', { name: /Not sent · Retry/ })).toBeDisabled();
+});
+
+test('the actions of a message close when it is removed', async () => {
+  await renderRoom();
+  fireEvent.press(screen.getAllByRole('button', { name: /Message actions$/ })[0]);
+  await screen.findByRole('button', { name: 'Copy text' });
+
+  await receiveFrame({
+    type: 'message.removed',
+    message: buildMessage(1, { revision: 3, removed: true, text: null }),
+  });
+
+  await waitFor(() => expect(screen.queryByText('m1')).toBeNull());
+});
+
+test('replying before accepting the rules shows them', async () => {
+  await renderRoom({}, buildMember({ rulesAcceptedAt: null }));
+
+  await chooseAction('Reply');
+
+  expect(await screen.findByRole('button', { name: 'Accept the rules' })).toBeOnTheScreen();
+});
+
+test('closing a report with a note asks first', async () => {
+  await renderRoom();
+  await chooseAction('Report');
+  fireEvent.changeText(await screen.findByLabelText(/Anything to add/), 'Third time today');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });

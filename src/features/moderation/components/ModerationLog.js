@@ -25,7 +25,7 @@ function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMute
   const { t } = useTranslation('moderation');
   const { textKey, icon, tone } = ACTION_APPEARANCES[action];
   const name = subject.displayName;
-  const unmute = () =>
+  const submitUnmute = () =>
     unmuteMember(subject.id).then(() => showToast(t('mute.undone', { name })), showErrorToast);
   return (
     <Row
@@ -33,7 +33,7 @@ function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMute
       title={t(`log.${textKey}`, { name, context: detail || undefined })}
       subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'd MMM, H:mm')}`}
       trailing={
-        isMuteActive ? <LinkButton isWrite title={t('mute.undo')} onPress={unmute} /> : null
+        isMuteActive ? <LinkButton isWrite title={t('mute.undo')} onPress={submitUnmute} /> : null
       }
     />
   );

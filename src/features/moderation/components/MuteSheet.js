@@ -1,41 +1,68 @@
 import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionList } from '../../../ui/ActionSheet';
+import { RowGroup } from '../../../ui/Card';
+import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
+import { Switch } from '../../../ui/Switch';
 import { Text } from '../../../ui/Text';
 import { showErrorToast, showToast } from '../../../ui/Toast';
 import { muteMember, resolveReport } from '../api';
 
 const DURATIONS = ['hour', 'day', 'week'];
 
-/** Open while `member` is set. With `reportId`, the mute also resolves that report. */
-export function MuteSheet({ member, reportId, onClose }) {
+function MuteOptions({ member, report, onClose }) {
   const { t } = useTranslation('moderation');
-  const name = member?.displayName;
+  const [removesMessage, setRemovesMessage] = useState(false);
 
-  function submitMute(duration) {
-    const request = reportId
-      ? resolveReport(reportId, { action: 'mute', duration })
-      : muteMember(member.id, duration);
-    request.then(() => showToast(t('mute.done', { name })), showErrorToast);
+  async function submitMute(duration) {
+    if (report && !removesMessage) return resolveReport(report.id, { action: 'mute', duration });
+    await muteMember(member.id, duration);
+    if (removesMessage) await resolveReport(report.id, { action: 'remove' });
   }
 
+  const confirmation = t('mute.done', { name: member.displayName });
   const actions = DURATIONS.map((duration) => ({
     title: t(`mute.durations.${duration}`),
     icon: Clock,
     isWrite: true,
-    onPress: () => submitMute(duration),
+    onPress: () => submitMute(duration).then(() => showToast(confirmation), showErrorToast),
   }));
   return (
-    <Sheet
-      visible={Boolean(member)}
-      overline={t('title')}
-      title={t('mute.title', { name })}
-      onClose={onClose}
-    >
+    <>
       <Text className="text-secondary">{t('mute.message')}</Text>
+      {report?.messageId ? (
+        <RowGroup>
+          <Row
+            title={t('mute.removeMessage')}
+            trailing={
+              <Switch
+                label={t('mute.removeMessage')}
+                value={removesMessage}
+                onChange={setRemovesMessage}
+              />
+            }
+          />
+        </RowGroup>
+      ) : null}
       <ActionList actions={actions} onClose={onClose} />
+    </>
+  );
+}
+
+/** Open while `member` is set. With `report`, the mute also resolves that report. */
+export function MuteSheet(props) {
+  const { t } = useTranslation('moderation');
+  return (
+    <Sheet
+      visible={Boolean(props.member)}
+      overline={t('title')}
+      title={t('mute.title', { name: props.member?.displayName })}
+      onClose={props.onClose}
+    >
+      {props.member ? <MuteOptions {...props} /> : null}
     </Sheet>
   );
 }

@@ -9,21 +9,22 @@ import { Button } from '../../../ui/Button';
 import { confirmAction } from '../../../ui/Dialog';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
-import { showErrorToast, showToast } from '../../../ui/Toast';
 import { Touchable } from '../../../ui/Touchable';
-import { resolveReport } from '../api';
 
 const BUTTON_CLASSES = 'min-h-11 grow px-3';
 
-export function ReportCard({ report, downloadingId, onOpenAttachment, onMute }) {
+export function ReportCard({
+  report,
+  downloadingId,
+  pendingAction,
+  onOpenAttachment,
+  onResolve,
+  onMute,
+}) {
   const { t } = useTranslation('moderation');
-  const { id, reportedMember, reporter, messageId, messageText, attachment, channelName, note } =
+  const { reportedMember, reporter, messageId, messageText, attachment, channelName, note } =
     report;
   const origin = messageId ? (channelName ?? t('queue.directChat')) : t('queue.memberReport');
-
-  function submitResolution(action) {
-    resolveReport(id, { action }).then(() => showToast(t(`queue.done.${action}`)), showErrorToast);
-  }
 
   async function confirmRemoval() {
     const isConfirmed = await confirmAction({
@@ -32,7 +33,7 @@ export function ReportCard({ report, downloadingId, onOpenAttachment, onMute }) 
       confirmLabel: t('queue.removeConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) submitResolution('remove');
+    if (isConfirmed) onResolve('remove');
   }
 
   return (
@@ -71,7 +72,8 @@ export function ReportCard({ report, downloadingId, onOpenAttachment, onMute }) 
           title={t('queue.dismiss')}
           variant="secondary"
           className={BUTTON_CLASSES}
-          onPress={() => submitResolution('dismiss')}
+          isLoading={pendingAction === 'dismiss'}
+          onPress={() => onResolve('dismiss')}
         />
         <Button
           isWrite
@@ -86,6 +88,7 @@ export function ReportCard({ report, downloadingId, onOpenAttachment, onMute }) 
             title={t('queue.remove')}
             variant="danger"
             className={BUTTON_CLASSES}
+            isLoading={pendingAction === 'remove'}
             onPress={confirmRemoval}
           />
         ) : null}

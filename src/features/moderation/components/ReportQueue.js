@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useAttachmentViewer } from '../../../ui/Attachment';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
-import { useReports } from '../api';
+import { showErrorToast, showToast } from '../../../ui/Toast';
+import { resolveReport, useReports } from '../api';
 import { MuteSheet } from './MuteSheet';
 import { ReportCard } from './ReportCard';
 
@@ -14,6 +16,12 @@ export function ReportQueue({ header }) {
   const query = useReports();
   const { openAttachment, viewer, downloadingId } = useAttachmentViewer();
   const [reportToMute, setReportToMute] = useState(null);
+  const resolution = useMutation({
+    mutationFn: ({ reportId, action }) => resolveReport(reportId, { action }),
+    onSuccess: (response, { action }) => showToast(t(`queue.done.${action}`)),
+    onError: showErrorToast,
+  });
+  const pending = resolution.isPending ? resolution.variables : null;
   return (
     <>
       <PagedList
@@ -24,6 +32,8 @@ export function ReportQueue({ header }) {
             report={report}
             downloadingId={downloadingId}
             onOpenAttachment={openAttachment}
+            pendingAction={pending?.reportId === report.id ? pending.action : null}
+            onResolve={(action) => resolution.mutate({ reportId: report.id, action })}
             onMute={() => setReportToMute(report)}
           />
         )}
@@ -37,7 +47,7 @@ export function ReportQueue({ header }) {
       />
       <MuteSheet
         member={reportToMute?.reportedMember}
-        reportId={reportToMute?.id}
+        report={reportToMute}
         onClose={() => setReportToMute(null)}
       />
       {viewer}

@@ -14,19 +14,19 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { TextField } from '../../../ui/TextField';
 import { showToast } from '../../../ui/Toast';
+import { confirmDiscard } from '../../../ui/useUnsavedChangesGuard';
 import { useCreateReport } from '../api';
 
 const REASONS = ['spam', 'harassment', 'inappropriate', 'other'];
 const MAX_NOTE_LENGTH = 500;
 
-function ReportForm({ member, messageId, onClose }) {
+function ReportForm({ member, messageId, note, onChangeNote, onSent }) {
   const { t } = useTranslation('moderation');
   const creation = useCreateReport();
   const [reason, setReason] = useState(null);
-  const [note, setNote] = useState('');
 
   function finishReport() {
-    onClose();
+    onSent();
     showToast(t('report.done'));
   }
 
@@ -61,7 +61,7 @@ function ReportForm({ member, messageId, onClose }) {
       <TextField
         label={t('report.note')}
         value={note}
-        onChangeText={setNote}
+        onChangeText={onChangeNote}
         maxLength={MAX_NOTE_LENGTH}
       />
       <FieldError message={creation.error && getErrorMessage(creation.error)} />
@@ -77,12 +77,27 @@ function ReportForm({ member, messageId, onClose }) {
 }
 
 /** Open while `member` is set. It reports their message `messageId`, or else the member. */
-export function ReportSheet(props) {
+export function ReportSheet({ member, messageId, onClose }) {
   const { t } = useTranslation('moderation');
-  const title = t(props.messageId ? 'report.messageTitle' : 'report.memberTitle');
+  const [note, setNote] = useState('');
+  if (!member && note) setNote('');
+
+  async function confirmClose() {
+    if (!note.trim() || (await confirmDiscard())) onClose();
+  }
+
+  const title = t(messageId ? 'report.messageTitle' : 'report.memberTitle');
   return (
-    <Sheet visible={Boolean(props.member)} title={title} onClose={props.onClose}>
-      {props.member ? <ReportForm {...props} /> : null}
+    <Sheet visible={Boolean(member)} title={title} onClose={confirmClose}>
+      {member ? (
+        <ReportForm
+          member={member}
+          messageId={messageId}
+          note={note}
+          onChangeNote={setNote}
+          onSent={onClose}
+        />
+      ) : null}
     </Sheet>
   );
 }

@@ -8,7 +8,7 @@ import { setMemberBlocked } from '../api';
 export function useBlockActions() {
   const { t } = useTranslation('moderation');
 
-  async function block({ id, displayName: name }) {
+  async function blockMember({ id, displayName: name }) {
     const isConfirmed = await confirmAction({
       title: t('block.title', { name }),
       message: t('block.message'),
@@ -19,9 +19,9 @@ export function useBlockActions() {
       setMemberBlocked(id, true).then(() => showToast(t('block.done', { name })), showErrorToast);
   }
 
-  function unblock({ id, displayName: name }) {
+  function unblockMember({ id, displayName: name }) {
     setMemberBlocked(id, false).then(() => showToast(t('block.undone', { name })), showErrorToast);
   }
 
-  return { block, unblock };
+  return { blockMember, unblockMember };
 }

@@ -14,7 +14,7 @@ import { useBlockActions } from '../components/useBlockActions';
 export function BlockedMembersScreen() {
   const { t } = useTranslation('moderation');
   const query = useBlockedMembers();
-  const { unblock } = useBlockActions();
+  const { unblockMember } = useBlockActions();
   return (
     <Screen>
       <ScreenHeader hasBack overline={t('modules.community')} title={t('blocked.title')} />
@@ -26,7 +26,11 @@ export function BlockedMembersScreen() {
             title={member.displayName}
             subtitle={`@${member.username}`}
             trailing={
-              <LinkButton isWrite title={t('blocked.unblock')} onPress={() => unblock(member)} />
+              <LinkButton
+                isWrite
+                title={t('blocked.unblock')}
+                onPress={() => unblockMember(member)}
+              />
             }
           />
         )}

@@ -17,15 +17,14 @@ function buildQuote({ id, sequence, senderId, sender, text, attachment }) {
 }
 
 /** The draft lives in its own store, so typing renders nothing outside this component. */
-export function Composer({ channel, replyTo, onClearReply, onSend }) {
+export function Composer({ channel, file, replyTo, onChangeFile, onClearReply, onSend }) {
   const { t } = useTranslation('chat');
   const text = useDraft(channel.id);
-  const [file, setFile] = useState(null);
   const [fileError, setFileError] = useState(null);
   const [suggestedMembers, setSuggestedMembers] = useState([]);
 
   function changeFile(nextFile) {
-    setFile(nextFile);
+    onChangeFile(nextFile);
     setFileError(null);
   }
 

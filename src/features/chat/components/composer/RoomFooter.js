@@ -1,15 +1,16 @@
 import Ban from 'lucide-react-native/icons/ban';
 import UserX from 'lucide-react-native/icons/user-x';
 import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatDate } from '../../../../lib/dates';
 import { useMember } from '../../../../session/store';
 import { Button, LinkButton } from '../../../../ui/Button';
 import { Notice } from '../../../../ui/Notice';
 import { useBlockActions } from '../../../moderation/components/useBlockActions';
+import { formatMuteEnd, getPeer } from '../../formatting';
 import { useIsFuture } from '../../hooks/useIsFuture';
 import { useRoom } from '../room/RoomContext';
 import { Composer } from './Composer';
@@ -21,12 +22,14 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
   const { t } = useTranslation('chat');
   const { rulesAcceptedAt } = useMember();
   const { blockedIds, openSheet } = useRoom();
-  const { unblock } = useBlockActions();
+  const { unblockMember } = useBlockActions();
   const isMuted = useIsFuture(channel.mutedUntil);
+  // Held here, so that it is still attached after the editor has taken the composer's place.
+  const [file, setFile] = useState(null);
   const { peerId, name } = channel;
 
   if (isMuted) {
-    const title = t('footer.mutedTitle', { time: formatDate(channel.mutedUntil, 'd MMMM, H:mm') });
+    const title = t('footer.mutedTitle', { time: formatMuteEnd(channel.mutedUntil) });
     return (
       <Notice tone="warning" icon={VolumeX} title={title} message={t('footer.mutedMessage')} />
     );
@@ -36,7 +39,7 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
       <LinkButton
         isWrite
         title={t('member.unblock')}
-        onPress={() => unblock({ id: peerId, displayName: name })}
+        onPress={() => unblockMember(getPeer(channel))}
       />
     );
     return (
@@ -62,6 +65,8 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
   return (
     <Composer
       channel={channel}
+      file={file}
+      onChangeFile={setFile}
       replyTo={target?.message}
       onClearReply={onClearTarget}
       onSend={onSend}
@@ -74,7 +79,7 @@ export function RoomFooter(props) {
   const { bottom } = useSafeAreaInsets();
   return (
     <View
-      className="gap-2 border-t border-muted bg-background px-4"
+      className="shrink gap-2 border-t border-muted bg-background px-4"
       style={{ paddingTop: COMPOSER_PADDING, paddingBottom: Math.max(bottom, COMPOSER_PADDING) }}
     >
       <FooterContent {...props} />

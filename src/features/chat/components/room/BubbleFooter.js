@@ -29,6 +29,7 @@ function SendFailure({ message }) {
   const { t } = useTranslation('chat');
   return (
     <Touchable
+      isWrite
       onPress={() => transmitEntry(message.clientMessageId)}
       className="min-h-11 items-end pt-1"
     >

@@ -1,9 +1,10 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../../../../session/store';
 import { useAttachmentViewer } from '../../../../ui/Attachment';
+import { confirmDiscard } from '../../../../ui/useUnsavedChangesGuard';
 import { useBlockedIds } from '../../../moderation/api';
 import { useRoomTimeline } from '../../hooks/useRoomTimeline';
 import { COMPOSER_PADDING, RoomFooter } from '../composer/RoomFooter';
@@ -12,21 +13,33 @@ import { RoomContext } from './RoomContext';
 import { RoomHeader } from './RoomHeader';
 import { RoomHistory } from './RoomHistory';
 
-/** The composer's reply or edit target, as it is now; none once that message is removed. */
-function resolveTarget(target, messages) {
-  const message = messages?.find(({ id }) => id === target?.message.id) ?? target?.message;
-  return message && !message.removed ? { mode: target.mode, message } : null;
+/** An open sheet or the composer's target, with its message as it is now; null once removed. */
+function refreshSelection(selection, messages) {
+  if (!selection?.message) return selection;
+  const message = messages?.find(({ id }) => id === selection.message.id) ?? selection.message;
+  return message.removed ? null : { ...selection, message };
 }
 
 export function Room({ channel, messageId }) {
-  const memberId = useMember().id;
+  const { id: memberId, rulesAcceptedAt } = useMember();
   const blockedIds = useBlockedIds();
   const insets = useSafeAreaInsets();
   const { timeline, state, rows } = useRoomTimeline(channel, messageId);
   const { openAttachment, viewer, downloadingId } = useAttachmentViewer();
   const [sheet, setSheet] = useState(null);
-  const [target, setTarget] = useState(null);
+  const [chosenTarget, setTarget] = useState(null);
+  const target = refreshSelection(chosenTarget, state.messages);
+  const isEditing = target?.mode === 'edit';
   const isGroup = channel.type === 'group';
+
+  const changeTarget = useCallback(
+    async (mode, message) => {
+      if (isEditing && !(await confirmDiscard())) return;
+      setTarget({ mode, message });
+      if (!rulesAcceptedAt) setSheet({ type: 'rules' });
+    },
+    [isEditing, rulesAcceptedAt],
+  );
 
   const room = useMemo(
     () => ({
@@ -36,11 +49,11 @@ export function Room({ channel, messageId }) {
       downloadingId,
       openAttachment,
       openSheet: setSheet,
-      startReply: (message) => setTarget({ mode: 'reply', message }),
-      startEdit: (message) => setTarget({ mode: 'edit', message }),
+      startReply: (message) => changeTarget('reply', message),
+      startEdit: (message) => changeTarget('edit', message),
       jumpToMessage: (sequence) => timeline.open(sequence, true),
     }),
-    [memberId, isGroup, blockedIds, downloadingId, openAttachment, timeline],
+    [memberId, isGroup, blockedIds, downloadingId, openAttachment, changeTarget, timeline],
   );
 
   return (
@@ -54,12 +67,16 @@ export function Room({ channel, messageId }) {
         <RoomHistory channel={channel} timeline={timeline} state={state} rows={rows} />
         <RoomFooter
           channel={channel}
-          target={resolveTarget(target, state.messages)}
+          target={target}
           onClearTarget={() => setTarget(null)}
           onSend={() => timeline.open()}
         />
       </KeyboardAvoidingView>
-      <RoomSheets channel={channel} sheet={sheet} onClose={() => setSheet(null)} />
+      <RoomSheets
+        channel={channel}
+        sheet={refreshSelection(sheet, state.messages)}
+        onClose={() => setSheet(null)}
+      />
       {viewer}
     </RoomContext>
   );

@@ -10,6 +10,7 @@ import { createContext, use } from 'react';
  * @property {(sheet: {type: string, message?: object, member?: object}) => void} openSheet
  * @property {(upload: object) => void} openAttachment
  * @property {(message: object) => void} startReply
+ * @property {(message: object) => void} startEdit
  * @property {(sequence: number) => void} jumpToMessage
  */
 export const RoomContext = createContext(null);

@@ -8,6 +8,7 @@ import { IconButton } from '../../../../ui/Button';
 import { BackButton } from '../../../../ui/ScreenHeader';
 import { Text } from '../../../../ui/Text';
 import { Touchable } from '../../../../ui/Touchable';
+import { getPeer } from '../../formatting';
 import { ChannelPicture } from '../ChannelPicture';
 
 // On a narrower screen the name needs the picture's space.
@@ -16,16 +17,15 @@ const MIN_WIDTH_FOR_PICTURE = 360;
 export function RoomHeader({ channel, onOpenSheet }) {
   const { t } = useTranslation('chat');
   const hasPicture = useWindowDimensions().width >= MIN_WIDTH_FOR_PICTURE;
-  const { peerId, name, imageUrl, memberCount } = channel;
+  const { name, memberCount } = channel;
+  const peer = getPeer(channel);
   const details = [
-    peerId
+    peer
       ? t('room.directChat')
       : memberCount !== undefined && t('room.memberCount', { count: memberCount }),
     channel.silenced && t('list.silenced'),
   ];
-  const aboutSheet = peerId
-    ? { type: 'member', member: { id: peerId, displayName: name, avatarUrl: imageUrl } }
-    : { type: 'channel' };
+  const aboutSheet = peer ? { type: 'member', member: peer } : { type: 'channel' };
   return (
     <View className="flex-row items-center gap-2 px-5 pb-2 pt-3">
       <BackButton onPress={() => goBack('/community')} />

@@ -12,12 +12,14 @@ import { Sheet } from '../../../../ui/Sheet';
 import { Text } from '../../../../ui/Text';
 import { showErrorToast, showToast } from '../../../../ui/Toast';
 import { setChannelSilenced } from '../../api';
+import { getPeer } from '../../formatting';
 import { useRoom } from '../room/RoomContext';
 
 export function ChannelSheet({ visible, channel, onClose }) {
   const { t } = useTranslation('chat');
   const { openSheet } = useRoom();
-  const { id, name, description, silenced, peerId, imageUrl } = channel;
+  const { id, name, description, silenced } = channel;
+  const peer = getPeer(channel);
 
   function toggleSilenced() {
     const confirmation = t(silenced ? 'channel.unsilenced' : 'channel.silenced');
@@ -32,14 +34,10 @@ export function ChannelSheet({ visible, channel, onClose }) {
       isWrite: true,
       onPress: toggleSilenced,
     },
-    peerId && {
+    peer && {
       title: t('channel.viewMember'),
       icon: User,
-      onPress: () =>
-        openSheet({
-          type: 'member',
-          member: { id: peerId, displayName: name, avatarUrl: imageUrl },
-        }),
+      onPress: () => openSheet({ type: 'member', member: peer }),
     },
     { title: t('saved.title'), icon: Bookmark, onPress: () => router.push('/chat/saved') },
     { title: t('rules.title'), icon: ScrollText, onPress: () => openWebPage('/rules') },
@@ -47,7 +45,7 @@ export function ChannelSheet({ visible, channel, onClose }) {
   return (
     <Sheet
       visible={visible}
-      overline={t(peerId ? 'room.directChat' : 'channel.overline')}
+      overline={t(peer ? 'room.directChat' : 'channel.overline')}
       title={name}
       onClose={onClose}
     >

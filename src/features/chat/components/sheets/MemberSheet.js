@@ -17,7 +17,7 @@ import { showErrorToast, showToast } from '../../../../ui/Toast';
 import { unmuteMember, useIsModerator } from '../../../moderation/api';
 import { useBlockActions } from '../../../moderation/components/useBlockActions';
 import { createDirectChat, useMemberCard } from '../../api';
-import { getFirstName } from '../../formatting';
+import { formatMuteEnd, getFirstName } from '../../formatting';
 import { openChannel } from '../../navigation';
 import { useRoom } from '../room/RoomContext';
 
@@ -25,7 +25,7 @@ function MemberDetails({ member, onClose }) {
   const { t } = useTranslation('chat');
   const { isGroup, blockedIds, openSheet } = useRoom();
   const { data: card } = useMemberCard(member.id);
-  const { block, unblock } = useBlockActions();
+  const { blockMember, unblockMember } = useBlockActions();
   const isModerator = useIsModerator();
   const name = getFirstName(member.displayName);
   const isBlocked = blockedIds.has(member.id);
@@ -47,13 +47,13 @@ function MemberDetails({ member, onClose }) {
       title: isBlocked ? t('member.unblock') : t('member.block', { name }),
       icon: Ban,
       isDestructive: !isBlocked,
-      onPress: () => (isBlocked ? unblock(member) : block(member)),
+      onPress: () => (isBlocked ? unblockMember(member) : blockMember(member)),
     },
   ];
   const muteAction = card?.mutedUntil
     ? {
         title: t('member.unmute', { name }),
-        subtitle: t('member.mutedUntil', { time: formatDate(card.mutedUntil, 'd MMMM, H:mm') }),
+        subtitle: t('member.mutedUntil', { time: formatMuteEnd(card.mutedUntil) }),
         icon: Volume2,
         onPress: () =>
           unmuteMember(member.id).then(

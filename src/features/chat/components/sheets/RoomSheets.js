@@ -9,18 +9,18 @@ import { UnsentSheet } from './UnsentSheet';
 
 /** Every sheet of a room. `sheet` is `{type, message, member}` for the open one, or null. */
 export function RoomSheets({ channel, sheet, onClose }) {
-  const select = (type) => (sheet?.type === type ? sheet : {});
+  const getSheet = (type) => (sheet?.type === type ? sheet : {});
   return (
     <>
-      <MessageSheet channel={channel} message={select('message').message} onClose={onClose} />
-      <UnsentSheet message={select('unsent').message} onClose={onClose} />
-      <MemberSheet member={select('member').member} onClose={onClose} />
+      <MessageSheet channel={channel} message={getSheet('message').message} onClose={onClose} />
+      <UnsentSheet message={getSheet('unsent').message} onClose={onClose} />
+      <MemberSheet member={getSheet('member').member} onClose={onClose} />
       <ReportSheet
-        member={select('report').member}
-        messageId={select('report').message?.id}
+        member={getSheet('report').member}
+        messageId={getSheet('report').message?.id}
         onClose={onClose}
       />
-      <MuteSheet member={select('mute').member} onClose={onClose} />
+      <MuteSheet member={getSheet('mute').member} onClose={onClose} />
       <ChannelSheet visible={sheet?.type === 'channel'} channel={channel} onClose={onClose} />
       <SearchSheet visible={sheet?.type === 'search'} channel={channel} onClose={onClose} />
       <RulesSheet visible={sheet?.type === 'rules'} onClose={onClose} />
