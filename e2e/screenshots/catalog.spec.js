@@ -4,6 +4,22 @@ const { capture, expect, failRequests, stallRequests, test } = require('../suppo
 
 const CATALOG_PATH = '/community?tab=catalog';
 
+test('long title', async ({ page, context }) => {
+  const title = 'Hand-embroidered cathedral veil with Alençon lace edging, blusher and pearl comb';
+  await page.route(/\/catalog(\?|\/[\da-f-]{36}$)/, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace('Two-tier veil', title);
+    await route.fulfill({ response, body });
+  });
+  await openApp(page, await createMember(), CATALOG_PATH);
+  await expect(getButton(page, /^Hand-embroidered/)).toBeVisible();
+  await capture(page, 'catalog/grid-long-title');
+  await getButton(page, /^Hand-embroidered/).click();
+  await capture(page, 'catalog/item-long-title');
+  await context.setOffline(true);
+  await capture(page, 'catalog/item-offline');
+});
+
 test('catalog states', async ({ page }) => {
   await openApp(page, await createMember(), CATALOG_PATH);
   await page.getByRole('tab', { name: 'Favourites' }).click();

@@ -6,6 +6,7 @@ const {
   createChatMember,
   getMessage,
   interceptSocket,
+  LONG_NAME,
   openMessageActions,
   PDF_FILE,
   PHOTO_PATH,
@@ -118,9 +119,7 @@ test('composing', async ({ page, context, ana, bia }) => {
 });
 
 test('long content', async ({ page, ana, room }) => {
-  const sender = await createChatMember(
-    'Maria da Conceição Albuquerque de Vasconcelos e Bragança Figueiredo dos Santos',
-  );
+  const sender = await createChatMember(LONG_NAME);
   const form = new FormData();
   form.append('name', `${'embroidered-bodice-front-panel-'.repeat(3)}final.zip`);
   form.append('file', new Blob(['pattern']), 'part');
@@ -139,6 +138,24 @@ test('long content', async ({ page, ana, room }) => {
   await capture(page, 'chat/room-long-content');
   await getField(page, 'Message').fill('A very long message. '.repeat(200));
   await capture(page, 'chat/too-long');
+});
+
+test('long name', async ({ page, context, ana }) => {
+  const sender = await createChatMember(LONG_NAME);
+  const room = await sender.api.post('/channels/direct', { memberId: ana.id });
+  await postMessages(sender, room, ...buildNumberedTexts(100));
+  await openApp(page, ana, '/community');
+  await getButton(page, /^Maria da/).scrollIntoViewIfNeeded();
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 1000);
+  await capture(page, 'chat/list-long-name');
+  await getButton(page, /^Maria da/).click();
+  await getButton(page, /^Maria da.*Direct chat$/).click();
+  await capture(page, 'chat/member-card-long-name');
+  await closeSheet(page);
+  await getButton(page, 'Back').click();
+  await context.setOffline(true);
+  await capture(page, 'chat/list-offline');
 });
 
 test('first visit and failures', async ({ page, room }) => {

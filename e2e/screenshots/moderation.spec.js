@@ -2,11 +2,19 @@ const { getButton, getText } = require('../support/actions');
 const {
   chatFixtures,
   chooseMessageAction,
+  createChatMember,
+  LONG_NAME,
   openMessageActions,
   postMessages,
 } = require('../support/chat');
 const { openApp, startSession } = require('../support/members');
-const { capture, expect, test: baseTest } = require('../support/screenshots');
+const {
+  capture,
+  expect,
+  failRequests,
+  stallRequests,
+  test: baseTest,
+} = require('../support/screenshots');
 
 const test = baseTest.extend(chatFixtures);
 
@@ -20,6 +28,8 @@ test('moderator', async ({ page, ana, bia, room }) => {
   await getButton(page, /to review/).click();
   await expect(getButton(page, 'Dismiss').first()).toBeVisible();
   await capture(page, 'moderation/reports');
+  await getButton(page, 'Mute').first().click();
+  await capture(page, 'moderation/mute-from-report');
   await moderator.api.post(`/reports/${report.id}/resolve`, { action: 'dismiss' });
 
   await page.goto(room.path);
@@ -31,6 +41,7 @@ test('moderator', async ({ page, ana, bia, room }) => {
   await chooseMessageAction(page, 'cheap copies', 'Mute Bia');
   await capture(page, 'moderation/mute');
   await getButton(page, 'For a day').click();
+  await expect(getText(page, 'Bia Nunes is muted')).toBeVisible();
   await getButton(page, 'About Bia Nunes').click();
   await expect(getButton(page, /^Unmute/)).toBeVisible();
   await capture(page, 'moderation/member-card');
@@ -72,4 +83,32 @@ test('member', async ({ page, ana, bia }) => {
   await page.goto('/moderation/blocked');
   await expect(getButton(page, 'Unblock')).toBeVisible();
   await capture(page, 'moderation/blocked');
+});
+
+test('long names and failures', async ({ page, ana, moderator }) => {
+  const sender = await createChatMember(LONG_NAME);
+  const room = await sender.api.post('/channels/direct', { memberId: ana.id });
+  const [message] = await postMessages(sender, room, 'Cheap copies of any pattern. '.repeat(4));
+  const body = { messageId: message.id, reason: 'inappropriate', note: 'Third time this week' };
+  const report = await ana.api.post('/reports', body);
+  await openApp(page, moderator, '/moderation');
+  await getText(page, /Third time/).scrollIntoViewIfNeeded();
+  await capture(page, 'moderation/reports-long-name');
+  await moderator.api.post(`/reports/${report.id}/resolve`, { action: 'mute' });
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(getText(page, /^Muted Maria/)).toBeVisible();
+  await capture(page, 'moderation/history-long-name');
+
+  await stallRequests(page, '/reports');
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'moderation/reports-loading');
+  await failRequests(page, '/reports');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'moderation/reports-error');
+
+  await openApp(page, ana, '/moderation');
+  await expect(getText(page, 'This is for moderators')).toBeVisible();
+  await capture(page, 'moderation/forbidden');
 });

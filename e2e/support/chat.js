@@ -2,6 +2,8 @@ const { getButton, getField } = require('./actions');
 const { createMember } = require('./members');
 
 const PHOTO_PATH = `${__dirname}/../../dev/demo/images/linen-apron.png`;
+const LONG_NAME =
+  'Maria da Conceição Albuquerque de Vasconcelos e Bragança Figueiredo dos Santinho';
 const PDF_FILE = {
   name: 'molde-coração.pdf',
   mimeType: 'application/pdf',
@@ -80,6 +82,7 @@ async function interceptSocket(page) {
 }
 
 module.exports = {
+  LONG_NAME,
   PDF_FILE,
   PHOTO_PATH,
   buildNumberedTexts,
