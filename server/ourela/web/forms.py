@@ -39,6 +39,14 @@ def text_field(
     return field_type(label, validators, filters=[clean_text], **options)
 
 
+async def close_form_files(request: Request) -> AsyncIterator[None]:
+    """Delete a posted form's temporary files. Otherwise they wait for the garbage collector."""
+    try:
+        yield
+    finally:
+        await request.close()
+
+
 class PageForm(Form):
     @classmethod
     async def read_request(cls, request: Request, *, max_files: int = 0, **options: Any) -> Self:

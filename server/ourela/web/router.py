@@ -9,11 +9,15 @@ from ourela.web.account.session import router as session_router
 from ourela.web.back_office.router import router as back_office_router
 from ourela.web.client_quote.router import router as client_quote_router
 from ourela.web.csrf import verify_request_origin
+from ourela.web.forms import close_form_files
 from ourela.web.lessons.router import router as lessons_router
 from ourela.web.showcase.router import router as showcase_router
 from ourela.web.stylesheet import router as stylesheet_router
 
-router = APIRouter(include_in_schema=False, dependencies=[Depends(verify_request_origin)])
+router = APIRouter(
+    include_in_schema=False,
+    dependencies=[Depends(verify_request_origin), Depends(close_form_files)],
+)
 
 for page_router in (
     stylesheet_router,

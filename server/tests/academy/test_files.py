@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 import time_machine
 from sqlmodel import select
+from starlette.datastructures import UploadFile
 
 from ourela.core.clock import get_now
 from ourela.uploads.models import Upload
@@ -67,3 +69,13 @@ def test_video_above_its_limit_is_refused_at_the_field(client, course_id, monkey
     page = submit_lesson(client, f"{course_id}/lessons/new", files, duration_minutes="40")
 
     assert (page.status_code, "larger than the 1 MB limit" in page.text) == (422, True)
+
+
+@pytest.mark.parametrize("title", ["Hemming", ""], ids=["saved", "refused"])
+def test_temporary_file_of_a_video_is_closed(client, course_id, title):
+    files = {"video": ("hem.mp4", VIDEO)}
+
+    with patch.object(UploadFile, "close", autospec=True, side_effect=UploadFile.close) as close:
+        submit_lesson(client, f"{course_id}/lessons/new", files, title=title, duration_minutes="1")
+
+    assert [call.args[0].filename for call in close.call_args_list] == ["hem.mp4"]
