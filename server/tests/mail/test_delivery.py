@@ -58,11 +58,11 @@ def queued_mail(client, database, member):
 def start_command():
     processes = []
 
-    def start(*arguments):
+    def start_process(*arguments):
         command = [sys.executable, "-m", "ourela", *arguments]
         processes.append(subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=os.environ))
 
-    yield start
+    yield start_process
     for process in processes:
         process.terminate()
     for process in processes:

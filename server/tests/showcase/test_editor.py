@@ -81,8 +81,12 @@ def test_saving_without_pricing_keeps_the_chosen_products(client, database, memb
 
 
 @pytest.mark.parametrize("path", ["/showcase/edit", "/showcase/preview"])
-def test_editor_needs_a_session_and_network(client, database, path):
-    visitor_status = client.get(path).status_code
+def test_editor_needs_a_session(client, path):
+    assert client.get(path).status_code == 401
+
+
+@pytest.mark.parametrize("path", ["/showcase/edit", "/showcase/preview"])
+def test_editor_needs_network(client, database, path):
     create_member(client, database, modules=[]).open_web_session()
 
-    assert (visitor_status, client.get(path).status_code) == (401, 403)
+    assert client.get(path).status_code == 403

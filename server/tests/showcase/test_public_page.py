@@ -49,7 +49,7 @@ def test_photo_of_an_unchosen_product_is_private(client, member, product):
 
 
 @pytest.mark.parametrize(
-    "withdraw",
+    "hide_showcase",
     [
         lambda database, member: save_showcase(member, is_published=""),
         lambda database, member: update_member(database, member, account_status="suspended"),
@@ -58,10 +58,10 @@ def test_photo_of_an_unchosen_product_is_private(client, member, product):
     ],
     ids=["unpublished", "suspended", "plan without Network", "deletion requested"],
 )
-def test_page_and_images_disappear(client, database, member, product, withdraw):
+def test_page_and_images_disappear(client, database, member, product, hide_showcase):
     save_showcase(member, product_ids=product["id"])
 
-    withdraw(database, member)
+    hide_showcase(database, member)
 
     responses = (client.get(PAGE_PATH), get_image(client, product["photoId"]))
     assert [response.status_code for response in responses] == [404, 404]

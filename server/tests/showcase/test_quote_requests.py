@@ -31,11 +31,21 @@ def convert_request(member, request_path):
     return member.get(f"/quotes/{quote_id}").json()
 
 
-def test_request_is_listed_counted_and_notified(client, member):
+def test_request_is_listed(client, member):
     send_quote_request(client)
 
     assert [request["message"] for request in list_quote_requests(member)] == ["A veil for June"]
+
+
+def test_request_is_counted(client, member):
+    send_quote_request(client)
+
     assert get_report(member)["totals"]["quoteRequests"] == 1
+
+
+def test_request_notifies_the_member(client, member):
+    send_quote_request(client)
+
     assert list_notification_titles(member) == ["Beatriz Alves asked for a quote"]
 
 

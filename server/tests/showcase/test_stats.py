@@ -73,8 +73,13 @@ def test_visitor_counts_again_the_next_day(client, member):
         assert count_views(member) == 2
 
 
-def test_link_preview_and_crawler_do_not_count(client, member):
+def test_link_preview_does_not_count(client, member):
     client.get(PAGE_PATH)
+
+    assert count_views(member) == 0
+
+
+def test_crawler_does_not_count(client, member):
     send_beacon(client, user_agent="Mozilla/5.0 (compatible; Googlebot/2.1)")
 
     assert count_views(member) == 0
