@@ -20,6 +20,11 @@ test('network reports', async ({ page, context }) => {
     if (dayCount === 90) await getChart(page, 'Views').click();
     await capture(page, `network/${dayCount}-days`);
   }
+  await openTab(page, '7 days');
+  await expect(getChart(page, 'Views')).toHaveAccessibleName(/last 7 days/);
+  await getText(page, /^Compared with/).scrollIntoViewIfNeeded();
+  await getChart(page, 'Contact clicks').getByTestId('metric-chart').click();
+  await capture(page, 'network/charts');
   await context.setOffline(true);
   await capture(page, 'network/offline');
   await context.setOffline(false);

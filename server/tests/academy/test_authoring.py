@@ -145,3 +145,9 @@ def test_markup_is_shown_as_text_on_every_page(client, database):
     pages = [client.get(path).text for path in paths]
 
     assert {("<img src=x" in html, "&lt;img src=x" in html) for html in pages} == {(False, True)}
+
+
+def test_table_is_wrapped_in_a_scrolling_figure(client, database, course_id):
+    lesson = create_lesson(client, database, course_id, body="| Size |\n|-|\n| S |")
+
+    assert "<figure><table>" in client.get(f"/lessons/{lesson.id}/page").text

@@ -146,12 +146,17 @@ strong {
   border-radius: 16px;
   background: var(--accent-soft);
 }
-.prose pre {
+.prose hr {
+  border: 0;
+  border-top: 1.5px dashed var(--border);
+}
+.prose :is(pre, figure) {
   overflow-x: auto;
 }
 .prose table {
   width: 100%;
   border-collapse: collapse;
+  overflow-wrap: break-word;
   font-variant-numeric: tabular-nums;
 }
 .prose :is(th, td) {

@@ -172,6 +172,8 @@
 .field > [readonly] {
   border-color: transparent;
   background: var(--muted);
+  field-sizing: content;
+  resize: none;
 }
 .field > [aria-invalid='true'] {
   outline: 2px solid var(--danger);
@@ -191,7 +193,21 @@
 
 .upload-progress {
   width: 100%;
-  accent-color: var(--accent);
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--muted);
+  appearance: none;
+}
+.upload-progress::-webkit-progress-bar {
+  background: none;
+}
+.upload-progress::-webkit-progress-value {
+  background: var(--accent);
+}
+.upload-progress::-moz-progress-bar {
+  background: var(--accent);
 }
 
 .dialog {

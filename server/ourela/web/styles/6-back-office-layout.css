@@ -112,12 +112,10 @@
     padding: 0 16px;
     background: var(--surface);
   }
-  .office-header,
-  .office .row:has(form) {
+  .office-header {
     flex-wrap: wrap;
   }
-  .office-header > div,
-  .office .row:has(form) .row-text {
+  .office-header > div {
     flex-basis: 150px;
   }
   .office-sidebar nav .icon {

@@ -42,6 +42,7 @@
   color: var(--foreground);
   font: inherit;
   font-size: 1rem;
+  text-overflow: ellipsis;
 }
 .office ::placeholder {
   color: var(--secondary);
@@ -97,6 +98,17 @@
   flex-direction: column;
   min-width: 0;
 }
+.row-body {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px 12px;
+  min-width: 0;
+}
+.row-body > .row-text {
+  flex-basis: 140px;
+}
 .row-cell {
   width: 110px;
 }
@@ -137,12 +149,13 @@ a.row:hover strong {
 }
 
 .figures {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(110px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 10px;
 }
 .figures .card {
   display: flex;
+  flex: 1 1 110px;
   flex-direction: column;
   justify-content: space-between;
   color: inherit;
@@ -172,7 +185,7 @@ fieldset.field legend {
 }
 .checkbox-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(124px, 1fr));
   padding: 0 4px;
 }
 .form-image {

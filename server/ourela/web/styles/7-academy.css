@@ -1,3 +1,9 @@
+/* An iOS WebView follows the phone's text size only through this font. Android's always does. */
+@supports (-webkit-touch-callout: none) {
+  html:has(.lesson) {
+    font: -apple-system-body;
+  }
+}
 .lesson {
   max-width: 640px;
   padding: 8px 20px 24px;
@@ -16,11 +22,10 @@
   display: block;
   margin: 0 auto;
 }
-.lesson .prose table {
+.lesson .prose figure {
   border-radius: 16px;
   background: var(--surface);
   font-size: 0.9375rem;
-  overflow-wrap: break-word;
 }
 .lesson .prose :is(th, td) {
   padding: 10px 14px;
@@ -102,7 +107,8 @@
 }
 
 @media (max-width: 760px) {
-  .ordered-row .badge.success {
+  .ordered-row .badge.success,
+  .ordered-row span.thumbnail {
     display: none;
   }
 }

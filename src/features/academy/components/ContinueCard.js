@@ -24,9 +24,7 @@ export function ContinueCard({ course }) {
           <Text variant="overline">
             {t(overlineKey, { number, total: course.lessonIds.length })}
           </Text>
-          <Text variant="heading" numberOfLines={2}>
-            {course.title}
-          </Text>
+          <Text variant="heading">{course.title}</Text>
           <Text variant="small" numberOfLines={2}>
             {t('lessonCaption', { title, minutes: durationMinutes })}
           </Text>

@@ -11,6 +11,9 @@ import { Footer } from '../../../ui/Screen';
 import { Text } from '../../../ui/Text';
 import { CourseProgress, isCourseComplete } from './CourseProgress';
 
+// The footer does not scroll, and must leave room for the lesson.
+const MAX_FONT_SCALE = 1.3;
+
 function NextStep({ lesson: { course, nextLesson } }) {
   const { t } = useTranslation('academy');
   return (
@@ -18,10 +21,10 @@ function NextStep({ lesson: { course, nextLesson } }) {
       <View className="flex-row items-center gap-3 px-1">
         <IconCircle icon={Check} tone="success" />
         <View className="flex-1 gap-px">
-          <Text variant="strong" aria-live="polite">
+          <Text variant="strong" aria-live="polite" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t(isCourseComplete(course) ? 'courseComplete' : 'lessonComplete')}
           </Text>
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="small" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {nextLesson ? t('next', { title: nextLesson.title }) : course.title}
           </Text>
         </View>

@@ -42,7 +42,12 @@ function Tooltip({ point, ratio }) {
     <View className="absolute -top-4 left-0 right-0 flex-row" style={{ pointerEvents: 'none' }}>
       <View style={{ flexGrow: ratio }} />
       <View className="shrink rounded-full bg-inverse px-2 py-0.5">
-        <Text variant="caption" numberOfLines={1} className="font-semibold text-on-inverse">
+        <Text
+          variant="caption"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="font-semibold text-on-inverse"
+        >
           {t('reports.point', values)}
         </Text>
       </View>
@@ -69,6 +74,7 @@ export function MetricChart({ points, color, height }) {
   return (
     <View
       testID="metric-chart"
+      className="mt-2"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectPoint}

@@ -7,6 +7,7 @@ import { Section } from '../../../ui/Section';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { useReport } from '../api';
 import { MetricCard } from './MetricCard';
 
@@ -17,6 +18,7 @@ const MAX_COMPACT_DAY_COUNT = 30;
 
 function ReportCards({ query }) {
   const { t } = useTranslation('network');
+  const isLargeText = useIsLargeText();
   const report = query.data;
   // Offline, the previous period's figures must not pass for the selected period's.
   if (!report || (query.isPlaceholderData && query.isPaused)) {
@@ -28,7 +30,7 @@ function ReportCards({ query }) {
     );
     return <QueryPlaceholder query={query} skeleton={skeleton} />;
   }
-  const isCompact = report.items.length <= MAX_COMPACT_DAY_COUNT;
+  const isCompact = !isLargeText && report.items.length <= MAX_COMPACT_DAY_COUNT;
   return (
     <View className="gap-2.5" style={{ opacity: query.isPlaceholderData ? 0.5 : 1 }}>
       <RefreshError query={query} />

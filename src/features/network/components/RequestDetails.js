@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/ApiError';
 import { formatDate } from '../../../lib/dates';
@@ -70,9 +71,13 @@ export function RequestDetails({ request }) {
           <Text variant="strong" selectable className="font-normal">
             {request.message}
           </Text>
-          <Text variant="small" selectable>
-            {[request.clientContact, formatDate(request.createdAt, 'd MMM yyyy, H:mm')].join(' · ')}
-          </Text>
+          <View className="gap-px">
+            <Text variant="label">{request.clientName}</Text>
+            <Text variant="small" selectable>
+              {request.clientContact}
+            </Text>
+            <Text variant="small">{formatDate(request.createdAt, 'd MMM yyyy, H:mm')}</Text>
+          </View>
         </Card>
         {contactActions.length > 0 ? (
           <Section title={t('requests.answer')}>

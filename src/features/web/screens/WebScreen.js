@@ -68,7 +68,12 @@ export function WebScreen() {
     <Screen>
       <View className="flex-row items-center gap-3 border-b border-muted px-5 py-3">
         <BackButton onPress={goBackOrClose} />
-        <Text variant="strong" numberOfLines={1} className="flex-1 text-center">
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-center"
+        >
           {/* Until a page has a title, the WebView reports its address, which holds the code. */}
           {title.includes('/web/session') ? '' : title}
         </Text>

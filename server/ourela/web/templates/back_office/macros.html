@@ -20,12 +20,14 @@
 {% if url %}<img class="thumbnail" src="{{ url }}/thumbnail" alt="" loading="lazy">{% else %}<span class="thumbnail">{{ icon(icon_name) }}</span>{% endif %}
 {%- endmacro %}
 
-{# A row of a `.rows` card. The caller's block fills its right side. #}
+{# A row of a `.rows` card. The caller's block fills its right side, or wraps below. #}
 {% macro row(title, subtitle=none, leading=none, href=none) -%}
 <{{ "a" if href else "div" }} class="row"{% if href %} href="{{ href }}"{% endif %}>
   {{ leading or "" }}
-  <span class="row-text"><strong>{{ title }}</strong>{% if subtitle %}<span class="small secondary">{{ subtitle }}</span>{% endif %}</span>
-  {% if caller is defined %}{{ caller() }}{% endif %}
+  <div class="row-body">
+    <span class="row-text"><strong>{{ title }}</strong>{% if subtitle %}<span class="small secondary">{{ subtitle }}</span>{% endif %}</span>
+    {% if caller is defined %}{{ caller() }}{% endif %}
+  </div>
   {% if href %}{{ icon("chevron-right") }}{% endif %}
 </{{ "a" if href else "div" }}>
 {%- endmacro %}

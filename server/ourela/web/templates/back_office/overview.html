@@ -19,7 +19,7 @@
 <h2 class="overline inset">Set-up · {{ steps | selectattr(0) | list | length }} of {{ steps | length }} done</h2>
 <div class="rows">
   {% for is_done, title, hint, path in steps %}
-  {% call row(title, hint, href=path) %}<span class="badge {{ 'success' if is_done else 'warning' }}">{{ "Done" if is_done else "To do" }}</span>{% if not path %}<span class="icon"></span>{% endif %}{% endcall %}
+  {% call row(title, hint, href=path) %}<span class="badge {{ 'success' if is_done else 'warning' }}">{{ "Done" if is_done else "To do" }}</span>{% if not path %}<span class="icon wide-only"></span>{% endif %}{% endcall %}
   {% endfor %}
 </div>
 <h2 class="overline inset">Failed mail</h2>
