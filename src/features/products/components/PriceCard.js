@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/Badge';
 import { AmountCard, AmountCardFigure } from '../../../ui/Card';
 import { useLivePricing } from '../useLivePricing';
-import { CostBar, CostLegend } from './CostBar';
+import { CostBreakdown } from './CostBreakdown';
 import { STATUS_TONES } from './ProductRow';
 
-/** The live price. It stays above the scrolling form, and drops its legend for the keyboard. */
+/** The live price. It stays above the scrolling form. */
 export function PriceCard({ control }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { product, pricing, status } = useLivePricing(control) ?? {};
   const hasOwnPrice = Boolean(product?.customPrice);
   const context = product?.batchSize > 1 ? 'batch' : undefined;
@@ -42,8 +40,7 @@ export function PriceCard({ control }) {
           />
         }
       >
-        <CostBar pricing={pricing} />
-        {isKeyboardVisible ? null : <CostLegend pricing={pricing} />}
+        <CostBreakdown pricing={pricing} />
       </AmountCard>
     </View>
   );

@@ -1,4 +1,5 @@
 import { memo, useDeferredValue } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
@@ -7,17 +8,20 @@ import { Notice } from '../../../ui/Notice';
 import { Text } from '../../../ui/Text';
 import { TONES } from '../../../ui/theme';
 import { calculateEarnings } from '../pricing';
-import { useLivePricing } from '../useLivePricing';
+import { calculateLivePricing } from '../useLivePricing';
 import { STATUS_TONES } from './ProductRow';
 
-const VerdictNotice = memo(function VerdictNotice({ live: { product, pricing, status } }) {
+const VerdictNotice = memo(function VerdictNotice({ values }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
+  const { product, pricing, status } = calculateLivePricing(values) ?? {};
+  if (!pricing || Number(pricing.price) === 0) return null;
+
   const { shortfall, profitSharePct, hourlyEarnings } = calculateEarnings(product, pricing);
   const tone = STATUS_TONES[status];
-  const amount = format(pricing.profit.replace('-', ''));
+  const amount = format(pricing.profit);
   const headline = {
-    belowCost: t('verdict.belowCost', { amount }),
+    belowCost: t('verdict.belowCost', { amount: format(pricing.profit.replace('-', '')) }),
     belowMargin: t('verdict.belowMargin', { amount: format(shortfall) }),
     healthy: t('verdict.healthy'),
   }[status];
@@ -46,6 +50,5 @@ const VerdictNotice = memo(function VerdictNotice({ live: { product, pricing, st
 
 /** What the member keeps at the selling price. Deferred, so that the price card is drawn first. */
 export function PriceVerdict({ control }) {
-  const live = useDeferredValue(useLivePricing(control));
-  return Number(live?.pricing.price) > 0 ? <VerdictNotice live={live} /> : null;
+  return <VerdictNotice values={useDeferredValue(useWatch({ control }))} />;
 }

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { memo } from 'react';
-import { useController } from 'react-hook-form';
+import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,37 +9,43 @@ import { formatUnit } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { IconButton } from '../../../ui/Button';
 import { FieldError } from '../../../ui/Field';
+import { FormField } from '../../../ui/FormField';
 import { NumberCell } from '../../../ui/NumberCell';
 import { Row } from '../../../ui/Row';
 import { calculateLineCost } from '../pricing';
 import { parseLineQuantity, PRODUCT_RULES } from '../productForm';
 
+function LineCost({ control, name, supply, unit }) {
+  const { format } = useCurrency();
+  const qty = parseLineQuantity(useWatch({ control, name, exact: true }));
+  return qty ? format(roundToCents(calculateLineCost({ supply, qty, unit }))) : '—';
+}
+
+function QuantityCell({ unit, ...props }) {
+  const suffix = formatUnit(unit, parseLineQuantity(props.value));
+  return <NumberCell placeholder="0" suffix={suffix} className="shrink" {...props} />;
+}
+
+/** The row does not watch its quantity, so a keystroke renders only the cell and the cost. */
 export const SupplyLine = memo(function SupplyLine({ control, index, supply, unit, onOpenMenu }) {
   const { t } = useTranslation('products');
-  const { format } = useCurrency();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name: `supplies.${index}.qty`, rules: PRODUCT_RULES.qty });
-  const qty = parseLineQuantity(value);
+  const name = `supplies.${index}.qty`;
+  const { errors } = useFormState({ control, name, exact: true });
   return (
     <View>
       <Row
         title={supply.name}
-        subtitle={qty ? format(roundToCents(calculateLineCost({ supply, qty, unit }))) : '—'}
-        className="gap-0 py-2 pr-0"
+        subtitle={<LineCost control={control} name={name} supply={supply} unit={unit} />}
+        className="py-2 pr-0"
         trailing={
-          <>
-            <NumberCell
-              ref={ref}
+          <View className="max-w-full flex-row items-center">
+            <FormField
+              as={QuantityCell}
+              control={control}
+              name={name}
+              rules={PRODUCT_RULES.qty}
               label={t('lines.quantity', { name: supply.name })}
-              value={value}
-              onChangeText={onChange}
-              onBlur={onBlur}
-              placeholder="0"
-              suffix={formatUnit(unit, qty)}
-              error={error?.message}
-              className="ml-3"
+              unit={unit}
             />
             <IconButton
               icon={EllipsisVertical}
@@ -47,10 +53,10 @@ export const SupplyLine = memo(function SupplyLine({ control, index, supply, uni
               variant="plain"
               onPress={() => onOpenMenu(index)}
             />
-          </>
+          </View>
         }
       />
-      <FieldError message={error?.message} className="px-4 pb-2.5" />
+      <FieldError message={get(errors, name)?.message} className="px-4 pb-2.5" />
     </View>
   );
 });

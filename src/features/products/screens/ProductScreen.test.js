@@ -39,6 +39,35 @@ test('shows no price while a number is ambiguous', async () => {
   expect(await screen.findByText('Check your numbers')).toBeOnTheScreen();
 });
 
+test('recalculates the cost of a line as its quantity is typed', async () => {
+  await openApron();
+
+  fireEvent.changeText(screen.getByLabelText('Quantity of Linen'), '3');
+
+  // The line's cost, and the material in the price card.
+  await waitFor(() => expect(screen.getAllByText('$45.00')).toHaveLength(2));
+});
+
+test('reports an invalid quantity under its line', async () => {
+  await openApron();
+  fireEvent.changeText(screen.getByLabelText('Quantity of Linen'), '0');
+
+  fireEvent(screen.getByLabelText('Quantity of Linen'), 'blur');
+
+  expect(await screen.findByText('Enter more than 0.')).toBeOnTheScreen();
+});
+
+test('keeps the sign of a profit that rounds to one cent below zero', async () => {
+  const supplies = [{ supply: { ...linen, purchasePrice: '2.00' }, qty: '10.1859', unit: 'm' }];
+  const settings = { labourMinutes: 0, overheadPct: '0', marginPct: '0', feePct: '12' };
+
+  await renderApp('/products/apron', {
+    responses: { 'GET /products/apron': { ...apron, ...settings, supplies } },
+  });
+
+  expect(await screen.findByText(/You keep −\$0\.01/)).toBeOnTheScreen();
+});
+
 test('keeps the input when the save is refused', async () => {
   const refusal = buildRefusal(422, { code: 'price_too_large', message: 'Too large.' });
   await openApron({ 'PATCH /products/apron': refusal });
