@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { useSharePdf } from './useSharePdf';
 /** The form of a draft and its actions. `quote` has no `id` until it is first saved. */
 export function useQuoteEditor(quote, product) {
   const { t } = useTranslation('quotes');
+  const navigation = useNavigation();
   const newId = useRecordId();
   const sharePdf = useSharePdf();
   // Saving resets the form in the middle of an action, and with it `isSubmitted` and
@@ -48,7 +49,8 @@ export function useQuoteEditor(quote, product) {
       : createQuote({ ...body, id: newId }));
     const isEditedSince = JSON.stringify(buildQuoteBody(form.getValues())) !== JSON.stringify(body);
     form.reset(buildQuoteValues(saved), { keepValues: isEditedSince, keepDirty: isEditedSince });
-    router.setParams({ id: saved.id, productId: undefined });
+    // `router.setParams` targets the focused route, which can be another one after a slow save.
+    navigation.setParams({ id: saved.id, productId: undefined });
     return saved;
   }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildRefusal, renderApp } from '../../../testing/renderApp';
 
@@ -17,6 +18,17 @@ function openDraft(responses) {
   return renderApp('/quotes/quote-1', {
     responses: { 'GET /quotes/quote-1': DRAFT, ...responses },
   });
+}
+
+/** Press Save draft. Its request stays pending until `resolveSave(quote)`. */
+async function startSlowSave() {
+  let resolveSave;
+  const app = await openDraft({
+    'PATCH /quotes/quote-1': () => new Promise((resolve) => (resolveSave = resolve)),
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Save draft' }));
+  await waitFor(() => expect(resolveSave).toBeDefined());
+  return { ...app, resolveSave };
 }
 
 test('hands the document to the share sheet under the quote’s number', async () => {
@@ -55,15 +67,21 @@ test('keeps what was typed after a failed save', async () => {
 });
 
 test('keeps what was typed while the save was under way', async () => {
-  await openDraft({
-    'PATCH /quotes/quote-1': () => {
-      fireEvent.changeText(screen.getByLabelText('Deposit'), '30');
-      return { ...DRAFT, number: 20 };
-    },
-  });
+  const { resolveSave } = await startSlowSave();
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Deposit'), '30'));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Save draft' }));
+  await act(async () => resolveSave({ ...DRAFT, number: 20 }));
 
   await screen.findByText('Quote #0020');
   expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('30');
+});
+
+test('a save that ends under another screen leaves that screen’s id unchanged', async () => {
+  const { getPathname, resolveSave } = await startSlowSave();
+  await act(async () => router.push('/orders/order-1'));
+
+  await act(async () => resolveSave(DRAFT));
+
+  await screen.findByText('Draft saved');
+  expect(getPathname()).toBe('/orders/order-1');
 });
