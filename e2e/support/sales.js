@@ -22,6 +22,10 @@ function createOrder(member, fields) {
   return member.api.post('/orders', body);
 }
 
+async function listRecords(member, path) {
+  return (await member.api.get(path)).items;
+}
+
 async function enterClient(page, name) {
   await getButton(page, /^Add a client/).click();
   await getField(page, 'Name').fill(name);
@@ -56,4 +60,5 @@ module.exports = {
   enterClient,
   getDate,
   getModalButton,
+  listRecords,
 };

@@ -12,7 +12,7 @@ test('journey: supply, product, quote, PDF, sent, accepted', async ({ page }) =>
   await test.step('add the supply', async () => {
     await openTab(page, 'Pricing');
     await openTab(page, 'Supplies');
-    await getButton(page, 'Add your first supply').click();
+    await getButton(page, 'Add a supply').click();
     await getField(page, 'Name').fill('Linen');
     await getField(page, 'Quantity bought').fill('2');
     await getField(page, 'Price paid').fill('30.00');

@@ -19,7 +19,7 @@ async function fillSupply(page, { name, quantity, price }) {
 test('acceptance check 2: linen, 2 m for 30.00, is listed at 15.00 per m', async ({ page }) => {
   await openApp(page, member, LIST_PATH);
 
-  await getButton(page, 'Add your first supply').click();
+  await getButton(page, 'Add a supply').click();
   await fillSupply(page, { name: 'Linen', quantity: '2', price: '30.00' });
   await getButton(page, 'Save supply').click();
 

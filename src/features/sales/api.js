@@ -30,8 +30,7 @@ export function useSale(resource, id, options) {
 }
 
 function invalidateLists(resource) {
-  queryClient.invalidateQueries({ queryKey: [resource, 'list'] });
-  invalidateQueries('home', 'clients');
+  invalidateQueries([resource, 'list'], 'home', 'clients');
 }
 
 /** Cache the record that `request` gives. After a failure, the cached one may be outdated. */
@@ -43,7 +42,7 @@ export async function storeSale(resource, request) {
     queryClient.setQueryData(queryKey, sale);
     return sale;
   } catch (error) {
-    queryClient.invalidateQueries({ queryKey: [resource, 'detail'] });
+    invalidateQueries([resource, 'detail']);
     throw error;
   } finally {
     invalidateLists(resource);

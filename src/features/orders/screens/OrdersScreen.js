@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Package from 'lucide-react-native/icons/package';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,20 +7,14 @@ import { useSearch } from '../../../session/search';
 import { useCurrency, useToday } from '../../../session/store';
 import { ActionSheet } from '../../../ui/ActionSheet';
 import { IconButton, LinkButton } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
 import { Notice } from '../../../ui/Notice';
-import { PagedList } from '../../../ui/PagedList';
 import { Screen } from '../../../ui/Screen';
-import { ListHeader } from '../../sales/components/ListHeader';
+import { SaleList } from '../../sales/components/SaleList';
 import { useOrders } from '../api';
 import { OrderRow } from '../components/OrderRow';
 import { getDueGroup, getDueRanges, ORDER_STEPS, sortByDueGroup } from '../orderRules';
 
 const TABS = ['active', ...ORDER_STEPS, 'cancelled'];
-
-function openNewOrder() {
-  router.push('/orders/new');
-}
 
 export function OrdersScreen() {
   const { t } = useTranslation('orders');
@@ -53,35 +45,23 @@ export function OrdersScreen() {
 
   return (
     <Screen>
-      <ListHeader
+      <SaleList
+        resource="orders"
         overline={getOverline()}
-        title={t('modules.orders')}
         search={search}
-        searchPlaceholder={t('list.search')}
-        tabs={{
-          options: TABS.map((value) => ({
-            value,
-            label: t(`status.${value}`),
-            count: tabCounts[value],
-          })),
-          value: status,
-          onChange: setStatus,
-        }}
-      >
-        <IconButton
-          icon={CalendarDays}
-          label={t('due.title')}
-          hasDot={isFiltered}
-          onPress={() => setIsFilterOpen(true)}
-        />
-        <IconButton icon={Plus} label={t('new')} variant="primary" isWrite onPress={openNewOrder} />
-      </ListHeader>
-      <PagedList
+        tabs={{ statuses: TABS, counts: tabCounts, value: status, onChange: setStatus }}
+        headerAction={
+          <IconButton
+            icon={CalendarDays}
+            label={t('due.title')}
+            hasDot={isFiltered}
+            onPress={() => setIsFilterOpen(true)}
+          />
+        }
         query={list}
         items={list.data && sortByDueGroup(list.data.items, today)}
         renderItem={(order) => <OrderRow order={order} />}
         getSection={getSection}
-        searchQuery={search.query}
         header={
           isFiltered && (
             <Notice
@@ -92,14 +72,7 @@ export function OrdersScreen() {
             />
           )
         }
-        empty={
-          <EmptyState
-            icon={Package}
-            title={t(`empty.${emptyKey}.title`)}
-            message={t(`empty.${emptyKey}.message`)}
-            action={{ title: t('new'), icon: Plus, isWrite: true, onPress: openNewOrder }}
-          />
-        }
+        empty={{ icon: Package, textKey: emptyKey }}
       />
       <ActionSheet
         visible={isFilterOpen}

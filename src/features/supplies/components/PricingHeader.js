@@ -1,42 +1,81 @@
+import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { useShareSpreadsheet } from '../../../api/useShareSpreadsheet';
 import { ActionList } from '../../../ui/ActionSheet';
 import { IconButton } from '../../../ui/Button';
 import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { SearchField } from '../../../ui/SearchField';
 import { Section } from '../../../ui/Section';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Sheet } from '../../../ui/Sheet';
+import { showErrorToast } from '../../../ui/Toast';
+
+const RESOURCES = ['products', 'supplies'];
 
 /**
- * The header of both Pricing lists, with a menu of sort orders and `actions`.
- * `sort` is `{options: [{value, title, icon}], value, onChange}`.
+ * Everything above the list of `resource`, which names its API path, its route and its texts.
+ * `sort` is `{icons, value, onChange}`, with one icon for each value. `children` are filters.
  */
-export function PricingHeader({ title, addLabel, onAdd, sort, actions, isBusy }) {
-  const { t } = useTranslation('supplies');
+export function PricingHeader({ resource, search, sort, menuAction, children }) {
+  const { t } = useTranslation(resource);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeMenu = () => setIsMenuOpen(false);
-  const sortActions = sort.options.map(({ value, ...option }) => ({
-    ...option,
+  const exporting = useShareSpreadsheet({
+    path: `/${resource}/export`,
+    title: t('list.exportName'),
+    onError: showErrorToast,
+  });
+  const menuActions = [
+    menuAction,
+    { icon: FileDown, title: t('list.export'), isWrite: true, onPress: exporting.mutate },
+  ];
+  const sortActions = Object.entries(sort.icons).map(([value, icon]) => ({
+    icon,
+    title: t(`sort.${value}`),
     isSelected: value === sort.value,
     onPress: () => sort.onChange(value),
   }));
 
   return (
     <>
-      <ScreenHeader overline={t('modules.pricing')} title={title}>
+      <ScreenHeader overline={t('modules.pricing')} title={t('title')}>
         <IconButton
           icon={Ellipsis}
           label={t('actions.more')}
-          isLoading={isBusy}
+          isLoading={exporting.isPending}
           onPress={() => setIsMenuOpen(true)}
         />
-        <IconButton icon={Plus} label={addLabel} variant="primary" isWrite onPress={onAdd} />
+        <IconButton
+          icon={Plus}
+          label={t('list.add')}
+          variant="primary"
+          isWrite
+          onPress={() => router.push(`/${resource}/new`)}
+        />
       </ScreenHeader>
-      <Sheet visible={isMenuOpen} title={title} onClose={closeMenu}>
-        <ActionList actions={actions} onClose={closeMenu} />
-        <Section title={t('sort.title')}>
+      <View className="gap-3 px-4 pb-3">
+        <SegmentedControl
+          label={t('modules.pricing')}
+          options={RESOURCES.map((value) => ({ value, label: t(`${value}:title`) }))}
+          value={resource}
+          onChange={(tab) => router.setParams({ tab })}
+        />
+        <SearchField
+          value={search.text}
+          onChangeText={search.setText}
+          placeholder={t('list.search')}
+        />
+        {children}
+      </View>
+      <Sheet visible={isMenuOpen} title={t('title')} onClose={closeMenu}>
+        <ActionList actions={menuActions} onClose={closeMenu} />
+        <Section title={t('supplies:sort.title')}>
           <ActionList actions={sortActions} onClose={closeMenu} />
         </Section>
       </Sheet>

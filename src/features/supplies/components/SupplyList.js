@@ -1,26 +1,23 @@
 import { router } from 'expo-router';
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import Clock from 'lucide-react-native/icons/clock';
-import FileDown from 'lucide-react-native/icons/file-down';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Spool from 'lucide-react-native/icons/spool';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { useShareSpreadsheet } from '../../../api/useShareSpreadsheet';
 import { useSearch } from '../../../session/search';
 import { LinkButton } from '../../../ui/Button';
 import { ChipTabs } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
-import { SearchField } from '../../../ui/SearchField';
 import { ListSkeleton } from '../../../ui/Skeleton';
-import { showErrorToast } from '../../../ui/Toast';
 import { useCategories, useSupplies } from '../api';
 import { PricingHeader } from './PricingHeader';
 import { SupplyRow } from './SupplyRow';
+
+const SORT_ICONS = { name: ArrowDownAZ, updated: Clock };
 
 const openNewSupply = () => router.push('/supplies/new');
 const openImport = () => router.push('/supplies/import');
@@ -53,8 +50,8 @@ function NoSupplies() {
   );
 }
 
-/** The Supplies half of the Pricing tab. `switcher` is the control between the two halves. */
-export function SupplyList({ switcher }) {
+/** The Supplies half of the Pricing tab. */
+export function SupplyList() {
   const { t } = useTranslation('supplies');
   const search = useSearch('supplies');
   const [sort, setSort] = useState('name');
@@ -65,45 +62,19 @@ export function SupplyList({ switcher }) {
     ? chosenCategory
     : '';
   const supplies = useSupplies({ q: search.query, category, sort });
-  const exportSupplies = useShareSpreadsheet({
-    path: '/supplies/export',
-    title: t('title'),
-    onError: showErrorToast,
-  });
-  const sortOptions = [
-    { value: 'name', title: t('sort.name'), icon: ArrowDownAZ },
-    { value: 'updated', title: t('sort.updated'), icon: Clock },
-  ];
 
   return (
     <>
       <PricingHeader
-        title={t('title')}
-        addLabel={t('list.add')}
-        onAdd={openNewSupply}
-        sort={{ options: sortOptions, value: sort, onChange: setSort }}
-        isBusy={exportSupplies.isPending}
-        actions={[
-          { icon: FileUp, title: t('import.open'), isWrite: true, onPress: openImport },
-          {
-            icon: FileDown,
-            title: t('list.export'),
-            isWrite: true,
-            onPress: exportSupplies.mutate,
-          },
-        ]}
-      />
-      <View className="gap-3 px-4 pb-3">
-        {switcher}
-        <SearchField
-          value={search.text}
-          onChangeText={search.setText}
-          placeholder={t('list.search')}
-        />
+        resource="supplies"
+        search={search}
+        sort={{ icons: SORT_ICONS, value: sort, onChange: setSort }}
+        menuAction={{ icon: FileUp, title: t('import.open'), isWrite: true, onPress: openImport }}
+      >
         <CategoryChips categories={categories.data} value={category} onChange={setChosenCategory} />
-      </View>
+      </PricingHeader>
       <PagedList
-        key={`${sort} ${category}`}
+        key={`${sort} ${category} ${search.query}`}
         query={{
           ...supplies,
           refetch: () => Promise.all([supplies.refetch(), categories.refetch()]),
