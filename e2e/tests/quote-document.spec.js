@@ -1,5 +1,5 @@
 const { createMember } = require('../support/members');
-const { buildLine, createDraft } = require('../support/sales');
+const { buildLine, createDraft, createSentQuote } = require('../support/sales');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
@@ -51,4 +51,14 @@ test('a quote of several pages has a repeating header and one total', async ({ p
   expect(await countPdfPages(page)).toBeGreaterThan(1);
   await expect(page.locator('thead')).toHaveCSS('display', 'table-header-group');
   await expect(page.getByText('Total', { exact: true })).toHaveCount(1);
+});
+
+test('the client’s page fits a small phone with the largest amounts', async ({ page }) => {
+  const items = [...LONG_LINES, buildLine('0.5', { qty: '99999999.9999' })];
+  const { clientUrl } = await createSentQuote(await createMember(), { items });
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await page.goto(clientUrl);
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
 });

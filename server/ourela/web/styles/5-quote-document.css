@@ -86,7 +86,7 @@
 }
 .quote-lines th,
 .quote-lines td {
-  padding: 14px 0 14px 28px;
+  padding: 11px 0 11px 28px;
   border-bottom: 1px solid var(--muted);
   text-align: right;
   vertical-align: top;

@@ -44,35 +44,38 @@
     border-radius: 24px;
     background: var(--surface);
   }
+  /* The description and amount share a line if both fit. The quantity and unit price follow. */
   .quote-page .quote-lines tr {
-    display: grid;
-    grid-template-columns: auto 1fr auto;
+    display: flex;
+    flex-wrap: wrap;
     padding: 6px 0;
+  }
+  .quote-page .quote-lines tr::after {
+    content: '';
+    width: 100%;
   }
   .quote-page .quote-lines td {
     padding: 0;
     border: 0;
-    text-align: left;
   }
-  .quote-page .quote-description {
-    grid-area: 1 / 1 / 2 / 3;
+  .quote-page .quote-lines .quote-description {
+    width: auto;
     font-size: 1rem;
     font-weight: 600;
     letter-spacing: -0.3px;
   }
   .quote-page .quote-quantity,
   .quote-page .quote-unit-price {
-    grid-row: 2;
+    order: 1;
     color: var(--secondary);
     font-size: 0.8125rem;
   }
   .quote-page .quote-quantity::after {
     content: '\a0×\a0';
   }
-  .quote-page .quote-amount {
-    grid-area: 1 / 3 / 3;
-    align-self: center;
-    margin-left: 12px;
+  .quote-page .quote-lines .quote-amount {
+    margin-left: auto;
+    padding-left: 12px;
     font-size: 1rem;
     font-weight: 600;
   }
@@ -85,9 +88,14 @@
     border-top: 1.5px dashed var(--border);
   }
   .quote-page .quote-totals > div {
+    flex-wrap: wrap;
+    row-gap: 0;
     margin: 0;
     padding: 3px 0;
     background: none;
+  }
+  .quote-page .quote-totals dd {
+    margin-left: auto;
   }
   .quote-page .quote-facts {
     display: block;

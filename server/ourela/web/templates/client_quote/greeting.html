@@ -18,6 +18,7 @@
     {{ atelier.name }} to extend it.
   </p>
   {% else %}
-  {{ headline("Hello, " ~ quote.client_name, "here is your quote") }}
+  {# A long name, such as an organization's, would fill the first screen. #}
+  {{ headline("Hello, " ~ (quote.client_name if quote.client_name | length <= 30), "here is your quote") }}
   {% endif %}
 </div>
