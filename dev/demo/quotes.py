@@ -84,6 +84,7 @@ async def _load_history(work: Workspace) -> None:
         await work.add_payment(order, order.total, days, "On delivery")
     rejected = await work.add_sent("Hotel Miradouro", -40, ("Linen apron", 20, "75.60"))
     await reject_quote(work.session, rejected, work.get_date(-38))
+    rejected.answered_at = rejected.created_at + timedelta(days=2)
     await work.add_sent("Teresa Pinto", -25, ("Wildflower hoop", 2, "65.60"))
     market_sale = OrderCreate(
         client_name="Saturday market",

@@ -1,7 +1,7 @@
-const { getButton, getField, getText } = require('../support/actions');
+const { getButton, getField, getText, openTab } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
 const { buildLine, chooseMenuAction, createOrder, getModalButton } = require('../support/sales');
-const { capture, expect, test } = require('../support/screenshots');
+const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 
 test('order list', async ({ page }) => {
   await openApp(page, await startSession('marina'), '/orders');
@@ -12,8 +12,25 @@ test('order list', async ({ page }) => {
   await getButton(page, 'Due this week').click();
   await expect(getText(page, 'Rita Moura')).toBeHidden();
   await capture(page, 'orders/list-filtered');
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('velvet');
+  await expect(getText(page, 'Nothing matches')).toBeVisible();
+  await capture(page, 'orders/list-no-results');
+});
 
-  await openApp(page, await createMember(), '/orders');
+test('order list states and a new order', async ({ page }) => {
+  await openApp(page, await createMember(), '/quotes');
+  await stallRequests(page, '/orders');
+  await openTab(page, 'Orders');
+  await capture(page, 'orders/list-loading');
+
+  await failRequests(page, '/orders');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'orders/list-error');
+
+  await page.unrouteAll();
+  await getButton(page, 'Retry').click();
   await expect(getText(page, 'Nothing on the table')).toBeVisible();
   await capture(page, 'orders/list-empty');
   await getButton(page, 'New order').last().click();
@@ -43,6 +60,28 @@ test('order detail', async ({ page }) => {
   await getModalButton(page, 'Record payment').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'orders/payment-refused');
+});
+
+test('order detail states', async ({ page, context }) => {
+  const member = await createMember();
+  const { id } = await createOrder(member);
+  await openApp(page, member, '/orders');
+  await stallRequests(page, `/orders/${id}`);
+  await getButton(page, /Helena/).click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'orders/detail-loading');
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(getText(page, 'Left to pay')).toBeVisible();
+  await context.setOffline(true);
+  await capture(page, 'orders/detail-offline');
+
+  await context.setOffline(false);
+  await member.api.delete(`/orders/${id}`);
+  await page.reload();
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await capture(page, 'orders/detail-deleted');
 });
 
 test('final statuses, with long names and amounts', async ({ page }) => {

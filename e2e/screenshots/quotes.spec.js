@@ -105,7 +105,7 @@ test('long names and amounts', async ({ page }) => {
   const paths = { list: '/quotes', editor: `/quotes/${draft.id}`, sent: `/quotes/${sent.id}` };
   for (const [name, path] of Object.entries({ ...paths, client: sent.clientUrl })) {
     await openApp(page, member, path);
-    await expect(getText(page, /Associação/).first()).toBeVisible();
+    await expect(getText(page, /Hand-embroidered/)).toBeVisible();
     await capture(page, `quotes/long-${name}`);
   }
 });

@@ -1,6 +1,6 @@
 const { getButton, getField, getText, pickFile } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
-const { buildCsvFile } = require('../support/pricing');
+const { buildCsvFile, createProduct, createSupply } = require('../support/pricing');
 const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 
 const LIST_PATH = '/pricing?tab=supplies';
@@ -61,6 +61,23 @@ test('supply list states', async ({ page, context }) => {
 
   await context.setOffline(true);
   await capture(page, 'supplies/offline');
+});
+
+test('long names and amounts', async ({ page }) => {
+  const member = await createMember();
+  const name = 'Hand-embroidered silk organza with freshwater pearls and antique Chantilly edges';
+  const supply = await createSupply(member, { name, category: name, purchaseQty: '1' });
+  await createProduct(member, supply, { name });
+  await member.api.patch(`/supplies/${supply.id}`, { purchasePrice: '9999999.99' });
+  await openApp(page, member, LIST_PATH);
+  await expect(getButton(page, /^Hand-embroidered/)).toBeVisible();
+  await capture(page, 'supplies/long-list');
+
+  await getButton(page, /^Hand-embroidered/).click();
+  await expect(getText(page, 'suggested')).toBeVisible();
+  await capture(page, 'supplies/long-form');
+  await getText(page, '1 m for $30.00').scrollIntoViewIfNeeded();
+  await capture(page, 'supplies/long-form-end');
 });
 
 test('import', async ({ page }) => {

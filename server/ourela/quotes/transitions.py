@@ -24,7 +24,7 @@ def _check_validity_date(valid_until: date, today: date) -> None:
     if valid_until < today:
         raise RuleError(
             "validity_passed",
-            "That date has passed. Choose today or later.",
+            "The “Valid until” date has passed. Choose today or later.",
             field="validUntil",
             valid_until=valid_until,
             today=today,

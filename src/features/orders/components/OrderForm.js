@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../../session/store';
 import { Button } from '../../../ui/Button';
 import { RowGroup } from '../../../ui/Card';
 import { FormField } from '../../../ui/FormField';
@@ -14,6 +15,10 @@ import { LinesField } from '../../sales/components/LinesField';
 import { NotesRow } from '../../sales/components/NotesRow';
 import { TotalsCard } from '../../sales/components/TotalsCard';
 
+function OrderTotals({ control, currency }) {
+  return <TotalsCard totals={calculateSaleTotals(useWatch({ control }))} currency={currency} />;
+}
+
 /** `children` are further rows, above the due date. */
 export function OrderForm({
   form,
@@ -26,7 +31,8 @@ export function OrderForm({
   const { t } = useTranslation('orders');
   const { control } = form;
   const { errors, isSubmitting } = form.formState;
-  const values = useWatch({ control });
+  const isSold = useWatch({ control, name: 'isDeliveredAndPaid' });
+  const today = useToday();
   const footerError = errors.root ?? errors.clientName ?? errors.items ?? errors.dueDate;
   return (
     <>
@@ -46,7 +52,8 @@ export function OrderForm({
               as={DateRow}
               control={control}
               name="dueDate"
-              label={t(values.isDeliveredAndPaid ? 'form.soldOn' : 'dueDate')}
+              label={t(isSold ? 'form.soldOn' : 'dueDate')}
+              maximumDate={isSold ? today : undefined}
             />
             {canEditItems ? <DiscountField control={control} currency={currency} /> : null}
             <FormField
@@ -56,7 +63,7 @@ export function OrderForm({
               placeholder={t('notesPlaceholder')}
             />
           </RowGroup>
-          <TotalsCard totals={calculateSaleTotals(values)} currency={currency} />
+          <OrderTotals control={control} currency={currency} />
         </Section>
       </ScreenScroll>
       <Footer error={footerError?.message}>

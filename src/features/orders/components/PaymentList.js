@@ -30,6 +30,7 @@ function PaymentRow({ payment, currency, onPress }) {
       }
       title={payment.note ?? t('payments.untitled')}
       subtitle={isVoided ? t('payments.voidedOn', { date }) : date}
+      subtitleLines={2}
       trailing={
         <Text variant="strong" isTabular className={isVoided && 'text-secondary line-through'}>
           {currency.format(payment.amount)}

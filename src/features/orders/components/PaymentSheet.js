@@ -8,6 +8,7 @@ import { useToday } from '../../../session/store';
 import { Chip } from '../../../ui/Chip';
 import { DateField } from '../../../ui/DateField';
 import { FormField } from '../../../ui/FormField';
+import { useIsLargeText } from '../../../ui/theme';
 import { showToast } from '../../../ui/Toast';
 import { FormSheet } from '../../sales/components/FormSheet';
 import { recordPayment } from '../api';
@@ -17,6 +18,8 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
   const { t } = useTranslation('orders');
   const today = useToday();
   const unpaidDeposit = getUnpaidDeposit(order);
+  // Unlike a FieldRow, these two also stack on a narrow phone, where a date would be cut.
+  const fieldClasses = useIsLargeText() ? 'w-full' : 'min-w-40 flex-1';
 
   async function savePayment(values) {
     await recordPayment(order.id, { ...values, amount: parseDecimalInput(values.amount).value });
@@ -69,7 +72,7 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
               name="paidOn"
               label={t('payments.date')}
               maximumDate={today}
-              className="min-w-40 flex-1"
+              className={fieldClasses}
             />
             <FormField
               control={form.control}
@@ -77,7 +80,7 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
               rules={createTextRules({ maxLength: 200, isOptional: true })}
               label={t('payments.note')}
               placeholder={t('sales:optional')}
-              className="min-w-40 flex-1"
+              className={fieldClasses}
             />
           </View>
         </>

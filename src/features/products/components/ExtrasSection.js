@@ -9,6 +9,7 @@ import { FieldError } from '../../../ui/Field';
 import { Row } from '../../../ui/Row';
 import { Sheet } from '../../../ui/Sheet';
 import { TextField } from '../../../ui/TextField';
+import { useIsLargeText } from '../../../ui/theme';
 import { useLivePricing } from '../useLivePricing';
 import { useSettingField } from '../useSettingField';
 import { PriceVerdict } from './PriceVerdict';
@@ -25,6 +26,8 @@ function SuggestedPrice({ control }) {
 export function ExtrasSection({ control }) {
   const { t } = useTranslation('products');
   const { symbol } = useCurrency();
+  // In large text, a verdict in the sheet's footer would leave no room for the fields.
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   // Registered here and not in the sheet, so that they are validated while it is closed.
   const fields = {
@@ -41,6 +44,7 @@ export function ExtrasSection({ control }) {
     .join(' · ');
   const [invalidName, invalidField] = entries.find(([, { error }]) => error) ?? [];
   const close = () => setIsOpen(false);
+  const verdict = <PriceVerdict control={control} />;
 
   return (
     <View className="gap-2.5">
@@ -48,6 +52,7 @@ export function ExtrasSection({ control }) {
         <Row
           title={t('extras.title')}
           subtitle={summary || t('extras.hint')}
+          subtitleLines={2}
           hasChevron
           onPress={() => setIsOpen(true)}
         />
@@ -55,14 +60,14 @@ export function ExtrasSection({ control }) {
       <FieldError
         message={invalidName && `${t(`settings.${invalidName}`)}: ${invalidField.error}`}
       />
-      <PriceVerdict control={control} />
+      {verdict}
       <Sheet
         visible={isOpen}
         overline={<SuggestedPrice control={control} />}
         title={t('extras.title')}
         footer={
           <>
-            <PriceVerdict control={control} />
+            {isLargeText ? null : verdict}
             <Button title={t('actions.done')} onPress={close} />
           </>
         }
@@ -88,6 +93,7 @@ export function ExtrasSection({ control }) {
             ) : null
           }
         />
+        {isLargeText ? verdict : null}
       </Sheet>
     </View>
   );

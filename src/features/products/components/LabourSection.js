@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useCurrency } from '../../../session/store';
 import { Card } from '../../../ui/Card';
-import { FieldError } from '../../../ui/Field';
+import { FieldError, FieldRow } from '../../../ui/Field';
 import { NumberCell } from '../../../ui/NumberCell';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
@@ -13,13 +13,13 @@ import { useSettingField } from '../useSettingField';
 /** `cells` are the props of the NumberCells under one label. */
 function CellGroup({ label, cells }) {
   return (
-    <View className="flex-1 gap-1">
+    <View className="gap-1">
       <Text variant="caption" className="px-1">
         {label}
       </Text>
       <View className="flex-row flex-wrap gap-1">
         {cells.map((cell) => (
-          <NumberCell key={cell.suffix} label={label} className="max-w-full grow" {...cell} />
+          <NumberCell key={cell.suffix} label={label} className="max-w-full grow px-2" {...cell} />
         ))}
       </View>
       <FieldError message={cells.find((cell) => cell.error)?.error} />
@@ -39,7 +39,7 @@ export function LabourSection({ control }) {
   return (
     <Section title={t('labour.title')}>
       <Card className="gap-2.5 py-3.5">
-        <View className="flex-row gap-2.5">
+        <FieldRow>
           <CellGroup
             label={t('labour.time', { context: isBatch ? 'batch' : undefined })}
             cells={[
@@ -56,11 +56,11 @@ export function LabourSection({ control }) {
             label={t('settings.hourlyRate')}
             cells={[{ ...hourlyRate, prefix: symbol, suffix: t('labour.rateSuffix') }]}
           />
-        </View>
-        <View className="flex-row gap-2.5">
+        </FieldRow>
+        <FieldRow>
           <CellGroup label={t('settings.overheadPct')} cells={[{ ...overhead, suffix: '%' }]} />
           <CellGroup label={t('settings.marginPct')} cells={[{ ...margin, suffix: '%' }]} />
-        </View>
+        </FieldRow>
       </Card>
     </Section>
   );

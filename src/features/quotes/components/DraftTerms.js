@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useToday } from '../../../session/store';
 import { IconButton } from '../../../ui/Button';
@@ -15,9 +16,8 @@ function OptionalDateRow({ clearLabel, ...props }) {
   return (
     <Row
       title={props.label}
-      className="gap-1"
       trailing={
-        <>
+        <View className="flex-row items-center gap-1">
           {props.value ? (
             <IconButton
               icon={X}
@@ -28,7 +28,7 @@ function OptionalDateRow({ clearLabel, ...props }) {
             />
           ) : null}
           <DateField isCompact {...props} />
-        </>
+        </View>
       }
     />
   );

@@ -31,7 +31,7 @@ function Shortcut({ icon, label, isLoading, onPress }) {
           <Icon icon={icon} size={22} />
         )}
       </View>
-      <Text variant="label" className="text-center">
+      <Text variant="label" maxFontSizeMultiplier={1.3} className="text-center">
         {label}
       </Text>
     </Touchable>

@@ -16,7 +16,7 @@ export function SentTerms({ quote, currency }) {
     [`detail.${quote.status}${answerer}`, quote.answeredAt],
   ].filter(([, date]) => date);
   const texts = [
-    ['detail.contact', quote.clientContact],
+    ['sales:client.title', [quote.clientName, quote.clientContact].filter(Boolean).join('\n')],
     ['sales:notes', quote.notes],
   ].filter(([, text]) => text);
 

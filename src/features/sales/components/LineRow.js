@@ -5,14 +5,8 @@ import { formatNumber } from '../../../lib/money';
 import { calculateLineAmount } from '../../../lib/totals';
 import { Picture } from '../../../ui/Picture';
 import { Row, RowValue } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
-
-// A longer amount goes under the description, which it would otherwise squeeze.
-const MAX_INLINE_AMOUNT_LENGTH = 10;
 
 export function LineRow({ line, currency, onPress }) {
-  const amount = currency.format(calculateLineAmount(line));
-  const isInline = amount.length <= MAX_INLINE_AMOUNT_LENGTH;
   return (
     <Row
       leading={<Picture url={line.photoUrl} icon={line.unitCost ? Scissors : PenLine} size={44} />}
@@ -20,14 +14,8 @@ export function LineRow({ line, currency, onPress }) {
       titleLines={onPress ? 2 : 0}
       subtitle={`${formatNumber(line.qty)} × ${currency.format(line.unitPrice)}`}
       subtitleLines={2}
-      trailing={isInline && <RowValue value={amount} />}
+      trailing={<RowValue value={currency.format(calculateLineAmount(line))} />}
       onPress={onPress}
-    >
-      {isInline ? null : (
-        <Text variant="strong" isTabular className="text-right">
-          {amount}
-        </Text>
-      )}
-    </Row>
+    />
   );
 }

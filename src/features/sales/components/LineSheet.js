@@ -1,6 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   createDecimalRules,
@@ -10,6 +9,7 @@ import {
 } from '../../../lib/formRules';
 import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
 import { Button } from '../../../ui/Button';
+import { FieldRow } from '../../../ui/Field';
 import { FormField } from '../../../ui/FormField';
 import { FormSheet } from './FormSheet';
 
@@ -49,7 +49,7 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
             submitBehavior="submit"
             onSubmitEditing={() => setFocus('qty')}
           />
-          <View className="flex-row gap-2.5">
+          <FieldRow>
             <FormField
               control={control}
               name="qty"
@@ -57,7 +57,6 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
               label={t('lines.quantity')}
               inputMode="decimal"
               selectTextOnFocus
-              className="flex-1"
             />
             <FormField
               control={control}
@@ -67,9 +66,8 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
               prefix={currency.symbol}
               inputMode="decimal"
               selectTextOnFocus
-              className="flex-1"
             />
-          </View>
+          </FieldRow>
           {onRemove ? (
             <Button title={t('lines.remove')} icon={Trash2} variant="danger" onPress={onRemove} />
           ) : null}

@@ -71,6 +71,7 @@ export function LinesField({ control, rules, currency }) {
             }
             title={t('lines.addFirst')}
             subtitle={t(hasPricing ? 'lines.addFirstHint' : 'lines.freeTextHint')}
+            subtitleLines={2}
             hasChevron
             onPress={startAdding}
           />
@@ -87,6 +88,7 @@ export function LinesField({ control, rules, currency }) {
             leading={<IconCircle icon={PenLine} tone="accent" />}
             title={t('lines.freeText')}
             subtitle={t('lines.freeTextHint')}
+            subtitleLines={2}
             hasChevron
             onPress={() => openNewLine(BLANK_LINE)}
           />

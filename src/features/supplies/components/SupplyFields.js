@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatUnit, PURCHASE_UNITS } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
-import { Field } from '../../../ui/Field';
+import { Field, FieldRow } from '../../../ui/Field';
 import { FormField } from '../../../ui/FormField';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SUPPLY_RULES } from '../supplyForm';
@@ -24,6 +24,7 @@ export function SupplyFields({ form }) {
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('purchaseQty')}
       />
       <Field label={t('form.unit')} error={unit.fieldState.error?.message}>
@@ -34,7 +35,7 @@ export function SupplyFields({ form }) {
           onChange={unit.field.onChange}
         />
       </Field>
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <FormField
           control={control}
           name="purchaseQty"
@@ -43,8 +44,8 @@ export function SupplyFields({ form }) {
           suffix={formatUnit(unit.field.value, 2)}
           inputMode="decimal"
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('purchasePrice')}
-          className="flex-1"
         />
         <FormField
           control={control}
@@ -54,9 +55,8 @@ export function SupplyFields({ form }) {
           prefix={symbol}
           inputMode="decimal"
           enterKeyHint="done"
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <CategoryField control={control} />
     </View>
   );

@@ -8,6 +8,8 @@ import { Badge } from '../../../ui/Badge';
 import { Row, RowValue } from '../../../ui/Row';
 import { usePurchaseText } from '../usePurchaseText';
 
+const MAX_BADGE_PERCENTAGE = 999;
+
 function PriceChangeBadge({ percentage }) {
   const { t } = useTranslation('supplies');
   const isRise = percentage > 0;
@@ -15,7 +17,11 @@ function PriceChangeBadge({ percentage }) {
   return (
     <View accessible role="img" aria-label={t(isRise ? 'change.up' : 'change.down', { amount })}>
       <Badge
-        label={t('change.short', { amount })}
+        label={
+          percentage > MAX_BADGE_PERCENTAGE
+            ? t('change.above', { amount: MAX_BADGE_PERCENTAGE })
+            : t('change.short', { amount })
+        }
         tone={isRise ? 'warning' : 'success'}
         icon={isRise ? TrendingUp : TrendingDown}
       />
