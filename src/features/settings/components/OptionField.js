@@ -19,10 +19,16 @@ function foldText(text) {
     .trim();
 }
 
+/** The options that match `searchText`, with the selected one first. */
+function listMatches(options, value, searchText) {
+  const searchQuery = foldText(searchText);
+  const matches = options.filter(({ label }) => foldText(label).includes(searchQuery));
+  return [...matches.filter(({ id }) => id === value), ...matches.filter(({ id }) => id !== value)];
+}
+
 function OptionList({ query, options, value, onSelect }) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const searchQuery = foldText(searchText);
   return (
     <>
       <View className="px-4 pb-3">
@@ -34,7 +40,7 @@ function OptionList({ query, options, value, onSelect }) {
       </View>
       <PagedList
         query={query}
-        items={options?.filter(({ label }) => foldText(label).includes(searchQuery))}
+        items={options && listMatches(options, value, searchText)}
         searchQuery={searchText}
         renderItem={({ id, label }) => (
           <Row
