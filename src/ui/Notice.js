@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { mergeClasses, TONES } from './theme';
+import { mergeClasses, TONES, useIsLargeText } from './theme';
 import { Touchable } from './Touchable';
 
 /** A tinted message. With `onPress` it is a button; `action` is a control at its right. */
@@ -11,6 +11,7 @@ export function Notice({ tone = 'accent', icon, title, message, action, onPress,
   const { background, text, color } = TONES[tone];
   const Container = onPress ? Touchable : View;
   const isCalm = tone === 'accent' || tone === 'neutral';
+  const isLargeText = useIsLargeText();
   return (
     <Container
       onPress={onPress}
@@ -22,7 +23,7 @@ export function Notice({ tone = 'accent', icon, title, message, action, onPress,
         className,
       )}
     >
-      {icon ? <Icon icon={icon} color={color} /> : null}
+      {icon && !isLargeText ? <Icon icon={icon} color={color} /> : null}
       <View className="flex-1 gap-px">
         {title ? (
           <Text variant="strong" className={isCalm ? undefined : text}>
@@ -34,8 +35,9 @@ export function Notice({ tone = 'accent', icon, title, message, action, onPress,
             {message}
           </Text>
         ) : null}
+        {action && isLargeText ? <View className="items-start py-3">{action}</View> : null}
       </View>
-      {action}
+      {isLargeText ? null : action}
       {onPress ? <Icon icon={ChevronRight} size={18} color={color} /> : null}
     </Container>
   );

@@ -40,7 +40,7 @@ function SheetPanel({ overline, title, hasList, footer, onClose, children }) {
         />
         <Animated.View style={[{ flexShrink: 1, height: hasList ? '85%' : 'auto' }, panelStyle]}>
           <View
-            className="shrink grow rounded-t-sheet bg-background"
+            className="shrink grow rounded-t-sheet border border-b-0 border-muted bg-background -mx-px"
             style={{ paddingBottom: hasList && !footer ? 0 : Math.max(insets.bottom, 16) }}
           >
             <GestureDetector gesture={dragGesture}>

@@ -11,6 +11,7 @@ import { Illustration } from '../../../ui/Illustration';
 import { Notice } from '../../../ui/Notice';
 import { Row } from '../../../ui/Row';
 import { Screen, ScreenScroll } from '../../../ui/Screen';
+import { useIsLargeText } from '../../../ui/theme';
 import { InactiveSheet } from '../components/InactiveSheet';
 import { MembershipSheet } from '../components/MembershipSheet';
 import { SignInForm } from '../components/SignInForm';
@@ -24,6 +25,7 @@ export function SignInScreen() {
   const signOutReason = useSessionStore((state) => state.signOutReason);
   const [isMembershipOpen, setIsMembershipOpen] = useState(false);
   const isInactive = signOutReason === 'inactive';
+  const isLargeText = useIsLargeText();
 
   return (
     <Screen>
@@ -43,7 +45,7 @@ export function SignInScreen() {
         <SignInForm onInactive={() => setSignOutReason('inactive')} />
         <RowGroup>
           <Row
-            leading={<IconCircle icon={Sparkles} tone="accent" size={44} />}
+            leading={!isLargeText && <IconCircle icon={Sparkles} tone="accent" size={44} />}
             title={t('membership.title')}
             subtitle={t('membership.subtitle')}
             subtitleLines={2}
