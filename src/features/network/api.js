@@ -61,8 +61,7 @@ export function useDeleteRequest(requestId) {
     onSuccess() {
       // The closing screen must not refetch the request and flash "no longer here".
       queryClient.invalidateQueries({ queryKey: ['showcase', 'request'], refetchType: 'none' });
-      queryClient.invalidateQueries({ queryKey: ['showcase', 'overview'] });
-      invalidateQueries('home', 'notifications');
+      invalidateQueries(['showcase', 'overview'], 'home', 'notifications');
     },
   });
 }

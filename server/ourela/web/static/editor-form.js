@@ -40,7 +40,7 @@ function setBusy(form, submitter, isBusy) {
 
 function showPage(page) {
   document.title = page.title;
-  document.querySelector('main').replaceWith(document.importNode(page.querySelector('main'), true));
+  document.querySelector('main').replaceWith(page.querySelector('main'));
   window.scrollTo(0, 0);
 }
 

@@ -13,8 +13,8 @@ import { findNearestIndex, findPeak, isWeekPeriod } from '../reportRules';
 const MARKER_SIZE = 9;
 // Keeps the markers inside the chart, on all four sides.
 const INSET = 6;
-// LineChart adds this much above its `height`.
-const EXTRA_HEIGHT = 4;
+// With this `yAxisExtraHeight`, LineChart's baseline is exactly `height` below its top.
+const Y_AXIS_EXTRA_HEIGHT = 1;
 
 /** Drawn over the chart, because LineChart's `customDataPoint` can go missing on Android. */
 function Marker({ x, y, color, fillColor }) {
@@ -74,7 +74,7 @@ export function MetricChart({ points, color, height }) {
   return (
     <View
       testID="metric-chart"
-      className="mt-2"
+      className="mt-3"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectPoint}
@@ -82,17 +82,14 @@ export function MetricChart({ points, color, height }) {
       // The touch turned into a scroll of the screen.
       onResponderTerminate={() => setSelectedIndex(null)}
     >
-      <View
-        aria-hidden
-        className="overflow-hidden"
-        style={{ height: height + EXTRA_HEIGHT, pointerEvents: 'none' }}
-      >
+      <View aria-hidden className="overflow-hidden" style={{ height, pointerEvents: 'none' }}>
         {width > 0 ? (
           <LineChart
             data={heights.map((value) => ({ value }))}
             width={width}
             height={height}
             maxValue={height}
+            yAxisExtraHeight={Y_AXIS_EXTRA_HEIGHT}
             spacing={spacing}
             initialSpacing={INSET}
             endSpacing={INSET}
