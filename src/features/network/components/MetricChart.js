@@ -39,7 +39,10 @@ function Tooltip({ point, ratio }) {
   const { t } = useTranslation('network');
   const values = { day: formatDate(point.day, 'EEE d MMM'), value: formatNumber(point.value) };
   return (
-    <View className="absolute -top-4 left-0 right-0 flex-row" style={{ pointerEvents: 'none' }}>
+    <View
+      className="absolute bottom-full left-0 right-0 flex-row"
+      style={{ pointerEvents: 'none' }}
+    >
       <View style={{ flexGrow: ratio }} />
       <View className="shrink rounded-full bg-inverse px-2 py-0.5">
         <Text

@@ -5,7 +5,7 @@
 {{ headline("Your data", "stays yours") }}
 <article class="card prose">
   <h2>What is stored</h2>
-  <p>{{ operator.name }} stores your profile, the supplies, products, quotes and orders you enter, your messages and files, and your progress in courses. Location and camera details are removed from the photos you add.</p>
+  <p>{{ operator.name }} stores your profile, the supplies, products, quotes and orders you enter, your messages and files, and your progress in courses. Location and camera details are removed from the photos and videos you add.</p>
   <h2>Who sees it</h2>
   <p>Other members see your name, your photo and what you post in a chat with them. Your costs and margins are shown to you alone. A moderator sees a direct message only if it is reported. Clients see the quotes you send them, and anyone can see your showcase once you publish it.</p>
   <h2>Outside services</h2>
