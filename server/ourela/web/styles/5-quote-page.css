@@ -44,7 +44,7 @@
     border-radius: 24px;
     background: var(--surface);
   }
-  /* The description and amount share a line if both fit. The quantity and unit price follow. */
+  /* A large amount wraps below the description. The quantity and unit price follow both. */
   .quote-page .quote-lines tr {
     display: flex;
     flex-wrap: wrap;
@@ -59,7 +59,7 @@
     border: 0;
   }
   .quote-page .quote-lines .quote-description {
-    width: auto;
+    flex: 1 1 60%;
     font-size: 1rem;
     font-weight: 600;
     letter-spacing: -0.3px;

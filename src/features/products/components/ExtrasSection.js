@@ -26,7 +26,7 @@ function SuggestedPrice({ control }) {
 export function ExtrasSection({ control }) {
   const { t } = useTranslation('products');
   const { symbol } = useCurrency();
-  // In large text, a verdict in the sheet's footer would leave no room for the fields.
+  // In large text the link and the verdict follow the fields, which they would otherwise cover.
   const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   // Registered here and not in the sheet, so that they are validated while it is closed.
@@ -44,6 +44,9 @@ export function ExtrasSection({ control }) {
     .join(' · ');
   const [invalidName, invalidField] = entries.find(([, { error }]) => error) ?? [];
   const close = () => setIsOpen(false);
+  const clearLink = customPrice.value ? (
+    <LinkButton title={t('extras.useSuggested')} onPress={() => customPrice.onChangeText('')} />
+  ) : null;
   const verdict = <PriceVerdict control={control} />;
 
   return (
@@ -84,15 +87,9 @@ export function ExtrasSection({ control }) {
           prefix={symbol}
           placeholder={t('extras.optional')}
           inputMode="decimal"
-          accessory={
-            customPrice.value ? (
-              <LinkButton
-                title={t('extras.useSuggested')}
-                onPress={() => customPrice.onChangeText('')}
-              />
-            ) : null
-          }
+          accessory={isLargeText ? null : clearLink}
         />
+        {isLargeText ? clearLink : null}
         {isLargeText ? verdict : null}
       </Sheet>
     </View>

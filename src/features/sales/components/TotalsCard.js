@@ -32,7 +32,9 @@ export function TotalsCard({ totals: { subtotal, discount, total }, caption, cur
           <Text variant="strong">{t('total')}</Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
-        <Text variant="title">{currency.format(Number(total) < 0 ? '0' : total)}</Text>
+        <Text variant="title" className="ml-auto">
+          {currency.format(Number(total) < 0 ? '0' : total)}
+        </Text>
       </View>
     </Card>
   );
