@@ -111,8 +111,7 @@ export async function setReaction(messageId, reaction) {
 
 export async function setMessageSaved({ id, channelId }, isSaved) {
   await api.request({ method: isSaved ? 'put' : 'delete', url: `/saved-messages/${id}` });
-  invalidateQueries('messages');
-  await queryClient.invalidateQueries({ queryKey: buildDetailKey(channelId) });
+  invalidateQueries('messages', buildDetailKey(channelId));
 }
 
 export function useAcceptRules() {

@@ -5,25 +5,45 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../ui/Icon';
 import { Picture } from '../../../ui/Picture';
+import { Row } from '../../../ui/Row';
 import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
 import { Touchable } from '../../../ui/Touchable';
 
-export function CatalogCard({ item }) {
+function useItemButtonProps({ id, title, description, isFavourite }) {
   const { t } = useTranslation('catalog');
+  return {
+    'aria-label': t(isFavourite ? 'favouriteItem' : 'item', { title, description }),
+    onPress: () => router.push(`/catalog/${id}`),
+  };
+}
+
+function FavouriteIcon() {
+  return <Icon icon={Heart} size={16} color="accent-text" isFilled />;
+}
+
+/** Takes the card's place when the text is too large for two columns. */
+export function CatalogRow({ item }) {
+  const buttonProps = useItemButtonProps(item);
   return (
-    <Touchable
-      aria-label={t(item.isFavourite ? 'favouriteItem' : 'item', {
-        title: item.title,
-        description: item.description,
-      })}
-      onPress={() => router.push(`/catalog/${item.id}`)}
-      className="flex-1 overflow-hidden rounded-card bg-surface"
-    >
+    <Row
+      {...buttonProps}
+      leading={<Picture url={item.imageUrl} size={72} />}
+      title={item.title}
+      titleAccessory={item.isFavourite ? <FavouriteIcon /> : null}
+      subtitle={item.description}
+    />
+  );
+}
+
+export function CatalogCard({ item }) {
+  const buttonProps = useItemButtonProps(item);
+  return (
+    <Touchable {...buttonProps} className="flex-1 overflow-hidden rounded-card bg-surface">
       <Picture url={item.imageUrl} className="aspect-[8/7] w-full rounded-none" />
       {item.isFavourite ? (
         <View className="absolute right-2.5 top-2.5 rounded-full bg-surface p-2">
-          <Icon icon={Heart} size={16} color="accent-text" isFilled />
+          <FavouriteIcon />
         </View>
       ) : null}
       <View className="gap-0.5 px-3.5 pb-3.5 pt-2.5">

@@ -8,8 +8,9 @@ import { ChipTabs } from '../../../ui/Chip';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
 import { SearchField } from '../../../ui/SearchField';
+import { useIsLargeText } from '../../../ui/theme';
 import { useCatalog, useCatalogCategories } from '../api';
-import { CatalogCard, CatalogSkeleton } from './CatalogCard';
+import { CatalogCard, CatalogRow, CatalogSkeleton } from './CatalogCard';
 
 const ALL = 'all';
 const FAVOURITES = 'favourites';
@@ -18,6 +19,7 @@ const CATEGORY_PREFIX = 'category:';
 
 export function CatalogTab({ header }) {
   const { t } = useTranslation('catalog');
+  const isLargeText = useIsLargeText();
   const search = useSearch('catalog');
   const [chosenFilter, setChosenFilter] = useState(ALL);
   const categories = useCatalogCategories().data?.items ?? [];
@@ -38,10 +40,12 @@ export function CatalogTab({ header }) {
   return (
     <PagedList
       query={query}
-      columnCount={2}
+      columnCount={isLargeText ? 1 : 2}
       searchQuery={search.query}
-      renderItem={(item) => <CatalogCard item={item} />}
-      skeleton={<CatalogSkeleton />}
+      renderItem={(item) =>
+        isLargeText ? <CatalogRow item={item} /> : <CatalogCard item={item} />
+      }
+      skeleton={isLargeText ? undefined : <CatalogSkeleton />}
       header={
         <>
           {header}

@@ -41,7 +41,11 @@ function ItemDetails({ item }) {
             <IconCircle icon={Maximize2} className="bg-surface" />
           </View>
         </Touchable>
-        <Card>
+        <Card className="gap-1.5">
+          <Text variant="overline">{item.category}</Text>
+          <Text variant="heading" role="heading">
+            {item.title}
+          </Text>
           <Text selectable>{item.description}</Text>
         </Card>
       </ScreenScroll>
@@ -77,11 +81,7 @@ export function CatalogItemScreen() {
   );
   return (
     <Screen>
-      <ScreenHeader
-        hasBack
-        overline={query.data?.category}
-        title={query.data?.title ?? t('title')}
-      />
+      <ScreenHeader hasBack overline={t('modules.community')} title={t('title')} />
       <QueryView query={query} skeleton={skeleton}>
         {(item) => <ItemDetails item={item} />}
       </QueryView>

@@ -8,6 +8,7 @@ import { Badge } from '../../../ui/Badge';
 import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { describePreview, formatUnreadCount } from '../formatting';
 import { openChannel } from '../navigation';
 import { useDraft } from '../sync/drafts';
@@ -32,6 +33,7 @@ function UnreadBadge({ channel: { unread, hasMention, silenced } }) {
 
 export function ChannelRow({ channel }) {
   const { t } = useTranslation('chat');
+  const isLargeText = useIsLargeText();
   const memberId = useMember().id;
   const { id, name, unread, silenced, lastMessage } = channel;
   const draft = useDraft(id).trim();
@@ -64,7 +66,7 @@ export function ChannelRow({ channel }) {
     >
       <Text
         variant="small"
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 2 : 1}
         className={notice && (hasUnsent ? 'text-danger' : 'text-accent-text')}
       >
         {preview}

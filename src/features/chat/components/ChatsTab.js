@@ -6,6 +6,7 @@ import { useSearch } from '../../../session/search';
 import { EmptyState } from '../../../ui/EmptyState';
 import { PagedList } from '../../../ui/PagedList';
 import { SearchField } from '../../../ui/SearchField';
+import { useIsLargeText } from '../../../ui/theme';
 import { ReportQueueNotice } from '../../moderation/components/ReportQueueNotice';
 import { useChannels, useMessageSearch } from '../api';
 import { selectChannels } from '../formatting';
@@ -23,6 +24,7 @@ function renderItem(item) {
 /** Channels and direct chats. A search adds the matching messages beneath the matching chats. */
 export function ChatsTab({ header }) {
   const { t } = useTranslation('chat');
+  const isLargeText = useIsLargeText();
   const search = useSearch('chats');
   const channelsQuery = useChannels();
   const messagesQuery = useMessageSearch({ q: search.query });
@@ -45,7 +47,7 @@ export function ChatsTab({ header }) {
           <SearchField
             value={search.text}
             onChangeText={search.setText}
-            placeholder={t('list.search')}
+            placeholder={t(isLargeText ? 'list.searchShort' : 'list.search')}
           />
           {search.query ? null : <ReportQueueNotice />}
         </>

@@ -31,6 +31,8 @@ function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMute
     <Row
       leading={<IconCircle icon={icon} tone={tone} />}
       title={t(`log.${textKey}`, { name, context: detail || undefined })}
+      titleLines={6}
+      subtitleLines={2}
       subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'd MMM, H:mm')}`}
       trailing={
         isMuteActive ? <LinkButton isWrite title={t('mute.undo')} onPress={submitUnmute} /> : null
