@@ -43,6 +43,8 @@ CAMERA_RAW_EXTENSIONS = {
     "srw",
 }
 TIFF_MIME_TYPE = "image/tiff"
+# Little-endian and big-endian. `filetype` knows only classic TIFF.
+BIG_TIFF_SIGNATURES = (b"II+\x00", b"MM\x00+")
 PHOTO_MIME_TYPES = frozenset(
     {"image/jpeg", "image/png", "image/apng", "image/webp", "image/gif", "image/avif"}
 )
@@ -78,6 +80,8 @@ def reject_camera_raw(name: str) -> None:
 
 
 def _detect_content_type(header: bytes) -> str | None:
+    if header.startswith(BIG_TIFF_SIGNATURES):
+        return TIFF_MIME_TYPE
     content_type: str | None = filetype.guess_mime(header)
     if header[4:8] != b"ftyp" or content_type in CLEANED_MIME_TYPES:
         return content_type

@@ -44,6 +44,14 @@ def test_image_loses_its_metadata(member, image_format):
     assert ExifTags.IFD.GPSInfo not in Image.open(BytesIO(content)).getexif()
 
 
+def test_big_tiff_loses_its_metadata(member):
+    scan = build_image(image_format="TIFF", big_tiff=True, description="GPS")
+
+    upload = post_upload(member, "bodice.tif", scan).json()
+
+    assert b"GPS" not in member.get(upload["url"]).content
+
+
 def test_thumbnail_has_no_metadata(member):
     upload = post_upload(member, "veil.jpg", build_rotated_photo_with_position("JPEG")).json()
 
