@@ -44,7 +44,6 @@ export function NewChatScreen() {
         renderItem={({ id, displayName, username, avatarUrl, role }) => (
           <Row
             isWrite
-            hasChevron
             leading={<Avatar name={displayName} url={avatarUrl} />}
             title={displayName}
             subtitle={`@${username}`}

@@ -31,7 +31,7 @@ function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMute
     <Row
       leading={<IconCircle icon={icon} tone={tone} />}
       title={t(`log.${textKey}`, { name, context: detail || undefined })}
-      titleLines={6}
+      titleLines={8}
       subtitleLines={2}
       subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'd MMM, H:mm')}`}
       trailing={

@@ -44,6 +44,7 @@ export function ReportCard({
         }
         title={reportedMember.displayName}
         subtitle={`${origin} · ${formatRecentTime(report.createdAt)}`}
+        subtitleLines={2}
         trailing={<Badge tone="warning" label={t(`queue.reasons.${report.reason}`)} />}
         className="min-h-0 px-0 py-0"
       />

@@ -55,6 +55,7 @@ export function AttachButton({ onPick, onError }) {
           {
             title: t('composer.chooseFile'),
             subtitle: t('composer.fileHint'),
+            subtitleLines: 2,
             icon: FileText,
             onPress: () => attachFile(() => pickers.pickDocument()),
           },

@@ -30,6 +30,7 @@ export function ChannelSheet({ visible, channel, onClose }) {
     {
       title: t(silenced ? 'channel.unsilence' : 'channel.silence'),
       subtitle: silenced ? undefined : t('channel.silenceHint'),
+      subtitleLines: 2,
       icon: silenced ? Bell : BellOff,
       isWrite: true,
       onPress: toggleSilenced,
