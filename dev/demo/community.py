@@ -32,7 +32,7 @@ class Conversation:
     demo: DemoContext
     channel_id: UUID
 
-    async def post(
+    async def post_message(
         self,
         username: str,
         age_minutes: int,
@@ -57,7 +57,7 @@ class Conversation:
         message.created_at = get_now() - timedelta(minutes=age_minutes)
         return message
 
-    async def react(self, message: Message, **reactions: Reaction) -> None:
+    async def add_reactions(self, message: Message, **reactions: Reaction) -> None:
         for username, reaction in reactions.items():
             member_id = self.demo.callers[username].id
             await set_reaction(
@@ -92,55 +92,65 @@ async def create_direct_chat(demo: DemoContext, username: str) -> Conversation:
 
 async def load_bridal_makers(demo: DemoContext) -> None:
     chat = await create_channel(demo, "Bridal makers", "Gowns, veils and fittings.", "bridal-dress")
-    await chat.post("tereza", DAY + 50, "How many fittings do you book for a made-to-measure gown?")
-    await chat.post("ines", DAY + 41, "Three: the toile, the first fitting and the hem.")
-    tip = await chat.post("ines", DAY + 40, "Ask her to bring the shoes to the second one.")
-    await chat.react(tip, tereza=Reaction.THANKS, marina=Reaction.IDEA, paula=Reaction.IDEA)
+    await chat.post_message(
+        "tereza", DAY + 50, "How many fittings do you book for a made-to-measure gown?"
+    )
+    await chat.post_message("ines", DAY + 41, "Three: the toile, the first fitting and the hem.")
+    tip = await chat.post_message("ines", DAY + 40, "Ask her to bring the shoes to the second one.")
+    await chat.add_reactions(tip, tereza=Reaction.THANKS, marina=Reaction.IDEA, paula=Reaction.IDEA)
     await save_message(demo.session, member_id=demo.callers["marina"].id, message_id=tip.id)
-    veil = await chat.post("marina", 21, "Helena’s veil, nearly done!", photo="bridal-veil")
-    await chat.react(veil, paula=Reaction.LOVE, tereza=Reaction.LOVE)
-    await chat.post("paula", 15, document="rolled-hem-guide.pdf")
-    advertisement = await chat.post("tereza", 12, "Selling my old overlocker, ask me for a price.")
+    veil = await chat.post_message("marina", 21, "Helena’s veil, nearly done!", photo="bridal-veil")
+    await chat.add_reactions(veil, paula=Reaction.LOVE, tereza=Reaction.LOVE)
+    await chat.post_message("paula", 15, document="rolled-hem-guide.pdf")
+    advertisement = await chat.post_message(
+        "tereza", 12, "Selling my old overlocker, ask me for a price."
+    )
     await remove_message_as_moderator(demo.session, demo.callers["ines"], advertisement)
     await chat.mark_read()
-    await chat.post("ines", 3, "@marina which tulle is that?", reply_to=veil)
+    await chat.post_message("ines", 3, "@marina which tulle is that?", reply_to=veil)
 
 
 async def load_other_channels(demo: DemoContext) -> None:
     chat = await create_channel(demo, "Pricing help", "What to charge, and why.", "price-tags")
-    await chat.post("marina", 2 * HOUR, "Do you count offcuts in the material cost?")
+    await chat.post_message("marina", 2 * HOUR, "Do you count offcuts in the material cost?")
     await chat.mark_read()
-    await chat.post("paula", 35, "Always. Linen shrinks in the first wash, too.")
-    await chat.post("tereza", 29, "I add 10% for waste")
+    await chat.post_message("paula", 35, "Always. Linen shrinks in the first wash, too.")
+    await chat.post_message("tereza", 29, "I add 10% for waste")
 
     chat = await create_channel(demo, "Suppliers", "Mills, shops and group orders.", "fabric-stack")
-    offer = await chat.post("tereza", 2 * DAY, "Half-price thread at https://threads.example/sale")
+    offer = await chat.post_message(
+        "tereza", 2 * DAY, "Half-price thread at https://threads.example/sale"
+    )
     report = ReportCreate(message_id=offer.id, reason=ReportReason.SPAM, note="Is this an advert?")
     await create_report(demo.session, demo.callers["paula"].id, report)
-    await chat.post("paula", DAY + 3 * HOUR, document="linen-mills.pdf")
+    await chat.post_message("paula", DAY + 3 * HOUR, document="linen-mills.pdf")
     await chat.mark_read()
 
     chat = await create_channel(demo, "Show your work", "Fresh off the table.", "embroidery-hoop")
-    cushion = await chat.post("paula", 3 * DAY, "All from scraps", photo="patchwork-cushion")
-    await chat.react(cushion, marina=Reaction.LOVE, ines=Reaction.CELEBRATE)
-    await chat.post("tereza", 2 * DAY + 5 * HOUR, "For Saturday’s market", photo="market-tote")
-    await chat.post("marina", 2 * DAY, photo="embroidery-hoop")
+    cushion = await chat.post_message(
+        "paula", 3 * DAY, "All from scraps", photo="patchwork-cushion"
+    )
+    await chat.add_reactions(cushion, marina=Reaction.LOVE, ines=Reaction.CELEBRATE)
+    await chat.post_message(
+        "tereza", 2 * DAY + 5 * HOUR, "For Saturday’s market", photo="market-tote"
+    )
+    await chat.post_message("marina", 2 * DAY, photo="embroidery-hoop")
     await chat.mark_read()
 
 
 async def load_direct_chats(demo: DemoContext) -> None:
     chat = await create_direct_chat(demo, "ines")
-    await chat.post("ines", 5 * DAY, "Your hoop would make a lovely catalog piece.")
+    await chat.post_message("ines", 5 * DAY, "Your hoop would make a lovely catalog piece.")
     await chat.mark_read()
 
     chat = await create_direct_chat(demo, "paula")
-    await chat.post("paula", 4 * DAY + 9, "We have the two stalls by the entrance.")
-    await chat.post("marina", 4 * DAY, "See you at the fair!")
+    await chat.post_message("paula", 4 * DAY + 9, "We have the two stalls by the entrance.")
+    await chat.post_message("marina", 4 * DAY, "See you at the fair!")
     await chat.mark_read()
 
     chat = await create_direct_chat(demo, "tereza")
-    await chat.post("tereza", 48, "I loved your linen apron.")
-    await chat.post("tereza", 47, "Could you send the pattern?")
+    await chat.post_message("tereza", 48, "I loved your linen apron.")
+    await chat.post_message("tereza", 47, "Could you send the pattern?")
 
 
 async def load(demo: DemoContext) -> None:
