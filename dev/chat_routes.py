@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from ourela.auth.dependencies import CommunityCaller
 from ourela.chat import group_channels
 from ourela.chat.frames import MessageSendFrame
-from ourela.chat.posting_rules import MESSAGE_LIMIT
+from ourela.chat.posting_context import MESSAGE_LIMIT
 from ourela.chat.schemas import GroupChannelCreate, MessageResponse
 from ourela.chat.sending import send_message
 from ourela.core.database import WriteSession

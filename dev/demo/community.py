@@ -13,7 +13,7 @@ from ourela.chat.frames import MessageSendFrame
 from ourela.chat.group_channels import create_group_channel
 from ourela.chat.messages import set_reaction
 from ourela.chat.models import Message, Reaction
-from ourela.chat.posting_rules import MESSAGE_LIMIT
+from ourela.chat.posting_context import MESSAGE_LIMIT
 from ourela.chat.schemas import GroupChannelCreate
 from ourela.chat.search import save_message
 from ourela.chat.sending import send_message

@@ -46,6 +46,8 @@ class Caller:
             raise ForbiddenError("module_locked", message, module=module, member_id=self.id)
 
 
+IS_LIVE_SESSION = col(LoginSession.expires_at) > bindparam("now")
+
 _CALLERS = (
     select_columns(
         Member.id,
@@ -62,7 +64,7 @@ _CALLERS = (
     )
     .join_from(LoginSession, Member)
     .join(Plan)
-    .where(col(LoginSession.expires_at) > bindparam("now"))
+    .where(IS_LIVE_SESSION)
     .where(col(LoginSession.id) == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
 )
 

@@ -8,6 +8,7 @@ from sqlmodel import and_, col, exists, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.chat.models import Channel, Message
+from ourela.core.database import fetch_row
 from ourela.core.errors import NotFoundError
 from ourela.members.models import AccountStatus, Member
 from ourela.moderation.models import Block
@@ -44,25 +45,19 @@ def build_unblocked_condition(member_id: Any) -> ColumnElement[bool]:
 IS_OWN_CHANNEL = build_membership_condition(READER_ID)
 IS_UNBLOCKED = build_unblocked_condition(READER_ID)
 
-# `populate_existing`, because sending a message changes the revision outside the ORM.
-_OWN_CHANNEL = (
-    select(Channel)
-    .where(Channel.id == bindparam("channel_id"), IS_OWN_CHANNEL)
-    .execution_options(populate_existing=True)
-)
+_OWN_CHANNEL = select(Channel).where(Channel.id == bindparam("channel_id"), IS_OWN_CHANNEL)
 _LOCKED_OWN_CHANNEL = _OWN_CHANNEL.with_for_update(key_share=True)
 
 
 async def get_channel(
     session: AsyncSession, *, member_id: UUID, channel_id: UUID, for_update: bool = False
 ) -> Channel:
-    """Return a channel of `member_id`, or raise NotFoundError."""
+    """Return a read-only copy of a channel of `member_id`, or raise NotFoundError."""
     statement = _LOCKED_OWN_CHANNEL if for_update else _OWN_CHANNEL
-    parameters = {"member_id": member_id, "channel_id": channel_id}
-    channel = (await session.exec(statement, params=parameters)).first()
-    if channel is None:
-        raise NotFoundError(**parameters)
-    return channel
+    row = await fetch_row(session, statement, member_id=member_id, channel_id=channel_id)
+    if row is None:
+        raise NotFoundError(member_id=member_id, channel_id=channel_id)
+    return Channel(**row)
 
 
 async def get_message(session: AsyncSession, *, member_id: UUID, message_id: UUID) -> Message:

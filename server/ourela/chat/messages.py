@@ -52,7 +52,7 @@ async def edit_message(
     channel = await lock_message(session, message)
     check_not_removed(message)
     check_has_content(text, message.attachment_id)
-    context = await load_posting_context(session, sender_id=caller.id, channel_id=channel.id)
+    context = await load_posting_context(session, caller, channel.id)
     await check_can_post(session, caller, channel, context)
     upload = await session.get(Upload, message.attachment_id) if message.attachment_id else None
     message.mentions = await resolve_mentions(session, channel, text)

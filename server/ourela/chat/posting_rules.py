@@ -1,6 +1,5 @@
 """What a member must satisfy to send or edit a message."""
 
-from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -12,16 +11,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.chat.access import IS_COMMUNITY_MEMBER
 from ourela.chat.models import Channel, Message
-from ourela.chat.posting_context import PostingContext
+from ourela.chat.posting_context import MESSAGE_LIMIT, PostingContext
 from ourela.core.database import fetch_rows
 from ourela.core.errors import RuleError
-from ourela.core.rate_limits import RateLimit
 from ourela.members.models import Member
 from ourela.moderation.models import Block
-
-MESSAGE_LIMIT = RateLimit(
-    "message", 20, timedelta(seconds=10), "That was 20 messages in 10 seconds."
-)
 
 _COMMUNITY_MEMBER = select(Member.id).where(Member.id == bindparam("peer_id"), IS_COMMUNITY_MEMBER)
 
@@ -50,7 +44,7 @@ async def check_can_post(
         end = format_datetime(muted_until, "d MMMM, HH:mm", tzinfo=time_zone, locale="en")
         raise RuleError("muted", f"You are muted until {end}.", muted_until=muted_until)
     await check_direct_chat_open(session, channel, caller.id)
-    await MESSAGE_LIMIT.consume(session, caller.id)
+    MESSAGE_LIMIT.check_counter(context.message_count, context.rate_window_end)
 
 
 def check_has_content(text: str | None, attachment_id: UUID | None) -> None:

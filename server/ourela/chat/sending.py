@@ -98,12 +98,7 @@ async def send_message(
     channel = await get_channel(
         session, member_id=caller.id, channel_id=frame.channel_id, for_update=True
     )
-    context = await load_posting_context(
-        session,
-        sender_id=caller.id,
-        channel_id=channel.id,
-        client_message_id=frame.client_message_id,
-    )
+    context = await load_posting_context(session, caller, channel.id, frame.client_message_id)
     if context.repeated_message_id:
         return await build_message_response(session, context.repeated_message_id), False
 

@@ -26,8 +26,9 @@ async def _open_authorized_transaction(
 
 
 async def handle_message_send(connection: Connection, frame: MessageSendFrame) -> None:
-    async with _open_authorized_transaction(connection) as (session, caller):
-        message, is_new = await send_message(session, caller, frame)
+    # `send_message` rechecks the cached caller in one of its own queries.
+    async with open_transaction() as session:
+        message, is_new = await send_message(session, connection.caller, frame)
     # The broadcast confirms a new message to its sender; a repeat has no broadcast.
     if not is_new:
         connection.send_frame(MessageNewFrame(message=message))

@@ -12,7 +12,7 @@ from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
-from ourela.core.database import fetch_rows
+from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RateLimitError
 from ourela.core.signing import calculate_keyed_hash
 
@@ -27,7 +27,8 @@ class RateLimitCounter(SQLModel, table=True):
 
 _WINDOW_END: Any = bindparam("window_end")
 _IS_EXPIRED = col(RateLimitCounter.expires_at) <= bindparam("now")
-_COUNT_EVENT = (
+# Returns `event_count` and `expires_at`. A larger query can embed it to save a round trip.
+COUNT_EVENT = (
     insert(RateLimitCounter)
     .values(key=bindparam("key"), event_count=1, expires_at=_WINDOW_END)
     .on_conflict_do_update(
@@ -56,21 +57,21 @@ class RateLimit:
         In a transaction the event is rolled back with it; pass an autocommit session to count
         attempts that fail.
         """
+        [counter] = await fetch_rows(session, COUNT_EVENT, **self.build_parameters(subject))
+        self.check_counter(**counter)
+
+    def build_parameters(self, subject: object) -> Row:
+        """Return the parameters of COUNT_EVENT."""
         now = get_now()
-        [counter] = await fetch_rows(
-            session,
-            _COUNT_EVENT,
-            key=self._build_key(subject),
-            now=now,
-            window_end=now + self.window,
-        )
-        if counter["event_count"] > self.max_events:
-            seconds = ceil((counter["expires_at"] - now).total_seconds())
-            rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
-            delay = format_timedelta(rounded_up, threshold=1, locale="en")
-            raise RateLimitError(
-                f"{self.message} Try again in {delay}.", retry_after_seconds=seconds
-            )
+        return {"key": self._build_key(subject), "now": now, "window_end": now + self.window}
+
+    def check_counter(self, event_count: int, expires_at: datetime) -> None:
+        if event_count <= self.max_events:
+            return
+        seconds = max(ceil((expires_at - get_now()).total_seconds()), 1)
+        rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
+        delay = format_timedelta(rounded_up, threshold=1, locale="en")
+        raise RateLimitError(f"{self.message} Try again in {delay}.", retry_after_seconds=seconds)
 
     async def reset(self, session: AsyncSession, subject: object) -> None:
         await session.exec(delete(RateLimitCounter).filter_by(key=self._build_key(subject)))

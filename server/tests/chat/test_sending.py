@@ -3,7 +3,9 @@ from datetime import UTC, datetime
 
 import pytest
 import time_machine
+from sqlmodel import delete
 
+from ourela.auth.models import LoginSession
 from ourela.plans.models import Module
 from tests.support.chat import (
     build_send_frame,
@@ -121,6 +123,15 @@ def test_send_rechecks_account_status_on_open_socket(database, ana, channel_id):
         socket.send_json(build_send_frame(channel_id, "Hello"))
 
         assert receive_until(socket, "error")["code"] == "inactive"
+
+
+def test_send_rechecks_the_session_on_open_socket(database, ana, channel_id):
+    with open_socket(ana) as socket:
+        database.exec(delete(LoginSession))
+        database.commit()
+        socket.send_json(build_send_frame(channel_id, "Hello"))
+
+        assert receive_until(socket, "error")["code"] == "unauthenticated"
 
 
 def test_send_rejects_twenty_first_message_in_ten_seconds(ana, channel_id):
