@@ -1,6 +1,7 @@
 """Service resumes after each fault without a restart, and nothing confirmed is lost or doubled."""
 
 import errno
+import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
 from dataclasses import replace
@@ -11,6 +12,7 @@ import httpx2
 import psycopg
 import pytest
 
+from ourela.core.idle_ping import MAX_IDLE_SECONDS
 from ourela.core.settings import get_settings
 from tests.support.pricing import LINEN, create_product, create_supply, list_names
 from tests.support.processes import create_api_process, create_redis_process, wait_until
@@ -39,6 +41,8 @@ def interrupt_database(engine):
                 [name],
             )
             yield
+            # A restart takes long enough for pooled connections to count as idle.
+            time.sleep(MAX_IDLE_SECONDS)
         finally:
             connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
             engine.dispose()
@@ -116,6 +120,14 @@ def test_first_read_after_an_unnoticed_database_restart_succeeds(engine, member)
         pass
 
     assert list_names(member, "/supplies") == ["Linen"]
+
+
+def test_first_write_after_an_unnoticed_database_restart_succeeds(engine, member):
+    create_supply(member, name="Before")
+    with interrupt_database(engine):
+        pass
+
+    assert member.post("/supplies", json=LINEN).status_code == 201
 
 
 def test_pricing_quotes_and_orders_work_without_redis(remote_member, redis_server):

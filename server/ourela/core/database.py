@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core import driver
 from ourela.core.events import publish_queued_events
+from ourela.core.idle_ping import add_idle_ping
 from ourela.core.settings import get_settings
 
 Row = driver.Row
@@ -18,16 +19,18 @@ Row = driver.Row
 
 def _create_engine(**options: Any) -> AsyncEngine:
     settings = get_settings()
-    return create_async_engine(
+    engine = create_async_engine(
         settings.sqlalchemy_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         pool_timeout=driver.POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         connect_args=driver.CONNECTION_ARGUMENTS,
         **options,
     )
+    add_idle_ping(engine.sync_engine)
+    return engine
 
 
 @cache
@@ -56,7 +59,7 @@ async def open_transaction() -> AsyncIterator[AsyncSession]:
     async with AsyncSession(get_write_engine(), expire_on_commit=False) as session:
         yield session
         await session.commit()
-    await publish_queued_events(session)
+        await publish_queued_events(session)
 
 
 async def _provide_read_session() -> AsyncIterator[AsyncSession]:
