@@ -1,4 +1,4 @@
-const { getButton, openTab } = require('../support/actions');
+const { getButton, getText, openTab } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { expect, test } = require('../support/test');
 
@@ -16,6 +16,12 @@ test('acceptance check 11: the Catalog search is kept after opening Orders', asy
 
   await expect(page.getByRole('searchbox', { name: 'Search the catalog' })).toHaveValue('bride');
   await expect(getButton(page, /^Two-tier veil/)).toBeVisible();
+});
+
+test('a search shows its number of results', async ({ page }) => {
+  await page.getByRole('searchbox').fill('two-tier veil');
+
+  await expect(getText(page, '1 result')).toBeVisible();
 });
 
 test('a favourite appears under Favourites', async ({ page }) => {

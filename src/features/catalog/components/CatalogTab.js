@@ -17,7 +17,8 @@ const FAVOURITES = 'favourites';
 // Keeps a category named "all" apart from the filter of that name.
 const CATEGORY_PREFIX = 'category:';
 
-export function CatalogTab({ header }) {
+/** `renderScreenHeader` gets the number of results as its overline while there is a search. */
+export function CatalogTab({ renderScreenHeader, header }) {
   const { t } = useTranslation('catalog');
   const isLargeText = useIsLargeText();
   const search = useSearch('catalog');
@@ -37,33 +38,41 @@ export function CatalogTab({ header }) {
   });
   const emptyKey = filter === FAVOURITES ? 'noFavourites' : 'empty';
 
+  function describeResults() {
+    if (!search.query || !query.data || query.isPlaceholderData) return undefined;
+    return t(query.hasNextPage ? 'moreResults' : 'results', { count: query.data.items.length });
+  }
+
   return (
-    <PagedList
-      query={query}
-      columnCount={isLargeText ? 1 : 2}
-      searchQuery={search.query}
-      renderItem={(item) =>
-        isLargeText ? <CatalogRow item={item} /> : <CatalogCard item={item} />
-      }
-      skeleton={isLargeText ? undefined : <CatalogSkeleton />}
-      header={
-        <>
-          {header}
-          <SearchField
-            value={search.text}
-            onChangeText={search.setText}
-            placeholder={t('search')}
+    <>
+      {renderScreenHeader(describeResults())}
+      <PagedList
+        query={query}
+        columnCount={isLargeText ? 1 : 2}
+        searchQuery={search.query}
+        renderItem={(item) =>
+          isLargeText ? <CatalogRow item={item} /> : <CatalogCard item={item} />
+        }
+        skeleton={isLargeText ? undefined : <CatalogSkeleton />}
+        header={
+          <>
+            {header}
+            <SearchField
+              value={search.text}
+              onChangeText={search.setText}
+              placeholder={t('search')}
+            />
+            <ChipTabs value={filter} onChange={setChosenFilter} options={options} />
+          </>
+        }
+        empty={
+          <EmptyState
+            icon={filter === FAVOURITES ? Heart : BookImage}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
           />
-          <ChipTabs value={filter} onChange={setChosenFilter} options={options} />
-        </>
-      }
-      empty={
-        <EmptyState
-          icon={filter === FAVOURITES ? Heart : BookImage}
-          title={t(`${emptyKey}.title`)}
-          message={t(`${emptyKey}.message`)}
-        />
-      }
-    />
+        }
+      />
+    </>
   );
 }

@@ -12,42 +12,56 @@ import { ChatsTab } from '../components/ChatsTab';
 import { CommunityMenu } from '../components/CommunityMenu';
 import { FilesTab } from '../components/FilesTab';
 
-const TAB_COMPONENTS = { chats: ChatsTab, files: FilesTab, catalog: CatalogTab };
-const TAB_NAMES = Object.keys(TAB_COMPONENTS);
+const TAB_NAMES = ['chats', 'files', 'catalog'];
+
+function CommunityHeader({ tab, overline }) {
+  const { t } = useTranslation('chat');
+  const unreadCount = useUnreadChatCount();
+  const defaultOverline =
+    tab === 'chats' && unreadCount > 0
+      ? t('list.unreadChats', { count: unreadCount })
+      : t(`overlines.${tab}`);
+  return (
+    <ScreenHeader overline={overline ?? defaultOverline} title={t('modules.community')}>
+      <CommunityMenu />
+      {tab === 'chats' ? (
+        <IconButton
+          icon={SquarePen}
+          label={t('newChat.title')}
+          variant="primary"
+          onPress={() => router.push('/chat/new')}
+        />
+      ) : null}
+    </ScreenHeader>
+  );
+}
 
 export function CommunityScreen() {
   const { t } = useTranslation('chat');
   const params = useLocalSearchParams();
-  const unreadCount = useUnreadChatCount();
   const tab = TAB_NAMES.includes(params.tab) ? params.tab : 'chats';
-  const TabContent = TAB_COMPONENTS[tab];
-  const overline =
-    tab === 'chats' && unreadCount > 0
-      ? t('list.unreadChats', { count: unreadCount })
-      : t(`overlines.${tab}`);
+  const switcher = (
+    <SegmentedControl
+      options={TAB_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+      value={tab}
+      onChange={(value) => router.setParams({ tab: value })}
+    />
+  );
 
+  if (tab === 'catalog') {
+    return (
+      <Screen>
+        <CatalogTab
+          renderScreenHeader={(overline) => <CommunityHeader tab={tab} overline={overline} />}
+          header={switcher}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <ScreenHeader overline={overline} title={t('modules.community')}>
-        <CommunityMenu />
-        {tab === 'chats' ? (
-          <IconButton
-            icon={SquarePen}
-            label={t('newChat.title')}
-            variant="primary"
-            onPress={() => router.push('/chat/new')}
-          />
-        ) : null}
-      </ScreenHeader>
-      <TabContent
-        header={
-          <SegmentedControl
-            options={TAB_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-            value={tab}
-            onChange={(value) => router.setParams({ tab: value })}
-          />
-        }
-      />
+      <CommunityHeader tab={tab} />
+      {tab === 'chats' ? <ChatsTab header={switcher} /> : <FilesTab header={switcher} />}
     </Screen>
   );
 }
