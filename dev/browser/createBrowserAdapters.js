@@ -5,6 +5,7 @@ import { BrowserWebView } from './BrowserWebView';
 import { datePicker } from './datePicker';
 import { overrideFontScale } from './fontScale';
 import { pickers } from './pickers';
+import { provideRandomUuid } from './randomUuid';
 import { sharing } from './sharing';
 
 const secureStorage = {
@@ -41,6 +42,7 @@ const system = {
 /** Stand-ins for the native capabilities, for the browser preview and the end-to-end tests. */
 export function createBrowserAdapters() {
   overrideFontScale();
+  provideRandomUuid();
   return {
     connectivity,
     crashReporter: { recordError: (error) => recordCall('recordError', error.name) },

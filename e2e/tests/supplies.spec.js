@@ -26,6 +26,17 @@ test('acceptance check 2: linen, 2 m for 30.00, is listed at 15.00 per m', async
   await expect(getButton(page, /^Linen/)).toContainText(/\$15\.00\s*per m/);
 });
 
+test('the preview saves a supply without the secure-context crypto API', async ({ page }) => {
+  await page.addInitScript('delete Crypto.prototype.randomUUID');
+  await openApp(page, member, LIST_PATH);
+
+  await getButton(page, 'Add a supply').click();
+  await fillSupply(page, { name: 'Linen', quantity: '2', price: '30.00' });
+  await getButton(page, 'Save supply').click();
+
+  await expect(getButton(page, /^Linen/)).toBeVisible();
+});
+
 test('acceptance check 4: deleting a supply in use is blocked with an explanation', async ({
   page,
 }) => {
