@@ -9,7 +9,7 @@ export function Badge({ label, tone = 'neutral', icon, className }) {
   return (
     <View
       className={mergeClasses(
-        'min-h-[22px] min-w-[22px] max-w-full flex-row items-center justify-center gap-1 rounded-full px-2',
+        'min-h-[22px] min-w-[22px] max-w-full flex-row items-center justify-center gap-1 rounded-bubble px-2',
         background,
         className,
       )}
@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon, className }) {
       {icon ? <Icon icon={icon} size={12} color={color} /> : null}
       <Text
         variant="caption"
-        numberOfLines={1}
+        numberOfLines={2}
         className={mergeClasses('shrink font-semibold', text)}
       >
         {label}

@@ -44,7 +44,9 @@ export function Row({
         )}
       >
         <View className={mergeClasses('grow gap-px', isLargeText ? 'basis-[65%]' : 'basis-[88px]')}>
-          <View className="flex-row items-center gap-2">
+          <View
+            className={mergeClasses('flex-row items-center gap-x-2', isLargeText && 'flex-wrap')}
+          >
             <Text
               variant="strong"
               numberOfLines={titleLines * lineFactor}
@@ -70,10 +72,17 @@ export function Row({
 
 /** A row's figure, over a caption or over `children` such as a Badge. */
 export function RowValue({ value, caption, children }) {
-  const layout = useIsLargeText() ? 'flex-row flex-wrap items-center gap-x-2' : 'items-end gap-px';
+  const isLargeText = useIsLargeText();
+  const layout = isLargeText ? 'flex-row flex-wrap items-center gap-x-2' : 'items-end gap-px';
   return (
     <View className={mergeClasses('max-w-full', layout)}>
-      <Text variant="strong" isTabular>
+      <Text
+        variant="strong"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit={isLargeText}
+        className="max-w-full"
+      >
         {value}
       </Text>
       {caption ? <Text variant="caption">{caption}</Text> : null}

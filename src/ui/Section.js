@@ -1,11 +1,17 @@
 import { View } from 'react-native';
 
 import { Text } from './Text';
-import { mergeClasses } from './theme';
+import { mergeClasses, useIsLargeText } from './theme';
 
 export function SectionHeader({ title, action, className }) {
+  const isLargeText = useIsLargeText();
   return (
-    <View className="min-h-9 flex-row items-center justify-between pl-1">
+    <View
+      className={mergeClasses(
+        'min-h-9 flex-row items-center justify-between pl-1',
+        isLargeText && 'flex-wrap content-center',
+      )}
+    >
       <Text variant="overline" role="heading" className={mergeClasses('shrink', className)}>
         {title}
       </Text>

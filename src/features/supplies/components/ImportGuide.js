@@ -9,6 +9,7 @@ import { IconCircle } from '../../../ui/Icon';
 import { Row } from '../../../ui/Row';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { showErrorToast } from '../../../ui/Toast';
 
 const COLUMNS = ['name', 'unit', 'quantity', 'price', 'category'];
@@ -20,11 +21,12 @@ export function ImportGuide() {
     title: t('import.templateName'),
     onError: showErrorToast,
   });
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <Card className="flex-row items-center gap-3.5">
+      <Card className={isLargeText ? 'gap-3.5' : 'flex-row items-center gap-3.5'}>
         <IconCircle icon={FileSpreadsheet} tone="accent" size={56} />
-        <View className="flex-1 gap-0.5">
+        <View className="shrink gap-0.5">
           <Text variant="strong">{t('import.introTitle')}</Text>
           <Text variant="small">{t('import.introMessage')}</Text>
         </View>
