@@ -37,6 +37,7 @@ const layerZones = [
   { target: './src', from: './app' },
   { target: './src/!(features)/**', from: './src/features' },
   { target: ['./src/api', './src/lib', './src/adapters'], from: ['./src/ui', './src/session'] },
+  { target: './src/!(features|files)/**', from: './src/files' },
 ];
 
 module.exports = defineConfig([

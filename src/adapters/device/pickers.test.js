@@ -1,7 +1,7 @@
 import * as DocumentPicker from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
 
-import { checkFile } from '../../api/uploads';
+import { checkFile } from '../../files/uploads';
 import { PermissionDeniedError } from '../errors';
 import { pickers } from './pickers';
 

@@ -3,7 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from '../../i18n/i18n';
 import { formatDate } from '../../lib/dates';
-import { isPhoto } from '../../ui/Attachment';
+import { isPhoto } from '../../files/Attachment';
 
 const MAX_DISPLAYED_COUNT = 99;
 

@@ -5,7 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
-import { showErrorToast } from '../../ui/Toast';
+import { showErrorToast } from '../../ui/overlays/Toast';
 import { setReaction } from './api';
 
 export const REACTION_ICONS = {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { createSubmitHandler } from '../../lib/formRules';
 import { goBack } from '../../lib/navigation';
 import { useRecordId } from '../../lib/useRecordId';
-import { confirmAction } from '../../ui/Dialog';
-import { showErrorToast, showToast } from '../../ui/Toast';
-import { useUnsavedChangesGuard } from '../../ui/useUnsavedChangesGuard';
+import { confirmAction } from '../../ui/overlays/Dialog';
+import { showErrorToast, showToast } from '../../ui/overlays/Toast';
+import { useUnsavedChangesGuard } from '../../ui/forms/useUnsavedChangesGuard';
 import { createProduct, deleteProduct, duplicateProduct, updateProduct } from './api';
 import { buildProductBody, buildProductValues } from './productForm';
 

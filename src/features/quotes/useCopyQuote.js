@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { invalidateQueries } from '../../api/queryClient';
-import { showToast } from '../../ui/Toast';
+import { showToast } from '../../ui/overlays/Toast';
 import { useAction } from '../sales/useAction';
 import { postQuoteAction } from './api';
 

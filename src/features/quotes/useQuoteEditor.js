@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { createSubmitHandler } from '../../lib/formRules';
 import { useRecordId } from '../../lib/useRecordId';
-import { confirmAction } from '../../ui/Dialog';
-import { showToast } from '../../ui/Toast';
+import { confirmAction } from '../../ui/overlays/Dialog';
+import { showToast } from '../../ui/overlays/Toast';
 import { buildProductLine } from '../sales/saleForm';
 import { createQuote, postQuoteAction, updateQuote } from './api';
 import { buildQuoteBody, buildQuoteValues } from './quoteForm';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { confirmAction } from '../../ui/Dialog';
-import { showErrorToast } from '../../ui/Toast';
+import { confirmAction } from '../../ui/overlays/Dialog';
+import { showErrorToast } from '../../ui/overlays/Toast';
 
 /**
  * A write that has no form: `run(argument)` calls `perform`, and a failure shows as a toast.

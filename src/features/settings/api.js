@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { queryClient } from '../../api/queryClient';
-import { shareDownload } from '../../api/uploads';
+import { shareDownload } from '../../files/uploads';
 import { clearSession, storeMember } from '../../session/lifecycle';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */

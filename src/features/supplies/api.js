@@ -3,7 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { ApiError } from '../../api/ApiError';
 import { api, createRecord } from '../../api/client';
 import { invalidateQueries, queryClient } from '../../api/queryClient';
-import { postFile } from '../../api/uploads';
+import { postFile } from '../../files/uploads';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { i18n } from '../../i18n/i18n';
 import { DEVICE_LOCALE } from '../../lib/region';

@@ -4,9 +4,9 @@ import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
+import { Icon } from '../../../ui/content/Icon';
+import { Text } from '../../../ui/content/Text';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { CourseCover } from './CourseCover';
 
 export function ContinueCard({ course }) {

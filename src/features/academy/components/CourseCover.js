@@ -1,8 +1,8 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { View } from 'react-native';
 
-import { IconCircle } from '../../../ui/Icon';
-import { Picture } from '../../../ui/Picture';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Picture } from '../../../ui/content/Picture';
 
 const BANNER_STYLE = { aspectRatio: 1.88 };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text } from '../../../ui/Text';
+import { Text } from '../../../ui/content/Text';
 import { CourseCover } from './CourseCover';
 import { CourseProgress, useProgressText } from './CourseProgress';
 

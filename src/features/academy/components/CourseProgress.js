@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar } from '../../../ui/ProgressBar';
+import { ProgressBar } from '../../../ui/content/ProgressBar';
 
 export function isCourseComplete(course) {
   return course.completedCount === course.lessonIds.length;

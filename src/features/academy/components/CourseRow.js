@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
-import { Picture } from '../../../ui/Picture';
-import { Row } from '../../../ui/Row';
+import { Picture } from '../../../ui/content/Picture';
+import { Row } from '../../../ui/content/Row';
 import { CourseProgress, useProgressText } from './CourseProgress';
 
 export function CourseRow({ course }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ListSkeleton, SkeletonBlock } from '../../../ui/Skeleton';
+import { ListSkeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
 
 export function CourseSkeleton() {
   return (

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
-import { shareDownload } from '../../../api/uploads';
+import { shareDownload } from '../../../files/uploads';
 import { openWebPage } from '../../../lib/navigation';
-import { showErrorToast } from '../../../ui/Toast';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { WebPage } from '../../web/components/WebPage';
 import { useCompleteLesson } from '../api';
 import { LessonFooter } from './LessonFooter';

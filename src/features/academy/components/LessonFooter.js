@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/ApiError';
-import { Button } from '../../../ui/Button';
-import { IconCircle } from '../../../ui/Icon';
-import { Footer } from '../../../ui/Screen';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Footer } from '../../../ui/layout/Screen';
+import { Text } from '../../../ui/content/Text';
 import { CourseProgress, isCourseComplete } from './CourseProgress';
 
 // The footer does not scroll, and must leave room for the lesson.

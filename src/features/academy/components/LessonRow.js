@@ -4,9 +4,9 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../../ui/Badge';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
+import { Badge } from '../../../ui/content/Badge';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
 import { formatPosition } from '../playback';
 
 const KIND_ICONS = { text: BookOpen, video: Play };

@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { useAdapters } from '../../../adapters/context';
 import { buildMediaSource } from '../../../api/client';
 import { invalidateQueries } from '../../../api/queryClient';
-import { Button } from '../../../ui/Button';
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { Icon } from '../../../ui/content/Icon';
+import { Text } from '../../../ui/content/Text';
 import { savePosition } from '../api';
 import { createPositionTracker } from '../playback';
 

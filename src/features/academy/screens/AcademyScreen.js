@@ -1,10 +1,10 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useCourses } from '../api';
 import { ContinueCard } from '../components/ContinueCard';
 import { CourseRow } from '../components/CourseRow';

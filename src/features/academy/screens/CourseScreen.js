@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../ui/Button';
-import { PagedList } from '../../../ui/PagedList';
-import { Footer, Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Button } from '../../../ui/controls/Button';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Footer, Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useCourse } from '../api';
 import { CourseOverview } from '../components/CourseOverview';
 import { CourseSkeleton } from '../components/CourseSkeleton';

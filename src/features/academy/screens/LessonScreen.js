@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../../ui/QueryView';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { QueryView } from '../../../ui/layout/QueryView';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useLesson } from '../api';
 import { LessonContent } from '../components/LessonContent';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { QueryView } from '../../../ui/QueryView';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { QueryView } from '../../../ui/layout/QueryView';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useAtelier } from '../api';
 import { AtelierForm } from '../components/AtelierForm';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { openWebPage } from '../../../lib/navigation';
-import { Button } from '../../../ui/Button';
-import { IllustrationBanner } from '../../../ui/Illustration';
-import { Sheet } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { IllustrationBanner } from '../../../ui/content/Illustration';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { Text } from '../../../ui/content/Text';
 
 export function InactiveSheet({ visible, onClose }) {
   const { t } = useTranslation('auth');

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { openWebPage } from '../../../lib/navigation';
 import { MODULES } from '../../../session/modules';
-import { Button } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Sheet } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { Text } from '../../../ui/content/Text';
 
 export function MembershipSheet({ visible, onClose }) {
   const { t } = useTranslation('auth');

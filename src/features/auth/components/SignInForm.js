@@ -7,10 +7,10 @@ import { useAdapters } from '../../../adapters/context';
 import { createTextRules, setSubmitError } from '../../../lib/formRules';
 import { openWebPage } from '../../../lib/navigation';
 import { signIn } from '../../../session/lifecycle';
-import { Button, LinkButton } from '../../../ui/Button';
-import { FieldError } from '../../../ui/Field';
-import { FormField } from '../../../ui/FormField';
-import { PasswordField } from '../../../ui/TextField';
+import { Button, LinkButton } from '../../../ui/controls/Button';
+import { FieldError } from '../../../ui/forms/Field';
+import { FormField } from '../../../ui/forms/FormField';
+import { PasswordField } from '../../../ui/forms/TextField';
 
 export function SignInForm({ onInactive }) {
   const { t } = useTranslation('auth');

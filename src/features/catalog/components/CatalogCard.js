@@ -3,12 +3,12 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../ui/Icon';
-import { Picture } from '../../../ui/Picture';
-import { Row } from '../../../ui/Row';
-import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
-import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
+import { Icon } from '../../../ui/content/Icon';
+import { Picture } from '../../../ui/content/Picture';
+import { Row } from '../../../ui/content/Row';
+import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
+import { Text } from '../../../ui/content/Text';
+import { Touchable } from '../../../ui/controls/Touchable';
 
 function useItemButtonProps({ id, title, description, isFavourite }) {
   const { t } = useTranslation('catalog');

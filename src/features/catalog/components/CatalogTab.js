@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
-import { ChipTabs } from '../../../ui/Chip';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { SearchField } from '../../../ui/SearchField';
+import { ChipTabs } from '../../../ui/controls/Chip';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { SearchField } from '../../../ui/controls/SearchField';
 import { useIsLargeText } from '../../../ui/theme';
 import { useCatalog, useCatalogCategories } from '../api';
 import { CatalogCard, CatalogRow, CatalogSkeleton } from './CatalogCard';

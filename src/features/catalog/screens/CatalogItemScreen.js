@@ -6,18 +6,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { ImageViewer } from '../../../ui/ImageViewer';
-import { Picture } from '../../../ui/Picture';
-import { QueryView } from '../../../ui/QueryView';
-import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
-import { Text } from '../../../ui/Text';
-import { showErrorToast, showToast } from '../../../ui/Toast';
-import { Touchable } from '../../../ui/Touchable';
+import { Button } from '../../../ui/controls/Button';
+import { Card } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { ImageViewer } from '../../../ui/overlays/ImageViewer';
+import { Picture } from '../../../ui/content/Picture';
+import { QueryView } from '../../../ui/layout/QueryView';
+import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
+import { Text } from '../../../ui/content/Text';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { useCatalogItem, useSetFavourite } from '../api';
 
 function ItemDetails({ item }) {

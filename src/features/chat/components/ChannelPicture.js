@@ -1,7 +1,7 @@
 import Hash from 'lucide-react-native/icons/hash';
 
-import { Avatar } from '../../../ui/Avatar';
-import { Picture } from '../../../ui/Picture';
+import { Avatar } from '../../../ui/content/Avatar';
+import { Picture } from '../../../ui/content/Picture';
 
 export function ChannelPicture({ channel: { type, name, imageUrl }, size }) {
   if (type === 'direct') return <Avatar name={name} url={imageUrl} size={size} />;

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { formatRecentTime } from '../../../lib/dates';
 import { useMember } from '../../../session/store';
-import { Badge } from '../../../ui/Badge';
-import { Icon } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { Badge } from '../../../ui/content/Badge';
+import { Icon } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 import { useIsLargeText } from '../../../ui/theme';
 import { describePreview, formatUnreadCount } from '../formatting';
 import { openChannel } from '../navigation';

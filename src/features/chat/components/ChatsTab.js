@@ -3,9 +3,9 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { SearchField } from '../../../ui/SearchField';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { SearchField } from '../../../ui/controls/SearchField';
 import { useIsLargeText } from '../../../ui/theme';
 import { ReportQueueNotice } from '../../moderation/components/ReportQueueNotice';
 import { useChannels, useMessageSearch } from '../api';

@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openWebPage } from '../../../lib/navigation';
-import { ActionSheet } from '../../../ui/ActionSheet';
-import { IconButton } from '../../../ui/Button';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { IconButton } from '../../../ui/controls/Button';
 import { useIsModerator } from '../../moderation/api';
 
 export function CommunityMenu() {

@@ -11,14 +11,14 @@ import {
   describeFile,
   isPhoto,
   useAttachmentViewer,
-} from '../../../ui/Attachment';
-import { IconButton } from '../../../ui/Button';
-import { ChipTabs } from '../../../ui/Chip';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Row } from '../../../ui/Row';
-import { SearchField } from '../../../ui/SearchField';
-import { Text } from '../../../ui/Text';
+} from '../../../files/Attachment';
+import { IconButton } from '../../../ui/controls/Button';
+import { ChipTabs } from '../../../ui/controls/Chip';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Row } from '../../../ui/content/Row';
+import { SearchField } from '../../../ui/controls/SearchField';
+import { Text } from '../../../ui/content/Text';
 import { useMessageSearch } from '../api';
 import { getFirstName } from '../formatting';
 import { openMessage } from '../navigation';

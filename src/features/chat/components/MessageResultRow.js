@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { formatRecentTime } from '../../../lib/dates';
 import { useMember } from '../../../session/store';
-import { Avatar } from '../../../ui/Avatar';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { Avatar } from '../../../ui/content/Avatar';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 import { describeMessage } from '../formatting';
 import { openMessage } from '../navigation';
 

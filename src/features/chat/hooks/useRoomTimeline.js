@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { useMember } from '../../../session/store';
-import { showErrorToast } from '../../../ui/Toast';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { fetchMessage } from '../api';
 import { buildRows } from '../messageRows';
 import { removeEntry, useOutboxStore } from '../sync/outbox';

@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../ui/Button';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { IconButton } from '../../../ui/controls/Button';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { CatalogTab } from '../../catalog/components/CatalogTab';
 import { useUnreadChatCount } from '../api';
 import { ChatsTab } from '../components/ChatsTab';

@@ -4,15 +4,15 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
-import { Avatar } from '../../../ui/Avatar';
-import { Badge } from '../../../ui/Badge';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Row } from '../../../ui/Row';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { SearchField } from '../../../ui/SearchField';
-import { showErrorToast } from '../../../ui/Toast';
+import { Avatar } from '../../../ui/content/Avatar';
+import { Badge } from '../../../ui/content/Badge';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Row } from '../../../ui/content/Row';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { SearchField } from '../../../ui/controls/SearchField';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { createDirectChat, useMemberSearch } from '../api';
 
 export function NewChatScreen() {

@@ -1,8 +1,8 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
 
-import { QueryPlaceholder } from '../../../ui/QueryView';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { QueryPlaceholder } from '../../../ui/layout/QueryView';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useChannel } from '../api';
 import { Room } from '../components/room/Room';
 import { RoomSkeleton } from '../components/room/RoomHistory';

@@ -3,11 +3,11 @@ import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { IconButton } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useSavedMessages } from '../api';
 import { MessageResultRow } from '../components/MessageResultRow';
 import { saveMessage } from '../components/sheets/messageActions';

@@ -7,7 +7,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { getErrorMessage } from '../../../api/ApiError';
 import { socket } from '../../../api/socket';
-import { uploadFile } from '../../../api/uploads';
+import { uploadFile } from '../../../files/uploads';
 import { i18n } from '../../../i18n/i18n';
 
 export const CONFIRMATION_TIMEOUT_MS = 10_000;

@@ -3,10 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 import { listFirstSteps } from '../firstSteps';
 
 function StepNumber({ number }) {

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../../lib/dates';
 import { useMember, useToday } from '../../../session/store';
-import { Headline } from '../../../ui/Brand';
-import { Text } from '../../../ui/Text';
+import { Headline } from '../../../ui/content/Brand';
+import { Text } from '../../../ui/content/Text';
 import { getDayPeriod, selectStatusLine } from '../headline';
 
 export function Greeting({ home }) {

@@ -3,11 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import { formatNumber } from '../../../lib/money';
-import { Icon, IconCircle } from '../../../ui/Icon';
-import { SkeletonBlock } from '../../../ui/Skeleton';
-import { Text } from '../../../ui/Text';
+import { Icon, IconCircle } from '../../../ui/content/Icon';
+import { SkeletonBlock } from '../../../ui/content/Skeleton';
+import { Text } from '../../../ui/content/Text';
 import { mergeClasses, useIsLargeText } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
+import { Touchable } from '../../../ui/controls/Touchable';
 
 const VARIANTS = {
   featured: {

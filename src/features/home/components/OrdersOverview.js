@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../../lib/dates';
 import { useCurrency, useToday } from '../../../session/store';
-import { LinkButton } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row, RowValue } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { LinkButton } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row, RowValue } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 import { UpNextList } from '../../orders/components/UpNextList';
 
 export function OrdersOverview({ orders }) {

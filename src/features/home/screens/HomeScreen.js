@@ -6,12 +6,12 @@ import { View } from 'react-native';
 
 import { queryClient } from '../../../api/queryClient';
 import { useMember } from '../../../session/store';
-import { Avatar, getInitials } from '../../../ui/Avatar';
-import { Logo } from '../../../ui/Brand';
-import { IconButton } from '../../../ui/Button';
-import { QueryErrorNotice } from '../../../ui/QueryView';
-import { Screen, ScreenScroll } from '../../../ui/Screen';
-import { Touchable } from '../../../ui/Touchable';
+import { Avatar, getInitials } from '../../../ui/content/Avatar';
+import { Logo } from '../../../ui/content/Brand';
+import { IconButton } from '../../../ui/controls/Button';
+import { QueryErrorNotice } from '../../../ui/layout/QueryView';
+import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { useHome } from '../api';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';

@@ -6,12 +6,12 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
-import { LinkButton } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { IconCircle } from '../../../ui/Icon';
-import { PagedList } from '../../../ui/PagedList';
-import { Row } from '../../../ui/Row';
-import { showErrorToast, showToast } from '../../../ui/Toast';
+import { LinkButton } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { IconCircle } from '../../../ui/content/Icon';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Row } from '../../../ui/content/Row';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
 import { unmuteMember, useModerationLog } from '../api';
 
 const ACTION_APPEARANCES = {

@@ -2,13 +2,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionList } from '../../../ui/ActionSheet';
-import { RowGroup } from '../../../ui/Card';
-import { Row } from '../../../ui/Row';
-import { Sheet } from '../../../ui/Sheet';
-import { Switch } from '../../../ui/Switch';
-import { Text } from '../../../ui/Text';
-import { showErrorToast, showToast } from '../../../ui/Toast';
+import { ActionList } from '../../../ui/overlays/ActionSheet';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row } from '../../../ui/content/Row';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { Switch } from '../../../ui/controls/Switch';
+import { Text } from '../../../ui/content/Text';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
 import { muteMember, resolveReport } from '../api';
 
 const DURATIONS = ['hour', 'day', 'week'];

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRecentTime } from '../../../lib/dates';
-import { AttachmentSummary } from '../../../ui/Attachment';
-import { Avatar } from '../../../ui/Avatar';
-import { Badge } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
-import { Touchable } from '../../../ui/Touchable';
+import { AttachmentSummary } from '../../../files/Attachment';
+import { Avatar } from '../../../ui/content/Avatar';
+import { Badge } from '../../../ui/content/Badge';
+import { Button } from '../../../ui/controls/Button';
+import { confirmAction } from '../../../ui/overlays/Dialog';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
+import { Touchable } from '../../../ui/controls/Touchable';
 
 const BUTTON_CLASSES = 'min-h-11 grow px-3';
 

@@ -3,10 +3,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttachmentViewer } from '../../../ui/Attachment';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { showErrorToast, showToast } from '../../../ui/Toast';
+import { useAttachmentViewer } from '../../../files/Attachment';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
 import { resolveReport, useReports } from '../api';
 import { MuteSheet } from './MuteSheet';
 import { ReportCard } from './ReportCard';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/content/Notice';
 import { useIsModerator, useReports } from '../api';
 
 /** Tells a moderator that reports are waiting. Renders nothing for anyone else. */

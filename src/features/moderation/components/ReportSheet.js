@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/ApiError';
-import { Button } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { FieldError } from '../../../ui/Field';
-import { Icon } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Sheet } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
-import { TextField } from '../../../ui/TextField';
-import { showToast } from '../../../ui/Toast';
-import { confirmDiscard } from '../../../ui/useUnsavedChangesGuard';
+import { Button } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { FieldError } from '../../../ui/forms/Field';
+import { Icon } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { Text } from '../../../ui/content/Text';
+import { TextField } from '../../../ui/forms/TextField';
+import { showToast } from '../../../ui/overlays/Toast';
+import { confirmDiscard } from '../../../ui/forms/useUnsavedChangesGuard';
 import { useCreateReport } from '../api';
 
 const REASONS = ['spam', 'harassment', 'inappropriate', 'other'];

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { confirmAction } from '../../../ui/Dialog';
-import { showErrorToast, showToast } from '../../../ui/Toast';
+import { confirmAction } from '../../../ui/overlays/Dialog';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
 import { setMemberBlocked } from '../api';
 
 /** Each action takes `{id, displayName}` and reports its own outcome. Blocking asks first. */

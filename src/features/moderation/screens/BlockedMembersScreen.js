@@ -1,13 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../../ui/Avatar';
-import { LinkButton } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Row } from '../../../ui/Row';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Avatar } from '../../../ui/content/Avatar';
+import { LinkButton } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Row } from '../../../ui/content/Row';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useBlockedMembers } from '../api';
 import { useBlockActions } from '../components/useBlockActions';
 

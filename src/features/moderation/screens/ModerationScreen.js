@@ -2,10 +2,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../ui/EmptyState';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { useIsModerator } from '../api';
 import { ModerationLog } from '../components/ModerationLog';
 import { ReportQueue } from '../components/ReportQueue';

@@ -3,7 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
-import { Badge } from '../../../ui/Badge';
+import { Badge } from '../../../ui/content/Badge';
 import { calculateChange } from '../reportRules';
 
 export function ChangeBadge({ total, previousTotal }) {

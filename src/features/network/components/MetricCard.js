@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../../lib/dates';
 import { formatNumber } from '../../../lib/money';
-import { Card } from '../../../ui/Card';
-import { Text } from '../../../ui/Text';
+import { Card } from '../../../ui/content/Card';
+import { Text } from '../../../ui/content/Text';
 import { findPeak, isWeekPeriod, selectLabelledPoints } from '../reportRules';
 import { ChangeBadge } from './ChangeBadge';
 import { MetricChart } from './MetricChart';

@@ -6,7 +6,7 @@ import { LinearGradient, Stop } from 'react-native-svg';
 
 import { formatDate } from '../../../lib/dates';
 import { formatNumber } from '../../../lib/money';
-import { Text } from '../../../ui/Text';
+import { Text } from '../../../ui/content/Text';
 import { useColors } from '../../../ui/theme';
 import { findNearestIndex, findPeak, isWeekPeriod } from '../reportRules';
 

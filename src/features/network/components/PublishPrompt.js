@@ -1,10 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { Notice } from '../../../ui/Notice';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { Card } from '../../../ui/content/Card';
+import { Notice } from '../../../ui/content/Notice';
+import { Text } from '../../../ui/content/Text';
 
 export function PublishPrompt({ isBlocked, onEdit }) {
   const { t } = useTranslation('network');

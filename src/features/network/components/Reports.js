@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { QueryPlaceholder, RefreshError } from '../../../ui/QueryView';
-import { Section } from '../../../ui/Section';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
-import { Text } from '../../../ui/Text';
+import { QueryPlaceholder, RefreshError } from '../../../ui/layout/QueryView';
+import { Section } from '../../../ui/content/Section';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
+import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
+import { Text } from '../../../ui/content/Text';
 import { useIsLargeText } from '../../../ui/theme';
 import { useReport } from '../api';
 import { MetricCard } from './MetricCard';

@@ -9,16 +9,16 @@ import { getErrorMessage } from '../../../api/ApiError';
 import { formatDate } from '../../../lib/dates';
 import { openUpgradeNotice } from '../../../session/modules';
 import { useHasModule } from '../../../session/store';
-import { Badge } from '../../../ui/Badge';
-import { Button } from '../../../ui/Button';
-import { Card, RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Footer, ScreenScroll } from '../../../ui/Screen';
-import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
-import { showToast } from '../../../ui/Toast';
-import { useContactActions } from '../../../ui/useContactActions';
+import { Badge } from '../../../ui/content/Badge';
+import { Button } from '../../../ui/controls/Button';
+import { Card, RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
+import { Section } from '../../../ui/content/Section';
+import { Text } from '../../../ui/content/Text';
+import { showToast } from '../../../ui/overlays/Toast';
+import { useContactActions } from '../../../ui/overlays/useContactActions';
 import { useConvertRequest, useMarkRequestRead } from '../api';
 
 function ConvertFooter({ request }) {

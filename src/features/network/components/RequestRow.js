@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRecentTime } from '../../../lib/dates';
-import { Avatar } from '../../../ui/Avatar';
-import { Badge } from '../../../ui/Badge';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { Avatar } from '../../../ui/content/Avatar';
+import { Badge } from '../../../ui/content/Badge';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 
 export function RequestRow({ request }) {
   const { t } = useTranslation('network');

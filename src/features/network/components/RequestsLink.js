@@ -3,9 +3,9 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
 import { useHasModule } from '../../../session/store';
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
 
 export function RequestsLink({ newCount }) {
   const { t } = useTranslation('network');

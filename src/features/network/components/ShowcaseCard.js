@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
 import { openWebPage } from '../../../lib/navigation';
-import { Icon } from '../../../ui/Icon';
-import { Picture } from '../../../ui/Picture';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
-import { showErrorToast } from '../../../ui/Toast';
-import { Touchable } from '../../../ui/Touchable';
+import { Icon } from '../../../ui/content/Icon';
+import { Picture } from '../../../ui/content/Picture';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
+import { showErrorToast } from '../../../ui/overlays/Toast';
+import { Touchable } from '../../../ui/controls/Touchable';
 
 /** Opens the public page in the system browser, or the private preview while unpublished. */
 export function ShowcaseCard({ showcase }) {

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '../../../lib/navigation';
-import { IconButton } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
-import { QueryView } from '../../../ui/QueryView';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { showErrorToast, showToast } from '../../../ui/Toast';
+import { IconButton } from '../../../ui/controls/Button';
+import { confirmAction } from '../../../ui/overlays/Dialog';
+import { QueryView } from '../../../ui/layout/QueryView';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
 import { useDeleteRequest, useQuoteRequest } from '../api';
 import { RequestDetails } from '../components/RequestDetails';
 

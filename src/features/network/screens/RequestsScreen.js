@@ -1,10 +1,10 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useQuoteRequests } from '../api';
 import { RequestRow } from '../components/RequestRow';
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRecentTime } from '../../../lib/dates';
-import { Badge } from '../../../ui/Badge';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { Badge } from '../../../ui/content/Badge';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 import { CATEGORY_ICONS } from '../categories';
 import { openNotification } from '../openNotification';
 

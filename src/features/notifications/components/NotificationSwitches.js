@@ -3,15 +3,15 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Notice } from '../../../ui/Notice';
-import { QueryPlaceholder } from '../../../ui/QueryView';
-import { Row } from '../../../ui/Row';
-import { ListSkeleton } from '../../../ui/Skeleton';
-import { Switch } from '../../../ui/Switch';
-import { Text } from '../../../ui/Text';
-import { showErrorToast } from '../../../ui/Toast';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Notice } from '../../../ui/content/Notice';
+import { QueryPlaceholder } from '../../../ui/layout/QueryView';
+import { Row } from '../../../ui/content/Row';
+import { ListSkeleton } from '../../../ui/content/Skeleton';
+import { Switch } from '../../../ui/controls/Switch';
+import { Text } from '../../../ui/content/Text';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { useNotificationPreferences, useUpdatePreferences } from '../api';
 import { CATEGORY_ICONS, SWITCHABLE_CATEGORIES } from '../categories';
 

@@ -2,12 +2,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { showErrorToast } from '../../../ui/Toast';
+import { IconButton } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { useMarkAllRead, useNotifications } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountCard } from '../../../ui/Card';
-import { ProgressBar } from '../../../ui/ProgressBar';
-import { Text } from '../../../ui/Text';
+import { AmountCard } from '../../../ui/content/Card';
+import { ProgressBar } from '../../../ui/content/ProgressBar';
+import { Text } from '../../../ui/content/Text';
 
 export function BalanceCard({ order, currency }) {
   const { t } = useTranslation('orders');

@@ -1,8 +1,8 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../../ui/ActionSheet';
-import { useContactActions } from '../../../ui/useContactActions';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { useContactActions } from '../../../ui/overlays/useContactActions';
 
 export function ContactSheet({ order, visible, onEdit, onClose }) {
   const { t } = useTranslation('orders');

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { formatDate } from '../../../lib/dates';
-import { Text } from '../../../ui/Text';
+import { Text } from '../../../ui/content/Text';
 import { mergeClasses, TONES } from '../../../ui/theme';
 
 const TONES_BY_GROUP = { overdue: TONES.danger, thisWeek: TONES.accent };

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../../ui/Avatar';
-import { RowGroup } from '../../../ui/Card';
-import { Row } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
-import { showToast } from '../../../ui/Toast';
+import { Avatar } from '../../../ui/content/Avatar';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
+import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
 import { DateRow } from '../../sales/components/DateRow';
 import { NotesRow } from '../../sales/components/NotesRow';

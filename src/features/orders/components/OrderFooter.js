@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../ui/Button';
-import { Footer } from '../../../ui/Screen';
-import { showToast } from '../../../ui/Toast';
+import { Button } from '../../../ui/controls/Button';
+import { Footer } from '../../../ui/layout/Screen';
+import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../sales/useAction';
 import { updateOrder } from '../api';
 import { getNextStatus } from '../orderRules';

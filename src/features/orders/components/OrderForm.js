@@ -2,11 +2,11 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../session/store';
-import { Button } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { FormField } from '../../../ui/FormField';
-import { Footer, ScreenScroll } from '../../../ui/Screen';
-import { Section } from '../../../ui/Section';
+import { Button } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { FormField } from '../../../ui/forms/FormField';
+import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
+import { Section } from '../../../ui/content/Section';
 import { calculateSaleTotals } from '../../sales/saleForm';
 import { ClientField } from '../../sales/components/ClientField';
 import { DateRow } from '../../sales/components/DateRow';

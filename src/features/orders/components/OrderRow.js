@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { subtractAmounts } from '../../../lib/totals';
 import { useCurrency, useToday } from '../../../session/store';
-import { Badge } from '../../../ui/Badge';
-import { Row, RowValue } from '../../../ui/Row';
+import { Badge } from '../../../ui/content/Badge';
+import { Row, RowValue } from '../../../ui/content/Row';
 import { summarizeLines } from '../../sales/labels';
 import { getDueGroup } from '../orderRules';
 import { DueDateTile } from './DueDateTile';

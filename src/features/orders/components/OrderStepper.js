@@ -6,10 +6,10 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../../ui/Card';
-import { DashedLine } from '../../../ui/DashedLine';
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
+import { Card } from '../../../ui/content/Card';
+import { DashedLine } from '../../../ui/content/DashedLine';
+import { Icon } from '../../../ui/content/Icon';
+import { Text } from '../../../ui/content/Text';
 import { mergeClasses } from '../../../ui/theme';
 import { ORDER_STEPS } from '../orderRules';
 

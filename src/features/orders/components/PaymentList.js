@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
-import { ActionSheet } from '../../../ui/ActionSheet';
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
-import { showToast } from '../../../ui/Toast';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
+import { Text } from '../../../ui/content/Text';
+import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../sales/useAction';
 import { voidPayment } from '../api';
 

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../session/store';
-import { RowGroup } from '../../../ui/Card';
-import { Row } from '../../../ui/Row';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row } from '../../../ui/content/Row';
 import { summarizeLines } from '../../sales/labels';
 import { getDueGroup } from '../orderRules';
 import { DueDateTile } from './DueDateTile';

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
 import { useCurrency, useToday } from '../../../session/store';
-import { ActionSheet } from '../../../ui/ActionSheet';
-import { IconButton, LinkButton } from '../../../ui/Button';
-import { Notice } from '../../../ui/Notice';
-import { Screen } from '../../../ui/Screen';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { IconButton, LinkButton } from '../../../ui/controls/Button';
+import { Notice } from '../../../ui/content/Notice';
+import { Screen } from '../../../ui/layout/Screen';
 import { SaleList } from '../../sales/components/SaleList';
 import { useOrders } from '../api';
 import { OrderRow } from '../components/OrderRow';

@@ -1,8 +1,8 @@
 import { goBack, openWebPage } from '../../../lib/navigation';
 import { findRouteModule } from '../../../session/modules';
 import { useHasModule } from '../../../session/store';
-import { Screen, ScreenScroll } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { UpgradeNotice } from './UpgradeNotice';
 
 function RequireModule({ module, children }) {

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMember } from '../../../session/store';
-import { Button } from '../../../ui/Button';
-import { IllustrationBanner } from '../../../ui/Illustration';
-import { Text } from '../../../ui/Text';
+import { Button } from '../../../ui/controls/Button';
+import { IllustrationBanner } from '../../../ui/content/Illustration';
+import { Text } from '../../../ui/content/Text';
 import { usePlans } from '../api';
 
 const ILLUSTRATION_NAMES = {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { openWebPage } from '../../../lib/navigation';
 import { closeUpgradeNotice, useUpgradeNoticeStore } from '../../../session/modules';
-import { Sheet } from '../../../ui/Sheet';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { UpgradeNotice } from './UpgradeNotice';
 
 export function UpgradeSheet() {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useCurrency } from '../../../session/store';
-import { Text } from '../../../ui/Text';
+import { Text } from '../../../ui/content/Text';
 
 const PART_CLASSES = {
   material: 'bg-cost-material',

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrency } from '../../../session/store';
-import { Button, LinkButton } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { FieldError } from '../../../ui/Field';
-import { Row } from '../../../ui/Row';
-import { Sheet } from '../../../ui/Sheet';
-import { TextField } from '../../../ui/TextField';
+import { Button, LinkButton } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { FieldError } from '../../../ui/forms/Field';
+import { Row } from '../../../ui/content/Row';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { TextField } from '../../../ui/forms/TextField';
 import { useIsLargeText } from '../../../ui/theme';
 import { useLivePricing } from '../useLivePricing';
 import { useSettingField } from '../useSettingField';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrency } from '../../../session/store';
-import { Card } from '../../../ui/Card';
-import { FieldError, FieldRow } from '../../../ui/Field';
-import { NumberCell } from '../../../ui/NumberCell';
-import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
+import { Card } from '../../../ui/content/Card';
+import { FieldError, FieldRow } from '../../../ui/forms/Field';
+import { NumberCell } from '../../../ui/forms/NumberCell';
+import { Section } from '../../../ui/content/Section';
+import { Text } from '../../../ui/content/Text';
 import { useIsBatch } from '../useLivePricing';
 import { useSettingField } from '../useSettingField';
 

@@ -3,7 +3,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/content/Notice';
 
 export function MarginAlert({ alert: { productCount, supplyName, priceChangePct } }) {
   const { t } = useTranslation('products');

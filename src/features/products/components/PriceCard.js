@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCurrency } from '../../../session/store';
-import { Badge } from '../../../ui/Badge';
-import { AmountCard, AmountCardFigure } from '../../../ui/Card';
+import { Badge } from '../../../ui/content/Badge';
+import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
 import { useLivePricing } from '../useLivePricing';
 import { CostBreakdown } from './CostBreakdown';
 import { STATUS_TONES } from './ProductRow';

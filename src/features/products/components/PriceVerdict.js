@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
 import { useCurrency } from '../../../session/store';
-import { Notice } from '../../../ui/Notice';
-import { Text } from '../../../ui/Text';
+import { Notice } from '../../../ui/content/Notice';
+import { Text } from '../../../ui/content/Text';
 import { TONES } from '../../../ui/theme';
 import { calculateEarnings } from '../pricing';
 import { calculateLivePricing } from '../useLivePricing';

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../ui/Button';
-import { FormField } from '../../../ui/FormField';
-import { Footer, ScreenScroll } from '../../../ui/Screen';
+import { Button } from '../../../ui/controls/Button';
+import { FormField } from '../../../ui/forms/FormField';
+import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { buildProductValues, PRODUCT_RULES } from '../productForm';
 import { useProductActions } from '../useProductActions';
 import { ExtrasSection } from './ExtrasSection';

@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../../ui/ActionSheet';
-import { IconButton } from '../../../ui/Button';
-import { PhotoButton } from '../../../ui/PhotoButton';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { IconButton } from '../../../ui/controls/Button';
+import { PhotoButton } from '../../../files/PhotoButton';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 
 export function ProductHeader({ control, actions, onUploadingChange }) {
   const { t } = useTranslation('products');

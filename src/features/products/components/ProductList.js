@@ -9,8 +9,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
 import { PricingHeader } from '../../supplies/components/PricingHeader';
 import { useMarginAlert, useProducts } from '../api';
 import { MarginAlert } from './MarginAlert';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { SearchField } from '../../../ui/SearchField';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { SearchField } from '../../../ui/controls/SearchField';
 import { useProducts } from '../api';
 import { ProductRow } from './ProductRow';
 

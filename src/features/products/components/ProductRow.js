@@ -2,9 +2,9 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '../../../session/store';
-import { Badge } from '../../../ui/Badge';
-import { Picture } from '../../../ui/Picture';
-import { Row, RowValue } from '../../../ui/Row';
+import { Badge } from '../../../ui/content/Badge';
+import { Picture } from '../../../ui/content/Picture';
+import { Row, RowValue } from '../../../ui/content/Row';
 import { getPriceStatus } from '../pricing';
 
 export const STATUS_TONES = { healthy: 'success', belowMargin: 'warning', belowCost: 'danger' };

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { createDecimalRules, findDecimalError, MONEY_LIMITS } from '../../../lib/formRules';
 import { parseDecimalInput } from '../../../lib/numberInput';
 import { useCurrency } from '../../../session/store';
-import { Button } from '../../../ui/Button';
-import { AmountCard } from '../../../ui/Card';
-import { FormField } from '../../../ui/FormField';
-import { Sheet } from '../../../ui/Sheet';
+import { Button } from '../../../ui/controls/Button';
+import { AmountCard } from '../../../ui/content/Card';
+import { FormField } from '../../../ui/forms/FormField';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { calculateHourlyRate } from '../pricing';
 
 const HOURS_LIMITS = { decimalPlaces: 2, min: 1, max: 31 * 24 };

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FieldError } from '../../../ui/Field';
-import { NumberCell } from '../../../ui/NumberCell';
-import { Row } from '../../../ui/Row';
+import { FieldError } from '../../../ui/forms/Field';
+import { NumberCell } from '../../../ui/forms/NumberCell';
+import { Row } from '../../../ui/content/Row';
 
 /** The setting `name` with its one-sentence explanation. Other props go to its NumberCell. */
 export function SettingRow({ name, ...props }) {

@@ -7,11 +7,11 @@ import { View } from 'react-native';
 import { roundToCents } from '../../../lib/money';
 import { formatUnit } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
-import { IconButton } from '../../../ui/Button';
-import { FieldError } from '../../../ui/Field';
-import { FormField } from '../../../ui/FormField';
-import { NumberCell } from '../../../ui/NumberCell';
-import { Row } from '../../../ui/Row';
+import { IconButton } from '../../../ui/controls/Button';
+import { FieldError } from '../../../ui/forms/Field';
+import { FormField } from '../../../ui/forms/FormField';
+import { NumberCell } from '../../../ui/forms/NumberCell';
+import { Row } from '../../../ui/content/Row';
 import { calculateLineCost } from '../pricing';
 import { parseLineQuantity, PRODUCT_RULES } from '../productForm';
 

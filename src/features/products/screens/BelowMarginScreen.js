@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { goBack } from '../../../lib/navigation';
 import { useCurrency } from '../../../session/store';
-import { Button } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { Text } from '../../../ui/Text';
-import { showErrorToast, showToast } from '../../../ui/Toast';
+import { Button } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { Text } from '../../../ui/content/Text';
+import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
 import { useProducts, useTakeSuggestedPrice } from '../api';
 import { ProductRow } from '../components/ProductRow';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '../../../ui/EditorScreen';
+import { EditorScreen } from '../../../ui/layout/EditorScreen';
 import { usePricingDefaults } from '../api';
 import { ProductEditor } from '../components/ProductEditor';
 

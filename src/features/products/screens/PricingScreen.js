@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/layout/Screen';
 import { SupplyList } from '../../supplies/components/SupplyList';
 import { ProductList } from '../components/ProductList';
 

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '../../../ui/EditorScreen';
+import { EditorScreen } from '../../../ui/layout/EditorScreen';
 import { useProduct } from '../api';
 import { ProductEditor } from '../components/ProductEditor';
 

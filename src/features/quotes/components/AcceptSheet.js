@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../session/store';
-import { DateField } from '../../../ui/DateField';
-import { FormField } from '../../../ui/FormField';
-import { waitUntilModalsClosed } from '../../../ui/modalStack';
-import { Text } from '../../../ui/Text';
-import { showToast } from '../../../ui/Toast';
+import { DateField } from '../../../ui/forms/DateField';
+import { FormField } from '../../../ui/forms/FormField';
+import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
+import { Text } from '../../../ui/content/Text';
+import { showToast } from '../../../ui/overlays/Toast';
 import { getDefaultDueDate } from '../../sales/saleForm';
 import { FormSheet } from '../../sales/components/FormSheet';
 import { acceptQuote } from '../api';

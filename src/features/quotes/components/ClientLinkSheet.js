@@ -3,10 +3,10 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
-import { ActionList } from '../../../ui/ActionSheet';
-import { Sheet } from '../../../ui/Sheet';
-import { Text } from '../../../ui/Text';
-import { showToast } from '../../../ui/Toast';
+import { ActionList } from '../../../ui/overlays/ActionSheet';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { Text } from '../../../ui/content/Text';
+import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
 import { useAction } from '../../sales/useAction';
 import { postQuoteAction, revokeClientLink } from '../api';

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createDecimalRules, PERCENTAGE_LIMITS } from '../../../lib/formRules';
-import { RowGroup } from '../../../ui/Card';
-import { FieldError } from '../../../ui/Field';
-import { FormField } from '../../../ui/FormField';
-import { NumberCell } from '../../../ui/NumberCell';
-import { Row } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
+import { RowGroup } from '../../../ui/content/Card';
+import { FieldError } from '../../../ui/forms/Field';
+import { FormField } from '../../../ui/forms/FormField';
+import { NumberCell } from '../../../ui/forms/NumberCell';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
 import { DiscountField } from '../../sales/components/DiscountField';
 import { DraftTotals } from './DraftTotals';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useToday } from '../../../session/store';
-import { IconButton } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { DateField } from '../../../ui/DateField';
-import { FormField } from '../../../ui/FormField';
-import { Row } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
+import { IconButton } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { DateField } from '../../../ui/forms/DateField';
+import { FormField } from '../../../ui/forms/FormField';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
 import { DateRow } from '../../sales/components/DateRow';
 import { NotesRow } from '../../sales/components/NotesRow';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatNumber } from '../../../lib/money';
 import { parseDecimalInput } from '../../../lib/numberInput';
 import { calculatePercentage } from '../../../lib/totals';
-import { Notice } from '../../../ui/Notice';
+import { Notice } from '../../../ui/content/Notice';
 import { calculateSaleTotals } from '../../sales/saleForm';
 import { TotalsCard } from '../../sales/components/TotalsCard';
 import { calculateProfit, isProductLine } from '../profit';

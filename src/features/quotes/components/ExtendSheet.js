@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { addCalendarDays, formatDate } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
-import { Chip } from '../../../ui/Chip';
-import { DateField } from '../../../ui/DateField';
-import { FormField } from '../../../ui/FormField';
-import { showToast } from '../../../ui/Toast';
+import { Chip } from '../../../ui/controls/Chip';
+import { DateField } from '../../../ui/forms/DateField';
+import { FormField } from '../../../ui/forms/FormField';
+import { showToast } from '../../../ui/overlays/Toast';
 import { FormSheet } from '../../sales/components/FormSheet';
 import { postQuoteAction } from '../api';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countDaysBetween, formatDate } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
-import { Badge } from '../../../ui/Badge';
+import { Badge } from '../../../ui/content/Badge';
 
 const STATUS_TONES = {
   draft: 'neutral',

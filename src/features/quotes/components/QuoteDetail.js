@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
 import { useCurrency } from '../../../session/store';
-import { AmountCard, RowGroup } from '../../../ui/Card';
-import { RefreshError } from '../../../ui/QueryView';
-import { Screen, ScreenScroll } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
+import { AmountCard, RowGroup } from '../../../ui/content/Card';
+import { RefreshError } from '../../../ui/layout/QueryView';
+import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { Section } from '../../../ui/content/Section';
+import { Text } from '../../../ui/content/Text';
 import { formatQuoteNumber } from '../../sales/labels';
 import { LineRow } from '../../sales/components/LineRow';
 import { TotalsCard } from '../../sales/components/TotalsCard';

@@ -2,10 +2,10 @@ import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '../../../session/store';
-import { Button, IconButton } from '../../../ui/Button';
-import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+import { Button, IconButton } from '../../../ui/controls/Button';
+import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
 import { formatQuoteNumber } from '../../sales/labels';
 import { ClientField } from '../../sales/components/ClientField';
 import { LinesField } from '../../sales/components/LinesField';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { openUpgradeNotice } from '../../../session/modules';
 import { useHasModule } from '../../../session/store';
-import { Button } from '../../../ui/Button';
-import { Footer } from '../../../ui/Screen';
-import { showToast } from '../../../ui/Toast';
+import { Button } from '../../../ui/controls/Button';
+import { Footer } from '../../../ui/layout/Screen';
+import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../sales/useAction';
 import { postQuoteAction } from '../api';
 import { useCopyQuote } from '../useCopyQuote';

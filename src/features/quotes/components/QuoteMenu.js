@@ -8,9 +8,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '../../../lib/navigation';
-import { ActionSheet } from '../../../ui/ActionSheet';
-import { IconButton } from '../../../ui/Button';
-import { showToast } from '../../../ui/Toast';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { IconButton } from '../../../ui/controls/Button';
+import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
 import { useAction } from '../../sales/useAction';
 import { deleteQuote } from '../api';

@@ -2,9 +2,9 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '../../../session/store';
-import { Avatar } from '../../../ui/Avatar';
-import { IconCircle } from '../../../ui/Icon';
-import { Row, RowValue } from '../../../ui/Row';
+import { Avatar } from '../../../ui/content/Avatar';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row, RowValue } from '../../../ui/content/Row';
 import { formatQuoteNumber, summarizeLines } from '../../sales/labels';
 import { QuoteBadge } from './QuoteBadge';
 

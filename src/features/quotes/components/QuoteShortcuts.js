@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon } from '../../../ui/Icon';
-import { Text } from '../../../ui/Text';
+import { Icon } from '../../../ui/content/Icon';
+import { Text } from '../../../ui/content/Text';
 import { useColors } from '../../../ui/theme';
-import { Touchable } from '../../../ui/Touchable';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { useAction } from '../../sales/useAction';
 import { useCopyQuote } from '../useCopyQuote';
 import { useSharePdf } from '../useSharePdf';

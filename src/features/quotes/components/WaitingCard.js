@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '../../../session/store';
-import { AmountCard, AmountCardFigure } from '../../../ui/Card';
+import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
 
 export function WaitingCard({ counts: { sentTotal, accepted, rejected } }) {
   const { t } = useTranslation('quotes');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
 import { useCurrency } from '../../../session/store';
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/layout/Screen';
 import { SaleList } from '../../sales/components/SaleList';
 import { useQuotes } from '../api';
 import { QuoteRow } from '../components/QuoteRow';

@@ -4,11 +4,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../../lib/formRules';
-import { Avatar } from '../../../ui/Avatar';
-import { RowGroup } from '../../../ui/Card';
-import { FormField } from '../../../ui/FormField';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
+import { Avatar } from '../../../ui/content/Avatar';
+import { RowGroup } from '../../../ui/content/Card';
+import { FormField } from '../../../ui/forms/FormField';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
 import { ClientSuggestions } from './ClientSuggestions';
 import { FormSheet } from './FormSheet';
 

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
-import { Avatar } from '../../../ui/Avatar';
-import { RowGroup } from '../../../ui/Card';
-import { Row } from '../../../ui/Row';
+import { Avatar } from '../../../ui/content/Avatar';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row } from '../../../ui/content/Row';
 import { useClientSuggestions } from '../api';
 
 const VISIBLE_COUNT = 3;

@@ -1,5 +1,5 @@
-import { DateField } from '../../../ui/DateField';
-import { Row } from '../../../ui/Row';
+import { DateField } from '../../../ui/forms/DateField';
+import { Row } from '../../../ui/content/Row';
 
 /** A card row with a date cell. It takes the props of DateField. */
 export function DateRow(props) {

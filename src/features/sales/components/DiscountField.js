@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findDecimalError, MONEY_LIMITS, PERCENTAGE_LIMITS } from '../../../lib/formRules';
-import { FieldError } from '../../../ui/Field';
-import { NumberCell } from '../../../ui/NumberCell';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Text } from '../../../ui/Text';
+import { FieldError } from '../../../ui/forms/Field';
+import { NumberCell } from '../../../ui/forms/NumberCell';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
+import { Text } from '../../../ui/content/Text';
 import { calculateSaleTotals } from '../saleForm';
 
 /** The row that edits `discount`, as an amount or a percentage. */

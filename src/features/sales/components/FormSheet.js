@@ -2,10 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { createSubmitHandler } from '../../../lib/formRules';
-import { Button } from '../../../ui/Button';
-import { FieldError } from '../../../ui/Field';
-import { Sheet } from '../../../ui/Sheet';
-import { confirmDiscard } from '../../../ui/useUnsavedChangesGuard';
+import { Button } from '../../../ui/controls/Button';
+import { FieldError } from '../../../ui/forms/Field';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { confirmDiscard } from '../../../ui/forms/useUnsavedChangesGuard';
 
 /**
  * A sheet with a form of its own, which starts from `createValues()` each time it opens.

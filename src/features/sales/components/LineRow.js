@@ -3,8 +3,8 @@ import Scissors from 'lucide-react-native/icons/scissors';
 
 import { formatNumber } from '../../../lib/money';
 import { calculateLineAmount } from '../../../lib/totals';
-import { Picture } from '../../../ui/Picture';
-import { Row, RowValue } from '../../../ui/Row';
+import { Picture } from '../../../ui/content/Picture';
+import { Row, RowValue } from '../../../ui/content/Row';
 
 export function LineRow({ line, currency, onPress }) {
   return (

@@ -8,9 +8,9 @@ import {
   QUANTITY_LIMITS,
 } from '../../../lib/formRules';
 import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
-import { Button } from '../../../ui/Button';
-import { FieldRow } from '../../../ui/Field';
-import { FormField } from '../../../ui/FormField';
+import { Button } from '../../../ui/controls/Button';
+import { FieldRow } from '../../../ui/forms/Field';
+import { FormField } from '../../../ui/forms/FormField';
 import { FormSheet } from './FormSheet';
 
 /** Edits `line`, and is closed without one. A line that is not on the list has no `onRemove`. */

@@ -5,12 +5,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useHasModule } from '../../../session/store';
-import { LinkButton } from '../../../ui/Button';
-import { RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
-import { Sheet } from '../../../ui/Sheet';
+import { LinkButton } from '../../../ui/controls/Button';
+import { RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
+import { Sheet } from '../../../ui/overlays/Sheet';
 import { ProductPicker } from '../../products/components/ProductPicker';
 import { buildProductLine } from '../saleForm';
 import { LineRow } from './LineRow';

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '../../../ui/Button';
-import { ChipTabs } from '../../../ui/Chip';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { SearchField } from '../../../ui/SearchField';
+import { IconButton } from '../../../ui/controls/Button';
+import { ChipTabs } from '../../../ui/controls/Chip';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { SearchField } from '../../../ui/controls/SearchField';
 
 /** A list's title and `tabs`. A search covers every tab, so its field takes their place. */
 export function ListHeader({ overline, title, search, searchPlaceholder, tabs, children }) {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../../lib/formRules';
-import { FormField } from '../../../ui/FormField';
-import { Row } from '../../../ui/Row';
+import { FormField } from '../../../ui/forms/FormField';
+import { Row } from '../../../ui/content/Row';
 import { FormSheet } from './FormSheet';
 
 /** With `isWrite`, `onChangeText` saves to the server and may reject. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { QueryPlaceholder } from '../../../ui/QueryView';
-import { Screen } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
+import { QueryPlaceholder } from '../../../ui/layout/QueryView';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 
 export function isPending(query) {
   return query.data === undefined || query.error?.code === 'not_found';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
+import { IconButton } from '../../../ui/controls/Button';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
 import { ListHeader } from './ListHeader';
 
 /**

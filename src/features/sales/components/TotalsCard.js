@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '../../../ui/Card';
-import { DashedLine } from '../../../ui/DashedLine';
-import { Text } from '../../../ui/Text';
+import { Card } from '../../../ui/content/Card';
+import { DashedLine } from '../../../ui/content/DashedLine';
+import { Text } from '../../../ui/content/Text';
 
 function Figure({ label, value }) {
   return (

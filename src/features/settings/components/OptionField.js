@@ -4,12 +4,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '../../../ui/Icon';
-import { PagedList } from '../../../ui/PagedList';
-import { Row } from '../../../ui/Row';
-import { SearchField } from '../../../ui/SearchField';
-import { SelectField } from '../../../ui/SelectField';
-import { Sheet } from '../../../ui/Sheet';
+import { Icon } from '../../../ui/content/Icon';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Row } from '../../../ui/content/Row';
+import { SearchField } from '../../../ui/controls/SearchField';
+import { SelectField } from '../../../ui/forms/SelectField';
+import { Sheet } from '../../../ui/overlays/Sheet';
 
 function foldText(text) {
   return text

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
 import { signOut } from '../../../session/lifecycle';
-import { RowGroup } from '../../../ui/Card';
-import { confirmAction } from '../../../ui/Dialog';
-import { showErrorToast } from '../../../ui/Toast';
+import { RowGroup } from '../../../ui/content/Card';
+import { confirmAction } from '../../../ui/overlays/Dialog';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { exportData, requestDeletion } from '../api';
 import { SettingsRow } from './SettingsRow';
 

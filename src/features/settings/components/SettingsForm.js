@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { createSubmitHandler } from '../../../lib/formRules';
 import { goBack } from '../../../lib/navigation';
-import { Button } from '../../../ui/Button';
-import { Footer, Screen, ScreenScroll } from '../../../ui/Screen';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { showToast } from '../../../ui/Toast';
-import { useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+import { Button } from '../../../ui/controls/Button';
+import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { showToast } from '../../../ui/overlays/Toast';
+import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
 
 /** The frame of a settings screen that saves one form and returns. */
 export function SettingsForm({ form, title, savedMessage, isSaveDisabled, onSave, children }) {

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
 import { useColors } from '../../../ui/theme';
 
 export function SettingsRow({ icon, hasChevron = true, isLoading = false, onPress, ...props }) {

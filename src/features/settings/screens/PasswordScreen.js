@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '../../../ui/FormField';
-import { Notice } from '../../../ui/Notice';
-import { PasswordField } from '../../../ui/TextField';
+import { FormField } from '../../../ui/forms/FormField';
+import { Notice } from '../../../ui/content/Notice';
+import { PasswordField } from '../../../ui/forms/TextField';
 import { changePassword } from '../api';
 import { SettingsForm } from '../components/SettingsForm';
 

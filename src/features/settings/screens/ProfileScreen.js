@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { createTextRules } from '../../../lib/formRules';
 import { useMember } from '../../../session/store';
-import { FormField } from '../../../ui/FormField';
-import { PhotoButton } from '../../../ui/PhotoButton';
-import { Text } from '../../../ui/Text';
+import { FormField } from '../../../ui/forms/FormField';
+import { PhotoButton } from '../../../files/PhotoButton';
+import { Text } from '../../../ui/content/Text';
 import { updateProfile } from '../api';
 import { SettingsForm } from '../components/SettingsForm';
 

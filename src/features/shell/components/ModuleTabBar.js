@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MODULES, openUpgradeNotice } from '../../../session/modules';
 import { useMember } from '../../../session/store';
-import { TabBar } from '../../../ui/TabBar';
+import { TabBar } from '../../../ui/controls/TabBar';
 import { useUnreadChatCount } from '../../chat/api';
 
 const TAB_MODULES = ['pricing', 'quotes', 'orders', 'community'];

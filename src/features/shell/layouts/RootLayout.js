@@ -20,9 +20,9 @@ import { queryClient } from '../../../api/queryClient';
 import { restoreSession } from '../../../session/lifecycle';
 import { useSessionStore } from '../../../session/store';
 import { useSessionConnection } from '../../../session/useSessionConnection';
-import { OverlayHost } from '../../../ui/ModalLayer';
+import { OverlayHost } from '../../../ui/overlays/ModalLayer';
 import { useColors } from '../../../ui/theme';
-import { useToastHaptics } from '../../../ui/Toast';
+import { useToastHaptics } from '../../../ui/overlays/Toast';
 
 const FONTS = {
   Inter_300Light,

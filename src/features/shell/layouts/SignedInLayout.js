@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { addSignOutListener } from '../../../session/lifecycle';
 import { useHasModule, useIsSignedIn } from '../../../session/store';
-import { dismissDialog } from '../../../ui/Dialog';
+import { dismissDialog } from '../../../ui/overlays/Dialog';
 import { ChatConnection } from '../../chat/components/ChatConnection';
 import { NotificationListener } from '../../notifications/components/NotificationListener';
 import { renderGatedScreen } from '../../plans/components/RequireModule';

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { BottomOverlayContext } from '../../../ui/Screen';
-import { useTabBarClearance } from '../../../ui/TabBar';
+import { BottomOverlayContext } from '../../../ui/layout/Screen';
+import { useTabBarClearance } from '../../../ui/controls/TabBar';
 import { renderGatedScreen } from '../../plans/components/RequireModule';
 import { ModuleTabBar } from '../components/ModuleTabBar';
 

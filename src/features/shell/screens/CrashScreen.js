@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
-import { EmptyState } from '../../../ui/EmptyState';
+import { EmptyState } from '../../../ui/content/EmptyState';
 
 /** The root error boundary. It renders outside the root layout's providers. */
 export function CrashScreen({ error }) {

@@ -3,8 +3,8 @@ import Link2Off from 'lucide-react-native/icons/link-2-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState } from '../../../ui/EmptyState';
-import { Screen } from '../../../ui/Screen';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { Screen } from '../../../ui/layout/Screen';
 
 export function UnknownLinkScreen() {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ActionList } from '../../../ui/ActionSheet';
-import { SelectField } from '../../../ui/SelectField';
-import { Sheet } from '../../../ui/Sheet';
-import { TextField } from '../../../ui/TextField';
+import { ActionList } from '../../../ui/overlays/ActionSheet';
+import { SelectField } from '../../../ui/forms/SelectField';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { TextField } from '../../../ui/forms/TextField';
 import { useCategories } from '../api';
 import { MAX_NAME_LENGTH } from '../supplyForm';
 

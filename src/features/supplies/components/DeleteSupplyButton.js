@@ -2,9 +2,9 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../../ui/Button';
-import { confirmAction } from '../../../ui/Dialog';
-import { showErrorToast } from '../../../ui/Toast';
+import { IconButton } from '../../../ui/controls/Button';
+import { confirmAction } from '../../../ui/overlays/Dialog';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { deleteSupply, listProductNames } from '../api';
 
 export function DeleteSupplyButton({ supply, onDeleted }) {

@@ -2,15 +2,15 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShareSpreadsheet } from '../../../api/useShareSpreadsheet';
-import { Button } from '../../../ui/Button';
-import { Card, RowGroup } from '../../../ui/Card';
-import { IconCircle } from '../../../ui/Icon';
-import { Row } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
-import { Text } from '../../../ui/Text';
+import { useShareSpreadsheet } from '../../../files/useShareSpreadsheet';
+import { Button } from '../../../ui/controls/Button';
+import { Card, RowGroup } from '../../../ui/content/Card';
+import { IconCircle } from '../../../ui/content/Icon';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
+import { Text } from '../../../ui/content/Text';
 import { useIsLargeText } from '../../../ui/theme';
-import { showErrorToast } from '../../../ui/Toast';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 
 const COLUMNS = ['name', 'unit', 'quantity', 'price', 'category'];
 

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
-import { Badge } from '../../../ui/Badge';
-import { AmountCard } from '../../../ui/Card';
-import { ChipTabs } from '../../../ui/Chip';
-import { Notice } from '../../../ui/Notice';
-import { PagedList } from '../../../ui/PagedList';
-import { Row } from '../../../ui/Row';
-import { Text } from '../../../ui/Text';
+import { Badge } from '../../../ui/content/Badge';
+import { AmountCard } from '../../../ui/content/Card';
+import { ChipTabs } from '../../../ui/controls/Chip';
+import { Notice } from '../../../ui/content/Notice';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { Row } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
 import { isSamePurchase } from '../supplyForm';
 import { usePurchaseText } from '../usePurchaseText';
 

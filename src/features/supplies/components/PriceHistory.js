@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
-import { RowGroup } from '../../../ui/Card';
-import { Row, RowValue } from '../../../ui/Row';
-import { Section } from '../../../ui/Section';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row, RowValue } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
 import { usePurchaseText } from '../usePurchaseText';
 
 export function PriceHistory({ history }) {

@@ -6,15 +6,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useShareSpreadsheet } from '../../../api/useShareSpreadsheet';
-import { ActionList } from '../../../ui/ActionSheet';
-import { IconButton } from '../../../ui/Button';
-import { ScreenHeader } from '../../../ui/ScreenHeader';
-import { SearchField } from '../../../ui/SearchField';
-import { Section } from '../../../ui/Section';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Sheet } from '../../../ui/Sheet';
-import { showErrorToast } from '../../../ui/Toast';
+import { useShareSpreadsheet } from '../../../files/useShareSpreadsheet';
+import { ActionList } from '../../../ui/overlays/ActionSheet';
+import { IconButton } from '../../../ui/controls/Button';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { SearchField } from '../../../ui/controls/SearchField';
+import { Section } from '../../../ui/content/Section';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 
 const RESOURCES = ['products', 'supplies'];
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { formatUnit, PURCHASE_UNITS } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
-import { Field, FieldRow } from '../../../ui/Field';
-import { FormField } from '../../../ui/FormField';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Field, FieldRow } from '../../../ui/forms/Field';
+import { FormField } from '../../../ui/forms/FormField';
+import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { SUPPLY_RULES } from '../supplyForm';
 import { CategoryField } from './CategoryField';
 

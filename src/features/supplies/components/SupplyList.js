@@ -8,11 +8,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
-import { LinkButton } from '../../../ui/Button';
-import { ChipTabs } from '../../../ui/Chip';
-import { EmptyState } from '../../../ui/EmptyState';
-import { PagedList } from '../../../ui/PagedList';
-import { ListSkeleton } from '../../../ui/Skeleton';
+import { LinkButton } from '../../../ui/controls/Button';
+import { ChipTabs } from '../../../ui/controls/Chip';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { PagedList } from '../../../ui/layout/PagedList';
+import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { useCategories, useSupplies } from '../api';
 import { PricingHeader } from './PricingHeader';
 import { SupplyRow } from './SupplyRow';

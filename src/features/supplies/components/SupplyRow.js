@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatNumber } from '../../../lib/money';
-import { Badge } from '../../../ui/Badge';
-import { Row, RowValue } from '../../../ui/Row';
+import { Badge } from '../../../ui/content/Badge';
+import { Row, RowValue } from '../../../ui/content/Row';
 import { usePurchaseText } from '../usePurchaseText';
 
 const MAX_BADGE_PERCENTAGE = 999;

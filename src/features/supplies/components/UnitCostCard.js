@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../lib/dates';
 import { calculateUnitCost, formatUnitCost, STORED_UNITS } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
-import { AmountCard } from '../../../ui/Card';
-import { Text } from '../../../ui/Text';
+import { AmountCard } from '../../../ui/content/Card';
+import { Text } from '../../../ui/content/Text';
 import { isSamePurchase, parsePurchase } from '../supplyForm';
 import { usePurchaseText } from '../usePurchaseText';
 

@@ -1,4 +1,4 @@
-import { Screen } from '../../../ui/Screen';
+import { Screen } from '../../../ui/layout/Screen';
 import { SupplyEditor } from '../components/SupplyEditor';
 
 export function NewSupplyScreen() {

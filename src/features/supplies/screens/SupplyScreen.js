@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { EditorScreen } from '../../../ui/EditorScreen';
+import { EditorScreen } from '../../../ui/layout/EditorScreen';
 import { useSupply } from '../api';
 import { SupplyEditor } from '../components/SupplyEditor';
 

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
-import { EmptyState } from '../../../ui/EmptyState';
-import { ProgressBar } from '../../../ui/ProgressBar';
-import { showErrorToast } from '../../../ui/Toast';
+import { EmptyState } from '../../../ui/content/EmptyState';
+import { ProgressBar } from '../../../ui/content/ProgressBar';
+import { showErrorToast } from '../../../ui/overlays/Toast';
 import { createPageUrl } from '../api';
 
 const EXTERNAL_URL_PATTERN = /^(https?|mailto|tel|sms):/i;

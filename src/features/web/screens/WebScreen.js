@@ -8,11 +8,11 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { queryClient } from '../../../api/queryClient';
 import { goBack } from '../../../lib/navigation';
 import { useIsSignedIn } from '../../../session/store';
-import { IconButton } from '../../../ui/Button';
-import { Screen } from '../../../ui/Screen';
-import { BackButton } from '../../../ui/ScreenHeader';
-import { Text } from '../../../ui/Text';
-import { confirmDiscard, useUnsavedChangesGuard } from '../../../ui/useUnsavedChangesGuard';
+import { IconButton } from '../../../ui/controls/Button';
+import { Screen } from '../../../ui/layout/Screen';
+import { BackButton } from '../../../ui/layout/ScreenHeader';
+import { Text } from '../../../ui/content/Text';
+import { confirmDiscard, useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
 import { WebPage } from '../components/WebPage';
 
 export function WebScreen() {

@@ -6,10 +6,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../../adapters/context';
-import { checkFile } from '../../../../api/uploads';
-import { ActionSheet } from '../../../../ui/ActionSheet';
-import { IconButton } from '../../../../ui/Button';
-import { usePickPhoto } from '../../../../ui/usePickPhoto';
+import { checkFile } from '../../../../files/uploads';
+import { ActionSheet } from '../../../../ui/overlays/ActionSheet';
+import { IconButton } from '../../../../ui/controls/Button';
+import { usePickPhoto } from '../../../../files/usePickPhoto';
 
 /** Picks a photo or a file. `onError` gets the refusal of one that is too large or executable. */
 export function AttachButton({ onPick, onError }) {

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
-import { AttachmentSummary, isPhoto } from '../../../../ui/Attachment';
+import { AttachmentSummary, isPhoto } from '../../../../files/Attachment';
 import { selectMentionedIds } from '../../messageText';
 import { setDraft, useDraft } from '../../sync/drafts';
 import { sendMessage } from '../../sync/outbox';

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
-import { IconButton } from '../../../../ui/Button';
-import { Icon } from '../../../../ui/Icon';
-import { Text } from '../../../../ui/Text';
+import { IconButton } from '../../../../ui/controls/Button';
+import { Icon } from '../../../../ui/content/Icon';
+import { Text } from '../../../../ui/content/Text';
 import { describeMessage } from '../../formatting';
 
 /** Something that goes with the text being written, and the button that drops it. */

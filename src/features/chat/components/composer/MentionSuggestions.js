@@ -1,9 +1,9 @@
 import { ScrollView } from 'react-native';
 
 import { useDebouncedValue } from '../../../../lib/useDebouncedValue';
-import { Avatar } from '../../../../ui/Avatar';
-import { Row } from '../../../../ui/Row';
-import { Text } from '../../../../ui/Text';
+import { Avatar } from '../../../../ui/content/Avatar';
+import { Row } from '../../../../ui/content/Row';
+import { Text } from '../../../../ui/content/Text';
 import { useMemberSearch } from '../../api';
 import { useRoom } from '../room/RoomContext';
 

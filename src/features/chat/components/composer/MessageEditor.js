@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
-import { useUnsavedChangesGuard } from '../../../../ui/useUnsavedChangesGuard';
+import { useUnsavedChangesGuard } from '../../../../ui/forms/useUnsavedChangesGuard';
 import { useEditMessage } from '../../api';
 import { TargetBanner } from './ComposerBanner';
 import { MessageInput } from './MessageInput';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useIsOnline } from '../../../../api/useIsOnline';
-import { IconButton } from '../../../../ui/Button';
-import { FieldError } from '../../../../ui/Field';
-import { Input } from '../../../../ui/Input';
-import { Text } from '../../../../ui/Text';
+import { IconButton } from '../../../../ui/controls/Button';
+import { FieldError } from '../../../../ui/forms/Field';
+import { Input } from '../../../../ui/forms/Input';
+import { Text } from '../../../../ui/content/Text';
 import { completeMention, findCaretIndex, findPartialMention } from '../../messageText';
 import { MentionSuggestions } from './MentionSuggestions';
 

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../../../../session/store';
-import { Button, LinkButton } from '../../../../ui/Button';
-import { Notice } from '../../../../ui/Notice';
+import { Button, LinkButton } from '../../../../ui/controls/Button';
+import { Notice } from '../../../../ui/content/Notice';
 import { useBlockActions } from '../../../moderation/components/useBlockActions';
 import { formatMuteEnd, getPeer } from '../../formatting';
 import { useIsFuture } from '../../hooks/useIsFuture';

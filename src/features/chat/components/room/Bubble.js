@@ -5,11 +5,11 @@ import { Pressable } from 'react-native';
 
 import { useAdapters } from '../../../../adapters/context';
 import { formatDate } from '../../../../lib/dates';
-import { isPhoto } from '../../../../ui/Attachment';
-import { Icon } from '../../../../ui/Icon';
-import { Text } from '../../../../ui/Text';
+import { isPhoto } from '../../../../files/Attachment';
+import { Icon } from '../../../../ui/content/Icon';
+import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
-import { Touchable } from '../../../../ui/Touchable';
+import { Touchable } from '../../../../ui/controls/Touchable';
 import { BubbleAttachment, usePhotoWidth } from './BubbleAttachment';
 import { MessageText } from './MessageText';
 import { Quote } from './Quote';

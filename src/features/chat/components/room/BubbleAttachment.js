@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { AttachmentSummary, isPhoto } from '../../../../ui/Attachment';
-import { Picture } from '../../../../ui/Picture';
+import { AttachmentSummary, isPhoto } from '../../../../files/Attachment';
+import { Picture } from '../../../../ui/content/Picture';
 import { mergeClasses } from '../../../../ui/theme';
-import { Touchable } from '../../../../ui/Touchable';
+import { Touchable } from '../../../../ui/controls/Touchable';
 import { useRoom } from './RoomContext';
 
 const PHOTO_WIDTH_RATIO = 0.57;

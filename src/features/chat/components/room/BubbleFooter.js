@@ -2,12 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LinkButton } from '../../../../ui/Button';
-import { Icon } from '../../../../ui/Icon';
-import { ProgressBar } from '../../../../ui/ProgressBar';
-import { Text } from '../../../../ui/Text';
+import { LinkButton } from '../../../../ui/controls/Button';
+import { Icon } from '../../../../ui/content/Icon';
+import { ProgressBar } from '../../../../ui/content/ProgressBar';
+import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
-import { Touchable } from '../../../../ui/Touchable';
+import { Touchable } from '../../../../ui/controls/Touchable';
 import { countReactions, REACTION_ICONS, toggleReaction } from '../../reactions';
 import { removeEntry, transmitEntry } from '../../sync/outbox';
 import { useRoom } from './RoomContext';

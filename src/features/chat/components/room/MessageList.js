@@ -4,8 +4,8 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge } from '../../../../ui/Badge';
-import { IconButton } from '../../../../ui/Button';
+import { Badge } from '../../../../ui/content/Badge';
+import { IconButton } from '../../../../ui/controls/Button';
 import { formatUnreadCount } from '../../formatting';
 import { useChannelPresence } from '../../hooks/useChannelPresence';
 import { useFollowEnd } from '../../hooks/useFollowEnd';

@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '../../../../ui/Avatar';
-import { DashedLine } from '../../../../ui/DashedLine';
-import { Icon } from '../../../../ui/Icon';
-import { Text } from '../../../../ui/Text';
+import { Avatar } from '../../../../ui/content/Avatar';
+import { DashedLine } from '../../../../ui/content/DashedLine';
+import { Icon } from '../../../../ui/content/Icon';
+import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
-import { Touchable } from '../../../../ui/Touchable';
+import { Touchable } from '../../../../ui/controls/Touchable';
 import { formatDay } from '../../formatting';
 import { Bubble } from './Bubble';
 import { BubbleFooter } from './BubbleFooter';

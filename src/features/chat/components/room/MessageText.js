@@ -1,7 +1,7 @@
 import { useAdapters } from '../../../../adapters/context';
-import { Text } from '../../../../ui/Text';
+import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
-import { showErrorToast } from '../../../../ui/Toast';
+import { showErrorToast } from '../../../../ui/overlays/Toast';
 import { buildLinkUrl, splitMessageText } from '../../messageText';
 
 /** A message's text, with tappable links and emphasized mentions. */

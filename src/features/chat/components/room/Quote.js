@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isPhoto } from '../../../../ui/Attachment';
-import { Picture } from '../../../../ui/Picture';
-import { Text } from '../../../../ui/Text';
+import { isPhoto } from '../../../../files/Attachment';
+import { Picture } from '../../../../ui/content/Picture';
+import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
-import { Touchable } from '../../../../ui/Touchable';
+import { Touchable } from '../../../../ui/controls/Touchable';
 import { describeMessage } from '../../formatting';
 import { useRoom } from './RoomContext';
 

@@ -3,8 +3,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../../../../session/store';
-import { useAttachmentViewer } from '../../../../ui/Attachment';
-import { confirmDiscard } from '../../../../ui/useUnsavedChangesGuard';
+import { useAttachmentViewer } from '../../../../files/Attachment';
+import { confirmDiscard } from '../../../../ui/forms/useUnsavedChangesGuard';
 import { useBlockedIds } from '../../../moderation/api';
 import { useRoomTimeline } from '../../hooks/useRoomTimeline';
 import { COMPOSER_PADDING, RoomFooter } from '../composer/RoomFooter';

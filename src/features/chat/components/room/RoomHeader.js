@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { goBack } from '../../../../lib/navigation';
-import { IconButton } from '../../../../ui/Button';
-import { BackButton } from '../../../../ui/ScreenHeader';
-import { Text } from '../../../../ui/Text';
-import { Touchable } from '../../../../ui/Touchable';
+import { IconButton } from '../../../../ui/controls/Button';
+import { BackButton } from '../../../../ui/layout/ScreenHeader';
+import { Text } from '../../../../ui/content/Text';
+import { Touchable } from '../../../../ui/controls/Touchable';
 import { getPeer } from '../../formatting';
 import { ChannelPicture } from '../ChannelPicture';
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useIsOnline } from '../../../../api/useIsOnline';
-import { EmptyState } from '../../../../ui/EmptyState';
-import { QueryPlaceholder, RefreshError } from '../../../../ui/QueryView';
-import { Skeleton, SkeletonBlock } from '../../../../ui/Skeleton';
+import { EmptyState } from '../../../../ui/content/EmptyState';
+import { QueryPlaceholder, RefreshError } from '../../../../ui/layout/QueryView';
+import { Skeleton, SkeletonBlock } from '../../../../ui/content/Skeleton';
 import { MessageList } from './MessageList';
 
 const SKELETON_BUBBLES = [

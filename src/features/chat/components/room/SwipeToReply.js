@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { IconCircle } from '../../../../ui/Icon';
+import { IconCircle } from '../../../../ui/content/Icon';
 import { ANIMATION_DURATION_MS } from '../../../../ui/tokens';
 
 const ACTIVATION_DISTANCE = 16;

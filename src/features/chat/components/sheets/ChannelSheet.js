@@ -7,10 +7,10 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
 import { openWebPage } from '../../../../lib/navigation';
-import { ActionList } from '../../../../ui/ActionSheet';
-import { Sheet } from '../../../../ui/Sheet';
-import { Text } from '../../../../ui/Text';
-import { showErrorToast, showToast } from '../../../../ui/Toast';
+import { ActionList } from '../../../../ui/overlays/ActionSheet';
+import { Sheet } from '../../../../ui/overlays/Sheet';
+import { Text } from '../../../../ui/content/Text';
+import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
 import { setChannelSilenced } from '../../api';
 import { getPeer } from '../../formatting';
 import { useRoom } from '../room/RoomContext';

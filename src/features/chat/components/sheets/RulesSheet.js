@@ -6,12 +6,12 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
 import { openWebPage } from '../../../../lib/navigation';
-import { Button } from '../../../../ui/Button';
-import { RowGroup } from '../../../../ui/Card';
-import { FieldError } from '../../../../ui/Field';
-import { IconCircle } from '../../../../ui/Icon';
-import { Row } from '../../../../ui/Row';
-import { Sheet } from '../../../../ui/Sheet';
+import { Button } from '../../../../ui/controls/Button';
+import { RowGroup } from '../../../../ui/content/Card';
+import { FieldError } from '../../../../ui/forms/Field';
+import { IconCircle } from '../../../../ui/content/Icon';
+import { Row } from '../../../../ui/content/Row';
+import { Sheet } from '../../../../ui/overlays/Sheet';
 import { useAcceptRules } from '../../api';
 
 const RULE_ICONS = {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSearch } from '../../../../session/search';
-import { EmptyState } from '../../../../ui/EmptyState';
-import { PagedList } from '../../../../ui/PagedList';
-import { SearchField } from '../../../../ui/SearchField';
-import { Sheet } from '../../../../ui/Sheet';
+import { EmptyState } from '../../../../ui/content/EmptyState';
+import { PagedList } from '../../../../ui/layout/PagedList';
+import { SearchField } from '../../../../ui/controls/SearchField';
+import { Sheet } from '../../../../ui/overlays/Sheet';
 import { useMessageSearch } from '../../api';
 import { MessageResultRow } from '../MessageResultRow';
 import { useRoom } from '../room/RoomContext';

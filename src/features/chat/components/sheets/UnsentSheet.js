@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from '../../../../ui/ActionSheet';
+import { ActionSheet } from '../../../../ui/overlays/ActionSheet';
 import { removeEntry, transmitEntry } from '../../sync/outbox';
 import { buildCopyAction } from './messageActions';
 

@@ -2,8 +2,8 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { i18n } from '../../../../i18n/i18n';
-import { confirmAction } from '../../../../ui/Dialog';
-import { showErrorToast, showToast } from '../../../../ui/Toast';
+import { confirmAction } from '../../../../ui/overlays/Dialog';
+import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
 import { removeMessage, setMessageSaved } from '../../api';
 
 const t = i18n.getFixedT(null, 'chat');

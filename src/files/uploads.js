@@ -1,0 +1,52 @@
+import { i18n } from '../i18n/i18n';
+import { ApiError } from '../api/ApiError';
+import { api, buildMediaSource } from '../api/client';
+
+const MAX_UPLOAD_SIZE = 25 * 1024 * 1024;
+
+// The server checks the same list; `cases/file-names.json` tests both.
+const EXECUTABLE_NAME_PATTERN = new RegExp(
+  '\\.(aab|apk|app|appimage|bat|bash|cmd|com|command|cpl|deb|dex|dll|dmg|exe|hta|ipa|jar|js|jse|' +
+    'lnk|msi|msix|pif|pkg|ps1|reg|rpm|run|scr|sh|so|vbe|vbs|wsf)[. ]*$',
+  'i',
+);
+
+function buildRefusal(code) {
+  return new ApiError({ code, message: i18n.t(`errors.${code}`), status: 422 });
+}
+
+/**
+ * Throw an ApiError for a file that the server would refuse.
+ * @param {import('../adapters/context').PickedFile} file
+ */
+export function checkFile(file) {
+  if (file.size > MAX_UPLOAD_SIZE) throw buildRefusal('too_large');
+  if (EXECUTABLE_NAME_PATTERN.test(file.name)) throw buildRefusal('executable_file');
+}
+
+/** POST a picked file as multipart, with no timeout. `onProgress` gets 0 to 1. */
+export function postFile(path, file, { params, signal, onProgress } = {}) {
+  const body = new FormData();
+  // React Native mangles non-ASCII file names in a part's header.
+  body.append('name', file.name);
+  body.append('file', file.formPart);
+  return api.post(path, body, {
+    params,
+    signal,
+    timeout: 0,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    onUploadProgress: (event) => onProgress?.(event.progress ?? 0),
+  });
+}
+
+/** @returns {Promise<import('../api/schema').components['schemas']['UploadResponse']>} */
+export async function uploadFile(file, options) {
+  checkFile(file);
+  return postFile('/uploads', file, options);
+}
+
+/** Download the file at an API `path` and open the system's share sheet on it. */
+export function shareDownload(sharing, { path, name, mime }) {
+  const { uri, headers } = buildMediaSource(path);
+  return sharing.shareRemoteFile({ url: uri, headers, name, mime });
+}

@@ -1,0 +1,51 @@
+import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { buildMediaSource } from '../../api/client';
+import { Icon } from './Icon';
+import { mergeClasses } from '../theme';
+
+/**
+ * An image that holds its space. `url` is an upload's API path and loads its thumbnail unless
+ * `isFullSize`; `source` is a bundled or local image. With neither, `icon` shows.
+ */
+export function Picture({
+  url,
+  source,
+  size,
+  label = '',
+  icon = ImageIcon,
+  isFullSize = false,
+  contentFit = 'cover',
+  className,
+  style,
+}) {
+  const imageSource = useMemo(
+    () => (url ? buildMediaSource(isFullSize ? url : `${url}/thumbnail`) : source),
+    [url, isFullSize, source],
+  );
+  return (
+    <View
+      className={mergeClasses(
+        'items-center justify-center overflow-hidden rounded-picture bg-muted',
+        size < 50 && 'rounded-xl',
+        className,
+      )}
+      style={[size && { width: size, height: size }, style]}
+    >
+      {imageSource ? (
+        <Image
+          source={imageSource}
+          recyclingKey={url}
+          accessibilityLabel={label}
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon icon={icon} size={size > 80 ? 32 : 20} color="secondary" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { mergeClasses, useIsLargeText } from '../theme';
+import { Touchable } from '../controls/Touchable';
+
+/**
+ * A list row. With `onPress` the whole row is a button, so `trailing` must not be a control.
+ * `trailing` moves below the text when it would leave the text too narrow.
+ */
+export function Row({
+  leading,
+  title,
+  titleAccessory,
+  titleLines = 2,
+  subtitle,
+  subtitleLines = 1,
+  trailing,
+  hasChevron = false,
+  isDestructive = false,
+  children,
+  className,
+  ...props
+}) {
+  const Container = props.onPress ? Touchable : View;
+  const isLargeText = useIsLargeText();
+  const lineFactor = isLargeText ? 2 : 1;
+  return (
+    <Container
+      className={mergeClasses(
+        'min-h-[52px] flex-row items-center gap-3 px-4',
+        subtitle ? 'py-3' : 'py-2',
+        className,
+      )}
+      {...props}
+    >
+      {leading}
+      <View
+        className={mergeClasses(
+          'flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1',
+          !isLargeText && 'justify-end',
+        )}
+      >
+        <View className={mergeClasses('grow gap-px', isLargeText ? 'basis-[65%]' : 'basis-[88px]')}>
+          <View
+            className={mergeClasses('flex-row items-center gap-x-2', isLargeText && 'flex-wrap')}
+          >
+            <Text
+              variant="strong"
+              numberOfLines={titleLines * lineFactor}
+              className={mergeClasses('min-w-0 shrink', isDestructive && 'text-danger')}
+            >
+              {title}
+            </Text>
+            {titleAccessory}
+          </View>
+          {subtitle ? (
+            <Text variant="small" numberOfLines={subtitleLines * lineFactor}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
+      </View>
+      {hasChevron ? <Icon icon={ChevronRight} size={18} color="secondary" /> : null}
+    </Container>
+  );
+}
+
+/** A row's figure, over a caption or over `children` such as a Badge. */
+export function RowValue({ value, caption, children }) {
+  const isLargeText = useIsLargeText();
+  const layout = isLargeText ? 'flex-row flex-wrap items-center gap-x-2' : 'items-end gap-px';
+  return (
+    <View className={mergeClasses('max-w-full', layout)}>
+      <Text
+        variant="strong"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit={isLargeText}
+        className="max-w-full"
+      >
+        {value}
+      </Text>
+      {caption ? <Text variant="caption">{caption}</Text> : null}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { goBack } from '../../lib/navigation';
+import { IconButton } from '../controls/Button';
+import { Text } from '../content/Text';
+
+const LONG_TITLE_LENGTH = 18;
+
+export function BackButton({ onPress = () => goBack() }) {
+  const { t } = useTranslation();
+  return <IconButton icon={ChevronLeft} label={t('actions.back')} onPress={onPress} />;
+}
+
+/** `children` are the circular actions at the right. */
+export function ScreenHeader({ overline, title = '', hasBack = false, onBack, children }) {
+  const isLong = title.length > LONG_TITLE_LENGTH;
+  return (
+    <View className="min-h-[76px] flex-row items-center gap-2 px-5 pb-3.5 pt-3">
+      {hasBack ? <BackButton onPress={onBack} /> : null}
+      <View className={hasBack ? 'flex-1 pl-2' : 'flex-1'}>
+        {overline ? (
+          <Text
+            variant="overline"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
+            {overline}
+          </Text>
+        ) : null}
+        {title ? (
+          <Text
+            variant={isLong ? 'heading' : 'title'}
+            role="heading"
+            numberOfLines={isLong ? 2 : 1}
+            adjustsFontSizeToFit={!isLong}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
