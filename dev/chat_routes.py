@@ -5,11 +5,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from ourela.auth.dependencies import CommunityCaller
-from ourela.chat import group_channels
-from ourela.chat.frames import MessageSendFrame
-from ourela.chat.posting_context import MESSAGE_LIMIT
-from ourela.chat.schemas import GroupChannelCreate, MessageResponse
-from ourela.chat.sending import send_message
+from ourela.community.chat import group_channels
+from ourela.community.chat.frames import MessageSendFrame
+from ourela.community.chat.posting_context import MESSAGE_LIMIT
+from ourela.community.chat.schemas import GroupChannelCreate, MessageResponse
+from ourela.community.chat.sending import send_message
 from ourela.core.database import WriteSession
 
 router = APIRouter(prefix="/dev", include_in_schema=False)

@@ -8,20 +8,20 @@ from uuid import UUID
 from PIL import Image
 
 from dev.demo.context import IMAGE_DIRECTORY, DemoContext
-from ourela.chat.channels import open_direct_channel
-from ourela.chat.frames import MessageSendFrame
-from ourela.chat.group_channels import create_group_channel
-from ourela.chat.messages import set_reaction
-from ourela.chat.models import Message, Reaction
-from ourela.chat.posting_context import MESSAGE_LIMIT
-from ourela.chat.schemas import GroupChannelCreate
-from ourela.chat.search import save_message
-from ourela.chat.sending import send_message
-from ourela.chat.unread import mark_channel_read
+from ourela.community.chat.channels import open_direct_channel
+from ourela.community.chat.frames import MessageSendFrame
+from ourela.community.chat.group_channels import create_group_channel
+from ourela.community.chat.messages import set_reaction
+from ourela.community.chat.models import Message, Reaction
+from ourela.community.chat.posting_context import MESSAGE_LIMIT
+from ourela.community.chat.schemas import GroupChannelCreate
+from ourela.community.chat.search import save_message
+from ourela.community.chat.sending import send_message
+from ourela.community.chat.unread import mark_channel_read
+from ourela.community.moderation.models import ReportReason
+from ourela.community.moderation.reports import create_report, remove_message_as_moderator
+from ourela.community.moderation.schemas import ReportCreate
 from ourela.core.clock import get_now
-from ourela.moderation.models import ReportReason
-from ourela.moderation.reports import create_report, remove_message_as_moderator
-from ourela.moderation.schemas import ReportCreate
 
 HOUR = 60
 DAY = 24 * HOUR

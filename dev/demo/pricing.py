@@ -9,11 +9,11 @@ import time_machine
 from dev.demo.context import DemoContext
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
-from ourela.products.defaults import update_defaults
-from ourela.products.schemas import ProductCreate
-from ourela.products.service import create_product
-from ourela.supplies.schemas import SupplyCreate, SupplyUpdate
-from ourela.supplies.service import create_supply, update_supply
+from ourela.pricing.products.defaults import update_defaults
+from ourela.pricing.products.schemas import ProductCreate
+from ourela.pricing.products.service import create_product
+from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate
+from ourela.pricing.supplies.service import create_supply, update_supply
 
 DEFAULTS = {"hourly_rate": 20, "overhead_pct": 10, "margin_pct": 50}
 

@@ -17,7 +17,7 @@ from ourela.orders.models import Order, OrderStatus
 from ourela.orders.payments import record_payment
 from ourela.orders.schemas import OrderCreate, PaymentCreate
 from ourela.orders.service import create_order
-from ourela.products.models import Product
+from ourela.pricing.products.models import Product
 from ourela.quotes.models import Quote
 from ourela.quotes.schemas import QuoteCreate
 from ourela.quotes.service import create_quote

@@ -6,22 +6,22 @@ from ourela.academy.router import router as academy_router
 from ourela.ateliers.router import router as ateliers_router
 from ourela.auth.router import router as auth_router
 from ourela.catalog.router import router as catalog_router
-from ourela.chat.router import router as chat_router
+from ourela.community.chat.router import router as chat_router
+from ourela.community.moderation.router import router as moderation_router
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.schemas import ErrorResponse
 from ourela.health.router import router as health_router
 from ourela.home.router import router as home_router
 from ourela.members.router import router as members_router
-from ourela.moderation.router import router as moderation_router
 from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
 from ourela.plans.router import router as plans_router
+from ourela.pricing.products.router import router as products_router
+from ourela.pricing.supplies.router import router as supplies_router
 from ourela.privacy.router import router as privacy_router
-from ourela.products.router import router as products_router
 from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
 from ourela.showcase.router import router as showcase_router
-from ourela.supplies.router import router as supplies_router
 from ourela.uploads.router import router as uploads_router
 from ourela.web.router import router as web_router
 

@@ -8,7 +8,11 @@ from sqlmodel import SQLModel
 import ourela.core.columns
 import ourela.core.rate_limits  # noqa: F401
 
-for models_path in sorted(Path(__file__).parent.glob("*/models.py")):
-    import_module(f"ourela.{models_path.parent.name}.models")
+PACKAGE_DIRECTORY = Path(__file__).parent
+
+for models_path in sorted(PACKAGE_DIRECTORY.rglob("models.py")):
+    import_module(
+        ".".join(["ourela", *models_path.parent.relative_to(PACKAGE_DIRECTORY).parts, "models"])
+    )
 
 metadata = SQLModel.metadata

@@ -1,7 +1,6 @@
 """Service resumes after each fault without a restart, and nothing confirmed is lost or doubled."""
 
 import errno
-import time
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
 from dataclasses import replace
@@ -12,7 +11,6 @@ import httpx2
 import psycopg
 import pytest
 
-from ourela.core.idle_ping import MAX_IDLE_SECONDS
 from ourela.core.settings import get_settings
 from tests.support.pricing import LINEN, create_product, create_supply, list_names
 from tests.support.processes import create_api_process, create_redis_process, wait_until
@@ -41,8 +39,6 @@ def interrupt_database(engine):
                 [name],
             )
             yield
-            # A restart takes long enough for pooled connections to count as idle.
-            time.sleep(MAX_IDLE_SECONDS)
         finally:
             connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
             engine.dispose()

@@ -5,10 +5,10 @@ from sqlmodel import col, func, select
 
 from ourela.academy import columns
 from ourela.academy.models import Course, Lesson, LessonProgress
-from ourela.core.columns import select_columns
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import RowPageQuery
 
-COURSES_PAGE = PageQuery(
+COURSES_PAGE = RowPageQuery(
     select_columns(
         Course.id,
         Course.title,
@@ -21,7 +21,7 @@ COURSES_PAGE = PageQuery(
     columns.COURSE_ORDER,
 )
 
-LESSONS_PAGE = PageQuery(
+LESSONS_PAGE = RowPageQuery(
     select_columns(
         Lesson.id,
         Lesson.title,

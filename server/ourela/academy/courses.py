@@ -10,10 +10,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.academy import columns
 from ourela.academy.models import Course, Lesson, LessonProgress
 from ourela.academy.summary import COURSE_COUNT
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
 from ourela.uploads.urls import build_url_column
 
 _COMPLETED_LESSON_IDS = select(LessonProgress.lesson_id).where(
@@ -43,7 +42,7 @@ _COURSES = (
     .join_from(Course, _LESSON_TOTALS, true())
     .where(col(Course.is_published), _LESSON_TOTALS.c.lesson_ids.is_not(None))
 )
-_COURSES_PAGE = PageQuery(_COURSES, columns.COURSE_ORDER)
+_COURSES_PAGE = RowPageQuery(_COURSES, columns.COURSE_ORDER)
 
 _LESSONS = (
     select_columns(

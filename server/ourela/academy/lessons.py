@@ -12,9 +12,9 @@ from ourela.academy.columns import IS_VISIBLE_LESSON
 from ourela.academy.courses import get_course
 from ourela.academy.models import Lesson, LessonFile, LessonProgress
 from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, fetch_row, fetch_rows
 from ourela.uploads.models import Upload
 from ourela.uploads.schemas import UploadResponse
 from ourela.uploads.urls import build_url_column

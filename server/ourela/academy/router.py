@@ -5,8 +5,9 @@ from fastapi import APIRouter
 from ourela.academy import courses, lessons, schemas
 from ourela.academy.models import LessonProgress
 from ourela.auth.dependencies import AcademyCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
+from ourela.core.untyped_rows import Row
 
 router = APIRouter(tags=["academy"])
 

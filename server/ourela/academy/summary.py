@@ -6,9 +6,9 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.academy.columns import IS_VISIBLE_COURSE
 from ourela.academy.models import Course
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel
+from ourela.core.untyped_rows import fetch_row
 
 
 class AcademySummary(ApiModel):

@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint
 from sqlmodel import SQLModel
 
-from ourela.core.columns import owner_field, upload_field
+from ourela.core.columns import build_owner_field, build_upload_field
 
 DEFAULT_VALIDITY_DAYS = 14
 
@@ -14,10 +14,10 @@ class Atelier(SQLModel, table=True):
     __tablename__ = "ateliers"
     __table_args__ = (CheckConstraint("default_validity_days BETWEEN 1 AND 365", name="validity"),)
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     # None stands for the member's display name.
     name: str | None = None
-    logo_id: UUID | None = upload_field()
+    logo_id: UUID | None = build_upload_field()
     contact: str | None = None
     payment_instructions: str | None = None
     default_notes: str | None = None

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, patch_field
+from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, build_patch_field
 
 Contact = Annotated[str | None, Field(max_length=200), BlankAsNone]
 Notes = Annotated[str | None, Field(max_length=4000), BlankAsNone]
@@ -25,4 +25,4 @@ class AtelierUpdate(RequestModel):
     contact: Contact = None
     payment_instructions: Notes = None
     default_notes: Notes = None
-    default_validity_days: Annotated[int, Field(ge=1, le=365)] = patch_field()
+    default_validity_days: Annotated[int, Field(ge=1, le=365)] = build_patch_field()

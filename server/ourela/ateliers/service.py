@@ -8,8 +8,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.models import DEFAULT_VALIDITY_DAYS, Atelier
 from ourela.ateliers.schemas import AtelierResponse, AtelierUpdate
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_rows
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import fetch_rows
 from ourela.members.models import Member
 from ourela.uploads.service import get_own_upload
 from ourela.uploads.urls import build_url_column

@@ -3,6 +3,7 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam
@@ -11,9 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.models import LoginSession
 from ourela.core.clock import get_now, get_today
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import ForbiddenError, InactiveError, UnauthenticatedError
+from ourela.core.reads import select_columns
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.plans.models import Module, Plan
 
@@ -69,11 +69,6 @@ _CALLERS = (
 )
 
 
-def _build_caller(row: Row) -> Caller:
-    enums: Row = {"account_status": AccountStatus(row["account_status"]), "role": Role(row["role"])}
-    return Caller(**row | enums)
-
-
 def check_caller(caller: Caller | None) -> Caller:
     """Return `caller`, or raise if the session has ended or the account is not active."""
     if caller is None:
@@ -87,8 +82,9 @@ async def load_callers(
     session: AsyncSession, login_session_ids: Collection[UUID]
 ) -> dict[UUID, Caller]:
     """Map each live session id to its caller, whatever the account's status."""
-    rows = await fetch_rows(session, _CALLERS, session_ids=list(login_session_ids), now=get_now())
-    return {row["login_session_id"]: _build_caller(row) for row in rows}
+    parameters = {"session_ids": list(login_session_ids), "now": get_now()}
+    rows: Any = await session.exec(_CALLERS, params=parameters)
+    return {row.login_session_id: Caller(**row._mapping) for row in rows}
 
 
 async def load_caller(session: AsyncSession, login_session_id: UUID) -> Caller:

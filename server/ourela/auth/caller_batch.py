@@ -33,7 +33,8 @@ class CallerBatcher:
             await asyncio.wait([self._running_task], timeout=MAX_WAIT_SECONDS)
         self._running_task, self._open_task = self._open_task, None
         session_ids, self._session_ids = self._session_ids, set()
-        return await load_callers(open_read_session(), session_ids)
+        async with open_read_session() as session:
+            return await load_callers(session, session_ids)
 
 
 caller_batcher = CallerBatcher()

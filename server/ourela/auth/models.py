@@ -4,15 +4,20 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import enum_field, id_field, owner_field, timestamp_field
+from ourela.core.columns import (
+    build_enum_field,
+    build_id_field,
+    build_owner_field,
+    build_timestamp_field,
+)
 
 
 class LoginSession(SQLModel, table=True):
     __tablename__ = "login_sessions"
 
-    id: UUID = id_field()
-    member_id: UUID = owner_field(index=True)
-    created_at: datetime = timestamp_field()
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field(index=True)
+    created_at: datetime = build_timestamp_field()
     expires_at: datetime
 
 
@@ -25,8 +30,8 @@ class OneTimeCode(SQLModel, table=True):
     __tablename__ = "one_time_codes"
 
     code_hash: str = Field(primary_key=True)
-    purpose: CodePurpose = enum_field(CodePurpose)
-    member_id: UUID = owner_field(index=True)
+    purpose: CodePurpose = build_enum_field(CodePurpose)
+    member_id: UUID = build_owner_field(index=True)
     login_session_id: UUID | None = Field(
         default=None, foreign_key="login_sessions.id", ondelete="CASCADE", index=True
     )

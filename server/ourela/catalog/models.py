@@ -5,11 +5,11 @@ from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import (
-    id_field,
-    owner_field,
-    search_text_field,
-    timestamp_field,
-    upload_field,
+    build_id_field,
+    build_owner_field,
+    build_search_text_field,
+    build_timestamp_field,
+    build_upload_field,
 )
 
 
@@ -26,19 +26,19 @@ class CatalogItem(SQLModel, table=True):
         ),
     )
 
-    id: UUID = id_field()
+    id: UUID = build_id_field()
     title: str
     description: str
     category: str
-    image_id: UUID | None = upload_field()
-    search_text: str = search_text_field()
-    created_at: datetime = timestamp_field()
+    image_id: UUID | None = build_upload_field()
+    search_text: str = build_search_text_field()
+    created_at: datetime = build_timestamp_field()
 
 
 class CatalogFavourite(SQLModel, table=True):
     __tablename__ = "catalog_favourites"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     item_id: UUID = Field(
         foreign_key="catalog_items.id", ondelete="CASCADE", primary_key=True, index=True
     )

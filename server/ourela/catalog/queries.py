@@ -6,11 +6,10 @@ from sqlmodel import col, exists, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.catalog.models import CatalogFavourite, CatalogItem
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
 from ourela.uploads.urls import build_url_column
 
 _IS_FAVOURITE = exists().where(
@@ -41,7 +40,7 @@ _CATEGORIES = select_columns(_CATEGORY_STEPS.c.name).where(_CATEGORY_STEPS.c.nam
 
 
 @cache
-def _build_page_query(has_search: bool, has_category: bool, only_favourites: bool) -> PageQuery:
+def _build_page_query(has_search: bool, has_category: bool, only_favourites: bool) -> RowPageQuery:
     statement = _ITEMS
     if has_search:
         statement = statement.where(col(CatalogItem.search_text).like(bindparam("pattern")))
@@ -49,7 +48,7 @@ def _build_page_query(has_search: bool, has_category: bool, only_favourites: boo
         statement = statement.where(col(CatalogItem.category) == bindparam("category"))
     if only_favourites:
         statement = statement.where(_IS_FAVOURITE)
-    return PageQuery(statement, [CatalogItem.created_at, CatalogItem.id], descending=True)
+    return RowPageQuery(statement, [CatalogItem.created_at, CatalogItem.id], descending=True)
 
 
 async def list_items(

@@ -6,9 +6,10 @@ from fastapi import APIRouter, Query
 from ourela.auth.dependencies import CommunityCaller
 from ourela.catalog import queries, service
 from ourela.catalog.schemas import CatalogCategories, CatalogItemResponse
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
+from ourela.core.untyped_rows import Row
 
 router = APIRouter(prefix="/catalog", tags=["catalog"])
 

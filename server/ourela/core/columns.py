@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import uuid4
 
-from sqlalchemy import Enum, Numeric, Select, String, select
+from sqlalchemy import Enum, Numeric, String
 from sqlmodel import Field, SQLModel
 
 from ourela.core.clock import get_now
@@ -22,25 +22,25 @@ QUANTITY = Numeric(12, 4)
 PERCENTAGE = Numeric(5, 2)
 
 
-def id_field() -> Any:
+def build_id_field() -> Any:
     return Field(default_factory=uuid4, primary_key=True)
 
 
-def owner_field(**options: Any) -> Any:
+def build_owner_field(**options: Any) -> Any:
     """The member who owns the row. Erasing the member deletes every row declared this way."""
     return Field(foreign_key="members.id", ondelete="CASCADE", **options)
 
 
-def upload_field() -> Any:
+def build_upload_field() -> Any:
     """An optional reference to an upload. The clean-up job keeps every referenced upload."""
     return Field(default=None, foreign_key="uploads.id", ondelete="SET NULL", index=True)
 
 
-def timestamp_field() -> Any:
+def build_timestamp_field() -> Any:
     return Field(default_factory=get_now)
 
 
-def enum_field(enum_type: type[StrEnum], **options: Any) -> Any:
+def build_enum_field(enum_type: type[StrEnum], **options: Any) -> Any:
     """Store the enum's values as text, because native enums cannot be downgraded."""
     column_type = Enum(
         enum_type,
@@ -51,11 +51,6 @@ def enum_field(enum_type: type[StrEnum], **options: Any) -> Any:
     return Field(sa_type=column_type, **options)
 
 
-def search_text_field() -> Any:
+def build_search_text_field() -> Any:
     """Output of `normalize_search_text`. The C collation makes it a portable sort key too."""
     return Field(default="", sa_type=String(collation="C"))
-
-
-def select_columns(*columns: Any) -> Select[Any]:
-    """`select` for any number of columns; SQLModel's overloads type at most four."""
-    return select(*columns)

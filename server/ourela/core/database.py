@@ -3,34 +3,36 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import cache
-from typing import Annotated, Any
+from typing import TYPE_CHECKING, Annotated, Any
 
 from fastapi import Depends
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core import driver
 from ourela.core.events import publish_queued_events
-from ourela.core.idle_ping import add_idle_ping
 from ourela.core.settings import get_settings
 
-Row = driver.Row
+POOL_TIMEOUT_SECONDS = 5
+CONNECTION_ARGUMENTS = {
+    "connect_timeout": 5,
+    # The default random_page_cost assumes a spinning disk, and prefers table scans to key lookups.
+    "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
+}
 
 
 def _create_engine(**options: Any) -> AsyncEngine:
     settings = get_settings()
-    engine = create_async_engine(
+    return create_async_engine(
         settings.sqlalchemy_url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_use_lifo=True,
-        pool_timeout=driver.POOL_TIMEOUT_SECONDS,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args=driver.CONNECTION_ARGUMENTS,
+        connect_args=CONNECTION_ARGUMENTS,
         **options,
     )
-    add_idle_ping(engine.sync_engine)
-    return engine
 
 
 @cache
@@ -40,17 +42,33 @@ def get_read_engine() -> AsyncEngine:
 
 @cache
 def get_write_engine() -> AsyncEngine:
-    return _create_engine()
+    return _create_engine(pool_pre_ping=True)
 
 
 async def dispose_engines() -> None:
     await get_read_engine().dispose()
     await get_write_engine().dispose()
-    await driver.close_pool()
+
+
+class RetryingSession(AsyncSession):
+    """Repeats a read whose connection PostgreSQL had closed, which costs less than a ping."""
+
+    # Type checking keeps the overloads of the inherited method.
+    if not TYPE_CHECKING:
+
+        async def exec(self, statement: Any, **options: Any) -> Any:
+            try:
+                return await super().exec(statement, **options)
+            except DBAPIError as error:
+                if not error.connection_invalidated:
+                    raise
+            await self.close()
+            return await super().exec(statement, **options)
 
 
 def open_read_session() -> AsyncSession:
-    return AsyncSession(get_read_engine())
+    """Use as `async with`, which returns the connection to the pool."""
+    return RetryingSession(get_read_engine())
 
 
 @asynccontextmanager
@@ -63,13 +81,8 @@ async def open_transaction() -> AsyncIterator[AsyncSession]:
 
 
 async def _provide_read_session() -> AsyncIterator[AsyncSession]:
-    session = open_read_session()
-    try:
+    async with open_read_session() as session:
         yield session
-    finally:
-        # A session that only `fetch_rows` used has no connection to release.
-        if session.in_transaction():
-            await session.close()
 
 
 async def _provide_transaction() -> AsyncIterator[AsyncSession]:
@@ -80,26 +93,3 @@ async def _provide_transaction() -> AsyncIterator[AsyncSession]:
 # scope="function" commits and releases the connection before the response is sent.
 ReadSession = Annotated[AsyncSession, Depends(_provide_read_session, scope="function")]
 WriteSession = Annotated[AsyncSession, Depends(_provide_transaction, scope="function")]
-
-
-async def fetch_rows(
-    session: AsyncSession, statement: driver.Statement, **parameters: Any
-) -> list[Row]:
-    """Run `statement` without the ORM and return its rows keyed by column label.
-
-    `parameters` fill the statement's `bindparam`s, and enum columns come back as strings.
-    Build a statement once and reuse it: each statement object is compiled at its first use.
-    """
-    if session.bind is get_read_engine():
-        return await driver.run_pooled_statement(statement, parameters)
-    await session.flush()
-    connection = await (await session.connection()).get_raw_connection()
-    driver_connection: Any = connection.driver_connection
-    return await driver.run_statement(driver_connection, statement, parameters)
-
-
-async def fetch_row(
-    session: AsyncSession, statement: driver.Statement, **parameters: Any
-) -> Row | None:
-    rows = await fetch_rows(session, statement, **parameters)
-    return rows[0] if rows else None

@@ -1,17 +1,18 @@
-"""Keyset pagination: the time to read a page does not depend on its position."""
+"""Keyset pagination: the time to read a page does not depend on its depth."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from typing import Annotated, Any, Generic, TypeVar
 
 from fastapi import Query
-from pydantic import TypeAdapter
+from pydantic import BaseModel, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Select, TypeDecorator, bindparam, tuple_
+from sqlalchemy import TypeDecorator, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
-from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RuleError
+from ourela.core.reads import convert_rows
 from ourela.core.schemas import ApiModel
 
 DEFAULT_PAGE_SIZE = 50
@@ -20,7 +21,7 @@ MAX_PAGE_SIZE = 100
 Cursor = Annotated[str | None, Query(description="The `nextCursor` of the previous page.")]
 PageSize = Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)]
 
-ItemT = TypeVar("ItemT")
+ItemT = TypeVar("ItemT", bound=BaseModel)
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -35,54 +36,49 @@ def _get_python_type(column: Any) -> Any:
     return column_type.python_type
 
 
-class PageQuery:
-    """A column select, prepared for paging. Build it once and reuse it.
+class PageQuery(Generic[ItemT]):
+    """The item model and the order of a list.
 
-    `sort_columns` must be selected by `statement`, not null, and unique as a tuple, so the
-    last is usually the primary key.
+    `sort_columns` must be not null and unique as a tuple, so the last is usually the primary key.
     """
 
     def __init__(
-        self, statement: Select[Any], sort_columns: Sequence[Any], *, descending: bool = False
+        self, item_model: type[ItemT], sort_columns: Sequence[Any], *, descending: bool = False
     ) -> None:
-        self._sort_labels = [column.key for column in sort_columns]
-        self._position_names = [f"position_{label}" for label in self._sort_labels]
-        position_types = tuple(_get_python_type(column) for column in sort_columns)
-        self._position_adapter: TypeAdapter[Any] = TypeAdapter(tuple[position_types])  # type: ignore[valid-type]
-
-        ordering = [column.desc() if descending else column for column in sort_columns]
-        self._first_page = statement.order_by(*ordering).limit(
-            bindparam("row_limit", type_=Integer)
-        )
-        sort_key = tuple_(*sort_columns)
-        position = tuple_(
-            *(
-                bindparam(name, type_=column.type)
-                for name, column in zip(self._position_names, sort_columns, strict=True)
-            )
-        )
-        self._next_page = self._first_page.where(
-            sort_key < position if descending else sort_key > position
-        )
+        self._item_model = item_model
+        self._page_model: type[Page[ItemT]] = Page[item_model]  # type: ignore[valid-type]
+        self._descending = descending
+        self._sort_key = tuple_(*sort_columns)
+        self._ordering = [column.desc() if descending else column for column in sort_columns]
+        self._cursor_columns = [
+            column.label(f"cursor_{index}") for index, column in enumerate(sort_columns)
+        ]
+        cursor_types = tuple(_get_python_type(column) for column in sort_columns)
+        self._cursor_adapter: TypeAdapter[Any] = TypeAdapter(tuple[cursor_types])  # type: ignore[valid-type]
 
     async def fetch_page(
-        self, session: AsyncSession, *, cursor: str | None, limit: int, **parameters: Any
-    ) -> Row:
-        """Return `{"items", "next_cursor"}`, which a route's `response_model` serializes."""
-        statement = self._first_page
+        self, session: AsyncSession, statement: Select[Any], *, cursor: str | None, limit: int
+    ) -> Page[ItemT]:
+        """Return the `limit` rows of the column select `statement` that follow `cursor`."""
         if cursor:
-            statement = self._next_page
-            parameters.update(zip(self._position_names, self._decode_cursor(cursor), strict=True))
-        rows = await fetch_rows(session, statement, row_limit=limit + 1, **parameters)
-        next_cursor = self._encode_cursor(rows[limit - 1]) if len(rows) > limit else None
-        return {"items": rows[:limit], "next_cursor": next_cursor}
+            last_key = self._decode_cursor(cursor)
+            statement = statement.where(
+                self._sort_key < last_key if self._descending else self._sort_key > last_key
+            )
+        page_statement: Any = statement.add_columns(*self._cursor_columns)
+        result = await session.exec(page_statement.order_by(*self._ordering).limit(limit + 1))
+        rows = result.all()
+        return self._page_model(
+            items=convert_rows(self._item_model, rows[:limit]),
+            next_cursor=self._encode_cursor(rows[limit - 1]) if len(rows) > limit else None,
+        )
 
-    def _encode_cursor(self, row: Row) -> str:
-        return urlsafe_b64encode(to_json([row[label] for label in self._sort_labels])).decode()
+    def _encode_cursor(self, row: Sequence[Any]) -> str:
+        return urlsafe_b64encode(to_json(row[-len(self._cursor_columns) :])).decode()
 
     def _decode_cursor(self, cursor: str) -> Any:
         try:
-            return self._position_adapter.validate_json(urlsafe_b64decode(cursor))
+            return self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
         except ValueError as error:
             raise RuleError(
                 "invalid", "This list has changed. Please refresh it.", field="cursor"

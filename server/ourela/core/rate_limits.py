@@ -12,9 +12,9 @@ from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
-from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RateLimitError
 from ourela.core.signing import calculate_keyed_hash
+from ourela.core.untyped_rows import Row, fetch_rows
 
 
 class RateLimitCounter(SQLModel, table=True):

@@ -47,7 +47,7 @@ class RequestModel(ApiModel):
         return {name: getattr(self, name) for name in self.model_fields_set}
 
 
-def patch_field() -> Any:
+def build_patch_field() -> Any:
     """Default of a PATCH field that may be omitted but may not be null."""
     return Field(default_factory=lambda: None)
 

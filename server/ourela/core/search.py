@@ -1,9 +1,10 @@
-"""Substring search that ignores case and accents."""
+"""Substring search that ignores case, accents and word order."""
 
-from typing import Annotated
+from typing import Annotated, Any
 
 from anyascii import anyascii
 from fastapi import Query
+from sqlalchemy import ColumnElement, and_, true
 
 SearchQuery = Annotated[str, Query(max_length=200, description="Ignores case and accents.")]
 
@@ -18,3 +19,9 @@ def build_search_pattern(query: str) -> str:
     text = normalize_search_text(query.replace("\x00", ""))
     escaped = text.replace("\\", "\\\\").replace("%", r"\%").replace("_", r"\_")
     return f"%{escaped}%"
+
+
+def build_search_condition(search_text: Any, query: str) -> ColumnElement[bool]:
+    """Match the rows whose `search_text` column holds every word of `query`."""
+    words = normalize_search_text(query.replace("\x00", "")).split()
+    return and_(true(), *(search_text.like(build_search_pattern(word)) for word in words))

@@ -10,7 +10,7 @@ from typing import Any
 from pydantic.alias_generators import to_camel
 from sqlalchemy import JSON, ColumnElement, Text, cast, func, literal_column
 
-from ourela.core.database import Row
+from ourela.core.untyped_rows import Row
 
 _TIMESTAMP_FORMAT: Any = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
 
@@ -33,6 +33,6 @@ def format_timestamp(timestamp: Any) -> ColumnElement[Any]:
 
 
 def serialize_page(page: Row) -> str:
-    """Join the items of a `PageQuery` result into a `Page`, without parsing them."""
+    """Join the items of a `RowPageQuery` result into a `Page`, without parsing them."""
     items = ",".join([row["json"] for row in page["items"]])
     return f'{{"items":[{items}],"nextCursor":{json.dumps(page["next_cursor"])}}}'

@@ -2,13 +2,14 @@ from fastapi import APIRouter
 
 from ourela.academy import summary as academy_summary
 from ourela.auth.dependencies import CurrentCaller
-from ourela.chat import summary as chat_summary
-from ourela.core.database import ReadSession, Row
+from ourela.community.chat import summary as chat_summary
+from ourela.core.database import ReadSession
+from ourela.core.untyped_rows import Row
 from ourela.home.schemas import HomeResponse
 from ourela.notifications.service import has_unread_notifications
 from ourela.orders import summary as orders_summary
 from ourela.plans.models import Module
-from ourela.products import summary as products_summary
+from ourela.pricing.products import summary as products_summary
 from ourela.quotes import summary as quotes_summary
 from ourela.showcase import summary as showcase_summary
 

@@ -1,8 +1,8 @@
 from ourela.academy.summary import AcademySummary
-from ourela.chat.summary import CommunitySummary
+from ourela.community.chat.summary import CommunitySummary
 from ourela.core.schemas import ApiModel
 from ourela.orders.summary import OrdersSummary
-from ourela.products.summary import PricingSummary
+from ourela.pricing.products.summary import PricingSummary
 from ourela.quotes.summary import QuotesSummary
 from ourela.showcase.summary import NetworkSummary
 

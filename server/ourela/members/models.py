@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import ForeignKeyConstraint
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import enum_field, id_field, search_text_field, timestamp_field
+from ourela.core.columns import (
+    build_enum_field,
+    build_id_field,
+    build_search_text_field,
+    build_timestamp_field,
+)
 
 
 class AccountStatus(StrEnum):
@@ -27,20 +32,20 @@ class Member(SQLModel, table=True):
         ForeignKeyConstraint(["avatar_id"], ["uploads.id"], ondelete="SET NULL", use_alter=True),
     )
 
-    id: UUID = id_field()
+    id: UUID = build_id_field()
     username: str = Field(unique=True)
     display_name: str
-    search_text: str = search_text_field()
+    search_text: str = build_search_text_field()
     email: str | None = None
     password_hash: str | None = None
     avatar_id: UUID | None = Field(default=None, index=True)
     plan_id: UUID = Field(foreign_key="plans.id", index=True)
-    account_status: AccountStatus = enum_field(AccountStatus, default=AccountStatus.ACTIVE)
-    role: Role = enum_field(Role, default=Role.MEMBER)
+    account_status: AccountStatus = build_enum_field(AccountStatus, default=AccountStatus.ACTIVE)
+    role: Role = build_enum_field(Role, default=Role.MEMBER)
     currency: str = "USD"
     time_zone: str = "UTC"
     locale: str = "en-US"
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()
     first_signed_in_at: datetime | None = None
     rules_accepted_at: datetime | None = None
     erased_at: datetime | None = None

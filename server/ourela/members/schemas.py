@@ -5,7 +5,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, Field
 
-from ourela.core.schemas import ApiModel, Name, RequestModel, patch_field
+from ourela.core.schemas import ApiModel, Name, RequestModel, build_patch_field
 from ourela.members.models import AccountStatus, Role
 from ourela.members.regions import get_currency_names, get_time_zones
 from ourela.plans.schemas import PlanResponse
@@ -50,11 +50,11 @@ class MemberResponse(ApiModel):
 
 
 class ProfileUpdate(RequestModel):
-    display_name: Name = patch_field()
+    display_name: Name = build_patch_field()
     email: Annotated[str | None, Field(max_length=254), AfterValidator(normalize_email)] = None
     avatar_id: UUID | None = None
-    currency: Annotated[str, AfterValidator(_validate_currency)] = patch_field()
-    time_zone: Annotated[str, AfterValidator(_validate_time_zone)] = patch_field()
+    currency: Annotated[str, AfterValidator(_validate_currency)] = build_patch_field()
+    time_zone: Annotated[str, AfterValidator(_validate_time_zone)] = build_patch_field()
 
 
 class CurrencyResponse(ApiModel):

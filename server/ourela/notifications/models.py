@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import enum_field, id_field, owner_field, timestamp_field
+from ourela.core.columns import (
+    build_enum_field,
+    build_id_field,
+    build_owner_field,
+    build_timestamp_field,
+)
 
 
 class Category(StrEnum):
@@ -23,7 +28,7 @@ class NotificationPreferences(SQLModel, table=True):
 
     __tablename__ = "notification_preferences"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     chat: bool = True
     mentions: bool = True
     orders: bool = True
@@ -39,15 +44,15 @@ class Notification(SQLModel, table=True):
         UniqueConstraint("member_id", "deduplication_key"),
     )
 
-    id: UUID = id_field()
-    member_id: UUID = owner_field()
-    category: Category = enum_field(Category)
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field()
+    category: Category = build_enum_field(Category)
     title: str
     body: str
     path: str
     subject_id: UUID | None = Field(default=None, index=True)
-    actor_id: UUID | None = owner_field(default=None, index=True)
+    actor_id: UUID | None = build_owner_field(default=None, index=True)
     deduplication_key: str | None = None
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()
     read_at: datetime | None = None
     is_mailed: bool = False

@@ -3,9 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from ourela.auth.dependencies import CurrentCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from ourela.core.records import get_own_record
+from ourela.core.untyped_rows import Row
 from ourela.notifications import preferences, service
 from ourela.notifications.models import Notification, NotificationPreferences
 from ourela.notifications.schemas import (

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ourela.core.pagination import Page
-from ourela.core.schemas import ApiModel, RequestModel, SocketFrame, patch_field
+from ourela.core.schemas import ApiModel, RequestModel, SocketFrame, build_patch_field
 from ourela.notifications.models import Category
 
 
@@ -18,10 +18,10 @@ class PreferencesResponse(ApiModel):
 
 
 class PreferencesUpdate(RequestModel):
-    chat: bool = patch_field()
-    mentions: bool = patch_field()
-    orders: bool = patch_field()
-    academy: bool = patch_field()
+    chat: bool = build_patch_field()
+    mentions: bool = build_patch_field()
+    orders: bool = build_patch_field()
+    academy: bool = build_patch_field()
     push_token: Annotated[str | None, Field(max_length=200)] = None
 
 

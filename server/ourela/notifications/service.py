@@ -8,10 +8,9 @@ from sqlmodel import col, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.events import queue_frame
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
 from ourela.members.models import AccountStatus, Member
 from ourela.notifications.models import Category, Notification, NotificationPreferences
 from ourela.notifications.schemas import NotificationNewFrame, NotificationResponse
@@ -19,7 +18,7 @@ from ourela.plans.models import Module, Plan
 
 MAX_BODY_LENGTH = 160
 
-_NOTIFICATIONS_PAGE = PageQuery(
+_NOTIFICATIONS_PAGE = RowPageQuery(
     select_columns(
         *(getattr(Notification, name) for name in NotificationResponse.model_fields)
     ).where(col(Notification.member_id) == bindparam("member_id")),

@@ -9,11 +9,10 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_rows
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel, MoneyText
 from ourela.core.search import build_search_pattern
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_rows
 from ourela.orders.models import IN_PROGRESS_STATUSES, IS_ACTIVE, Order, OrderStatus
 from ourela.orders.schemas import OrderListItem
 
@@ -46,7 +45,7 @@ _COUNTS = select_columns(
 
 
 @cache
-def _build_page_query(status: StatusFilter, *, is_search: bool) -> PageQuery:
+def _build_page_query(status: StatusFilter, *, is_search: bool) -> RowPageQuery:
     statement = OWN_ORDERS.where(
         col(Order.due_date).between(bindparam("due_from"), bindparam("due_to"))
     )
@@ -58,7 +57,7 @@ def _build_page_query(status: StatusFilter, *, is_search: bool) -> PageQuery:
         statement = statement.where(col(Order.search_text).like(bindparam("pattern")))
     # Work to do starts with the most urgent order, and history with the most recent.
     is_history = status not in ("active", *IN_PROGRESS_STATUSES)
-    return PageQuery(statement, [Order.due_date, Order.id], descending=is_history)
+    return RowPageQuery(statement, [Order.due_date, Order.id], descending=is_history)
 
 
 async def list_orders(

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import MONEY, enum_field, id_field, owner_field
+from ourela.core.columns import MONEY, build_enum_field, build_id_field, build_owner_field
 from ourela.sales.columns import Line, Sale, build_line_constraint, build_sale_constraints
 
 
@@ -38,7 +38,7 @@ class Order(Sale, table=True):
         default=None, foreign_key="quotes.id", ondelete="SET NULL", unique=True
     )
     quote_number: int | None = None
-    status: OrderStatus = enum_field(OrderStatus, default=OrderStatus.RECEIVED)
+    status: OrderStatus = build_enum_field(OrderStatus, default=OrderStatus.RECEIVED)
     due_date: date
     deposit: Decimal | None = Field(default=None, sa_type=MONEY)
     # The sum of the payments that are not voided.
@@ -63,8 +63,8 @@ class Payment(SQLModel, table=True):
         Index(None, "member_id", "paid_on"),
     )
 
-    id: UUID = id_field()
-    member_id: UUID = owner_field()
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field()
     order_id: UUID = Field(foreign_key="orders.id", ondelete="CASCADE", index=True)
     amount: Decimal = Field(sa_type=MONEY)
     currency: str

@@ -5,10 +5,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ourela.auth.dependencies import OrdersCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.records import get_own_record
 from ourela.core.search import SearchQuery
+from ourela.core.untyped_rows import Row
 from ourela.orders import listing, payments, service
 from ourela.orders.models import Order
 from ourela.orders.schemas import (

@@ -15,7 +15,7 @@ from ourela.core.schemas import (
     MoneyText,
     Name,
     RequestModel,
-    patch_field,
+    build_patch_field,
 )
 from ourela.orders.models import OrderStatus
 from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
@@ -35,13 +35,13 @@ class OrderCreate(RequestModel):
 
 
 class OrderUpdate(RequestModel):
-    client_name: Name = patch_field()
+    client_name: Name = build_patch_field()
     client_contact: Contact = None
-    items: OrderLines = patch_field()
-    discount: Money = patch_field()
-    due_date: CalendarDate = patch_field()
+    items: OrderLines = build_patch_field()
+    discount: Money = build_patch_field()
+    due_date: CalendarDate = build_patch_field()
     notes: Notes = None
-    status: OrderStatus = patch_field()
+    status: OrderStatus = build_patch_field()
 
 
 class PaymentCreate(RequestModel):

@@ -7,9 +7,9 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_rows
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel, MoneyText
+from ourela.core.untyped_rows import fetch_rows
 from ourela.orders.listing import IS_OWN, OWN_ORDERS
 from ourela.orders.models import IS_ACTIVE, Order, OrderStatus, Payment
 from ourela.orders.schemas import OrderListItem

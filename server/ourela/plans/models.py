@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, String
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import id_field
+from ourela.core.columns import build_id_field
 
 
 class Module(StrEnum):
@@ -19,7 +19,7 @@ class Module(StrEnum):
 class Plan(SQLModel, table=True):
     __tablename__ = "plans"
 
-    id: UUID = id_field()
+    id: UUID = build_id_field()
     name: str = Field(unique=True)
     description: str = ""
     modules: list[str] = Field(sa_type=ARRAY(String))

@@ -1,8 +1,9 @@
 from fastapi import APIRouter
 
 from ourela.auth.dependencies import CurrentCaller
-from ourela.core.database import ReadSession, Row
+from ourela.core.database import ReadSession
 from ourela.core.pagination import Page
+from ourela.core.untyped_rows import Row
 from ourela.plans import service
 from ourela.plans.models import Plan
 from ourela.plans.schemas import PlanResponse

@@ -13,9 +13,9 @@ from sqlalchemy import ColumnElement, Table
 from sqlmodel import SQLModel, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.privacy import export_messages
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_rows
+from ourela.community.chat.privacy import export_messages
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import fetch_rows
 from ourela.members.service import build_member_response
 from ourela.uploads import storage
 from ourela.uploads.models import Upload

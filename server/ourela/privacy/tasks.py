@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.privacy import erase_member_content
+from ourela.community.chat.privacy import erase_member_content
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.members.models import AccountStatus, Member
@@ -18,7 +18,7 @@ ERASED_DISPLAY_NAME = "Former member"
 
 
 async def _delete_owned_rows(session: AsyncSession, member_id: UUID) -> None:
-    """Do what deleting the member's row would cascade to: every `owner_field`."""
+    """Do what deleting the member's row would cascade to: every `build_owner_field`."""
     for table in reversed(SQLModel.metadata.sorted_tables):
         for foreign_key in table.foreign_keys:
             if foreign_key.target_fullname == "members.id" and foreign_key.ondelete == "CASCADE":

@@ -9,11 +9,12 @@ from sqlalchemy import Select, bindparam
 from sqlmodel import col
 
 from ourela.auth.dependencies import CurrentCaller
-from ourela.core.columns import select_columns
-from ourela.core.database import ReadSession, Row, fetch_rows
+from ourela.core.database import ReadSession
 from ourela.core.pagination import Page
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel
 from ourela.core.search import SearchQuery, build_search_pattern
+from ourela.core.untyped_rows import Row, fetch_rows
 from ourela.orders.models import Order
 from ourela.plans.models import Module
 from ourela.quotes.models import Quote

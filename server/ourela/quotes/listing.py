@@ -5,10 +5,9 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
+from ourela.core.untyped_rows import Row, RowPageQuery
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.quotes.schemas import QuoteListItem
 from ourela.quotes.status import build_status_condition
@@ -23,15 +22,15 @@ _OWN_QUOTES = select_columns(
 
 
 @cache
-def _build_page_query(status: QuoteStatus | None, *, is_search: bool) -> PageQuery:
+def _build_page_query(status: QuoteStatus | None, *, is_search: bool) -> RowPageQuery:
     statement = _OWN_QUOTES.where(build_status_condition(status)) if status else _OWN_QUOTES
     if is_search:
         statement = statement.where(col(Quote.search_text).like(bindparam("pattern")))
     if status in (QuoteStatus.SENT, QuoteStatus.EXPIRED):
         # The validity date nearest to today comes first.
         is_past = status == QuoteStatus.EXPIRED
-        return PageQuery(statement, [Quote.valid_until, Quote.number], descending=is_past)
-    return PageQuery(statement, [Quote.number], descending=True)
+        return RowPageQuery(statement, [Quote.valid_until, Quote.number], descending=is_past)
+    return RowPageQuery(statement, [Quote.number], descending=True)
 
 
 async def list_quotes(

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import MONEY, PERCENTAGE, enum_field, owner_field
-from ourela.products.models import Product
+from ourela.core.columns import MONEY, PERCENTAGE, build_enum_field, build_owner_field
+from ourela.pricing.products.models import Product
 from ourela.sales.columns import Line, Sale, build_line_constraint, build_sale_constraints
 from ourela.sales.totals import calculate_percentage
 
@@ -33,7 +33,7 @@ class Quote(Sale, table=True):
     )
 
     number: int
-    status: QuoteStatus = enum_field(QuoteStatus, default=QuoteStatus.DRAFT)
+    status: QuoteStatus = build_enum_field(QuoteStatus, default=QuoteStatus.DRAFT)
     valid_until: date
     delivery_date: date | None = None
     deposit_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
@@ -75,7 +75,7 @@ class QuoteCounter(SQLModel, table=True):
 
     __tablename__ = "quote_counters"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     created_count: int = 0
     sent_count: int = 0
     accepted_count: int = 0

@@ -4,10 +4,11 @@ from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
 from ourela.auth.dependencies import QuotesCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.records import get_own_record
 from ourela.core.search import SearchQuery
+from ourela.core.untyped_rows import Row
 from ourela.members.models import Member
 from ourela.quotes import actions_router, clients, listing, service, summary
 from ourela.quotes.models import Quote, QuoteStatus

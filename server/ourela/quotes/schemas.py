@@ -13,7 +13,7 @@ from ourela.core.schemas import (
     MoneyText,
     Percentage,
     RequestModel,
-    patch_field,
+    build_patch_field,
 )
 from ourela.quotes.models import QuoteStatus
 from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
@@ -26,7 +26,7 @@ class QuoteUpdate(RequestModel):
     discount: Money = Decimal(0)
     deposit_pct: Annotated[Percentage, Field(le=100)] | None = None
     delivery_date: CalendarDate | None = None
-    valid_until: CalendarDate = patch_field()
+    valid_until: CalendarDate = build_patch_field()
     notes: Notes = None
 
 

@@ -8,9 +8,9 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel, MoneyText
+from ourela.core.untyped_rows import fetch_row
 from ourela.quotes.models import Quote, QuoteCounter, QuoteStatus
 from ourela.quotes.status import build_status_condition
 

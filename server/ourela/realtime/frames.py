@@ -5,7 +5,7 @@ from typing import Any
 
 from pydantic import BaseModel, ValidationError
 
-from ourela.chat import socket_handlers as chat_handlers
+from ourela.community.chat import socket_handlers as chat_handlers
 from ourela.core.error_handlers import convert_to_domain_error
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.validation_messages import describe_error

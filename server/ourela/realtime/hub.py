@@ -23,7 +23,8 @@ async def reauthenticate_connections(connections: list[Connection]) -> None:
     if not connections:
         return
     session_ids = [connection.caller.login_session_id for connection in connections]
-    callers = await load_callers(open_read_session(), session_ids)
+    async with open_read_session() as session:
+        callers = await load_callers(session, session_ids)
     for connection in connections:
         connection.replace_caller(callers.get(connection.caller.login_session_id))
 
@@ -38,7 +39,8 @@ class Hub:
         """Load a new socket's caller. Await nothing between this and `add_connection`."""
         while True:
             initial_count = self._reauthentication_count
-            caller = await load_caller(open_read_session(), login_session_id)
+            async with open_read_session() as session:
+                caller = await load_caller(session, login_session_id)
             # An event during the query missed this socket, and can have outdated the result.
             if self._reauthentication_count == initial_count:
                 return caller

@@ -11,44 +11,44 @@ from sqlmodel import Field, SQLModel
 from ourela.core.columns import (
     MONEY,
     QUANTITY,
-    id_field,
-    owner_field,
-    search_text_field,
-    timestamp_field,
-    upload_field,
+    build_id_field,
+    build_owner_field,
+    build_search_text_field,
+    build_timestamp_field,
+    build_upload_field,
 )
-from ourela.products.models import Product
+from ourela.pricing.products.models import Product
 from ourela.sales.totals import calculate_line_amount
 from ourela.uploads.urls import build_upload_url
 
 
 class Sale(SQLModel):
-    id: UUID = id_field()
-    member_id: UUID = owner_field()
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field()
     client_name: str
     client_contact: str | None = None
     notes: str | None = None
     currency: str
     discount: Decimal = Field(default=Decimal(0), sa_type=MONEY)
     request_digest: str = ""
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()
     # Written by `refresh_sale`, so that a list reads one table.
     subtotal: Decimal = Field(default=Decimal(0), sa_type=MONEY)
     total: Decimal = Field(default=Decimal(0), sa_type=MONEY)
     first_item_description: str | None = None
     first_item_qty: Decimal | None = Field(default=None, sa_type=QUANTITY)
     item_count: int = 0
-    search_text: str = search_text_field()
-    client_search_text: str = search_text_field()
+    search_text: str = build_search_text_field()
+    client_search_text: str = build_search_text_field()
 
 
 class Line(SQLModel):
-    id: UUID = id_field()
+    id: UUID = build_id_field()
     position: int = 0
     description: str = ""
     qty: Decimal = Field(default=Decimal(1), sa_type=QUANTITY)
     unit_price: Decimal = Field(default=Decimal(0), sa_type=MONEY)
-    photo_id: UUID | None = upload_field()
+    photo_id: UUID | None = build_upload_field()
 
     @property
     def amount(self) -> Decimal:

@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
 from ourela.plans.models import Module
-from ourela.products.models import Product
+from ourela.pricing.products.models import Product
 from ourela.sales.schemas import LineInput
 
 ProductsById = dict[UUID | None, Product]

@@ -7,18 +7,17 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
 from ourela.core.errors import NotFoundError
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
+from ourela.core.untyped_rows import Row, RowPageQuery
 from ourela.members.models import Member
 from ourela.plans.models import Plan
 from ourela.showcase.models import Showcase, ShowcaseSettings
 from ourela.showcase.queries import IS_PUBLIC
 from ourela.showcase.slugs import change_slug
 
-_SHOWCASES_PAGE = PageQuery(
+_SHOWCASES_PAGE = RowPageQuery(
     select_columns(Showcase, Member.display_name, Member.search_text, IS_PUBLIC.label("is_public"))
     .join_from(Showcase, Member)
     .join(Plan)

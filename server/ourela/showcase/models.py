@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import id_field, owner_field, timestamp_field
+from ourela.core.columns import build_id_field, build_owner_field, build_timestamp_field
 
 DEFAULT_PRODUCT_LIMIT = 12
 MAX_PRODUCT_LIMIT = 100
@@ -25,7 +25,7 @@ class Showcase(SQLModel, table=True):
     __tablename__ = "showcases"
     __table_args__ = (CheckConstraint("NOT (is_published AND is_blocked)", name="blocked"),)
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     slug: str = Field(unique=True)
     headline: str = ""
     introduction: str = ""
@@ -39,7 +39,7 @@ class ShowcaseProduct(SQLModel, table=True):
     __table_args__ = (Index(None, "member_id", "position"),)
 
     product_id: UUID = Field(foreign_key="products.id", ondelete="CASCADE", primary_key=True)
-    member_id: UUID = owner_field()
+    member_id: UUID = build_owner_field()
     position: int
     shows_price: bool
 
@@ -49,7 +49,7 @@ class ShowcaseStat(SQLModel, table=True):
 
     __tablename__ = "showcase_stats"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     day: date = Field(primary_key=True)
     views: int = 0
     contact_clicks: int = 0
@@ -63,8 +63,8 @@ class QuoteRequest(SQLModel, table=True):
         Index("ix_quote_requests_new", "member_id", postgresql_where=text("is_new")),
     )
 
-    id: UUID = id_field()
-    member_id: UUID = owner_field()
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field()
     client_name: str
     client_contact: str
     message: str
@@ -77,7 +77,7 @@ class QuoteRequest(SQLModel, table=True):
         default=None, foreign_key="quotes.id", ondelete="SET NULL", index=True
     )
     is_new: bool = True
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()
     request_digest: str = ""
 
 

@@ -7,11 +7,11 @@ from sqlalchemy import bindparam, case, func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, fetch_row, fetch_rows
 from ourela.members.models import AccountStatus, Member
 from ourela.plans.models import Module, Plan
-from ourela.products.models import Product
+from ourela.pricing.products.models import Product
 from ourela.showcase.models import (
     DEFAULT_PRODUCT_LIMIT,
     Showcase,

@@ -9,11 +9,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
-from ourela.core.pagination import PageQuery
 from ourela.core.rate_limits import RateLimit
+from ourela.core.reads import select_columns
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
+from ourela.core.untyped_rows import Row, RowPageQuery
 from ourela.notifications.models import Category, Notification
 from ourela.notifications.service import mark_notifications_read, notify_members
 from ourela.plans.models import Module
@@ -30,7 +29,7 @@ from ourela.showcase.visits import Visitor
 MAX_NOTES_LENGTH = 4000
 REQUEST_LIMIT = RateLimit("quote-request", 5, timedelta(hours=1), "That was 5 requests in an hour.")
 
-_REQUESTS_PAGE = PageQuery(
+_REQUESTS_PAGE = RowPageQuery(
     select_columns(
         *(getattr(QuoteRequest, name) for name in QuoteRequestResponse.model_fields)
     ).where(col(QuoteRequest.member_id) == bindparam("member_id")),

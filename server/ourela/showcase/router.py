@@ -3,9 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from ourela.auth.dependencies import NetworkCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.records import get_own_record
+from ourela.core.untyped_rows import Row
 from ourela.notifications.service import delete_subject_notifications
 from ourela.showcase import quote_requests, service, stats
 from ourela.showcase.models import QuoteRequest

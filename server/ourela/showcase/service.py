@@ -6,12 +6,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.ateliers.schemas import AtelierUpdate
 from ourela.ateliers.service import get_atelier, update_atelier
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RuleError
+from ourela.core.reads import select_columns
 from ourela.core.records import acquire_lock
+from ourela.core.untyped_rows import Row, fetch_rows
 from ourela.plans.models import Module
-from ourela.products.models import Product
+from ourela.pricing.products.models import Product
 from ourela.sales.products import load_products
 from ourela.showcase.administration import get_showcase_settings
 from ourela.showcase.models import Showcase, ShowcaseProduct

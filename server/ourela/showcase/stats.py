@@ -9,8 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_today
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_rows
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, fetch_rows
 from ourela.showcase.models import Metric, ShowcaseStat
 from ourela.showcase.queries import ShowcaseView
 

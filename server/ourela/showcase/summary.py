@@ -5,9 +5,9 @@ from sqlmodel import col, exists
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel
+from ourela.core.untyped_rows import fetch_row
 from ourela.showcase.models import QuoteRequest, Showcase, ShowcaseStat
 
 

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.academy import upload_access as academy_access
 from ourela.auth.caller import Caller
 from ourela.catalog import upload_access as catalog_access
-from ourela.chat import upload_access as chat_access
+from ourela.community.chat import upload_access as chat_access
 from ourela.core.errors import NotFoundError
 from ourela.members import upload_access as member_access
 from ourela.uploads.models import Upload

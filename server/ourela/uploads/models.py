@@ -4,13 +4,13 @@ from uuid import UUID
 from sqlalchemy import BigInteger
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import id_field, timestamp_field
+from ourela.core.columns import build_id_field, build_timestamp_field
 
 
 class Upload(SQLModel, table=True):
     __tablename__ = "uploads"
 
-    id: UUID = id_field()
+    id: UUID = build_id_field()
     # The uploader. None for the operator's content, and for a file that its uploader has lost
     # access to; such a file is reachable only through a record that refers to it.
     member_id: UUID | None = Field(foreign_key="members.id", ondelete="CASCADE", index=True)
@@ -20,4 +20,4 @@ class Upload(SQLModel, table=True):
     # Set for photos, which are the only uploads with a thumbnail.
     width: int | None = None
     height: int | None = None
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()

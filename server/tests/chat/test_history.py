@@ -1,6 +1,6 @@
 import pytest
 
-from ourela.chat.schemas import MessagePage
+from ourela.community.chat.schemas import MessagePage
 from tests.support.chat import list_history, list_texts, record_frames, send_message
 from tests.support.uploads import upload_photo
 

@@ -3,9 +3,9 @@ from uuid import UUID
 
 import pytest
 
-from ourela.chat import group_channels
-from ourela.chat.privacy import erase_member_content, export_messages
-from ourela.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.community.chat import group_channels
+from ourela.community.chat.privacy import erase_member_content, export_messages
+from ourela.community.chat.schemas import GroupChannelCreate, GroupChannelUpdate
 from ourela.core.database import open_transaction
 from ourela.core.errors import NotFoundError
 from tests.support.chat import list_history, open_direct_chat, record_frames, send_message

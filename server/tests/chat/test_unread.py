@@ -1,6 +1,6 @@
 from types import SimpleNamespace
 
-from ourela.chat.summary import get_summary
+from ourela.community.chat.summary import get_summary
 from ourela.core.database import open_read_session
 from tests.support.chat import (
     create_channel,

@@ -7,8 +7,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from ourela.core.money import round_to_cents
-from ourela.products.pricing import PricingLine, PricingSettings, calculate_pricing
-from ourela.supplies.units import Unit
+from ourela.pricing.products.pricing import PricingLine, PricingSettings, calculate_pricing
+from ourela.pricing.supplies.units import Unit
 from tests.support.cases import load_cases
 from tests.support.pricing import create_product, create_supply
 

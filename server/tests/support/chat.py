@@ -7,7 +7,7 @@ from uuid import uuid4
 
 import pytest
 
-from ourela.chat.models import Channel, ChannelType
+from ourela.community.chat.models import Channel, ChannelType
 from tests.support.members import create_member
 from tests.support.sockets import open_socket
 

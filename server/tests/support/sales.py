@@ -9,7 +9,7 @@ from uuid import UUID
 from ourela.auth.caller import load_caller
 from ourela.auth.tokens import decode_token
 from ourela.core.database import open_read_session
-from ourela.products.models import Product
+from ourela.pricing.products.models import Product
 from ourela.quotes.models import Quote
 
 ORDER_STEPS = ["received", "in_production", "ready", "delivered"]

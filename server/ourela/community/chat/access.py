@@ -7,11 +7,11 @@ from sqlalchemy import ColumnElement, Uuid, any_, bindparam, literal
 from sqlmodel import and_, col, exists, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.models import Channel, Message
-from ourela.core.database import fetch_row
+from ourela.community.chat.models import Channel, Message
+from ourela.community.moderation.models import Block
 from ourela.core.errors import NotFoundError
+from ourela.core.untyped_rows import fetch_row
 from ourela.members.models import AccountStatus, Member
-from ourela.moderation.models import Block
 from ourela.plans.models import Module, Plan
 
 READER_ID = bindparam("member_id", type_=Uuid)

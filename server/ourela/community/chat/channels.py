@@ -8,23 +8,23 @@ from sqlalchemy.orm import aliased
 from sqlmodel import case, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import (
+from ourela.community.chat.access import (
     IS_COMMUNITY_MEMBER,
     IS_OWN_CHANNEL,
     IS_UNBLOCKED,
     READER_ID,
     get_channel,
 )
-from ourela.chat.frames import ChannelsChangedFrame
-from ourela.chat.json_columns import MESSAGE_JSON
-from ourela.chat.models import Channel, ChannelState, ChannelType, Message, SavedMessage
-from ourela.chat.unread import UNREAD_COLUMNS, select_memberships
+from ourela.community.chat.frames import ChannelsChangedFrame
+from ourela.community.chat.json_columns import MESSAGE_JSON
+from ourela.community.chat.models import Channel, ChannelState, ChannelType, Message, SavedMessage
+from ourela.community.chat.unread import UNREAD_COLUMNS, select_memberships
+from ourela.community.moderation.mutes import build_mute_end_column
 from ourela.core.clock import get_now
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.events import queue_frame
+from ourela.core.untyped_rows import Row, fetch_row, fetch_rows
 from ourela.members.models import Member
-from ourela.moderation.mutes import build_mute_end_column
 from ourela.uploads.urls import build_url_column
 
 PEER = aliased(Member, name="peer")

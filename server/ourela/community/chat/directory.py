@@ -7,16 +7,15 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import IS_COMMUNITY_MEMBER, READER_ID
+from ourela.community.chat.access import IS_COMMUNITY_MEMBER, READER_ID
+from ourela.community.moderation.models import Block
+from ourela.community.moderation.mutes import build_mute_end_column
 from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
 from ourela.members.models import Member
-from ourela.moderation.models import Block
-from ourela.moderation.mutes import build_mute_end_column
 from ourela.uploads.urls import build_url_column
 
 _MEMBERS = select_columns(
@@ -26,7 +25,7 @@ _MEMBERS = select_columns(
     Member.role,
     build_url_column(Member.avatar_id).label("avatar_url"),
 )
-_MEMBERS_PAGE = PageQuery(
+_MEMBERS_PAGE = RowPageQuery(
     _MEMBERS.add_columns(col(Member.search_text)).where(
         IS_COMMUNITY_MEMBER,
         col(Member.id) != READER_ID,

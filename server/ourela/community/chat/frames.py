@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from ourela.chat.schemas import Counter, MessageResponse, MessageText, UnreadState
+from ourela.community.chat.schemas import Counter, MessageResponse, MessageText, UnreadState
 from ourela.core.schemas import RequestModel, SocketFrame
 
 MAX_MENTION_COUNT = 50

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlmodel import col, delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.frames import ChannelsChangedFrame
-from ourela.chat.models import Channel, ChannelType, Message
-from ourela.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.community.chat.frames import ChannelsChangedFrame
+from ourela.community.chat.models import Channel, ChannelType, Message
+from ourela.community.chat.schemas import GroupChannelCreate, GroupChannelUpdate
 from ourela.core.errors import NotFoundError
 from ourela.core.events import queue_frame
 from ourela.notifications.models import Notification

@@ -10,14 +10,14 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import case, cast, col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED
-from ourela.chat.json_columns import MESSAGE_JSON
-from ourela.chat.models import Channel, Message
-from ourela.chat.schemas import MessageResponse
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row, fetch_rows
+from ourela.community.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED
+from ourela.community.chat.json_columns import MESSAGE_JSON
+from ourela.community.chat.models import Channel, Message
+from ourela.community.chat.schemas import MessageResponse
 from ourela.core.errors import NotFoundError
+from ourela.core.reads import select_columns
 from ourela.core.sql_json import build_json
+from ourela.core.untyped_rows import fetch_row, fetch_rows
 
 MAX_SEQUENCE = 2**53
 

@@ -6,8 +6,8 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
 from sqlmodel import case
 
-from ourela.chat.models import Message
-from ourela.core.columns import select_columns
+from ourela.community.chat.models import Message
+from ourela.core.reads import select_columns
 from ourela.core.sql_json import build_json, format_timestamp
 from ourela.members.models import Member
 from ourela.uploads.models import Upload

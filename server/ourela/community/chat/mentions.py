@@ -5,9 +5,9 @@ from uuid import UUID
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import IS_COMMUNITY_MEMBER
-from ourela.chat.frames import MAX_MENTION_COUNT
-from ourela.chat.models import Channel
+from ourela.community.chat.access import IS_COMMUNITY_MEMBER
+from ourela.community.chat.frames import MAX_MENTION_COUNT
+from ourela.community.chat.models import Channel
 from ourela.core.errors import RuleError
 from ourela.members.models import Member
 from ourela.members.usernames import normalize_username

@@ -4,15 +4,20 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from ourela.auth.dependencies import CommunityCaller
-from ourela.chat import messages, search
-from ourela.chat.access import get_message
-from ourela.chat.history import build_message_response
-from ourela.chat.schemas import MessageResponse, MessageResult, MessageUpdate, ReactionUpdate
-from ourela.chat.search import Content
+from ourela.community.chat import messages, search
+from ourela.community.chat.access import get_message
+from ourela.community.chat.history import build_message_response
+from ourela.community.chat.schemas import (
+    MessageResponse,
+    MessageResult,
+    MessageUpdate,
+    ReactionUpdate,
+)
+from ourela.community.chat.search import Content
+from ourela.community.moderation.reports import remove_message_as_moderator
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
-from ourela.moderation.reports import remove_message_as_moderator
 
 router = APIRouter()
 

@@ -6,29 +6,29 @@ from sqlmodel import delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import get_message, lock_message
-from ourela.chat.frames import (
+from ourela.community.chat.access import get_message, lock_message
+from ourela.community.chat.frames import (
     MessageRemovedFrame,
     MessageUpdatedFrame,
 )
-from ourela.chat.history import build_message_response
-from ourela.chat.mentions import resolve_mentions
-from ourela.chat.models import Channel, Message, Reaction, SavedMessage
-from ourela.chat.notifications import notify_of_message
-from ourela.chat.posting_context import load_posting_context
-from ourela.chat.posting_rules import (
+from ourela.community.chat.history import build_message_response
+from ourela.community.chat.mentions import resolve_mentions
+from ourela.community.chat.models import Channel, Message, Reaction, SavedMessage
+from ourela.community.chat.notifications import notify_of_message
+from ourela.community.chat.posting_context import load_posting_context
+from ourela.community.chat.posting_rules import (
     check_can_post,
     check_direct_chat_open,
     check_has_content,
     check_not_removed,
 )
-from ourela.chat.publishing import MessageFrame, queue_message_frame
-from ourela.chat.schemas import MessageResponse
-from ourela.chat.unread import queue_unread_updates
+from ourela.community.chat.publishing import MessageFrame, queue_message_frame
+from ourela.community.chat.schemas import MessageResponse
+from ourela.community.chat.unread import queue_unread_updates
+from ourela.community.moderation.blocks import list_blocker_ids
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError
 from ourela.core.search import normalize_search_text
-from ourela.moderation.blocks import list_blocker_ids
 from ourela.notifications.service import delete_subject_notifications
 from ourela.uploads.models import Upload
 

@@ -8,12 +8,12 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import (
-    enum_field,
-    id_field,
-    owner_field,
-    search_text_field,
-    timestamp_field,
-    upload_field,
+    build_enum_field,
+    build_id_field,
+    build_owner_field,
+    build_search_text_field,
+    build_timestamp_field,
+    build_upload_field,
 )
 
 
@@ -42,16 +42,16 @@ class Channel(SQLModel, table=True):
         CheckConstraint("first_member_id < second_member_id", name="pair_order"),
     )
 
-    id: UUID = id_field()
-    type: ChannelType = enum_field(ChannelType)
+    id: UUID = build_id_field()
+    type: ChannelType = build_enum_field(ChannelType)
     name: str = ""
     description: str = ""
-    image_id: UUID | None = upload_field()
+    image_id: UUID | None = build_upload_field()
     first_member_id: UUID | None = Field(default=None, foreign_key="members.id")
     second_member_id: UUID | None = Field(default=None, foreign_key="members.id", index=True)
     # Counts the changes to the channel's messages, without gaps.
     revision: int = Field(default=0, sa_type=BigInteger)
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()
 
     @property
     def participant_ids(self) -> set[UUID] | None:
@@ -96,7 +96,7 @@ class Message(SQLModel, table=True):
         ),
     )
 
-    id: UUID = id_field()
+    id: UUID = build_id_field()
     channel_id: UUID = Field(foreign_key="channels.id", ondelete="CASCADE")
     sender_id: UUID = Field(foreign_key="members.id")
     client_message_id: str
@@ -104,13 +104,13 @@ class Message(SQLModel, table=True):
     sequence: int = Field(sa_type=BigInteger)
     revision: int = Field(sa_type=BigInteger)
     text: str | None = None
-    search_text: str = search_text_field()
+    search_text: str = build_search_text_field()
     mentions: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
-    attachment_id: UUID | None = upload_field()
+    attachment_id: UUID | None = build_upload_field()
     reply_to_id: UUID | None = Field(default=None, foreign_key="messages.id", ondelete="SET NULL")
     # Maps a member id to that member's Reaction.
     reactions: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()
     edited_at: datetime | None = None
     removed: bool = False
 
@@ -131,7 +131,7 @@ class ChannelState(SQLModel, table=True):
 
     __tablename__ = "channel_states"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     channel_id: UUID = Field(
         foreign_key="channels.id", ondelete="CASCADE", primary_key=True, index=True
     )
@@ -145,7 +145,7 @@ class ChannelViewer(SQLModel, table=True):
     __tablename__ = "channel_viewers"
 
     connection_id: UUID = Field(primary_key=True)
-    member_id: UUID = owner_field(index=True)
+    member_id: UUID = build_owner_field(index=True)
     channel_id: UUID = Field(foreign_key="channels.id", ondelete="CASCADE", index=True)
     expires_at: datetime
 
@@ -153,8 +153,8 @@ class ChannelViewer(SQLModel, table=True):
 class SavedMessage(SQLModel, table=True):
     __tablename__ = "saved_messages"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     message_id: UUID = Field(
         foreign_key="messages.id", ondelete="CASCADE", primary_key=True, index=True
     )
-    saved_at: datetime = timestamp_field()
+    saved_at: datetime = build_timestamp_field()

@@ -5,9 +5,9 @@ from functools import partial
 from sqlmodel import update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.models import Channel
-from ourela.chat.posting_context import PostingContext
-from ourela.chat.schemas import MessageResponse
+from ourela.community.chat.models import Channel
+from ourela.community.chat.posting_context import PostingContext
+from ourela.community.chat.schemas import MessageResponse
 from ourela.core.events import queue_frame
 from ourela.notifications.models import Category, Notification
 from ourela.notifications.schemas import LiveNotification, NotificationNewFrame

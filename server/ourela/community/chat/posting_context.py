@@ -11,15 +11,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import IS_LIVE_SESSION, Caller, load_caller
 from ourela.auth.models import LoginSession
-from ourela.chat.access import IS_COMMUNITY_MEMBER, READER_ID
-from ourela.chat.models import ChannelState, ChannelViewer, Message
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row
+from ourela.community.chat.access import IS_COMMUNITY_MEMBER, READER_ID
+from ourela.community.chat.models import ChannelState, ChannelViewer, Message
+from ourela.community.moderation.models import Block
+from ourela.community.moderation.mutes import build_mute_end_column
 from ourela.core.errors import ConflictError
 from ourela.core.rate_limits import COUNT_EVENT, RateLimit
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import fetch_row
 from ourela.members.models import Member
-from ourela.moderation.models import Block
-from ourela.moderation.mutes import build_mute_end_column
 from ourela.notifications.models import NotificationPreferences
 from ourela.plans.models import Module
 

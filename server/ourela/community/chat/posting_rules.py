@@ -9,13 +9,13 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import IS_COMMUNITY_MEMBER
-from ourela.chat.models import Channel, Message
-from ourela.chat.posting_context import MESSAGE_LIMIT, PostingContext
-from ourela.core.database import fetch_rows
+from ourela.community.chat.access import IS_COMMUNITY_MEMBER
+from ourela.community.chat.models import Channel, Message
+from ourela.community.chat.posting_context import MESSAGE_LIMIT, PostingContext
+from ourela.community.moderation.models import Block
 from ourela.core.errors import RuleError
+from ourela.core.untyped_rows import fetch_rows
 from ourela.members.models import Member
-from ourela.moderation.models import Block
 
 _COMMUNITY_MEMBER = select(Member.id).where(Member.id == bindparam("peer_id"), IS_COMMUNITY_MEMBER)
 

@@ -6,14 +6,14 @@ from uuid import UUID
 from sqlmodel import and_, col, delete, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import READER_ID
-from ourela.chat.channels import CHANNEL_NAME, IS_PEER, PEER
-from ourela.chat.group_channels import queue_channels_changed
-from ourela.chat.models import Channel, Message, SavedMessage
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_rows
-from ourela.moderation.models import Report
-from ourela.moderation.reports import delete_reports
+from ourela.community.chat.access import READER_ID
+from ourela.community.chat.channels import CHANNEL_NAME, IS_PEER, PEER
+from ourela.community.chat.group_channels import queue_channels_changed
+from ourela.community.chat.models import Channel, Message, SavedMessage
+from ourela.community.moderation.models import Report
+from ourela.community.moderation.reports import delete_reports
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import fetch_rows
 from ourela.notifications.models import Notification
 from ourela.uploads.models import Upload
 

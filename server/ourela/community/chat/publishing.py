@@ -2,8 +2,8 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.frames import MessageNewFrame, MessageRemovedFrame, MessageUpdatedFrame
-from ourela.chat.models import Channel
+from ourela.community.chat.frames import MessageNewFrame, MessageRemovedFrame, MessageUpdatedFrame
+from ourela.community.chat.models import Channel
 from ourela.core.events import queue_frame
 from ourela.plans.models import Module
 

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from ourela.auth.dependencies import CommunityCaller
-from ourela.chat import channels, directory, history
-from ourela.chat.history import Direction
-from ourela.chat.message_router import router as message_router
-from ourela.chat.schemas import (
+from ourela.community.chat import channels, directory, history
+from ourela.community.chat.history import Direction
+from ourela.community.chat.message_router import router as message_router
+from ourela.community.chat.schemas import (
     ChannelDetail,
     ChannelResponse,
     ChannelSettingsUpdate,
@@ -16,9 +16,10 @@ from ourela.chat.schemas import (
     MemberCard,
     MessagePage,
 )
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
+from ourela.core.untyped_rows import Row
 
 router = APIRouter(tags=["chat"])
 

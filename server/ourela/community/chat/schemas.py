@@ -4,9 +4,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ourela.chat.models import ChannelType, Reaction
+from ourela.community.chat.models import ChannelType, Reaction
 from ourela.core.pagination import Page
-from ourela.core.schemas import ApiModel, BlankAsNone, Name, RequestModel, patch_field
+from ourela.core.schemas import ApiModel, BlankAsNone, Name, RequestModel, build_patch_field
 from ourela.members.models import Role
 from ourela.uploads.schemas import UploadResponse
 
@@ -115,8 +115,8 @@ class GroupChannelCreate(RequestModel):
 
 
 class GroupChannelUpdate(RequestModel):
-    name: Name = patch_field()
-    description: Description = patch_field()
+    name: Name = build_patch_field()
+    description: Description = build_patch_field()
     image_id: UUID | None = None
 
 

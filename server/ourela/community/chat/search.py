@@ -9,16 +9,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED, READER_ID, get_message
-from ourela.chat.channels import CHANNEL_NAME, IS_PEER, PEER
-from ourela.chat.json_columns import MESSAGE_JSON
-from ourela.chat.models import Channel, Message, SavedMessage
-from ourela.chat.posting_rules import check_not_removed
+from ourela.community.chat.access import IS_OWN_CHANNEL, IS_UNBLOCKED, READER_ID, get_message
+from ourela.community.chat.channels import CHANNEL_NAME, IS_PEER, PEER
+from ourela.community.chat.json_columns import MESSAGE_JSON
+from ourela.community.chat.models import Channel, Message, SavedMessage
+from ourela.community.chat.posting_rules import check_not_removed
 from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
 from ourela.core.sql_json import build_item_column, serialize_page
+from ourela.core.untyped_rows import RowPageQuery
 from ourela.uploads.models import Upload
 
 
@@ -44,7 +44,7 @@ _RESULTS = select_columns(Message.id, _RESULT_JSON).where(
     ~col(Message.removed),
     IS_UNBLOCKED,
 )
-_SAVED_PAGE = PageQuery(
+_SAVED_PAGE = RowPageQuery(
     _RESULTS.add_columns(col(SavedMessage.saved_at))
     .join_from(Message, SavedMessage)
     .where(col(SavedMessage.member_id) == READER_ID),
@@ -61,7 +61,7 @@ _IS_PHOTO = (
 
 
 @cache
-def _build_search_query(content: Content, has_query: bool, has_channel: bool) -> PageQuery:
+def _build_search_query(content: Content, has_query: bool, has_channel: bool) -> RowPageQuery:
     statement = _RESULTS.add_columns(col(Message.created_at))
     if content != Content.MESSAGE:
         statement = statement.where(col(Message.attachment_id).is_not(None))
@@ -74,7 +74,7 @@ def _build_search_query(content: Content, has_query: bool, has_channel: bool) ->
         statement = statement.execution_options(prepare=False)
     if has_channel:
         statement = statement.where(col(Message.channel_id) == bindparam("channel_id"))
-    return PageQuery(statement, [Message.created_at, Message.id], descending=True)
+    return RowPageQuery(statement, [Message.created_at, Message.id], descending=True)
 
 
 async def search_messages(

@@ -8,21 +8,21 @@ from sqlmodel import col, func, insert, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import get_channel
-from ourela.chat.frames import MessageNewFrame, MessageSendFrame
-from ourela.chat.history import build_message_response
-from ourela.chat.json_columns import build_message_json
-from ourela.chat.mentions import resolve_mentions
-from ourela.chat.models import Channel, Message
-from ourela.chat.notifications import notify_of_message
-from ourela.chat.posting_context import load_posting_context
-from ourela.chat.posting_rules import check_can_post, check_has_content
-from ourela.chat.publishing import queue_message_frame
-from ourela.chat.schemas import MessageResponse
+from ourela.community.chat.access import get_channel
+from ourela.community.chat.frames import MessageNewFrame, MessageSendFrame
+from ourela.community.chat.history import build_message_response
+from ourela.community.chat.json_columns import build_message_json
+from ourela.community.chat.mentions import resolve_mentions
+from ourela.community.chat.models import Channel, Message
+from ourela.community.chat.notifications import notify_of_message
+from ourela.community.chat.posting_context import load_posting_context
+from ourela.community.chat.posting_rules import check_can_post, check_has_content
+from ourela.community.chat.publishing import queue_message_frame
+from ourela.community.chat.schemas import MessageResponse
 from ourela.core.clock import get_now
-from ourela.core.database import fetch_rows
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.search import normalize_search_text
+from ourela.core.untyped_rows import fetch_rows
 from ourela.uploads.models import Upload
 from ourela.uploads.service import get_own_upload
 

@@ -6,10 +6,15 @@ from typing import Any
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller, load_caller
-from ourela.chat.frames import ChannelReadFrame, ChannelViewFrame, MessageNewFrame, MessageSendFrame
-from ourela.chat.sending import send_message
-from ourela.chat.unread import mark_channel_read
-from ourela.chat.viewers import set_viewed_channel
+from ourela.community.chat.frames import (
+    ChannelReadFrame,
+    ChannelViewFrame,
+    MessageNewFrame,
+    MessageSendFrame,
+)
+from ourela.community.chat.sending import send_message
+from ourela.community.chat.unread import mark_channel_read
+from ourela.community.chat.viewers import set_viewed_channel
 from ourela.core.database import open_transaction
 from ourela.plans.models import Module
 from ourela.realtime.connection import Connection

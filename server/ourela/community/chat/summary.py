@@ -2,10 +2,10 @@ from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import IS_OWN_CHANNEL, READER_ID
-from ourela.chat.unread import FIRST_UNREAD_SEQUENCE, select_memberships
-from ourela.core.database import fetch_row
+from ourela.community.chat.access import IS_OWN_CHANNEL, READER_ID
+from ourela.community.chat.unread import FIRST_UNREAD_SEQUENCE, select_memberships
 from ourela.core.schemas import ApiModel
+from ourela.core.untyped_rows import fetch_row
 from ourela.members.models import Member
 
 

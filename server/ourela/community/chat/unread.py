@@ -9,18 +9,18 @@ from sqlalchemy.dialects.postgresql import array, insert
 from sqlmodel import and_, col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import (
+from ourela.community.chat.access import (
     IS_COMMUNITY_MEMBER,
     READER_ID,
     build_membership_condition,
     build_unblocked_condition,
     get_channel,
 )
-from ourela.chat.frames import UnreadUpdateFrame
-from ourela.chat.models import Channel, ChannelState, Message
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_rows
+from ourela.community.chat.frames import UnreadUpdateFrame
+from ourela.community.chat.models import Channel, ChannelState, Message
 from ourela.core.events import queue_frame
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import fetch_rows
 from ourela.members.models import Member
 from ourela.notifications.models import Notification
 from ourela.notifications.service import mark_notifications_read

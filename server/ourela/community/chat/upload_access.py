@@ -4,9 +4,9 @@ from sqlalchemy import ColumnElement, false
 from sqlmodel import col, exists, or_
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import build_membership_condition
-from ourela.chat.models import Channel, Message
-from ourela.moderation.models import Report
+from ourela.community.chat.access import build_membership_condition
+from ourela.community.chat.models import Channel, Message
+from ourela.community.moderation.models import Report
 from ourela.plans.models import Module
 
 

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlmodel import and_, col, delete, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.access import get_channel
-from ourela.chat.models import ChannelViewer
+from ourela.community.chat.access import get_channel
+from ourela.community.chat.models import ChannelViewer
 from ourela.core.clock import get_now
 
 VIEW_DURATION = timedelta(seconds=40)

@@ -5,12 +5,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.database import fetch_rows
+from ourela.community.moderation.models import Block
+from ourela.community.moderation.schemas import BlocksChangedFrame
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.events import queue_frame
+from ourela.core.untyped_rows import fetch_rows
 from ourela.members.models import Member
-from ourela.moderation.models import Block
-from ourela.moderation.schemas import BlocksChangedFrame
 from ourela.notifications.models import Notification
 
 _BLOCKERS = select(Block.member_id).filter_by(blocked_member_id=bindparam("blocked_member_id"))

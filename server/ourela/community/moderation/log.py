@@ -8,20 +8,19 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
 from ourela.auth.caller import Caller
-from ourela.chat.json_columns import build_member_json
+from ourela.community.chat.json_columns import build_member_json
+from ourela.community.moderation.models import Mute
+from ourela.community.moderation.schemas import ModerationAction
 from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
-from ourela.core.pagination import PageQuery
-from ourela.moderation.models import Mute
-from ourela.moderation.schemas import ModerationAction
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, RowPageQuery
 
 _IS_MUTE_ACTIVE = exists().where(
     col(AuditEntry.action) == ModerationAction.MEMBER_MUTED.value,
     col(Mute.member_id) == AuditEntry.subject_member_id,
     col(Mute.muted_until) > bindparam("now"),
 )
-_ENTRIES_PAGE = PageQuery(
+_ENTRIES_PAGE = RowPageQuery(
     select_columns(
         AuditEntry.id,
         AuditEntry.action,

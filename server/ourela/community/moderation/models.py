@@ -5,7 +5,13 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import enum_field, id_field, owner_field, timestamp_field, upload_field
+from ourela.core.columns import (
+    build_enum_field,
+    build_id_field,
+    build_owner_field,
+    build_timestamp_field,
+    build_upload_field,
+)
 
 
 class ReportReason(StrEnum):
@@ -19,14 +25,14 @@ class Block(SQLModel, table=True):
     __tablename__ = "blocks"
     __table_args__ = (CheckConstraint("member_id <> blocked_member_id", name="other_member"),)
 
-    member_id: UUID = owner_field(primary_key=True)
-    blocked_member_id: UUID = owner_field(primary_key=True, index=True)
+    member_id: UUID = build_owner_field(primary_key=True)
+    blocked_member_id: UUID = build_owner_field(primary_key=True, index=True)
 
 
 class Mute(SQLModel, table=True):
     __tablename__ = "mutes"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     muted_until: datetime
 
 
@@ -36,14 +42,14 @@ class Report(SQLModel, table=True):
     __tablename__ = "reports"
     __table_args__ = (Index(None, "created_at", "id"),)
 
-    id: UUID = id_field()
-    reporter_id: UUID = owner_field(index=True)
-    reported_member_id: UUID = owner_field(index=True)
-    reason: ReportReason = enum_field(ReportReason)
+    id: UUID = build_id_field()
+    reporter_id: UUID = build_owner_field(index=True)
+    reported_member_id: UUID = build_owner_field(index=True)
+    reason: ReportReason = build_enum_field(ReportReason)
     note: str | None = None
     message_id: UUID | None = Field(
         default=None, foreign_key="messages.id", ondelete="SET NULL", index=True
     )
     message_text: str | None = None
-    attachment_id: UUID | None = upload_field()
-    created_at: datetime = timestamp_field()
+    attachment_id: UUID | None = build_upload_field()
+    created_at: datetime = build_timestamp_field()

@@ -8,14 +8,14 @@ from sqlmodel import delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.frames import ChannelsChangedFrame
+from ourela.community.chat.frames import ChannelsChangedFrame
+from ourela.community.moderation.log import record_action
+from ourela.community.moderation.models import Mute
+from ourela.community.moderation.schemas import ModerationAction, MuteDuration
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError, NotFoundError
 from ourela.core.events import queue_frame
 from ourela.members.models import Member, Role
-from ourela.moderation.log import record_action
-from ourela.moderation.models import Mute
-from ourela.moderation.schemas import ModerationAction, MuteDuration
 
 MUTE_DURATIONS = {
     MuteDuration.HOUR: timedelta(hours=1),

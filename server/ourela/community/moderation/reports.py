@@ -8,22 +8,21 @@ from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.chat.access import get_message
-from ourela.chat.json_columns import build_member_json, build_upload_json
-from ourela.chat.messages import remove_message
-from ourela.chat.models import Channel, Message
-from ourela.chat.posting_rules import check_not_removed
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
+from ourela.community.chat.access import get_message
+from ourela.community.chat.json_columns import build_member_json, build_upload_json
+from ourela.community.chat.messages import remove_message
+from ourela.community.chat.models import Channel, Message
+from ourela.community.chat.posting_rules import check_not_removed
+from ourela.community.moderation.log import record_action
+from ourela.community.moderation.models import Report
+from ourela.community.moderation.mutes import mute_member
+from ourela.community.moderation.schemas import ModerationAction, ReportCreate, ReportResolution
 from ourela.core.errors import ForbiddenError, NotFoundError, RuleError
-from ourela.core.pagination import PageQuery
 from ourela.core.rate_limits import RateLimit
+from ourela.core.reads import select_columns
 from ourela.core.records import acquire_lock
+from ourela.core.untyped_rows import Row, RowPageQuery
 from ourela.members.models import Member, Role
-from ourela.moderation.log import record_action
-from ourela.moderation.models import Report
-from ourela.moderation.mutes import mute_member
-from ourela.moderation.schemas import ModerationAction, ReportCreate, ReportResolution
 from ourela.notifications.models import Category, Notification
 from ourela.notifications.service import notify_members
 from ourela.plans.models import Module
@@ -49,8 +48,8 @@ _REPORTS = (
     .where(col(Report.reported_member_id).is_distinct_from(bindparam("hidden_id", type_=Uuid)))
 )
 _IS_SELECTED = col(Report.id) == any_(bindparam("report_ids", type_=ARRAY(Uuid)))
-_REPORTS_PAGE = PageQuery(_REPORTS, [Report.created_at, Report.id])
-_SELECTION_PAGE = PageQuery(_REPORTS.where(_IS_SELECTED), [Report.created_at, Report.id])
+_REPORTS_PAGE = RowPageQuery(_REPORTS, [Report.created_at, Report.id])
+_SELECTION_PAGE = RowPageQuery(_REPORTS.where(_IS_SELECTED), [Report.created_at, Report.id])
 
 
 def _get_hidden_subject_id(moderator: Caller) -> UUID | None:

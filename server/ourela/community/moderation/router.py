@@ -3,13 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from ourela.auth.dependencies import CommunityCaller, ModeratorCaller
-from ourela.chat.directory import list_blocked_members
-from ourela.chat.schemas import DirectoryMember
-from ourela.core.database import ReadSession, Row, WriteSession
-from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from ourela.moderation import blocks, log, mutes, reports
-from ourela.moderation.models import Report
-from ourela.moderation.schemas import (
+from ourela.community.chat.directory import list_blocked_members
+from ourela.community.chat.schemas import DirectoryMember
+from ourela.community.moderation import blocks, log, mutes, reports
+from ourela.community.moderation.models import Report
+from ourela.community.moderation.schemas import (
     ModerationEntry,
     MuteRequest,
     MuteResponse,
@@ -18,6 +16,9 @@ from ourela.moderation.schemas import (
     ReportResolution,
     ReportResponse,
 )
+from ourela.core.database import ReadSession, WriteSession
+from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
+from ourela.core.untyped_rows import Row
 
 router = APIRouter(tags=["moderation"])
 

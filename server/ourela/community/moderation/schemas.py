@@ -5,9 +5,9 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from ourela.chat.schemas import MemberSummary
+from ourela.community.chat.schemas import MemberSummary
+from ourela.community.moderation.models import ReportReason
 from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, SocketFrame
-from ourela.moderation.models import ReportReason
 from ourela.uploads.schemas import UploadResponse
 
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.products.models import PricingDefaults
-from ourela.products.repricing import lock_pricing
+from ourela.pricing.products.models import PricingDefaults
+from ourela.pricing.products.repricing import lock_pricing
 
 
 async def get_defaults(session: AsyncSession, member_id: UUID) -> PricingDefaults:

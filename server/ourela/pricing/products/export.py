@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_rows
-from ourela.products.models import Product
-from ourela.supplies.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import fetch_rows
+from ourela.pricing.products.models import Product
+from ourela.pricing.supplies.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
 
 _MONEY_COLUMNS = {
     "selling_price": "Price",

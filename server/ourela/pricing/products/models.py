@@ -10,14 +10,14 @@ from ourela.core.columns import (
     MONEY,
     PERCENTAGE,
     QUANTITY,
-    enum_field,
-    id_field,
-    owner_field,
-    search_text_field,
-    timestamp_field,
-    upload_field,
+    build_enum_field,
+    build_id_field,
+    build_owner_field,
+    build_search_text_field,
+    build_timestamp_field,
+    build_upload_field,
 )
-from ourela.supplies.units import Unit
+from ourela.pricing.supplies.units import Unit
 
 
 def _money_field() -> Any:
@@ -46,11 +46,11 @@ class Product(SQLModel, table=True):
         CheckConstraint("custom_price >= 0", name="custom_price"),
     )
 
-    id: UUID = id_field()
-    member_id: UUID = owner_field()
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field()
     name: str
-    search_text: str = search_text_field()
-    photo_id: UUID | None = upload_field()
+    search_text: str = build_search_text_field()
+    photo_id: UUID | None = build_upload_field()
     labour_minutes: int = 0
     hourly_rate: Decimal = _money_field()
     overhead_pct: Decimal = _percentage_field()
@@ -67,7 +67,7 @@ class Product(SQLModel, table=True):
     price: Decimal = _money_field()
     selling_price: Decimal = _money_field()
     profit: Decimal = _money_field()
-    updated_at: datetime = timestamp_field()
+    updated_at: datetime = build_timestamp_field()
     request_digest: str = ""
 
 
@@ -83,7 +83,7 @@ class ProductSupply(SQLModel, table=True):
     supply_id: UUID = Field(primary_key=True, index=True)
     position: int
     qty: Decimal = Field(sa_type=QUANTITY)
-    unit: Unit = enum_field(Unit)
+    unit: Unit = build_enum_field(Unit)
 
 
 class PricingDefaults(SQLModel, table=True):
@@ -91,7 +91,7 @@ class PricingDefaults(SQLModel, table=True):
 
     __tablename__ = "pricing_defaults"
 
-    member_id: UUID = owner_field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True)
     hourly_rate: Decimal = _money_field()
     overhead_pct: Decimal = _percentage_field(10)
     margin_pct: Decimal = _percentage_field(50)

@@ -6,7 +6,7 @@ from decimal import Decimal
 from fractions import Fraction
 
 from ourela.core.money import round_to_cents
-from ourela.supplies.units import Unit, convert_quantity
+from ourela.pricing.supplies.units import Unit, convert_quantity
 
 
 @dataclass(frozen=True, slots=True)

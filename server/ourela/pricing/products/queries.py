@@ -7,15 +7,18 @@ from sqlalchemy import bindparam, true
 from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
-from ourela.products.models import Product, ProductSupply
-from ourela.products.schemas import PricingResponse, ProductSort
-from ourela.supplies.models import Supply
-from ourela.supplies.queries import RECENT_CHANGE_PCT, SUPPLY_COLUMNS, get_recent_change_cutoff
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
+from ourela.pricing.products.models import Product, ProductSupply
+from ourela.pricing.products.schemas import PricingResponse, ProductSort
+from ourela.pricing.supplies.models import Supply
+from ourela.pricing.supplies.queries import (
+    RECENT_CHANGE_PCT,
+    SUPPLY_COLUMNS,
+    get_recent_change_cutoff,
+)
 
 _IS_OWN = col(Product.member_id) == bindparam("member_id")
 _IS_BELOW_MARGIN = col(Product.custom_price) < col(Product.price)
@@ -50,7 +53,7 @@ _MARGIN_ALERT = select_columns(_BELOW_MARGIN_COUNT, _LATEST_RISE).outerjoin_from
 
 
 @cache
-def _build_page_query(sort: ProductSort, has_search: bool, below_margin: bool) -> PageQuery:
+def _build_page_query(sort: ProductSort, has_search: bool, below_margin: bool) -> RowPageQuery:
     statement = select_columns(
         Product.id,
         Product.name,
@@ -66,7 +69,7 @@ def _build_page_query(sort: ProductSort, has_search: bool, below_margin: bool) -
     if below_margin:
         statement = statement.where(_IS_BELOW_MARGIN)
     sort_columns = [_SORT_COLUMNS[sort], Product.id]
-    return PageQuery(statement, sort_columns, descending=sort != ProductSort.NAME)
+    return RowPageQuery(statement, sort_columns, descending=sort != ProductSort.NAME)
 
 
 def _nest_pricing(product: Row) -> Row:

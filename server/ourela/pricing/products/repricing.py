@@ -10,14 +10,14 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RuleError
+from ourela.core.reads import select_columns
 from ourela.core.records import acquire_lock
 from ourela.core.schemas import MONEY_LIMIT
-from ourela.products.models import Product, ProductSupply
-from ourela.products.pricing import PricingLine, PricingSettings, calculate_pricing
-from ourela.supplies.models import Supply
+from ourela.core.untyped_rows import Row, fetch_rows
+from ourela.pricing.products.models import Product, ProductSupply
+from ourela.pricing.products.pricing import PricingLine, PricingSettings, calculate_pricing
+from ourela.pricing.supplies.models import Supply
 
 SETTING_NAMES = [field.name for field in fields(PricingSettings)]
 SETTING_COLUMNS = [getattr(Product, name) for name in SETTING_NAMES]

@@ -4,13 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Query
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
-from ourela.products import defaults, queries, service
-from ourela.products.export import build_price_list
-from ourela.products.models import PricingDefaults
-from ourela.products.schemas import (
+from ourela.core.untyped_rows import Row
+from ourela.pricing.products import defaults, queries, service
+from ourela.pricing.products.export import build_price_list
+from ourela.pricing.products.models import PricingDefaults
+from ourela.pricing.products.schemas import (
     DefaultsResponse,
     DefaultsUpdate,
     MarginAlert,
@@ -21,7 +22,7 @@ from ourela.products.schemas import (
     ProductSort,
     ProductUpdate,
 )
-from ourela.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
+from ourela.pricing.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
 
 router = APIRouter(tags=["products"])
 

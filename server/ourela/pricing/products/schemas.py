@@ -13,11 +13,11 @@ from ourela.core.schemas import (
     Percentage,
     Quantity,
     RequestModel,
-    patch_field,
+    build_patch_field,
 )
-from ourela.supplies.names import SingleLineName
-from ourela.supplies.schemas import SupplyResponse
-from ourela.supplies.units import Unit
+from ourela.pricing.supplies.names import SingleLineName
+from ourela.pricing.supplies.schemas import SupplyResponse
+from ourela.pricing.supplies.units import Unit
 from ourela.uploads.urls import build_upload_url
 
 MAX_SUPPLY_COUNT = 200
@@ -61,16 +61,16 @@ class ProductCreate(RequestModel):
 
 
 class ProductUpdate(RequestModel):
-    name: SingleLineName = patch_field()
+    name: SingleLineName = build_patch_field()
     photo_id: UUID | None = None
-    supplies: ProductLines = patch_field()
-    labour_minutes: LabourMinutes = patch_field()
-    hourly_rate: Money = patch_field()
-    overhead_pct: OverheadPct = patch_field()
-    margin_pct: MarginPct = patch_field()
-    batch_size: BatchSize = patch_field()
-    waste_pct: WastePct = patch_field()
-    fee_pct: FeePct = patch_field()
+    supplies: ProductLines = build_patch_field()
+    labour_minutes: LabourMinutes = build_patch_field()
+    hourly_rate: Money = build_patch_field()
+    overhead_pct: OverheadPct = build_patch_field()
+    margin_pct: MarginPct = build_patch_field()
+    batch_size: BatchSize = build_patch_field()
+    waste_pct: WastePct = build_patch_field()
+    fee_pct: FeePct = build_patch_field()
     custom_price: Money | None = None
 
 
@@ -147,7 +147,7 @@ class DefaultsResponse(ApiModel):
 
 
 class DefaultsUpdate(RequestModel):
-    hourly_rate: Money = patch_field()
-    overhead_pct: OverheadPct = patch_field()
-    margin_pct: MarginPct = patch_field()
-    fee_pct: FeePct = patch_field()
+    hourly_rate: Money = build_patch_field()
+    overhead_pct: OverheadPct = build_patch_field()
+    margin_pct: MarginPct = build_patch_field()
+    fee_pct: FeePct = build_patch_field()

@@ -10,13 +10,13 @@ from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.search import normalize_search_text
-from ourela.products import queries
-from ourela.products.models import Product, ProductSupply
-from ourela.products.repricing import calculate_figures, load_lines, lock_pricing
-from ourela.products.schemas import ProductCreate, ProductLineInput, ProductUpdate
-from ourela.supplies.models import Supply
-from ourela.supplies.names import MAX_NAME_LENGTH
-from ourela.supplies.units import is_convertible
+from ourela.pricing.products import queries
+from ourela.pricing.products.models import Product, ProductSupply
+from ourela.pricing.products.repricing import calculate_figures, load_lines, lock_pricing
+from ourela.pricing.products.schemas import ProductCreate, ProductLineInput, ProductUpdate
+from ourela.pricing.supplies.models import Supply
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH
+from ourela.pricing.supplies.units import is_convertible
 from ourela.uploads.service import get_own_upload
 
 COPY_SUFFIX = " (copy)"

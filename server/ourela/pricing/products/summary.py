@@ -5,11 +5,11 @@ from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.columns import select_columns
-from ourela.core.database import fetch_row
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel
-from ourela.products.models import Product
-from ourela.supplies.models import Supply
+from ourela.core.untyped_rows import fetch_row
+from ourela.pricing.products.models import Product
+from ourela.pricing.supplies.models import Supply
 
 
 class PricingSummary(ApiModel):

@@ -7,13 +7,13 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from ourela.core.clock import get_now
-from ourela.core.database import Row
 from ourela.core.errors import RuleError
 from ourela.core.money import round_to_cents
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
-from ourela.supplies.names import build_name_key
-from ourela.supplies.units import (
+from ourela.core.untyped_rows import Row
+from ourela.pricing.supplies.names import build_name_key
+from ourela.pricing.supplies.units import (
     BULK_FACTOR,
     BULK_UNITS,
     Unit,

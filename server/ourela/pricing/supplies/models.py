@@ -8,13 +8,13 @@ from sqlmodel import Field, SQLModel
 from ourela.core.columns import (
     MONEY,
     QUANTITY,
-    enum_field,
-    id_field,
-    owner_field,
-    search_text_field,
-    timestamp_field,
+    build_enum_field,
+    build_id_field,
+    build_owner_field,
+    build_search_text_field,
+    build_timestamp_field,
 )
-from ourela.supplies.units import Unit
+from ourela.pricing.supplies.units import Unit
 
 
 class Supply(SQLModel, table=True):
@@ -27,20 +27,20 @@ class Supply(SQLModel, table=True):
         CheckConstraint("purchase_qty > 0 AND purchase_price >= 0", name="purchase"),
     )
 
-    id: UUID = id_field()
-    member_id: UUID = owner_field()
+    id: UUID = build_id_field()
+    member_id: UUID = build_owner_field()
     name: str
     # Output of `build_name_key`. Unlike `search_text`, it keeps accents.
     name_key: str
-    search_text: str = search_text_field()
+    search_text: str = build_search_text_field()
     category: str | None = None
-    unit: Unit = enum_field(Unit)
+    unit: Unit = build_enum_field(Unit)
     purchase_qty: Decimal = Field(sa_type=QUANTITY)
     purchase_price: Decimal = Field(sa_type=MONEY)
     # The latest change of the cost per unit, in whole percent. None if it has no percentage.
     price_change_pct: Decimal | None = None
     price_changed_at: datetime | None = None
-    updated_at: datetime = timestamp_field()
+    updated_at: datetime = build_timestamp_field()
     request_digest: str = ""
 
 
@@ -52,7 +52,7 @@ class SupplyPrice(SQLModel, table=True):
 
     id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
     supply_id: UUID = Field(foreign_key="supplies.id", ondelete="CASCADE")
-    unit: Unit = enum_field(Unit)
+    unit: Unit = build_enum_field(Unit)
     purchase_qty: Decimal = Field(sa_type=QUANTITY)
     purchase_price: Decimal = Field(sa_type=MONEY)
-    created_at: datetime = timestamp_field()
+    created_at: datetime = build_timestamp_field()

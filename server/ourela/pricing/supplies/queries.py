@@ -9,15 +9,15 @@ from sqlmodel import cast, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_row, fetch_rows
 from ourela.core.errors import NotFoundError
-from ourela.core.pagination import MAX_PAGE_SIZE, PageQuery
+from ourela.core.pagination import MAX_PAGE_SIZE
+from ourela.core.reads import select_columns
 from ourela.core.search import build_search_pattern
 from ourela.core.sql_json import build_item_column, format_timestamp, serialize_page
-from ourela.products.models import ProductSupply
-from ourela.supplies.models import Supply, SupplyPrice
-from ourela.supplies.schemas import SupplySort
+from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
+from ourela.pricing.products.models import ProductSupply
+from ourela.pricing.supplies.models import Supply, SupplyPrice
+from ourela.pricing.supplies.schemas import SupplySort
 
 RECENT_CHANGE_PERIOD = timedelta(days=30)
 RECENT_CHANGE_PCT = case(
@@ -71,7 +71,7 @@ def get_recent_change_cutoff() -> datetime:
 
 
 @cache
-def _build_page_query(sort: SupplySort, has_search: bool, has_category: bool) -> PageQuery:
+def _build_page_query(sort: SupplySort, has_search: bool, has_category: bool) -> RowPageQuery:
     is_newest_first = sort == SupplySort.UPDATED
     sort_columns = [Supply.updated_at if is_newest_first else Supply.search_text, Supply.id]
     statement = select_columns(_SUPPLY_JSON, *sort_columns).where(_IS_OWN)
@@ -79,7 +79,7 @@ def _build_page_query(sort: SupplySort, has_search: bool, has_category: bool) ->
         statement = statement.where(col(Supply.search_text).like(bindparam("pattern")))
     if has_category:
         statement = statement.where(col(Supply.category) == bindparam("category"))
-    return PageQuery(statement, sort_columns, descending=is_newest_first)
+    return RowPageQuery(statement, sort_columns, descending=is_newest_first)
 
 
 async def list_supplies(

@@ -4,14 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession, Row, WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.schemas import Money, Quantity
 from ourela.core.search import SearchQuery
-from ourela.products.schemas import SupplyUsage
-from ourela.supplies import queries, service, usage
-from ourela.supplies.names import MAX_NAME_LENGTH
-from ourela.supplies.schemas import (
+from ourela.core.untyped_rows import Row
+from ourela.pricing.products.schemas import SupplyUsage
+from ourela.pricing.supplies import queries, service, usage
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH
+from ourela.pricing.supplies.schemas import (
     CategoryList,
     SupplyCreate,
     SupplyDetail,
@@ -19,8 +20,8 @@ from ourela.supplies.schemas import (
     SupplySort,
     SupplyUpdate,
 )
-from ourela.supplies.spreadsheets.router import router as spreadsheets_router
-from ourela.supplies.units import PurchaseUnit
+from ourela.pricing.supplies.spreadsheets.router import router as spreadsheets_router
+from ourela.pricing.supplies.units import PurchaseUnit
 
 router = APIRouter(tags=["supplies"])
 

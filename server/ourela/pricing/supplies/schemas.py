@@ -11,10 +11,10 @@ from ourela.core.schemas import (
     MoneyText,
     Quantity,
     RequestModel,
-    patch_field,
+    build_patch_field,
 )
-from ourela.supplies.names import CategoryName, SingleLineName
-from ourela.supplies.units import PurchaseUnit, Unit
+from ourela.pricing.supplies.names import CategoryName, SingleLineName
+from ourela.pricing.supplies.units import PurchaseUnit, Unit
 
 
 class SupplySort(StrEnum):
@@ -32,11 +32,11 @@ class SupplyCreate(RequestModel):
 
 
 class SupplyUpdate(RequestModel):
-    name: SingleLineName = patch_field()
+    name: SingleLineName = build_patch_field()
     category: CategoryName = None
-    unit: PurchaseUnit = patch_field()
-    purchase_qty: Quantity = patch_field()
-    purchase_price: Money = patch_field()
+    unit: PurchaseUnit = build_patch_field()
+    purchase_qty: Quantity = build_patch_field()
+    purchase_price: Money = build_patch_field()
 
 
 class PurchaseResponse(ApiModel):

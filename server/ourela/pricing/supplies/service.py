@@ -10,12 +10,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
-from ourela.products.models import Product, ProductSupply
-from ourela.products.repricing import lock_pricing, reprice_products
-from ourela.supplies.changes import EDITABLE_FIELDS, PURCHASE_FIELDS, SupplyChange, build_change
-from ourela.supplies.models import Supply, SupplyPrice
-from ourela.supplies.names import index_spellings, resolve_spelling
-from ourela.supplies.schemas import SupplyCreate, SupplyUpdate
+from ourela.pricing.products.models import Product, ProductSupply
+from ourela.pricing.products.repricing import lock_pricing, reprice_products
+from ourela.pricing.supplies.changes import (
+    EDITABLE_FIELDS,
+    PURCHASE_FIELDS,
+    SupplyChange,
+    build_change,
+)
+from ourela.pricing.supplies.models import Supply, SupplyPrice
+from ourela.pricing.supplies.names import index_spellings, resolve_spelling
+from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate
 
 MAX_NAMED_PRODUCTS = 5
 

@@ -8,16 +8,15 @@ from sqlalchemy import bindparam
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
-from ourela.core.pagination import PageQuery
+from ourela.core.reads import select_columns
 from ourela.core.records import get_own_record
-from ourela.products.models import Product, ProductSupply
-from ourela.products.repricing import SETTING_COLUMNS, calculate_figures, load_lines
-from ourela.supplies.changes import build_change
-from ourela.supplies.models import Supply
+from ourela.core.untyped_rows import Row, RowPageQuery
+from ourela.pricing.products.models import Product, ProductSupply
+from ourela.pricing.products.repricing import SETTING_COLUMNS, calculate_figures, load_lines
+from ourela.pricing.supplies.changes import build_change
+from ourela.pricing.supplies.models import Supply
 
-_USAGE_PAGE = PageQuery(
+_USAGE_PAGE = RowPageQuery(
     select_columns(
         Product.id,
         Product.name,

@@ -6,10 +6,10 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
-from ourela.core.columns import select_columns
-from ourela.core.database import Row
-from ourela.core.pagination import Cursor, PageQuery
+from ourela.core.pagination import Cursor
+from ourela.core.reads import select_columns
 from ourela.core.search import SearchQuery, build_search_pattern
+from ourela.core.untyped_rows import Row, RowPageQuery
 from ourela.members.models import Member
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage
 
@@ -41,7 +41,7 @@ async def fetch_activity(
     )
     if member_id:
         statement = statement.where(col(AuditEntry.subject_member_id) == member_id)
-    page_query = PageQuery(statement, [AuditEntry.created_at, AuditEntry.id], descending=True)
+    page_query = RowPageQuery(statement, [AuditEntry.created_at, AuditEntry.id], descending=True)
     return await page_query.fetch_page(session, cursor=cursor, limit=PAGE_SIZE)
 
 

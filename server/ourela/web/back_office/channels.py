@@ -2,8 +2,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from ourela.chat import group_channels
-from ourela.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.community.chat import group_channels
+from ourela.community.chat.schemas import GroupChannelCreate, GroupChannelUpdate
 from ourela.core.database import WriteSession
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url

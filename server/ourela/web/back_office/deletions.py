@@ -3,10 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from sqlmodel import col
 
-from ourela.core.columns import select_columns
 from ourela.core.database import WriteSession
-from ourela.core.pagination import Cursor, PageQuery
+from ourela.core.pagination import Cursor
+from ourela.core.reads import select_columns
 from ourela.core.search import SearchQuery, build_search_pattern
+from ourela.core.untyped_rows import RowPageQuery
 from ourela.members.models import Member
 from ourela.privacy.models import ERASURE_DELAY, DeletionRequest
 from ourela.privacy.service import cancel_deletion
@@ -24,7 +25,9 @@ async def show_deletions(
         .join(Member)
         .where(col(Member.search_text).like(build_search_pattern(q)))
     )
-    query = PageQuery(statement, [DeletionRequest.created_at, DeletionRequest.id], descending=True)
+    query = RowPageQuery(
+        statement, [DeletionRequest.created_at, DeletionRequest.id], descending=True
+    )
     requests = await query.fetch_page(page.session, cursor=cursor, limit=PAGE_SIZE)
     return await page.render("deletions.html", requests=requests, erasure_delay=ERASURE_DELAY)
 

@@ -5,10 +5,11 @@ from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import SelectChoice, SelectField
 
-from ourela.core.columns import select_columns
 from ourela.core.database import WriteSession
-from ourela.core.pagination import Cursor, PageQuery
+from ourela.core.pagination import Cursor
+from ourela.core.reads import select_columns
 from ourela.core.search import SearchQuery, build_search_pattern
+from ourela.core.untyped_rows import RowPageQuery
 from ourela.members import administration
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.plans.models import Plan
@@ -78,7 +79,7 @@ async def list_members(
     )
     if status:
         statement = statement.where(col(Member.account_status) == status)
-    query = PageQuery(statement, [Member.search_text, Member.id])
+    query = RowPageQuery(statement, [Member.search_text, Member.id])
     return await page.render(
         "members.html",
         members=await query.fetch_page(page.session, cursor=cursor, limit=PAGE_SIZE),

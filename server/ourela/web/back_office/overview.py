@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Response
 from sqlmodel import col, func, select, update
 
-from ourela.chat.group_channels import list_group_channels
+from ourela.community.chat.group_channels import list_group_channels
 from ourela.core.clock import get_now
 from ourela.core.database import WriteSession
 from ourela.mail.models import OutgoingMail

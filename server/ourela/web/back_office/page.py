@@ -10,10 +10,10 @@ from sqlmodel import func, select
 
 from ourela.auth.caller import Caller
 from ourela.auth.dependencies import get_web_caller
+from ourela.community.moderation.models import Report
 from ourela.core.database import ReadSession
 from ourela.core.errors import DomainError, ForbiddenError, UnauthenticatedError
 from ourela.members.models import Role
-from ourela.moderation.models import Report
 from ourela.web.forms import PageForm
 from ourela.web.rendering import redirect_to, render_page
 

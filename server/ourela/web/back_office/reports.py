@@ -4,14 +4,14 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from sqlmodel import col
 
-from ourela.core.columns import select_columns
+from ourela.community.moderation import reports
+from ourela.community.moderation.models import Report
+from ourela.community.moderation.schemas import MuteDuration, ReportResolution
 from ourela.core.database import WriteSession
 from ourela.core.pagination import Cursor
+from ourela.core.reads import select_columns
 from ourela.core.search import SearchQuery
 from ourela.members.models import Member
-from ourela.moderation import reports
-from ourela.moderation.models import Report
-from ourela.moderation.schemas import MuteDuration, ReportResolution
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import find_matching_ids
 

@@ -8,9 +8,9 @@ from fastapi import Query
 from sqlalchemy import Select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.chat.models import Channel
-from ourela.core.database import Row, fetch_rows
+from ourela.community.chat.models import Channel
 from ourela.core.search import normalize_search_text
+from ourela.core.untyped_rows import Row, fetch_rows
 from ourela.plans.models import Plan
 from ourela.web.back_office.page import PAGE_SIZE
 

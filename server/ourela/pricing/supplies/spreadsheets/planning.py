@@ -7,14 +7,19 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_snake
 
-from ourela.core.database import Row
 from ourela.core.errors import RuleError
-from ourela.supplies.changes import EDITABLE_FIELDS, PURCHASE_FIELDS, SupplyChange, build_change
-from ourela.supplies.names import MAX_NAME_LENGTH, build_name_key, resolve_spelling
-from ourela.supplies.spreadsheets.rows import parse_row, read_text, resolve_decimal_mark
-from ourela.supplies.spreadsheets.schemas import ImportReport, RowStatus
-from ourela.supplies.spreadsheets.table import Table
-from ourela.supplies.spreadsheets.vocabulary import HEADINGS
+from ourela.core.untyped_rows import Row
+from ourela.pricing.supplies.changes import (
+    EDITABLE_FIELDS,
+    PURCHASE_FIELDS,
+    SupplyChange,
+    build_change,
+)
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH, build_name_key, resolve_spelling
+from ourela.pricing.supplies.spreadsheets.rows import parse_row, read_text, resolve_decimal_mark
+from ourela.pricing.supplies.spreadsheets.schemas import ImportReport, RowStatus
+from ourela.pricing.supplies.spreadsheets.table import Table
+from ourela.pricing.supplies.spreadsheets.vocabulary import HEADINGS
 
 
 @dataclass(frozen=True)

@@ -7,10 +7,10 @@ from ourela.auth.dependencies import PricingCaller
 from ourela.core.database import ReadSession, open_transaction
 from ourela.core.errors import TooLargeError
 from ourela.core.middleware import MEBIBYTE
-from ourela.supplies.spreadsheets import service
-from ourela.supplies.spreadsheets.schemas import ImportReport
-from ourela.supplies.spreadsheets.table import read_table
-from ourela.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
+from ourela.pricing.supplies.spreadsheets import service
+from ourela.pricing.supplies.spreadsheets.schemas import ImportReport
+from ourela.pricing.supplies.spreadsheets.table import read_table
+from ourela.pricing.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
 from ourela.uploads.multipart import MULTIPART_BODY, receive_file
 from ourela.uploads.service import MULTIPART_OVERHEAD
 

@@ -8,12 +8,12 @@ from pydantic import ValidationError
 from ourela.core.errors import RuleError
 from ourela.core.schemas import format_decimal
 from ourela.core.validation_messages import describe_error
-from ourela.supplies.names import MAX_NAME_LENGTH
-from ourela.supplies.schemas import SupplyUpdate
-from ourela.supplies.spreadsheets.files import Cell
-from ourela.supplies.spreadsheets.numbers import detect_decimal_mark, parse_decimal_input
-from ourela.supplies.spreadsheets.table import Table
-from ourela.supplies.spreadsheets.vocabulary import CURRENCY_CODE, find_unit
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH
+from ourela.pricing.supplies.schemas import SupplyUpdate
+from ourela.pricing.supplies.spreadsheets.files import Cell
+from ourela.pricing.supplies.spreadsheets.numbers import detect_decimal_mark, parse_decimal_input
+from ourela.pricing.supplies.spreadsheets.table import Table
+from ourela.pricing.supplies.spreadsheets.vocabulary import CURRENCY_CODE, find_unit
 
 NUMBER_FIELDS = ("purchase_qty", "purchase_price")
 

@@ -3,7 +3,7 @@ from enum import StrEnum
 from pydantic import Field
 
 from ourela.core.schemas import ApiModel
-from ourela.supplies.schemas import PurchaseResponse
+from ourela.pricing.supplies.schemas import PurchaseResponse
 
 
 class RowStatus(StrEnum):

@@ -8,20 +8,20 @@ from babel.numbers import get_decimal_symbol
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.columns import select_columns
-from ourela.core.database import Row, fetch_rows
 from ourela.core.errors import RuleError
+from ourela.core.reads import select_columns
+from ourela.core.untyped_rows import Row, fetch_rows
 from ourela.members.regions import find_locale
-from ourela.products.models import ProductSupply
-from ourela.products.repricing import lock_pricing
-from ourela.supplies.models import Supply
-from ourela.supplies.names import index_spellings
-from ourela.supplies.service import save_changes
-from ourela.supplies.spreadsheets.planning import ExistingSupplies, plan_import
-from ourela.supplies.spreadsheets.schemas import ImportReport
-from ourela.supplies.spreadsheets.table import Table
-from ourela.supplies.spreadsheets.vocabulary import HEADINGS
-from ourela.supplies.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
+from ourela.pricing.products.models import ProductSupply
+from ourela.pricing.products.repricing import lock_pricing
+from ourela.pricing.supplies.models import Supply
+from ourela.pricing.supplies.names import index_spellings
+from ourela.pricing.supplies.service import save_changes
+from ourela.pricing.supplies.spreadsheets.planning import ExistingSupplies, plan_import
+from ourela.pricing.supplies.spreadsheets.schemas import ImportReport
+from ourela.pricing.supplies.spreadsheets.table import Table
+from ourela.pricing.supplies.spreadsheets.vocabulary import HEADINGS
+from ourela.pricing.supplies.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
 
 _COLUMNS = [
     Column("name", HEADINGS["name"], width=40),

@@ -4,9 +4,14 @@ from dataclasses import dataclass
 from itertools import islice
 
 from ourela.core.errors import RuleError
-from ourela.supplies.names import MAX_NAME_LENGTH
-from ourela.supplies.spreadsheets.files import MAX_COLUMN_COUNT, Cell, Rows, read_candidate_tables
-from ourela.supplies.spreadsheets.vocabulary import HEADINGS, find_field
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH
+from ourela.pricing.supplies.spreadsheets.files import (
+    MAX_COLUMN_COUNT,
+    Cell,
+    Rows,
+    read_candidate_tables,
+)
+from ourela.pricing.supplies.spreadsheets.vocabulary import HEADINGS, find_field
 
 MAX_ROW_COUNT = 10_000
 MAX_ROW_NUMBER = 100_000

@@ -5,7 +5,7 @@ import re
 from babel.numbers import list_currencies
 
 from ourela.core.search import normalize_search_text
-from ourela.supplies.spreadsheets.numbers import CURRENCY_SIGN
+from ourela.pricing.supplies.spreadsheets.numbers import CURRENCY_SIGN
 
 # The template's headings, by SupplyUpdate field.
 HEADINGS = {

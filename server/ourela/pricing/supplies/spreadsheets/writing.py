@@ -11,7 +11,7 @@ from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
 
-from ourela.core.database import Row
+from ourela.core.untyped_rows import Row
 
 MONEY_FORMAT = "#,##0.00"
 

@@ -1,0 +1,42 @@
+"""Column selects whose rows become models. Each column is labelled with its field's name."""
+
+from collections.abc import Sequence
+from typing import Any, TypeVar
+
+from pydantic import BaseModel
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from ourela.core.errors import NotFoundError
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
+
+
+def select_columns(*columns: Any) -> Select[Any]:
+    """`select` for any number of columns; SQLModel's overloads type at most four."""
+    return Select(*columns)
+
+
+def convert_rows(model: type[ModelT], rows: Sequence[Any]) -> list[ModelT]:
+    labels = rows[0]._fields if rows else ()
+    return [model.model_validate(dict(zip(labels, row, strict=True))) for row in rows]
+
+
+async def fetch_all(
+    session: AsyncSession, model: type[ModelT], statement: Select[Any]
+) -> list[ModelT]:
+    return convert_rows(model, (await session.exec(statement)).all())
+
+
+async def fetch_first(
+    session: AsyncSession, model: type[ModelT], statement: Select[Any]
+) -> ModelT | None:
+    return next(iter(await fetch_all(session, model, statement)), None)
+
+
+async def fetch_one(session: AsyncSession, model: type[ModelT], statement: Select[Any]) -> ModelT:
+    """Raise NotFoundError if `statement` returns no row."""
+    item = await fetch_first(session, model, statement)
+    if item is None:
+        raise NotFoundError(model=model.__name__)
+    return item
