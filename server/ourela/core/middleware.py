@@ -4,6 +4,7 @@ from secrets import token_hex
 from time import perf_counter
 
 import structlog
+from starlette.datastructures import MutableHeaders
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -16,7 +17,7 @@ MEBIBYTE = 1024 * 1024
 
 
 class RequestContextMiddleware:
-    """Adds a request id and `nosniff` to the response, and logs the request."""
+    """Adds a request id and the default headers to the response, and logs the request."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -34,11 +35,12 @@ class RequestContextMiddleware:
             nonlocal status_code
             if message["type"] == "http.response.start":
                 status_code = message["status"]
-                message["headers"] = [
-                    *message["headers"],
-                    (b"x-request-id", request_id.encode()),
-                    (b"x-content-type-options", b"nosniff"),
-                ]
+                headers = MutableHeaders(scope=message)
+                headers["X-Request-Id"] = request_id
+                headers["X-Content-Type-Options"] = "nosniff"
+                # The phone's HTTP cache would otherwise keep a member's data after sign-out.
+                is_static = scope["path"].startswith("/static/")
+                headers.setdefault("Cache-Control", "no-cache" if is_static else "no-store")
             await send(message)
 
         try:

@@ -12,6 +12,7 @@ from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
+from ourela.core.database import open_transaction
 from ourela.core.errors import RateLimitError
 from ourela.core.signing import calculate_keyed_hash
 from ourela.core.untyped_rows import Row, fetch_rows
@@ -52,13 +53,17 @@ class RateLimit:
     message: str
 
     async def consume(self, session: AsyncSession, subject: object) -> None:
-        """Count one event for `subject`, or raise RateLimitError.
-
-        In a transaction the event is rolled back with it; pass an autocommit session to count
-        attempts that fail.
-        """
+        """Count one event for `subject`, or raise RateLimitError. A rollback uncounts it."""
         [counter] = await fetch_rows(session, COUNT_EVENT, **self.build_parameters(subject))
         self.check_counter(**counter)
+
+    async def consume_attempt(self, subject: object) -> None:
+        """Count in a separate transaction, so that an attempt that then fails stays counted.
+
+        Call this before the request's first query, which would hold a second connection.
+        """
+        async with open_transaction() as session:
+            await self.consume(session, subject)
 
     def build_parameters(self, subject: object) -> Row:
         """Return the parameters of COUNT_EVENT."""

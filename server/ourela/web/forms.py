@@ -29,7 +29,7 @@ def limit_length(max_length: int) -> Length:
     return Length(max=max_length, message=f"Use at most {max_length:,} characters.")
 
 
-def text_field(
+def build_text_field(
     label: str, max_length: int, *, required: bool = True, multiline: bool = False, **options: Any
 ) -> Any:
     validators = (
@@ -62,7 +62,7 @@ class PageForm(Form):
 
 
 @asynccontextmanager
-async def show_refusal(session: AsyncSession, form: PageForm) -> AsyncIterator[None]:
+async def roll_back_on_refusal(session: AsyncSession, form: PageForm) -> AsyncIterator[None]:
     """Put a service's refusal into `form` and undo the transaction's changes.
 
     Return from inside the block on success. The code after it runs on a refusal, when every

@@ -21,7 +21,6 @@ PAGE_HEADERS = {
         "base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
     ),
     "Referrer-Policy": "same-origin",
-    "Cache-Control": "no-store",
 }
 
 

@@ -12,7 +12,7 @@ from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 
 router = APIRouter(prefix="/catalog")
 
@@ -20,10 +20,10 @@ LIST_PATH = "/admin/catalog"
 
 
 class ItemForm(PageForm):
-    title = text_field("Title", 80)
-    category = text_field("Category", 40, description="Members filter the catalog by it.")
-    description = text_field("Description", 2000, multiline=True, render_kw={"rows": 5})
-    image = forms.image_field("Image")
+    title = build_text_field("Title", 80)
+    category = build_text_field("Category", 40, description="Members filter the catalog by it.")
+    description = build_text_field("Description", 2000, multiline=True, render_kw={"rows": 5})
+    image = forms.build_image_field("Image")
 
 
 async def _render_item_form(page: BackOfficePage, form: ItemForm, item_id: UUID | None) -> Response:
@@ -44,7 +44,7 @@ async def _render_item_form(page: BackOfficePage, form: ItemForm, item_id: UUID 
 async def _save_item(page: BackOfficePage, session: WriteSession, item_id: UUID | None) -> Response:
     form = await ItemForm.read_request(page.request, max_files=1)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             fields = {name: form.data[name] for name in ("title", "category", "description")}
             item = (
                 await get_record(session, CatalogItem, item_id)

@@ -10,7 +10,7 @@ from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 
 router = APIRouter(prefix="/channels")
 
@@ -18,9 +18,9 @@ LIST_PATH = "/admin/channels"
 
 
 class ChannelForm(PageForm):
-    name = text_field("Name", 80)
-    description = text_field("Description", 200, required=False)
-    image = forms.image_field("Image")
+    name = build_text_field("Name", 80)
+    description = build_text_field("Description", 200, required=False)
+    image = forms.build_image_field("Image")
 
 
 async def _render_channel_form(
@@ -43,7 +43,7 @@ async def _save_channel(
 ) -> Response:
     form = await ChannelForm.read_request(page.request, max_files=1)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             fields = {"name": form.name.data, "description": form.description.data}
             if image_id := await forms.store_image(session, form.image):
                 fields["image_id"] = image_id

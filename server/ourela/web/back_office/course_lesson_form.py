@@ -7,7 +7,7 @@ from ourela.academy.schemas import MAX_DURATION_MINUTES
 from ourela.core.errors import RuleError
 from ourela.core.middleware import MEBIBYTE
 from ourela.web.back_office import forms
-from ourela.web.forms import PageForm, clean_text, text_field
+from ourela.web.forms import PageForm, build_text_field, clean_text
 
 MAX_VIDEO_SIZE = 500 * MEBIBYTE
 MAX_BODY_LENGTH = 50_000
@@ -26,8 +26,8 @@ def _validate_minutes(form: Form, field: StringField) -> None:
 
 
 class LessonForm(PageForm):
-    title = text_field("Title", 80)
-    body = text_field(
+    title = build_text_field("Title", 80)
+    body = build_text_field(
         "Text",
         MAX_BODY_LENGTH,
         required=False,

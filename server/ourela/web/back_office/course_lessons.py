@@ -10,7 +10,7 @@ from ourela.core.records import get_record
 from ourela.web.back_office.course_lesson_form import LESSON_FORM_SIZE, MAX_FILE_COUNT, LessonForm
 from ourela.web.back_office.courses import LIST_PATH, redirect_to_same_page
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.forms import show_refusal
+from ourela.web.forms import roll_back_on_refusal
 
 router = APIRouter(prefix="/courses")
 
@@ -42,7 +42,7 @@ async def _save_lesson(
     await page.session.close()
     form = await LessonForm.read_request(page.request, max_files=MAX_FILE_COUNT)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             lesson = (
                 await get_record(session, Lesson, stored.id)
                 if stored

@@ -14,7 +14,7 @@ from ourela.core.search import SearchQuery, build_search_pattern
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 from ourela.web.rendering import redirect_to
 
 router = APIRouter(prefix="/courses")
@@ -23,11 +23,11 @@ LIST_PATH = "/admin/courses"
 
 
 class CourseForm(PageForm):
-    title = text_field("Title", 80)
-    description = text_field(
+    title = build_text_field("Title", 80)
+    description = build_text_field(
         "Description", 500, required=False, multiline=True, render_kw={"rows": 3}
     )
-    cover = forms.image_field("Cover")
+    cover = forms.build_image_field("Cover")
     is_published = BooleanField("Published: members with Academy see its published lessons")
 
 
@@ -56,7 +56,7 @@ async def _save_course(
 ) -> Response:
     form = await CourseForm.read_request(page.request, max_files=1)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             course = await get_record(session, Course, course_id) if course_id else Course()
             course.cover_id = await forms.store_image(session, form.cover) or course.cover_id
             await authoring.save_course(session, course.sqlmodel_update(form.data))

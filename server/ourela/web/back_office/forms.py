@@ -26,13 +26,13 @@ def _validate_email(form: Form, field: StringField) -> None:
         raise ValidationError(str(error)) from error
 
 
-def email_field(label: str, **options: Any) -> Any:
+def build_email_field(label: str, **options: Any) -> Any:
     """An optional address. Its data is None when it is blank."""
     attributes = {"inputmode": "email", "autocapitalize": "none", "autocomplete": "off"}
     return StringField(label, [_validate_email], [clean_text], render_kw=attributes, **options)
 
 
-def image_field(label: str) -> Any:
+def build_image_field(label: str) -> Any:
     return FileField(
         label,
         description=f"JPEG, PNG or WebP, up to {MAX_UPLOAD_MEGABYTES} MB.",

@@ -9,24 +9,24 @@ from ourela.members import administration
 from ourela.members.invitation_list import build_line_error, parse_invitation_list
 from ourela.members.models import Member
 from ourela.members.usernames import USERNAME_MESSAGE
-from ourela.web.back_office.forms import email_field
+from ourela.web.back_office.forms import build_email_field
 from ourela.web.back_office.members import PlanChoiceForm
 from ourela.web.back_office.page import BackOfficePage
-from ourela.web.forms import show_refusal, text_field
+from ourela.web.forms import build_text_field, roll_back_on_refusal
 
 router = APIRouter(prefix="/members")
 
 
 class InvitationForm(PlanChoiceForm):
-    username = text_field(
+    username = build_text_field(
         "Username", 100, description=USERNAME_MESSAGE, render_kw={"autocapitalize": "none"}
     )
-    display_name = text_field("Name", 80)
-    email = email_field("Email", description="Optional. Without one, you hand over the link.")
+    display_name = build_text_field("Name", 80)
+    email = build_email_field("Email", description="Optional. Without one, you hand over the link.")
 
 
 class InvitationListForm(PlanChoiceForm):
-    people = text_field(
+    people = build_text_field(
         "People",
         50_000,
         multiline=True,
@@ -61,7 +61,7 @@ async def invite_member(page: BackOfficePage, session: WriteSession) -> Response
     form = await InvitationForm.read_request(page.request)
     await form.load_plans(session)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             invitation = await administration.create_invited_member(
                 session, actor_id=page.administrator.id, **form.data
             )
@@ -99,7 +99,7 @@ async def invite_member_list(page: BackOfficePage, session: WriteSession) -> Res
     form = await InvitationListForm.read_request(page.request)
     await form.load_plans(session)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             invitations = await _invite_people(session, actor_id=page.administrator.id, **form.data)
             return await _render_links(page, invitations)
     return await _render_invitation_form(page, form)

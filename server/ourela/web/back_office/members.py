@@ -15,10 +15,10 @@ from ourela.members.models import AccountStatus, Member, Role
 from ourela.plans.models import Plan
 from ourela.plans.service import list_plans
 from ourela.web.back_office.activity import fetch_activity
-from ourela.web.back_office.forms import email_field
+from ourela.web.back_office.forms import build_email_field
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import find_matching_ids
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 
 router = APIRouter(prefix="/members")
 
@@ -49,8 +49,8 @@ class MemberForm(PlanChoiceForm):
     role = SelectField(
         "Role", choices=[SelectChoice(*pair) for pair in ROLE_NAMES.items()], coerce=Role
     )
-    display_name = text_field("Name", 80)
-    email = email_field("Email")
+    display_name = build_text_field("Name", 80)
+    email = build_email_field("Email")
 
 
 async def count_members_by_status(session: AsyncSession) -> dict[AccountStatus, int]:
@@ -115,7 +115,7 @@ async def update_member(page: BackOfficePage, session: WriteSession, member_id: 
     form = await MemberForm.read_request(page.request)
     await form.load_plans(session)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             await administration.update_member(
                 session, member, actor_id=page.administrator.id, **form.data
             )

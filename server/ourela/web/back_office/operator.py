@@ -2,20 +2,22 @@ from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession
 from ourela.operator.service import get_operator_profile
-from ourela.web.back_office.forms import email_field
+from ourela.web.back_office.forms import build_email_field
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm, text_field
+from ourela.web.forms import PageForm, build_text_field
 
 router = APIRouter(prefix="/settings")
 
 
 class OperatorForm(PageForm):
-    name = text_field("Your organization’s name", 80)
-    contact_email = email_field(
+    name = build_text_field("Your organization’s name", 80)
+    contact_email = build_email_field(
         "Contact email", description="Published on the membership, rules and privacy pages."
     )
-    contact_phone = text_field("Contact phone", 30, required=False, render_kw={"inputmode": "tel"})
-    rules = text_field(
+    contact_phone = build_text_field(
+        "Contact phone", 30, required=False, render_kw={"inputmode": "tel"}
+    )
+    rules = build_text_field(
         "Community rules",
         20_000,
         required=False,

@@ -12,7 +12,7 @@ from ourela.plans.models import Module, Plan
 from ourela.plans.service import list_plans
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 
 router = APIRouter(prefix="/plans")
 
@@ -20,8 +20,8 @@ LIST_PATH = "/admin/plans"
 
 
 class PlanForm(PageForm):
-    name = text_field("Name", 40)
-    description = text_field(
+    name = build_text_field("Name", 40)
+    description = build_text_field(
         "Description", 200, required=False, description="Shown on the membership page."
     )
     modules = SelectMultipleField(
@@ -44,7 +44,7 @@ async def _save_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID 
     plan = await get_record(session, Plan, plan_id) if plan_id else None
     form = await PlanForm.read_request(page.request)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             await administration.save_plan(
                 session, plan, actor_id=page.administrator.id, **form.data
             )

@@ -13,7 +13,7 @@ from ourela.showcase import administration
 from ourela.showcase.models import MAX_PRODUCT_LIMIT, Showcase
 from ourela.showcase.slugs import MAX_SLUG_LENGTH
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 
 router = APIRouter(prefix="/showcases")
 
@@ -26,13 +26,13 @@ class SettingsForm(PageForm):
         [NumberRange(1, MAX_PRODUCT_LIMIT, "Enter a number from %(min)s to %(max)s.")],
         description="A showcase with more products shows the first ones.",
     )
-    footer_text = text_field(
+    footer_text = build_text_field(
         "Footer text", 200, required=False, description="Shown at the foot of every showcase."
     )
 
 
 class ShowcaseForm(PageForm):
-    slug = text_field(
+    slug = build_text_field(
         "Address",
         MAX_SLUG_LENGTH,
         description="The part after /s/. Links to the old address stop working.",
@@ -92,7 +92,7 @@ async def show_showcase(page: BackOfficePage, member_id: UUID) -> Response:
 async def update_showcase(page: BackOfficePage, session: WriteSession, member_id: UUID) -> Response:
     form = await ShowcaseForm.read_request(page.request)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             await administration.update_showcase(
                 session,
                 actor_id=page.administrator.id,

@@ -8,7 +8,7 @@ from ourela.core.database import ReadSession, WriteSession
 from ourela.web.account.credentials_form import CredentialsForm
 from ourela.web.back_office.page import check_administrator
 from ourela.web.cookies import set_session_cookie
-from ourela.web.forms import show_refusal
+from ourela.web.forms import roll_back_on_refusal
 from ourela.web.rendering import redirect_to, render_page
 
 router = APIRouter()
@@ -31,7 +31,7 @@ async def sign_in_administrator(
 ) -> Response:
     form = await CredentialsForm.read_request(request)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             member = await service.verify_credentials(
                 autocommit_session, **form.data, client_address=client_address
             )

@@ -17,7 +17,7 @@ from ourela.showcase.administration import get_showcase_settings
 from ourela.showcase.queries import find_own_showcase
 from ourela.showcase.schemas import ShowcaseUpdate
 from ourela.showcase.slugs import build_showcase_url
-from ourela.web.forms import PageForm, show_refusal, text_field
+from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
 from ourela.web.rendering import redirect_to, render_page
 from ourela.web.showcase.pages import load_page_context
 
@@ -35,17 +35,17 @@ EditingMember = Annotated[Caller, Depends(get_editing_member)]
 
 
 class ShowcaseForm(PageForm):
-    name = text_field("Atelier name", 80)
-    headline = text_field(
+    name = build_text_field("Atelier name", 80)
+    headline = build_text_field(
         "What you make",
         60,
         required=False,
         description="A few words, like “Veils and linen goods”.",
     )
-    introduction = text_field(
+    introduction = build_text_field(
         "Introduction", 600, required=False, multiline=True, render_kw={"rows": 3}
     )
-    contact = text_field(
+    contact = build_text_field(
         "Contact",
         200,
         required=False,
@@ -96,7 +96,7 @@ async def show_editor(session: ReadSession, caller: EditingMember, saved: bool =
 async def save_showcase(request: Request, session: WriteSession, caller: EditingMember) -> Response:
     form = await ShowcaseForm.read_request(request)
     if form.validate():
-        async with show_refusal(session, form):
+        async with roll_back_on_refusal(session, form):
             await service.save_showcase(session, caller, ShowcaseUpdate(**form.data))
             return redirect_to(f"{EDITOR_PATH}?saved=true")
     return await _render_editor(session, caller, form)

@@ -10,7 +10,7 @@ from ourela.core.database import ReadSession, WriteSession
 from ourela.core.errors import RateLimitError
 from ourela.showcase.quote_requests import create_request
 from ourela.showcase.schemas import QuoteRequestCreate
-from ourela.web.forms import PageForm, text_field
+from ourela.web.forms import PageForm, build_text_field
 from ourela.web.rendering import redirect_to, render_page
 from ourela.web.showcase.contact_links import find_contact_links
 from ourela.web.showcase.pages import PublicShowcase, load_page_context
@@ -27,15 +27,15 @@ class RequestForm(PageForm):
     product_id = SelectField(
         "What are you interested in?", coerce=_parse_product_id, validate_choice=False
     )
-    message = text_field(
+    message = build_text_field(
         "What would you like made?",
         2000,
         multiline=True,
         description="Sizes, colours, how many, and when you need it.",
         render_kw={"rows": 4},
     )
-    client_name = text_field("Your name", 80, render_kw={"autocomplete": "name"})
-    client_contact = text_field(
+    client_name = build_text_field("Your name", 80, render_kw={"autocomplete": "name"})
+    client_contact = build_text_field(
         "Email or phone",
         200,
         description="Only the atelier sees it, to answer you.",
