@@ -1,5 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
+import { INVALIDATED_KEYS } from './queryKeys';
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
@@ -14,12 +16,16 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetch every query whose key starts with one of `prefixes`: `'supplies'` or `['quotes', 'list']`. */
+/** Refetch every query whose key starts with one of `prefixes`. */
 export function invalidateQueries(...prefixes) {
-  for (const prefix of prefixes) {
-    const queryKey = [prefix].flat();
+  for (const queryKey of prefixes) {
     // Invalidation alone keeps a first load that is in flight, whose response predates the change.
     queryClient.cancelQueries({ queryKey, predicate: (query) => query.state.data === undefined });
     queryClient.invalidateQueries({ queryKey });
   }
+}
+
+/** @param {keyof typeof INVALIDATED_KEYS} write */
+export function invalidateAfter(write) {
+  invalidateQueries(...INVALIDATED_KEYS[write]);
 }

@@ -5,7 +5,7 @@ import { invalidateQueries, queryClient } from './queryClient';
 
 afterEach(() => queryClient.clear());
 
-test.each([['supplies'], [['supplies', 'list']]])(
+test.each([[['supplies']], [['supplies', 'list']]])(
   'invalidating %j replaces a first load that is in flight',
   async (prefix) => {
     const queryFn = jest.fn().mockResolvedValueOnce('before').mockResolvedValueOnce('after');

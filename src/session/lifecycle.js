@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { api, setSessionCallbacks } from '../api/client';
-import { invalidateQueries, queryClient } from '../api/queryClient';
+import { invalidateAfter, queryClient } from '../api/queryClient';
 import { getDeviceRegion } from '../lib/region';
 import { closeUpgradeNotice } from './modules';
 import { useSearchStore } from './search';
@@ -22,7 +22,7 @@ export async function storeMember(member) {
   const previous = useSessionStore.getState().member;
   useSessionStore.setState({ member });
   if (previous && String(previous.plan.modules) !== String(member.plan.modules)) {
-    invalidateQueries('home', 'plans');
+    invalidateAfter('plan');
   }
   await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member));
 }

@@ -1,24 +1,21 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-function buildLessonKey(lessonId) {
-  return ['courses', 'lesson', lessonId];
-}
-
 /** Data: `Schemas['CourseListResponse']`. */
 export function useCourses() {
-  return usePagedQuery({ queryKey: ['courses', 'list'], path: '/courses' });
+  return usePagedQuery({ queryKey: queryKeys.courses.list, path: '/courses' });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CourseResponse']>} */
 export function useCourse(courseId) {
   return useQuery({
-    queryKey: ['courses', 'course', courseId],
+    queryKey: queryKeys.courses.course(courseId),
     queryFn: () => api.get(`/courses/${courseId}`),
   });
 }
@@ -26,7 +23,7 @@ export function useCourse(courseId) {
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['LessonResponse']>} */
 export function useLesson(lessonId) {
   return useQuery({
-    queryKey: buildLessonKey(lessonId),
+    queryKey: queryKeys.courses.lesson(lessonId),
     queryFn: () => api.get(`/lessons/${lessonId}`),
     // The player reads `positionSeconds` once, so a cached lesson would resume at an old position.
     gcTime: 0,
@@ -37,7 +34,7 @@ export function useCompleteLesson(lessonId) {
   return useMutation({
     mutationFn: () => api.put(`/lessons/${lessonId}/completion`),
     onSuccess() {
-      queryClient.setQueryData(buildLessonKey(lessonId), (lesson) =>
+      queryClient.setQueryData(queryKeys.courses.lesson(lessonId), (lesson) =>
         lesson?.isCompleted === false
           ? {
               ...lesson,
@@ -46,7 +43,7 @@ export function useCompleteLesson(lessonId) {
             }
           : lesson,
       );
-      invalidateQueries('courses');
+      invalidateAfter('lessonProgress');
     },
   });
 }

@@ -1,17 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['AtelierResponse']>} */
 export function useAtelier(options) {
-  return useQuery({ queryKey: ['atelier'], queryFn: () => api.get('/me/atelier'), ...options });
+  return useQuery({
+    queryKey: queryKeys.atelier,
+    queryFn: () => api.get('/me/atelier'),
+    ...options,
+  });
 }
 
 /** @param {Schemas['AtelierUpdate']} changes */
 export async function updateAtelier(changes) {
-  queryClient.setQueryData(['atelier'], await api.patch('/me/atelier', changes));
-  invalidateQueries('showcase');
+  queryClient.setQueryData(queryKeys.atelier, await api.patch('/me/atelier', changes));
+  invalidateAfter('atelier');
 }

@@ -1,18 +1,20 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { storeMember } from '../../session/lifecycle';
 import { useHasModule } from '../../session/store';
-import { CHANNEL_LIST_KEY, updateChannel } from './sync/channelList';
+import { updateChannel } from './sync/channelList';
 import { findTimeline } from './sync/timelines';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-const CHANNEL_LIST_OPTIONS = { queryKey: CHANNEL_LIST_KEY, queryFn: () => api.get('/channels') };
-
-const buildDetailKey = (channelId) => ['channels', 'detail', channelId];
+const CHANNEL_LIST_OPTIONS = {
+  queryKey: queryKeys.channels.list,
+  queryFn: () => api.get('/channels'),
+};
 
 function countUnreadChats({ items }) {
   return items.filter((channel) => channel.unread > 0).length;
@@ -36,7 +38,7 @@ export function useUnreadChatCount() {
  */
 export function useChannel(channelId) {
   const query = useQuery({
-    queryKey: buildDetailKey(channelId),
+    queryKey: queryKeys.channels.detail(channelId),
     queryFn: () => api.get(`/channels/${channelId}`),
   });
   const { data: listed } = useQuery({
@@ -51,21 +53,26 @@ export function useChannel(channelId) {
 /** @param {{q?: string, has?: 'file' | 'photo' | 'document', channelId?: string}} params */
 export function useMessageSearch(params) {
   const enabled = Boolean(params.q || params.has);
-  return usePagedQuery({ queryKey: ['messages', 'search'], path: '/messages', params, enabled });
+  return usePagedQuery({ queryKey: queryKeys.messages.search, path: '/messages', params, enabled });
 }
 
 export function useSavedMessages() {
-  return usePagedQuery({ queryKey: ['messages', 'saved'], path: '/saved-messages' });
+  return usePagedQuery({ queryKey: queryKeys.messages.saved, path: '/saved-messages' });
 }
 
 export function useMemberSearch(params, options) {
-  return usePagedQuery({ queryKey: ['members', 'search'], path: '/members', params, ...options });
+  return usePagedQuery({
+    queryKey: queryKeys.members.search,
+    path: '/members',
+    params,
+    ...options,
+  });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberCard']>} */
 export function useMemberCard(memberId) {
   return useQuery({
-    queryKey: ['members', 'card', memberId],
+    queryKey: queryKeys.members.card(memberId),
     queryFn: () => api.get(`/members/${memberId}`),
   });
 }
@@ -78,13 +85,13 @@ export function fetchMessage(messageId) {
 /** @returns {Promise<Schemas['ChannelDetail']>} */
 export async function createDirectChat(memberId) {
   const channel = await api.post('/channels/direct', { memberId });
-  queryClient.setQueryData(buildDetailKey(channel.id), channel);
+  queryClient.setQueryData(queryKeys.channels.detail(channel.id), channel);
   return channel;
 }
 
 export async function setChannelSilenced(channelId, silenced) {
   const channel = await api.patch(`/channels/${channelId}`, { silenced });
-  queryClient.setQueryData(buildDetailKey(channelId), channel);
+  queryClient.setQueryData(queryKeys.channels.detail(channelId), channel);
   await updateChannel(channelId, (listed) => ({ ...listed, silenced }));
 }
 
@@ -101,7 +108,7 @@ export function useEditMessage() {
 
 export async function removeMessage(messageId) {
   storeMessage(await api.delete(`/messages/${messageId}`));
-  invalidateQueries('messages', 'reports');
+  invalidateAfter('messageRemoval');
 }
 
 /** @param {Schemas['Reaction'] | null} reaction */
@@ -111,7 +118,8 @@ export async function setReaction(messageId, reaction) {
 
 export async function setMessageSaved({ id, channelId }, isSaved) {
   await api.request({ method: isSaved ? 'put' : 'delete', url: `/saved-messages/${id}` });
-  invalidateQueries('messages', buildDetailKey(channelId));
+  invalidateAfter('savedMessage');
+  invalidateQueries(queryKeys.channels.detail(channelId));
 }
 
 export function useAcceptRules() {

@@ -2,7 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { useMember } from '../../session/store';
 
@@ -14,7 +15,7 @@ export function useIsModerator() {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<{items: Schemas['DirectoryMember'][]}>} */
 export function useBlockedMembers() {
-  return useQuery({ queryKey: ['blocks'], queryFn: () => api.get('/blocks') });
+  return useQuery({ queryKey: queryKeys.blocks, queryFn: () => api.get('/blocks') });
 }
 
 /** @returns {Set<string>} */
@@ -25,21 +26,21 @@ export function useBlockedIds() {
 
 export async function setMemberBlocked(memberId, isBlocked) {
   await api.request({ method: isBlocked ? 'put' : 'delete', url: `/blocks/${memberId}` });
-  invalidateQueries('blocks');
+  invalidateAfter('block');
 }
 
 /** The mutation takes a `Schemas['ReportCreate']`. */
 export function useCreateReport() {
   return useMutation({
     mutationFn: (body) => api.post('/reports', body),
-    onSuccess: () => invalidateQueries('reports'),
+    onSuccess: () => invalidateAfter('report'),
   });
 }
 
 /** The open reports, oldest first. */
 export function useReports() {
   return usePagedQuery({
-    queryKey: ['reports', 'open'],
+    queryKey: queryKeys.reports.open,
     path: '/reports',
     enabled: useIsModerator(),
   });
@@ -47,7 +48,7 @@ export function useReports() {
 
 export function useModerationLog() {
   return usePagedQuery({
-    queryKey: ['reports', 'log'],
+    queryKey: queryKeys.reports.log,
     path: '/moderation-actions',
     enabled: useIsModerator(),
   });
@@ -58,8 +59,11 @@ async function sendModeration(request) {
   try {
     return await api.request(request);
   } finally {
-    invalidateQueries('members');
-    await queryClient.invalidateQueries({ queryKey: ['reports'] });
+    invalidateAfter('moderation');
+    await queryClient.refetchQueries(
+      { queryKey: queryKeys.reports.open, type: 'active' },
+      { cancelRefetch: false },
+    );
   }
 }
 

@@ -1,7 +1,8 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -9,7 +10,7 @@ import { usePagedQuery } from '../../api/usePagedQuery';
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['ShowcaseResponse']>} */
 export function useShowcase() {
   return useQuery({
-    queryKey: ['showcase', 'overview', 'details'],
+    queryKey: queryKeys.showcase.details,
     queryFn: () => api.get('/showcase'),
   });
 }
@@ -17,7 +18,7 @@ export function useShowcase() {
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['ShowcaseReport']>} */
 export function useReport(days) {
   return useQuery({
-    queryKey: ['showcase', 'report', days],
+    queryKey: queryKeys.showcase.report(days),
     queryFn: () => api.get('/showcase/stats', { params: { days } }),
     placeholderData: keepPreviousData,
   });
@@ -26,7 +27,7 @@ export function useReport(days) {
 /** Items: `Schemas['QuoteRequestResponse']`. */
 export function useQuoteRequests() {
   return usePagedQuery({
-    queryKey: ['showcase', 'overview', 'requests'],
+    queryKey: queryKeys.showcase.requests,
     path: '/showcase/requests',
   });
 }
@@ -34,15 +35,15 @@ export function useQuoteRequests() {
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['QuoteRequestResponse']>} */
 export function useQuoteRequest(requestId) {
   return useQuery({
-    queryKey: ['showcase', 'request', requestId],
+    queryKey: queryKeys.showcase.request(requestId),
     queryFn: () => api.get(`/showcase/requests/${requestId}`),
   });
 }
 
-function useRequestMutation(mutationFn, ...otherRootKeys) {
+function useRequestMutation(mutationFn, write = 'quoteRequest') {
   return useMutation({
     mutationFn,
-    onSuccess: () => invalidateQueries('showcase', 'home', 'notifications', ...otherRootKeys),
+    onSuccess: () => invalidateAfter(write),
   });
 }
 
@@ -52,7 +53,10 @@ export function useMarkRequestRead(requestId) {
 
 /** Resolves to the request, whose `quoteId` is its existing quote or a new draft. */
 export function useConvertRequest(requestId) {
-  return useRequestMutation(() => api.post(`/showcase/requests/${requestId}/quote`), 'quotes');
+  return useRequestMutation(
+    () => api.post(`/showcase/requests/${requestId}/quote`),
+    'quoteRequestConversion',
+  );
 }
 
 export function useDeleteRequest(requestId) {
@@ -60,8 +64,11 @@ export function useDeleteRequest(requestId) {
     mutationFn: () => api.delete(`/showcase/requests/${requestId}`),
     onSuccess() {
       // The closing screen must not refetch the request and flash "no longer here".
-      queryClient.invalidateQueries({ queryKey: ['showcase', 'request'], refetchType: 'none' });
-      invalidateQueries(['showcase', 'overview'], 'home', 'notifications');
+      queryClient.invalidateQueries({
+        queryKey: queryKeys.showcase.request(requestId),
+        refetchType: 'none',
+      });
+      invalidateAfter('quoteRequestDeletion');
     },
   });
 }

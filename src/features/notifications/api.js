@@ -1,20 +1,19 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
-const PREFERENCES_KEY = ['notificationPreferences'];
-
 export function invalidateNotifications() {
-  invalidateQueries('notifications', 'home');
+  invalidateAfter('notification');
 }
 
 /** `data` is a `Schemas['NotificationPage']`, newest first. */
 export function useNotifications() {
-  return usePagedQuery({ queryKey: ['notifications'], path: '/notifications', staleTime: 0 });
+  return usePagedQuery({ queryKey: queryKeys.notifications, path: '/notifications', staleTime: 0 });
 }
 
 /** A live-only notification has no stored row, so a failure here is expected and harmless. */
@@ -33,7 +32,10 @@ export function useMarkAllRead() {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['PreferencesResponse']>} */
 export function useNotificationPreferences() {
-  return useQuery({ queryKey: PREFERENCES_KEY, queryFn: () => api.get('/me/prefs') });
+  return useQuery({
+    queryKey: queryKeys.notificationPreferences,
+    queryFn: () => api.get('/me/prefs'),
+  });
 }
 
 /** Takes `Schemas['PreferencesUpdate']`. The change shows at once and is undone on failure. */
@@ -41,16 +43,17 @@ export function useUpdatePreferences() {
   return useMutation({
     mutationFn: (changes) => api.patch('/me/prefs', changes),
     onMutate(changes) {
-      const previous = queryClient.getQueryData(PREFERENCES_KEY);
-      queryClient.setQueryData(PREFERENCES_KEY, { ...previous, ...changes });
+      const previous = queryClient.getQueryData(queryKeys.notificationPreferences);
+      queryClient.setQueryData(queryKeys.notificationPreferences, { ...previous, ...changes });
       return previous;
     },
-    onError: (error, changes, previous) => queryClient.setQueryData(PREFERENCES_KEY, previous),
+    onError: (error, changes, previous) =>
+      queryClient.setQueryData(queryKeys.notificationPreferences, previous),
   });
 }
 
 /** @returns {Promise<Schemas['PreferencesResponse']>} */
 export async function storePushToken(pushToken) {
   const preferences = await api.patch('/me/prefs', { pushToken });
-  return queryClient.setQueryData(PREFERENCES_KEY, preferences);
+  return queryClient.setQueryData(queryKeys.notificationPreferences, preferences);
 }

@@ -1,32 +1,29 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { api, createRecord } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 const DEFAULTS_PATH = '/me/pricing-defaults';
 
-function invalidateProducts() {
-  invalidateQueries('products', 'supplies', 'showcase', 'home');
-}
-
 /** @param {Schemas['ProductResponse']} product */
 function cacheProduct(product) {
-  queryClient.setQueryData(['products', 'detail', product.id], product);
-  invalidateProducts();
+  queryClient.setQueryData(queryKeys.products.detail(product.id), product);
+  invalidateAfter('product');
   return product;
 }
 
 /** @param {{q?: string, sort?: Schemas['ProductSort'], belowMargin?: boolean}} params */
 export function useProducts(params) {
-  return usePagedQuery({ queryKey: ['products', 'list'], path: '/products', params });
+  return usePagedQuery({ queryKey: queryKeys.products.list, path: '/products', params });
 }
 
 export function useProduct(productId) {
   return useQuery({
-    queryKey: ['products', 'detail', productId],
+    queryKey: queryKeys.products.detail(productId),
     queryFn: () => api.get(`/products/${productId}`),
     enabled: Boolean(productId),
   });
@@ -34,7 +31,7 @@ export function useProduct(productId) {
 
 export function useMarginAlert() {
   return useQuery({
-    queryKey: ['products', 'marginAlert'],
+    queryKey: queryKeys.products.marginAlert,
     queryFn: () => api.get('/products/margin-alert'),
   });
 }
@@ -55,8 +52,8 @@ export async function duplicateProduct(productId, copyId) {
 
 export async function deleteProduct(productId) {
   await api.delete(`/products/${productId}`);
-  queryClient.removeQueries({ queryKey: ['products', 'detail', productId] });
-  invalidateProducts();
+  queryClient.removeQueries({ queryKey: queryKeys.products.detail(productId) });
+  invalidateAfter('product');
 }
 
 /** Clears a product's own price, so that it follows the suggested one. */
@@ -68,10 +65,10 @@ export function useTakeSuggestedPrice(options) {
 }
 
 export function usePricingDefaults() {
-  return useQuery({ queryKey: ['pricingDefaults'], queryFn: () => api.get(DEFAULTS_PATH) });
+  return useQuery({ queryKey: queryKeys.pricingDefaults, queryFn: () => api.get(DEFAULTS_PATH) });
 }
 
 /** @param {Schemas['DefaultsUpdate']} changes */
 export async function updatePricingDefaults(changes) {
-  queryClient.setQueryData(['pricingDefaults'], await api.patch(DEFAULTS_PATH, changes));
+  queryClient.setQueryData(queryKeys.pricingDefaults, await api.patch(DEFAULTS_PATH, changes));
 }

@@ -1,5 +1,5 @@
 import { api, createRecord } from '../../api/client';
-import { invalidateQueries } from '../../api/queryClient';
+import { invalidateAfter } from '../../api/queryClient';
 import { deleteSale, storeSale, useSale, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -25,7 +25,7 @@ export function updateQuote(id, changes) {
 }
 
 export function deleteQuote(id) {
-  return deleteSale('quotes', id).then(() => invalidateQueries('showcase'));
+  return deleteSale('quotes', id).then(() => invalidateAfter('quoteDeletion'));
 }
 
 /** @param {'send' | 'reject' | 'extend' | 'duplicate' | 'revise' | 'link'} action */
@@ -40,7 +40,7 @@ export function revokeClientLink(id) {
 /** @returns {Promise<Schemas['OrderResponse']>} */
 export function acceptQuote(id, dueDate) {
   const request = api.post(`/quotes/${id}/accept`, { dueDate });
-  return storeSale('orders', request).finally(() => invalidateQueries('quotes'));
+  return storeSale('orders', request).finally(() => invalidateAfter('quoteAcceptance'));
 }
 
 /** @returns {Promise<string>} Self-contained HTML. */

@@ -4,8 +4,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { invalidateQueries } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { showToast } from '../../ui/overlays/Toast';
-import { useAction } from '../sales/useAction';
+import { useAction } from '../../ui/controls/useAction';
 import { postQuoteAction } from './api';
 
 /** `run('duplicate' | 'revise')` copies `quote` into a new draft and opens that. */
@@ -23,11 +24,14 @@ export function useCopyQuote(quote) {
     };
   }
 
-  return useAction(async (action) => {
-    const draft = await postQuoteAction(quote.id, action, { id: draftId });
-    setDraftId(randomUUID());
-    invalidateQueries('quotes');
-    showToast(t('copied'));
-    router.push(`/quotes/${draft.id}`);
-  }, getConfirmation);
+  return useAction(
+    async (action) => {
+      const draft = await postQuoteAction(quote.id, action, { id: draftId });
+      setDraftId(randomUUID());
+      invalidateQueries(queryKeys.quotes.all);
+      showToast(t('copied'));
+      router.push(`/quotes/${draft.id}`);
+    },
+    { getConfirmation },
+  );
 }

@@ -2,19 +2,20 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @returns {{data?: {items: import('../../api/schema').components['schemas']['ClientSuggestion'][]}}} */
 export function useClientSuggestions(query) {
-  return usePagedQuery({ queryKey: ['clients'], path: '/clients', params: { q: query } });
+  return usePagedQuery({ queryKey: queryKeys.clients, path: '/clients', params: { q: query } });
 }
 
 /** A list and the counts of its tabs. `list.refetch` refreshes both. */
 export function useSaleList(resource, params) {
-  const list = usePagedQuery({ queryKey: [resource, 'list'], path: `/${resource}`, params });
+  const list = usePagedQuery({ queryKey: queryKeys[resource].list, path: `/${resource}`, params });
   const { data: counts, refetch: refetchCounts } = useQuery({
-    queryKey: [resource, 'list', 'counts'],
+    queryKey: queryKeys[resource].counts(),
     queryFn: () => api.get(`/${resource}/counts`),
   });
   const refetch = () => Promise.all([list.refetch(), refetchCounts()]);
@@ -23,26 +24,26 @@ export function useSaleList(resource, params) {
 
 export function useSale(resource, id, options) {
   return useQuery({
-    queryKey: [resource, 'detail', id],
+    queryKey: queryKeys[resource].detail(id),
     queryFn: () => api.get(`/${resource}/${id}`),
     ...options,
   });
 }
 
 function invalidateLists(resource) {
-  invalidateQueries([resource, 'list'], 'home', 'clients');
+  invalidateAfter(resource === 'quotes' ? 'quote' : 'order');
 }
 
 /** Cache the record that `request` gives. After a failure, the cached one may be outdated. */
 export async function storeSale(resource, request) {
   try {
     const sale = await request;
-    const queryKey = [resource, 'detail', sale.id];
+    const queryKey = queryKeys[resource].detail(sale.id);
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, sale);
     return sale;
   } catch (error) {
-    invalidateQueries([resource, 'detail']);
+    invalidateQueries(queryKeys[resource].all);
     throw error;
   } finally {
     invalidateLists(resource);
@@ -52,6 +53,6 @@ export async function storeSale(resource, request) {
 export async function deleteSale(resource, id) {
   await api.delete(`/${resource}/${id}`);
   // The closing screen must not refetch the record and flash "no longer here".
-  queryClient.invalidateQueries({ queryKey: [resource, 'detail', id], refetchType: 'none' });
+  queryClient.invalidateQueries({ queryKey: queryKeys[resource].detail(id), refetchType: 'none' });
   invalidateLists(resource);
 }

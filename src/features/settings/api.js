@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { queryClient } from '../../api/queryClient';
+import { invalidateAfter } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { shareDownload } from '../../files/uploads';
 import { clearSession, storeMember } from '../../session/lifecycle';
 
@@ -10,7 +11,7 @@ import { clearSession, storeMember } from '../../session/lifecycle';
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['RegionsResponse']>} */
 export function useRegions() {
   return useQuery({
-    queryKey: ['regions'],
+    queryKey: queryKeys.regions,
     queryFn: () => api.get('/regions'),
     staleTime: Infinity,
   });
@@ -19,8 +20,7 @@ export function useRegions() {
 /** @param {Schemas['ProfileUpdate']} changes */
 export async function updateProfile(changes) {
   await storeMember(await api.patch('/me', changes));
-  // The name, currency and time zone appear in the data of most screens.
-  queryClient.invalidateQueries();
+  invalidateAfter('profile');
 }
 
 /** @param {Schemas['PasswordChange']} body */

@@ -2,7 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { ApiError } from '../../api/ApiError';
 import { api, createRecord } from '../../api/client';
-import { invalidateQueries, queryClient } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { postFile } from '../../files/uploads';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { i18n } from '../../i18n/i18n';
@@ -12,25 +13,21 @@ import { DEVICE_LOCALE } from '../../lib/region';
 
 const MAX_IMPORT_SIZE = 5 * 1024 * 1024;
 
-function invalidateSupplies() {
-  invalidateQueries('supplies', 'products', 'home');
-}
-
 /** @param {{q?: string, category?: string, sort?: Schemas['SupplySort']}} params */
 export function useSupplies(params) {
-  return usePagedQuery({ queryKey: ['supplies', 'list'], path: '/supplies', params });
+  return usePagedQuery({ queryKey: queryKeys.supplies.list, path: '/supplies', params });
 }
 
 export function useCategories() {
   return useQuery({
-    queryKey: ['supplies', 'categories'],
+    queryKey: queryKeys.supplies.categories,
     queryFn: () => api.get('/supplies/categories'),
   });
 }
 
 export function useSupply(supplyId) {
   return useQuery({
-    queryKey: ['supplies', 'detail', supplyId],
+    queryKey: queryKeys.supplies.detail(supplyId),
     queryFn: () => api.get(`/supplies/${supplyId}`),
   });
 }
@@ -38,7 +35,7 @@ export function useSupply(supplyId) {
 /** The products that use a supply. With a `purchase`, each also has its `newPrice`. */
 export function useSupplyUsage(supplyId, purchase) {
   return usePagedQuery({
-    queryKey: ['supplies', 'usage', supplyId],
+    queryKey: queryKeys.supplies.usage(supplyId),
     path: `/supplies/${supplyId}/products`,
     params: { ...purchase, limit: 20 },
   });
@@ -56,23 +53,23 @@ export async function listProductNames(supplyId) {
  */
 export async function createSupply(body) {
   const supply = await createRecord('/supplies', body);
-  invalidateSupplies();
+  invalidateAfter('supply');
   return supply;
 }
 
 /** @param {Schemas['SupplyUpdate']} changes */
 export async function updateSupply(supplyId, changes) {
   const supply = await api.patch(`/supplies/${supplyId}`, changes);
-  queryClient.setQueryData(['supplies', 'detail', supplyId], supply);
-  invalidateSupplies();
+  queryClient.setQueryData(queryKeys.supplies.detail(supplyId), supply);
+  invalidateAfter('supply');
 }
 
 export async function deleteSupply(supplyId) {
   await api.delete(`/supplies/${supplyId}`);
   for (const kind of ['detail', 'usage']) {
-    queryClient.removeQueries({ queryKey: ['supplies', kind, supplyId] });
+    queryClient.removeQueries({ queryKey: queryKeys.supplies[kind](supplyId) });
   }
-  invalidateSupplies();
+  invalidateAfter('supply');
 }
 
 /** @returns {Promise<Schemas['ImportReport']>} */
@@ -87,7 +84,7 @@ async function postImport(file, dryRun) {
 /** What importing the picked `file` would do. Idle while `file` is null. */
 export function useImportPreview(file) {
   return useQuery({
-    queryKey: ['importPreview', file?.uri],
+    queryKey: queryKeys.importPreview(file?.uri),
     queryFn: () => postImport(file, true),
     enabled: file !== null,
     staleTime: Infinity,
@@ -98,6 +95,6 @@ export function useImportPreview(file) {
 export function useImportSupplies() {
   return useMutation({
     mutationFn: (file) => postImport(file, false),
-    onSuccess: invalidateSupplies,
+    onSuccess: () => invalidateAfter('supply'),
   });
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
 import { buildMediaSource } from '../../../api/client';
-import { invalidateQueries } from '../../../api/queryClient';
+import { invalidateAfter } from '../../../api/queryClient';
 import { Button } from '../../../ui/controls/Button';
 import { Icon } from '../../../ui/content/Icon';
 import { Text } from '../../../ui/content/Text';
@@ -24,7 +24,10 @@ export function LessonVideo({ lesson, onEnd }) {
     createPositionTracker(lesson.positionSeconds, (seconds) => savePosition(lesson.id, seconds)),
   );
 
-  useEffect(() => () => void tracker.flush().then(() => invalidateQueries('courses')), [tracker]);
+  useEffect(
+    () => () => void tracker.flush().then(() => invalidateAfter('lessonProgress')),
+    [tracker],
+  );
 
   function savePausedPosition(playback) {
     tracker.update(playback);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { invalidateQueries } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { renderApp } from '../../../testing/renderApp';
 
 const ATELIER = { name: 'Ateliê Marina', logoId: null, defaultValidityDays: 14 };
@@ -11,7 +12,7 @@ async function renderAtelier() {
   await screen.findByDisplayValue('Ateliê Marina');
   return function renameAtelier(name) {
     responses['GET /me/atelier'] = { ...ATELIER, name };
-    act(() => invalidateQueries('atelier'));
+    act(() => invalidateQueries(queryKeys.atelier));
   };
 }
 

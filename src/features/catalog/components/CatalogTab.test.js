@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { invalidateQueries } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { renderApp } from '../../../testing/renderApp';
 
 test('the filter returns to All when its category disappears', async () => {
@@ -10,7 +11,7 @@ test('the filter returns to All when its category disappears', async () => {
   fireEvent.press(await screen.findByRole('tab', { name: 'Fabrics' }));
 
   responses['GET /catalog/categories'] = { items: [] };
-  act(() => invalidateQueries('catalog'));
+  act(() => invalidateQueries(queryKeys.catalog.all));
 
   expect(await screen.findByRole('tab', { name: 'All', selected: true })).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 // Keeps the cached channel list current from socket events.
 import { invalidateQueries, queryClient } from '../../../api/queryClient';
-
-export const CHANNEL_LIST_KEY = ['channels', 'list'];
+import { queryKeys } from '../../../api/queryKeys';
 
 /** Count a new message, and show it or any change to the latest one as the preview. */
 export function applyMessage(channel, message, memberId) {
@@ -34,25 +33,28 @@ export function applyUnreadUpdate(channel, { type, channelId, ...unreadState }) 
 /** A response in transit may predate an event, so the event is applied after it. */
 async function waitForListRequest() {
   // Sign-out removes the query from the cache and leaves it `fetching`, so it is looked up each time.
-  const findQuery = () => queryClient.getQueryCache().find({ queryKey: CHANNEL_LIST_KEY });
+  const findQuery = () => queryClient.getQueryCache().find({ queryKey: queryKeys.channels.list });
   while (findQuery()?.state.fetchStatus === 'fetching') await findQuery().promise.catch(() => null);
 }
 
 export async function reloadChannels() {
   await waitForListRequest();
-  invalidateQueries('channels');
+  invalidateQueries(queryKeys.channels.all);
 }
 
 /** Replace one channel by `update(channel)`. An unknown channel or a null result reloads the list. */
 export async function updateChannel(channelId, update) {
   await waitForListRequest();
-  const page = queryClient.getQueryData(CHANNEL_LIST_KEY);
+  const page = queryClient.getQueryData(queryKeys.channels.list);
   const channel = page?.items.find(({ id }) => id === channelId);
   const updated = channel && update(channel);
   if (!updated) {
-    await queryClient.invalidateQueries({ queryKey: CHANNEL_LIST_KEY }, { cancelRefetch: false });
+    await queryClient.invalidateQueries(
+      { queryKey: queryKeys.channels.list },
+      { cancelRefetch: false },
+    );
     return;
   }
   const items = page.items.map((item) => (item === channel ? updated : item));
-  queryClient.setQueryData(CHANNEL_LIST_KEY, { ...page, items });
+  queryClient.setQueryData(queryKeys.channels.list, { ...page, items });
 }

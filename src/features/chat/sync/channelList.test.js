@@ -1,6 +1,7 @@
 import { queryClient } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { buildChannel, buildMessage } from '../../../testing/chat';
-import { applyMessage, applyUnreadUpdate, CHANNEL_LIST_KEY, updateChannel } from './channelList';
+import { applyMessage, applyUnreadUpdate, updateChannel } from './channelList';
 
 const MEMBER_ID = 'member-1';
 const CHANNEL = buildChannel({
@@ -58,18 +59,21 @@ test('an absolute count that misses a received message is rejected', () => {
 
 test('an event during a list request is applied to the response', async () => {
   queryClient.prefetchQuery({
-    queryKey: CHANNEL_LIST_KEY,
+    queryKey: queryKeys.channels.list,
     queryFn: async () => ({ items: [CHANNEL] }),
   });
 
   await updateChannel(CHANNEL.id, (channel) => applyMessage(channel, buildMessage(6), MEMBER_ID));
 
-  expect(queryClient.getQueryData(CHANNEL_LIST_KEY).items[0].unread).toBe(2);
+  expect(queryClient.getQueryData(queryKeys.channels.list).items[0].unread).toBe(2);
 });
 
 test('an event that waits for a list request is dropped at sign-out', async () => {
   queryClient.clear();
-  queryClient.prefetchQuery({ queryKey: CHANNEL_LIST_KEY, queryFn: () => new Promise(() => {}) });
+  queryClient.prefetchQuery({
+    queryKey: queryKeys.channels.list,
+    queryFn: () => new Promise(() => {}),
+  });
   const update = updateChannel(CHANNEL.id, (channel) => channel);
 
   queryClient.clear();

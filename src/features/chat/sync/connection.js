@@ -1,5 +1,6 @@
 // Routes socket events to the timelines, the outbox and the cached lists.
-import { invalidateQueries, queryClient } from '../../../api/queryClient';
+import { invalidateAfter, invalidateQueries, queryClient } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { socket } from '../../../api/socket';
 import { addSignOutListener } from '../../../session/lifecycle';
 import { invalidateNotifications } from '../../notifications/api';
@@ -16,8 +17,8 @@ addSignOutListener(() => {
 
 /** Search results, files and saved messages must not show a removed message from the cache. */
 function discardMessageLists() {
-  queryClient.removeQueries({ queryKey: ['messages'], type: 'inactive' });
-  invalidateQueries('messages');
+  queryClient.removeQueries({ queryKey: queryKeys.messages.all, type: 'inactive' });
+  invalidateQueries(queryKeys.messages.all);
 }
 
 function syncChannels() {
@@ -34,8 +35,8 @@ export function subscribeToChat(memberId) {
     updateChannel(message.channelId, (channel) => applyMessage(channel, message, memberId));
     if (message.removed) invalidateNotifications();
     if (message.removed || message.editedAt) discardMessageLists();
-    else if (message.attachment) invalidateQueries('messages');
-    else queryClient.invalidateQueries({ queryKey: ['messages'], refetchType: 'none' });
+    else if (message.attachment) invalidateQueries(queryKeys.messages.all);
+    else queryClient.invalidateQueries({ queryKey: queryKeys.messages.all, refetchType: 'none' });
   }
 
   const handlers = {
@@ -54,7 +55,7 @@ export function subscribeToChat(memberId) {
       reloadChannels();
       reloadTimelines();
       discardMessageLists();
-      invalidateQueries('blocks');
+      invalidateAfter('block');
     },
   };
   const unsubscribers = Object.entries(handlers).map(([type, handler]) =>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { queryClient } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { useMember } from '../../../session/store';
 import { Avatar, getInitials } from '../../../ui/content/Avatar';
 import { Logo } from '../../../ui/content/Brand';
@@ -20,7 +21,7 @@ import { OrdersOverview } from '../components/OrdersOverview';
 import { isStarting } from '../firstSteps';
 
 function refetchIfStale() {
-  queryClient.refetchQueries({ queryKey: ['home'], stale: true }, { cancelRefetch: false });
+  queryClient.refetchQueries({ queryKey: queryKeys.home, stale: true }, { cancelRefetch: false });
 }
 
 export function HomeScreen() {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
 import { queryClient } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { openWebPage } from '../../../lib/navigation';
 import { IconButton } from '../../../ui/controls/Button';
 import { QueryView } from '../../../ui/layout/QueryView';
@@ -22,7 +23,7 @@ function openEditor() {
 }
 
 function refreshScreen() {
-  return queryClient.invalidateQueries({ queryKey: ['showcase'] });
+  return queryClient.invalidateQueries({ queryKey: queryKeys.showcase.all });
 }
 
 export function NetworkScreen() {

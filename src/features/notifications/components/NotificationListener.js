@@ -4,14 +4,15 @@ import { AppState } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
 import { invalidateQueries } from '../../../api/queryClient';
+import { queryKeys } from '../../../api/queryKeys';
 import { invalidateNotifications, markNotificationRead, storePushToken } from '../api';
 import { openNotification } from '../openNotification';
 
 // The cached data that a notification of each category makes outdated.
 const QUERY_KEYS_BY_CATEGORY = {
-  orders: ['quotes', 'orders', 'showcase'],
-  academy: ['courses'],
-  moderation: ['reports'],
+  orders: [queryKeys.quotes.all, queryKeys.orders.all, queryKeys.showcase.all],
+  academy: [queryKeys.courses.all],
+  moderation: [queryKeys.reports.all],
 };
 
 async function registerDevice(push) {

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { useAdapters } from '../../../adapters/context';
 import { RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
@@ -19,7 +20,7 @@ import { CATEGORY_ICONS, SWITCHABLE_CATEGORIES } from '../categories';
 function useDevicePermission() {
   const { push } = useAdapters();
   return useQuery({
-    queryKey: ['devicePermission'],
+    queryKey: queryKeys.devicePermission,
     queryFn: () => push.getPermission(),
     staleTime: 0,
     networkMode: 'always',

@@ -9,7 +9,7 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
 import { DateRow } from '../../sales/components/DateRow';
 import { NotesRow } from '../../sales/components/NotesRow';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { updateOrder } from '../api';
 
 export function OrderDetails({ order, onContact }) {

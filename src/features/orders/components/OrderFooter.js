@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../ui/controls/Button';
 import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { updateOrder } from '../api';
 import { getNextStatus } from '../orderRules';
 import { PaymentSheet } from './PaymentSheet';
@@ -27,10 +27,13 @@ export function OrderFooter({ order, currency }) {
     };
   }
 
-  const advance = useAction(async (status) => {
-    await updateOrder(order.id, { status });
-    showToast(t(`advanced.${status}`));
-  }, getConfirmation);
+  const advance = useAction(
+    async (status) => {
+      await updateOrder(order.id, { status });
+      showToast(t(`advanced.${status}`));
+    },
+    { getConfirmation },
+  );
 
   return (
     <>

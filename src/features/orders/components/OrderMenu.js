@@ -9,7 +9,7 @@ import { goBack } from '../../../lib/navigation';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { deleteOrder, updateOrder } from '../api';
 import { isInProgress } from '../orderRules';
 
@@ -36,7 +36,7 @@ export function OrderMenu({ order, currency, onEdit }) {
       await updateOrder(order.id, { status: 'cancelled' });
       showToast(t('cancel.done'));
     },
-    () => getConfirmation('cancel', hasPayment ? 'paidMessage' : 'message'),
+    { getConfirmation: () => getConfirmation('cancel', hasPayment ? 'paidMessage' : 'message') },
   );
 
   const deletion = useAction(
@@ -45,7 +45,7 @@ export function OrderMenu({ order, currency, onEdit }) {
       showToast(t('delete.done'));
       goBack('/orders');
     },
-    () => getConfirmation('delete'),
+    { getConfirmation: () => getConfirmation('delete') },
   );
 
   const destructive = { isDestructive: true, isWrite: true };

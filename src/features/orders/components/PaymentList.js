@@ -11,7 +11,7 @@ import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { voidPayment } from '../api';
 
 function PaymentRow({ payment, currency, onPress }) {
@@ -49,12 +49,14 @@ export function PaymentList({ payments, currency }) {
       await voidPayment(payment);
       showToast(t('payments.voided'));
     },
-    (payment) => ({
-      title: t('payments.voidTitle', { amount: currency.format(payment.amount) }),
-      message: t('payments.voidMessage'),
-      confirmLabel: t('payments.void'),
-      isDestructive: true,
-    }),
+    {
+      getConfirmation: (payment) => ({
+        title: t('payments.voidTitle', { amount: currency.format(payment.amount) }),
+        message: t('payments.voidMessage'),
+        confirmLabel: t('payments.void'),
+        isDestructive: true,
+      }),
+    },
   );
 
   return (

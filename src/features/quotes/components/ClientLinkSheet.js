@@ -8,7 +8,7 @@ import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { postQuoteAction, revokeClientLink } from '../api';
 
 export function ClientLinkSheet({ quote, visible, onClose }) {
@@ -27,12 +27,14 @@ export function ClientLinkSheet({ quote, visible, onClose }) {
       await revokeClientLink(quote.id);
       showToast(t('link.revoked'));
     },
-    () => ({
-      title: t('link.revokeTitle'),
-      message: t('link.revokeMessage', { name: quote.clientName }),
-      confirmLabel: t('link.revokeConfirm'),
-      isDestructive: true,
-    }),
+    {
+      getConfirmation: () => ({
+        title: t('link.revokeTitle'),
+        message: t('link.revokeMessage', { name: quote.clientName }),
+        confirmLabel: t('link.revokeConfirm'),
+        isDestructive: true,
+      }),
+    },
   );
 
   return (

@@ -7,7 +7,7 @@ import { useHasModule } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
 import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { postQuoteAction } from '../api';
 import { useCopyQuote } from '../useCopyQuote';
 import { AcceptSheet } from './AcceptSheet';
@@ -25,12 +25,14 @@ export function QuoteFooter({ quote, currency }) {
       await postQuoteAction(quote.id, 'reject');
       showToast(t('reject.done'));
     },
-    () => ({
-      title: t('reject.title'),
-      message: t('reject.message', { name: quote.clientName }),
-      confirmLabel: t('reject.confirm'),
-      isDestructive: true,
-    }),
+    {
+      getConfirmation: () => ({
+        title: t('reject.title'),
+        message: t('reject.message', { name: quote.clientName }),
+        confirmLabel: t('reject.confirm'),
+        isDestructive: true,
+      }),
+    },
   );
 
   function openOrder(orderId) {

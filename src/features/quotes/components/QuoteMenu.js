@@ -12,7 +12,7 @@ import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
 import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { deleteQuote } from '../api';
 import { useCopyQuote } from '../useCopyQuote';
 
@@ -29,12 +29,14 @@ export function QuoteMenu({ quote, isDirty = false, onDeleted }) {
       onDeleted();
       goBack('/quotes');
     },
-    () => ({
-      title: t('delete.title', { number }),
-      message: t('delete.message'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    }),
+    {
+      getConfirmation: () => ({
+        title: t('delete.title', { number }),
+        message: t('delete.message'),
+        confirmLabel: t('actions.delete'),
+        isDestructive: true,
+      }),
+    },
   );
 
   return (

@@ -10,7 +10,7 @@ import { Icon } from '../../../ui/content/Icon';
 import { Text } from '../../../ui/content/Text';
 import { useColors } from '../../../ui/theme';
 import { Touchable } from '../../../ui/controls/Touchable';
-import { useAction } from '../../sales/useAction';
+import { useAction } from '../../../ui/controls/useAction';
 import { useCopyQuote } from '../useCopyQuote';
 import { useSharePdf } from '../useSharePdf';
 import { ClientLinkSheet } from './ClientLinkSheet';

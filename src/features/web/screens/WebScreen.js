@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import { queryClient } from '../../../api/queryClient';
+import { invalidateAfter } from '../../../api/queryClient';
 import { goBack } from '../../../lib/navigation';
 import { useIsSignedIn } from '../../../session/store';
 import { IconButton } from '../../../ui/controls/Button';
@@ -52,7 +52,7 @@ export function WebScreen() {
   );
 
   // A page may have changed anything that the screens beneath show.
-  useEffect(() => () => void queryClient.invalidateQueries(), []);
+  useEffect(() => () => invalidateAfter('webPage'), []);
 
   function goBackOrClose() {
     if (canGoBack && pageRef.current) goBackInPage();
