@@ -4,6 +4,11 @@ textarea {
   outline: none;
 }
 
+/* A native multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: none;
 }

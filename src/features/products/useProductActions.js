@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createSubmitHandler } from '../../lib/formRules';
@@ -18,8 +18,7 @@ export function useProductActions({ form, storedId, isDirty }) {
   const productId = storedId ?? newId;
   const [isStored, setIsStored] = useState(storedId !== undefined);
   const [pendingAction, setPendingAction] = useState(null);
-  // Arming the guard renders the navigator, which must not delay the first keystroke's price.
-  const allowLeaving = useUnsavedChangesGuard(useDeferredValue(isDirty));
+  const allowLeaving = useUnsavedChangesGuard(isDirty);
 
   async function storeProduct(values) {
     if (isStored && !isDirty) return;

@@ -20,6 +20,7 @@ function UnreadBadge({ channel: { unread, hasMention, silenced } }) {
   const unreadCount = formatUnreadCount(unread);
   return (
     <View
+      accessible
       role="img"
       aria-label={t(hasMention ? 'list.unreadWithMention' : 'list.unread', { unreadCount })}
     >
@@ -50,7 +51,7 @@ export function ChannelRow({ channel }) {
       title={name}
       titleAccessory={
         silenced ? (
-          <View role="img" aria-label={t('list.silenced')}>
+          <View accessible role="img" aria-label={t('list.silenced')}>
             <Icon icon={BellOff} size={14} color="secondary" />
           </View>
         ) : null

@@ -10,6 +10,7 @@ const NEAR_END_DISTANCE = 240;
 export function useFollowEnd(listRef, latestKey) {
   const isFollowingRef = useRef(false);
   const offsetRef = useRef(0);
+  const heightRef = useRef(0);
   const [isNearEnd, setIsNearEnd] = useState(true);
 
   useEffect(() => {
@@ -31,5 +32,14 @@ export function useFollowEnd(listRef, latestKey) {
     setIsNearEnd(distanceToEnd < NEAR_END_DISTANCE);
   }
 
-  return { isNearEnd, trackScroll, trackLastRow };
+  /** The keyboard shortens the list without scrolling it, which would hide the latest rows. */
+  function trackLayout({ nativeEvent: { layout } }) {
+    const hasShrunk = layout.height < heightRef.current;
+    heightRef.current = layout.height;
+    if (hasShrunk && isFollowingRef.current && latestKey) {
+      listRef.current.scrollToEnd({ animated: false });
+    }
+  }
+
+  return { isNearEnd, trackScroll, trackLastRow, trackLayout };
 }

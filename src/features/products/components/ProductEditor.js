@@ -1,7 +1,6 @@
 import { memo, useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../../ui/controls/Button';
 import { FormField } from '../../../ui/forms/FormField';
@@ -28,17 +27,13 @@ const ProductFields = memo(function ProductFields({ form, isNew }) {
       className="pt-2"
     />
   );
-  // In an unstretched row the column has no definite height, so flexbox lays it out in one pass
-  // and reuses the layout of the lines that a keystroke leaves unchanged.
   return (
-    <ScreenScroll className="flex-row items-start">
-      <View className="flex-1 gap-2.5">
-        {isNew ? nameField : null}
-        <SupplyLines form={form} />
-        <LabourSection control={form.control} />
-        <ExtrasSection control={form.control} />
-        {isNew ? null : nameField}
-      </View>
+    <ScreenScroll>
+      {isNew ? nameField : null}
+      <SupplyLines form={form} />
+      <LabourSection control={form.control} />
+      <ExtrasSection control={form.control} />
+      {isNew ? null : nameField}
     </ScreenScroll>
   );
 });

@@ -6,12 +6,10 @@ import { useIsOnline } from '../../../../api/useIsOnline';
 import { IconButton } from '../../../../ui/controls/Button';
 import { FieldError } from '../../../../ui/forms/Field';
 import { Input } from '../../../../ui/forms/Input';
-import { Text } from '../../../../ui/content/Text';
 import { completeMention, findCaretIndex, findPartialMention } from '../../messageText';
 import { MentionSuggestions } from './MentionSuggestions';
 
 const MAX_MESSAGE_LENGTH = 4000;
-const TEXT_CLASSES = 'px-4 py-[11px] font-medium text-input leading-[22px]';
 
 /**
  * The growing text field with mention suggestions, between `leading` and the submit button.
@@ -59,22 +57,16 @@ export function MessageInput({
       />
       <View className="flex-row items-end gap-2">
         {leading}
-        <View className="max-h-36 min-h-11 flex-1 overflow-hidden rounded-[22px] bg-surface">
-          {/* An invisible copy of the text gives the field its height. */}
-          <Text aria-hidden className={`opacity-0 ${TEXT_CLASSES}`}>
-            {`${text}\u200b`}
-          </Text>
-          <Input
-            ref={inputRef}
-            multiline
-            aria-label={t('composer.message')}
-            placeholder={isOnline ? placeholder : t('composer.offline')}
-            textAlignVertical="top"
-            value={text}
-            onChangeText={changeText}
-            className={`absolute inset-0 ${TEXT_CLASSES}`}
-          />
-        </View>
+        <Input
+          ref={inputRef}
+          multiline
+          aria-label={t('composer.message')}
+          placeholder={isOnline ? placeholder : t('composer.offline')}
+          textAlignVertical="top"
+          value={text}
+          onChangeText={changeText}
+          className="max-h-36 min-h-11 flex-1 rounded-[22px] bg-surface px-4 py-[11px] leading-[22px]"
+        />
         <IconButton
           isWrite
           variant="primary"

@@ -40,7 +40,7 @@ export function MessageList({ channel, timeline, state, rows }) {
   // FlashList reapplies this index for 100 ms, in which an older page can shift the rows.
   const initialIndex = findAnchorIndex(rows, initialAnchor);
   const [fadedAnchor, setFadedAnchor] = useState(null);
-  const { isNearEnd, trackScroll, trackLastRow } = useFollowEnd(
+  const { isNearEnd, trackScroll, trackLastRow, trackLayout } = useFollowEnd(
     listRef,
     hasNewer ? null : rows.at(-1).key,
   );
@@ -78,7 +78,7 @@ export function MessageList({ channel, timeline, state, rows }) {
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={trackLayout}>
       <FlashList
         ref={listRef}
         data={rows}

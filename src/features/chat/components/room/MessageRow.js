@@ -46,10 +46,12 @@ function SenderButton({ sender }) {
   const { t } = useTranslation('chat');
   const { openSheet } = useRoom();
   return (
-    <Touchable hitSlop={6} onPress={() => openSheet({ type: 'member', member: sender })}>
-      <View role="img" aria-label={t('message.openSender', { name: sender.displayName })}>
-        <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
-      </View>
+    <Touchable
+      aria-label={t('message.openSender', { name: sender.displayName })}
+      hitSlop={6}
+      onPress={() => openSheet({ type: 'member', member: sender })}
+    >
+      <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
     </Touchable>
   );
 }
