@@ -1,15 +1,15 @@
 """The mail stand-in: writes each mail to a file in MAIL_DIRECTORY."""
 
 import os
-from pathlib import Path
 
-from anyio import Path as AsyncPath
+from anyio import Path
 
-from ourela.mail.models import OutgoingMail
+from ourela.core.clock import get_now
+from ourela.mail.content import MailContent
 
 
-async def write_mail_file(mail: OutgoingMail) -> None:
-    directory = AsyncPath(Path(os.environ["MAIL_DIRECTORY"]))
+async def write_mail_file(recipient: str, content: MailContent) -> None:
+    directory = Path(os.environ["MAIL_DIRECTORY"])
     await directory.mkdir(parents=True, exist_ok=True)
-    path = directory / f"{mail.created_at:%Y%m%d-%H%M%S}-{mail.id}.txt"
-    await path.write_text(f"To: {mail.recipient}\nSubject: {mail.subject}\n\n{mail.body}", "utf-8")
+    text = f"To: {recipient}\nSubject: {content.subject}\n\n{content.body}"
+    await (directory / f"{get_now():%Y%m%d-%H%M%S-%f}.txt").write_text(text, "utf-8")

@@ -8,7 +8,7 @@ from fastapi import APIRouter
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import LOGINS
-from ourela.auth.passwords import hash_password
+from ourela.auth.hashing import hash_password
 from ourela.core.database import WriteSession
 from ourela.core.events import queue_reauthentication
 from ourela.core.records import acquire_lock
@@ -16,7 +16,7 @@ from ourela.core.schemas import RequestModel
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.members.service import create_member
 from ourela.plans.models import Module, Plan
-from ourela.plans.service import list_plans
+from ourela.plans.queries import list_plans
 
 router = APIRouter(prefix="/dev/members", include_in_schema=False)
 

@@ -7,7 +7,7 @@ from pathlib import Path
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller, load_callers
-from ourela.auth.passwords import hash_password
+from ourela.auth.hashing import hash_password
 from ourela.auth.service import start_session
 from ourela.core.clock import get_now
 from ourela.members.models import AccountStatus, Role

@@ -10,7 +10,7 @@ import typer
 import uvicorn
 
 import ourela.tables  # noqa: F401
-from ourela.auth.passwords import MIN_PASSWORD_LENGTH, hash_password
+from ourela.auth.hashing import MIN_PASSWORD_LENGTH, hash_password
 from ourela.core.database import dispose_engines, open_transaction
 from ourela.core.errors import DomainError
 from ourela.core.openapi import build_openapi_document
@@ -19,8 +19,11 @@ from ourela.core.settings import get_settings
 from ourela.main import create_app
 from ourela.members.models import Role
 from ourela.members.service import create_member
-from ourela.plans.service import find_plan_by_name, get_or_create_full_plan
-from ourela.worker import create_celery_app
+from ourela.plans.queries import find_plan_by_name
+from ourela.plans.service import get_or_create_full_plan
+from ourela.privacy.erased_members import get_list_path, request_repeated_erasures
+from ourela.privacy.tasks import erase_due_members
+from ourela.worker import create_celery_app, run_job
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
@@ -91,6 +94,18 @@ def create_member_command(
         print(asyncio.run(_store_member(username, password, role, plan)))
     except DomainError as error:
         raise typer.BadParameter(f"{error}: {error.message}", param_hint="USERNAME") from error
+
+
+async def _repeat_erasures() -> None:
+    member_count = await request_repeated_erasures()
+    await erase_due_members()
+    print(f"Erased member_count={member_count} listed in path={get_list_path()}")
+
+
+@cli.command("repeat-erasures")
+def repeat_erasures_command() -> None:
+    """After a restore, erase the members who were erased since the backup was made."""
+    run_job(_repeat_erasures)
 
 
 if __name__ == "__main__":

@@ -15,7 +15,7 @@ from ourela.core.logging import configure_logging
 from ourela.core.middleware import BodyLimitErrorMiddleware, RequestContextMiddleware
 from ourela.core.openapi import get_operation_id
 from ourela.core.settings import get_settings
-from ourela.mail.transport import SendMail, create_smtp_sender
+from ourela.mail.transport import SendMail, create_smtp_sender, set_sender
 from ourela.realtime.hub import Hub
 from ourela.routes import add_routes
 from ourela.web.rendering import STATIC_DIRECTORY, render_error_page
@@ -26,14 +26,14 @@ GARBAGE_COLLECTION_THRESHOLD = 50_000
 
 
 def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
-    """`send_mail` replaces SMTP. The worker delivers; the API only reports whether it can."""
+    """`send_mail` replaces SMTP. The worker delivers; the API only queues."""
 
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         settings = get_settings()
         configure_logging()
         gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
-        app.state.can_send_mail = (send_mail or create_smtp_sender(settings)) is not None
+        set_sender(send_mail or create_smtp_sender(settings))
         app.state.hub = hub = Hub()
         relay_task = asyncio.create_task(hub.relay_events())
         # The API also starts without Redis; sockets are refused until it is back.

@@ -3,8 +3,9 @@
 from fastapi import FastAPI
 
 from ourela.academy.router import router as academy_router
+from ourela.accounts.plan_router import router as plans_router
+from ourela.accounts.profile_router import router as members_router
 from ourela.ateliers.router import router as ateliers_router
-from ourela.auth.router import router as auth_router
 from ourela.catalog.router import router as catalog_router
 from ourela.community.chat.router import router as chat_router
 from ourela.community.moderation.router import router as moderation_router
@@ -12,10 +13,9 @@ from ourela.core.middleware import MEBIBYTE
 from ourela.core.schemas import ErrorResponse
 from ourela.health.router import router as health_router
 from ourela.home.router import router as home_router
-from ourela.members.router import router as members_router
+from ourela.memberships.session_router import router as auth_router
 from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
-from ourela.plans.router import router as plans_router
 from ourela.pricing.products.router import router as products_router
 from ourela.pricing.supplies.router import router as supplies_router
 from ourela.privacy.router import router as privacy_router

@@ -47,7 +47,7 @@ def engine(environment):
 
 @pytest.fixture(scope="session")
 def application_client(environment):
-    async def discard_mail(mail):
+    async def discard_mail(recipient, content):
         pass
 
     with TestClient(create_app(send_mail=discard_mail)) as client:

@@ -14,6 +14,8 @@ from ourela.main import app
 from tests.support.databases import empty_tables
 from tests.support.demo import load_demo_data, sign_in_demo_member
 
+pytestmark = pytest.mark.slow
+
 DOCUMENT = app.openapi()
 SCHEMA = schemathesis.openapi.from_dict(copy.deepcopy(DOCUMENT))
 OPERATIONS = [(method, path) for path, methods in DOCUMENT["paths"].items() for method in methods]

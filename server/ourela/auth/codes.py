@@ -20,8 +20,10 @@ def create_code(
     member_id: UUID,
     lifetime: timedelta,
     login_session_id: UUID | None = None,
+    code: str | None = None,
 ) -> str:
-    code = token_urlsafe(32)
+    """Store and return `code`, by default a random one."""
+    code = code or token_urlsafe(32)
     session.add(
         OneTimeCode(
             code_hash=calculate_keyed_hash(code),

@@ -17,6 +17,10 @@ class LoginSession(SQLModel, table=True):
 
     id: UUID = build_id_field()
     member_id: UUID = build_owner_field(index=True)
+    # The app session that opened this web session, and whose end also ends it.
+    parent_id: UUID | None = Field(
+        default=None, foreign_key="login_sessions.id", ondelete="CASCADE", index=True
+    )
     created_at: datetime = build_timestamp_field()
     expires_at: datetime
 
@@ -24,6 +28,8 @@ class LoginSession(SQLModel, table=True):
 class CodePurpose(StrEnum):
     WEB_SESSION = "web_session"
     SET_PASSWORD = "set_password"
+    # Proves that a repeated request is the one that already set the password.
+    PASSWORD_RECEIPT = "password_receipt"
 
 
 class OneTimeCode(SQLModel, table=True):

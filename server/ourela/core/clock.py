@@ -11,3 +11,7 @@ def get_now() -> datetime:
 def get_today(time_zone: str) -> date:
     """Return the calendar date in the IANA `time_zone`."""
     return datetime.now(ZoneInfo(time_zone)).date()
+
+
+def get_local_date(moment: datetime, time_zone: str) -> date:
+    return moment.astimezone(ZoneInfo(time_zone)).date()

@@ -10,15 +10,11 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core.connection import open_connection
 from ourela.core.events import publish_queued_events
 from ourela.core.settings import get_settings
 
 POOL_TIMEOUT_SECONDS = 5
-CONNECTION_ARGUMENTS = {
-    "connect_timeout": 5,
-    # The default random_page_cost assumes a spinning disk, and prefers table scans to key lookups.
-    "options": "-c timezone=UTC -c jit=off -c random_page_cost=1.1",
-}
 
 
 def _create_engine(**options: Any) -> AsyncEngine:
@@ -30,7 +26,7 @@ def _create_engine(**options: Any) -> AsyncEngine:
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        connect_args=CONNECTION_ARGUMENTS,
+        async_creator=open_connection,
         **options,
     )
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Callable
 
-import psycopg
 import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
@@ -30,9 +29,6 @@ HANDLED_TYPES = (
     sqlalchemy_errors.IntegrityError,
     sqlalchemy_errors.OperationalError,
     sqlalchemy_errors.TimeoutError,
-    psycopg.DataError,
-    psycopg.IntegrityError,
-    psycopg.OperationalError,
     OSError,
     Exception,
 )
@@ -49,20 +45,15 @@ def convert_to_domain_error(error: Exception) -> DomainError:
             converted.status_code = error.status_code
             converted.headers = dict(error.headers or {})
             return converted
-        case sqlalchemy_errors.DataError() | psycopg.DataError():
+        case sqlalchemy_errors.DataError():
             return RuleError("invalid", "Something you entered is out of range or not allowed.")
-        case sqlalchemy_errors.IntegrityError() | psycopg.IntegrityError():
+        case sqlalchemy_errors.IntegrityError():
             # Services check their rules first, so a violated constraint is a lost race.
             logger.warning(
                 "constraint_violated", error_type=type(error.__cause__ or error).__name__
             )
             return ConflictError()
-        case (
-            sqlalchemy_errors.OperationalError()
-            | sqlalchemy_errors.TimeoutError()
-            | psycopg.OperationalError()
-            | OSError()
-        ):
+        case sqlalchemy_errors.OperationalError() | sqlalchemy_errors.TimeoutError() | OSError():
             logger.error("dependency_unavailable", error=str(error))
             return UnavailableError()
     unexpected = DomainError("internal", "Something went wrong on our side. Please try again.")
@@ -72,6 +63,8 @@ def convert_to_domain_error(error: Exception) -> DomainError:
 
 def build_error_response(error: DomainError, fields: dict[str, str] | None = None) -> Response:
     body: dict[str, object] = {"code": error.code, "message": error.message}
+    if error.reason:
+        body["reason"] = error.reason
     if error.field:
         fields = {error.field: error.message}
     if fields:
@@ -80,20 +73,22 @@ def build_error_response(error: DomainError, fields: dict[str, str] | None = Non
 
 
 def add_error_handlers(app: FastAPI, render_error_page: RenderErrorPage) -> None:
-    def respond(request: Request, error: DomainError, fields: dict[str, str] | None) -> Response:
+    def build_response(
+        request: Request, error: DomainError, fields: dict[str, str] | None
+    ) -> Response:
         if "text/html" in request.headers.get("accept", ""):
             return render_error_page(request, error)
         return build_error_response(error, fields)
 
     async def handle_error(request: Request, error: Exception) -> Response:
-        return respond(request, convert_to_domain_error(error), None)
+        return build_response(request, convert_to_domain_error(error), None)
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
         if any(detail["loc"][0] == "path" for detail in error.errors()):
-            return respond(request, NotFoundError(), None)
+            return build_response(request, NotFoundError(), None)
         fields = describe_fields(error.errors())
-        return respond(request, RuleError("invalid", next(iter(fields.values()))), fields)
+        return build_response(request, RuleError("invalid", next(iter(fields.values()))), fields)
 
     for error_type in HANDLED_TYPES:
         app.add_exception_handler(error_type, handle_error)

@@ -11,6 +11,8 @@ class DomainError(Exception):
     """
 
     status_code = 422
+    # Narrows `code` where a client shows some cases differently.
+    reason: str | None = None
 
     def __init__(
         self, code: str, message: str, *, field: str | None = None, **context: Any
@@ -47,8 +49,15 @@ class ForbiddenError(DomainError):
 
 
 class InactiveError(ForbiddenError):
-    def __init__(self, **context: Any) -> None:
-        super().__init__("inactive", "Your membership is not active.", **context)
+    def __init__(
+        self,
+        message: str = "Your membership is not active.",
+        *,
+        reason: str | None = None,
+        **context: Any,
+    ) -> None:
+        super().__init__("inactive", message, **context)
+        self.reason = reason
 
 
 class NotFoundError(DomainError):

@@ -4,7 +4,7 @@ from hashlib import sha256
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlmodel import SQLModel, func, select
+from sqlmodel import SQLModel, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import ConflictError, NotFoundError
@@ -13,9 +13,14 @@ from ourela.core.schemas import RequestModel
 RecordT = TypeVar("RecordT", bound=SQLModel)
 
 
-async def get_record(session: AsyncSession, model: type[RecordT], record_id: UUID) -> RecordT:
+async def get_record(
+    session: AsyncSession, model: type[RecordT], record_id: UUID, *, for_update: bool = False
+) -> RecordT:
     """Return a row that no member owns, or raise NotFoundError."""
-    record = await session.get(model, record_id)
+    lock_mode = {"key_share": True} if for_update else None
+    record = await session.get(
+        model, record_id, with_for_update=lock_mode, populate_existing=for_update
+    )
     if record is None:
         raise NotFoundError(model=model.__name__, record_id=record_id)
     return record
@@ -69,3 +74,8 @@ async def find_repeated_create(
         raise ConflictError(model=model.__name__, record_id=record_id)
     existing: RecordT = record
     return existing
+
+
+async def delete_record(session: AsyncSession, model: type[RecordT], record_id: UUID) -> None:
+    """Delete a row that no member owns. Does nothing if it is already deleted."""
+    await session.exec(delete(model).filter_by(id=record_id))

@@ -59,6 +59,7 @@ class SocketFrame(ApiModel):
 class ErrorResponse(ApiModel):
     code: str
     message: str
+    reason: str | None = None
     fields: dict[str, str] | None = None
 
 

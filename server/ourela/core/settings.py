@@ -18,6 +18,7 @@ class Settings(BaseSettings):
     upload_directory: Path
     public_url: str = Field(pattern=r"^https?://")
     database_pool_size: int = 8
+    erased_members_file: Path | None = None
 
     smtp_host: str | None = None
     smtp_port: int = 587

@@ -1,31 +1,34 @@
-"""The mail outbox. A mail is stored with the change that causes it, and a job delivers it."""
+"""The mail outbox. A mail is queued with the change that causes it, and a job delivers it."""
 
-from typing import Any
+from uuid import UUID
 
-from jinja2 import Environment, PackageLoader, StrictUndefined
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
-from ourela.mail.models import OutgoingMail
+from ourela.mail.models import MailKind, OutgoingMail
+from ourela.mail.transport import has_sender
 from ourela.members.models import Member
 
-_templates = Environment(
-    loader=PackageLoader("ourela.mail"), undefined=StrictUndefined, trim_blocks=True
-)
 
-
-def queue_mail(
-    session: AsyncSession, member: Member, *, subject: str, template: str, **context: Any
-) -> None:
-    """Store a plain-text mail for `member`. Does nothing for a member without an address."""
-    if member.email is None:
+def queue_mail(session: AsyncSession, member: Member, kind: MailKind) -> None:
+    """Does nothing without a sender or an address for `member`."""
+    if not has_sender() or member.email is None:
         return
+    priority = list(MailKind).index(kind)
     session.add(
-        OutgoingMail(
-            member_id=member.id,
-            recipient=member.email,
-            subject=subject,
-            body=_templates.get_template(template).render(member=member, **context),
-            next_attempt_at=get_now(),
-        )
+        OutgoingMail(member_id=member.id, kind=kind, priority=priority, next_attempt_at=get_now())
+    )
+
+
+async def cancel_member_mail(session: AsyncSession, member_id: UUID, *kinds: MailKind) -> None:
+    statement = delete(OutgoingMail).filter_by(member_id=member_id)
+    await session.exec(statement.where(col(OutgoingMail.kind).in_(kinds)))
+
+
+async def retry_failed_mail(session: AsyncSession) -> None:
+    await session.exec(
+        update(OutgoingMail)
+        .where(col(OutgoingMail.last_error).is_not(None))
+        .values(attempt_count=0, next_attempt_at=get_now(), last_error=None)
     )

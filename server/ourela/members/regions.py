@@ -29,7 +29,8 @@ def get_time_zones() -> frozenset[str]:
 
 def find_locale(language_tag: str) -> Locale | None:
     """A phone may pair any language with any region, as in `en-BR`. Then the language decides."""
-    for identifier in (language_tag, language_tag.split("-")[0]):
+    # Regional preferences follow `-u-`, as in `es-MX-u-fw-mon`.
+    for identifier in (language_tag.split("-u-")[0], language_tag.split("-")[0]):
         with suppress(ValueError, UnknownLocaleError):
             return Locale.parse(identifier.replace("-", "_"))
     return None

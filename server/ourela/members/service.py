@@ -1,18 +1,12 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
-from ourela.core.events import queue_reauthentication
 from ourela.core.search import normalize_search_text
 from ourela.members.models import Member, Role
-from ourela.members.schemas import MemberResponse, ProfileUpdate
 from ourela.members.usernames import USERNAME_MESSAGE, is_valid_username, normalize_username
-from ourela.plans.models import Plan
-from ourela.uploads.service import get_own_upload
-from ourela.uploads.urls import build_upload_url
 
 
 async def find_member_by_username(session: AsyncSession, username: str) -> Member | None:
@@ -31,6 +25,7 @@ async def create_member(
     email: str | None = None,
     role: Role = Role.MEMBER,
     password_hash: str | None = None,
+    member_id: UUID | None = None,
 ) -> Member:
     username = normalize_username(username)
     if not is_valid_username(username):
@@ -40,6 +35,7 @@ async def create_member(
             "username_taken", "That username is taken.", field="username", username=username
         )
     member = Member(
+        id=member_id or uuid4(),
         username=username,
         display_name=display_name or username,
         search_text=normalize_search_text(display_name, username),
@@ -53,25 +49,6 @@ async def create_member(
     return member
 
 
-async def build_member_response(session: AsyncSession, member_id: UUID) -> MemberResponse:
-    statement = select(Member, Plan).join(Plan).where(Member.id == member_id)
-    member, plan = (await session.exec(statement)).one()
-    return MemberResponse.model_validate(
-        member.model_dump() | {"plan": plan, "avatar_url": build_upload_url(member.avatar_id)}
-    )
-
-
-async def update_profile(session: AsyncSession, *, member_id: UUID, body: ProfileUpdate) -> None:
-    member = await session.get_one(Member, member_id)
-    if body.avatar_id and body.avatar_id != member.avatar_id:
-        await get_own_upload(
-            session, member_id=member_id, upload_id=body.avatar_id, require_image=True
-        )
-    member.sqlmodel_update(body.get_changes())
-    member.search_text = normalize_search_text(member.display_name, member.username)
-    queue_reauthentication(session, [member_id])
-
-
-async def accept_rules(session: AsyncSession, member_id: UUID) -> None:
-    member = await session.get_one(Member, member_id)
-    member.rules_accepted_at = member.rules_accepted_at or get_now()
+def rename_member(member: Member, display_name: str) -> None:
+    member.display_name = display_name
+    member.search_text = normalize_search_text(display_name, member.username)

@@ -26,7 +26,4 @@ class DeletionRequest(SQLModel, table=True):
     # Restored if an administrator cancels the request.
     previous_account_status: AccountStatus = build_enum_field(AccountStatus)
     created_at: datetime = build_timestamp_field()
-
-    @property
-    def erases_at(self) -> datetime:
-        return self.created_at + ERASURE_DELAY
+    erases_at: datetime

@@ -11,3 +11,8 @@ class DeletionRequestResponse(ApiModel):
     status: DeletionStatus
     created_at: datetime
     erases_at: datetime
+
+
+class DeletionListItem(DeletionRequestResponse):
+    display_name: str
+    username: str

@@ -2,21 +2,21 @@
 
 from uuid import UUID
 
-from sqlmodel import delete, select
+from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
 from ourela.auth.models import OneTimeCode
 from ourela.auth.service import end_member_sessions
-from ourela.core.errors import NotFoundError
+from ourela.core.clock import get_now
+from ourela.core.errors import NotFoundError, RuleError
+from ourela.mail.models import MailKind
+from ourela.mail.service import cancel_member_mail, queue_mail
 from ourela.members.administrators import check_not_last_administrator
 from ourela.members.models import AccountStatus, Member
 from ourela.notifications.preferences import clear_push_token
-from ourela.privacy.models import DeletionRequest, DeletionStatus
-
-
-async def find_deletion_request(session: AsyncSession, member_id: UUID) -> DeletionRequest | None:
-    return (await session.exec(select(DeletionRequest).filter_by(member_id=member_id))).first()
+from ourela.privacy.models import ERASURE_DELAY, DeletionRequest
+from ourela.privacy.queries import find_deletion_request
 
 
 async def request_deletion(session: AsyncSession, member_id: UUID) -> DeletionRequest:
@@ -29,22 +29,46 @@ async def request_deletion(session: AsyncSession, member_id: UUID) -> DeletionRe
     if existing := await find_deletion_request(session, member_id):
         return existing
     member = await session.get_one(Member, member_id)
-    request = DeletionRequest(member_id=member_id, previous_account_status=member.account_status)
+    request = DeletionRequest(
+        member_id=member_id,
+        previous_account_status=member.account_status,
+        erases_at=get_now() + ERASURE_DELAY,
+    )
     session.add(request)
     member.account_status = AccountStatus.INACTIVE
     await end_member_sessions(session, member_id)
     await session.exec(delete(OneTimeCode).filter_by(member_id=member_id))
+    await cancel_member_mail(session, member_id, *MailKind)
     await clear_push_token(session, member_id)
+    queue_mail(session, member, MailKind.DELETION_NOTICE)
     return request
 
 
 async def cancel_deletion(session: AsyncSession, *, request_id: UUID, actor_id: UUID) -> None:
+    """Does nothing for a request that is already cancelled."""
     request = await session.get(DeletionRequest, request_id, with_for_update=True)
-    if request is None or request.status != DeletionStatus.PENDING:
-        raise NotFoundError(request_id=request_id)
+    if request is None:
+        return
+    if request.erases_at <= get_now():
+        message = "It is too late to cancel: this member’s data is being erased, or is gone."
+        raise RuleError("already_erased", message, request_id=request_id)
     member = await session.get_one(Member, request.member_id)
     member.account_status = request.previous_account_status
     await session.delete(request)
     session.add(
         AuditEntry(actor_id=actor_id, subject_member_id=member.id, action="deletion.cancelled")
     )
+
+
+async def expedite_deletion(session: AsyncSession, *, request_id: UUID, actor_id: UUID) -> None:
+    """Make the request due now."""
+    request = await session.get(DeletionRequest, request_id, with_for_update=True)
+    if request is None:
+        raise NotFoundError(request_id=request_id)
+    if request.erases_at > get_now():
+        request.erases_at = get_now()
+        session.add(
+            AuditEntry(
+                actor_id=actor_id, subject_member_id=request.member_id, action="deletion.expedited"
+            )
+        )

@@ -10,7 +10,8 @@ from ourela.community.chat.privacy import erase_member_content
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.members.models import AccountStatus, Member
-from ourela.privacy.models import ERASURE_DELAY, DeletionRequest, DeletionStatus
+from ourela.privacy.erased_members import record_erased_members
+from ourela.privacy.models import DeletionRequest, DeletionStatus
 from ourela.uploads import storage
 from ourela.uploads.models import Upload
 
@@ -53,7 +54,7 @@ async def erase_due_members() -> None:
     statement = (
         select(DeletionRequest)
         .filter_by(status=DeletionStatus.PENDING)
-        .where(col(DeletionRequest.created_at) <= get_now() - ERASURE_DELAY)
+        .where(col(DeletionRequest.erases_at) <= get_now())
         .limit(1)
         .with_for_update(skip_locked=True)
     )
@@ -61,8 +62,9 @@ async def erase_due_members() -> None:
         async with open_transaction() as session:
             request = (await session.exec(statement)).first()
             if request is None:
-                return
+                break
             upload_ids = await _erase_member(session, request.member_id)
             request.status = DeletionStatus.DONE
         for upload_id in upload_ids:
             storage.delete_files(upload_id)
+    await record_erased_members()

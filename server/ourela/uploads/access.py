@@ -6,11 +6,11 @@ from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.academy import upload_access as academy_access
+from ourela.accounts import upload_access as member_access
 from ourela.auth.caller import Caller
 from ourela.catalog import upload_access as catalog_access
 from ourela.community.chat import upload_access as chat_access
 from ourela.core.errors import NotFoundError
-from ourela.members import upload_access as member_access
 from ourela.uploads.models import Upload
 
 DOMAIN_RULES = (member_access, chat_access, catalog_access, academy_access)

@@ -2,41 +2,24 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from hashlib import sha256
 from typing import Any, Self
+from urllib.parse import parse_qsl
+from uuid import UUID, uuid4
 
 from fastapi import Request
 from sqlmodel.ext.asyncio.session import AsyncSession
-from wtforms import Field, Form, StringField, TextAreaField
-from wtforms.validators import DataRequired, Length
+from starlette.datastructures import FormData
+from wtforms import Field, FileField, Form
 
 from ourela.core.errors import DomainError
 from ourela.core.events import QUEUED_EVENTS_KEY
-from ourela.core.validation_messages import REQUIRED_MESSAGE
+from ourela.web.form_fields import clean_text
 
-
-def clean_text(value: object) -> str:
-    """A field filter: trim, use LF line ends, and drop NUL, which PostgreSQL cannot store."""
-    # A multipart body can carry a file under a text field's name.
-    text = value if isinstance(value, str) else ""
-    return text.replace("\x00", "").replace("\r\n", "\n").strip()
-
-
-def require_value() -> DataRequired:
-    return DataRequired(REQUIRED_MESSAGE)
-
-
-def limit_length(max_length: int) -> Length:
-    return Length(max=max_length, message=f"Use at most {max_length:,} characters.")
-
-
-def build_text_field(
-    label: str, max_length: int, *, required: bool = True, multiline: bool = False, **options: Any
-) -> Any:
-    validators = (
-        [require_value(), limit_length(max_length)] if required else [limit_length(max_length)]
-    )
-    field_type = TextAreaField if multiline else StringField
-    return field_type(label, validators, filters=[clean_text], **options)
+CONFLICT_MESSAGE = (
+    "This was changed elsewhere while you were editing. Nothing is saved yet: "
+    "save again to keep your version."
+)
 
 
 async def close_form_files(request: Request) -> AsyncIterator[None]:
@@ -47,10 +30,68 @@ async def close_form_files(request: Request) -> AsyncIterator[None]:
         await request.close()
 
 
+def _calculate_digests(form: Form) -> dict[str, str]:
+    """Map each field that shows a stored value to a digest of its data."""
+    return {
+        field.name: sha256(str(field.data or "").encode(errors="replace")).hexdigest()[:16]
+        for field in form
+        if not isinstance(field, FileField)
+    }
+
+
+def _parse_submission_id(value: object) -> UUID:
+    try:
+        return UUID(str(value))
+    except ValueError:
+        return uuid4()
+
+
 class PageForm(Form):
+    """A form that is safe to repeat, and that overwrites no change made since it was opened.
+
+    The `form_state` macro posts back two values. `submission_id` stays the same through every
+    retry, and is the id of what the form creates. `baseline` has the digest of each field as it
+    was first shown, which tells the edited fields from the untouched ones.
+    """
+
+    def __init__(self, formdata: FormData | None = None, **options: Any) -> None:
+        super().__init__(formdata, **options)
+        self.submission_id = _parse_submission_id(formdata and formdata.get("submission_id"))
+        self.baseline = (
+            _calculate_digests(self)
+            if formdata is None
+            else dict(parse_qsl(clean_text(formdata.get("baseline"))))
+        )
+        # The stored data of each edited field that was also changed elsewhere.
+        self.conflicts: dict[str, Any] = {}
+
     @classmethod
     async def read_request(cls, request: Request, *, max_files: int = 0, **options: Any) -> Self:
         return cls(await request.form(max_files=max_files), **options)
+
+    @property
+    def status_code(self) -> int:
+        if self.conflicts:
+            return 409
+        return 422 if self.errors else 200
+
+    def merge_stored_values(self, stored_form: Self) -> None:
+        """Give each untouched field its value in `stored_form`, built from the locked record."""
+        posted_digests = _calculate_digests(self)
+        for name, shown_digest in self.baseline.items():
+            if name not in posted_digests:
+                continue
+            if posted_digests[name] == shown_digest:
+                self[name].data, self[name].raw_data = stored_form[name].data, None
+            elif stored_form.baseline[name] not in (shown_digest, posted_digests[name]):
+                self.conflicts[name] = stored_form[name].data
+        self.baseline = stored_form.baseline
+
+    def validate(self, extra_validators: Any = None) -> bool:
+        is_valid = super().validate(extra_validators)
+        for name in self.conflicts:
+            self[name].errors = [*self[name].errors, CONFLICT_MESSAGE]
+        return is_valid and not self.conflicts
 
     def add_error(self, error: DomainError) -> None:
         """Show a service's refusal under its field, or above the form if it has none."""
@@ -63,7 +104,7 @@ class PageForm(Form):
 
 @asynccontextmanager
 async def roll_back_on_refusal(session: AsyncSession, form: PageForm) -> AsyncIterator[None]:
-    """Put a service's refusal into `form` and undo the transaction's changes.
+    """On a DomainError, roll back the transaction and add the error to `form`.
 
     Return from inside the block on success. The code after it runs on a refusal, when every
     object loaded through `session` has expired.

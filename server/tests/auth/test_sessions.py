@@ -65,13 +65,24 @@ def test_suspension_applies_at_the_next_request(database, member):
     assert (response.status_code, response.json()["code"]) == (403, "inactive")
 
 
-def test_password_change_signs_out_only_the_other_devices(client, member):
+def test_password_change_keeps_the_callers_session(member):
+    change_password(member)
+
+    assert member.get("/me").status_code == 200
+
+
+def test_repeated_password_change_succeeds(member):
+    change_password(member)
+
+    assert change_password(member).status_code == 204
+
+
+def test_password_change_ends_the_other_sessions(client, member):
     other_token = start_second_session(client)
 
     change_password(member)
 
     assert get_profile(client, other_token).status_code == 401
-    assert member.get("/me").status_code == 200
 
 
 @pytest.mark.parametrize(

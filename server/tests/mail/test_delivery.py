@@ -15,34 +15,44 @@ from ourela.core.settings import Settings
 from ourela.mail.models import OutgoingMail
 from ourela.mail.tasks import deliver_pending_mail
 from ourela.mail.transport import create_smtp_sender
+from ourela.worker import MAIL_BUILDERS
 from tests.support.databases import SERVER_DIRECTORY
 from tests.support.members import SAME_ORIGIN_HEADERS, update_member
 from tests.support.processes import wait_until
+from tests.support.tls import create_certificate
 
 
 class Inbox:
     def __init__(self):
         self.messages = []
+        self.recipients = []
         self.is_refusing = False
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         if self.is_refusing:
             return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        self.recipients += envelope.rcpt_tos
         return "250 OK"
 
 
 @pytest.fixture
-def inbox(monkeypatch):
-    """An SMTP server on the loopback interface, which the settings point to."""
+def inbox(monkeypatch, tmp_path):
+    """A loopback SMTP server that requires STARTTLS, and that the settings point to."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         port = listener.getsockname()[1]
     inbox = Inbox()
-    controller = Controller(inbox, hostname="127.0.0.1", port=port)
+    controller = Controller(
+        inbox,
+        hostname="127.0.0.1",
+        port=port,
+        tls_context=create_certificate(tmp_path),
+        require_starttls=True,
+    )
     controller.start()
     monkeypatch.setenv("SMTP_HOST", "127.0.0.1")
     monkeypatch.setenv("SMTP_PORT", str(port))
-    monkeypatch.setenv("SMTP_SECURITY", "none")
+    monkeypatch.setenv("SSL_CERT_FILE", str(tmp_path / "authority.pem"))
     monkeypatch.setenv("SMTP_SENDER", "hello@makers.example")
     yield inbox
     controller.stop()
@@ -66,9 +76,10 @@ def start_command():
     for process in processes:
         process.terminate()
     for process in processes:
-        process.wait()
+        process.wait(timeout=30)
 
 
+@pytest.mark.slow
 def test_worker_delivers_mail_that_was_queued_while_it_was_stopped(inbox, start_command, tmp_path):
     start_command("worker", "--concurrency=1")
     start_command("schedule", f"--state-file={tmp_path / 'schedule'}")
@@ -81,7 +92,7 @@ def test_worker_delivers_mail_that_was_queued_while_it_was_stopped(inbox, start_
 def test_refused_mail_is_kept_with_its_error(database, inbox, run_async):
     inbox.is_refusing = True
 
-    run_async(deliver_pending_mail, create_smtp_sender(Settings()))
+    run_async(deliver_pending_mail, create_smtp_sender(Settings()), MAIL_BUILDERS)
 
     assert "451" in database.exec(select(OutgoingMail)).one().last_error
 
@@ -89,11 +100,33 @@ def test_refused_mail_is_kept_with_its_error(database, inbox, run_async):
 def test_refused_mail_is_delivered_once_when_the_server_recovers(inbox, run_async):
     send_mail = create_smtp_sender(Settings())
     inbox.is_refusing = True
-    run_async(deliver_pending_mail, send_mail)
+    run_async(deliver_pending_mail, send_mail, MAIL_BUILDERS)
     inbox.is_refusing = False
 
     with time_machine.travel(get_now() + timedelta(minutes=2)):
-        run_async(deliver_pending_mail, send_mail)
-        run_async(deliver_pending_mail, send_mail)
+        run_async(deliver_pending_mail, send_mail, MAIL_BUILDERS)
+        run_async(deliver_pending_mail, send_mail, MAIL_BUILDERS)
 
     assert len(inbox.messages) == 1
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_recipient"),
+    [("inês@exemplo.pt", "inês@exemplo.pt"), ("ana@ateliê.pt", "ana@xn--ateli-lsa.pt")],
+)
+def test_mail_reaches_a_non_ascii_address(
+    database, member, inbox, run_async, email, expected_recipient
+):
+    update_member(database, member, email=email)
+
+    run_async(deliver_pending_mail, create_smtp_sender(Settings()), MAIL_BUILDERS)
+
+    assert inbox.recipients == [expected_recipient]
+
+
+def test_mail_is_not_sent_to_a_server_with_an_untrusted_certificate(inbox, run_async, monkeypatch):
+    monkeypatch.delenv("SSL_CERT_FILE")
+
+    run_async(deliver_pending_mail, create_smtp_sender(Settings()), MAIL_BUILDERS)
+
+    assert inbox.messages == []

@@ -1,20 +1,19 @@
 from datetime import timedelta
 
 import time_machine
-from sqlmodel import select
 
 from ourela.core.clock import get_now
-from ourela.mail.models import OutgoingMail
-from ourela.notifications.tasks import mail_unread_notifications
+from ourela.notifications.mail import queue_unread_mail
+from tests.support.mail import deliver_mail
 from tests.support.members import create_member, update_member
 from tests.support.notifications import list_notification_titles, send_notification
 from tests.support.sockets import open_socket
 
 
-def run_mail_job(database, run_async, *, after_minutes):
+def run_mail_job(client, *, after_minutes):
     with time_machine.travel(get_now() + timedelta(minutes=after_minutes)):
-        run_async(mail_unread_notifications)
-    return database.exec(select(OutgoingMail)).all()
+        client.portal.call(queue_unread_mail)
+        return [content for _, content in deliver_mail(client)]
 
 
 def test_notification_arrives_on_the_socket(member):
@@ -68,29 +67,29 @@ def test_unread_count_includes_later_pages(member):
     assert member.get("/notifications?limit=1").json()["unreadCount"] == 1
 
 
-def test_unread_notifications_go_out_in_one_mail_after_fifteen_minutes(database, member, run_async):
+def test_unread_notifications_go_out_in_one_mail_after_fifteen_minutes(client, database, member):
     update_member(database, member, email="marina@atelie.example")
     send_notification(member, "Helena accepted")
     send_notification(member, "Order due tomorrow")
 
-    assert run_mail_job(database, run_async, after_minutes=14) == []
-    [mail] = run_mail_job(database, run_async, after_minutes=16)
+    assert run_mail_job(client, after_minutes=14) == []
+    [mail] = run_mail_job(client, after_minutes=16)
 
     assert "- Helena accepted\n- Order due tomorrow\n" in mail.body
 
 
-def test_notification_is_mailed_once(database, member, run_async):
+def test_notification_is_mailed_once(client, database, member):
     update_member(database, member, email="marina@atelie.example")
     send_notification(member)
-    run_mail_job(database, run_async, after_minutes=16)
+    run_mail_job(client, after_minutes=16)
 
-    assert len(run_mail_job(database, run_async, after_minutes=40)) == 1
+    assert run_mail_job(client, after_minutes=40) == []
 
 
-def test_read_notification_is_not_mailed(database, member, run_async):
+def test_read_notification_is_not_mailed(client, database, member):
     update_member(database, member, email="marina@atelie.example")
     send_notification(member)
 
     member.post("/notifications/read")
 
-    assert run_mail_job(database, run_async, after_minutes=16) == []
+    assert run_mail_job(client, after_minutes=16) == []

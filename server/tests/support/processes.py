@@ -20,12 +20,12 @@ def wait_until(is_ready, timeout_seconds=60):
 
 
 class ServerProcess:
-    """Runs `command` with `--port` appended, for the duration of a `with` block."""
+    """Runs `command` on a free port, for the duration of a `with` block."""
 
-    def __init__(self, command, **environment):
+    def __init__(self, command, *, port_option="--port", **environment):
         with socket.create_server(("127.0.0.1", 0)) as listener:
             self.port = listener.getsockname()[1]
-        self._command = [*command, "--port", str(self.port)]
+        self._command = [*command, port_option, str(self.port)]
         self._environment = os.environ | environment
 
     def __enter__(self):
@@ -47,7 +47,7 @@ class ServerProcess:
 
     def kill(self):
         self.process.kill()
-        self.process.wait()
+        self.process.wait(timeout=30)
 
     def is_listening(self):
         with socket.socket() as probe:

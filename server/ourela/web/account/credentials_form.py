@@ -1,7 +1,8 @@
 from wtforms import PasswordField, StringField
 
-from ourela.auth.passwords import MAX_PASSWORD_LENGTH
-from ourela.web.forms import PageForm, clean_text, limit_length, require_value
+from ourela.auth.hashing import MAX_PASSWORD_LENGTH
+from ourela.web.form_fields import clean_text, limit_length, require_value
+from ourela.web.forms import PageForm
 
 
 class CredentialsForm(PageForm):

@@ -3,8 +3,8 @@
 from fastapi import APIRouter, Response
 
 from ourela.core.database import ReadSession
-from ourela.operator.service import get_operator_profile
-from ourela.plans.service import list_plans
+from ourela.operator.queries import get_operator_profile
+from ourela.plans.queries import list_plans
 from ourela.web.rendering import redirect_to, render_page
 
 router = APIRouter()
@@ -16,9 +16,11 @@ async def redirect_to_membership() -> Response:
 
 
 @router.get("/membership")
-async def show_membership(session: ReadSession) -> Response:
+async def show_membership(session: ReadSession, platform: str = "") -> Response:
     return render_page(
         "account/membership.html",
+        # The App Store allows no invitation to buy outside it.
+        may_invite_purchase=platform != "ios",
         plans=await list_plans(session),
         operator=await get_operator_profile(session),
     )

@@ -2,24 +2,23 @@
 
 from fastapi import APIRouter, Request, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
-from wtforms import PasswordField, StringField
+from wtforms import PasswordField
 from wtforms.validators import EqualTo, Length
 
-from ourela.auth import password_service
-from ourela.auth.codes import find_code
-from ourela.auth.models import CodePurpose
-from ourela.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
+from ourela.accounts import password_links, passwords
+from ourela.auth.hashing import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from ourela.core.database import ReadSession, WriteSession
-from ourela.members.models import Member
-from ourela.operator.service import get_operator_profile
-from ourela.web.forms import PageForm, clean_text, limit_length, require_value
+from ourela.mail.transport import has_sender
+from ourela.operator.queries import get_operator_profile
+from ourela.web.form_fields import build_text_field, limit_length
+from ourela.web.forms import PageForm
 from ourela.web.rendering import render_notice, render_page
 
 router = APIRouter()
 
 
 class ResetRequestForm(PageForm):
-    username = StringField("Username", [require_value(), limit_length(100)], filters=[clean_text])
+    username = build_text_field("Username or email", 254)
 
 
 class SetPasswordForm(PageForm):
@@ -37,29 +36,29 @@ class SetPasswordForm(PageForm):
 
 
 async def _render_reset_page(
-    request: Request, session: AsyncSession, form: ResetRequestForm, *, is_requested: bool = False
+    session: AsyncSession, form: ResetRequestForm, *, is_requested: bool = False
 ) -> Response:
     return render_page(
         "account/forgot_password.html",
         form=form,
         is_requested=is_requested,
-        can_send_mail=request.app.state.can_send_mail,
+        can_send_mail=has_sender(),
         operator=await get_operator_profile(session),
     )
 
 
 @router.get("/forgot-password")
-async def show_reset_form(request: Request, session: ReadSession) -> Response:
-    return await _render_reset_page(request, session, ResetRequestForm())
+async def show_reset_form(session: ReadSession) -> Response:
+    return await _render_reset_page(session, ResetRequestForm())
 
 
 @router.post("/forgot-password")
 async def request_password_reset(request: Request, session: WriteSession) -> Response:
     form = await ResetRequestForm.read_request(request)
     if not form.validate():
-        return await _render_reset_page(request, session, form)
-    await password_service.request_password_reset(session, form.data["username"])
-    return await _render_reset_page(request, session, form, is_requested=True)
+        return await _render_reset_page(session, form)
+    await password_links.request_password_reset(session, form.data["username"])
+    return await _render_reset_page(session, form, is_requested=True)
 
 
 def _render_expired_link() -> Response:
@@ -75,10 +74,9 @@ def _render_expired_link() -> Response:
 async def _render_password_page(
     session: AsyncSession, code: str, form: SetPasswordForm
 ) -> Response:
-    stored_code = await find_code(session, CodePurpose.SET_PASSWORD, code)
-    if stored_code is None:
+    member = await password_links.find_link_member(session, code)
+    if member is None:
         return _render_expired_link()
-    member = await session.get_one(Member, stored_code.member_id)
     return render_page("account/set_password.html", form=form, member=member)
 
 
@@ -92,8 +90,8 @@ async def set_password(request: Request, session: WriteSession, code: str = "") 
     form = await SetPasswordForm.read_request(request)
     if not form.validate():
         return await _render_password_page(session, code, form)
-    member = await password_service.set_password_with_code(
-        session, code=code, password=form.data["password"]
+    member = await passwords.set_password_with_code(
+        session, code=code, password=form.data["password"], submission_id=form.submission_id
     )
     if member is None:
         return _render_expired_link()

@@ -10,7 +10,8 @@ from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
-from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
+from ourela.web.form_fields import build_text_field
+from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/channels")
 

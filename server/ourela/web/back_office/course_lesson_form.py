@@ -7,7 +7,8 @@ from ourela.academy.schemas import MAX_DURATION_MINUTES
 from ourela.core.errors import RuleError
 from ourela.core.middleware import MEBIBYTE
 from ourela.web.back_office import forms
-from ourela.web.forms import PageForm, build_text_field, clean_text
+from ourela.web.form_fields import build_text_field, clean_text
+from ourela.web.forms import PageForm
 
 MAX_VIDEO_SIZE = 500 * MEBIBYTE
 MAX_BODY_LENGTH = 50_000

@@ -5,31 +5,18 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
-from wtforms import FileField, Form, StringField, ValidationError
+from wtforms import FileField
 
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.middleware import MEBIBYTE
-from ourela.members.schemas import normalize_email
+from ourela.core.records import RecordT, acquire_lock, get_record
 from ourela.uploads.models import Upload
 from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
-from ourela.web.forms import clean_text
+from ourela.web.forms import PageForm
 
 MAX_UPLOAD_MEGABYTES = MAX_UPLOAD_SIZE // MEBIBYTE
 # The `max_body_size` of a route whose form has an image.
 IMAGE_FORM_SIZE = MAX_UPLOAD_SIZE + MULTIPART_OVERHEAD
-
-
-def _validate_email(form: Form, field: StringField) -> None:
-    try:
-        field.data = normalize_email(field.data)
-    except ValueError as error:
-        raise ValidationError(str(error)) from error
-
-
-def build_email_field(label: str, **options: Any) -> Any:
-    """An optional address. Its data is None when it is blank."""
-    attributes = {"inputmode": "email", "autocapitalize": "none", "autocomplete": "off"}
-    return StringField(label, [_validate_email], [clean_text], render_kw=attributes, **options)
 
 
 def build_image_field(label: str) -> Any:
@@ -72,3 +59,18 @@ async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
     if upload.width is None:
         raise RuleError("not_an_image", "Choose a JPEG, PNG or WebP image.", field=field.name)
     return upload.id
+
+
+async def lock_form_record(
+    session: AsyncSession, form: PageForm, model: type[RecordT], record_id: UUID | None
+) -> RecordT:
+    """Return the record that `form` edits, with its newer values merged into `form`.
+
+    Without a `record_id`, return what an earlier attempt of this form created, or a blank record.
+    """
+    if record_id is None:
+        await acquire_lock(session, str(form.submission_id))
+        return await session.get(model, form.submission_id) or model(id=form.submission_id)
+    record = await get_record(session, model, record_id, for_update=True)
+    form.merge_stored_values(type(form)(obj=record))
+    return record

@@ -1,18 +1,18 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.database import WriteSession
-from ourela.core.errors import RuleError
-from ourela.members import administration
-from ourela.members.invitation_list import build_line_error, parse_invitation_list
-from ourela.members.models import Member
+from ourela.mail.transport import has_sender
 from ourela.members.usernames import USERNAME_MESSAGE
-from ourela.web.back_office.forms import build_email_field
+from ourela.memberships import invitations
+from ourela.memberships.invitations import Invitation
+from ourela.memberships.queries import get_member
+from ourela.memberships.schemas import Invitee
 from ourela.web.back_office.members import PlanChoiceForm
 from ourela.web.back_office.page import BackOfficePage
-from ourela.web.forms import build_text_field, roll_back_on_refusal
+from ourela.web.form_fields import build_display_name_field, build_email_field, build_text_field
+from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/members")
 
@@ -21,7 +21,7 @@ class InvitationForm(PlanChoiceForm):
     username = build_text_field(
         "Username", 100, description=USERNAME_MESSAGE, render_kw={"autocapitalize": "none"}
     )
-    display_name = build_text_field("Name", 80)
+    display_name = build_display_name_field("Name")
     email = build_email_field("Email", description="Optional. Without one, you hand over the link.")
 
 
@@ -46,9 +46,8 @@ async def _render_invitation_form(page: BackOfficePage, form: PlanChoiceForm) ->
     )
 
 
-async def _render_links(page: BackOfficePage, invitations: list[tuple[Member, str]]) -> Response:
-    can_send_mail = page.request.app.state.can_send_mail
-    return await page.render("links.html", invitations=invitations, can_send_mail=can_send_mail)
+async def _render_links(page: BackOfficePage, invitations: list[Invitation]) -> Response:
+    return await page.render("links.html", invitations=invitations, can_send_mail=has_sender())
 
 
 @router.get("/invite")
@@ -62,31 +61,15 @@ async def invite_member(page: BackOfficePage, session: WriteSession) -> Response
     await form.load_plans(session)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            invitation = await administration.create_invited_member(
-                session, actor_id=page.administrator.id, **form.data
+            invitation = await invitations.invite_member(
+                session,
+                Invitee.model_validate(form.data),
+                plan_id=form.plan_id.data,
+                actor_id=page.administrator.id,
+                submission_id=form.submission_id,
             )
             return await _render_links(page, [invitation])
     return await _render_invitation_form(page, form)
-
-
-async def _invite_people(
-    session: AsyncSession, *, actor_id: UUID, people: str, plan_id: UUID
-) -> list[tuple[Member, str]]:
-    invitations = []
-    for invitee in parse_invitation_list(people):
-        try:
-            invitation = await administration.create_invited_member(
-                session,
-                actor_id=actor_id,
-                username=invitee.username,
-                display_name=invitee.display_name,
-                email=invitee.email,
-                plan_id=plan_id,
-            )
-        except RuleError as error:
-            raise build_line_error(invitee.line_number, error.message) from error
-        invitations.append(invitation)
-    return invitations
 
 
 @router.get("/invite-list")
@@ -100,8 +83,14 @@ async def invite_member_list(page: BackOfficePage, session: WriteSession) -> Res
     await form.load_plans(session)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            invitations = await _invite_people(session, actor_id=page.administrator.id, **form.data)
-            return await _render_links(page, invitations)
+            sent_invitations = await invitations.invite_listed_members(
+                session,
+                form.people.data,
+                plan_id=form.plan_id.data,
+                actor_id=page.administrator.id,
+                submission_id=form.submission_id,
+            )
+            return await _render_links(page, sent_invitations)
     return await _render_invitation_form(page, form)
 
 
@@ -109,8 +98,11 @@ async def invite_member_list(page: BackOfficePage, session: WriteSession) -> Res
 async def create_sign_in_link(
     page: BackOfficePage, session: WriteSession, member_id: UUID
 ) -> Response:
-    member = await administration.get_member(session, member_id)
-    link = await administration.create_sign_in_link(
-        session, actor_id=page.administrator.id, member=member
+    form = await PageForm.read_request(page.request)
+    invitation = await invitations.create_sign_in_link(
+        session,
+        await get_member(session, member_id, for_update=True),
+        actor_id=page.administrator.id,
+        submission_id=form.submission_id,
     )
-    return await _render_links(page, [(member, link)])
+    return await _render_links(page, [invitation])

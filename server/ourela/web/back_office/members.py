@@ -1,32 +1,24 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from sqlmodel import col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import SelectChoice, SelectField
 
+from ourela.audit.queries import list_activity
 from ourela.core.database import WriteSession
 from ourela.core.pagination import Cursor
-from ourela.core.reads import select_columns
-from ourela.core.search import SearchQuery, build_search_pattern
-from ourela.core.untyped_rows import RowPageQuery
-from ourela.members import administration
+from ourela.core.search import SearchQuery
 from ourela.members.models import AccountStatus, Member, Role
-from ourela.plans.models import Plan
-from ourela.plans.service import list_plans
-from ourela.web.back_office.activity import fetch_activity
-from ourela.web.back_office.forms import build_email_field
+from ourela.memberships import members, queries
+from ourela.memberships.schemas import MemberChanges
+from ourela.plans.queries import list_plans
+from ourela.privacy.queries import find_deletion_request
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.back_office.short_lists import find_matching_ids
-from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
+from ourela.web.form_fields import build_display_name_field, build_email_field
+from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/members")
 
-IS_LISTED = col(Member.erased_at).is_(None)
-# A search pattern is ASCII, so these few addresses are matched in memory.
-NON_ASCII_EMAILS = select_columns(Member.id, Member.email).where(
-    col(Member.email).regexp_match("[^[:ascii:]]")
-)
 ROLE_NAMES = {Role.MEMBER: "Member", Role.MODERATOR: "Moderator", Role.ADMIN: "Administrator"}
 
 
@@ -49,75 +41,62 @@ class MemberForm(PlanChoiceForm):
     role = SelectField(
         "Role", choices=[SelectChoice(*pair) for pair in ROLE_NAMES.items()], coerce=Role
     )
-    display_name = build_text_field("Name", 80)
+    display_name = build_display_name_field("Name")
     email = build_email_field("Email")
 
 
-async def count_members_by_status(session: AsyncSession) -> dict[AccountStatus, int]:
-    statement = select(Member.account_status, func.count()).where(IS_LISTED)
-    counts = dict((await session.exec(statement.group_by(col(Member.account_status)))).all())
-    return {status: counts.get(status, 0) for status in AccountStatus}
+def _build_member_form(member: Member) -> MemberForm:
+    return MemberForm(obj=member, status=member.account_status)
 
 
 @router.get("")
-async def list_members(
+async def show_members(
     page: BackOfficePage,
     q: SearchQuery = "",
     status: AccountStatus | None = None,
     cursor: Cursor = None,
 ) -> Response:
-    pattern = build_search_pattern(q)
-    is_match = or_(
-        col(Member.search_text).like(pattern),
-        col(Member.email).ilike(pattern),
-        col(Member.id).in_(await find_matching_ids(page.session, NON_ASCII_EMAILS, q)),
-    )
-    statement = (
-        select_columns(Member, col(Plan.name).label("plan_name"))
-        .join(Plan)
-        .where(IS_LISTED, is_match)
-    )
-    if status:
-        statement = statement.where(col(Member.account_status) == status)
-    query = RowPageQuery(statement, [Member.search_text, Member.id])
     return await page.render(
         "members.html",
-        members=await query.fetch_page(page.session, cursor=cursor, limit=PAGE_SIZE),
-        counts=await count_members_by_status(page.session),
+        members=await queries.list_members(
+            page.session, query=q, status=status, cursor=cursor, limit=PAGE_SIZE
+        ),
+        counts=await queries.count_members_by_status(page.session),
         status=status,
         role_names=ROLE_NAMES,
     )
 
 
 async def _render_member(page: BackOfficePage, form: MemberForm, member_id: UUID) -> Response:
-    member = await administration.get_member(page.session, member_id)
+    member = await queries.get_member(page.session, member_id)
     return await page.render_form(
         form,
         template="member.html",
         title=member.display_name,
         back_path="/admin/members",
         member=member,
-        activity=await fetch_activity(page.session, member_id=member_id),
+        link_form=PageForm(),
+        deletion=await find_deletion_request(page.session, member_id),
+        activity=await list_activity(page.session, member_id=member_id, limit=PAGE_SIZE),
     )
 
 
 @router.get("/{member_id}")
 async def show_member(page: BackOfficePage, member_id: UUID) -> Response:
-    member = await administration.get_member(page.session, member_id)
-    form = MemberForm(obj=member, status=member.account_status)
+    form = _build_member_form(await queries.get_member(page.session, member_id))
     await form.load_plans(page.session)
     return await _render_member(page, form, member_id)
 
 
 @router.post("/{member_id}")
 async def update_member(page: BackOfficePage, session: WriteSession, member_id: UUID) -> Response:
-    member = await administration.get_member(session, member_id)
     form = await MemberForm.read_request(page.request)
+    member = await queries.get_member(session, member_id, for_update=True)
+    form.merge_stored_values(_build_member_form(member))
     await form.load_plans(session)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            await administration.update_member(
-                session, member, actor_id=page.administrator.id, **form.data
-            )
+            changes = MemberChanges.model_validate(form.data)
+            await members.update_member(session, member, changes, actor_id=page.administrator.id)
             return redirect_with_notice(f"/admin/members/{member_id}")
     return await _render_member(page, form, member_id)

@@ -1,10 +1,10 @@
 from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession
-from ourela.operator.service import get_operator_profile
-from ourela.web.back_office.forms import build_email_field
+from ourela.operator.queries import get_operator_profile
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm, build_text_field
+from ourela.web.form_fields import build_email_field, build_text_field
+from ourela.web.forms import PageForm
 
 router = APIRouter(prefix="/settings")
 
@@ -37,7 +37,9 @@ async def show_settings(page: BackOfficePage) -> Response:
 @router.post("")
 async def update_settings(page: BackOfficePage, session: WriteSession) -> Response:
     form = await OperatorForm.read_request(page.request)
+    profile = await get_operator_profile(session, for_update=True)
+    form.merge_stored_values(OperatorForm(obj=profile))
     if not form.validate():
         return await page.render_form(form, title="Settings")
-    session.add((await get_operator_profile(session)).sqlmodel_update(form.data))
+    session.add(profile.sqlmodel_update(form.data))
     return redirect_with_notice("/admin/settings")

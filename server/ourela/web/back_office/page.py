@@ -47,7 +47,7 @@ async def get_administrator(request: Request) -> Caller:
 
 
 @dataclass
-class Page:
+class PageContext:
     request: Request
     session: ReadSession
     administrator: Annotated[Caller, Depends(get_administrator)]
@@ -73,8 +73,7 @@ class Page:
         """`form.html` takes `title` and `back_path`; optionally `submit_label`, `delete_path`
         and `image_url`.
         """
-        status_code = 422 if form.errors else 200
-        return await self.render(template, status_code=status_code, form=form, **context)
+        return await self.render(template, status_code=form.status_code, form=form, **context)
 
     async def render_confirmation(
         self, *, title: str, message: str, action_label: str, back_path: str
@@ -89,7 +88,7 @@ class Page:
         )
 
 
-BackOfficePage = Annotated[Page, Depends()]
+BackOfficePage = Annotated[PageContext, Depends()]
 
 
 def redirect_with_notice(path: str, notice: str = "saved") -> Response:

@@ -7,12 +7,15 @@ from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
-from ourela.plans import administration
+from ourela.memberships import plans
+from ourela.memberships.queries import count_plan_members
 from ourela.plans.models import Module, Plan
-from ourela.plans.service import list_plans
+from ourela.plans.queries import list_plans
+from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
-from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
+from ourela.web.form_fields import build_text_field
+from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/plans")
 
@@ -41,13 +44,11 @@ async def _render_plan_form(page: BackOfficePage, form: PlanForm, plan_id: UUID 
 
 
 async def _save_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID | None) -> Response:
-    plan = await get_record(session, Plan, plan_id) if plan_id else None
     form = await PlanForm.read_request(page.request)
+    plan = await lock_form_record(session, form, Plan, plan_id)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            await administration.save_plan(
-                session, plan, actor_id=page.administrator.id, **form.data
-            )
+            await plans.save_plan(session, plan, actor_id=page.administrator.id, **form.data)
             return redirect_with_notice(LIST_PATH)
     return await _render_plan_form(page, form, plan_id)
 
@@ -59,7 +60,7 @@ async def show_plans(
     return await page.render(
         "plans.html",
         plans=build_search_page(await list_plans(page.session), query=q, offset=cursor),
-        member_counts=await administration.count_plan_members(page.session),
+        member_counts=await count_plan_members(page.session),
     )
 
 
@@ -88,7 +89,7 @@ async def update_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID
 async def confirm_plan_deletion(page: BackOfficePage, plan_id: UUID) -> Response:
     plan = await get_record(page.session, Plan, plan_id)
     try:
-        await administration.check_plan_unused(page.session, plan)
+        await plans.check_plan_unused(page.session, plan)
     except RuleError as error:
         return await page.render(
             "confirm.html", title="This plan is in use", message=error.message, back_path=LIST_PATH
@@ -103,6 +104,5 @@ async def confirm_plan_deletion(page: BackOfficePage, plan_id: UUID) -> Response
 
 @router.post("/{plan_id}/delete")
 async def delete_plan(page: BackOfficePage, session: WriteSession, plan_id: UUID) -> Response:
-    plan = await get_record(session, Plan, plan_id)
-    await administration.delete_plan(session, plan, actor_id=page.administrator.id)
+    await plans.delete_plan(session, plan_id, actor_id=page.administrator.id)
     return redirect_with_notice(LIST_PATH, "deleted")

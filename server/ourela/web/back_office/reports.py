@@ -10,10 +10,9 @@ from ourela.community.moderation.schemas import MuteDuration, ReportResolution
 from ourela.core.database import WriteSession
 from ourela.core.pagination import Cursor
 from ourela.core.reads import select_columns
-from ourela.core.search import SearchQuery
+from ourela.core.search import SearchQuery, build_scan_condition
 from ourela.members.models import Member
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.back_office.short_lists import find_matching_ids
 
 router = APIRouter(prefix="/reports")
 
@@ -28,7 +27,18 @@ _REPORT_TEXTS = select_columns(
 async def show_reports(
     page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None
 ) -> Response:
-    report_ids = await find_matching_ids(page.session, _REPORT_TEXTS, q) if q else None
+    report_ids = (
+        [
+            row[0]
+            for row in await page.session.exec(
+                _REPORT_TEXTS.where(
+                    build_scan_condition([Member.search_text, Report.message_text, Report.note], q)
+                )
+            )
+        ]
+        if q
+        else None
+    )
     rows = await reports.list_reports(
         page.session, page.administrator, cursor=cursor, limit=PAGE_SIZE, report_ids=report_ids
     )

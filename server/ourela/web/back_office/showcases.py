@@ -13,7 +13,8 @@ from ourela.showcase import administration
 from ourela.showcase.models import MAX_PRODUCT_LIMIT, Showcase
 from ourela.showcase.slugs import MAX_SLUG_LENGTH
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
+from ourela.web.form_fields import build_text_field
+from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/showcases")
 

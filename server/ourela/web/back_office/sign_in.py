@@ -1,10 +1,12 @@
-from datetime import timedelta
+from contextlib import suppress
 
 from fastapi import APIRouter, Request, Response
 
+from ourela.accounts.sign_in import verify_credentials
 from ourela.auth import service
-from ourela.auth.dependencies import SESSION_COOKIE, ClientAddress, WebCaller
-from ourela.core.database import ReadSession, WriteSession
+from ourela.auth.dependencies import SESSION_COOKIE, ClientAddress, get_web_caller
+from ourela.core.database import WriteSession
+from ourela.core.errors import UnauthenticatedError
 from ourela.web.account.credentials_form import CredentialsForm
 from ourela.web.back_office.page import check_administrator
 from ourela.web.cookies import set_session_cookie
@@ -14,7 +16,6 @@ from ourela.web.rendering import redirect_to, render_page
 router = APIRouter()
 
 TEMPLATE = "back_office/sign_in.html"
-SESSION_LIFETIME = timedelta(hours=12)
 
 
 @router.get("/sign-in")
@@ -25,18 +26,17 @@ async def show_sign_in_form() -> Response:
 @router.post("/sign-in")
 async def sign_in_administrator(
     request: Request,
-    autocommit_session: ReadSession,
     session: WriteSession,
     client_address: ClientAddress,
 ) -> Response:
     form = await CredentialsForm.read_request(request)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            member = await service.verify_credentials(
-                autocommit_session, **form.data, client_address=client_address
-            )
+            member = await verify_credentials(**form.data, client_address=client_address)
             check_administrator(member.role)
-            login_session = await service.start_session(session, member, lifetime=SESSION_LIFETIME)
+            login_session = await service.start_session(
+                session, member, lifetime=service.WEB_SESSION_LIFETIME
+            )
             response = redirect_to("/admin")
             set_session_cookie(response, login_session.id)
             return response
@@ -44,8 +44,9 @@ async def sign_in_administrator(
 
 
 @router.post("/sign-out")
-async def sign_out_administrator(session: WriteSession, caller: WebCaller) -> Response:
-    await service.end_session(session, caller)
+async def sign_out_administrator(request: Request, session: WriteSession) -> Response:
+    with suppress(UnauthenticatedError):
+        await service.end_session(session, await get_web_caller(request))
     response = redirect_to("/admin/sign-in")
     response.delete_cookie(SESSION_COOKIE)
     return response

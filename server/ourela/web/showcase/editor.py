@@ -17,7 +17,8 @@ from ourela.showcase.administration import get_showcase_settings
 from ourela.showcase.queries import find_own_showcase
 from ourela.showcase.schemas import ShowcaseUpdate
 from ourela.showcase.slugs import build_showcase_url
-from ourela.web.forms import PageForm, build_text_field, roll_back_on_refusal
+from ourela.web.form_fields import build_text_field
+from ourela.web.forms import PageForm, roll_back_on_refusal
 from ourela.web.rendering import redirect_to, render_page
 from ourela.web.showcase.pages import load_page_context
 

@@ -10,7 +10,8 @@ from ourela.core.database import ReadSession, WriteSession
 from ourela.core.errors import RateLimitError
 from ourela.showcase.quote_requests import create_request
 from ourela.showcase.schemas import QuoteRequestCreate
-from ourela.web.forms import PageForm, build_text_field
+from ourela.web.form_fields import build_text_field
+from ourela.web.forms import PageForm
 from ourela.web.rendering import redirect_to, render_page
 from ourela.web.showcase.contact_links import find_contact_links
 from ourela.web.showcase.pages import PublicShowcase, load_page_context

@@ -268,3 +268,25 @@
   height: 22px;
   accent-color: var(--accent-text);
 }
+
+.offline-notice {
+  position: sticky;
+  top: 0;
+  z-index: 10;
+  margin: 0;
+  padding: 10px 16px;
+  background: var(--warning-soft);
+  color: var(--warning);
+  font-weight: 600;
+  text-align: center;
+}
+
+button[aria-disabled='true'] {
+  opacity: 0.45;
+  cursor: not-allowed;
+}
+
+.newer-value {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}

@@ -7,9 +7,11 @@
     <title>{% block title %}Ourela{% endblock %}</title>
     <link rel="icon" href="/static/logo.svg" type="image/svg+xml">
     <link rel="stylesheet" href="{{ stylesheet_url }}">
+    <script type="module" src="/static/form-guard.js"></script>
     {% block head %}{% endblock %}
   </head>
   <body>
+    <p id="offline-notice" class="offline-notice" role="status" hidden>Connect to the internet to continue</p>
     {% block body %}
     <main class="page">{% block content %}{% endblock %}</main>
     {% endblock %}

@@ -41,6 +41,19 @@
 </div>
 {%- endmacro %}
 
+{# The hidden values of a PageForm. #}
+{% macro form_state(form) -%}
+<input type="hidden" name="submission_id" value="{{ form.submission_id }}">
+<input type="hidden" name="baseline" value="{{ form.baseline | urlencode }}">
+{%- endmacro %}
+
+{# The stored text of each field that was also changed elsewhere. #}
+{% macro newer_values(form) -%}
+{% for name, value in form.conflicts.items() if value and form[name].type in ("StringField", "TextAreaField") %}
+<details class="notice"><summary>{{ form[name].label.text }}: see the newer version</summary><p class="newer-value">{{ value }}</p></details>
+{% endfor %}
+{%- endmacro %}
+
 {% macro form_errors(form) -%}
 {% for error in form.form_errors %}<p class="notice danger" role="alert">{{ error }}</p>{% endfor %}
 {%- endmacro %}

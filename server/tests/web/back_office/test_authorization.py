@@ -33,11 +33,11 @@ def test_every_route_refuses_a_non_administrator(client, database, role):
     assert collect_statuses(client) == {403}
 
 
-def test_every_route_redirects_a_visitor_to_sign_in(client):
+def test_every_route_redirects_an_unauthenticated_request(client):
     assert collect_statuses(client) == {303}
 
 
-def test_editor_script_is_told_that_the_session_ended(client):
+def test_json_request_without_a_session_gets_401_instead_of_a_redirect(client):
     headers = SAME_ORIGIN_HEADERS | {"Accept": "application/json"}
 
     response = client.post("/admin/plans/new", data={"name": "Gold"}, headers=headers)
@@ -58,12 +58,23 @@ def test_sign_in_refuses_a_moderator(client, database):
 
     response = submit_form(client, "/admin/sign-in", username="ines", password=PASSWORD)
 
-    assert ("for administrators." in response.text, dict(client.cookies)) == (True, {})
+    assert "The back office is for administrators." in response.text
+    assert not client.cookies
 
 
-def test_sign_out_ends_the_session(client, database):
+def test_sign_out_ends_the_web_session(client, database):
+    create_administrator(client, database)
+    cookies = dict(client.cookies)
+
+    submit_form(client, "/admin/sign-out")
+    client.cookies.update(cookies)
+
+    assert client.get("/admin").url.path == "/admin/sign-in"
+
+
+def test_sign_out_keeps_the_app_session(client, database):
     administrator = create_administrator(client, database)
 
     submit_form(client, "/admin/sign-out")
 
-    assert administrator.get("/me").status_code == 401
+    assert administrator.get("/me").status_code == 200

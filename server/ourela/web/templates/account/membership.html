@@ -29,6 +29,6 @@
   </ul>
 </section>
 {% endfor %}
-{{ operator_contact(operator, "To join, renew or change your plan, contact " ~ operator.name ~ ".") }}
+{{ operator_contact(operator, ("To join, renew or change your plan, contact " if may_invite_purchase else "Questions about your account? Contact ") ~ operator.name ~ ".") }}
 <p class="link-row"><a href="/rules">Community rules</a><a href="/privacy">Privacy</a></p>
 {% endblock %}

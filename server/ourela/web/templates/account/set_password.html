@@ -1,10 +1,11 @@
 {% extends "base.html" %}
-{% from "macros.html" import brand, field, headline %}
+{% from "macros.html" import brand, field, form_state, headline %}
 {% block title %}Choose your password{% endblock %}
 {% block content %}
 {{ brand() }}
 {{ headline("Hello, " ~ member.display_name.split()[0], "choose your password") }}
 <form method="post" class="stack">
+  {{ form_state(form) }}
   <div class="field">
     <label for="username">Your username</label>
     <input id="username" value="{{ member.username }}" autocomplete="username" readonly>

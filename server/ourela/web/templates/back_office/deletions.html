@@ -1,5 +1,5 @@
 {% extends "back_office/layout.html" %}
-{% from "back_office/macros.html" import avatar, empty_list, page_links, row, search_form %}
+{% from "back_office/macros.html" import avatar, deletion_actions, empty_list, page_links, row, search_form %}
 {% block title %}Deletions{% endblock %}
 {% block content %}
 {{ search_form(page, "Search by member") }}
@@ -7,8 +7,8 @@
 <div class="rows">
   {% for request in requests["items"] %}
   {% if request.status == "pending" %}
-  {% call row(request.display_name, "@" ~ request.username ~ " · erased after " ~ page.format_time(request.created_at + erasure_delay), avatar(request.display_name)) %}
-  <form method="post" action="/admin/deletions/{{ request.id }}/cancel"><button class="button compact secondary">Cancel deletion</button></form>
+  {% call row(request.display_name, "@" ~ request.username ~ " · erased after " ~ page.format_time(request.erases_at), avatar(request.display_name)) %}
+  {{ deletion_actions(request) }}
   {% endcall %}
   {% else %}
   {% call row(request.display_name, "Requested " ~ page.format_time(request.created_at), avatar(request.display_name)) %}<span class="badge">Erased</span>{% endcall %}

@@ -1,10 +1,11 @@
 {% extends "back_office/layout.html" %}
-{% from "macros.html" import checkbox, editor_status, editor_support, field, form_errors %}
+{% from "macros.html" import checkbox, editor_status, editor_support, field, form_errors, form_state, newer_values %}
 {% block title %}{{ title }}{% endblock %}
 {% block content %}
 {% block before_form %}{% endblock %}
 {% set has_file = form | selectattr("type", "eq", "FileField") | list %}
 <form method="post" class="card stack office-form" data-editor{% if has_file %} enctype="multipart/form-data"{% endif %}>
+  {{ form_state(form) }}
   {{ form_errors(form) }}
   {% if image_url | default(none) %}<img class="form-image" src="{{ image_url }}/thumbnail" alt="The current image">{% endif %}
   {% for form_field in form %}
@@ -24,6 +25,7 @@
   {{ field(form_field) }}
   {% endif %}
   {% endfor %}
+  {{ newer_values(form) }}
   {{ editor_status() }}
   <div class="button-row">
     <button class="button">{{ submit_label | default("Save") }}</button>

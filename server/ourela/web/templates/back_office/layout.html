@@ -18,6 +18,7 @@
   "deleted": "Deleted.",
   "resolved": "The report is resolved.",
   "cancelled": "The deletion is cancelled, and the account is back as it was.",
+  "erased": "The member’s data is erased.",
   "queued": "The mail will be tried again in a moment.",
 } %}
 {% block head %}<script type="module" src="/static/back-office.js"></script>{% endblock %}

@@ -48,6 +48,13 @@
 {% endif %}
 {%- endmacro %}
 
+{% macro deletion_actions(deletion) -%}
+<form method="post" action="/admin/deletions/{{ deletion.id }}/cancel" class="button-row">
+  <button class="button compact secondary">Cancel deletion</button>
+  <a class="button compact danger" href="/admin/deletions/{{ deletion.id }}/erase">Erase now</a>
+</form>
+{%- endmacro %}
+
 {% macro activity_rows(page, entries) -%}
 {% set verbs = {
   "member.invited": "invited",
@@ -61,6 +68,7 @@
   "message.removed": "removed a message by",
   "report.dismissed": "dismissed a report about",
   "deletion.cancelled": "cancelled the deletion of",
+  "deletion.expedited": "erased the data of",
   "showcase.slug_changed": "changed the showcase address of",
   "showcase.blocked": "unpublished the showcase of",
   "showcase.unblocked": "allowed the showcase of",

@@ -16,7 +16,7 @@
 <div class="rows">
   <div class="row row-heading small secondary" aria-hidden="true"><span class="row-text">Member</span><span class="row-cell">Plan</span><span class="row-cell">Status</span></div>
   {% for member in members["items"] %}
-  {% set subtitle = ["@" ~ member.username, member.role != "member" and role_names[member.role], not member.password_hash and "Invited"] | select | join(" · ") %}
+  {% set subtitle = ["@" ~ member.username, member.role != "member" and role_names[member.role], not member.has_password and "Invited"] | select | join(" · ") %}
   {% call row(member.display_name, subtitle, avatar(member.display_name), "/admin/members/" ~ member.id) %}
   <span class="row-cell wide-only">{{ member.plan_name }}</span>
   <span class="row-cell"><span class="badge {{ {'active': 'success', 'suspended': 'danger'}.get(member.account_status, '') }}">{{ member.account_status | title }}</span></span>

@@ -22,10 +22,11 @@
   {% call row(title, hint, href=path) %}<span class="badge {{ 'success' if is_done else 'warning' }}">{{ "Done" if is_done else "To do" }}</span>{% if not path %}<span class="icon wide-only"></span>{% endif %}{% endcall %}
   {% endfor %}
 </div>
+{% set mail_names = {"password_reset": "Password link", "deletion_notice": "Deletion notice", "invitation": "Invitation", "unread_notifications": "Unread notifications"} %}
 <h2 class="overline inset">Failed mail</h2>
 <div class="rows">
   {% for mail in failed_mail %}
-  {% call row(mail.subject ~ " · " ~ mail.recipient, page.format_time(mail.created_at) ~ " · " ~ mail.last_error) %}
+  {% call row(mail_names[mail.kind] ~ " · " ~ mail.email, page.format_time(mail.created_at) ~ " · " ~ mail.last_error) %}
   <span class="badge {{ 'warning' if mail.next_attempt_at else 'danger' }}">{{ "Retrying" if mail.next_attempt_at else "Gave up" }}</span>
   {% endcall %}
   {% else %}

@@ -1,31 +1,31 @@
 from fastapi import APIRouter
 
+from ourela.accounts import profile, queries
+from ourela.accounts.schemas import CurrencyResponse, MemberResponse, ProfileUpdate, RegionsResponse
 from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import ReadSession, WriteSession
-from ourela.members import service
 from ourela.members.regions import get_currency_names, get_time_zones
-from ourela.members.schemas import CurrencyResponse, MemberResponse, ProfileUpdate, RegionsResponse
 
 router = APIRouter(tags=["members"])
 
 
 @router.get("/me")
 async def get_profile(session: ReadSession, caller: CurrentCaller) -> MemberResponse:
-    return await service.build_member_response(session, caller.id)
+    return await queries.get_profile(session, caller.id)
 
 
 @router.patch("/me")
 async def update_profile(
     session: WriteSession, caller: CurrentCaller, body: ProfileUpdate
 ) -> MemberResponse:
-    await service.update_profile(session, member_id=caller.id, body=body)
-    return await service.build_member_response(session, caller.id)
+    await profile.update_profile(session, member_id=caller.id, body=body)
+    return await queries.get_profile(session, caller.id)
 
 
 @router.post("/me/accept-rules")
 async def accept_rules(session: WriteSession, caller: CurrentCaller) -> MemberResponse:
-    await service.accept_rules(session, caller.id)
-    return await service.build_member_response(session, caller.id)
+    await profile.accept_rules(session, caller.id)
+    return await queries.get_profile(session, caller.id)
 
 
 @router.get("/regions")

@@ -2,23 +2,18 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, StringConstraints
 
+from ourela.auth.hashing import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from ourela.core.schemas import ApiModel, Name, RequestModel, build_patch_field
+from ourela.members.display_names import normalize_display_name
+from ourela.members.emails import normalize_email
 from ourela.members.models import AccountStatus, Role
 from ourela.members.regions import get_currency_names, get_time_zones
 from ourela.plans.schemas import PlanResponse
 
-
-def normalize_email(text: str | None) -> str | None:
-    """Return the normalized address, or None for blank `text`. Raises ValueError if invalid."""
-    if not text:
-        return None
-    try:
-        return validate_email(text, check_deliverability=False).normalized
-    except EmailNotValidError as error:
-        raise ValueError("Enter an email address like name@example.com.") from error
+Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=MAX_PASSWORD_LENGTH)]
+ShortText = Annotated[str, Field(max_length=100)]
 
 
 def _validate_currency(code: str) -> str:
@@ -50,7 +45,7 @@ class MemberResponse(ApiModel):
 
 
 class ProfileUpdate(RequestModel):
-    display_name: Name = build_patch_field()
+    display_name: Annotated[Name, AfterValidator(normalize_display_name)] = build_patch_field()
     email: Annotated[str | None, Field(max_length=254), AfterValidator(normalize_email)] = None
     avatar_id: UUID | None = None
     currency: Annotated[str, AfterValidator(_validate_currency)] = build_patch_field()
@@ -65,3 +60,35 @@ class CurrencyResponse(ApiModel):
 class RegionsResponse(ApiModel):
     currencies: list[CurrencyResponse]
     time_zones: list[str]
+
+
+class DeviceRegion(RequestModel):
+    """The device's settings, adopted at the first sign-in. Unsupported values are ignored."""
+
+    currency: ShortText | None = None
+    time_zone: ShortText | None = None
+    locale: ShortText | None = None
+
+
+class LoginRequest(DeviceRegion):
+    username: ShortText
+    password: Password
+
+
+class LoginResponse(ApiModel):
+    token: str
+    member: MemberResponse
+
+
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
+
+
+class WebSessionRequest(RequestModel):
+    path: Annotated[str, Field(max_length=500)] = "/membership"
+
+
+class WebSessionResponse(ApiModel):
+    code: str
+    url: str

@@ -1,21 +1,15 @@
 """A pasted list of people to invite, one on each line."""
 
 import csv
-from dataclasses import dataclass
 
 from ourela.core.errors import RuleError
-from ourela.members.schemas import normalize_email
+from ourela.members.display_names import normalize_display_name
+from ourela.members.emails import normalize_email
+from ourela.members.usernames import normalize_username
+from ourela.memberships.schemas import Invitee
 
 MAX_LINE_COUNT = 200
 MAX_NAME_LENGTH = 80
-
-
-@dataclass(frozen=True)
-class Invitee:
-    line_number: int
-    username: str
-    display_name: str | None
-    email: str | None
 
 
 def build_line_error(line_number: int, message: str) -> RuleError:
@@ -35,15 +29,26 @@ def _parse_line(line_number: int, line: str) -> Invitee:
         raise build_line_error(line_number, f"Use at most {MAX_NAME_LENGTH} characters in a name.")
     try:
         email = normalize_email(emails[0] if emails else None)
+        display_name = normalize_display_name(names[0]) if names else None
     except ValueError as error:
         raise build_line_error(line_number, str(error)) from error
-    return Invitee(line_number, username.removeprefix("@"), names[0] if names else None, email)
+    return Invitee(
+        username=normalize_username(username.removeprefix("@")),
+        display_name=display_name,
+        email=email,
+    )
 
 
-def parse_invitation_list(text: str) -> list[Invitee]:
-    """Each line is a username, then optionally a name and an email address in either order."""
+def parse_invitation_list(text: str) -> dict[int, Invitee]:
+    """Map line numbers to invitees: a username, then optionally a name and an email address."""
     lines = [(number, line) for number, line in enumerate(text.splitlines(), 1) if line.strip()]
     if len(lines) > MAX_LINE_COUNT:
         message = f"Invite at most {MAX_LINE_COUNT} people at a time."
         raise RuleError("invalid", message, field="people", line_count=len(lines))
-    return [_parse_line(number, line) for number, line in lines]
+    invitees: dict[int, Invitee] = {}
+    for line_number, line in lines:
+        invitee = _parse_line(line_number, line)
+        if any(other.username == invitee.username for other in invitees.values()):
+            raise build_line_error(line_number, "That username is already in this list.")
+        invitees[line_number] = invitee
+    return invitees

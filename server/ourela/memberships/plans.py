@@ -2,41 +2,32 @@
 
 from uuid import UUID
 
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
 from ourela.core.errors import RuleError
 from ourela.core.events import queue_reauthentication
 from ourela.members.models import Member
+from ourela.memberships.queries import count_plan_members
 from ourela.plans.models import Module, Plan
-from ourela.plans.service import find_plan_by_name
-
-
-async def count_plan_members(session: AsyncSession) -> dict[UUID, int]:
-    statement = (
-        select(Member.plan_id, func.count())
-        .where(col(Member.erased_at).is_(None))
-        .group_by(col(Member.plan_id))
-    )
-    return dict((await session.exec(statement)).all())
+from ourela.plans.queries import find_plan_by_name
 
 
 async def save_plan(
     session: AsyncSession,
-    plan: Plan | None,
+    plan: Plan,
     *,
     actor_id: UUID,
     name: str,
     description: str,
     modules: list[str],
 ) -> None:
-    """Update `plan`, or create one for None."""
+    """Store a new or changed `plan`."""
     existing_plan = await find_plan_by_name(session, name)
     if existing_plan is not None and existing_plan is not plan:
         raise RuleError("name_taken", "There is already a plan with this name.", field="name")
-    action = "plan.changed" if plan else "plan.created"
-    plan = plan or Plan(name=name, modules=[])
+    action = "plan.changed" if plan in session else "plan.created"
     plan.name, plan.description = name, description
     plan.modules = [module.value for module in Module if module in modules]
     session.add(plan)
@@ -54,7 +45,11 @@ async def check_plan_unused(session: AsyncSession, plan: Plan) -> None:
         raise RuleError("plan_in_use", message, plan_id=plan.id, member_count=member_count)
 
 
-async def delete_plan(session: AsyncSession, plan: Plan, *, actor_id: UUID) -> None:
+async def delete_plan(session: AsyncSession, plan_id: UUID, *, actor_id: UUID) -> None:
+    """Does nothing for a plan that is already deleted."""
+    plan = await session.get(Plan, plan_id, with_for_update=True)
+    if plan is None:
+        return
     await check_plan_unused(session, plan)
     # Only erased members can still refer to the plan, and theirs has no meaning.
     actor = await session.get_one(Member, actor_id)

@@ -1,0 +1,31 @@
+"""The text of a mail. The package that owns a MailKind builds it at delivery."""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from typing import Any
+
+from jinja2 import Environment, PackageLoader, StrictUndefined
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.mail.models import OutgoingMail
+from ourela.members.models import Member
+
+_templates = Environment(
+    loader=PackageLoader("ourela.mail"), undefined=StrictUndefined, trim_blocks=True
+)
+
+
+@dataclass(frozen=True)
+class MailContent:
+    subject: str
+    body: str
+    # Runs in the transaction that deletes the delivered mail.
+    record_delivery: Callable[[AsyncSession], Awaitable[None]] | None = None
+
+
+# Returns None if there is no longer anything to send.
+BuildContent = Callable[[AsyncSession, Member, OutgoingMail], Awaitable[MailContent | None]]
+
+
+def render_body(mail: OutgoingMail, member: Member, **context: Any) -> str:
+    return _templates.get_template(f"{mail.kind}.txt").render(member=member, **context)

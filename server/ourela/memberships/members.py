@@ -1,0 +1,66 @@
+"""An administrator's changes to members. Each is recorded in the audit log."""
+
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.accounts.profile import change_email
+from ourela.audit.models import AuditEntry
+from ourela.auth.service import set_account_status
+from ourela.core.errors import RuleError
+from ourela.core.records import get_record
+from ourela.members.administrators import check_not_last_administrator
+from ourela.members.models import AccountStatus, Member, Role
+from ourela.members.service import rename_member
+from ourela.memberships.schemas import MemberChanges
+from ourela.plans.models import Plan
+from ourela.privacy.queries import find_deletion_request
+
+
+def record_action(
+    session: AsyncSession, actor_id: UUID, member: Member, action: str, detail: str = ""
+) -> None:
+    session.add(
+        AuditEntry(actor_id=actor_id, subject_member_id=member.id, action=action, detail=detail)
+    )
+
+
+async def _check_access_change(
+    session: AsyncSession, member: Member, status: AccountStatus, role: Role
+) -> None:
+    if role != Role.ADMIN or status != AccountStatus.ACTIVE:
+        await check_not_last_administrator(
+            session,
+            member.id,
+            message="This is the only administrator. Make someone else an administrator first.",
+            field="role" if role != Role.ADMIN else "status",
+        )
+    if status != member.account_status and await find_deletion_request(session, member.id):
+        raise RuleError(
+            "deletion_pending",
+            "This member asked for deletion. Cancel the deletion first.",
+            field="status",
+            member_id=member.id,
+        )
+
+
+async def update_member(
+    session: AsyncSession, member: Member, changes: MemberChanges, *, actor_id: UUID
+) -> None:
+    await _check_access_change(session, member, changes.status, changes.role)
+    old_plan = await session.get_one(Plan, member.plan_id)
+    new_plan = await get_record(session, Plan, changes.plan_id)
+    for action, old_value, new_value in (
+        ("member.plan_changed", old_plan.name, new_plan.name),
+        ("member.status_changed", member.account_status, changes.status),
+        ("member.role_changed", member.role, changes.role),
+    ):
+        if old_value != new_value:
+            record_action(session, actor_id, member, action, f"{old_value} → {new_value}")
+    if (changes.display_name, changes.email) != (member.display_name, member.email):
+        record_action(session, actor_id, member, "member.profile_changed")
+    rename_member(member, changes.display_name)
+    await change_email(session, member, changes.email)
+    await set_account_status(session, member, changes.status)
+    member.plan_id = changes.plan_id
+    member.role = changes.role

@@ -1,8 +1,0 @@
-from sqlmodel.ext.asyncio.session import AsyncSession
-
-from ourela.operator.models import OperatorProfile
-
-
-async def get_operator_profile(session: AsyncSession) -> OperatorProfile:
-    """Return the stored profile, or an unsaved one with the defaults."""
-    return await session.get(OperatorProfile, 1) or OperatorProfile()

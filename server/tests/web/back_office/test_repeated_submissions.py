@@ -1,0 +1,66 @@
+import pytest
+from sqlmodel import select
+
+from ourela.plans.models import Plan
+from tests.support.back_office import create_administrator, parse_form, read_form, submit_form
+from tests.support.mail import deliver_mail, find_link
+from tests.support.members import update_member
+
+INVITATIONS = [
+    ("/admin/members/invite-list", {"people": "rita, Rita Moura, rita@atelie.example"}),
+    (
+        "/admin/members/invite",
+        {"username": "rita", "display_name": "Rita Moura", "email": "rita@atelie.example"},
+    ),
+]
+
+
+@pytest.fixture(autouse=True)
+def administrator(client, database):
+    return create_administrator(client, database)
+
+
+def submit_twice(client, path, files=None, **fields):
+    form = read_form(client, path) | fields
+    return [submit_form(client, path, files, **form) for _ in range(2)]
+
+
+@pytest.mark.parametrize(("path", "fields"), INVITATIONS)
+def test_repeated_invitation_shows_the_same_link(client, path, fields):
+    first_page, second_page = submit_twice(client, path, **fields)
+
+    assert find_link(second_page.text) == find_link(first_page.text)
+
+
+@pytest.mark.parametrize(("path", "fields"), INVITATIONS)
+def test_repeated_invitation_sends_one_mail(client, path, fields):
+    submit_twice(client, path, **fields)
+
+    assert len(deliver_mail(client)) == 1
+
+
+def test_repeated_sign_in_link_request_sends_one_mail(client, database, member):
+    update_member(database, member, email="marina@atelie.example")
+    form = parse_form(client.get(f"/admin/members/{member.id}"), "form[action$=link]")
+    submit_form(client, f"/admin/members/{member.id}/link", **form)
+    deliver_mail(client)
+
+    submit_form(client, f"/admin/members/{member.id}/link", **form)
+
+    assert deliver_mail(client) == []
+
+
+def test_repeated_create_with_an_edit_updates_the_one_record(client, database):
+    form = read_form(client, "/admin/plans/new")
+    submit_form(client, "/admin/plans/new", **form | {"name": "Gold"})
+
+    submit_form(client, "/admin/plans/new", **form | {"name": "Golden"})
+
+    assert set(database.exec(select(Plan.name))) == {"Golden", "Plan of alice"}
+
+
+def test_repeated_cancellation_of_a_deletion_shows_the_success_page(client, member):
+    path = f"/admin/deletions/{member.post('/me/deletion-request').json()['id']}/cancel"
+    submit_form(client, path)
+
+    assert "The deletion is cancelled" in submit_form(client, path).text
