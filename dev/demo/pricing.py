@@ -9,11 +9,10 @@ import time_machine
 from dev.demo.context import DemoContext
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
-from ourela.pricing.products.defaults import update_defaults
-from ourela.pricing.products.schemas import ProductCreate
-from ourela.pricing.products.service import create_product
+from ourela.pricing.products.schemas import DefaultsUpdate, ProductCreate
+from ourela.pricing.products.service import create_product, update_defaults
 from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate
-from ourela.pricing.supplies.service import create_supply, update_supply
+from ourela.pricing.supply_service import create_supply, update_supply
 
 DEFAULTS = {"hourly_rate": 20, "overhead_pct": 10, "margin_pct": 50}
 
@@ -79,7 +78,7 @@ PRODUCTS: dict[str, tuple[str, list[str], dict[str, Any]]] = {
 
 
 async def _load_atelier(demo: DemoContext, caller: Caller, product_names: list[str]) -> None:
-    await update_defaults(demo.session, caller.id, DEFAULTS)
+    await update_defaults(demo.session, caller.id, DefaultsUpdate(**DEFAULTS))
     supply_ids: dict[str, UUID] = {}
     with time_machine.travel(get_now() - timedelta(days=160)):
         for name, (unit, quantity, price, category) in SUPPLIES.items():

@@ -53,7 +53,7 @@ class Workspace:
     async def add_sent(self, client_name: str, days: int, *lines: Line, **fields: Any) -> Quote:
         valid_until = self.get_date(days + 14)
         quote = await self.add_draft(client_name, *lines, valid_until=valid_until, **fields)
-        await send_quote(self.session, quote, self.get_date(days))
+        send_quote(quote, self.get_date(days))
         quote.created_at = quote.sent_at = get_now() + timedelta(days=days)
         return quote
 
@@ -74,32 +74,32 @@ class Workspace:
         await record_payment(self.session, self.caller, order, body)
 
 
-async def _load_history(work: Workspace) -> None:
+async def _load_history(workspace: Workspace) -> None:
     for client_name, days, line in [
         ("Marta Reis", -70, ("Cathedral veil", 1, "350")),
         ("Casa Oliveira", -45, ("Patchwork cushion", 4, "57.50")),
         ("Mercado do Bairro", -20, ("Market tote", 10, "42")),
     ]:
-        order = await work.add_order(client_name, "delivered", days, line)
-        await work.add_payment(order, order.total, days, "On delivery")
-    rejected = await work.add_sent("Hotel Miradouro", -40, ("Linen apron", 20, "75.60"))
-    await reject_quote(work.session, rejected, work.get_date(-38))
+        order = await workspace.add_order(client_name, "delivered", days, line)
+        await workspace.add_payment(order, order.total, days, "On delivery")
+    rejected = await workspace.add_sent("Hotel Miradouro", -40, ("Linen apron", 20, "75.60"))
+    reject_quote(rejected, workspace.get_date(-38))
     rejected.answered_at = rejected.created_at + timedelta(days=2)
-    await work.add_sent("Teresa Pinto", -25, ("Wildflower hoop", 2, "65.60"))
+    await workspace.add_sent("Teresa Pinto", -25, ("Wildflower hoop", 2, "65.60"))
     market_sale = OrderCreate(
         client_name="Saturday market",
-        items=[await work.build_line("Zip pouch", 5, "17.64")],
-        due_date=work.get_date(-1),
+        items=[await workspace.build_line("Zip pouch", 5, "17.64")],
+        due_date=workspace.get_date(-1),
         is_delivered_and_paid=True,
     )
-    await create_order(work.session, work.caller, market_sale)
+    await create_order(workspace.session, workspace.caller, market_sale)
 
 
-async def _load_active_orders(work: Workspace) -> None:
-    days_to_sunday = 6 - work.caller.today.weekday()
-    rita = await work.add_order("Rita Moura", "ready", -3, ("Wildflower hoop", 1, "65.60"))
-    await work.add_payment(rita, rita.total, -12, "Paid in advance")
-    helena = await work.add_order(
+async def _load_active_orders(workspace: Workspace) -> None:
+    days_to_sunday = 6 - workspace.caller.today.weekday()
+    rita = await workspace.add_order("Rita Moura", "ready", -3, ("Wildflower hoop", 1, "65.60"))
+    await workspace.add_payment(rita, rita.total, -12, "Paid in advance")
+    helena = await workspace.add_order(
         "Helena Prado",
         "in_production",
         min(2, days_to_sunday),
@@ -109,33 +109,35 @@ async def _load_active_orders(work: Workspace) -> None:
         notes="Ivory tulle, comb sewn in. Initials H & T in pale blue.",
         deposit_pct=50,
     )
-    await work.add_payment(helena, Decimal(150), -15, "Deposit")
-    await work.add_payment(helena, Decimal(50), -6, "At the fitting")
-    cafe = await work.add_order(
+    await workspace.add_payment(helena, Decimal(150), -15, "Deposit")
+    await workspace.add_payment(helena, Decimal(50), -6, "At the fitting")
+    cafe = await workspace.add_order(
         "Café Aurora", "in_production", days_to_sunday, ("Linen apron", 6, "75.60"), deposit_pct=50
     )
-    await work.add_payment(cafe, Decimal("226.80"), -5, "Deposit")
-    await work.add_order("Loja Trama", "received", 10, ("Zip pouch", 12, "17.64"))
-    await work.add_order("Clara Dias", "received", 17, ("Market tote", 4, "42"), deposit_pct=30)
+    await workspace.add_payment(cafe, Decimal("226.80"), -5, "Deposit")
+    await workspace.add_order("Loja Trama", "received", 10, ("Zip pouch", 12, "17.64"))
+    await workspace.add_order(
+        "Clara Dias", "received", 17, ("Market tote", 4, "42"), deposit_pct=30
+    )
 
 
-async def _load_open_quotes(work: Workspace) -> None:
-    await work.add_sent("Joana Neves", -1, ("Patchwork cushion", 4, "57.50"))
-    bakery = await work.add_sent(
+async def _load_open_quotes(workspace: Workspace) -> None:
+    await workspace.add_sent("Joana Neves", -1, ("Patchwork cushion", 4, "57.50"))
+    bakery = await workspace.add_sent(
         "Padaria Vila", -6, ("Linen apron", 6, "75.60"), ("Delivery", 1, "20")
     )
     bakery.opened_at = get_now() - timedelta(days=5)
-    bride = await work.add_sent(
+    bride = await workspace.add_sent(
         "Beatriz Lima",
         -13,
         ("Cathedral veil", 1, "350"),
         client_contact="beatriz@lima.example",
         deposit_pct=50,
-        delivery_date=work.get_date(67),
+        delivery_date=workspace.get_date(67),
     )
     bride.opened_at = get_now() - timedelta(days=10)
-    await work.add_draft("Ana Ribeiro", ("Market tote", 1, "42"), ("Monogram", 1, "29"))
-    await work.add_draft(
+    await workspace.add_draft("Ana Ribeiro", ("Market tote", 1, "42"), ("Monogram", 1, "29"))
+    await workspace.add_draft(
         "Estúdio Sol",
         ("Linen apron", 2, "75.60"),
         ("Embroidered logo", 2, "12"),

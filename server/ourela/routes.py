@@ -16,13 +16,13 @@ from ourela.home.router import router as home_router
 from ourela.memberships.session_router import router as auth_router
 from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
-from ourela.pricing.products.router import router as products_router
-from ourela.pricing.supplies.router import router as supplies_router
+from ourela.pricing.router import router as pricing_router
 from ourela.privacy.router import router as privacy_router
 from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
 from ourela.showcase.router import router as showcase_router
 from ourela.uploads.router import router as uploads_router
+from ourela.web.client_quote.document_router import router as quote_document_router
 from ourela.web.router import router as web_router
 
 MAX_BODY_SIZE = MEBIBYTE
@@ -30,10 +30,9 @@ ERROR_RESPONSE = {"model": ErrorResponse, "description": "The request was refuse
 
 # Routes are matched in this order, so the most requested come first.
 ROUTERS = (
-    supplies_router,
+    pricing_router,
     chat_router,
     home_router,
-    products_router,
     quotes_router,
     orders_router,
     uploads_router,
@@ -49,6 +48,7 @@ ROUTERS = (
     privacy_router,
     realtime_router,
     health_router,
+    quote_document_router,
     web_router,
 )
 

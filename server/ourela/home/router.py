@@ -4,19 +4,18 @@ from ourela.academy import summary as academy_summary
 from ourela.auth.dependencies import CurrentCaller
 from ourela.community.chat import summary as chat_summary
 from ourela.core.database import ReadSession
-from ourela.core.untyped_rows import Row
 from ourela.home.schemas import HomeResponse
 from ourela.notifications.service import has_unread_notifications
 from ourela.orders import summary as orders_summary
 from ourela.plans.models import Module
-from ourela.pricing.products import summary as products_summary
+from ourela.pricing import summary as pricing_summary
 from ourela.quotes import summary as quotes_summary
 from ourela.showcase import summary as showcase_summary
 
 router = APIRouter(tags=["home"])
 
 SUMMARY_SOURCES = {
-    Module.PRICING: products_summary,
+    Module.PRICING: pricing_summary,
     Module.QUOTES: quotes_summary,
     Module.ORDERS: orders_summary,
     Module.COMMUNITY: chat_summary,
@@ -25,10 +24,12 @@ SUMMARY_SOURCES = {
 }
 
 
-@router.get("/home", response_model=HomeResponse)
-async def get_home(session: ReadSession, caller: CurrentCaller) -> Row:
-    home: Row = {"has_unread_notifications": await has_unread_notifications(session, caller.id)}
-    for module, source in SUMMARY_SOURCES.items():
-        if module in caller.modules:
-            home[module] = await source.get_summary(session, caller)
-    return home
+@router.get("/home")
+async def get_home(session: ReadSession, caller: CurrentCaller) -> HomeResponse:
+    summaries = {
+        module.value: await source.get_summary(session, caller)
+        for module, source in SUMMARY_SOURCES.items()
+        if module in caller.modules
+    }
+    has_unread = await has_unread_notifications(session, caller.id)
+    return HomeResponse(has_unread_notifications=has_unread, **summaries)

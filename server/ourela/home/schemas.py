@@ -2,7 +2,7 @@ from ourela.academy.summary import AcademySummary
 from ourela.community.chat.summary import CommunitySummary
 from ourela.core.schemas import ApiModel
 from ourela.orders.summary import OrdersSummary
-from ourela.pricing.products.summary import PricingSummary
+from ourela.pricing.summary import PricingSummary
 from ourela.quotes.summary import QuotesSummary
 from ourela.showcase.summary import NetworkSummary
 

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -7,7 +8,7 @@ from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import MONEY, build_enum_field, build_id_field, build_owner_field
-from ourela.sales.columns import Line, Sale, build_line_constraint, build_sale_constraints
+from ourela.sales.models import Line, Sale, build_line_constraint, build_sale_constraints
 
 
 class OrderStatus(StrEnum):
@@ -41,12 +42,18 @@ class Order(Sale, table=True):
     status: OrderStatus = build_enum_field(OrderStatus, default=OrderStatus.RECEIVED)
     due_date: date
     deposit: Decimal | None = Field(default=None, sa_type=MONEY)
+    # Entered as already delivered and paid.
+    is_market_sale: bool = False
     # The sum of the payments that are not voided.
     paid: Decimal = Field(default=Decimal(0), sa_type=MONEY)
 
     @property
     def balance(self) -> Decimal:
         return self.total - self.paid
+
+    def is_deletable(self, payments: Sequence["Payment"]) -> bool:
+        """`payments` includes the voided ones, whose history a deletion would erase."""
+        return self.quote_id is None and (self.is_market_sale or not payments)
 
 
 class OrderItem(Line, table=True):

@@ -1,6 +1,6 @@
 """Payments. Callers lock the order first, which serializes every change to `paid`."""
 
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -19,6 +19,10 @@ from ourela.orders.schemas import PaymentCreate
 async def load_payments(session: AsyncSession, order: Order) -> list[Payment]:
     statement = select(Payment).filter_by(order_id=order.id).order_by(col(Payment.paid_at))
     return list(await session.exec(statement))
+
+
+def build_paid_at(caller: Caller, paid_on: date) -> datetime:
+    return datetime.combine(paid_on, get_now().astimezone(ZoneInfo(caller.time_zone)).timetz())
 
 
 def _check_payment(caller: Caller, order: Order, body: PaymentCreate) -> None:
@@ -49,8 +53,7 @@ async def record_payment(
     ):
         return
     _check_payment(caller, order, body)
-    local_now = get_now().astimezone(ZoneInfo(caller.time_zone))
-    paid_on = body.paid_on or local_now.date()
+    paid_on = body.paid_on or caller.today
     session.add(
         Payment(
             id=body.id,
@@ -59,7 +62,7 @@ async def record_payment(
             amount=body.amount,
             currency=order.currency,
             paid_on=paid_on,
-            paid_at=datetime.combine(paid_on, local_now.timetz()),
+            paid_at=build_paid_at(caller, paid_on),
             note=body.note,
             request_digest=digest,
         )

@@ -1,11 +1,9 @@
 from datetime import date, datetime
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from ourela.ateliers.schemas import Contact, Notes
 from ourela.core.schemas import (
     ApiModel,
     BlankAsNone,
@@ -17,31 +15,34 @@ from ourela.core.schemas import (
     RequestModel,
     build_patch_field,
 )
+from ourela.core.versions import VersionedUpdate
 from ourela.orders.models import OrderStatus
-from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
+from ourela.sales.schemas import (
+    MAX_LINE_COUNT,
+    LineInput,
+    LineResponse,
+    SaleDetails,
+    SaleInput,
+    SaleListItem,
+)
 
 OrderLines = Annotated[list[LineInput], Field(min_length=1, max_length=MAX_LINE_COUNT)]
 
 
-class OrderCreate(RequestModel):
+class OrderCreate(SaleInput):
     id: UUID = Field(default_factory=uuid4)
     client_name: Name
-    client_contact: Contact = None
     items: OrderLines
-    discount: Money = Decimal(0)
     due_date: CalendarDate
-    notes: Notes = None
     is_delivered_and_paid: bool = False
 
 
-class OrderUpdate(RequestModel):
+class OrderUpdate(SaleInput, VersionedUpdate):
     client_name: Name = build_patch_field()
-    client_contact: Contact = None
     items: OrderLines = build_patch_field()
-    discount: Money = build_patch_field()
     due_date: CalendarDate = build_patch_field()
-    notes: Notes = None
     status: OrderStatus = build_patch_field()
+    is_delivered_and_paid: bool = build_patch_field()
 
 
 class PaymentCreate(RequestModel):
@@ -73,5 +74,15 @@ class OrderResponse(OrderListItem, SaleDetails):
     quote_number: int | None
     deposit: MoneyText | None
     balance: MoneyText
+    is_market_sale: bool
+    is_deletable: bool
     items: list[LineResponse]
     payments: list[PaymentResponse]
+
+
+class OrderCounts(ApiModel):
+    active: int
+    received: int
+    in_production: int
+    ready: int
+    amount_to_receive: MoneyText

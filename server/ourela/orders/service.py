@@ -1,4 +1,3 @@
-from functools import partial
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -7,26 +6,21 @@ from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
 from ourela.core.money import format_money
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
+from ourela.core.versions import advance_version
 from ourela.notifications.service import delete_subject_notifications
+from ourela.orders import market_sales
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem, OrderStatus
-from ourela.orders.payments import load_payments, record_payment
-from ourela.orders.schemas import OrderCreate, OrderResponse, OrderUpdate, PaymentCreate
-from ourela.orders.status import change_status
-from ourela.sales.service import load_lines, merge_lines, refresh_sale, store_sale
+from ourela.orders.payments import load_payments
+from ourela.orders.schemas import OrderCreate, OrderUpdate
+from ourela.orders.status import check_transition
+from ourela.sales.service import apply_changes, merge_lines, refresh_sale, store_sale
+
+PRICED_FIELDS = {"items", "discount", "discount_pct"}
 
 
 async def lock_order(session: AsyncSession, caller: Caller, order_id: UUID) -> Order:
     return await get_own_record(
         session, Order, member_id=caller.id, record_id=order_id, for_update=True
-    )
-
-
-async def build_order_response(session: AsyncSession, order: Order) -> OrderResponse:
-    return OrderResponse(
-        **order.model_dump(),
-        balance=order.balance,
-        items=await load_lines(session, OrderItem, order_id=order.id),
-        payments=await load_payments(session, order),
     )
 
 
@@ -42,14 +36,13 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         currency=caller.currency,
         request_digest=digest,
         status=OrderStatus.DELIVERED if body.is_delivered_and_paid else OrderStatus.RECEIVED,
+        is_market_sale=body.is_delivered_and_paid,
     )
-    create_line = partial(OrderItem, order_id=order.id)
-    lines = await merge_lines(session, caller, [], body.items, create_line)
+    lines = await merge_lines(session, caller, OrderItem, body.items, order_id=order.id)
     refresh_sale(order, lines, number=None, locale=caller.locale)
     await store_sale(session, order, lines)
-    if body.is_delivered_and_paid and order.total:
-        payment = PaymentCreate(amount=order.total, paid_on=min(order.due_date, caller.today))
-        await record_payment(session, caller, order, payment)
+    if order.is_market_sale:
+        await market_sales.sync_payment(session, caller, order)
     return order
 
 
@@ -65,33 +58,40 @@ def _check_total_covers_payments(order: Order, locale: str) -> None:
         )
 
 
+def _check_items_editable(order: Order) -> None:
+    if order.status not in IN_PROGRESS_STATUSES and not order.is_market_sale:
+        message = f"This order is {order.status}, so its items can’t change."
+        raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
+
+
 async def update_order(
     session: AsyncSession, caller: Caller, order: Order, body: OrderUpdate
 ) -> None:
     """Apply `body` to the locked `order`."""
-    changes = body.get_changes()
-    if changes.keys() & {"items", "discount"} and order.status not in IN_PROGRESS_STATUSES:
-        message = f"This order is {order.status}, so its items can’t change."
-        raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
-    lines = await load_lines(session, OrderItem, order_id=order.id)
-    if inputs := changes.pop("items", None):
-        create_line = partial(OrderItem, order_id=order.id)
-        lines = await merge_lines(session, caller, lines, inputs, create_line)
-    if status := changes.pop("status", None):
-        change_status(order, status)
-    order.sqlmodel_update(changes)
+    advance_version(order, body)
+    if body.is_delivered_and_paid not in (None, order.is_market_sale):
+        await market_sales.convert_to_market_sale(
+            session, order, is_market_sale=body.is_delivered_and_paid
+        )
+    if body.model_fields_set & PRICED_FIELDS:
+        _check_items_editable(order)
+    if body.status:
+        check_transition(order, body.status)
+    is_paid_at_once = await market_sales.is_paid_at_once(session, order)
+    lines = await merge_lines(session, caller, OrderItem, body.items, order_id=order.id)
+    apply_changes(order, body)
     refresh_sale(order, lines, number=order.quote_number, locale=caller.locale)
+    if is_paid_at_once:
+        order.paid = min(order.paid, order.total)
     _check_total_covers_payments(order, caller.locale)
     await store_sale(session, order, lines)
+    if is_paid_at_once:
+        await market_sales.sync_payment(session, caller, order)
 
 
 async def delete_order(session: AsyncSession, order: Order) -> None:
-    if order.quote_id or order.paid:
-        raise RuleError(
-            "order_not_deletable",
-            "An order with a quote or a payment can be cancelled, but not deleted.",
-            quote_id=order.quote_id,
-            paid=order.paid,
-        )
+    if not order.is_deletable(await load_payments(session, order)):
+        message = "An order with a quote or a payment can be cancelled, but not deleted."
+        raise RuleError("order_not_deletable", message, order_id=order.id, quote_id=order.quote_id)
     await delete_subject_notifications(session, order.id)
     await session.delete(order)

@@ -1,6 +1,7 @@
 """The order's state machine."""
 
 from ourela.core.errors import RuleError
+from ourela.core.versions import VersionedUpdate, check_version
 from ourela.orders.models import Order, OrderStatus
 
 ALLOWED_TRANSITIONS = {
@@ -10,10 +11,14 @@ ALLOWED_TRANSITIONS = {
     OrderStatus.DELIVERED: set(),
     OrderStatus.CANCELLED: set(),
 }
+PREVIOUS_STATUSES = {
+    OrderStatus.IN_PRODUCTION: OrderStatus.RECEIVED,
+    OrderStatus.READY: OrderStatus.IN_PRODUCTION,
+}
 
 
-def change_status(order: Order, status: OrderStatus) -> None:
-    """Move `order` to `status`. Its current status is accepted too, so a retry succeeds."""
+def check_transition(order: Order, status: OrderStatus) -> None:
+    """Refuse a `status` that `order` cannot take. Its current status passes, for a retry."""
     if status != order.status and status not in ALLOWED_TRANSITIONS[order.status]:
         current_label, new_label = (value.replace("_", " ") for value in (order.status, status))
         raise RuleError(
@@ -23,4 +28,13 @@ def change_status(order: Order, status: OrderStatus) -> None:
             current_status=order.status,
             status=status,
         )
-    order.status = status
+
+
+def undo_status(order: Order, body: VersionedUpdate) -> None:
+    """Move `order` one step back. With `body.version`, a repeat cannot undo a second step."""
+    check_version(order, body)
+    if order.status not in PREVIOUS_STATUSES:
+        message = f"This order is {order.status}, so it can’t go back a step."
+        raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
+    order.status = PREVIOUS_STATUSES[order.status]
+    order.version += 1

@@ -6,27 +6,28 @@ from ourela.notifications.models import Category
 from ourela.notifications.service import notify_members
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order
 from ourela.plans.models import Module
-from ourela.sales.reminders import get_reminder_dates
+from ourela.sales.reminders import list_reminder_days
 
 
 async def remind_of_due_orders() -> None:
     async with open_transaction() as session:
-        for time_zone, tomorrow in (await get_reminder_dates(session)).items():
+        for day in await list_reminder_days(session):
             orders = await session.exec(
                 select(Order)
                 .join(Member)
-                .where(Member.time_zone == time_zone, Order.due_date == tomorrow)
+                .where(day.build_condition(Order.due_date, Order.created_at))
                 .where(col(Order.status).in_(IN_PROGRESS_STATUSES))
             )
             for order in orders:
+                is_late = order.due_date == day.today
                 await notify_members(
                     session,
                     [order.member_id],
                     category=Category.ORDERS,
                     module=Module.ORDERS,
-                    title="An order is due tomorrow",
+                    title="An order is due today" if is_late else "An order is due tomorrow",
                     body=f"{order.client_name} · {order.first_item_description}",
                     path=f"/orders/{order.id}",
                     subject_id=order.id,
-                    deduplication_key=f"order_due:{order.id}:{tomorrow}",
+                    deduplication_key=f"order_due:{order.id}:{order.due_date}",
                 )

@@ -1,0 +1,1 @@
+"""Layers, lowest first: `supplies`, `products`, the modules that need both, `spreadsheets`."""

@@ -5,10 +5,11 @@ from fastapi import APIRouter, Depends
 
 from ourela.auth.dependencies import QuotesCaller
 from ourela.core.database import WriteSession
+from ourela.orders.queries import build_order_response
 from ourela.orders.schemas import OrderResponse
-from ourela.orders.service import build_order_response
-from ourela.quotes import links, service, transitions
+from ourela.quotes import copies, links, service, transitions
 from ourela.quotes.models import Quote
+from ourela.quotes.queries import build_quote_response
 from ourela.quotes.schemas import QuoteAcceptance, QuoteCopy, QuoteExtension, QuoteResponse
 
 router = APIRouter(prefix="/quotes/{quote_id}")
@@ -25,8 +26,8 @@ LockedQuote = Annotated[Quote, Depends(_lock_quote)]
 async def send_quote(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote
 ) -> QuoteResponse:
-    await transitions.send_quote(session, quote, caller.today)
-    return await service.build_quote_response(session, caller, quote)
+    transitions.send_quote(quote, caller.today)
+    return await build_quote_response(session, caller, quote)
 
 
 @router.post("/accept")
@@ -45,8 +46,8 @@ async def accept_quote(
 async def reject_quote(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote
 ) -> QuoteResponse:
-    await transitions.reject_quote(session, quote, caller.today)
-    return await service.build_quote_response(session, caller, quote)
+    transitions.reject_quote(quote, caller.today)
+    return await build_quote_response(session, caller, quote)
 
 
 @router.post("/extend")
@@ -54,23 +55,23 @@ async def extend_quote(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote, body: QuoteExtension
 ) -> QuoteResponse:
     transitions.extend_quote(quote, caller.today, body.valid_until)
-    return await service.build_quote_response(session, caller, quote)
+    return await build_quote_response(session, caller, quote)
 
 
 @router.post("/duplicate", status_code=201)
 async def duplicate_quote(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote, body: QuoteCopy | None = None
 ) -> QuoteResponse:
-    draft = await service.duplicate_quote(session, caller, quote, body or QuoteCopy())
-    return await service.build_quote_response(session, caller, draft)
+    draft = await copies.duplicate_quote(session, caller, quote, (body or QuoteCopy()).id)
+    return await build_quote_response(session, caller, draft)
 
 
 @router.post("/revise", status_code=201)
 async def revise_quote(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote, body: QuoteCopy | None = None
 ) -> QuoteResponse:
-    draft = await service.revise_quote(session, caller, quote, body or QuoteCopy())
-    return await service.build_quote_response(session, caller, draft)
+    draft = await copies.revise_quote(session, caller, quote, (body or QuoteCopy()).id)
+    return await build_quote_response(session, caller, draft)
 
 
 @router.post("/link")
@@ -78,7 +79,7 @@ async def create_client_link(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote
 ) -> QuoteResponse:
     links.create_link(quote, caller.today)
-    return await service.build_quote_response(session, caller, quote)
+    return await build_quote_response(session, caller, quote)
 
 
 @router.delete("/link")
@@ -86,4 +87,4 @@ async def revoke_client_link(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote
 ) -> QuoteResponse:
     quote.link_token = None
-    return await service.build_quote_response(session, caller, quote)
+    return await build_quote_response(session, caller, quote)

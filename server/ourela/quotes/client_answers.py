@@ -46,7 +46,7 @@ async def record_client_answer(
     if is_accepted:
         await accept_quote(session, quote, today)
     else:
-        await reject_quote(session, quote, today)
+        reject_quote(quote, today)
     quote.is_answered_by_client = True
     mark_opened(quote)
     title = f"{quote.client_name} {'accepted' if is_accepted else 'declined'} your quote"

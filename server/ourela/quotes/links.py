@@ -3,12 +3,13 @@
 from datetime import date
 from secrets import token_urlsafe
 
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.settings import get_settings
-from ourela.members.models import AccountStatus, Member
-from ourela.plans.models import Module, Plan
+from ourela.members.conditions import build_module_access_condition
+from ourela.members.models import Member
+from ourela.plans.models import Module
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.quotes.status import check_status
 
@@ -20,7 +21,7 @@ def build_client_url(quote: Quote) -> str | None:
 
 
 def create_link(quote: Quote, today: date) -> None:
-    """Give a sent `quote` a link unless it has one. A revoked token never comes back."""
+    """Give a sent `quote` a link unless it has one. A revoked token is never reissued."""
     check_status(quote, today, QuoteStatus.SENT)
     quote.link_token = quote.link_token or token_urlsafe(TOKEN_BYTE_COUNT)
 
@@ -34,9 +35,7 @@ async def find_linked_quote(
     statement = (
         select(Quote, Member)
         .join_from(Quote, Member)
-        .join(Plan)
-        .where(Quote.link_token == token, Member.account_status == AccountStatus.ACTIVE)
-        .where(col(Plan.modules).any(Module.QUOTES.value))  # type: ignore[arg-type]
+        .where(Quote.link_token == token, build_module_access_condition(Module.QUOTES))
     )
     if for_update:
         statement = statement.with_for_update(of=Quote)

@@ -8,7 +8,7 @@ from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import MONEY, PERCENTAGE, build_enum_field, build_owner_field
 from ourela.pricing.products.models import Product
-from ourela.sales.columns import Line, Sale, build_line_constraint, build_sale_constraints
+from ourela.sales.models import Line, Sale, build_line_constraint, build_sale_constraints
 from ourela.sales.totals import calculate_percentage
 
 
@@ -17,7 +17,7 @@ class QuoteStatus(StrEnum):
     SENT = "sent"
     ACCEPTED = "accepted"
     REJECTED = "rejected"
-    # Never stored: `status.py` derives it from SENT and `valid_until`.
+    # Stored for a replaced quote. Otherwise `status.py` derives it from SENT and `valid_until`.
     EXPIRED = "expired"
 
 
@@ -25,7 +25,7 @@ class Quote(Sale, table=True):
     __tablename__ = "quotes"
     __table_args__ = (
         *build_sale_constraints("quotes"),
-        CheckConstraint("status <> 'expired'", name="status"),
+        CheckConstraint("(status = 'expired') = (replaced_by_number IS NOT NULL)", name="status"),
         CheckConstraint("deposit_pct BETWEEN 0 AND 100", name="deposit"),
         UniqueConstraint("member_id", "number"),
         Index(None, "member_id", "status", "number"),
@@ -42,6 +42,11 @@ class Quote(Sale, table=True):
     opened_at: datetime | None = None
     answered_at: datetime | None = None
     is_answered_by_client: bool = False
+    replaced_by_id: UUID | None = Field(
+        default=None, foreign_key="quotes.id", ondelete="SET NULL", index=True
+    )
+    # Unlike `replaced_by_id`, it remains when that draft is deleted.
+    replaced_by_number: int | None = None
 
     @property
     def deposit(self) -> Decimal | None:
@@ -68,15 +73,9 @@ class QuoteItem(Line, table=True):
 
 
 class QuoteCounter(SQLModel, table=True):
-    """How many quotes a member has ever created, sent, accepted and rejected.
-
-    `created_count` is the last quote number. The others spare the tabs a scan of the history.
-    """
+    """The last quote number of a member. The number of a deleted draft is not reused."""
 
     __tablename__ = "quote_counters"
 
     member_id: UUID = build_owner_field(primary_key=True)
     created_count: int = 0
-    sent_count: int = 0
-    accepted_count: int = 0
-    rejected_count: int = 0

@@ -1,24 +1,28 @@
 from uuid import UUID
 
 from fastapi import APIRouter
-from fastapi.responses import HTMLResponse
 
-from ourela.auth.dependencies import QuotesCaller
+from ourela.auth.dependencies import CurrentCaller, QuotesCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.records import get_own_record
 from ourela.core.search import SearchQuery
-from ourela.core.untyped_rows import Row
-from ourela.members.models import Member
-from ourela.quotes import actions_router, clients, listing, service, summary
+from ourela.plans.models import Module
+from ourela.quotes import actions_router, client_queries, queries, service
 from ourela.quotes.models import Quote, QuoteStatus
-from ourela.quotes.schemas import QuoteCreate, QuoteListItem, QuoteResponse, QuoteUpdate
-from ourela.web.client_quote.document import render_document
+from ourela.quotes.schemas import (
+    ClientSuggestion,
+    QuoteCounts,
+    QuoteCreate,
+    QuoteListItem,
+    QuoteResponse,
+    QuoteUpdate,
+)
 
 router = APIRouter(tags=["quotes"])
 
 
-@router.get("/quotes", response_model=Page[QuoteListItem])
+@router.get("/quotes")
 async def list_quotes(
     session: ReadSession,
     caller: QuotesCaller,
@@ -26,15 +30,15 @@ async def list_quotes(
     q: SearchQuery = "",
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await listing.list_quotes(
+) -> Page[QuoteListItem]:
+    return await queries.list_quotes(
         session, caller, status=status, query=q, cursor=cursor, limit=limit
     )
 
 
 @router.get("/quotes/counts")
-async def count_quotes(session: ReadSession, caller: QuotesCaller) -> summary.QuoteCounts:
-    return await summary.count_quotes(session, caller)
+async def count_quotes(session: ReadSession, caller: QuotesCaller) -> QuoteCounts:
+    return await queries.count_quotes(session, caller)
 
 
 @router.post("/quotes", status_code=201)
@@ -42,13 +46,13 @@ async def create_quote(
     session: WriteSession, caller: QuotesCaller, body: QuoteCreate
 ) -> QuoteResponse:
     quote = await service.create_quote(session, caller, body)
-    return await service.build_quote_response(session, caller, quote)
+    return await queries.build_quote_response(session, caller, quote)
 
 
 @router.get("/quotes/{quote_id}")
 async def get_quote(session: ReadSession, caller: QuotesCaller, quote_id: UUID) -> QuoteResponse:
     quote = await get_own_record(session, Quote, member_id=caller.id, record_id=quote_id)
-    return await service.build_quote_response(session, caller, quote)
+    return await queries.build_quote_response(session, caller, quote)
 
 
 @router.patch("/quotes/{quote_id}")
@@ -57,7 +61,7 @@ async def update_quote(
 ) -> QuoteResponse:
     quote = await service.lock_quote(session, caller, quote_id)
     await service.update_quote(session, caller, quote, body)
-    return await service.build_quote_response(session, caller, quote)
+    return await queries.build_quote_response(session, caller, quote)
 
 
 @router.delete("/quotes/{quote_id}", status_code=204)
@@ -65,14 +69,14 @@ async def delete_quote(session: WriteSession, caller: QuotesCaller, quote_id: UU
     await service.delete_quote(session, caller, await service.lock_quote(session, caller, quote_id))
 
 
-@router.get("/quotes/{quote_id}/document")
-async def get_quote_document(
-    session: ReadSession, caller: QuotesCaller, quote_id: UUID
-) -> HTMLResponse:
-    """The quote as self-contained HTML, which the app prints to PDF."""
-    quote = await get_own_record(session, Quote, member_id=caller.id, record_id=quote_id)
-    return await render_document(session, quote, await session.get_one(Member, caller.id))
+@router.get("/clients")
+async def suggest_clients(
+    session: ReadSession, caller: CurrentCaller, q: SearchQuery = ""
+) -> Page[ClientSuggestion]:
+    """The most recent clients that match, each with the latest contact. There is one page."""
+    if Module.ORDERS not in caller.modules:
+        caller.check_module(Module.QUOTES)
+    return Page(items=await client_queries.suggest_clients(session, caller, q), next_cursor=None)
 
 
 router.include_router(actions_router.router)
-router.include_router(clients.router)

@@ -1,36 +1,43 @@
 from datetime import date, datetime
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from ourela.ateliers.schemas import Contact, Notes
 from ourela.core.schemas import (
+    ApiModel,
     CalendarDate,
     DecimalText,
-    Money,
     MoneyText,
     Percentage,
     RequestModel,
     build_patch_field,
 )
+from ourela.core.versions import VersionedUpdate
 from ourela.quotes.models import QuoteStatus
-from ourela.sales.schemas import MAX_LINE_COUNT, LineInput, LineResponse, SaleDetails, SaleListItem
+from ourela.sales.schemas import (
+    MAX_LINE_COUNT,
+    LineInput,
+    LineResponse,
+    SaleDetails,
+    SaleInput,
+    SaleListItem,
+)
 
 
-class QuoteUpdate(RequestModel):
+class QuoteInput(SaleInput):
     client_name: Annotated[str, Field(max_length=80)] = ""
-    client_contact: Contact = None
     items: list[LineInput] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
-    discount: Money = Decimal(0)
     deposit_pct: Annotated[Percentage, Field(le=100)] | None = None
     delivery_date: CalendarDate | None = None
     valid_until: CalendarDate = build_patch_field()
-    notes: Notes = None
 
 
-class QuoteCreate(QuoteUpdate):
+class QuoteUpdate(QuoteInput, VersionedUpdate):
+    pass
+
+
+class QuoteCreate(QuoteInput):
     """`validUntil` and `notes`, when omitted, take the atelier's defaults."""
 
     id: UUID = Field(default_factory=uuid4)
@@ -59,6 +66,8 @@ class QuoteListItem(SaleListItem):
     status: QuoteStatus
     valid_until: date
     opened_at: datetime | None
+    replaced_by_id: UUID | None
+    replaced_by_number: int | None
 
 
 class QuoteResponse(QuoteListItem, SaleDetails):
@@ -71,3 +80,20 @@ class QuoteResponse(QuoteListItem, SaleDetails):
     client_url: str | None
     order_id: UUID | None
     items: list[QuoteLineResponse]
+
+
+class QuoteCounts(ApiModel):
+    """Totals count only the quotes in the member's currency."""
+
+    draft: int
+    sent: int
+    accepted: int
+    rejected: int
+    expired: int
+    open_total: MoneyText
+    sent_total: MoneyText
+
+
+class ClientSuggestion(ApiModel):
+    client_name: str
+    client_contact: str | None

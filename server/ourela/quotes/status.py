@@ -1,13 +1,13 @@
 """The status that every read and action sees."""
 
 from datetime import date
-from typing import Any
 
-from sqlalchemy import ColumnElement, and_, bindparam
+from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from ourela.core.errors import RuleError
 from ourela.quotes.models import Quote, QuoteStatus
+from ourela.sales.service import format_quote_number
 
 REFUSAL_MESSAGES = {
     QuoteStatus.DRAFT: "This quote is still a draft. Mark it sent first.",
@@ -18,28 +18,27 @@ REFUSAL_MESSAGES = {
 }
 
 
-def _is_past_validity(quote: Quote | type[Quote], today: Any) -> Any:
-    """The expiry rule: a bool for a row and a date, SQL for the class and a `bindparam`."""
-    return quote.valid_until < today
-
-
 def get_status(quote: Quote, today: date) -> QuoteStatus:
-    is_expired = quote.status == QuoteStatus.SENT and _is_past_validity(quote, today)
+    is_expired = quote.status == QuoteStatus.SENT and quote.valid_until < today
     return QuoteStatus.EXPIRED if is_expired else quote.status
 
 
-def build_status_condition(status: QuoteStatus) -> ColumnElement[bool]:
-    """Match the quotes for which `get_status` gives `status`. It binds the parameter `today`."""
-    if status not in (QuoteStatus.SENT, QuoteStatus.EXPIRED):
-        return col(Quote.status) == status
-    is_past = _is_past_validity(Quote, bindparam("today"))
-    return and_(
-        col(Quote.status) == QuoteStatus.SENT,
-        is_past if status == QuoteStatus.EXPIRED else ~is_past,
-    )
+def build_status_condition(status: QuoteStatus, today: date) -> ColumnElement[bool]:
+    """Match the quotes for which `get_status` returns `status`."""
+    is_stored = col(Quote.status) == status
+    is_past = col(Quote.valid_until) < today
+    if status == QuoteStatus.SENT:
+        return is_stored & ~is_past
+    if status == QuoteStatus.EXPIRED:
+        return is_stored | ((col(Quote.status) == QuoteStatus.SENT) & is_past)
+    return is_stored
 
 
 def check_status(quote: Quote, today: date, *allowed_statuses: QuoteStatus) -> None:
+    """A replaced quote is refused whatever `allowed_statuses` holds."""
+    if quote.replaced_by_number:
+        message = f"This quote was replaced by {format_quote_number(quote.replaced_by_number)}."
+        raise RuleError("quote_replaced", message, quote_id=quote.id)
     status = get_status(quote, today)
     if status not in allowed_statuses:
         code = "quote_expired" if status == QuoteStatus.EXPIRED else "invalid_status"

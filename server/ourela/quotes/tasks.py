@@ -4,19 +4,21 @@ from ourela.core.database import open_transaction
 from ourela.members.models import Member
 from ourela.quotes.client_answers import notify_quote_owner
 from ourela.quotes.models import Quote, QuoteStatus
-from ourela.sales.reminders import get_reminder_dates
+from ourela.sales.reminders import list_reminder_days
 
 
 async def remind_of_expiring_quotes() -> None:
     async with open_transaction() as session:
-        for time_zone, tomorrow in (await get_reminder_dates(session)).items():
+        for day in await list_reminder_days(session):
             rows = await session.exec(
                 select(Quote, Member)
                 .join(Member)
-                .where(Member.time_zone == time_zone, Quote.valid_until == tomorrow)
                 .where(Quote.status == QuoteStatus.SENT)
+                .where(day.build_condition(Quote.valid_until, Quote.sent_at))
             )
             for quote, member in rows:
+                is_late = quote.valid_until == day.today
+                title = "A quote expires today" if is_late else "A quote expires tomorrow"
                 await notify_quote_owner(
-                    session, quote, member, title="A quote expires tomorrow", key=str(tomorrow)
+                    session, quote, member, title=title, key=str(quote.valid_until)
                 )

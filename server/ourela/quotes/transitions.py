@@ -7,16 +7,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
-from ourela.orders.models import Order, OrderItem
-from ourela.quotes.counters import increment_counter
+from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem
 from ourela.quotes.links import create_link
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
 from ourela.quotes.status import check_status
-from ourela.sales.columns import Line, Sale
+from ourela.sales.models import Line, Sale
 from ourela.sales.service import load_lines, store_sale
 
 DEFAULT_LEAD_TIME = timedelta(days=14)
-ORDER_FIELDS = Sale.model_fields.keys() - {"id", "request_digest", "created_at"}
+ORDER_FIELDS = Sale.model_fields.keys() - {"id", "version", "request_digest", "created_at"}
 ORDER_LINE_FIELDS = Line.model_fields.keys() - {"id"}
 
 
@@ -31,17 +30,24 @@ def _check_validity_date(valid_until: date, today: date) -> None:
         )
 
 
-async def send_quote(session: AsyncSession, quote: Quote, today: date) -> None:
+def check_draft_dates(quote: Quote, today: date) -> None:
+    """Refuse to show a client a draft whose dates have passed."""
+    _check_validity_date(quote.valid_until, today)
+    if quote.delivery_date and quote.delivery_date < today:
+        message = "The delivery date has passed. Choose today or later."
+        raise RuleError("delivery_passed", message, field="deliveryDate", today=today)
+
+
+def send_quote(quote: Quote, today: date) -> None:
     check_status(quote, today, QuoteStatus.DRAFT)
     if not quote.client_name:
         raise RuleError("client_missing", "Add the client’s name first.", field="clientName")
     if not quote.item_count:
         raise RuleError("items_missing", "Add at least one item first.", field="items")
-    _check_validity_date(quote.valid_until, today)
+    check_draft_dates(quote, today)
     quote.status = QuoteStatus.SENT
     quote.sent_at = get_now()
     create_link(quote, today)
-    await increment_counter(session, quote.member_id, "sent_count")
 
 
 def extend_quote(quote: Quote, today: date, valid_until: date) -> None:
@@ -69,22 +75,36 @@ async def _create_order(session: AsyncSession, quote: Quote, due_date: date) -> 
     return order
 
 
+def _get_default_due_date(quote: Quote, today: date) -> date:
+    if quote.delivery_date and quote.delivery_date >= today:
+        return quote.delivery_date
+    return today + DEFAULT_LEAD_TIME
+
+
 async def accept_quote(
     session: AsyncSession, quote: Quote, today: date, due_date: date | None = None
 ) -> Order:
-    """Return the quote's one order, which the first call creates."""
+    """Return the quote's one order, which the first call creates.
+
+    If the client accepted first, the member's `due_date` still applies.
+    """
+    if due_date and due_date < today:
+        message = "Choose today or a later date."
+        raise RuleError("invalid", message, field="dueDate", due_date=due_date, today=today)
     if quote.status == QuoteStatus.ACCEPTED:
-        return (await session.exec(select(Order).filter_by(quote_id=quote.id))).one()
+        statement = select(Order).filter_by(quote_id=quote.id).with_for_update()
+        order = (await session.exec(statement)).one()
+        if due_date and quote.is_answered_by_client and order.status in IN_PROGRESS_STATUSES:
+            order.due_date = due_date
+            order.version += 1
+        return order
     check_status(quote, today, QuoteStatus.SENT)
     quote.status = QuoteStatus.ACCEPTED
     quote.answered_at = get_now()
-    await increment_counter(session, quote.member_id, "accepted_count")
-    due_date = due_date or quote.delivery_date or today + DEFAULT_LEAD_TIME
-    return await _create_order(session, quote, due_date)
+    return await _create_order(session, quote, due_date or _get_default_due_date(quote, today))
 
 
-async def reject_quote(session: AsyncSession, quote: Quote, today: date) -> None:
+def reject_quote(quote: Quote, today: date) -> None:
     check_status(quote, today, QuoteStatus.SENT)
     quote.status = QuoteStatus.REJECTED
     quote.answered_at = get_now()
-    await increment_counter(session, quote.member_id, "rejected_count")

@@ -1,22 +1,42 @@
 from datetime import datetime
+from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
-from ourela.core.schemas import ApiModel, DecimalText, Money, MoneyText, Quantity, RequestModel
+from ourela.ateliers.schemas import Contact, Notes
+from ourela.core.schemas import (
+    ApiModel,
+    DecimalText,
+    Money,
+    MoneyText,
+    Percentage,
+    Quantity,
+    RequestModel,
+)
 
 MAX_LINE_COUNT = 200
 
 
 class LineInput(RequestModel):
     id: UUID | None = Field(
-        default=None, description="A stored line that this one updates. It keeps its snapshot."
+        default=None,
+        description="A stored line, which keeps its snapshot, or the id of a new line.",
     )
     product_id: UUID | None = None
     description: Annotated[str, Field(min_length=1, max_length=500)]
     qty: Quantity
     unit_price: Money
+
+
+class SaleInput(RequestModel):
+    client_contact: Contact = None
+    discount: Money = Decimal(0)
+    discount_pct: Annotated[Percentage, Field(le=100)] | None = Field(
+        default=None, description="Replaces `discount`, which then follows the subtotal."
+    )
+    notes: Notes = None
 
 
 class LineResponse(ApiModel):
@@ -39,8 +59,10 @@ class SaleListItem(ApiModel):
 
 class SaleDetails(ApiModel):
     member_id: UUID
+    version: int
     client_contact: str | None
     notes: str | None
     subtotal: MoneyText
     discount: MoneyText
+    discount_pct: DecimalText | None
     created_at: datetime

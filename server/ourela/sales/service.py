@@ -1,5 +1,7 @@
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
+from decimal import Decimal
 from typing import TypeVar
+from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -9,10 +11,10 @@ from ourela.core.errors import RuleError
 from ourela.core.money import format_money
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
-from ourela.sales.columns import Line, Sale
+from ourela.sales.models import Line, Sale
 from ourela.sales.products import get_line_product, load_products
-from ourela.sales.schemas import LineInput
-from ourela.sales.totals import calculate_subtotal
+from ourela.sales.schemas import LineInput, SaleInput
+from ourela.sales.totals import calculate_percentage, calculate_subtotal
 
 LineT = TypeVar("LineT", bound=Line)
 
@@ -21,7 +23,7 @@ def format_quote_number(number: int) -> str:
     return f"#{number:04}"
 
 
-async def load_lines(session: AsyncSession, model: type[LineT], **parent: object) -> list[LineT]:
+async def load_lines(session: AsyncSession, model: type[LineT], **parent: UUID) -> list[LineT]:
     """Return the lines whose foreign key equals `parent`, such as `quote_id=…`, in order."""
     statement = select(model).filter_by(**parent).order_by(col(model.position))
     return list(await session.exec(statement))
@@ -30,17 +32,29 @@ async def load_lines(session: AsyncSession, model: type[LineT], **parent: object
 async def merge_lines(
     session: AsyncSession,
     caller: Caller,
-    stored_lines: Sequence[LineT],
-    inputs: Sequence[LineInput],
-    create_line: Callable[[], LineT],
+    model: type[LineT],
+    inputs: Sequence[LineInput] | None,
+    **parent: UUID,
 ) -> list[LineT]:
-    """Return one line for each of `inputs`, and delete the `stored_lines` that none names."""
+    """Return one line for each of `inputs`, and delete the other lines of `parent`.
+
+    With `inputs` None, return the stored lines unchanged.
+    """
+    stored_lines = await load_lines(session, model, **parent)
+    if inputs is None:
+        return stored_lines
     products = await load_products(session, caller, (line.product_id for line in inputs))
+    # A new line keeps the client's id, so a retried edit adds it once. A taken id is replaced.
+    free_ids = {line.id for line in inputs if line.id}
+    free_ids -= set(await session.exec(select(model.id).where(col(model.id).in_(free_ids))))
     unused_lines = {line.id: line for line in stored_lines}
     lines = []
     for position, line_input in enumerate(inputs):
         stored = unused_lines.pop(line_input.id, None) if line_input.id else None
-        line = stored or create_line()
+        line = stored or model().sqlmodel_update(dict(parent))
+        if line_input.id in free_ids:
+            line.id = line_input.id
+            free_ids.remove(line.id)
         if not stored and (product := get_line_product(caller, products, line_input)):
             line.take_snapshot(product)
         line.position = position
@@ -53,12 +67,21 @@ async def merge_lines(
     return lines
 
 
+def apply_changes(sale: Sale, body: SaleInput) -> None:
+    """Copy the columns that `body` sent. Either discount field replaces a stored percentage."""
+    if sale.discount_pct is not None and body.model_fields_set & {"discount", "discount_pct"}:
+        sale.discount, sale.discount_pct = Decimal(0), None
+    sale.sqlmodel_update(body.get_changes())
+
+
 def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
     """Check the totals of `sale`, and write the columns that derive from `lines`."""
     subtotal = calculate_subtotal(lines)
     if subtotal >= MONEY_LIMIT:
         message = f"The items must add up to less than {MONEY_LIMIT:,}."
         raise RuleError("total_too_large", message, field="items", subtotal=subtotal)
+    if sale.discount_pct is not None:
+        sale.discount = calculate_percentage(subtotal, sale.discount_pct)
     if sale.discount > subtotal:
         limit = format_money(subtotal, sale.currency, locale)
         raise RuleError(

@@ -1,3 +1,5 @@
+import pytest
+
 from ourela.plans.models import Module
 from tests.support.members import create_member
 from tests.support.notifications import send_notification
@@ -5,19 +7,19 @@ from tests.support.pricing import create_product
 from tests.support.sales import create_order, create_quote, get_date
 
 
-def test_home_has_the_counts_of_each_module(member):
+@pytest.mark.parametrize(
+    ("module", "count_name"),
+    [("pricing", "productCount"), ("quotes", "openCount"), ("orders", "dueThisWeekCount")],
+)
+def test_home_has_the_count_of_each_module(member, module, count_name):
     create_product(member)
     create_quote(member)
     create_order(member, dueDate=get_date())
 
-    home = member.get("/home").json()
-
-    assert home["pricing"]["productCount"] == 1
-    assert home["quotes"]["openCount"] == 1
-    assert home["orders"]["dueThisWeekCount"] == 1
+    assert member.get("/home").json()[module][count_name] == 1
 
 
-def test_home_leaves_out_locked_modules(client, database):
+def test_home_omits_locked_modules(client, database):
     member = create_member(client, database, modules=[Module.QUOTES])
 
     home = member.get("/home").json()

@@ -3,9 +3,8 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 
-from ourela.orders.summary import get_summary
 from tests.support.members import update_member
-from tests.support.sales import create_order, list_client_names, load_summary, post_payment
+from tests.support.sales import create_order, get_home_summary, list_client_names, post_payment
 
 
 @pytest.fixture(autouse=True)
@@ -28,6 +27,7 @@ def orders(member):
         ({"status": "active"}, ["Overdue", "Unpaid", "Sunday", "Monday"]),
         ({"status": "delivered"}, ["Unpaid", "Paid"]),
         ({"status": "active", "dueFrom": "2027-03-10", "dueTo": "2027-03-14"}, ["Sunday"]),
+        ({"q": "apron sunday"}, ["Sunday"]),
         ({"q": "DAY"}, ["Monday", "Sunday"]),
     ],
 )
@@ -49,25 +49,43 @@ def test_counts_cover_active_orders(member):
     }
 
 
-def test_totals_exclude_other_currencies(member, database, run_async):
+def test_counts_apply_the_due_date_filter(member):
+    counts = member.get("/orders/counts?dueFrom=2027-03-10&dueTo=2027-03-14").json()
+
+    assert counts == {
+        "active": 1,
+        "received": 0,
+        "inProduction": 1,
+        "ready": 0,
+        "amountToReceive": "150.00",
+    }
+
+
+def test_amount_to_receive_excludes_other_currencies(member, database):
     update_member(database, member, currency="EUR")
 
     assert member.get("/orders/counts").json()["amountToReceive"] == "0.00"
-    assert load_summary(run_async, member, get_summary).received_this_month == 0
 
 
-def test_summary_separates_overdue_from_this_week(member, run_async):
-    summary = load_summary(run_async, member, get_summary)
+def test_summary_excludes_payments_in_other_currencies(member, database):
+    update_member(database, member, currency="EUR")
 
-    assert (summary.overdue_count, summary.due_this_week_count) == (1, 1)
-    assert [order.client_name for order in summary.up_next] == ["Overdue", "Sunday", "Monday"]
-
-
-def test_summary_sums_payments_of_this_month(member, run_async):
-    assert load_summary(run_async, member, get_summary).received_this_month == 50
+    assert get_home_summary(member, "orders")["receivedThisMonth"] == "0.00"
 
 
-def test_summary_without_orders_is_empty(other_member, run_async):
-    summary = load_summary(run_async, other_member, get_summary)
+@pytest.mark.parametrize(
+    ("name", "expected_value"),
+    [("overdueCount", 1), ("dueThisWeekCount", 1), ("receivedThisMonth", "50.00")],
+)
+def test_summary_has_expected_figure(member, name, expected_value):
+    assert get_home_summary(member, "orders")[name] == expected_value
 
-    assert (summary.due_this_week_count, summary.up_next) == (0, [])
+
+def test_summary_lists_orders_in_progress_by_due_date(member):
+    up_next = get_home_summary(member, "orders")["upNext"]
+
+    assert [order["clientName"] for order in up_next] == ["Overdue", "Sunday", "Monday"]
+
+
+def test_summary_without_orders_lists_none(other_member):
+    assert get_home_summary(other_member, "orders")["upNext"] == []

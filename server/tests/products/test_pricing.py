@@ -7,7 +7,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from ourela.core.money import round_to_cents
-from ourela.pricing.products.pricing import PricingLine, PricingSettings, calculate_pricing
+from ourela.pricing.products.formula import PricingLine, PricingSettings, calculate_pricing
 from ourela.pricing.supplies.units import Unit
 from tests.support.cases import load_cases
 from tests.support.pricing import create_product, create_supply
@@ -57,9 +57,9 @@ def test_price_never_falls_when_a_cost_rises(line, settings, supply_rise, rate_r
     raised_line = replace(line, purchase_price=line.purchase_price + supply_rise)
     raised_settings = replace(settings, hourly_rate=settings.hourly_rate + rate_rise)
 
-    raised_price = calculate_pricing([raised_line], raised_settings)["price"]
+    raised_price = calculate_pricing([raised_line], raised_settings).price
 
-    assert raised_price >= calculate_pricing([line], settings)["price"]
+    assert raised_price >= calculate_pricing([line], settings).price
 
 
 @given(lines, full_settings)
@@ -79,4 +79,4 @@ def test_default_values_give_the_basic_formula(product_lines, settings):
     cost = (material + labour) * (1 + Fraction(settings.overhead_pct) / 100)
     expected_price = round_to_cents(cost * (1 + Fraction(settings.margin_pct) / 100))
 
-    assert calculate_pricing(product_lines, settings)["price"] == expected_price
+    assert calculate_pricing(product_lines, settings).price == expected_price

@@ -30,6 +30,13 @@ def test_search_finds_only_own_matching_products(member, other_member):
     assert list_names(member, "/products", q="VEU") == ["Véu longo"]
 
 
+def test_search_matches_words_in_any_order(member):
+    create_product(member, name="Apron, washed linen")
+    create_product(member, name="Linen tote")
+
+    assert list_names(member, "/products", q="linen apron") == ["Apron, washed linen"]
+
+
 @pytest.fixture
 def underpriced_apron(member):
     linen = create_supply(member)
@@ -39,11 +46,11 @@ def underpriced_apron(member):
     return apron
 
 
-def test_rise_puts_product_with_own_price_below_margin(member, underpriced_apron):
+def test_supply_price_increase_puts_product_with_own_price_below_margin(member, underpriced_apron):
     assert list_names(member, "/products", belowMargin=True) == ["Linen apron"]
 
 
-def test_margin_alert_names_the_rise(member, underpriced_apron):
+def test_margin_alert_names_the_supply_whose_price_increased(member, underpriced_apron):
     assert member.get("/products/margin-alert").json() == {
         "productCount": 1,
         "supplyName": "Linen",
@@ -60,4 +67,4 @@ def test_taking_suggested_price_clears_margin_alert(member, underpriced_apron):
 def test_margin_alert_omits_other_members(other_member, underpriced_apron):
     alert = other_member.get("/products/margin-alert").json()
 
-    assert (alert["productCount"], alert["supplyName"]) == (0, None)
+    assert alert == {"productCount": 0, "supplyName": None, "priceChangePct": None}

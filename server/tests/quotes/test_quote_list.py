@@ -1,6 +1,5 @@
 import pytest
 
-from ourela.quotes.summary import get_summary
 from tests.support.members import update_member
 from tests.support.sales import (
     build_line,
@@ -8,8 +7,8 @@ from tests.support.sales import (
     create_quote,
     create_quote_in_status,
     get_date,
+    get_home_summary,
     list_client_names,
-    load_summary,
 )
 
 STATUSES = ["draft", "sent", "accepted", "rejected", "expired"]
@@ -32,9 +31,12 @@ def test_counts_match_tabs(member, quotes_in_each_status):
     assert member.get("/quotes/counts").json() == expected_counts
 
 
-def test_list_and_counts_exclude_other_members(other_member, quotes_in_each_status):
-    assert list_client_names(other_member, "/quotes") == []
-    assert list_client_names(other_member, "/clients") == []
+@pytest.mark.parametrize("path", ["/quotes", "/clients"])
+def test_list_excludes_other_members(other_member, quotes_in_each_status, path):
+    assert list_client_names(other_member, path) == []
+
+
+def test_counts_exclude_other_members(other_member, quotes_in_each_status):
     assert other_member.get("/quotes/counts").json()["sent"] == 0
 
 
@@ -47,7 +49,7 @@ def test_sent_tab_pages_by_nearest_expiry(member):
     assert list_client_names(member, "/quotes", status="sent", cursor=cursor) == ["9"]
 
 
-@pytest.mark.parametrize("query", ["estudio", "ALGODÃO", "%", "#0002"])
+@pytest.mark.parametrize("query", ["estudio", "ALGODÃO", "%", "#0002", "#2", "algodao sol"])
 def test_search_finds_client_line_and_number(member, query):
     create_quote(member)
     create_quote(member, clientName="Estúdio Sol", items=[build_line(description="Algodão 100%")])
@@ -55,18 +57,21 @@ def test_search_finds_client_line_and_number(member, query):
     assert list_client_names(member, "/quotes", q=query) == ["Estúdio Sol"]
 
 
-def test_summary_totals_only_current_currency(member, database, run_async):
+def test_summary_totals_only_current_currency(member, database):
     create_quote(member, "sent")
     update_member(database, member, currency="EUR")
     create_quote(member, items=[build_line("30")])
 
-    summary = load_summary(run_async, member, get_summary)
+    summary = get_home_summary(member, "quotes")
 
-    assert (summary.open_count, summary.open_total, summary.has_sent_quote) == (2, 30, True)
+    assert summary == {"openCount": 2, "openTotal": "30.00", "hasSentQuote": True}
 
 
-def test_summary_of_new_member_has_no_sent_quote(member, run_async):
-    assert not load_summary(run_async, member, get_summary).has_sent_quote
+@pytest.mark.parametrize(("status", "expected_value"), [("draft", False), ("rejected", True)])
+def test_summary_reports_whether_a_quote_was_ever_sent(member, status, expected_value):
+    create_quote(member, status)
+
+    assert get_home_summary(member, "quotes")["hasSentQuote"] is expected_value
 
 
 def test_clients_are_suggested_once_with_latest_contact(member):

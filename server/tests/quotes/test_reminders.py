@@ -17,7 +17,7 @@ EXPECTED_TITLES = ["A quote expires tomorrow", "An order is due tomorrow"]
 def run_reminders(member, database, run_async):
     update_member(database, member, time_zone="Pacific/Tongatapu")
 
-    def run(now):
+    def run_jobs(now):
         traveller.move_to(now)
         run_async(remind_of_due_orders)
         run_async(remind_of_expiring_quotes)
@@ -28,20 +28,39 @@ def run_reminders(member, database, run_async):
             create_quote(member, status, validUntil="2027-03-11")
         for status in ("ready", "delivered", "cancelled"):
             create_order(member, status, dueDate="2027-03-11")
-        yield run
+        yield run_jobs
 
 
-def test_reminders_go_out_once_on_the_local_day_before(run_reminders):
+def test_reminders_are_sent_once_on_the_local_day_before(run_reminders):
     run_reminders(LOCAL_MORNING)
 
     assert run_reminders(LOCAL_MORNING.replace(hour=20)) == EXPECTED_TITLES
 
 
 @pytest.mark.parametrize(
-    "now", [LOCAL_MORNING.replace(hour=18), *(LOCAL_MORNING.replace(day=day) for day in (8, 10))]
+    "now", [LOCAL_MORNING.replace(hour=18), *(LOCAL_MORNING.replace(day=day) for day in (8, 11))]
 )
 def test_no_reminder_at_night_or_on_other_days(run_reminders, now):
     assert run_reminders(now) == []
+
+
+def test_missed_reminders_are_sent_on_the_day_itself(run_reminders):
+    titles = run_reminders(LOCAL_MORNING.replace(day=10))
+
+    assert titles == ["A quote expires today", "An order is due today"]
+
+
+def test_sent_reminders_are_not_repeated_on_the_day_itself(run_reminders):
+    run_reminders(LOCAL_MORNING)
+
+    assert run_reminders(LOCAL_MORNING.replace(day=10)) == EXPECTED_TITLES
+
+
+def test_no_reminder_for_order_created_on_its_due_date(member, run_reminders):
+    run_reminders(LOCAL_MORNING.replace(day=5))
+    create_order(member, dueDate="2027-03-06")
+
+    assert run_reminders(LOCAL_MORNING.replace(day=5, hour=20)) == []
 
 
 def test_no_reminder_with_orders_preference_off(member, run_reminders):

@@ -4,7 +4,12 @@ from io import StringIO
 import pytest
 
 from tests.support.cases import CASES_DIRECTORY
-from tests.support.pricing import build_xlsx, list_supply_values, post_import
+from tests.support.pricing import (
+    build_xlsx,
+    build_xlsx_with_empty_cells,
+    list_supply_values,
+    post_import,
+)
 
 IMPORT_DIRECTORY = CASES_DIRECTORY / "import"
 PLAIN = (IMPORT_DIRECTORY / "plain.csv").read_text("utf-8")
@@ -80,6 +85,12 @@ def test_numeric_xlsx_cells_are_never_ambiguous(member):
 )
 def test_unusable_file_is_refused(member, content, expected_code):
     assert post_import(member, content).json()["code"] == expected_code
+
+
+def test_workbook_with_three_million_empty_cells_is_refused(member):
+    response = post_import(member, build_xlsx_with_empty_cells(3_000_000))
+
+    assert "too many cells" in response.json()["message"]
 
 
 def test_file_of_5_mb_is_imported(member):

@@ -3,8 +3,8 @@ from decimal import Decimal
 import pytest
 
 from ourela.core.errors import RuleError
-from ourela.pricing.supplies.spreadsheets.numbers import parse_decimal_input
-from ourela.pricing.supplies.spreadsheets.service import get_decimal_mark
+from ourela.pricing.spreadsheets.numbers import parse_decimal_input
+from ourela.pricing.spreadsheets.service import get_decimal_mark
 from tests.support.cases import load_cases
 
 CASES = load_cases("number-input.json")

@@ -1,6 +1,7 @@
 """Factories for supplies, products and import files. The defaults are linen and an apron."""
 
 from io import BytesIO
+from zipfile import ZIP_DEFLATED, ZipFile
 
 from openpyxl import Workbook, load_workbook
 
@@ -53,6 +54,16 @@ def build_xlsx(rows):
         workbook.active.append(row)
     content = BytesIO()
     workbook.save(content)
+    return content.getvalue()
+
+
+def build_xlsx_with_empty_cells(cell_count):
+    source = ZipFile(BytesIO(build_xlsx([["Name", "Price"], ["Linen", 30]])))
+    last_row = b"<row>" + b"<c/>" * cell_count + b"</row></sheetData>"
+    content = BytesIO()
+    with ZipFile(content, "w", ZIP_DEFLATED) as archive:
+        for name in source.namelist():
+            archive.writestr(name, source.read(name).replace(b"</sheetData>", last_row))
     return content.getvalue()
 
 

@@ -6,9 +6,6 @@ from decimal import Decimal
 from urllib.parse import urlsplit
 from uuid import UUID
 
-from ourela.auth.caller import load_caller
-from ourela.auth.tokens import decode_token
-from ourela.core.database import open_read_session
 from ourela.pricing.products.models import Product
 from ourela.quotes.models import Quote
 
@@ -109,10 +106,5 @@ def list_notification_titles(member):
     return [item["title"] for item in read_json(member.get("/notifications"))["items"]]
 
 
-def load_summary(run_async, member, get_summary):
-    async def load():
-        async with open_read_session() as session:
-            caller = await load_caller(session, decode_token(member.token, "api"))
-            return await get_summary(session, caller)
-
-    return run_async(load)
+def get_home_summary(member, module):
+    return read_json(member.get("/home"))[module]

@@ -17,18 +17,19 @@ from ourela.core.columns import (
     build_timestamp_field,
     build_upload_field,
 )
+from ourela.core.versions import VersionedRecord
 from ourela.pricing.supplies.units import Unit
 
 
-def _money_field() -> Any:
+def _build_money_field() -> Any:
     return Field(default=Decimal(0), sa_type=MONEY)
 
 
-def _percentage_field(default: int = 0) -> Any:
+def _build_percentage_field(default: int = 0) -> Any:
     return Field(default=Decimal(default), sa_type=PERCENTAGE)
 
 
-class Product(SQLModel, table=True):
+class Product(VersionedRecord, table=True):
     __tablename__ = "products"
     __table_args__ = (
         Index(None, "member_id", "search_text", "id"),
@@ -52,21 +53,21 @@ class Product(SQLModel, table=True):
     search_text: str = build_search_text_field()
     photo_id: UUID | None = build_upload_field()
     labour_minutes: int = 0
-    hourly_rate: Decimal = _money_field()
-    overhead_pct: Decimal = _percentage_field()
-    margin_pct: Decimal = _percentage_field()
+    hourly_rate: Decimal = _build_money_field()
+    overhead_pct: Decimal = _build_percentage_field()
+    margin_pct: Decimal = _build_percentage_field()
     batch_size: int = 1
-    waste_pct: Decimal = _percentage_field()
-    fee_pct: Decimal = _percentage_field()
+    waste_pct: Decimal = _build_percentage_field()
+    fee_pct: Decimal = _build_percentage_field()
     custom_price: Decimal | None = Field(default=None, sa_type=MONEY)
     # Results of `calculate_pricing`, refreshed whenever the product or a supply of it changes.
-    material: Decimal = _money_field()
-    labour: Decimal = _money_field()
-    overhead: Decimal = _money_field()
-    cost: Decimal = _money_field()
-    price: Decimal = _money_field()
-    selling_price: Decimal = _money_field()
-    profit: Decimal = _money_field()
+    material: Decimal = _build_money_field()
+    labour: Decimal = _build_money_field()
+    overhead: Decimal = _build_money_field()
+    cost: Decimal = _build_money_field()
+    price: Decimal = _build_money_field()
+    selling_price: Decimal = _build_money_field()
+    profit: Decimal = _build_money_field()
     updated_at: datetime = build_timestamp_field()
     request_digest: str = ""
 
@@ -92,7 +93,7 @@ class PricingDefaults(SQLModel, table=True):
     __tablename__ = "pricing_defaults"
 
     member_id: UUID = build_owner_field(primary_key=True)
-    hourly_rate: Decimal = _money_field()
-    overhead_pct: Decimal = _percentage_field(10)
-    margin_pct: Decimal = _percentage_field(50)
-    fee_pct: Decimal = _percentage_field()
+    hourly_rate: Decimal = _build_money_field()
+    overhead_pct: Decimal = _build_percentage_field(10)
+    margin_pct: Decimal = _build_percentage_field(50)
+    fee_pct: Decimal = _build_percentage_field()

@@ -4,13 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Query
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession, WriteSession
+from ourela.core.database import ReadSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
-from ourela.core.untyped_rows import Row
-from ourela.pricing.products import defaults, queries, service
-from ourela.pricing.products.export import build_price_list
-from ourela.pricing.products.models import PricingDefaults
+from ourela.pricing.locking import PricingSession
+from ourela.pricing.products import queries, service
 from ourela.pricing.products.schemas import (
     DefaultsResponse,
     DefaultsUpdate,
@@ -22,12 +20,11 @@ from ourela.pricing.products.schemas import (
     ProductSort,
     ProductUpdate,
 )
-from ourela.pricing.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
 
 router = APIRouter(tags=["products"])
 
 
-@router.get("/products", response_model=Page[ProductListItem])
+@router.get("/products")
 async def list_products(
     session: ReadSession,
     caller: PricingCaller,
@@ -36,7 +33,7 @@ async def list_products(
     below_margin: Annotated[bool, Query(alias="belowMargin")] = False,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
+) -> Page[ProductListItem]:
     return await queries.list_products(
         session,
         member_id=caller.id,
@@ -48,43 +45,41 @@ async def list_products(
     )
 
 
-@router.get("/products/margin-alert", response_model=MarginAlert)
-async def get_margin_alert(session: ReadSession, caller: PricingCaller) -> Row:
+@router.get("/products/margin-alert")
+async def get_margin_alert(session: ReadSession, caller: PricingCaller) -> MarginAlert:
     return await queries.get_margin_alert(session, caller.id)
 
 
-@router.get("/products/export", response_class=XlsxResponse)
-async def export_price_list(session: ReadSession, caller: PricingCaller) -> XlsxResponse:
-    sheet = await build_price_list(session, member_id=caller.id, currency=caller.currency)
-    return await build_xlsx_response(sheet)
-
-
-@router.post("/products", response_model=ProductResponse, status_code=201)
-async def create_product(session: WriteSession, caller: PricingCaller, body: ProductCreate) -> Row:
+@router.post("/products", status_code=201)
+async def create_product(
+    session: PricingSession, caller: PricingCaller, body: ProductCreate
+) -> ProductResponse:
     await service.create_product(session, member_id=caller.id, body=body)
     return await queries.get_product(session, member_id=caller.id, product_id=body.id)
 
 
-@router.get("/products/{product_id}", response_model=ProductResponse)
-async def get_product(session: ReadSession, caller: PricingCaller, product_id: UUID) -> Row:
+@router.get("/products/{product_id}")
+async def get_product(
+    session: ReadSession, caller: PricingCaller, product_id: UUID
+) -> ProductResponse:
     return await queries.get_product(session, member_id=caller.id, product_id=product_id)
 
 
-@router.patch("/products/{product_id}", response_model=ProductResponse)
+@router.patch("/products/{product_id}")
 async def update_product(
-    session: WriteSession, caller: PricingCaller, product_id: UUID, body: ProductUpdate
-) -> Row:
+    session: PricingSession, caller: PricingCaller, product_id: UUID, body: ProductUpdate
+) -> ProductResponse:
     await service.update_product(session, member_id=caller.id, product_id=product_id, body=body)
     return await queries.get_product(session, member_id=caller.id, product_id=product_id)
 
 
-@router.post("/products/{product_id}/duplicate", response_model=ProductResponse, status_code=201)
+@router.post("/products/{product_id}/duplicate", status_code=201)
 async def duplicate_product(
-    session: WriteSession,
+    session: PricingSession,
     caller: PricingCaller,
     product_id: UUID,
     body: Annotated[ProductDuplicate, Body(default_factory=ProductDuplicate)],
-) -> Row:
+) -> ProductResponse:
     await service.duplicate_product(
         session, member_id=caller.id, product_id=product_id, copy_id=body.id
     )
@@ -92,17 +87,18 @@ async def duplicate_product(
 
 
 @router.delete("/products/{product_id}", status_code=204)
-async def delete_product(session: WriteSession, caller: PricingCaller, product_id: UUID) -> None:
+async def delete_product(session: PricingSession, caller: PricingCaller, product_id: UUID) -> None:
     await service.delete_product(session, member_id=caller.id, product_id=product_id)
 
 
-@router.get("/me/pricing-defaults", response_model=DefaultsResponse)
-async def get_pricing_defaults(session: ReadSession, caller: PricingCaller) -> PricingDefaults:
-    return await defaults.get_defaults(session, caller.id)
+@router.get("/me/pricing-defaults")
+async def get_pricing_defaults(session: ReadSession, caller: PricingCaller) -> DefaultsResponse:
+    return DefaultsResponse.model_validate(await queries.get_defaults(session, caller.id))
 
 
-@router.patch("/me/pricing-defaults", response_model=DefaultsResponse)
+@router.patch("/me/pricing-defaults")
 async def update_pricing_defaults(
-    session: WriteSession, caller: PricingCaller, body: DefaultsUpdate
-) -> PricingDefaults:
-    return await defaults.update_defaults(session, caller.id, body.get_changes())
+    session: PricingSession, caller: PricingCaller, body: DefaultsUpdate
+) -> DefaultsResponse:
+    await service.update_defaults(session, caller.id, body)
+    return DefaultsResponse.model_validate(await queries.get_defaults(session, caller.id))

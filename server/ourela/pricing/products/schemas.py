@@ -15,6 +15,7 @@ from ourela.core.schemas import (
     RequestModel,
     build_patch_field,
 )
+from ourela.core.versions import VersionedUpdate
 from ourela.pricing.supplies.names import SingleLineName
 from ourela.pricing.supplies.schemas import SupplyResponse
 from ourela.pricing.supplies.units import Unit
@@ -60,7 +61,7 @@ class ProductCreate(RequestModel):
     custom_price: Money | None = None
 
 
-class ProductUpdate(RequestModel):
+class ProductUpdate(VersionedUpdate):
     name: SingleLineName = build_patch_field()
     photo_id: UUID | None = None
     supplies: ProductLines = build_patch_field()
@@ -112,6 +113,7 @@ class ProductLineResponse(ApiModel):
 
 
 class ProductResponse(ProductListItem):
+    version: int
     supplies: list[ProductLineResponse]
     labour_minutes: int
     hourly_rate: MoneyText

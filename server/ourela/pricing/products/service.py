@@ -1,6 +1,5 @@
 """Product writes. Each refreshes the product's stored figures."""
 
-from typing import Any
 from uuid import UUID
 
 from sqlmodel import col, delete, select
@@ -10,10 +9,17 @@ from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.search import normalize_search_text
+from ourela.core.versions import advance_version
+from ourela.pricing.locking import lock_pricing
 from ourela.pricing.products import queries
 from ourela.pricing.products.models import Product, ProductSupply
-from ourela.pricing.products.repricing import calculate_figures, load_lines, lock_pricing
-from ourela.pricing.products.schemas import ProductCreate, ProductLineInput, ProductUpdate
+from ourela.pricing.products.repricing import reprice_products
+from ourela.pricing.products.schemas import (
+    DefaultsUpdate,
+    ProductCreate,
+    ProductLineInput,
+    ProductUpdate,
+)
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import MAX_NAME_LENGTH
 from ourela.pricing.supplies.units import is_convertible
@@ -57,31 +63,31 @@ async def _replace_lines(
         )
 
 
-async def _save_product(session: AsyncSession, product: Product, changes: dict[str, Any]) -> None:
-    if photo_id := changes.get("photo_id"):
+async def _save_product(
+    session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
+) -> None:
+    if body.photo_id:
         await get_own_upload(
-            session, member_id=product.member_id, upload_id=photo_id, require_image=True
+            session, member_id=product.member_id, upload_id=body.photo_id, require_image=True
         )
-    product.sqlmodel_update(changes)
+    product.sqlmodel_update(body.get_changes())
     product.search_text = normalize_search_text(product.name)
     product.updated_at = get_now()
     session.add(product)
-    if "supplies" in changes:
-        await _replace_lines(session, product, changes["supplies"])
-    lines = (await load_lines(session, [product.id]))[product.id]
-    product.sqlmodel_update(calculate_figures(product.model_dump(), lines.values()))
-    await session.flush()
+    if "supplies" in body.model_fields_set:
+        await _replace_lines(session, product, body.supplies)
+    await reprice_products(session, [product])
 
 
 async def create_product(session: AsyncSession, *, member_id: UUID, body: ProductCreate) -> Product:
     await lock_pricing(session, member_id)
     digest = calculate_request_digest(body)
-    if repeated := await find_repeated_create(
+    if existing := await find_repeated_create(
         session, Product, member_id=member_id, record_id=body.id, request_digest=digest
     ):
-        return repeated
-    product = Product(member_id=member_id, name=body.name, request_digest=digest)
-    await _save_product(session, product, dict(body))
+        return existing
+    product = Product(id=body.id, member_id=member_id, name=body.name, request_digest=digest)
+    await _save_product(session, product, body)
     return product
 
 
@@ -96,7 +102,8 @@ async def update_product(
     session: AsyncSession, *, member_id: UUID, product_id: UUID, body: ProductUpdate
 ) -> None:
     product = await _lock_product(session, member_id, product_id)
-    await _save_product(session, product, body.get_changes())
+    advance_version(product, body)
+    await _save_product(session, product, body)
 
 
 async def duplicate_product(
@@ -104,10 +111,16 @@ async def duplicate_product(
 ) -> None:
     await lock_pricing(session, member_id)
     source = await queries.get_product(session, member_id=member_id, product_id=product_id)
-    name = source["name"][: MAX_NAME_LENGTH - len(COPY_SUFFIX)] + COPY_SUFFIX
-    body = ProductCreate.model_validate(source | {"id": copy_id, "name": name})
+    name = source.name[: MAX_NAME_LENGTH - len(COPY_SUFFIX)] + COPY_SUFFIX
+    body = ProductCreate.model_validate(dict(source) | {"id": copy_id, "name": name})
     await create_product(session, member_id=member_id, body=body)
 
 
 async def delete_product(session: AsyncSession, *, member_id: UUID, product_id: UUID) -> None:
     await session.delete(await _lock_product(session, member_id, product_id))
+
+
+async def update_defaults(session: AsyncSession, member_id: UUID, body: DefaultsUpdate) -> None:
+    await lock_pricing(session, member_id)
+    defaults = await queries.get_defaults(session, member_id)
+    session.add(defaults.sqlmodel_update(body.get_changes()))

@@ -14,10 +14,11 @@ from ourela.core.columns import (
     build_search_text_field,
     build_timestamp_field,
 )
+from ourela.core.versions import VersionedRecord
 from ourela.pricing.supplies.units import Unit
 
 
-class Supply(SQLModel, table=True):
+class Supply(VersionedRecord, table=True):
     __tablename__ = "supplies"
     __table_args__ = (
         UniqueConstraint("member_id", "name_key"),
@@ -34,6 +35,7 @@ class Supply(SQLModel, table=True):
     name_key: str
     search_text: str = build_search_text_field()
     category: str | None = None
+    category_search_text: str = build_search_text_field()
     unit: Unit = build_enum_field(Unit)
     purchase_qty: Decimal = Field(sa_type=QUANTITY)
     purchase_price: Decimal = Field(sa_type=MONEY)

@@ -1,85 +1,36 @@
-"""Supply reads."""
-
-from datetime import datetime, timedelta
-from functools import cache
+from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, case
-from sqlmodel import cast, col, func, select
+from sqlalchemy import case
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
-from ourela.core.errors import NotFoundError
-from ourela.core.pagination import MAX_PAGE_SIZE
+from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import select_columns
-from ourela.core.search import build_search_pattern
-from ourela.core.sql_json import build_item_column, format_timestamp, serialize_page
-from ourela.core.untyped_rows import Row, RowPageQuery, fetch_row, fetch_rows
-from ourela.pricing.products.models import ProductSupply
-from ourela.pricing.supplies.models import Supply, SupplyPrice
-from ourela.pricing.supplies.schemas import SupplySort
+from ourela.core.search import build_search_condition
+from ourela.pricing.supplies.models import Supply
+from ourela.pricing.supplies.schemas import CategoryCount, CategoryList, SupplyResponse, SupplySort
 
 RECENT_CHANGE_PERIOD = timedelta(days=30)
-RECENT_CHANGE_PCT = case(
-    (col(Supply.price_changed_at) > bindparam("recent_cutoff"), Supply.price_change_pct)
-)
-SUPPLY_COLUMNS = (
-    Supply.id,
-    Supply.name,
-    Supply.category,
-    Supply.unit,
-    Supply.purchase_qty,
-    Supply.purchase_price,
-    RECENT_CHANGE_PCT.label("price_change_pct"),
-    Supply.updated_at,
-)
 
-# SupplyResponse.
-_SUPPLY_JSON = build_item_column(
-    id=Supply.id,
-    name=Supply.name,
-    category=Supply.category,
-    unit=Supply.unit,
-    purchase_qty=cast(func.trim_scale(Supply.purchase_qty), Text),
-    purchase_price=cast(Supply.purchase_price, Text),
-    price_change_pct=cast(func.trim_scale(RECENT_CHANGE_PCT), Text),
-    updated_at=format_timestamp(Supply.updated_at),
-)
-
-_IS_OWN = col(Supply.member_id) == bindparam("member_id")
-_SUPPLY = select_columns(
-    *SUPPLY_COLUMNS,
-    select(func.count()).where(ProductSupply.supply_id == Supply.id).label("product_count"),
-).where(_IS_OWN, col(Supply.id) == bindparam("supply_id"))
-_HISTORY = (
-    select_columns(SupplyPrice)
-    .where(col(SupplyPrice.supply_id) == bindparam("supply_id"))
-    .order_by(col(SupplyPrice.id).desc())
-    .limit(MAX_PAGE_SIZE)
-)
-_CATEGORIES = (
-    select_columns(col(Supply.category).label("name"), func.count().label("supply_count"))
-    .where(_IS_OWN)
-    .group_by(col(Supply.category))
-    .order_by(func.count().desc(), col(Supply.category))
-)
+_PAGE_QUERIES = {
+    SupplySort.NAME: PageQuery(SupplyResponse, [Supply.search_text, Supply.id]),
+    SupplySort.UPDATED: PageQuery(SupplyResponse, [Supply.updated_at, Supply.id], descending=True),
+}
 
 
-def get_recent_change_cutoff() -> datetime:
-    """Return the `recent_cutoff` parameter of a statement that uses RECENT_CHANGE_PCT."""
-    return get_now() - RECENT_CHANGE_PERIOD
+def build_recent_change_column() -> Any:
+    """`price_change_pct`, or null if the change is older than RECENT_CHANGE_PERIOD."""
+    is_recent = col(Supply.price_changed_at) > get_now() - RECENT_CHANGE_PERIOD
+    return case((is_recent, Supply.price_change_pct)).label("price_change_pct")
 
 
-@cache
-def _build_page_query(sort: SupplySort, has_search: bool, has_category: bool) -> RowPageQuery:
-    is_newest_first = sort == SupplySort.UPDATED
-    sort_columns = [Supply.updated_at if is_newest_first else Supply.search_text, Supply.id]
-    statement = select_columns(_SUPPLY_JSON, *sort_columns).where(_IS_OWN)
-    if has_search:
-        statement = statement.where(col(Supply.search_text).like(bindparam("pattern")))
-    if has_category:
-        statement = statement.where(col(Supply.category) == bindparam("category"))
-    return RowPageQuery(statement, sort_columns, descending=is_newest_first)
+def list_supply_columns() -> list[Any]:
+    """The fields of SupplyResponse."""
+    names = (name for name in SupplyResponse.model_fields if name != "price_change_pct")
+    return [*(getattr(Supply, name) for name in names), build_recent_change_column()]
 
 
 async def list_supplies(
@@ -91,36 +42,25 @@ async def list_supplies(
     sort: SupplySort,
     cursor: str | None,
     limit: int,
-) -> str:
-    """Return a serialized `Page[SupplyResponse]`."""
-    page = await _build_page_query(sort, bool(query), bool(category)).fetch_page(
-        session,
-        cursor=cursor,
-        limit=limit,
-        member_id=member_id,
-        pattern=build_search_pattern(query),
-        category=category,
-        recent_cutoff=get_recent_change_cutoff(),
+) -> Page[SupplyResponse]:
+    search_text = func.concat_ws(" ", Supply.search_text, Supply.category_search_text)
+    statement = select_columns(*list_supply_columns()).where(
+        col(Supply.member_id) == member_id, build_search_condition(search_text, query)
     )
-    return serialize_page(page)
+    if category:
+        statement = statement.where(col(Supply.category) == category)
+    return await _PAGE_QUERIES[sort].fetch_page(session, statement, cursor=cursor, limit=limit)
 
 
-async def get_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> Row:
-    supply = await fetch_row(
-        session,
-        _SUPPLY,
-        member_id=member_id,
-        supply_id=supply_id,
-        recent_cutoff=get_recent_change_cutoff(),
+async def list_categories(session: AsyncSession, member_id: UUID) -> CategoryList:
+    statement = (
+        select(Supply.category, func.count())
+        .where(Supply.member_id == member_id)
+        .group_by(col(Supply.category))
+        .order_by(func.count().desc(), col(Supply.category))
     )
-    if supply is None:
-        raise NotFoundError(supply_id=supply_id, member_id=member_id)
-    return supply | {"history": await fetch_rows(session, _HISTORY, supply_id=supply_id)}
-
-
-async def list_categories(session: AsyncSession, member_id: UUID) -> Row:
-    groups = await fetch_rows(session, _CATEGORIES, member_id=member_id)
-    return {
-        "items": [group for group in groups if group["name"] is not None],
-        "supply_count": sum(group["supply_count"] for group in groups),
-    }
+    groups = (await session.exec(statement)).all()
+    return CategoryList(
+        items=[CategoryCount(name=name, supply_count=count) for name, count in groups if name],
+        supply_count=sum(count for _, count in groups),
+    )

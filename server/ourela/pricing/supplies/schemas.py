@@ -13,6 +13,7 @@ from ourela.core.schemas import (
     RequestModel,
     build_patch_field,
 )
+from ourela.core.versions import VersionedUpdate
 from ourela.pricing.supplies.names import CategoryName, SingleLineName
 from ourela.pricing.supplies.units import PurchaseUnit, Unit
 
@@ -31,7 +32,7 @@ class SupplyCreate(RequestModel):
     purchase_price: Money
 
 
-class SupplyUpdate(RequestModel):
+class SupplyUpdate(VersionedUpdate):
     name: SingleLineName = build_patch_field()
     category: CategoryName = None
     unit: PurchaseUnit = build_patch_field()
@@ -45,10 +46,16 @@ class PurchaseResponse(ApiModel):
     purchase_price: MoneyText
 
 
-class SupplyResponse(PurchaseResponse):
-    id: UUID
+class SupplyValues(PurchaseResponse):
+    """The editable columns of a supply."""
+
     name: str
-    category: str | None
+    category: str | None = None
+
+
+class SupplyResponse(SupplyValues):
+    id: UUID
+    version: int
     price_change_pct: DecimalText | None = Field(
         description="The latest change of the cost per unit, if it was in the last 30 days."
     )

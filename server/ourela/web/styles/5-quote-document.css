@@ -44,10 +44,9 @@
 }
 .quote-logo {
   flex: none;
-  width: 64px;
-  height: 64px;
-  border-radius: 50%;
-  object-fit: cover;
+  max-width: 192px;
+  max-height: 64px;
+  border-radius: 8px;
 }
 .quote-atelier {
   flex: 1;

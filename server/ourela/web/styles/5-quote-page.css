@@ -27,8 +27,8 @@
     font-size: 1rem;
   }
   .quote-page .quote-logo {
-    width: 44px;
-    height: 44px;
+    max-width: 108px;
+    max-height: 44px;
   }
   .quote-greeting {
     margin-bottom: 16px;

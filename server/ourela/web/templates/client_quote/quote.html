@@ -23,7 +23,7 @@
       <header class="quote-header">
         {% if logo %}<img class="quote-logo" src="{{ logo }}" alt="">{% endif %}
         <div class="quote-atelier">
-          <p class="quote-name">{{ atelier.name }}</p>
+          <p class="quote-name"><bdi>{{ atelier.name }}</bdi></p>
           {% if atelier.contact %}<p class="secondary">{{ atelier.contact }}</p>{% endif %}
         </div>
         <p class="quote-number"><span class="overline">Quote</span> {{ number }}</p>
@@ -36,7 +36,7 @@
           {% if quote.client_name %}
           <div class="quote-client paper-only">
             <dt>Prepared for</dt>
-            <dd class="quote-name">{{ quote.client_name }}</dd>
+            <dd class="quote-name"><bdi>{{ quote.client_name }}</bdi></dd>
             {% if quote.client_contact %}<dd class="secondary">{{ quote.client_contact }}</dd>{% endif %}
           </div>
           {% endif %}
@@ -54,7 +54,7 @@
           <tbody>
             {% for line in lines %}
             <tr>
-              <td class="quote-description">{{ line.description }}</td>
+              <td class="quote-description" dir="auto">{{ line.description }}</td>
               <td class="quote-quantity">{{ format_number(line.qty) }}</td>
               <td class="quote-unit-price">{{ format_money(line.unit_price) }}</td>
               <td class="quote-amount">{{ format_money(line.amount) }}</td>
@@ -66,7 +66,7 @@
         <dl class="quote-totals">
           {% if quote.discount %}
           <div><dt>Subtotal</dt><dd>{{ format_money(quote.subtotal) }}</dd></div>
-          <div><dt>Discount</dt><dd>−{{ format_money(quote.discount) }}</dd></div>
+          <div><dt>{% if quote.discount_pct %}{{ format_number(quote.discount_pct) }}% discount{% else %}Discount{% endif %}</dt><dd>−{{ format_money(quote.discount) }}</dd></div>
           {% endif %}
           <div class="quote-total"><dt>Total</dt><dd>{{ format_money(quote.total) }}</dd></div>
           {% if quote.deposit %}
@@ -78,7 +78,7 @@
       {% for heading, text in [("Notes", quote.notes), ("How to pay", atelier.payment_instructions)] if text %}
       <section class="quote-note">
         <h2 class="overline">{{ heading }}</h2>
-        <p>{{ text }}</p>
+        <p dir="auto">{{ text }}</p>
       </section>
       {% endfor %}
 

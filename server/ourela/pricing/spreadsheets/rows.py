@@ -1,19 +1,18 @@
 """Validates the cells of one row with the same schema as the supply form."""
 
 from decimal import Decimal
-from typing import Any
 
 from pydantic import ValidationError
 
 from ourela.core.errors import RuleError
 from ourela.core.schemas import format_decimal
 from ourela.core.validation_messages import describe_error
+from ourela.pricing.spreadsheets.files import Cell
+from ourela.pricing.spreadsheets.numbers import detect_decimal_mark, parse_decimal_input
+from ourela.pricing.spreadsheets.table import Table
+from ourela.pricing.spreadsheets.vocabulary import CURRENCY_CODE, find_unit
 from ourela.pricing.supplies.names import MAX_NAME_LENGTH
 from ourela.pricing.supplies.schemas import SupplyUpdate
-from ourela.pricing.supplies.spreadsheets.files import Cell
-from ourela.pricing.supplies.spreadsheets.numbers import detect_decimal_mark, parse_decimal_input
-from ourela.pricing.supplies.spreadsheets.table import Table
-from ourela.pricing.supplies.spreadsheets.vocabulary import CURRENCY_CODE, find_unit
 
 NUMBER_FIELDS = ("purchase_qty", "purchase_price")
 
@@ -74,7 +73,7 @@ def _reject_shifted_cells(table: Table, row_number: int) -> None:
         raise RuleError("extra_cells", message, row_number=row_number)
 
 
-def parse_row(table: Table, row_number: int, decimal_mark: str | None) -> dict[str, Any]:
+def parse_row(table: Table, row_number: int, decimal_mark: str | None) -> SupplyUpdate:
     """Return the values of the columns that `table` has. Raises RuleError with the cell's field."""
     _reject_shifted_cells(table, row_number)
     cells = {
@@ -82,7 +81,7 @@ def parse_row(table: Table, row_number: int, decimal_mark: str | None) -> dict[s
         for field in table.column_indexes
     }
     try:
-        return SupplyUpdate.model_validate(cells).get_changes()
+        return SupplyUpdate.model_validate(cells)
     except ValidationError as error:
         detail = error.errors()[0]
         raise RuleError("invalid", describe_error(detail), field=str(detail["loc"][0])) from error

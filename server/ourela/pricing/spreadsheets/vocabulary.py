@@ -5,7 +5,7 @@ import re
 from babel.numbers import list_currencies
 
 from ourela.core.search import normalize_search_text
-from ourela.pricing.supplies.spreadsheets.numbers import CURRENCY_SIGN
+from ourela.pricing.spreadsheets.numbers import CURRENCY_SIGN
 
 # The template's headings, by SupplyUpdate field.
 HEADINGS = {
@@ -45,12 +45,12 @@ def _build_key(text: str) -> str:
     return re.sub("[^a-z0-9]", "", normalize_search_text(text))
 
 
-def _invert(synonyms: dict[str, str]) -> dict[str, str]:
+def _index_synonyms(synonyms: dict[str, str]) -> dict[str, str]:
     return {_build_key(word): key for key, words in synonyms.items() for word in words.split(",")}
 
 
-_FIELDS_BY_HEADING = _invert(_HEADING_SYNONYMS)
-_UNITS_BY_NAME = _invert(_UNIT_SYNONYMS)
+_FIELDS_BY_HEADING = _index_synonyms(_HEADING_SYNONYMS)
+_UNITS_BY_NAME = _index_synonyms(_UNIT_SYNONYMS)
 
 
 def find_field(heading: str) -> str | None:

@@ -15,6 +15,8 @@ from ourela.core.middleware import MEBIBYTE
 DELIMITERS = ",;\t|"
 MAX_COLUMN_COUNT = 100
 MAX_UNPACKED_SIZE = 40 * MEBIBYTE
+# openpyxl needs about 300 bytes for each element of a row, even an empty cell.
+MAX_ELEMENT_COUNT = 1_000_000
 ZIP_SIGNATURE = b"PK\x03\x04"
 
 # A Decimal is a numeric XLSX cell, which is never ambiguous.
@@ -54,23 +56,36 @@ def _read_xlsx_rows(values: Iterator[tuple[object, ...]]) -> Rows:
         raise _build_damaged_file_error(error) from error
 
 
+def _check_xlsx_size(content: bytes) -> None:
+    archive = ZipFile(BytesIO(content))
+    unpacked_size = sum(entry.file_size for entry in archive.infolist())
+    if unpacked_size > MAX_UNPACKED_SIZE:
+        message = f"That spreadsheet unpacks to more than {MAX_UNPACKED_SIZE // MEBIBYTE} MB."
+        raise RuleError("too_large", message, field="file", unpacked_size=unpacked_size)
+    # Reading at most `file_size` bytes bounds an entry that understates its size.
+    parts = (archive.open(entry).read(entry.file_size) for entry in archive.infolist())
+    element_count = sum(part.count(b"<") - part.count(b"</") for part in parts)
+    if element_count > MAX_ELEMENT_COUNT:
+        message = "That spreadsheet has too many cells, counting empty ones. Save it as CSV."
+        raise RuleError("too_large", message, field="file", element_count=element_count)
+
+
 def _read_xlsx_sheets(content: bytes) -> list[Rows]:
     try:
-        unpacked_size = sum(entry.file_size for entry in ZipFile(BytesIO(content)).infolist())
-        if unpacked_size <= MAX_UNPACKED_SIZE:
-            sheets = load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets
-            for sheet in sheets:
-                # Some programs write wrong dimensions, which would hide rows.
-                sheet.reset_dimensions()
-            return [
-                _read_xlsx_rows(sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True))
-                for sheet in sheets
-                if sheet.sheet_state == "visible"
-            ]
+        _check_xlsx_size(content)
+        sheets = load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets
+        for sheet in sheets:
+            # Some programs write wrong dimensions, which would hide rows.
+            sheet.reset_dimensions()
+        return [
+            _read_xlsx_rows(sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True))
+            for sheet in sheets
+            if sheet.sheet_state == "visible"
+        ]
+    except RuleError:
+        raise
     except Exception as error:
         raise _build_damaged_file_error(error) from error
-    message = f"That spreadsheet unpacks to more than {MAX_UNPACKED_SIZE // MEBIBYTE} MB."
-    raise RuleError("too_large", message, field="file", unpacked_size=unpacked_size)
 
 
 def read_candidate_tables(content: bytes) -> list[Rows]:

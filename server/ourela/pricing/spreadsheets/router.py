@@ -1,16 +1,14 @@
 from typing import Annotated
 
-from anyio import to_thread
 from fastapi import APIRouter, Query, Request
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession, open_transaction
+from ourela.core.database import ReadSession
 from ourela.core.errors import TooLargeError
 from ourela.core.middleware import MEBIBYTE
-from ourela.pricing.supplies.spreadsheets import service
-from ourela.pricing.supplies.spreadsheets.schemas import ImportReport
-from ourela.pricing.supplies.spreadsheets.table import read_table
-from ourela.pricing.supplies.spreadsheets.writing import XlsxResponse, build_xlsx_response
+from ourela.pricing.spreadsheets import export_queries, service
+from ourela.pricing.spreadsheets.schemas import ImportReport
+from ourela.pricing.spreadsheets.writing import XlsxResponse, build_xlsx_response
 from ourela.uploads.multipart import MULTIPART_BODY, receive_file
 from ourela.uploads.service import MULTIPART_OVERHEAD
 
@@ -19,7 +17,7 @@ MAX_FILE_SIZE = 5 * MEBIBYTE
 router = APIRouter(max_body_size=MAX_FILE_SIZE + MULTIPART_OVERHEAD)
 
 
-@router.post("/supplies/import", openapi_extra=MULTIPART_BODY)
+@router.post("/supplies/import", tags=["supplies"], openapi_extra=MULTIPART_BODY)
 async def import_supplies(
     request: Request,
     read_session: ReadSession,
@@ -33,18 +31,24 @@ async def import_supplies(
     if len(content) > MAX_FILE_SIZE:
         message = f"That is larger than the {MAX_FILE_SIZE // MEBIBYTE} MB limit."
         raise TooLargeError("too_large", message, field="file", size=len(content))
-    table = await to_thread.run_sync(read_table, content)
-    async with open_transaction() as session:
-        return await service.import_supplies(
-            session, member_id=caller.id, table=table, locale_mark=locale_mark, dry_run=dry_run
-        )
+    return await service.import_supplies(
+        member_id=caller.id, content=content, locale_mark=locale_mark, dry_run=dry_run
+    )
 
 
-@router.get("/supplies/import-template", response_class=XlsxResponse)
+@router.get("/supplies/import-template", tags=["supplies"], response_class=XlsxResponse)
 async def get_import_template(caller: PricingCaller) -> XlsxResponse:
-    return await build_xlsx_response(service.TEMPLATE)
+    return await build_xlsx_response(export_queries.TEMPLATE)
 
 
-@router.get("/supplies/export", response_class=XlsxResponse)
+@router.get("/supplies/export", tags=["supplies"], response_class=XlsxResponse)
 async def export_supplies(session: ReadSession, caller: PricingCaller) -> XlsxResponse:
-    return await build_xlsx_response(await service.build_supplies_sheet(session, caller.id))
+    return await build_xlsx_response(await export_queries.build_supplies_sheet(session, caller.id))
+
+
+@router.get("/products/export", tags=["products"], response_class=XlsxResponse)
+async def export_price_list(session: ReadSession, caller: PricingCaller) -> XlsxResponse:
+    sheet = await export_queries.build_price_list(
+        session, member_id=caller.id, currency=caller.currency
+    )
+    return await build_xlsx_response(sheet)

@@ -4,14 +4,14 @@ from dataclasses import dataclass
 from itertools import islice
 
 from ourela.core.errors import RuleError
-from ourela.pricing.supplies.names import MAX_NAME_LENGTH
-from ourela.pricing.supplies.spreadsheets.files import (
+from ourela.pricing.spreadsheets.files import (
     MAX_COLUMN_COUNT,
     Cell,
     Rows,
     read_candidate_tables,
 )
-from ourela.pricing.supplies.spreadsheets.vocabulary import HEADINGS, find_field
+from ourela.pricing.spreadsheets.vocabulary import HEADINGS, find_field
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH
 
 MAX_ROW_COUNT = 10_000
 MAX_ROW_NUMBER = 100_000

@@ -3,7 +3,7 @@ from enum import StrEnum
 from pydantic import Field
 
 from ourela.core.schemas import ApiModel
-from ourela.pricing.supplies.schemas import PurchaseResponse
+from ourela.pricing.supplies.schemas import SupplyValues
 
 
 class RowStatus(StrEnum):
@@ -13,16 +13,12 @@ class RowStatus(StrEnum):
     REFUSED = "refused"
 
 
-class ImportedValues(PurchaseResponse):
-    category: str | None
-
-
 class ImportRow(ApiModel):
     row_number: int
     name: str
     status: RowStatus
-    current: ImportedValues | None = None
-    previous: ImportedValues | None = None
+    current: SupplyValues | None = None
+    previous: SupplyValues | None = None
     reason: str | None = Field(default=None, description="Names the row, column and cause.")
 
 

@@ -10,6 +10,7 @@ from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import (
     MONEY,
+    PERCENTAGE,
     QUANTITY,
     build_id_field,
     build_owner_field,
@@ -17,12 +18,13 @@ from ourela.core.columns import (
     build_timestamp_field,
     build_upload_field,
 )
+from ourela.core.versions import VersionedRecord
 from ourela.pricing.products.models import Product
 from ourela.sales.totals import calculate_line_amount
 from ourela.uploads.urls import build_upload_url
 
 
-class Sale(SQLModel):
+class Sale(VersionedRecord):
     id: UUID = build_id_field()
     member_id: UUID = build_owner_field()
     client_name: str
@@ -30,6 +32,8 @@ class Sale(SQLModel):
     notes: str | None = None
     currency: str
     discount: Decimal = Field(default=Decimal(0), sa_type=MONEY)
+    # When set, `refresh_sale` derives `discount` from it.
+    discount_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
     request_digest: str = ""
     created_at: datetime = build_timestamp_field()
     # Written by `refresh_sale`, so that a list reads one table.
@@ -65,6 +69,7 @@ class Line(SQLModel):
 def build_sale_constraints(table_name: str) -> tuple[Any, ...]:
     return (
         CheckConstraint("discount >= 0 AND total >= 0 AND total = subtotal - discount", "total"),
+        CheckConstraint("discount_pct BETWEEN 0 AND 100", name="discount_pct"),
         Index(None, "member_id", "created_at"),
         Index(
             f"ix_{table_name}_search_text",

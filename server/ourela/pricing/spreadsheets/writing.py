@@ -1,5 +1,6 @@
 """XLSX downloads."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
@@ -10,8 +11,6 @@ from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
-
-from ourela.core.untyped_rows import Row
 
 MONEY_FORMAT = "#,##0.00"
 
@@ -32,7 +31,7 @@ class Column:
 class Sheet:
     title: str
     columns: list[Column]
-    rows: list[Row]
+    rows: Sequence[Sequence[object]]
 
 
 def _build_cell(worksheet: Any, value: Any, number_format: str | None = None) -> Cell:
@@ -57,8 +56,8 @@ def _write_workbook(sheet: Sheet) -> bytes:
     worksheet.append(header)
     for row in sheet.rows:
         worksheet.append(
-            _build_cell(worksheet, row[column.key], column.number_format)
-            for column in sheet.columns
+            _build_cell(worksheet, value, column.number_format)
+            for value, column in zip(row, sheet.columns, strict=True)
         )
     content = BytesIO()
     workbook.save(content)

@@ -32,6 +32,19 @@ class PricingSettings:
     custom_price: Decimal | None = None
 
 
+@dataclass(frozen=True, slots=True)
+class Pricing:
+    """The figures for one piece, each rounded separately."""
+
+    material: Decimal
+    labour: Decimal
+    overhead: Decimal
+    cost: Decimal
+    price: Decimal
+    selling_price: Decimal
+    profit: Decimal
+
+
 def _calculate_line_cost(line: PricingLine) -> Fraction:
     quantity = convert_quantity(Fraction(line.qty), line.unit, line.supply_unit)
     return quantity * Fraction(line.purchase_price) / Fraction(line.purchase_qty)
@@ -41,10 +54,7 @@ def _convert_to_ratio(percentage: Decimal) -> Fraction:
     return Fraction(percentage) / 100
 
 
-def calculate_pricing(
-    lines: Iterable[PricingLine], settings: PricingSettings
-) -> dict[str, Decimal]:
-    """Return the figures for one piece, each rounded on its own, by `Product` column name."""
+def calculate_pricing(lines: Iterable[PricingLine], settings: PricingSettings) -> Pricing:
     supplies_cost = sum(map(_calculate_line_cost, lines), Fraction(0))
     material = supplies_cost * (1 + _convert_to_ratio(settings.waste_pct)) / settings.batch_size
     hours = Fraction(settings.labour_minutes, 60)
@@ -54,12 +64,12 @@ def calculate_pricing(
     net_ratio = 1 - _convert_to_ratio(settings.fee_pct)
     price = round_to_cents(cost * (1 + _convert_to_ratio(settings.margin_pct)) / net_ratio)
     selling_price = price if settings.custom_price is None else settings.custom_price
-    return {
-        "material": round_to_cents(material),
-        "labour": round_to_cents(labour),
-        "overhead": round_to_cents(overhead),
-        "cost": round_to_cents(cost),
-        "price": price,
-        "selling_price": selling_price,
-        "profit": round_to_cents(Fraction(selling_price) * net_ratio) - round_to_cents(cost),
-    }
+    return Pricing(
+        material=round_to_cents(material),
+        labour=round_to_cents(labour),
+        overhead=round_to_cents(overhead),
+        cost=round_to_cents(cost),
+        price=price,
+        selling_price=selling_price,
+        profit=round_to_cents(Fraction(selling_price) * net_ratio) - round_to_cents(cost),
+    )

@@ -1,0 +1,82 @@
+from dataclasses import dataclass
+from datetime import date
+from typing import Any, Literal
+
+from sqlalchemy import ColumnElement, func
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from ourela.auth.caller import Caller
+from ourela.core.pagination import Page, PageQuery
+from ourela.core.reads import fetch_one, select_columns
+from ourela.orders.models import IN_PROGRESS_STATUSES, IS_ACTIVE, Order, OrderItem, OrderStatus
+from ourela.orders.payments import load_payments
+from ourela.orders.schemas import OrderCounts, OrderListItem, OrderResponse
+from ourela.sales.queries import build_sale_search_condition
+from ourela.sales.service import load_lines
+
+StatusFilter = OrderStatus | Literal["active"] | None
+
+EARLIEST_DUE_FIRST = PageQuery(OrderListItem, [Order.due_date, Order.id])
+_LATEST_DUE_FIRST = PageQuery(OrderListItem, [Order.due_date, Order.id], descending=True)
+
+
+@dataclass(frozen=True)
+class DueRange:
+    start: date | None
+    end: date | None
+
+    def build_condition(self) -> ColumnElement[bool]:
+        return col(Order.due_date).between(self.start or date.min, self.end or date.max)
+
+
+def select_own_orders(caller: Caller) -> Select[Any]:
+    columns = (getattr(Order, name) for name in OrderListItem.model_fields)
+    return select_columns(*columns).where(col(Order.member_id) == caller.id)
+
+
+async def list_orders(
+    session: AsyncSession,
+    caller: Caller,
+    *,
+    status: StatusFilter,
+    due_range: DueRange,
+    query: str,
+    cursor: str | None,
+    limit: int,
+) -> Page[OrderListItem]:
+    statement = select_own_orders(caller).where(
+        due_range.build_condition(), build_sale_search_condition(Order, query)
+    )
+    if status:
+        statement = statement.where(
+            IS_ACTIVE if status == "active" else col(Order.status) == status
+        )
+    is_open = status in ("active", *IN_PROGRESS_STATUSES)
+    page_query = EARLIEST_DUE_FIRST if is_open else _LATEST_DUE_FIRST
+    return await page_query.fetch_page(session, statement, cursor=cursor, limit=limit)
+
+
+async def count_orders(session: AsyncSession, caller: Caller, due_range: DueRange) -> OrderCounts:
+    balance = func.sum(Order.total - Order.paid).filter(col(Order.currency) == caller.currency)
+    statement = select_columns(
+        func.count().label("active"),
+        *(
+            func.count().filter(col(Order.status) == status).label(status)
+            for status in IN_PROGRESS_STATUSES
+        ),
+        func.coalesce(balance, 0).label("amount_to_receive"),
+    ).where(col(Order.member_id) == caller.id, IS_ACTIVE, due_range.build_condition())
+    return await fetch_one(session, OrderCounts, statement)
+
+
+async def build_order_response(session: AsyncSession, order: Order) -> OrderResponse:
+    payments = await load_payments(session, order)
+    return OrderResponse(
+        **order.model_dump(),
+        balance=order.balance,
+        is_deletable=order.is_deletable(payments),
+        items=await load_lines(session, OrderItem, order_id=order.id),
+        payments=payments,
+    )

@@ -1,0 +1,66 @@
+"""The sheets that a member downloads."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.reads import select_columns
+from ourela.pricing.products.models import Product
+from ourela.pricing.spreadsheets.vocabulary import HEADINGS
+from ourela.pricing.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
+from ourela.pricing.supplies.models import Supply
+
+_SUPPLY_COLUMNS = [
+    Column("name", HEADINGS["name"], width=40),
+    Column("unit", HEADINGS["unit"], width=10),
+    Column("purchase_qty", HEADINGS["purchase_qty"], width=14),
+    Column("purchase_price", HEADINGS["purchase_price"], width=14, number_format=MONEY_FORMAT),
+    Column("category", HEADINGS["category"], width=24),
+]
+_EXAMPLES = [
+    ("Example: linen", "m", Decimal(2), Decimal(30), "Fabric"),
+    ("Example: buttons", "unit", Decimal(100), Decimal("12.50"), "Hardware"),
+]
+TEMPLATE = Sheet("Supplies template", _SUPPLY_COLUMNS, _EXAMPLES)
+
+_PRICE_HEADINGS = {
+    "selling_price": "Price",
+    "price": "Suggested price",
+    "material": "Material",
+    "labour": "Labour",
+    "overhead": "Overhead",
+    "cost": "Total cost",
+    "profit": "Profit",
+}
+
+
+async def _build_sheet(
+    session: AsyncSession,
+    model: type[Product | Supply],
+    member_id: UUID,
+    title: str,
+    columns: list[Column],
+) -> Sheet:
+    statement = (
+        select_columns(*(getattr(model, column.key) for column in columns))
+        .filter_by(member_id=member_id)
+        .order_by(col(model.search_text))
+    )
+    return Sheet(title, columns, (await session.exec(statement)).all())
+
+
+async def build_supplies_sheet(session: AsyncSession, member_id: UUID) -> Sheet:
+    return await _build_sheet(session, Supply, member_id, "Supplies", _SUPPLY_COLUMNS)
+
+
+async def build_price_list(session: AsyncSession, *, member_id: UUID, currency: str) -> Sheet:
+    columns = [
+        Column("name", "Product", width=40),
+        *(
+            Column(key, f"{heading} ({currency})", width=22, number_format=MONEY_FORMAT)
+            for key, heading in _PRICE_HEADINGS.items()
+        ),
+    ]
+    return await _build_sheet(session, Product, member_id, "Price list", columns)

@@ -1,0 +1,68 @@
+from sqlalchemy import case, func
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.auth.caller import Caller
+from ourela.core.pagination import Page, PageQuery
+from ourela.core.reads import fetch_one, select_columns
+from ourela.orders.models import Order
+from ourela.quotes.links import build_client_url
+from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
+from ourela.quotes.schemas import QuoteCounts, QuoteListItem, QuoteResponse
+from ourela.quotes.status import build_status_condition, get_status
+from ourela.sales.queries import build_sale_search_condition
+from ourela.sales.service import load_lines
+
+_NEWEST_FIRST = PageQuery(QuoteListItem, [Quote.number], descending=True)
+# The validity date nearest to today comes first.
+_PAGE_QUERIES: dict[QuoteStatus | None, PageQuery[QuoteListItem]] = {
+    QuoteStatus.SENT: PageQuery(QuoteListItem, [Quote.valid_until, Quote.number]),
+    QuoteStatus.EXPIRED: PageQuery(
+        QuoteListItem, [Quote.valid_until, Quote.number], descending=True
+    ),
+}
+
+
+async def list_quotes(
+    session: AsyncSession,
+    caller: Caller,
+    *,
+    status: QuoteStatus | None,
+    query: str,
+    cursor: str | None,
+    limit: int,
+) -> Page[QuoteListItem]:
+    is_expired = build_status_condition(QuoteStatus.EXPIRED, caller.today)
+    statement = select_columns(
+        case((is_expired, QuoteStatus.EXPIRED.value), else_=Quote.status).label("status"),
+        *(getattr(Quote, name) for name in QuoteListItem.model_fields if name != "status"),
+    ).where(col(Quote.member_id) == caller.id, build_sale_search_condition(Quote, query))
+    if status:
+        statement = statement.where(build_status_condition(status, caller.today))
+    page_query = _PAGE_QUERIES.get(status, _NEWEST_FIRST)
+    return await page_query.fetch_page(session, statement, cursor=cursor, limit=limit)
+
+
+async def count_quotes(session: AsyncSession, caller: Caller) -> QuoteCounts:
+    conditions = {status: build_status_condition(status, caller.today) for status in QuoteStatus}
+    is_sent, is_draft = conditions[QuoteStatus.SENT], conditions[QuoteStatus.DRAFT]
+    total = func.sum(case((col(Quote.currency) == caller.currency, Quote.total)))
+    statement = select_columns(
+        *(func.count().filter(condition).label(status) for status, condition in conditions.items()),
+        func.coalesce(total.filter(is_draft | is_sent), 0).label("open_total"),
+        func.coalesce(total.filter(is_sent), 0).label("sent_total"),
+    ).where(col(Quote.member_id) == caller.id)
+    return await fetch_one(session, QuoteCounts, statement)
+
+
+async def build_quote_response(
+    session: AsyncSession, caller: Caller, quote: Quote
+) -> QuoteResponse:
+    return QuoteResponse(
+        **quote.model_dump(exclude={"status"}),
+        status=get_status(quote, caller.today),
+        deposit=quote.deposit,
+        client_url=build_client_url(quote),
+        order_id=(await session.exec(select(Order.id).filter_by(quote_id=quote.id))).first(),
+        items=await load_lines(session, QuoteItem, quote_id=quote.id),
+    )
