@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from ourela.auth.dependencies import CommunityCaller
 from ourela.community.chat import group_channels
 from ourela.community.chat.frames import MessageSendFrame
-from ourela.community.chat.posting_context import MESSAGE_LIMIT
+from ourela.community.chat.posting_rules import MESSAGE_LIMIT
 from ourela.community.chat.schemas import GroupChannelCreate, MessageResponse
 from ourela.community.chat.sending import send_message
 from ourela.core.database import WriteSession

@@ -13,11 +13,11 @@ from ourela.community.chat.frames import MessageSendFrame
 from ourela.community.chat.group_channels import create_group_channel
 from ourela.community.chat.messages import set_reaction
 from ourela.community.chat.models import Message, Reaction
-from ourela.community.chat.posting_context import MESSAGE_LIMIT
+from ourela.community.chat.posting_rules import MESSAGE_LIMIT
+from ourela.community.chat.read_markers import ReadReport, mark_channel_read
+from ourela.community.chat.saved_messages import save_message
 from ourela.community.chat.schemas import GroupChannelCreate
-from ourela.community.chat.search import save_message
 from ourela.community.chat.sending import send_message
-from ourela.community.chat.unread import mark_channel_read
 from ourela.community.moderation.models import ReportReason
 from ourela.community.moderation.reports import create_report, remove_message_as_moderator
 from ourela.community.moderation.schemas import ReportCreate
@@ -66,9 +66,7 @@ class Conversation:
 
     async def mark_read(self) -> None:
         member_id = self.demo.callers["marina"].id
-        await mark_channel_read(
-            self.demo.session, member_id=member_id, channel_id=self.channel_id, sequence=None
-        )
+        await mark_channel_read(self.demo.session, self.channel_id, [ReadReport(member_id)])
 
 
 def build_pdf() -> bytes:

@@ -8,6 +8,7 @@ from contextlib import asynccontextmanager, suppress
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
+from ourela.community.chat.socket_handlers import FRAME_HANDLERS, SIGNAL_HANDLERS
 from ourela.core.database import dispose_engines
 from ourela.core.error_handlers import add_error_handlers
 from ourela.core.events import close_redis
@@ -16,6 +17,7 @@ from ourela.core.middleware import BodyLimitErrorMiddleware, RequestContextMiddl
 from ourela.core.openapi import get_operation_id
 from ourela.core.settings import get_settings
 from ourela.mail.transport import SendMail, create_smtp_sender, set_sender
+from ourela.realtime.frames import PING_HANDLERS
 from ourela.realtime.hub import Hub
 from ourela.routes import add_routes
 from ourela.web.rendering import STATIC_DIRECTORY, render_error_page
@@ -34,7 +36,8 @@ def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
         configure_logging()
         gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
         set_sender(send_mail or create_smtp_sender(settings))
-        app.state.hub = hub = Hub()
+        app.state.frame_handlers = PING_HANDLERS | FRAME_HANDLERS
+        app.state.hub = hub = Hub(SIGNAL_HANDLERS)
         relay_task = asyncio.create_task(hub.relay_events())
         # The API also starts without Redis; sockets are refused until it is back.
         with suppress(TimeoutError):

@@ -9,12 +9,11 @@ from ourela.catalog.schemas import CatalogCategories, CatalogItemResponse
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
-from ourela.core.untyped_rows import Row
 
 router = APIRouter(prefix="/catalog", tags=["catalog"])
 
 
-@router.get("", response_model=Page[CatalogItemResponse])
+@router.get("")
 async def list_catalog_items(
     session: ReadSession,
     caller: CommunityCaller,
@@ -23,7 +22,7 @@ async def list_catalog_items(
     favourites: bool = False,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
+) -> Page[CatalogItemResponse]:
     return await queries.list_items(
         session,
         member_id=caller.id,
@@ -42,8 +41,10 @@ async def list_catalog_categories(
     return CatalogCategories(items=await queries.list_categories(session))
 
 
-@router.get("/{item_id}", response_model=CatalogItemResponse)
-async def get_catalog_item(session: ReadSession, caller: CommunityCaller, item_id: UUID) -> Row:
+@router.get("/{item_id}")
+async def get_catalog_item(
+    session: ReadSession, caller: CommunityCaller, item_id: UUID
+) -> CatalogItemResponse:
     return await queries.get_item(session, member_id=caller.id, item_id=item_id)
 
 

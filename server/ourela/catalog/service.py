@@ -10,7 +10,7 @@ from ourela.core.search import normalize_search_text
 
 
 async def save_item(session: AsyncSession, item: CatalogItem) -> None:
-    """Store a new or changed item. A category that differs only in case joins other items'."""
+    """Store a new or changed item. `category` takes the case that other items use."""
     other_categories = select(CatalogItem.category).where(CatalogItem.id != item.id).distinct()
     spellings = {name.casefold(): name for name in await session.exec(other_categories)}
     item.category = spellings.get(item.category.casefold(), item.category)

@@ -21,11 +21,13 @@ QUEUED_EVENTS_KEY = "queued_events"
 
 
 class Event(BaseModel):
-    """A serialized `frame` and its audience. Without a frame, the audience is reauthenticated."""
+    """An audience, with a serialized `frame` or a `signal`. With neither, it is reauthenticated."""
 
-    frame: str | None
+    frame: str | None = None
+    signal: tuple[str, UUID] | None = None
     member_ids: set[UUID] | None
     excluded_member_ids: set[UUID] = set()
+    excluded_channel_id: UUID | None = None
     module: str | None = None
 
 
@@ -56,25 +58,35 @@ def queue_frame(
     *,
     member_ids: Iterable[UUID] | None,
     excluded_member_ids: Iterable[UUID] = (),
+    excluded_channel_id: UUID | None = None,
     module: str | None = None,
 ) -> None:
     """Send `frame` after `session` commits.
 
-    The audience is `member_ids`, or every connected member for None, less
-    `excluded_member_ids` and the members whose plan lacks `module`.
+    The audience is `member_ids`, or every connected member for None, less `excluded_member_ids`,
+    the sockets that are viewing `excluded_channel_id` and the members whose plan lacks `module`.
     """
     event = Event(
         frame=frame.model_dump_json(),
         member_ids=None if member_ids is None else set(member_ids),
         excluded_member_ids=set(excluded_member_ids),
+        excluded_channel_id=excluded_channel_id,
         module=module,
     )
     session.info.setdefault(QUEUED_EVENTS_KEY, []).append(event)
 
 
+def queue_signal(
+    session: AsyncSession, name: str, subject_id: UUID, *, member_ids: set[UUID] | None, module: str
+) -> None:
+    """After `session` commits, run the signal's handler in each process, for its own sockets."""
+    event = Event(signal=(name, subject_id), member_ids=member_ids, module=module)
+    session.info.setdefault(QUEUED_EVENTS_KEY, []).append(event)
+
+
 def queue_reauthentication(session: AsyncSession, member_ids: Iterable[UUID] | None) -> None:
     """After `session` commits, reload the session, status and plan of these members' sockets."""
-    event = Event(frame=None, member_ids=None if member_ids is None else set(member_ids))
+    event = Event(member_ids=None if member_ids is None else set(member_ids))
     session.info.setdefault(QUEUED_EVENTS_KEY, []).append(event)
 
 

@@ -5,7 +5,7 @@ from ourela.auth.dependencies import CurrentCaller
 from ourela.community.chat import summary as chat_summary
 from ourela.core.database import ReadSession
 from ourela.home.schemas import HomeResponse
-from ourela.notifications.service import has_unread_notifications
+from ourela.notifications.queries import has_unread_notifications
 from ourela.orders import summary as orders_summary
 from ourela.plans.models import Module
 from ourela.pricing import summary as pricing_summary

@@ -44,8 +44,9 @@ class Notification(SQLModel, table=True):
         UniqueConstraint("member_id", "deduplication_key"),
     )
 
+    # The recipients of one notification share its id, so that one socket frame serves them all.
     id: UUID = build_id_field()
-    member_id: UUID = build_owner_field()
+    member_id: UUID = build_owner_field(primary_key=True)
     category: Category = build_enum_field(Category)
     title: str
     body: str

@@ -6,8 +6,7 @@ from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, PageSize
 from ourela.core.records import get_own_record
-from ourela.core.untyped_rows import Row
-from ourela.notifications import preferences, service
+from ourela.notifications import preferences, queries, service
 from ourela.notifications.models import Notification, NotificationPreferences
 from ourela.notifications.schemas import (
     NotificationPage,
@@ -30,14 +29,14 @@ async def update_preferences(
     return await preferences.update_preferences(session, caller.id, body)
 
 
-@router.get("/notifications", response_model=NotificationPage)
+@router.get("/notifications")
 async def list_notifications(
     session: ReadSession,
     caller: CurrentCaller,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await service.list_notifications(
+) -> NotificationPage:
+    return await queries.list_notifications(
         session, member_id=caller.id, cursor=cursor, limit=limit
     )
 

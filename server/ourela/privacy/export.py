@@ -14,8 +14,8 @@ from sqlmodel.sql.expression import Select
 from stream_zip import ZIP_AUTO, AsyncMemberFile, async_stream_zip
 
 from ourela.accounts.queries import get_profile
-from ourela.community.chat.privacy import export_messages
 from ourela.community.moderation.models import Report
+from ourela.community.privacy import export_messages
 from ourela.core.clock import get_now
 from ourela.core.database import open_read_session
 from ourela.core.reads import select_columns

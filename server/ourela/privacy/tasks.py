@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import SQLModel, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.community.chat.privacy import erase_member_content
+from ourela.community.privacy import erase_member_content
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.members.models import AccountStatus, Member
@@ -43,7 +43,7 @@ def _anonymize_member(member: Member) -> None:
 async def _erase_member(session: AsyncSession, member_id: UUID) -> Sequence[UUID]:
     """Return the ids of the deleted uploads, whose files go after the commit."""
     upload_ids = (await session.exec(select(Upload.id).filter_by(member_id=member_id))).all()
-    await erase_member_content(session, member_id)
+    await erase_member_content(member_id)
     _anonymize_member(await session.get_one(Member, member_id))
     await session.flush()
     await _delete_owned_rows(session, member_id)

@@ -2,9 +2,8 @@
 
 import asyncio
 from collections import deque
-from collections.abc import Awaitable, Callable
 from enum import IntEnum
-from uuid import uuid4
+from uuid import UUID
 
 from fastapi import WebSocket
 
@@ -33,8 +32,7 @@ def get_close_code(error: DomainError) -> CloseCode:
 
 class Connection:
     def __init__(self, websocket: WebSocket, caller: Caller) -> None:
-        self.id = uuid4()
-        self.on_close: Callable[[], Awaitable[None]] | None = None
+        self.viewed_channel_id: UUID | None = None
         self.websocket = websocket
         self.caller = caller
         self.close_code: asyncio.Future[CloseCode] = asyncio.get_running_loop().create_future()

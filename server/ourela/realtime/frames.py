@@ -5,7 +5,6 @@ from typing import Any
 
 from pydantic import BaseModel, ValidationError
 
-from ourela.community.chat import socket_handlers as chat_handlers
 from ourela.core.error_handlers import convert_to_domain_error
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.validation_messages import describe_error
@@ -13,7 +12,8 @@ from ourela.realtime.connection import Connection
 from ourela.realtime.hub import reauthenticate_connections
 from ourela.realtime.schemas import ErrorFrame, PingFrame, PongFrame
 
-FrameHandler = Callable[[Connection, Any], Awaitable[None]]
+# The model and the handler of each frame type.
+FrameHandlers = dict[str, tuple[type[BaseModel], Callable[[Connection, Any], Awaitable[None]]]]
 
 
 class FrameHeader(BaseModel):
@@ -26,10 +26,7 @@ async def handle_ping(connection: Connection, frame: PingFrame) -> None:
     connection.send_frame(PongFrame())
 
 
-HANDLERS: dict[str, tuple[type[BaseModel], FrameHandler]] = {
-    "ping": (PingFrame, handle_ping),
-    **chat_handlers.HANDLERS,
-}
+PING_HANDLERS: FrameHandlers = {"ping": (PingFrame, handle_ping)}
 
 
 def _convert_error(error: Exception) -> DomainError:
@@ -38,15 +35,15 @@ def _convert_error(error: Exception) -> DomainError:
     return convert_to_domain_error(error)
 
 
-async def handle_frame(connection: Connection, text: str) -> None:
+async def handle_frame(handlers: FrameHandlers, connection: Connection, text: str) -> None:
     """Run the frame's handler. A refusal is answered with an `error` frame."""
     client_message_id = None
     try:
         header = FrameHeader.model_validate_json(text)
         client_message_id = header.clientMessageId
-        if header.type not in HANDLERS:
+        if header.type not in handlers:
             raise RuleError("unknown_frame", "Please update the app.", frame_type=header.type)
-        frame_model, handler = HANDLERS[header.type]
+        frame_model, handler = handlers[header.type]
         await handler(connection, frame_model.model_validate_json(text))
     except Exception as error:
         refusal = _convert_error(error)

@@ -2,7 +2,7 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Awaitable, Callable, Iterable
 from uuid import UUID
 
 import structlog
@@ -18,6 +18,9 @@ RESUBSCRIBE_DELAY_SECONDS = 0.5
 PING_INTERVAL_SECONDS = 10
 DISPATCH_BATCH_SIZE = 50
 
+# By signal name. A handler gets the audience's sockets and the signal's subject id.
+SignalHandlers = dict[str, Callable[[list[Connection], UUID], Awaitable[None]]]
+
 
 async def reauthenticate_connections(connections: list[Connection]) -> None:
     if not connections:
@@ -29,11 +32,26 @@ async def reauthenticate_connections(connections: list[Connection]) -> None:
         connection.replace_caller(callers.get(connection.caller.login_session_id))
 
 
+def _is_in_audience(connection: Connection, event: Event) -> bool:
+    caller = connection.caller
+    return (
+        (event.module is None or event.module in caller.modules)
+        and caller.id not in event.excluded_member_ids
+        and (
+            event.excluded_channel_id is None
+            or event.excluded_channel_id != connection.viewed_channel_id
+        )
+    )
+
+
 class Hub:
-    def __init__(self) -> None:
+    def __init__(self, signal_handlers: SignalHandlers) -> None:
         self.subscribed = asyncio.Event()
         self._connections: defaultdict[UUID, set[Connection]] = defaultdict(set)
         self._reauthentication_count = 0
+        self._signal_handlers = signal_handlers
+        self._signal_lock = asyncio.Lock()
+        self._signal_tasks: set[asyncio.Task[None]] = set()
 
     async def authenticate_session(self, login_session_id: UUID) -> Caller:
         """Load a new socket's caller. Await nothing between this and `add_connection`."""
@@ -86,20 +104,35 @@ class Hub:
                 is_ping_unanswered = message is None
 
     async def _dispatch_event(self, event: Event) -> None:
-        connections = self._get_connections(event.member_ids)
-        if event.frame is None:
+        connections = [
+            connection
+            for connection in self._get_connections(event.member_ids)
+            if _is_in_audience(connection, event)
+        ]
+        if event.frame:
+            for start in range(0, len(connections), DISPATCH_BATCH_SIZE):
+                for connection in connections[start : start + DISPATCH_BATCH_SIZE]:
+                    connection.send_text(event.frame)
+                # Yield to the writers and to requests, so that a large audience delays neither.
+                await asyncio.sleep(0)
+        elif event.signal:
+            task = asyncio.create_task(self._handle_signal(connections, *event.signal))
+            self._signal_tasks.add(task)
+            task.add_done_callback(self._signal_tasks.discard)
+        else:
             self._reauthentication_count += 1
             # Awaited in line, so no later event reaches a socket that must close.
             await reauthenticate_connections(connections)
-            return
-        for start in range(0, len(connections), DISPATCH_BATCH_SIZE):
-            for connection in connections[start : start + DISPATCH_BATCH_SIZE]:
-                caller = connection.caller
-                has_module = event.module is None or event.module in caller.modules
-                if has_module and caller.id not in event.excluded_member_ids:
-                    connection.send_text(event.frame)
-            # Yield to the writers and to requests, so that a large audience delays neither.
-            await asyncio.sleep(0)
+
+    async def _handle_signal(
+        self, connections: list[Connection], name: str, subject_id: UUID
+    ) -> None:
+        """One at a time, so that a burst of signals takes one database connection."""
+        try:
+            async with self._signal_lock:
+                await self._signal_handlers[name](connections, subject_id)
+        except Exception:
+            logger.exception("signal_failed", name=name, subject_id=subject_id)
 
     def _get_connections(self, member_ids: Iterable[UUID] | None) -> list[Connection]:
         return [

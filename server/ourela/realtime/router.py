@@ -22,6 +22,7 @@ CLOSE_TIMEOUT_SECONDS = 2
 
 
 async def _read_frames(connection: Connection) -> None:
+    handlers = connection.websocket.app.state.frame_handlers
     while True:
         try:
             async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
@@ -36,7 +37,7 @@ async def _read_frames(connection: Connection) -> None:
             connection.close(CloseCode.FRAME_TOO_LARGE)
             return
         # Shielded, so that a close never interrupts a handler between commit and publish.
-        await asyncio.shield(handle_frame(connection, text))
+        await asyncio.shield(handle_frame(handlers, connection, text))
 
 
 async def _serve_connection(connection: Connection) -> CloseCode:
@@ -73,8 +74,6 @@ async def _run_socket(websocket: WebSocket, token: str) -> CloseCode:
         return await _serve_connection(connection)
     finally:
         hub.remove_connection(connection)
-        if connection.on_close:
-            await asyncio.shield(connection.on_close())
 
 
 @router.websocket("/ws")

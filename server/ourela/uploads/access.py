@@ -9,7 +9,7 @@ from ourela.academy import upload_access as academy_access
 from ourela.accounts import upload_access as member_access
 from ourela.auth.caller import Caller
 from ourela.catalog import upload_access as catalog_access
-from ourela.community.chat import upload_access as chat_access
+from ourela.community import upload_access as chat_access
 from ourela.core.errors import NotFoundError
 from ourela.uploads.models import Upload
 

@@ -28,6 +28,7 @@ def list_titles(member, **params):
         ({}, ["100% linen", "Gown", "Véu de noiva"]),
         ({"q": "veu"}, ["Véu de noiva"]),
         ({"q": "bride"}, ["Gown"]),
+        ({"q": "bride gown"}, ["Gown"]),
         ({"q": "%"}, ["100% linen"]),
         ({"category": "Patterns"}, ["Gown", "Véu de noiva"]),
     ],
@@ -68,7 +69,8 @@ def test_image_needs_the_community_module(client, database, member):
     outsider = create_member(client, database, modules=[Module.PRICING])
     image_url = list_items(member)[0]["imageUrl"]
 
-    assert (member.get(image_url).status_code, outsider.get(image_url).status_code) == (200, 404)
+    assert member.get(image_url).status_code == 200
+    assert outsider.get(image_url).status_code == 404
 
 
 def test_editing_the_only_item_corrects_the_case_of_its_category(client, database, member):

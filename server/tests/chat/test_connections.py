@@ -10,10 +10,10 @@ from ourela.realtime.connection import CloseCode
 from ourela.realtime.schemas import ErrorFrame
 from tests.support.chat import send_message
 from tests.support.processes import create_api_process
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_frame
 
 
-def test_suspended_member_gets_nothing_and_is_disconnected(run_async, ana, bia, channel_id):
+def test_suspended_member_is_disconnected_before_the_next_message(run_async, ana, bia, channel_id):
     async def suspend_member():
         async with open_transaction() as session:
             (await session.get_one(Member, bia.id)).account_status = AccountStatus.SUSPENDED
@@ -24,12 +24,12 @@ def test_suspended_member_gets_nothing_and_is_disconnected(run_async, ana, bia, 
         send_message(ana, channel_id, "@bia hello")
 
         with pytest.raises(WebSocketDisconnect) as disconnect:
-            socket.receive_json()
+            receive_frame(socket)
 
     assert disconnect.value.code == CloseCode.INACTIVE
 
 
-def test_slow_client_is_disconnected_and_delays_no_other(run_async, ana, bia):
+def test_slow_client_is_disconnected_while_others_keep_receiving(run_async, ana, bia):
     batch_size, batch_count = 50, 30
 
     async def publish_batch():

@@ -15,7 +15,7 @@ from tests.support.uploads import upload_photo
 
 
 @pytest.fixture
-def direct(ana, bia):
+def direct_chat(ana, bia):
     channel_id = open_direct_chat(ana, bia)
     upload_id = upload_photo(ana)["id"]
     message = send_message(ana, channel_id, "secret", attachmentId=upload_id)
@@ -36,14 +36,14 @@ def test_chat_with_oneself_is_rejected(ana):
     assert ana.post("/channels/direct", json={"memberId": str(ana.id)}).status_code == 422
 
 
-def test_send_to_inactive_member_is_rejected(database, ana, bia, direct):
+def test_send_to_inactive_member_is_rejected(database, ana, bia, direct_chat):
     update_member(database, bia, account_status="inactive")
 
-    assert try_send(ana, direct.channel_id)["code"] == "unreachable"
+    assert try_send(ana, direct_chat.channel_id)["code"] == "unreachable"
 
 
-def test_participant_downloads_attachment(bia, direct):
-    assert bia.get(f"/uploads/{direct.upload_id}").status_code == 200
+def test_participant_downloads_attachment(bia, direct_chat):
+    assert bia.get(f"/uploads/{direct_chat.upload_id}").status_code == 200
 
 
 @pytest.mark.parametrize(
@@ -62,35 +62,42 @@ def test_participant_downloads_attachment(bia, direct):
         ("GET", "/uploads/{upload_id}/thumbnail", None),
     ],
 )
-def test_outsider_gets_not_found_even_as_moderator(moderator, direct, method, path, body):
-    assert moderator.request(method, path.format(**vars(direct)), json=body).status_code == 404
+def test_outsider_gets_not_found_even_as_moderator(moderator, direct_chat, method, path, body):
+    assert moderator.request(method, path.format(**vars(direct_chat)), json=body).status_code == 404
 
 
-def test_outsider_finds_nothing_in_lists(moderator, direct):
+def test_lists_omit_the_chat_for_an_outsider(moderator, direct_chat):
     assert moderator.get("/channels").json()["items"] == []
     assert search_texts(moderator, q="secret") == []
-    assert search_texts(moderator, channelId=direct.channel_id) == []
+    assert search_texts(moderator, channelId=direct_chat.channel_id) == []
     assert search_texts(moderator, has="file") == []
 
 
-def test_outsider_cannot_send_or_read(moderator, direct):
-    assert try_send(moderator, direct.channel_id)["code"] == "not_found"
-    assert read_channel(moderator, direct.channel_id)["code"] == "not_found"
+def test_outsider_cannot_send(moderator, direct_chat):
+    assert try_send(moderator, direct_chat.channel_id)["code"] == "not_found"
 
 
-def test_outsider_cannot_quote_or_attach_elsewhere(moderator, direct, channel_id):
-    assert try_send(moderator, channel_id, replyToId=direct.message_id)["code"] == "not_found"
-    refusal = try_send(moderator, channel_id, attachmentId=direct.upload_id)
+def test_outsider_cannot_mark_the_chat_read(moderator, direct_chat):
+    assert read_channel(moderator, direct_chat.channel_id)["code"] == "not_found"
+
+
+def test_outsider_cannot_reply_from_another_channel(moderator, direct_chat, channel_id):
+    assert try_send(moderator, channel_id, replyToId=direct_chat.message_id)["code"] == "not_found"
+
+
+def test_outsider_cannot_attach_the_file(moderator, direct_chat, channel_id):
+    refusal = try_send(moderator, channel_id, attachmentId=direct_chat.upload_id)
+
     assert refusal["code"] == "upload_not_found"
 
 
-def test_outsider_cannot_report(moderator, direct):
-    assert moderator.post("/reports", json={"messageId": direct.message_id}).status_code == 404
+def test_outsider_cannot_report(moderator, direct_chat):
+    assert moderator.post("/reports", json={"messageId": direct_chat.message_id}).status_code == 404
 
 
-def test_outsider_receives_no_frame(ana, moderator, direct):
+def test_outsider_receives_no_frame(ana, moderator, direct_chat):
     with record_frames(moderator) as recording:
-        send_message(ana, direct.channel_id)
-        ana.delete(f"/messages/{direct.message_id}")
+        send_message(ana, direct_chat.channel_id)
+        ana.delete(f"/messages/{direct_chat.message_id}")
 
     assert recording.frames == []

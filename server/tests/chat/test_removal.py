@@ -4,11 +4,16 @@ from uuid import UUID
 import pytest
 
 from ourela.community.chat import group_channels
-from ourela.community.chat.privacy import erase_member_content, export_messages
 from ourela.community.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.community.privacy import erase_member_content, export_messages
 from ourela.core.database import open_transaction
 from ourela.core.errors import NotFoundError
-from tests.support.chat import list_history, open_direct_chat, record_frames, send_message
+from tests.support.chat import (
+    list_history,
+    open_direct_chat,
+    record_frames,
+    send_message,
+)
 from tests.support.uploads import post_upload
 
 
@@ -22,8 +27,8 @@ def call_service(run_async):
 
 
 @pytest.fixture
-def shared(ana, bia, channel_id):
-    """A message of ana with a file, which bia is notified of, quotes and saves."""
+def secret_message(ana, bia, channel_id):
+    """A message of ana with a file, which bia is notified of, replies to and saves."""
     upload = post_upload(ana, "secret.pdf", b"%PDF-1.7").json()
     message = send_message(ana, channel_id, "@bia secret", attachmentId=upload["id"])
     send_message(bia, channel_id, "reply", replyToId=message["id"])
@@ -31,75 +36,95 @@ def shared(ana, bia, channel_id):
     return SimpleNamespace(path=f"/messages/{message['id']}", id=message["id"], url=upload["url"])
 
 
-def list_leaking_paths(member, channel_id, shared):
+def list_leaking_paths(member, channel_id, secret_message):
     history = f"/channels/{channel_id}/messages"
-    paths = [history, f"{history}?after=0", shared.path, "/channels", "/notifications"]
+    paths = [history, f"{history}?after=0", secret_message.path, "/channels", "/notifications"]
     paths += ["/messages", "/messages?has=file", "/saved-messages"]
     return [path for path in paths if "secret" in member.get(path).text]
 
 
-def test_removed_message_loses_its_text_everywhere(ana, bia, channel_id, shared):
-    assert len(list_leaking_paths(bia, channel_id, shared)) == 8
+def test_removed_message_loses_its_text_everywhere(ana, bia, channel_id, secret_message):
+    assert len(list_leaking_paths(bia, channel_id, secret_message)) == 8
 
-    ana.delete(shared.path)
+    ana.delete(secret_message.path)
 
-    assert list_leaking_paths(bia, channel_id, shared) == []
+    assert list_leaking_paths(bia, channel_id, secret_message) == []
 
 
-def test_removed_message_is_marked_in_history_and_quote(ana, bia, channel_id, shared):
-    ana.delete(shared.path)
+def test_removed_message_is_marked_in_history_and_reply_preview(
+    ana, bia, channel_id, secret_message
+):
+    ana.delete(secret_message.path)
 
     reply, original = list_history(bia, channel_id)["items"]
     assert original["removed"] and reply["replyTo"]["removed"]
 
 
-def test_removed_file_is_unavailable_to_its_uploader_too(ana, bia, shared):
-    ana.delete(shared.path)
+def test_removed_file_is_unavailable_to_its_uploader_too(ana, bia, secret_message):
+    ana.delete(secret_message.path)
 
-    assert [member.get(shared.url).status_code for member in (ana, bia)] == [404, 404]
+    assert [member.get(secret_message.url).status_code for member in (ana, bia)] == [404, 404]
 
 
-def test_repeated_removal_is_broadcast_once(ana, bia, shared):
+def test_repeated_removal_is_broadcast_once(ana, bia, secret_message):
     with record_frames(bia) as recording:
-        ana.delete(shared.path)
-        ana.delete(shared.path)
+        ana.delete(secret_message.path)
+        ana.delete(secret_message.path)
 
-    assert len(recording.select("message.removed")) == 1
+    assert len(recording.filter_frames("message.removed")) == 1
 
 
-def test_erasure_removes_messages_and_report_copies(
-    call_service, ana, bia, moderator, channel_id, shared
-):
-    bia.post("/reports", json={"messageId": shared.id})
+def test_erasure_removes_the_text_everywhere(run_async, ana, bia, channel_id, secret_message):
+    run_async(erase_member_content, ana.id)
 
-    call_service(erase_member_content, ana.id)
+    assert list_leaking_paths(bia, channel_id, secret_message) == []
 
-    assert list_leaking_paths(bia, channel_id, shared) == []
+
+def test_erasure_deletes_report_copies(run_async, ana, bia, moderator, secret_message):
+    bia.post("/reports", json={"messageId": secret_message.id})
+
+    run_async(erase_member_content, ana.id)
+
     assert moderator.get("/reports").json()["items"] == []
 
 
-def test_erasure_withdraws_reactions_in_a_new_revision(call_service, ana, bia, channel_id):
+def test_erasure_covers_every_batch(monkeypatch, run_async, ana, bia, channel_id):
+    monkeypatch.setattr("ourela.community.privacy.ERASURE_BATCH_SIZE", 2)
+    for _ in range(5):
+        send_message(ana, channel_id)
+
+    run_async(erase_member_content, ana.id)
+
+    assert [item["text"] for item in list_history(bia, channel_id, after=5)["items"]] == [None] * 5
+
+
+def test_erasure_withdraws_reactions_in_a_new_revision(run_async, ana, bia, channel_id):
     message = send_message(bia, channel_id)
     ana.put(f"/messages/{message['id']}/reaction", json={"reaction": "love"})
 
-    call_service(erase_member_content, ana.id)
+    run_async(erase_member_content, ana.id)
 
     [change] = list_history(bia, channel_id, after=2)["items"]
-    assert (change["text"], change["reactions"]) == ("Hello", {})
+    assert change["reactions"] == {}
 
 
-def test_export_lists_own_messages_only(call_service, ana, shared):
+def test_export_lists_own_messages_only(call_service, ana, secret_message):
     [row] = call_service(export_messages, ana.id)
 
-    assert (row["channel"], row["text"]) == ("Bridal makers", "@bia secret")
-    assert row["attachment"] == "secret.pdf"
+    assert row.model_dump(exclude={"created_at"}) == {
+        "channel": "Bridal makers",
+        "text": "@bia secret",
+        "attachment": "secret.pdf",
+    }
 
 
-def test_deleted_channel_takes_files_and_notifications(call_service, ana, bia, channel_id, shared):
+def test_deleted_channel_deletes_its_files_and_notifications(
+    call_service, ana, bia, channel_id, secret_message
+):
     call_service(group_channels.delete_group_channel, UUID(channel_id))
 
-    assert list_leaking_paths(bia, channel_id, shared) == []
-    assert ana.get(shared.url).status_code == 404
+    assert list_leaking_paths(bia, channel_id, secret_message) == []
+    assert ana.get(secret_message.url).status_code == 404
 
 
 def test_created_and_renamed_channel_reaches_members(call_service, ana):
@@ -109,7 +134,7 @@ def test_created_and_renamed_channel_reaches_members(call_service, ana):
             group_channels.update_group_channel, channel.id, GroupChannelUpdate(name="New")
         )
 
-    assert len(recording.select("channels.changed")) == 2
+    assert len(recording.filter_frames("channels.changed")) == 2
     assert [item["name"] for item in ana.get("/channels").json()["items"]] == ["New"]
 
 

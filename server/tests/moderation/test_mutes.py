@@ -19,7 +19,7 @@ def test_muted_member_cannot_send_or_edit(ana, moderator, channel_id):
     assert ana.patch(f"/messages/{message['id']}", json={"text": "new"}).json()["code"] == "muted"
 
 
-def test_muted_member_is_told_the_end(ana, moderator, channel_id):
+def test_muted_member_gets_the_end_time(ana, moderator, channel_id):
     muted_until = mute_member(moderator, ana).json()["mutedUntil"]
 
     assert get_channel(ana, channel_id)["mutedUntil"] == muted_until
@@ -30,10 +30,10 @@ def test_mute_ends_after_its_duration(ana, moderator, channel_id, duration, hour
     with time_machine.travel(datetime.now(UTC), tick=False) as clock:
         mute_member(moderator, ana, duration)
         clock.shift(timedelta(hours=hours, seconds=-1))
-        answer_before_end = try_send(ana, channel_id)
+        response_before_end = try_send(ana, channel_id)
         clock.shift(timedelta(seconds=1))
 
-        assert answer_before_end["code"] == "muted"
+        assert response_before_end["code"] == "muted"
         assert try_send(ana, channel_id)["type"] == "message.new"
 
 
@@ -52,7 +52,7 @@ def test_mute_is_shown_on_the_card_to_moderators_only(ana, bia, moderator):
     assert bia.get(f"/members/{ana.id}").json()["mutedUntil"] is None
 
 
-def test_log_marks_a_mute_while_it_is_in_force(ana, bia, moderator):
+def test_log_marks_a_mute_while_it_is_active(ana, bia, moderator):
     mute_member(moderator, ana)
     mute_member(moderator, bia)
     moderator.delete(f"/mutes/{ana.id}")
@@ -63,10 +63,10 @@ def test_log_marks_a_mute_while_it_is_in_force(ana, bia, moderator):
 
 
 def test_only_an_administrator_mutes_a_moderator(client, database, moderator):
-    colleague = create_chat_member(client, database, "rita", role="moderator")
+    other_moderator = create_chat_member(client, database, "rita", role="moderator")
     administrator = create_chat_member(client, database, "alice", role="admin")
 
-    assert mute_member(colleague, moderator).status_code == 403
+    assert mute_member(other_moderator, moderator).status_code == 403
     assert mute_member(administrator, moderator).status_code == 200
 
 

@@ -28,8 +28,12 @@ def list_reports(moderator):
     return moderator.get("/reports").json()["items"]
 
 
-def resolve_report(moderator, report_id, action):
-    return moderator.post(f"/reports/{report_id}/resolve", json={"action": action})
+def list_logged_actions(moderator):
+    return [entry["action"] for entry in moderator.get("/moderation-actions").json()["items"]]
+
+
+def resolve_report(moderator, report_id, action, **fields):
+    return moderator.post(f"/reports/{report_id}/resolve", json={"action": action, **fields})
 
 
 def test_report_notifies_moderators(moderator, report_id):
@@ -52,16 +56,54 @@ def test_repeated_report_is_queued_once(bia, moderator, message, report_id):
 
 
 @pytest.mark.parametrize("action", ["remove", "mute", "dismiss"])
-def test_resolution_discards_copy_and_is_recorded(moderator, message, report_id, action):
+def test_resolution_discards_the_copy(moderator, message, report_id, action):
     resolve_report(moderator, report_id, action)
 
     assert list_reports(moderator) == list_notifications(moderator) == []
     assert moderator.get(message["attachment"]["url"]).status_code == 404
-    assert len(moderator.get("/moderation-actions").json()["items"]) == 1
+
+
+@pytest.mark.parametrize("action", ["remove", "mute", "dismiss"])
+def test_resolution_is_logged_once(moderator, report_id, action):
+    resolve_report(moderator, report_id, action)
+
+    assert len(list_logged_actions(moderator)) == 1
+
+
+@pytest.mark.parametrize("actions", [("remove", "mute"), ("mute", "remove")])
+def test_kept_report_takes_both_actions_in_either_order(moderator, report_id, actions):
+    for action in actions:
+        resolve_report(moderator, report_id, action, keepOpen=True)
+
+    assert sorted(list_logged_actions(moderator)) == ["member.muted", "message.removed"]
+
+
+def test_kept_report_closes_after_both_actions(moderator, report_id):
+    for action in ("mute", "remove"):
+        resolve_report(moderator, report_id, action, keepOpen=True)
+
+    assert list_reports(moderator) == []
+
+
+@pytest.mark.parametrize("second_action", ["remove", "dismiss"])
+def test_repeating_or_closing_a_kept_report_logs_nothing(moderator, report_id, second_action):
+    resolve_report(moderator, report_id, "remove", keepOpen=True)
+
+    resolve_report(moderator, report_id, second_action, keepOpen=True)
+
+    assert list_logged_actions(moderator) == ["message.removed"]
+
+
+def test_report_shows_the_current_mute(ana, moderator, report_id):
+    mute = moderator.put(f"/mutes/{ana.id}", json={"duration": "week"}).json()
+
+    assert list_reports(moderator)[0]["mutedUntil"] == mute["mutedUntil"]
 
 
 @pytest.mark.parametrize(("action", "expected_text"), [("remove", None), ("dismiss", "rude")])
-def test_only_remove_takes_the_message(bia, moderator, message, report_id, action, expected_text):
+def test_only_remove_action_removes_the_message(
+    bia, moderator, message, report_id, action, expected_text
+):
     resolve_report(moderator, report_id, action)
 
     assert list_texts(bia, message["channelId"]) == [expected_text]

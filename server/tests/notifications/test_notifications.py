@@ -3,11 +3,15 @@ from datetime import timedelta
 import time_machine
 
 from ourela.core.clock import get_now
+from ourela.core.database import open_transaction
 from ourela.notifications.mail import queue_unread_mail
+from ourela.notifications.models import Category
+from ourela.notifications.service import notify_members
+from ourela.plans.models import Module
 from tests.support.mail import deliver_mail
 from tests.support.members import create_member, update_member
 from tests.support.notifications import list_notification_titles, send_notification
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_frame
 
 
 def run_mail_job(client, *, after_minutes):
@@ -20,7 +24,7 @@ def test_notification_arrives_on_the_socket(member):
     with open_socket(member) as socket:
         send_notification(member, "Helena accepted")
 
-        assert socket.receive_json()["notification"]["title"] == "Helena accepted"
+        assert receive_frame(socket)["notification"]["title"] == "Helena accepted"
 
 
 def test_notification_is_not_stored_when_its_preference_is_off(member):
@@ -93,3 +97,25 @@ def test_read_notification_is_not_mailed(client, database, member):
     member.post("/notifications/read")
 
     assert run_mail_job(client, after_minutes=16) == []
+    assert run_mail_job(database, run_async, after_minutes=16) == []
+
+
+def test_reading_a_shared_notification_leaves_it_unread_for_others(member, other_member, run_async):
+    async def notify_everyone():
+        async with open_transaction() as session:
+            await notify_members(
+                session,
+                None,
+                category=Category.ACADEMY,
+                module=Module.ACADEMY,
+                title="New lesson",
+                body="",
+                path="/academy",
+            )
+
+    run_async(notify_everyone)
+    [notification] = member.get("/notifications").json()["items"]
+
+    member.post(f"/notifications/{notification['id']}/read")
+
+    assert other_member.get("/notifications").json()["unreadCount"] == 1

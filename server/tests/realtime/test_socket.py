@@ -9,12 +9,12 @@ from ourela.auth.caller import load_caller
 from ourela.members.models import AccountStatus
 from ourela.realtime.router import MAX_FRAME_SIZE
 from tests.support.members import update_member
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_frame
 
 
 def receive_close_code(socket):
     with pytest.raises(WebSocketDisconnect) as disconnect:
-        socket.receive_json()
+        receive_frame(socket)
     return disconnect.value.code
 
 
@@ -32,7 +32,7 @@ def test_frame_at_the_size_limit_is_answered(member):
     with open_socket(member) as socket:
         socket.send_text(build_ping(MAX_FRAME_SIZE))
 
-        assert socket.receive_json() == {"type": "pong"}
+        assert receive_frame(socket) == {"type": "pong"}
 
 
 def test_frame_past_the_size_limit_closes_the_socket(member):
@@ -77,4 +77,4 @@ def test_malformed_frame_gets_an_error(member, text):
     with open_socket(member) as socket:
         socket.send_text(text)
 
-        assert socket.receive_json()["type"] == "error"
+        assert receive_frame(socket)["type"] == "error"

@@ -9,7 +9,7 @@ import pytest
 
 from ourela.community.chat.models import Channel, ChannelType
 from tests.support.members import create_member
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_frame
 
 
 def create_chat_member(client, database, username, **columns):
@@ -36,13 +36,13 @@ def build_send_frame(channel_id, text, **fields):
 
 
 def receive_until(socket, *frame_types):
-    while (frame := socket.receive_json())["type"] not in frame_types:
+    while (frame := receive_frame(socket))["type"] not in frame_types:
         pass
     return frame
 
 
-def receive_answer(socket, sent_frame):
-    """Return the `message.new` or `error` frame that answers `sent_frame`."""
+def receive_response(socket, sent_frame):
+    """Return the `message.new` or `error` frame that responds to `sent_frame`."""
     while True:
         frame = receive_until(socket, "message.new", "error")
         if frame["type"] == "error" or (
@@ -55,7 +55,7 @@ def try_send(member, channel_id, text="Hello", **fields):
     frame = build_send_frame(channel_id, text, **fields)
     with open_socket(member) as socket:
         socket.send_json(frame)
-        return receive_answer(socket, frame)
+        return receive_response(socket, frame)
 
 
 def send_message(member, channel_id, text="Hello", **fields):
@@ -66,6 +66,10 @@ def read_channel(member, channel_id, **fields):
     with open_socket(member) as socket:
         socket.send_json({"type": "channel.read", "channelId": channel_id, **fields})
         return receive_until(socket, "unread.update", "error")
+
+
+def react_to_message(member, message, reaction):
+    return member.put(f"/messages/{message['id']}/reaction", json={"reaction": reaction})
 
 
 def list_history(member, channel_id, **parameters):
@@ -89,12 +93,16 @@ def list_notifications(member):
     return member.get("/notifications").json()["items"]
 
 
+def list_unread_bodies(member):
+    return [item["body"] for item in list_notifications(member) if not item["readAt"]]
+
+
 @dataclass
 class FrameRecording:
     socket: object
     frames: list
 
-    def select(self, frame_type):
+    def filter_frames(self, frame_type):
         return [frame for frame in self.frames if frame["type"] == frame_type]
 
 
@@ -106,7 +114,7 @@ def record_frames(member):
         yield recording
         # This event is published last, so it marks the end of the block's frames.
         member.delete(f"/blocks/{uuid4()}")
-        while (frame := socket.receive_json())["type"] != "blocks.changed":
+        while (frame := receive_frame(socket))["type"] != "blocks.changed":
             recording.frames.append(frame)
 
 

@@ -1,27 +1,20 @@
-"""Who may see a channel or a message. Conditions take the reader as the `member_id` parameter."""
+"""Who may see a channel or a message. A `member_id` of type Any is a UUID or a column."""
 
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, bindparam, literal
-from sqlmodel import and_, col, exists, or_, select
+from sqlalchemy import ColumnElement, ScalarSelect
+from sqlmodel import col, exists, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.community.chat.models import Channel, Message
-from ourela.community.moderation.models import Block
+from ourela.community.chat.models import Block, Channel, Message, Mute
+from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError
-from ourela.core.untyped_rows import fetch_row
-from ourela.members.models import AccountStatus, Member
-from ourela.plans.models import Module, Plan
+from ourela.members.conditions import build_module_access_condition
+from ourela.plans.models import Module
 
-READER_ID = bindparam("member_id", type_=Uuid)
-
-IS_COMMUNITY_MEMBER = and_(
-    col(Member.account_status) == AccountStatus.ACTIVE,
-    col(Member.plan_id).in_(
-        select(Plan.id).where(literal(Module.COMMUNITY.value) == any_(col(Plan.modules)))
-    ),
-)
+IS_COMMUNITY_MEMBER = build_module_access_condition(Module.COMMUNITY)
 
 
 def build_membership_condition(member_id: Any) -> ColumnElement[bool]:
@@ -42,28 +35,37 @@ def build_unblocked_condition(member_id: Any) -> ColumnElement[bool]:
     )
 
 
-IS_OWN_CHANNEL = build_membership_condition(READER_ID)
-IS_UNBLOCKED = build_unblocked_condition(READER_ID)
-
-_OWN_CHANNEL = select(Channel).where(Channel.id == bindparam("channel_id"), IS_OWN_CHANNEL)
-_LOCKED_OWN_CHANNEL = _OWN_CHANNEL.with_for_update(key_share=True)
+def build_mute_end_column(member_id: Any) -> ScalarSelect[datetime]:
+    """The end of the member's current mute, or NULL."""
+    return (
+        select(Mute.muted_until)
+        .where(Mute.member_id == member_id, Mute.muted_until > get_now())
+        .correlate_except(Mute)
+        .scalar_subquery()
+    )
 
 
 async def get_channel(
     session: AsyncSession, *, member_id: UUID, channel_id: UUID, for_update: bool = False
 ) -> Channel:
-    """Return a read-only copy of a channel of `member_id`, or raise NotFoundError."""
-    statement = _LOCKED_OWN_CHANNEL if for_update else _OWN_CHANNEL
-    row = await fetch_row(session, statement, member_id=member_id, channel_id=channel_id)
-    if row is None:
+    """Return a channel of `member_id`, or raise NotFoundError."""
+    statement = (
+        select(Channel).filter_by(id=channel_id).where(build_membership_condition(member_id))
+    )
+    if for_update:
+        statement = statement.with_for_update(key_share=True).execution_options(
+            populate_existing=True
+        )
+    channel = (await session.exec(statement)).first()
+    if channel is None:
         raise NotFoundError(member_id=member_id, channel_id=channel_id)
-    return Channel(**row)
+    return channel
 
 
 async def get_message(session: AsyncSession, *, member_id: UUID, message_id: UUID) -> Message:
     """Return a message in a channel of `member_id`, or raise NotFoundError."""
-    statement = select(Message).join(Channel).where(Message.id == message_id, IS_OWN_CHANNEL)
-    message = (await session.exec(statement, params={"member_id": member_id})).first()
+    statement = select(Message).filter_by(id=message_id).join(Channel)
+    message = (await session.exec(statement.where(build_membership_condition(member_id)))).first()
     if message is None:
         raise NotFoundError(member_id=member_id, message_id=message_id)
     return message

@@ -5,7 +5,8 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from ourela.community.chat.schemas import Counter, MessageResponse, MessageText, UnreadState
+from ourela.community.chat.models import Reaction
+from ourela.community.chat.schemas import ChannelCounter, MessageResponse, MessageText, UnreadState
 from ourela.core.schemas import RequestModel, SocketFrame
 
 MAX_MENTION_COUNT = 50
@@ -28,11 +29,14 @@ class ChannelReadFrame(SocketFrame, RequestModel):
 
     type: Literal["channel.read"]
     channel_id: UUID
-    sequence: Counter | None = None
+    sequence: ChannelCounter | None = None
+    from_sequence: ChannelCounter = Field(
+        default=0, description="Notifications of mentions and replies below it stay unread."
+    )
 
 
 class ChannelViewFrame(SocketFrame, RequestModel):
-    """Names the channel on screen, or none. Repeat it every 25 seconds."""
+    """Names the channel on screen, or none."""
 
     type: Literal["channel.view"]
     channel_id: UUID | None
@@ -44,10 +48,19 @@ class MessageNewFrame(SocketFrame):
 
 
 class MessageUpdatedFrame(SocketFrame):
-    """A message was edited or reacted to."""
-
     type: Literal["message.updated"] = "message.updated"
     message: MessageResponse
+
+
+class MessageReactedFrame(SocketFrame):
+    """One member's reaction changed. Its size does not depend on the other reactions."""
+
+    type: Literal["message.reacted"] = "message.reacted"
+    channel_id: UUID
+    message_id: UUID
+    revision: int
+    member_id: UUID
+    reaction: Reaction | None
 
 
 class MessageRemovedFrame(SocketFrame):
@@ -64,3 +77,9 @@ class ChannelsChangedFrame(SocketFrame):
     """A channel, a setting or the member's mute changed: reload the channels and catch up."""
 
     type: Literal["channels.changed"] = "channels.changed"
+
+
+class BlocksChangedFrame(SocketFrame):
+    """The member blocked or unblocked someone, so loaded history is out of date."""
+
+    type: Literal["blocks.changed"] = "blocks.changed"

@@ -8,39 +8,32 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.community.chat.access import get_message, lock_message
 from ourela.community.chat.frames import (
+    MessageReactedFrame,
     MessageRemovedFrame,
     MessageUpdatedFrame,
 )
-from ourela.community.chat.history import build_message_response
 from ourela.community.chat.mentions import resolve_mentions
-from ourela.community.chat.models import Channel, Message, Reaction, SavedMessage
+from ourela.community.chat.models import Message, Reaction, SavedMessage
 from ourela.community.chat.notifications import notify_of_message
-from ourela.community.chat.posting_context import load_posting_context
 from ourela.community.chat.posting_rules import (
+    MESSAGE_LIMIT,
+    REACTION_LIMIT,
     check_can_post,
     check_direct_chat_open,
     check_has_content,
     check_not_removed,
 )
-from ourela.community.chat.publishing import MessageFrame, queue_message_frame
+from ourela.community.chat.publishing import publish_message, queue_channel_frame
 from ourela.community.chat.schemas import MessageResponse
-from ourela.community.chat.unread import queue_unread_updates
-from ourela.community.moderation.blocks import list_blocker_ids
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError
+from ourela.core.events import queue_signal
 from ourela.core.search import normalize_search_text
 from ourela.notifications.service import delete_subject_notifications
+from ourela.plans.models import Module
 from ourela.uploads.models import Upload
 
-
-async def _publish_change(
-    session: AsyncSession, channel: Channel, message: Message, frame_type: type[MessageFrame]
-) -> MessageResponse:
-    message.revision = channel.increment_revision()
-    response = await build_message_response(session, message.id)
-    blocker_ids = await list_blocker_ids(session, message.sender_id)
-    queue_message_frame(session, channel, frame_type(message=response), blocker_ids)
-    return response
+RECOUNT_SIGNAL = "unread.recount"
 
 
 async def edit_message(
@@ -52,30 +45,40 @@ async def edit_message(
     channel = await lock_message(session, message)
     check_not_removed(message)
     check_has_content(text, message.attachment_id)
-    context = await load_posting_context(session, caller, channel.id)
-    await check_can_post(session, caller, channel, context)
+    await check_can_post(session, caller, channel)
+    await MESSAGE_LIMIT.consume(session, caller.id)
     upload = await session.get(Upload, message.attachment_id) if message.attachment_id else None
     message.mentions = await resolve_mentions(session, channel, text)
     message.text = text
     message.search_text = normalize_search_text(text, upload.name if upload else None)
     message.edited_at = get_now()
-    response = await _publish_change(session, channel, message, MessageUpdatedFrame)
-    await notify_of_message(session, channel, response, context)
+    message.revision = channel.increment_revision()
+    response = await publish_message(session, channel, message, MessageUpdatedFrame)
+    await notify_of_message(session, channel, response)
     return response
 
 
 async def set_reaction(
     session: AsyncSession, *, member_id: UUID, message_id: UUID, reaction: Reaction | None
-) -> MessageResponse:
+) -> None:
     """Replace the member's one reaction to the message. None withdraws it."""
     message = await get_message(session, member_id=member_id, message_id=message_id)
+    await REACTION_LIMIT.consume(session, member_id)
     channel = await lock_message(session, message)
     check_not_removed(message)
     if message.reactions.get(str(member_id)) == reaction:
-        return await build_message_response(session, message.id)
+        return
     await check_direct_chat_open(session, channel, member_id)
     message.replace_reaction(member_id, reaction)
-    return await _publish_change(session, channel, message, MessageUpdatedFrame)
+    message.revision = channel.increment_revision()
+    frame = MessageReactedFrame(
+        channel_id=channel.id,
+        message_id=message.id,
+        revision=message.revision,
+        member_id=member_id,
+        reaction=reaction,
+    )
+    queue_channel_frame(session, channel, frame)
 
 
 async def remove_message(session: AsyncSession, message: Message) -> None:
@@ -87,8 +90,15 @@ async def remove_message(session: AsyncSession, message: Message) -> None:
         await session.exec(
             update(Upload).filter_by(id=message.attachment_id).values(member_id=None)
         )
-    message.clear_content()
     await session.exec(delete(SavedMessage).filter_by(message_id=message.id))
     await delete_subject_notifications(session, message.id)
-    await _publish_change(session, channel, message, MessageRemovedFrame)
-    await queue_unread_updates(session, message)
+    message.clear_content()
+    message.revision = channel.increment_revision()
+    await publish_message(session, channel, message, MessageRemovedFrame)
+    queue_signal(
+        session,
+        RECOUNT_SIGNAL,
+        message.id,
+        member_ids=channel.participant_ids,
+        module=Module.COMMUNITY,
+    )

@@ -139,17 +139,6 @@ class ChannelState(SQLModel, table=True):
     silenced: bool = False
 
 
-class ChannelViewer(SQLModel, table=True):
-    """A socket whose screen shows a channel. `expires_at` covers a process that is killed."""
-
-    __tablename__ = "channel_viewers"
-
-    connection_id: UUID = Field(primary_key=True)
-    member_id: UUID = build_owner_field(index=True)
-    channel_id: UUID = Field(foreign_key="channels.id", ondelete="CASCADE", index=True)
-    expires_at: datetime
-
-
 class SavedMessage(SQLModel, table=True):
     __tablename__ = "saved_messages"
 
@@ -158,3 +147,18 @@ class SavedMessage(SQLModel, table=True):
         foreign_key="messages.id", ondelete="CASCADE", primary_key=True, index=True
     )
     saved_at: datetime = build_timestamp_field()
+
+
+class Block(SQLModel, table=True):
+    __tablename__ = "blocks"
+    __table_args__ = (CheckConstraint("member_id <> blocked_member_id", name="other_member"),)
+
+    member_id: UUID = build_owner_field(primary_key=True)
+    blocked_member_id: UUID = build_owner_field(primary_key=True, index=True)
+
+
+class Mute(SQLModel, table=True):
+    __tablename__ = "mutes"
+
+    member_id: UUID = build_owner_field(primary_key=True)
+    muted_until: datetime

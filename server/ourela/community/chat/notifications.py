@@ -1,15 +1,19 @@
 """Who is notified of a message. A member gets at most one notification for it."""
 
-from functools import partial
+from collections.abc import Iterable
+from uuid import UUID
 
-from sqlmodel import update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.community.chat.models import Channel
-from ourela.community.chat.posting_context import PostingContext
+from ourela.community.chat.member_queries import list_blocker_ids
+from ourela.community.chat.models import (
+    Channel,
+    ChannelState,
+)
 from ourela.community.chat.schemas import MessageResponse
 from ourela.core.events import queue_frame
-from ourela.notifications.models import Category, Notification
+from ourela.notifications.models import Category, Notification, NotificationPreferences
 from ourela.notifications.schemas import LiveNotification, NotificationNewFrame
 from ourela.notifications.service import notify_members, truncate_body
 from ourela.plans.models import Module
@@ -21,42 +25,55 @@ def _describe_content(message: MessageResponse) -> str:
     return "Photo" if message.attachment.width else message.attachment.name
 
 
+async def _list_silenced_ids(session: AsyncSession, channel_id: UUID) -> set[UUID]:
+    """Return the members who turned off chat notifications, for this channel or for all."""
+    for_channel = (
+        select(ChannelState.member_id)
+        .filter_by(channel_id=channel_id)
+        .where(col(ChannelState.silenced))
+    )
+    for_all = select(NotificationPreferences.member_id).where(~col(NotificationPreferences.chat))
+    return set(await session.exec(select(for_channel.union_all(for_all).subquery().c.member_id)))
+
+
 async def notify_of_message(
-    session: AsyncSession, channel: Channel, message: MessageResponse, context: PostingContext
+    session: AsyncSession, channel: Channel, message: MessageResponse
 ) -> None:
     """Notify of a new or edited `message`. An edit notifies only those whom it newly mentions."""
-    excluded_ids = {message.sender_id, *context.blocker_ids, *context.viewer_ids}
+    excluded_ids = {message.sender_id, *await list_blocker_ids(session, message.sender_id)}
     sender_name = message.sender.display_name
     location = f" in {channel.name}" if channel.name else ""
     body = _describe_content(message)
     path = f"/chat/{channel.id}?message={message.id}"
-    notify = partial(
-        notify_members,
-        session,
-        module=Module.COMMUNITY,
-        body=body,
-        path=path,
-        subject_id=message.id,
-        actor_id=message.sender_id,
-        deduplication_key=f"message:{message.id}",
-    )
 
-    mentioned_ids = set(message.mentions) - excluded_ids
-    if mentioned_ids:
-        title = f"{sender_name} mentioned you{location}"
-        await notify(mentioned_ids, category=Category.MENTIONS, title=title)
+    async def notify(member_ids: Iterable[UUID], category: Category, title: str) -> None:
+        if recipient_ids := set(member_ids) - excluded_ids:
+            notified_ids = await notify_members(
+                session,
+                recipient_ids,
+                category=category,
+                module=Module.COMMUNITY,
+                title=title,
+                body=body,
+                path=path,
+                subject_id=message.id,
+                actor_id=message.sender_id,
+                deduplication_key=f"message:{message.id}",
+                channel_id=channel.id,
+            )
+            excluded_ids.update(notified_ids)
+
+    await notify(message.mentions, Category.MENTIONS, f"{sender_name} mentioned you{location}")
     if message.edited_at:
         await session.exec(update(Notification).filter_by(subject_id=message.id).values(body=body))
         return
-    quoted_ids = {message.reply_to.sender_id} - excluded_ids if message.reply_to else set()
-    if quoted_ids:
+    if message.reply_to:
         title = f"{sender_name} replied to you{location}"
-        await notify(quoted_ids, category=Category.MENTIONS, title=title)
+        await notify([message.reply_to.sender_id], Category.MENTIONS, title)
 
-    excluded_ids.update(context.silenced_ids)
+    excluded_ids.update(await _list_silenced_ids(session, channel.id))
     if channel.participant_ids:
-        recipient_ids = channel.participant_ids - excluded_ids
-        await notify(recipient_ids, category=Category.CHAT, title=sender_name)
+        await notify(channel.participant_ids, Category.CHAT, sender_name)
         return
     live_notification = LiveNotification(
         id=message.id,
@@ -72,6 +89,7 @@ async def notify_of_message(
         session,
         NotificationNewFrame(notification=live_notification),
         member_ids=None,
-        excluded_member_ids=excluded_ids | mentioned_ids | quoted_ids,
+        excluded_member_ids=excluded_ids,
+        excluded_channel_id=channel.id,
         module=Module.COMMUNITY,
     )

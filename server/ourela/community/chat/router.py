@@ -4,8 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from ourela.auth.dependencies import CommunityCaller
-from ourela.community.chat import channels, directory, history
-from ourela.community.chat.history import Direction
+from ourela.community.chat import blocks, channel_queries, channels, history_queries, member_queries
+from ourela.community.chat.history_queries import MAX_SEQUENCE, Direction
 from ourela.community.chat.message_router import router as message_router
 from ourela.community.chat.schemas import (
     ChannelDetail,
@@ -16,25 +16,23 @@ from ourela.community.chat.schemas import (
     MemberCard,
     MessagePage,
 )
-from ourela.core.database import ReadSession, WriteSession
+from ourela.core.database import ReadSession, WriteSession, open_read_session
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
-from ourela.core.untyped_rows import Row
 
 router = APIRouter(tags=["chat"])
 
-Position = Annotated[int | None, Query(ge=0, le=history.MAX_SEQUENCE)]
+CounterQuery = Annotated[int | None, Query(ge=0, le=MAX_SEQUENCE)]
 
 
 @router.get("/channels/{channel_id}/messages", response_model=MessagePage)
 async def list_channel_messages(
-    session: ReadSession,
     caller: CommunityCaller,
     channel_id: UUID,
-    before: Position = None,
-    since: Position = None,
-    after: Position = None,
-    cursor: Position = None,
+    before: CounterQuery = None,
+    since: CounterQuery = None,
+    after: CounterQuery = None,
+    cursor: CounterQuery = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Response:
     """List messages newest first, from the latest or from below the sequence `before`.
@@ -43,68 +41,95 @@ async def list_channel_messages(
     after a revision, in revision order. `nextCursor` is the next value of the same parameter.
     """
     if after is not None:
-        direction, position = Direction.CHANGED, after
+        direction, start = Direction.CHANGED, after
     elif since is not None:
-        direction, position = Direction.NEWER, since
+        direction, start = Direction.NEWER, since
     else:
-        direction, position = Direction.OLDER, history.MAX_SEQUENCE if before is None else before
-    page = await history.fetch_page_json(
-        session,
-        member_id=caller.id,
-        channel_id=channel_id,
-        direction=direction,
-        position=position if cursor is None else cursor,
-        limit=limit,
-    )
+        direction, start = Direction.OLDER, MAX_SEQUENCE if before is None else before
+    # A session dependency would cost this route a tenth of its request rate.
+    async with open_read_session() as session:
+        page = await history_queries.fetch_page_json(
+            session,
+            member_id=caller.id,
+            channel_id=channel_id,
+            direction=direction,
+            start=start if cursor is None else cursor,
+            limit=limit,
+        )
     return Response(page, media_type="application/json")
 
 
-@router.get("/channels", response_model=Page[ChannelResponse])
-async def list_channels(session: ReadSession, caller: CommunityCaller) -> Row:
-    return await channels.list_channels(session, caller.id)
+@router.get("/channels")
+async def list_channels(session: ReadSession, caller: CommunityCaller) -> Page[ChannelResponse]:
+    return await channel_queries.list_channels(session, caller.id)
 
 
-@router.post("/channels/direct", response_model=ChannelDetail)
+@router.post("/channels/direct")
 async def open_direct_channel(
     session: WriteSession, caller: CommunityCaller, body: DirectChannelCreate
-) -> Row:
+) -> ChannelDetail:
     channel_id = await channels.open_direct_channel(
         session, member_id=caller.id, peer_id=body.member_id
     )
-    return await channels.get_channel_detail(session, member_id=caller.id, channel_id=channel_id)
+    return await channel_queries.get_channel_detail(
+        session, member_id=caller.id, channel_id=channel_id
+    )
 
 
-@router.get("/channels/{channel_id}", response_model=ChannelDetail)
-async def get_channel(session: ReadSession, caller: CommunityCaller, channel_id: UUID) -> Row:
-    return await channels.get_channel_detail(session, member_id=caller.id, channel_id=channel_id)
+@router.get("/channels/{channel_id}")
+async def get_channel(
+    session: ReadSession, caller: CommunityCaller, channel_id: UUID
+) -> ChannelDetail:
+    return await channel_queries.get_channel_detail(
+        session, member_id=caller.id, channel_id=channel_id
+    )
 
 
-@router.patch("/channels/{channel_id}", response_model=ChannelDetail)
+@router.patch("/channels/{channel_id}")
 async def update_channel_settings(
     session: WriteSession, caller: CommunityCaller, channel_id: UUID, body: ChannelSettingsUpdate
-) -> Row:
+) -> ChannelDetail:
     await channels.set_channel_silenced(
         session, member_id=caller.id, channel_id=channel_id, silenced=body.silenced
     )
-    return await channels.get_channel_detail(session, member_id=caller.id, channel_id=channel_id)
+    return await channel_queries.get_channel_detail(
+        session, member_id=caller.id, channel_id=channel_id
+    )
 
 
-@router.get("/members", response_model=Page[DirectoryMember])
+@router.get("/members")
 async def search_members(
     session: ReadSession,
     caller: CommunityCaller,
     q: SearchQuery = "",
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await directory.search_members(
+) -> Page[DirectoryMember]:
+    return await member_queries.search_members(
         session, member_id=caller.id, query=q, cursor=cursor, limit=limit
     )
 
 
-@router.get("/members/{member_id}", response_model=MemberCard)
-async def get_member_card(session: ReadSession, caller: CommunityCaller, member_id: UUID) -> Row:
-    return await directory.get_member_card(session, caller, member_id)
+@router.get("/members/{member_id}")
+async def get_member_card(
+    session: ReadSession, caller: CommunityCaller, member_id: UUID
+) -> MemberCard:
+    return await member_queries.get_member_card(session, caller, member_id)
+
+
+@router.get("/blocks")
+async def list_blocks(session: ReadSession, caller: CommunityCaller) -> Page[DirectoryMember]:
+    return await member_queries.list_blocked_members(session, caller.id)
+
+
+@router.put("/blocks/{member_id}", status_code=204)
+async def block_member(session: WriteSession, caller: CommunityCaller, member_id: UUID) -> None:
+    await blocks.block_member(session, member_id=caller.id, blocked_member_id=member_id)
+
+
+@router.delete("/blocks/{member_id}", status_code=204)
+async def unblock_member(session: WriteSession, caller: CommunityCaller, member_id: UUID) -> None:
+    await blocks.unblock_member(session, member_id=caller.id, blocked_member_id=member_id)
 
 
 router.include_router(message_router)

@@ -13,7 +13,7 @@ from ourela.uploads.schemas import UploadResponse
 MAX_MESSAGE_LENGTH = 4000
 
 MessageText = Annotated[str | None, Field(max_length=MAX_MESSAGE_LENGTH), BlankAsNone]
-Counter = Annotated[int, Field(ge=0, lt=2**53)]
+ChannelCounter = Annotated[int, Field(ge=0, lt=2**53)]
 Description = Annotated[str, Field(max_length=300)]
 
 
@@ -34,7 +34,7 @@ class MemberCard(DirectoryMember):
     muted_until: datetime | None = Field(description="Given to moderators only.")
 
 
-class QuotedMessage(ApiModel):
+class ReplyPreview(ApiModel):
     id: UUID
     sequence: int
     sender_id: UUID
@@ -54,9 +54,10 @@ class MessageResponse(ApiModel):
     sender: MemberSummary
     text: str | None
     mentions: list[UUID]
+    mentioned_usernames: list[str]
     attachment: UploadResponse | None
     reply_to_id: UUID | None
-    reply_to: QuotedMessage | None
+    reply_to: ReplyPreview | None
     reactions: dict[UUID, Reaction] = Field(description="Keyed by member id.")
     created_at: datetime
     edited_at: datetime | None

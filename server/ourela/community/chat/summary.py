@@ -2,10 +2,10 @@ from sqlmodel import col, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.community.chat.access import IS_OWN_CHANNEL, READER_ID
-from ourela.community.chat.unread import FIRST_UNREAD_SEQUENCE, select_memberships
+from ourela.community.chat.access import build_membership_condition
+from ourela.community.chat.unread_queries import FIRST_UNREAD_SEQUENCE, select_memberships
+from ourela.core.reads import fetch_one
 from ourela.core.schemas import ApiModel
-from ourela.core.untyped_rows import fetch_row
 from ourela.members.models import Member
 
 
@@ -13,10 +13,8 @@ class CommunitySummary(ApiModel):
     unread_chat_count: int
 
 
-_SUMMARY = select_memberships(func.count(FIRST_UNREAD_SEQUENCE).label("unread_chat_count")).where(
-    col(Member.id) == READER_ID, IS_OWN_CHANNEL
-)
-
-
 async def get_summary(session: AsyncSession, caller: Caller) -> CommunitySummary:
-    return CommunitySummary.model_validate(await fetch_row(session, _SUMMARY, member_id=caller.id))
+    statement = select_memberships(
+        func.count(FIRST_UNREAD_SEQUENCE).label("unread_chat_count")
+    ).where(col(Member.id) == caller.id, build_membership_condition(caller.id))
+    return await fetch_one(session, CommunitySummary, statement)

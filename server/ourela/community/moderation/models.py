@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index
+from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import (
@@ -21,21 +21,6 @@ class ReportReason(StrEnum):
     OTHER = "other"
 
 
-class Block(SQLModel, table=True):
-    __tablename__ = "blocks"
-    __table_args__ = (CheckConstraint("member_id <> blocked_member_id", name="other_member"),)
-
-    member_id: UUID = build_owner_field(primary_key=True)
-    blocked_member_id: UUID = build_owner_field(primary_key=True, index=True)
-
-
-class Mute(SQLModel, table=True):
-    __tablename__ = "mutes"
-
-    member_id: UUID = build_owner_field(primary_key=True)
-    muted_until: datetime
-
-
 class Report(SQLModel, table=True):
     """An open report. Resolving it deletes the row, and with it the copy of the message."""
 
@@ -52,4 +37,6 @@ class Report(SQLModel, table=True):
     )
     message_text: str | None = None
     attachment_id: UUID | None = build_upload_field()
+    # The action, `remove` or `mute`, after which the report was kept open for the other one.
+    action_taken: str | None = None
     created_at: datetime = build_timestamp_field()

@@ -1,16 +1,14 @@
 from datetime import datetime, timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import delete, select
+from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.community.chat.frames import ChannelsChangedFrame
+from ourela.community.chat.models import Mute
 from ourela.community.moderation.log import record_action
-from ourela.community.moderation.models import Mute
 from ourela.community.moderation.schemas import ModerationAction, MuteDuration
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError, NotFoundError
@@ -22,16 +20,6 @@ MUTE_DURATIONS = {
     MuteDuration.DAY: timedelta(days=1),
     MuteDuration.WEEK: timedelta(weeks=1),
 }
-
-
-def build_mute_end_column(member_id: Any) -> ScalarSelect[datetime]:
-    """The end of the member's mute, or NULL when none is in force at the parameter `now`."""
-    return (
-        select(Mute.muted_until)
-        .where(Mute.member_id == member_id, Mute.muted_until > bindparam("now"))
-        .correlate_except(Mute)
-        .scalar_subquery()
-    )
 
 
 async def _check_can_moderate(session: AsyncSession, moderator: Caller, member_id: UUID) -> None:

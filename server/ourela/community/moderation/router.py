@@ -3,9 +3,11 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from ourela.auth.dependencies import CommunityCaller, ModeratorCaller
-from ourela.community.chat.directory import list_blocked_members
-from ourela.community.chat.schemas import DirectoryMember
-from ourela.community.moderation import blocks, log, mutes, reports
+from ourela.community.chat import messages
+from ourela.community.chat.access import get_message
+from ourela.community.chat.message_queries import get_message_response
+from ourela.community.chat.schemas import MessageResponse
+from ourela.community.moderation import mutes, queries, reports
 from ourela.community.moderation.models import Report
 from ourela.community.moderation.schemas import (
     ModerationEntry,
@@ -18,24 +20,21 @@ from ourela.community.moderation.schemas import (
 )
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from ourela.core.untyped_rows import Row
 
 router = APIRouter(tags=["moderation"])
 
 
-@router.get("/blocks", response_model=Page[DirectoryMember])
-async def list_blocks(session: ReadSession, caller: CommunityCaller) -> Row:
-    return await list_blocked_members(session, caller.id)
-
-
-@router.put("/blocks/{member_id}", status_code=204)
-async def block_member(session: WriteSession, caller: CommunityCaller, member_id: UUID) -> None:
-    await blocks.block_member(session, member_id=caller.id, blocked_member_id=member_id)
-
-
-@router.delete("/blocks/{member_id}", status_code=204)
-async def unblock_member(session: WriteSession, caller: CommunityCaller, member_id: UUID) -> None:
-    await blocks.unblock_member(session, member_id=caller.id, blocked_member_id=member_id)
+@router.delete("/messages/{message_id}")
+async def remove_message(
+    session: WriteSession, caller: CommunityCaller, message_id: UUID
+) -> MessageResponse:
+    """Remove one's own message or, as a moderator, anyone's in one's channels."""
+    message = await get_message(session, member_id=caller.id, message_id=message_id)
+    if message.sender_id == caller.id:
+        await messages.remove_message(session, message)
+    else:
+        await reports.remove_message_as_moderator(session, caller, message)
+    return await get_message_response(session, message_id)
 
 
 @router.post("/reports", status_code=201, response_model=ReportReceipt)
@@ -45,14 +44,14 @@ async def create_report(
     return await reports.create_report(session, caller.id, body)
 
 
-@router.get("/reports", response_model=Page[ReportResponse])
+@router.get("/reports")
 async def list_reports(
     session: ReadSession,
     caller: ModeratorCaller,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await reports.list_reports(session, caller, cursor=cursor, limit=limit)
+) -> Page[ReportResponse]:
+    return await queries.list_reports(session, caller, cursor=cursor, limit=limit)
 
 
 @router.post("/reports/{report_id}/resolve", status_code=204)
@@ -75,11 +74,11 @@ async def unmute_member(session: WriteSession, caller: ModeratorCaller, member_i
     await mutes.unmute_member(session, caller, member_id)
 
 
-@router.get("/moderation-actions", response_model=Page[ModerationEntry])
+@router.get("/moderation-actions")
 async def list_moderation_actions(
     session: ReadSession,
     caller: ModeratorCaller,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await log.list_actions(session, cursor=cursor, limit=limit)
+) -> Page[ModerationEntry]:
+    return await queries.list_actions(session, cursor=cursor, limit=limit)

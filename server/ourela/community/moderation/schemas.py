@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 
 from ourela.community.chat.schemas import MemberSummary
 from ourela.community.moderation.models import ReportReason
-from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, SocketFrame
+from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel
 from ourela.uploads.schemas import UploadResponse
 
 
@@ -52,6 +52,10 @@ class ReportReceipt(ApiModel):
 class ReportResolution(RequestModel):
     action: Literal["remove", "mute", "dismiss"]
     duration: MuteDuration = Field(default=MuteDuration.DAY, description="For `mute`.")
+    keep_open: bool = Field(
+        default=False,
+        description="Keep a message's report until both `remove` and `mute` are done.",
+    )
 
 
 class ReportResponse(ApiModel):
@@ -64,6 +68,8 @@ class ReportResponse(ApiModel):
     message_text: str | None = Field(description="The text when it was reported.")
     attachment: UploadResponse | None
     channel_name: str | None = Field(description="Null unless the message is in a group channel.")
+    action_taken: Literal["remove", "mute"] | None
+    muted_until: datetime | None = Field(description="The end of the reported member's mute.")
     created_at: datetime
 
 
@@ -75,9 +81,3 @@ class ModerationEntry(ApiModel):
     subject: MemberSummary
     is_mute_active: bool = Field(description="True for a mute of a member who is still muted.")
     created_at: datetime
-
-
-class BlocksChangedFrame(SocketFrame):
-    """The member blocked or unblocked someone, so loaded history is out of date."""
-
-    type: Literal["blocks.changed"] = "blocks.changed"

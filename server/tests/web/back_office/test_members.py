@@ -7,7 +7,7 @@ from starlette.websockets import WebSocketDisconnect
 from ourela.members.models import Member
 from tests.support.back_office import create_administrator, read_form, submit_form
 from tests.support.members import create_member, update_member
-from tests.support.sockets import open_socket
+from tests.support.sockets import open_socket, receive_frame
 
 LINK_PATTERN = r"http://testserver/set-password\?code=[\w-]+"
 
@@ -126,7 +126,7 @@ def test_suspension_closes_the_members_socket(client, member):
         edit_member(client, member, status="suspended")
 
         with pytest.raises(WebSocketDisconnect) as disconnect:
-            socket.receive_json()
+            receive_frame(socket)
 
     assert disconnect.value.code == 4403
 
@@ -135,7 +135,7 @@ def test_plan_change_is_announced_on_the_socket(client, member, plan_id):
     with open_socket(member) as socket:
         edit_member(client, member, plan_id=plan_id)
 
-        assert socket.receive_json() == {"type": "member.updated"}
+        assert receive_frame(socket) == {"type": "member.updated"}
 
 
 def test_change_is_recorded_with_its_author(client, member):

@@ -4,9 +4,9 @@
 {% block actions %}{{ create_button("/admin/catalog/new", "New item") }}{% endblock %}
 {% block content %}
 {{ search_form(page, "Search the catalog") }}
-{% if items["items"] %}
+{% if items.items %}
 <div class="rows">
-  {% for item in items["items"] %}
+  {% for item in items.items %}
   {% call row(item.title, item.description | truncate(70), thumbnail(item.image_url), "/admin/catalog/" ~ item.id) %}<span class="badge wide-only">{{ item.category }}</span>{% endcall %}
   {% endfor %}
 </div>

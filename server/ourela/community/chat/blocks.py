@@ -1,24 +1,15 @@
 from uuid import UUID
 
-from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import delete, select
+from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.community.moderation.models import Block
-from ourela.community.moderation.schemas import BlocksChangedFrame
+from ourela.community.chat.frames import BlocksChangedFrame
+from ourela.community.chat.models import Block
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.events import queue_frame
-from ourela.core.untyped_rows import fetch_rows
 from ourela.members.models import Member
 from ourela.notifications.models import Notification
-
-_BLOCKERS = select(Block.member_id).filter_by(blocked_member_id=bindparam("blocked_member_id"))
-
-
-async def list_blocker_ids(session: AsyncSession, blocked_member_id: UUID) -> list[UUID]:
-    rows = await fetch_rows(session, _BLOCKERS, blocked_member_id=blocked_member_id)
-    return [row["member_id"] for row in rows]
 
 
 async def block_member(session: AsyncSession, *, member_id: UUID, blocked_member_id: UUID) -> None:

@@ -1,0 +1,68 @@
+"""The members of the community, as other members see them."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, literal
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.auth.caller import Caller
+from ourela.community.chat.access import IS_COMMUNITY_MEMBER, build_mute_end_column
+from ourela.community.chat.models import Block
+from ourela.community.chat.schemas import DirectoryMember, MemberCard
+from ourela.core.pagination import Page, PageQuery
+from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.search import build_search_pattern
+from ourela.members.models import Member
+from ourela.uploads.urls import build_url_column
+
+_MEMBER_COLUMNS = (
+    Member.id,
+    Member.username,
+    Member.display_name,
+    Member.role,
+    build_url_column(Member.avatar_id).label("avatar_url"),
+)
+_MEMBER_PAGES = PageQuery(DirectoryMember, [Member.search_text, Member.id])
+
+
+def build_name_condition(word: str) -> ColumnElement[bool]:
+    """True for a Member whose username, or a word of whose name, starts with `word`."""
+    pattern = build_search_pattern(word.removeprefix("@")).removeprefix("%")
+    return (" " + col(Member.search_text)).like(f"% {pattern}")
+
+
+async def search_members(
+    session: AsyncSession, *, member_id: UUID, query: str, cursor: str | None, limit: int
+) -> Page[DirectoryMember]:
+    statement = select_columns(*_MEMBER_COLUMNS).where(
+        IS_COMMUNITY_MEMBER, col(Member.id) != member_id, *map(build_name_condition, query.split())
+    )
+    return await _MEMBER_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
+
+
+async def get_member_card(session: AsyncSession, caller: Caller, member_id: UUID) -> MemberCard:
+    muted_until = build_mute_end_column(member_id) if caller.is_moderator else literal(None)
+    statement = select_columns(
+        *_MEMBER_COLUMNS,
+        Member.created_at,
+        IS_COMMUNITY_MEMBER.label("is_available"),
+        muted_until.label("muted_until"),
+    )
+    return await fetch_one(session, MemberCard, statement.where(col(Member.id) == member_id))
+
+
+async def list_blocked_members(session: AsyncSession, member_id: UUID) -> Page[DirectoryMember]:
+    statement = (
+        select_columns(*_MEMBER_COLUMNS)
+        .join(Block, col(Block.blocked_member_id) == Member.id)
+        .where(col(Block.member_id) == member_id)
+        .order_by(col(Member.search_text))
+    )
+    return Page(items=await fetch_all(session, DirectoryMember, statement), next_cursor=None)
+
+
+async def list_blocker_ids(session: AsyncSession, blocked_member_id: UUID) -> Sequence[UUID]:
+    statement = select(Block.member_id).filter_by(blocked_member_id=blocked_member_id)
+    return (await session.exec(statement)).all()
