@@ -55,6 +55,7 @@ def record_ids(client, database):
         "notification_id": owner.get("/notifications").json()["items"][0]["id"],
         "channel_id": channel_id,
         "message_id": message_id,
+        "client_message_id": send_message(owner, channel_id)["clientMessageId"],
         "report_id": owner.post("/reports", json={"messageId": message_id}).json()["id"],
     }
 

@@ -4,7 +4,7 @@ import { api, setSessionCallbacks } from '../api/client';
 import { invalidateAfter, queryClient } from '../api/queryClient';
 import { getDeviceRegion } from '../lib/region';
 import { closeUpgradeNotice } from './modules';
-import { useSearchStore } from './search';
+import { clearSearches } from './search';
 import { useSessionStore } from './store';
 
 const TOKEN_KEY = 'sessionToken';
@@ -49,7 +49,7 @@ export async function clearSession({ secureStorage, system, push }, signOutReaso
   if (!token && signOutReason !== 'deletion') return;
   useSessionStore.setState({ token: null, signOutReason });
   queryClient.clear();
-  useSearchStore.setState({ terms: {} });
+  clearSearches();
   closeUpgradeNotice();
   signOutListeners.forEach((listener) => listener());
   await Promise.allSettled([

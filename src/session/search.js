@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { useDebouncedValue } from '../lib/useDebouncedValue';
 
 export const useSearchStore = create(
-  persist(() => ({ terms: {} }), {
+  persist(() => ({ terms: {}, choices: {} }), {
     name: 'searchTerms',
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ terms }) => ({ terms }),
   }),
 );
 
@@ -24,4 +27,29 @@ export function useSearch(screenKey) {
   }
 
   return { text, setText, query };
+}
+
+export function clearSearches() {
+  useSearchStore.setState({ terms: {}, choices: {} });
+}
+
+function storeChoice(key, value) {
+  useSearchStore.setState(({ choices }) => ({ choices: { ...choices, [key]: value } }));
+}
+
+/** Like `useState`, for a filter or sort order that outlives its component until sign-out. */
+export function useStoredChoice(key, defaultValue) {
+  const value = useSearchStore((state) => state.choices[key] ?? defaultValue);
+  return [value, (nextValue) => storeChoice(key, nextValue)];
+}
+
+/** The segment in the route's `tab` parameter, or else the last one: the tab bar drops parameters. */
+export function useSegment(screenKey, names) {
+  const { tab } = useLocalSearchParams();
+  const linkedName = names.includes(tab) ? tab : null;
+  const [lastName] = useStoredChoice(`${screenKey}:segment`, names[0]);
+  useEffect(() => {
+    if (linkedName) storeChoice(`${screenKey}:segment`, linkedName);
+  }, [screenKey, linkedName]);
+  return linkedName ?? lastName;
 }

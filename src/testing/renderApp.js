@@ -10,6 +10,7 @@ import { api } from '../api/client';
 import { queryClient } from '../api/queryClient';
 import { socket } from '../api/socket';
 import { MODULES } from '../session/modules';
+import { clearSearches } from '../session/search';
 import { useSessionStore } from '../session/store';
 
 export function buildMember({ modules = Object.keys(MODULES), ...fields } = {}) {
@@ -89,6 +90,7 @@ export async function renderApp(
   queryClient.clear();
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
+  clearSearches();
   await AsyncStorage.clear();
   if (member) await AsyncStorage.setItem('member', JSON.stringify(member));
   const wrapper = ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>;

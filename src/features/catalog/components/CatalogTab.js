@@ -1,9 +1,8 @@
 import BookImage from 'lucide-react-native/icons/book-image';
 import Heart from 'lucide-react-native/icons/heart';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSearch } from '../../../session/search';
+import { useSearch, useStoredChoice } from '../../../session/search';
 import { ChipTabs } from '../../../ui/controls/Chip';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
@@ -22,7 +21,7 @@ export function CatalogTab({ renderScreenHeader, header }) {
   const { t } = useTranslation('catalog');
   const isLargeText = useIsLargeText();
   const search = useSearch('catalog');
-  const [chosenFilter, setChosenFilter] = useState(ALL);
+  const [chosenFilter, setChosenFilter] = useStoredChoice('catalog:filter', ALL);
   const categories = useCatalogCategories().data?.items ?? [];
   const options = [
     { value: ALL, label: t('all') },

@@ -1,11 +1,10 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate, formatRecentTime } from '../../../lib/dates';
-import { useSearch } from '../../../session/search';
+import { useSearch, useStoredChoice } from '../../../session/search';
 import {
   AttachmentThumbnail,
   describeFile,
@@ -55,7 +54,7 @@ function FileRow({ result: { message, channelName }, isLoading, onOpen }) {
 export function FilesTab({ header }) {
   const { t } = useTranslation('chat');
   const search = useSearch('files');
-  const [filter, setFilter] = useState('file');
+  const [filter, setFilter] = useStoredChoice('files:filter', 'file');
   const query = useMessageSearch({ q: search.query, has: filter });
   const { openAttachment, viewer, downloadingId } = useAttachmentViewer();
   const options = FILTERS.map((value) => ({ value, label: t(`files.filters.${value}`) }));

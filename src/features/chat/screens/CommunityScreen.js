@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 
+import { useSegment } from '../../../session/search';
 import { IconButton } from '../../../ui/controls/Button';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -38,8 +39,7 @@ function CommunityHeader({ tab, overline }) {
 
 export function CommunityScreen() {
   const { t } = useTranslation('chat');
-  const params = useLocalSearchParams();
-  const tab = TAB_NAMES.includes(params.tab) ? params.tab : 'chats';
+  const tab = useSegment('community', TAB_NAMES);
   const switcher = (
     <SegmentedControl
       options={TAB_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}

@@ -71,6 +71,25 @@ export class Timeline {
     if (!isNext) this.syncMissedMessages();
   }
 
+  /** Apply a `message.reacted` frame. It holds one change, so after a gap the server is asked. */
+  receiveReaction({ messageId, revision, memberId, reaction }) {
+    this.#highestSeenRevision = Math.max(this.#highestSeenRevision, revision);
+    const { messages, revision: cursor } = this.state;
+    if (!messages || revision <= cursor) return;
+    if (revision > cursor + 1) {
+      this.syncMissedMessages();
+      return;
+    }
+    const changes = messages
+      .filter(({ id }) => id === messageId)
+      .map((message) => {
+        const reactions = { ...message.reactions, [memberId]: reaction };
+        if (!reaction) delete reactions[memberId];
+        return { ...message, revision, reactions };
+      });
+    this.#applyChanges(changes, revision);
+  }
+
   /** Record that events may have been missed. The next sync asks the server. */
   markStale() {
     this.#isStale = true;

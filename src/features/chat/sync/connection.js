@@ -48,6 +48,7 @@ export function subscribeToChat(memberId) {
     'message.new': receiveMessage,
     'message.updated': receiveMessage,
     'message.removed': receiveMessage,
+    'message.reacted': (frame) => findTimeline(frame.channelId)?.receiveReaction(frame),
     'unread.update': (frame) =>
       updateChannel(frame.channelId, (channel) => applyUnreadUpdate(channel, frame)),
     'channels.changed': syncChannels,
