@@ -12,9 +12,8 @@ const PORT_OFFSET = INSTANCE * 100;
 const PORTS = {
   api: 8000 + PORT_OFFSET,
   metro: 8081 + PORT_OFFSET,
-  testApi: 8010 + PORT_OFFSET,
-  testApp: 8011 + PORT_OFFSET,
-  emptyApi: 8012 + PORT_OFFSET,
+  // Each Playwright worker takes three consecutive ports from here on.
+  firstTest: 8010 + PORT_OFFSET,
 };
 
 function getSecretKey() {
@@ -29,7 +28,7 @@ function getSecretKey() {
 /** The settings of a server whose database is `ourela_<name>`, on the host of DATABASE_URL. */
 function buildEnvironment(name, apiUrl) {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://postgres@127.0.0.1:5432');
-  databaseUrl.pathname = `ourela_${name}${INSTANCE || ''}`;
+  databaseUrl.pathname = `ourela${INSTANCE || ''}_${name}`;
   const dataDirectory = path.join(DATA_DIRECTORY, name);
   fs.mkdirSync(dataDirectory, { recursive: true });
   return {

@@ -1,44 +1,20 @@
-const { execFileSync, spawn } = require('node:child_process');
-const { once } = require('node:events');
+const { buildEnvironment } = require('../../dev/environment');
+const { runPythonModule, startApi } = require('./processes');
+const { API_PORT, API_URL, EMPTY_API_PORT, WORKER_INDEX } = require('./servers');
 
-const { buildEnvironment, PORTS, PYTHON, REPOSITORY_DIRECTORY } = require('../../dev/environment');
-const { API_URL } = require('./servers');
-const { expect } = require('./test');
-
-const EMPTY_API_HOST = `127.0.0.1:${PORTS.emptyApi}`;
-const STARTUP_TIMEOUT_MS = 60_000;
-// The app is built for API_URL, so the server keeps that public address and Chromium remaps it.
-const PROCESS_OPTIONS = { cwd: REPOSITORY_DIRECTORY, env: buildEnvironment('empty', API_URL) };
-const HOST_MAPPING_ARGUMENT = `--host-resolver-rules=MAP ${new URL(API_URL).host} ${EMPTY_API_HOST}`;
+// The app calls API_URL, so the server keeps that public address and Chromium remaps it.
+const ENVIRONMENT = buildEnvironment(`empty_${WORKER_INDEX}`, API_URL);
+const HOST_MAPPING_ARGUMENT = `--host-resolver-rules=MAP 127.0.0.1:${API_PORT} 127.0.0.1:${EMPTY_API_PORT}`;
 
 /** Run `python -m <moduleArguments>` against the empty server's database, and return its output. */
-function runPythonModule(moduleArguments, input) {
-  const options = { ...PROCESS_OPTIONS, input, encoding: 'utf8', stdio: 'pipe' };
-  return execFileSync(PYTHON, ['-m', ...moduleArguments], options);
+function runOnEmptyServer(moduleArguments, input) {
+  return runPythonModule(ENVIRONMENT, moduleArguments, input);
 }
 
-function checkHealth() {
-  return fetch(`http://${EMPTY_API_HOST}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
-}
-
-/** Start an API on a migrated database with no rows. */
+/** Start an API on a migrated database with no rows. Resolves to a function that stops it. */
 function startEmptyServer() {
-  runPythonModule(['dev.database', '--reset', '--empty']);
-  const server = spawn(PYTHON, ['-m', 'dev.server', 'test-api', String(PORTS.emptyApi)], {
-    ...PROCESS_OPTIONS,
-    stdio: 'ignore',
-  });
-  const exit = once(server, 'exit');
-  return {
-    waitUntilReady: () => expect.poll(checkHealth, { timeout: STARTUP_TIMEOUT_MS }).toBe(true),
-    stop() {
-      server.kill();
-      return exit;
-    },
-  };
+  runOnEmptyServer(['dev.database', '--reset', '--empty']);
+  return startApi(ENVIRONMENT, EMPTY_API_PORT);
 }
 
-module.exports = { HOST_MAPPING_ARGUMENT, runPythonModule, startEmptyServer };
+module.exports = { HOST_MAPPING_ARGUMENT, runOnEmptyServer, startEmptyServer };

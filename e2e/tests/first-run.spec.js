@@ -9,7 +9,7 @@ const {
 const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const {
   HOST_MAPPING_ARGUMENT,
-  runPythonModule,
+  runOnEmptyServer,
   startEmptyServer,
 } = require('../support/emptyServer');
 const { getChart, sendQuoteRequest, visitPage } = require('../support/showcase');
@@ -23,14 +23,13 @@ const test = baseTest.extend({
     provideFixture({ ...launchOptions, args: [...launchOptions.args, HOST_MAPPING_ARGUMENT] }),
 });
 
-let server;
+let stopServer;
 
 test.beforeAll(async () => {
-  server = startEmptyServer();
-  await server.waitUntilReady();
+  stopServer = await startEmptyServer();
 });
 
-test.afterAll(() => server?.stop());
+test.afterAll(() => stopServer?.());
 
 async function createPlan(office) {
   await followLink(office, 'Plans');
@@ -114,7 +113,7 @@ test('an empty database leads to a first draft quote', async ({ browser, page })
   const office = await browser.newPage();
   const visitor = await browser.newPage();
 
-  runPythonModule(['ourela', 'create-member', 'alice', '--role=admin'], password);
+  runOnEmptyServer(['ourela', 'create-member', 'alice', '--role=admin'], password);
   await signInToBackOffice(office, { username: 'alice' });
   await createPlan(office);
   const link = await inviteMember(office);
