@@ -53,6 +53,19 @@ test('back office in a browser', async ({ page }) => {
   await followLink(page, 'Delete');
   await captureBothSizes(page, 'back-office/confirm');
 
+  await page.goto(`${API_URL}/admin/members/${leavingMember.id}`);
+  await captureBothSizes(page, 'back-office/member-deletion');
+  const editedMember = await createMember();
+  await page.goto(`${API_URL}/admin/members/${editedMember.id}`);
+  await editedMember.api.patch('/me', { displayName: 'Marina Lopes' });
+  await getField(page, 'Name').fill('Marina C. Costa');
+  await getButton(page, 'Save').click();
+  await page.getByText('see the newer version').click();
+  await captureBothSizes(page, 'back-office/member-conflict');
+  await page.context().setOffline(true);
+  await capture(page, 'back-office/offline');
+  await page.context().setOffline(false);
+
   await page.goto(link);
   await capture(page, 'web/set-password-form');
 });

@@ -18,6 +18,13 @@ test('sign-in states', async ({ page, context }) => {
   await capture(page, 'sign-in/inactive');
   await getButton(page, 'Go back').click();
 
+  const leavingMember = await createMember();
+  await leavingMember.api.post('/me/deletion-request');
+  await submitSignIn(page, leavingMember);
+  await expect(getText(page, /will be erased on/)).toBeVisible();
+  await capture(page, 'sign-in/deletion-pending');
+  await getButton(page, 'Go back').click();
+
   await getButton(page, /What is membership/).click();
   await capture(page, 'sign-in/membership');
   await getButton(page, 'See plans and how to join').click();

@@ -43,3 +43,14 @@ test('losing a module shows at once while the member is inside it', async ({ pag
 
   await expect(getText(page, 'Unlock Pricing')).toBeVisible();
 });
+
+test('the upgrade notice closes when the plan gains its module', async ({ page }) => {
+  const member = await createMember({ modules: ['pricing'] });
+  await openApp(page, member);
+  await openTab(page, 'Orders');
+  await expect(getText(page, 'Unlock Orders')).toBeVisible();
+
+  await updateMember(member, { modules: ['pricing', 'orders'] });
+
+  await expect(getText(page, 'Unlock Orders')).toBeHidden();
+});

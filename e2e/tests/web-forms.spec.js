@@ -107,8 +107,7 @@ test('a link that would open a tab asks first in the app', async ({ page }) => {
   await expect(getText(office, DISCARD_TITLE)).toBeVisible();
 });
 
-test('a request that failed offline is kept and can be sent again', async ({
-  context,
+test('a request that got no response is kept and can be sent again', async ({
   page,
   playwright,
 }) => {
@@ -117,17 +116,38 @@ test('a request that failed offline is kept and can be sent again', async ({
   await getField(page, 'What would you like made?').fill('A veil for June');
   await getField(page, 'Your name').fill('Beatriz Alves');
   await getField(page, 'Email or phone').fill('beatriz@alves.example');
-  await context.setOffline(true);
+  await page.route(`${API_URL}/s/**`, (route) => route.abort(), { times: 1 });
   await getButton(page, 'Send request').click();
   await expect(page.getByRole('alert')).toContainText('Check your connection');
-  await context.setOffline(false);
 
   await getButton(page, 'Send request').click();
 
   await expect(page.getByRole('heading', { name: 'Request sent' })).toBeVisible();
 });
 
-test('a form outlives the session of the back office', async ({ context, page }) => {
+test('a form is disabled while offline', async ({ context, page }) => {
+  await startNewPlan(page);
+
+  await context.setOffline(true);
+
+  await expect(getText(page, 'Connect to the internet to continue')).toBeVisible();
+  await expect(getButton(page, 'Save')).toBeDisabled();
+});
+
+test('a double click on Save password shows the success page', async ({ page }) => {
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/members/${(await createMember()).id}`);
+  await getButton(page, 'New sign-in link').dblclick();
+  await page.goto(await page.getByLabel('Link for').inputValue());
+  await page.getByLabel('New password').fill('linen and lace');
+  await page.getByLabel('Repeat the password').fill('linen and lace');
+
+  await getButton(page, 'Save password').dblclick();
+
+  await expect(getText(page, 'Your password is set')).toBeVisible();
+});
+
+test('a form keeps its input when the session has ended', async ({ context, page }) => {
   await startNewPlan(page);
   await context.clearCookies();
 

@@ -2,10 +2,11 @@ import { i18n } from '../i18n/i18n';
 
 /** A failed request. Branch on `code`; `message` and `fields` are written for the member. */
 export class ApiError extends Error {
-  constructor({ code, message, fields = {}, status = 0 }) {
+  constructor({ code, message, reason = null, fields = {}, status = 0 }) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
+    this.reason = reason;
     this.fields = fields;
     this.status = status;
   }

@@ -3,7 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { api, setSessionCallbacks } from '../api/client';
 import { invalidateAfter, queryClient } from '../api/queryClient';
 import { getDeviceRegion } from '../lib/region';
-import { closeUpgradeNotice } from './modules';
+import { closeUpgradeNotice, useUpgradeNoticeStore } from './modules';
+import { queueRevocation, revokeQueuedTokens } from './revocation';
 import { clearSearches } from './search';
 import { useSessionStore } from './store';
 
@@ -24,6 +25,7 @@ export async function storeMember(member) {
   if (previous && String(previous.plan.modules) !== String(member.plan.modules)) {
     invalidateAfter('plan');
   }
+  if (member.plan.modules.includes(useUpgradeNoticeStore.getState().module)) closeUpgradeNotice();
   await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member));
 }
 
@@ -62,9 +64,9 @@ export async function clearSession({ secureStorage, system, push }, signOutReaso
 
 /** The device is cleared even when the server cannot be reached. */
 export async function signOut(adapters) {
-  const headers = { Authorization: `Bearer ${useSessionStore.getState().token}` };
+  await queueRevocation(adapters, useSessionStore.getState().token).catch(() => null);
   await clearSession(adapters);
-  await api.post('/auth/logout', undefined, { headers }).catch(() => null);
+  await revokeQueuedTokens(adapters).catch(() => null);
 }
 
 /** Resume the stored session, without waiting for the network. */

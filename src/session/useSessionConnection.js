@@ -5,6 +5,7 @@ import { useAdapters } from '../adapters/context';
 import { socket } from '../api/socket';
 import { useIsOnline } from '../api/useIsOnline';
 import { clearSession, refreshMember } from './lifecycle';
+import { revokeQueuedTokens } from './revocation';
 import { useSessionStore } from './store';
 
 /** Counts the returns from the background, where the system may have dropped the socket. */
@@ -27,6 +28,11 @@ export function useSessionConnection() {
   const token = useSessionStore((state) => state.token);
   const isOnline = useIsOnline();
   const resumeCount = useResumeCount();
+
+  useEffect(() => {
+    // Secure storage can be unreadable while the phone is locked; the next resume tries again.
+    if (isOnline) revokeQueuedTokens(adapters).catch(() => null);
+  }, [adapters, isOnline, resumeCount]);
 
   useEffect(() => {
     if (!token || !isOnline) return undefined;

@@ -6,7 +6,8 @@ import { IllustrationBanner } from '../../../ui/content/Illustration';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/content/Text';
 
-export function InactiveSheet({ visible, onClose }) {
+/** `deletionMessage` is the server's text for an account that awaits erasure. */
+export function InactiveSheet({ visible, deletionMessage, onClose }) {
   const { t } = useTranslation('auth');
 
   function openMembershipPage() {
@@ -20,8 +21,11 @@ export function InactiveSheet({ visible, onClose }) {
       <Text variant="title" role="heading" className="mt-2">
         {t('inactive.title')}
       </Text>
-      <Text className="-mt-1 mb-2 text-secondary">{t('inactive.message')}</Text>
-      <Button title={t('inactive.action')} onPress={openMembershipPage} />
+      <Text className="-mt-1 mb-2 text-secondary">{deletionMessage ?? t('inactive.message')}</Text>
+      <Button
+        title={t(deletionMessage ? 'inactive.contact' : 'inactive.action')}
+        onPress={openMembershipPage}
+      />
       <Button title={t('actions.goBack')} variant="plain" className="-mt-3" onPress={onClose} />
     </Sheet>
   );

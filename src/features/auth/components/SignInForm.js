@@ -25,7 +25,7 @@ export function SignInForm({ onInactive }) {
       await signIn(adapters, credentials);
     } catch (error) {
       setIsRetry(Boolean(error.isRetryable));
-      if (error.code === 'inactive') onInactive();
+      if (error.code === 'inactive') onInactive(error);
       else setSubmitError(form, error);
     }
   });

@@ -24,8 +24,14 @@ export function SignInScreen() {
   const { t } = useTranslation('auth');
   const signOutReason = useSessionStore((state) => state.signOutReason);
   const [isMembershipOpen, setIsMembershipOpen] = useState(false);
+  const [deletionMessage, setDeletionMessage] = useState(null);
   const isInactive = signOutReason === 'inactive';
   const isLargeText = useIsLargeText();
+
+  function showInactiveNotice({ reason, message }) {
+    setDeletionMessage(reason === 'deletion_pending' ? message : null);
+    setSignOutReason('inactive');
+  }
 
   return (
     <Screen>
@@ -42,7 +48,7 @@ export function SignInScreen() {
         {signOutReason && !isInactive ? (
           <Notice tone="info" message={t(`signedOut.${signOutReason}`)} />
         ) : null}
-        <SignInForm onInactive={() => setSignOutReason('inactive')} />
+        <SignInForm onInactive={showInactiveNotice} />
         <RowGroup>
           <Row
             leading={!isLargeText && <IconCircle icon={Sparkles} tone="accent" size={44} />}
@@ -55,7 +61,11 @@ export function SignInScreen() {
         </RowGroup>
       </ScreenScroll>
       <MembershipSheet visible={isMembershipOpen} onClose={() => setIsMembershipOpen(false)} />
-      <InactiveSheet visible={isInactive} onClose={() => setSignOutReason(null)} />
+      <InactiveSheet
+        visible={isInactive}
+        deletionMessage={deletionMessage}
+        onClose={() => setSignOutReason(null)}
+      />
     </Screen>
   );
 }

@@ -41,3 +41,11 @@ test('offers Retry after a timeout', async () => {
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
+
+test('shows the erasure date for an account that awaits deletion', async () => {
+  const message = 'Your data will be erased on 17 March 2030.';
+
+  await submitSignIn(buildRefusal(403, { code: 'inactive', reason: 'deletion_pending', message }));
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});

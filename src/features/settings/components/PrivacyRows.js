@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -9,41 +8,29 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../../adapters/context';
 import { signOut } from '../../../session/lifecycle';
 import { RowGroup } from '../../../ui/content/Card';
-import { confirmAction } from '../../../ui/overlays/Dialog';
-import { showErrorToast } from '../../../ui/overlays/Toast';
+import { useAction } from '../../../ui/controls/useAction';
 import { exportData, requestDeletion } from '../api';
 import { SettingsRow } from './SettingsRow';
 
 export function PrivacyRows() {
   const { t } = useTranslation('settings');
   const adapters = useAdapters();
-  const dataExport = useMutation({
-    mutationFn: () => exportData(adapters),
-    onError: showErrorToast,
-  });
-  const deletion = useMutation({
-    mutationFn: () => requestDeletion(adapters),
-    onError: showErrorToast,
-  });
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirmAction({
+  const dataExport = useAction(() => exportData(adapters));
+  const sessionEnd = useAction(() => signOut(adapters), {
+    getConfirmation: () => ({
       title: t('signOut.title'),
       message: t('signOut.message'),
       confirmLabel: t('signOut.action'),
-    });
-    if (isConfirmed) await signOut(adapters);
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
+    }),
+  });
+  const deletion = useAction(() => requestDeletion(adapters), {
+    getConfirmation: () => ({
       title: t('deletion.title'),
       message: t('deletion.message'),
       confirmLabel: t('deletion.confirm'),
       isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate();
-  }
+    }),
+  });
 
   return (
     <RowGroup>
@@ -56,14 +43,14 @@ export function PrivacyRows() {
         icon={Download}
         title={t('rows.export')}
         isWrite
-        isLoading={dataExport.isPending}
-        onPress={dataExport.mutate}
+        isLoading={dataExport.isRunning}
+        onPress={dataExport.run}
       />
       <SettingsRow
         icon={LogOut}
         title={t('signOut.action')}
         hasChevron={false}
-        onPress={confirmSignOut}
+        onPress={sessionEnd.run}
       />
       <SettingsRow
         icon={Trash2}
@@ -71,8 +58,8 @@ export function PrivacyRows() {
         hasChevron={false}
         isDestructive
         isWrite
-        isLoading={deletion.isPending}
-        onPress={confirmDeletion}
+        isLoading={deletion.isRunning}
+        onPress={deletion.run}
       />
     </RowGroup>
   );

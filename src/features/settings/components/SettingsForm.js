@@ -9,14 +9,15 @@ import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
 
-/** The frame of a settings screen that saves one form and returns. */
+/** The frame of a settings screen that saves one form and returns. `onSave` gets the edited fields only. */
 export function SettingsForm({ form, title, savedMessage, isSaveDisabled, onSave, children }) {
   const { t } = useTranslation('settings');
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { dirtyFields, errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowLeaving = useUnsavedChangesGuard(isDirty);
 
   const submitForm = createSubmitHandler(form, async (values) => {
-    await onSave(values);
+    const editedEntries = Object.entries(values).filter(([name]) => dirtyFields[name]);
+    await onSave(Object.fromEntries(editedEntries));
     showToast(savedMessage);
     allowLeaving();
     goBack('/settings');

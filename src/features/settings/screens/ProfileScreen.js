@@ -24,9 +24,9 @@ export function ProfileScreen() {
   const { field: avatar } = useController({ control: form.control, name: 'avatar' });
   const [isUploading, setIsUploading] = useState(false);
 
-  function saveProfile({ avatar: { id }, ...fields }) {
-    // `id` is undefined while the photo is unchanged, and null once it is removed.
-    return updateProfile({ ...fields, avatarId: id });
+  function saveProfile({ avatar: newAvatar, ...fields }) {
+    // `avatarId` is undefined while the photo is unchanged, and null once it is removed.
+    return updateProfile({ ...fields, avatarId: newAvatar?.id });
   }
 
   return (
