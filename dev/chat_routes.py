@@ -1,14 +1,16 @@
 """Routes that let end-to-end tests create channels, and send messages without a socket."""
 
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Body
 
 from ourela.auth.dependencies import CommunityCaller
 from ourela.community.chat import group_channels
 from ourela.community.chat.frames import MessageSendFrame
+from ourela.community.chat.models import Channel, ChannelType
 from ourela.community.chat.posting_rules import MESSAGE_LIMIT
-from ourela.community.chat.schemas import GroupChannelCreate, MessageResponse
+from ourela.community.chat.schemas import MessageResponse
 from ourela.community.chat.sending import send_message
 from ourela.core.database import WriteSession
 
@@ -16,8 +18,11 @@ router = APIRouter(prefix="/dev", include_in_schema=False)
 
 
 @router.post("/channels")
-async def create_test_channel(session: WriteSession, body: GroupChannelCreate) -> dict[str, str]:
-    channel = await group_channels.create_group_channel(session, body)
+async def create_test_channel(
+    session: WriteSession, name: Annotated[str, Body(embed=True)]
+) -> dict[str, str]:
+    channel = Channel(type=ChannelType.GROUP, name=name)
+    group_channels.save_group_channel(session, channel)
     return {"id": str(channel.id), "name": channel.name}
 
 

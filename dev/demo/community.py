@@ -10,13 +10,12 @@ from PIL import Image
 from dev.demo.context import IMAGE_DIRECTORY, DemoContext
 from ourela.community.chat.channels import open_direct_channel
 from ourela.community.chat.frames import MessageSendFrame
-from ourela.community.chat.group_channels import create_group_channel
+from ourela.community.chat.group_channels import save_group_channel
 from ourela.community.chat.messages import set_reaction
-from ourela.community.chat.models import Message, Reaction
+from ourela.community.chat.models import Channel, ChannelType, Message, Reaction
 from ourela.community.chat.posting_rules import MESSAGE_LIMIT
 from ourela.community.chat.read_markers import ReadReport, mark_channel_read
 from ourela.community.chat.saved_messages import save_message
-from ourela.community.chat.schemas import GroupChannelCreate
 from ourela.community.chat.sending import send_message
 from ourela.community.moderation.models import ReportReason
 from ourela.community.moderation.reports import create_report, remove_message_as_moderator
@@ -77,8 +76,9 @@ def build_pdf() -> bytes:
 
 async def create_channel(demo: DemoContext, name: str, about: str, image: str) -> Conversation:
     image_id = await demo.upload_image(image, None)
-    body = GroupChannelCreate(name=name, description=about, image_id=image_id)
-    return Conversation(demo, (await create_group_channel(demo.session, body)).id)
+    channel = Channel(type=ChannelType.GROUP, name=name, description=about, image_id=image_id)
+    save_group_channel(demo.session, channel)
+    return Conversation(demo, channel.id)
 
 
 async def create_direct_chat(demo: DemoContext, username: str) -> Conversation:

@@ -46,8 +46,7 @@ class Caller:
             raise ForbiddenError("module_locked", message, module=module, member_id=self.id)
 
 
-IS_LIVE_SESSION = col(LoginSession.expires_at) > bindparam("now")
-
+# Built once, because every request runs it.
 _CALLERS = (
     select_columns(
         Member.id,
@@ -64,7 +63,7 @@ _CALLERS = (
     )
     .join_from(LoginSession, Member)
     .join(Plan)
-    .where(IS_LIVE_SESSION)
+    .where(col(LoginSession.expires_at) > bindparam("now"))
     .where(col(LoginSession.id) == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
 )
 

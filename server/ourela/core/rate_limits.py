@@ -3,10 +3,9 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from math import ceil
-from typing import Any
 
 from babel.dates import format_timedelta
-from sqlalchemy import bindparam, case
+from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -15,7 +14,6 @@ from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.core.errors import RateLimitError
 from ourela.core.signing import calculate_keyed_hash
-from ourela.core.untyped_rows import Row, fetch_rows
 
 
 class RateLimitCounter(SQLModel, table=True):
@@ -24,23 +22,6 @@ class RateLimitCounter(SQLModel, table=True):
     key: str = Field(primary_key=True)
     event_count: int
     expires_at: datetime
-
-
-_WINDOW_END: Any = bindparam("window_end")
-_IS_EXPIRED = col(RateLimitCounter.expires_at) <= bindparam("now")
-# Returns `event_count` and `expires_at`. A larger query can embed it to save a round trip.
-COUNT_EVENT = (
-    insert(RateLimitCounter)
-    .values(key=bindparam("key"), event_count=1, expires_at=_WINDOW_END)
-    .on_conflict_do_update(
-        index_elements=["key"],
-        set_={
-            "event_count": case((_IS_EXPIRED, 1), else_=RateLimitCounter.event_count + 1),
-            "expires_at": case((_IS_EXPIRED, _WINDOW_END), else_=RateLimitCounter.expires_at),
-        },
-    )
-    .returning(col(RateLimitCounter.event_count), col(RateLimitCounter.expires_at))
-)
 
 
 @dataclass(frozen=True)
@@ -54,8 +35,24 @@ class RateLimit:
 
     async def consume(self, session: AsyncSession, subject: object) -> None:
         """Count one event for `subject`, or raise RateLimitError. A rollback uncounts it."""
-        [counter] = await fetch_rows(session, COUNT_EVENT, **self.build_parameters(subject))
-        self.check_counter(**counter)
+        now = get_now()
+        is_expired = col(RateLimitCounter.expires_at) <= now
+        window_end = now + self.window
+        statement = (
+            insert(RateLimitCounter)
+            .values(key=self._build_key(subject), event_count=1, expires_at=window_end)
+            .on_conflict_do_update(
+                index_elements=["key"],
+                set_={
+                    "event_count": case((is_expired, 1), else_=RateLimitCounter.event_count + 1),
+                    "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
+                },
+            )
+            .returning(col(RateLimitCounter.event_count), col(RateLimitCounter.expires_at))
+        )
+        event_count, expires_at = (await session.exec(statement)).one()
+        if event_count > self.max_events:
+            raise self._build_error(expires_at)
 
     async def consume_attempt(self, subject: object) -> None:
         """Count in a separate transaction, so that an attempt that then fails stays counted.
@@ -65,18 +62,11 @@ class RateLimit:
         async with open_transaction() as session:
             await self.consume(session, subject)
 
-    def build_parameters(self, subject: object) -> Row:
-        """Return the parameters of COUNT_EVENT."""
-        now = get_now()
-        return {"key": self._build_key(subject), "now": now, "window_end": now + self.window}
-
-    def check_counter(self, event_count: int, expires_at: datetime) -> None:
-        if event_count <= self.max_events:
-            return
+    def _build_error(self, expires_at: datetime) -> RateLimitError:
         seconds = max(ceil((expires_at - get_now()).total_seconds()), 1)
         rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
         delay = format_timedelta(rounded_up, threshold=1, locale="en")
-        raise RateLimitError(f"{self.message} Try again in {delay}.", retry_after_seconds=seconds)
+        return RateLimitError(f"{self.message} Try again in {delay}.", retry_after_seconds=seconds)
 
     async def reset(self, session: AsyncSession, subject: object) -> None:
         await session.exec(delete(RateLimitCounter).filter_by(key=self._build_key(subject)))

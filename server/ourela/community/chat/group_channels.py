@@ -8,7 +8,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.community.chat.frames import ChannelsChangedFrame
 from ourela.community.chat.models import Channel, ChannelType, Message
-from ourela.community.chat.schemas import GroupChannelCreate, GroupChannelUpdate
 from ourela.core.errors import NotFoundError
 from ourela.core.events import queue_frame
 from ourela.notifications.models import Notification
@@ -33,29 +32,21 @@ async def get_group_channel(session: AsyncSession, channel_id: UUID) -> Channel:
     return channel
 
 
-async def create_group_channel(session: AsyncSession, body: GroupChannelCreate) -> Channel:
-    channel = Channel(
-        type=ChannelType.GROUP, name=body.name, description=body.description, image_id=body.image_id
-    )
+def save_group_channel(session: AsyncSession, channel: Channel) -> None:
+    """Store a new or changed `channel`."""
+    if channel.type == ChannelType.DIRECT:
+        raise NotFoundError(channel_id=channel.id)
+    channel.type = ChannelType.GROUP
     session.add(channel)
-    await session.flush()
     queue_channels_changed(session)
-    return channel
-
-
-async def update_group_channel(
-    session: AsyncSession, channel_id: UUID, body: GroupChannelUpdate
-) -> Channel:
-    channel = await get_group_channel(session, channel_id)
-    channel.sqlmodel_update(body.get_changes())
-    queue_channels_changed(session)
-    return channel
 
 
 async def delete_group_channel(session: AsyncSession, channel_id: UUID) -> None:
-    """Delete the channel with its messages, their files and their notifications."""
-    channel = await get_group_channel(session, channel_id)
-    await session.refresh(channel, with_for_update=True)
+    """Delete the channel with its messages, their files and their notifications, if it exists."""
+    statement = _GROUP_CHANNELS.filter_by(id=channel_id).with_for_update()
+    channel = (await session.exec(statement)).first()
+    if channel is None:
+        return
     message_ids = select(Message.id).filter_by(channel_id=channel_id)
     upload_ids = select(Message.attachment_id).filter_by(channel_id=channel_id)
     await session.exec(delete(Notification).where(col(Notification.subject_id).in_(message_ids)))

@@ -6,7 +6,7 @@ from pydantic import Field
 
 from ourela.community.chat.models import ChannelType, Reaction
 from ourela.core.pagination import Page
-from ourela.core.schemas import ApiModel, BlankAsNone, Name, RequestModel, build_patch_field
+from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel
 from ourela.members.models import Role
 from ourela.uploads.schemas import UploadResponse
 
@@ -107,18 +107,6 @@ class DirectChannelCreate(RequestModel):
 
 class ChannelSettingsUpdate(RequestModel):
     silenced: bool
-
-
-class GroupChannelCreate(RequestModel):
-    name: Name
-    description: Description = ""
-    image_id: UUID | None = None
-
-
-class GroupChannelUpdate(RequestModel):
-    name: Name = build_patch_field()
-    description: Description = build_patch_field()
-    image_id: UUID | None = None
 
 
 class MessageUpdate(RequestModel):

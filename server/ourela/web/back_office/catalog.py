@@ -7,7 +7,7 @@ from ourela.catalog.models import CatalogItem
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
 from ourela.core.pagination import Cursor
-from ourela.core.records import get_record
+from ourela.core.records import delete_record, get_record
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
@@ -44,18 +44,13 @@ async def _render_item_form(page: BackOfficePage, form: ItemForm, item_id: UUID 
 
 async def _save_item(page: BackOfficePage, session: WriteSession, item_id: UUID | None) -> Response:
     form = await ItemForm.read_request(page.request, max_files=1)
+    item = await forms.lock_form_record(session, form, CatalogItem, item_id)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            fields = {name: form.data[name] for name in ("title", "category", "description")}
-            item = (
-                await get_record(session, CatalogItem, item_id)
-                if item_id
-                else CatalogItem(**fields)
-            )
             item.image_id = await forms.store_image(session, form.image) or item.image_id
             if item.image_id is None:
                 raise RuleError("invalid", "Choose an image.", field="image")
-            await service.save_item(session, item.sqlmodel_update(fields))
+            await service.save_item(session, item.sqlmodel_update(form.data))
             return redirect_with_notice(LIST_PATH)
     return await _render_item_form(page, form, item_id)
 
@@ -102,5 +97,5 @@ async def confirm_item_deletion(page: BackOfficePage, item_id: UUID) -> Response
 
 @router.post("/{item_id}/delete")
 async def delete_item(session: WriteSession, item_id: UUID) -> Response:
-    await session.delete(await get_record(session, CatalogItem, item_id))
+    await delete_record(session, CatalogItem, item_id)
     return redirect_with_notice(LIST_PATH, "deleted")

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from ourela.community.chat import group_channels
-from ourela.community.chat.schemas import GroupChannelCreate, GroupChannelUpdate
+from ourela.community.chat.models import Channel
 from ourela.core.database import WriteSession
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
@@ -43,16 +43,11 @@ async def _save_channel(
     page: BackOfficePage, session: WriteSession, channel_id: UUID | None
 ) -> Response:
     form = await ChannelForm.read_request(page.request, max_files=1)
+    channel = await forms.lock_form_record(session, form, Channel, channel_id)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            fields = {"name": form.name.data, "description": form.description.data}
-            if image_id := await forms.store_image(session, form.image):
-                fields["image_id"] = image_id
-            if channel_id:
-                changes = GroupChannelUpdate(**fields)
-                await group_channels.update_group_channel(session, channel_id, changes)
-            else:
-                await group_channels.create_group_channel(session, GroupChannelCreate(**fields))
+            channel.image_id = await forms.store_image(session, form.image) or channel.image_id
+            group_channels.save_group_channel(session, channel.sqlmodel_update(form.data))
             return redirect_with_notice(LIST_PATH)
     return await _render_channel_form(page, form, channel_id)
 

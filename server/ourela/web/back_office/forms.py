@@ -3,10 +3,10 @@
 from typing import Any
 from uuid import UUID
 
-from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
 from wtforms import FileField
 
+from ourela.core.database import WriteSession
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.records import RecordT, acquire_lock, get_record
@@ -40,7 +40,7 @@ def get_chosen_file(field: FileField) -> UploadFile | None:
 
 
 async def store_file(
-    session: AsyncSession, file: UploadFile, field_name: str, *, max_size: int = MAX_UPLOAD_SIZE
+    session: WriteSession, file: UploadFile, field_name: str, *, max_size: int = MAX_UPLOAD_SIZE
 ) -> Upload:
     """Store `file` as the operator's. A refusal names `field_name`."""
     try:
@@ -50,7 +50,7 @@ async def store_file(
         raise
 
 
-async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
+async def store_image(session: WriteSession, field: FileField) -> UUID | None:
     """Store the field's file as the operator's, or return None if none was chosen."""
     file = get_chosen_file(field)
     if file is None:
@@ -62,7 +62,7 @@ async def store_image(session: AsyncSession, field: FileField) -> UUID | None:
 
 
 async def lock_form_record(
-    session: AsyncSession, form: PageForm, model: type[RecordT], record_id: UUID | None
+    session: WriteSession, form: PageForm, model: type[RecordT], record_id: UUID | None
 ) -> RecordT:
     """Return the record that `form` edits, with its newer values merged into `form`.
 

@@ -1,11 +1,10 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from sqlmodel.ext.asyncio.session import AsyncSession
 from wtforms import SelectChoice, SelectField
 
 from ourela.audit.queries import list_activity
-from ourela.core.database import WriteSession
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import Cursor
 from ourela.core.search import SearchQuery
 from ourela.members.models import AccountStatus, Member, Role
@@ -25,7 +24,7 @@ ROLE_NAMES = {Role.MEMBER: "Member", Role.MODERATOR: "Moderator", Role.ADMIN: "A
 class PlanChoiceForm(PageForm):
     plan_id = SelectField("Plan", coerce=lambda value: UUID(str(value)))
 
-    async def load_plans(self, session: AsyncSession) -> None:
+    async def load_plans(self, session: ReadSession) -> None:
         self.plan_id.choices = [
             SelectChoice(str(plan.id), plan.name) for plan in await list_plans(session)
         ]

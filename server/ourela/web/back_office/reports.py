@@ -6,6 +6,7 @@ from fastapi import APIRouter, Response
 from ourela.community.moderation import queries, reports
 from ourela.community.moderation.schemas import MuteDuration, ReportResolution
 from ourela.core.database import WriteSession
+from ourela.core.errors import RuleError
 from ourela.core.pagination import Cursor
 from ourela.core.search import SearchQuery
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
@@ -44,5 +45,10 @@ async def resolve_report(
     duration: MuteDuration = MuteDuration.DAY,
 ) -> Response:
     resolution = ReportResolution(action=action, duration=duration, keep_open=True)
-    await reports.resolve_report(session, page.administrator, report_id, resolution)
+    try:
+        await reports.resolve_report(session, page.administrator, report_id, resolution)
+    except RuleError as error:
+        if error.code != "report_resolved":
+            raise
+        return redirect_with_notice(LIST_PATH, "resolved")
     return redirect_with_notice(LIST_PATH, "resolved" if action == "dismiss" else "saved")

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlmodel import select
 
@@ -5,6 +7,7 @@ from ourela.plans.models import Plan
 from tests.support.back_office import create_administrator, parse_form, read_form, submit_form
 from tests.support.mail import deliver_mail, find_link
 from tests.support.members import update_member
+from tests.support.uploads import build_image
 
 INVITATIONS = [
     ("/admin/members/invite-list", {"people": "rita, Rita Moura, rita@atelie.example"}),
@@ -64,3 +67,24 @@ def test_repeated_cancellation_of_a_deletion_shows_the_success_page(client, memb
     submit_form(client, path)
 
     assert "The deletion is cancelled" in submit_form(client, path).text
+
+
+def test_repeated_channel_create_stores_one_channel(client, member):
+    submit_twice(client, "/admin/channels/new", name="Bridal makers")
+
+    assert len(member.get("/channels").json()["items"]) == 1
+
+
+def test_repeated_catalog_create_stores_one_item(client, member):
+    files = {"image": ("item.png", build_image())}
+
+    submit_twice(
+        client, "/admin/catalog/new", files, title="Veil", description="A", category="Kits"
+    )
+
+    assert len(member.get("/catalog").json()["items"]) == 1
+
+
+@pytest.mark.parametrize("section", ["plans", "channels", "catalog", "courses", "courses/lessons"])
+def test_deleting_an_already_deleted_record_shows_the_success_page(client, section):
+    assert "Deleted." in submit_form(client, f"/admin/{section}/{uuid4()}/delete").text

@@ -1,0 +1,104 @@
+"""Release 1.0.0's demo database opens whole after every migration.
+
+`database.sql` is its `pg_dump --column-inserts`, and `responses.json` holds what its API returned
+to marina at RECORDED_AT.
+"""
+
+import json
+import re
+from datetime import UTC, datetime
+from pathlib import Path
+
+import psycopg
+import pytest
+import time_machine
+from psycopg import sql
+from psycopg.rows import dict_row
+
+from ourela.core.database import dispose_engines
+from ourela.core.settings import get_settings
+from tests.support.databases import empty_tables, migrate_database
+from tests.support.demo import sign_in_demo_member
+
+RELEASE_DIRECTORY = Path(__file__).parent / "releases" / "1.0.0"
+RECORDED_AT = datetime(2027, 1, 10, 15, tzinfo=UTC)
+RECORDED_RESPONSES = json.loads((RELEASE_DIRECTORY / "responses.json").read_text("utf-8"))
+
+# Derived values that a migration drops or recalculates, as `table.column` or `column`.
+REPLACED_COLUMNS = {
+    "alembic_version.version_num",
+    "search_text",
+    "quote_counters.sent_count",
+    "quote_counters.accepted_count",
+    "quote_counters.rejected_count",
+}
+# `ownerUrl` is signed with the deployment's SECRET_KEY.
+CHANGED_FIELDS = re.compile(r"\.ownerUrl$")
+
+
+def read_tables():
+    with psycopg.connect(get_settings().database_url, row_factory=dict_row) as connection:
+        tables = connection.execute("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+        query = sql.SQL("SELECT * FROM {}")
+        return {
+            name: connection.execute(query.format(sql.Identifier(name))).fetchall()
+            for name in [table["tablename"] for table in tables]
+        }
+
+
+@pytest.fixture
+def released_tables(application_client, engine):
+    """Replace the test database with the dump, upgrade it, and return the rows from before."""
+    url = get_settings().database_url
+    with psycopg.connect(url) as connection:
+        connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
+        connection.execute((RELEASE_DIRECTORY / "database.sql").read_bytes())
+    tables = read_tables()
+    migrate_database(url)
+    # Pooled connections hold prepared statements for the dropped schema.
+    engine.dispose()
+    application_client.portal.call(dispose_engines)
+    yield tables
+    empty_tables(engine)
+
+
+def find_differences(expected, actual, location=""):
+    """Return the locations where `actual` lacks a value of `expected`. It may have more fields."""
+    if isinstance(expected, dict) and isinstance(actual, dict):
+        pairs = [(key, value, actual.get(key, KeyError)) for key, value in expected.items()]
+    elif isinstance(expected, list) and isinstance(actual, list) and len(expected) == len(actual):
+        pairs = zip(range(len(expected)), expected, actual, strict=True)
+    else:
+        return [] if expected == actual else [location]
+    return [
+        difference
+        for key, expected_value, actual_value in pairs
+        for difference in find_differences(expected_value, actual_value, f"{location}.{key}")
+    ]
+
+
+def test_upgrade_keeps_every_stored_value(released_tables):
+    upgraded_tables = read_tables()
+
+    missing_rows = []
+    for table, rows in released_tables.items():
+        for row in rows:
+            kept_values = {
+                column: value
+                for column, value in row.items()
+                if not {column, f"{table}.{column}"} & REPLACED_COLUMNS
+            }
+            if not any(kept_values.items() <= other.items() for other in upgraded_tables[table]):
+                missing_rows.append((table, kept_values))
+
+    assert missing_rows == []
+
+
+def test_upgraded_api_returns_the_released_responses(application_client, released_tables):
+    with time_machine.travel(RECORDED_AT):
+        member = sign_in_demo_member(application_client, "marina")
+        responses = {path: member.get(path).json() for path in RECORDED_RESPONSES}
+
+    differences = find_differences(RECORDED_RESPONSES, responses)
+
+    assert [location for location in differences if not CHANGED_FIELDS.search(location)] == []
