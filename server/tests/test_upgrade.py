@@ -1,4 +1,4 @@
-"""Release 1.0.0's demo database opens whole after every migration.
+"""Release 1.1.0's demo database opens whole after every migration.
 
 `database.sql` is its `pg_dump --column-inserts`, and `responses.json` holds what its API returned
 to marina at RECORDED_AT.
@@ -20,7 +20,7 @@ from ourela.core.settings import get_settings
 from tests.support.databases import empty_tables, migrate_database
 from tests.support.demo import sign_in_demo_member
 
-RELEASE_DIRECTORY = Path(__file__).parent / "releases" / "1.0.0"
+RELEASE_DIRECTORY = Path(__file__).parent / "releases" / "1.1.0"
 RECORDED_AT = datetime(2027, 1, 10, 15, tzinfo=UTC)
 RECORDED_RESPONSES = json.loads((RELEASE_DIRECTORY / "responses.json").read_text("utf-8"))
 

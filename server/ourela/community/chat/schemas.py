@@ -14,7 +14,6 @@ MAX_MESSAGE_LENGTH = 4000
 
 MessageText = Annotated[str | None, Field(max_length=MAX_MESSAGE_LENGTH), BlankAsNone]
 ChannelCounter = Annotated[int, Field(ge=0, lt=2**53)]
-Description = Annotated[str, Field(max_length=300)]
 
 
 class MemberSummary(ApiModel):

@@ -6,11 +6,10 @@ from typing import Annotated, Any
 from zoneinfo import ZoneInfo
 
 from fastapi import Depends, Request, Response
-from sqlmodel import func, select
 
 from ourela.auth.caller import Caller
 from ourela.auth.dependencies import get_web_caller
-from ourela.community.moderation.models import Report
+from ourela.community.moderation.queries import count_reports
 from ourela.core.database import ReadSession
 from ourela.core.errors import DomainError, ForbiddenError, UnauthenticatedError
 from ourela.members.models import Role
@@ -58,7 +57,7 @@ class PageContext:
 
     async def render(self, template: str, *, status_code: int = 200, **context: Any) -> Response:
         """Render `back_office/<template>`, which extends the layout."""
-        report_count = (await self.session.exec(select(func.count()).select_from(Report))).one()
+        report_count = await count_reports(self.session)
         return render_page(
             f"back_office/{template}",
             status_code=status_code,

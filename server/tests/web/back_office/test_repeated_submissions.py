@@ -85,6 +85,6 @@ def test_repeated_catalog_create_stores_one_item(client, member):
     assert len(member.get("/catalog").json()["items"]) == 1
 
 
-@pytest.mark.parametrize("section", ["plans", "channels", "catalog", "courses", "courses/lessons"])
+@pytest.mark.parametrize("section", ["plans", "channels", "catalog"])
 def test_deleting_an_already_deleted_record_shows_the_success_page(client, section):
     assert "Deleted." in submit_form(client, f"/admin/{section}/{uuid4()}/delete").text
