@@ -7,8 +7,8 @@ from PIL import Image, ImageOps
 
 from dev.demo.context import IMAGE_DIRECTORY, DemoContext
 from ourela.academy import authoring
-from ourela.academy.lessons import complete_lesson
 from ourela.academy.models import Course, Lesson
+from ourela.academy.progress import complete_lesson
 from ourela.core.clock import get_now
 from ourela.uploads.models import Upload
 

@@ -11,9 +11,9 @@ from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.showcase import quote_requests
 from ourela.showcase.models import ShowcaseSettings, ShowcaseStat
-from ourela.showcase.queries import find_own_showcase
+from ourela.showcase.queries import find_own_showcase, list_product_choices
 from ourela.showcase.schemas import QuoteRequestCreate, ShowcaseUpdate
-from ourela.showcase.service import list_product_choices, save_showcase
+from ourela.showcase.service import save_showcase
 from ourela.showcase.visits import Visitor
 
 PRICED_PRODUCTS = ("Cathedral veil", "Linen apron", "Market tote", "Zip pouch", "Wildflower hoop")
@@ -57,7 +57,7 @@ def _build_stats(caller: Caller) -> list[ShowcaseStat]:
 
 async def load(demo: DemoContext) -> None:
     session, marina = demo.session, demo.callers["marina"]
-    product_ids = {row["name"]: row["id"] for row in await list_product_choices(session, marina)}
+    product_ids = {choice.name: choice.id for choice in await list_product_choices(session, marina)}
     priced_ids = [product_ids[name] for name in PRICED_PRODUCTS]
     body = ShowcaseUpdate(
         name="Ateliê Marina Costa",

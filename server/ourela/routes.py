@@ -2,11 +2,15 @@
 
 from fastapi import FastAPI
 
+from ourela.academy import upload_access as academy_access
 from ourela.academy.router import router as academy_router
+from ourela.accounts import upload_access as avatar_access
 from ourela.accounts.plan_router import router as plans_router
 from ourela.accounts.profile_router import router as members_router
 from ourela.ateliers.router import router as ateliers_router
+from ourela.catalog import upload_access as catalog_access
 from ourela.catalog.router import router as catalog_router
+from ourela.community import upload_access as chat_access
 from ourela.community.chat.router import router as chat_router
 from ourela.community.moderation.router import router as moderation_router
 from ourela.core.middleware import MEBIBYTE
@@ -52,7 +56,15 @@ ROUTERS = (
     web_router,
 )
 
+UPLOAD_ACCESS_RULES = (
+    avatar_access.build_upload_condition,
+    chat_access.build_upload_condition,
+    catalog_access.build_upload_condition,
+    academy_access.build_upload_condition,
+)
+
 
 def add_routes(app: FastAPI) -> None:
+    app.state.upload_access_rules = UPLOAD_ACCESS_RULES
     for router in ROUTERS:
         app.include_router(router, max_body_size=MAX_BODY_SIZE, responses={"4XX": ERROR_RESPONSE})

@@ -24,16 +24,17 @@ RELEASE_DIRECTORY = Path(__file__).parent / "releases" / "1.1.0"
 RECORDED_AT = datetime(2027, 1, 10, 15, tzinfo=UTC)
 RECORDED_RESPONSES = json.loads((RELEASE_DIRECTORY / "responses.json").read_text("utf-8"))
 
-# Derived values that a migration drops or recalculates, as `table.column` or `column`.
+# Derived values that a migration drops, renames or recalculates, as `table.column` or `column`.
 REPLACED_COLUMNS = {
     "alembic_version.version_num",
     "search_text",
+    "showcase_products.position",
     "quote_counters.sent_count",
     "quote_counters.accepted_count",
     "quote_counters.rejected_count",
 }
-# `ownerUrl` is signed with the deployment's SECRET_KEY.
-CHANGED_FIELDS = re.compile(r"\.ownerUrl$")
+# `ownerUrl` is signed with the deployment's SECRET_KEY. A finished course has no `nextLesson`.
+CHANGED_FIELDS = re.compile(r"\.(ownerUrl|nextLesson)$")
 
 
 def read_tables():

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.academy.files import store_file_references
+from ourela.academy.files import delete_file_references, store_file_references
 from ourela.academy.models import Course, Lesson, LessonProgress
 from ourela.academy.ordering import append_record
 from ourela.core.errors import RuleError
@@ -95,6 +95,7 @@ async def replace_video(session: AsyncSession, lesson: Lesson, video_id: UUID | 
 
 async def delete_lesson(session: AsyncSession, lesson: Lesson) -> None:
     await delete_subject_notifications(session, lesson.id)
+    await delete_file_references(session, lesson.id)
     await session.delete(lesson)
 
 

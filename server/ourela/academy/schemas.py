@@ -2,16 +2,13 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, WithJsonSchema
+from pydantic import Field
 
 from ourela.core.pagination import Page
 from ourela.core.schemas import ApiModel, RequestModel
 from ourela.uploads.schemas import UploadResponse
 
 MAX_DURATION_MINUTES = 600
-
-# A page of courses has hundreds of lesson ids, so they stay text instead of being parsed.
-UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
 
 
 class LessonSummary(ApiModel):
@@ -28,7 +25,7 @@ class CourseSummary(ApiModel):
     id: UUID
     title: str
     cover_url: str | None
-    lesson_ids: list[UuidText]
+    lesson_ids: list[UUID]
     completed_count: int
     required_module: Literal["academy"] = "academy"
 
@@ -65,3 +62,21 @@ class LessonProgressResponse(ApiModel):
     member_id: UUID
     lesson_id: UUID
     completed_at: datetime
+
+
+class AuthoredCourse(ApiModel):
+    id: UUID
+    title: str
+    cover_id: UUID | None
+    is_published: bool
+    lesson_count: int
+    published_count: int
+
+
+class AuthoredLesson(ApiModel):
+    id: UUID
+    title: str
+    is_published: bool
+    kind: Literal["text", "video"]
+    duration_minutes: int
+    completed_count: int

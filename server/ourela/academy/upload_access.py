@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, false
 from sqlmodel import col, exists, or_
 
-from ourela.academy.columns import IS_VISIBLE_COURSE, IS_VISIBLE_LESSON
+from ourela.academy.expressions import IS_VISIBLE_COURSE, IS_VISIBLE_LESSON
 from ourela.academy.models import Course, Lesson, LessonFile
 from ourela.auth.caller import Caller
 from ourela.members.models import Role

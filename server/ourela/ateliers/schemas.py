@@ -7,6 +7,8 @@ from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, build_patch
 
 Contact = Annotated[str | None, Field(max_length=200), BlankAsNone]
 Notes = Annotated[str | None, Field(max_length=4000), BlankAsNone]
+# A quote's or an order's notes hold the default notes and a visitor's request together.
+SaleNotes = Annotated[str | None, Field(max_length=8000), BlankAsNone]
 
 
 class AtelierResponse(ApiModel):

@@ -8,6 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc as sqlalchemy_errors
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from ourela.core.errors import (
     ConflictError,
@@ -23,6 +24,7 @@ logger = structlog.get_logger()
 RenderErrorPage = Callable[[Request, DomainError], Response]
 
 HANDLED_TYPES = (
+    ClientDisconnect,
     DomainError,
     HTTPException,
     sqlalchemy_errors.DataError,
@@ -38,6 +40,8 @@ def convert_to_domain_error(error: Exception) -> DomainError:
     match error:
         case DomainError():
             return error
+        case ClientDisconnect():
+            return RuleError("incomplete_request", "The connection ended before the request did.")
         case HTTPException(status_code=404):
             return NotFoundError()
         case HTTPException():

@@ -65,6 +65,8 @@ async def erase_due_members() -> None:
                 break
             upload_ids = await _erase_member(session, request.member_id)
             request.status = DeletionStatus.DONE
+            for upload_id in upload_ids:
+                storage.mark_pending(upload_id)
         for upload_id in upload_ids:
             storage.delete_files(upload_id)
     await record_erased_members()

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ourela.ateliers.schemas import Contact, Notes
+from ourela.ateliers.schemas import Contact, SaleNotes
 from ourela.core.schemas import (
     ApiModel,
     DecimalText,
@@ -36,7 +36,7 @@ class SaleInput(RequestModel):
     discount_pct: Annotated[Percentage, Field(le=100)] | None = Field(
         default=None, description="Replaces `discount`, which then follows the subtotal."
     )
-    notes: Notes = None
+    notes: SaleNotes = None
 
 
 class LineResponse(ApiModel):

@@ -1,47 +1,17 @@
-"""What an administrator reads and changes."""
+"""An administrator's changes to showcases."""
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
 from ourela.core.errors import NotFoundError
-from ourela.core.reads import select_columns
-from ourela.core.search import build_search_pattern
-from ourela.core.untyped_rows import Row, RowPageQuery
-from ourela.members.models import Member
-from ourela.plans.models import Plan
 from ourela.showcase.models import Showcase, ShowcaseSettings
-from ourela.showcase.queries import IS_PUBLIC
 from ourela.showcase.slugs import change_slug
 
-_SHOWCASES_PAGE = RowPageQuery(
-    select_columns(Showcase, Member.display_name, Member.search_text, IS_PUBLIC.label("is_public"))
-    .join_from(Showcase, Member)
-    .join(Plan)
-    .where(
-        or_(
-            col(Member.search_text).like(bindparam("pattern")),
-            col(Showcase.slug).like(bindparam("pattern")),
-        )
-    ),
-    [Member.search_text, Showcase.member_id],
-)
 
-
-async def get_showcase_settings(session: AsyncSession) -> ShowcaseSettings:
-    """Return the stored settings, or unsaved ones with the defaults."""
-    return await session.get(ShowcaseSettings, 1) or ShowcaseSettings()
-
-
-async def list_showcases(
-    session: AsyncSession, *, query: str, cursor: str | None, limit: int
-) -> Row:
-    return await _SHOWCASES_PAGE.fetch_page(
-        session, cursor=cursor, limit=limit, pattern=build_search_pattern(query)
-    )
+async def update_settings(session: AsyncSession, *, product_limit: int, footer_text: str) -> None:
+    await session.merge(ShowcaseSettings(product_limit=product_limit, footer_text=footer_text))
 
 
 async def update_showcase(

@@ -36,11 +36,11 @@ class Showcase(SQLModel, table=True):
 
 class ShowcaseProduct(SQLModel, table=True):
     __tablename__ = "showcase_products"
-    __table_args__ = (Index(None, "member_id", "position"),)
+    __table_args__ = (Index(None, "member_id", "sort_index"),)
 
     product_id: UUID = Field(foreign_key="products.id", ondelete="CASCADE", primary_key=True)
     member_id: UUID = build_owner_field()
-    position: int
+    sort_index: int
     shows_price: bool
 
 

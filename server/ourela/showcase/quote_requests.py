@@ -3,39 +3,32 @@
 from datetime import timedelta
 from uuid import UUID, uuid5
 
-from sqlalchemy import bindparam
-from sqlmodel import col
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
 from ourela.auth.caller import Caller
 from ourela.core.rate_limits import RateLimit
-from ourela.core.reads import select_columns
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
-from ourela.core.untyped_rows import Row, RowPageQuery
 from ourela.notifications.models import Category, Notification
-from ourela.notifications.service import mark_notifications_read, notify_members
+from ourela.notifications.service import (
+    delete_subject_notifications,
+    mark_notifications_read,
+    notify_members,
+)
 from ourela.plans.models import Module
+from ourela.pricing.products.models import Product
 from ourela.quotes.schemas import QuoteCreate
 from ourela.quotes.service import create_quote
 from ourela.sales.products import load_products
 from ourela.sales.schemas import LineInput
 from ourela.showcase.models import Metric, QuoteRequest
-from ourela.showcase.queries import ShowcaseView, list_displayed_products
-from ourela.showcase.schemas import QuoteRequestCreate, QuoteRequestResponse
+from ourela.showcase.queries import list_displayed_products
+from ourela.showcase.schemas import QuoteRequestCreate, ShowcaseView
 from ourela.showcase.stats import increment_metric
 from ourela.showcase.visits import Visitor
 
-MAX_NOTES_LENGTH = 4000
 REQUEST_LIMIT = RateLimit("quote-request", 5, timedelta(hours=1), "That was 5 requests in an hour.")
-
-_REQUESTS_PAGE = RowPageQuery(
-    select_columns(
-        *(getattr(QuoteRequest, name) for name in QuoteRequestResponse.model_fields)
-    ).where(col(QuoteRequest.member_id) == bindparam("member_id")),
-    [QuoteRequest.created_at, QuoteRequest.id],
-    descending=True,
-)
 
 
 async def create_request(
@@ -59,13 +52,17 @@ async def create_request(
     ):
         return existing
     await REQUEST_LIMIT.consume(session, f"{showcase.member_id}:{visitor.address}")
-    names = {row["id"]: row["name"] for row in await list_displayed_products(session, showcase)}
+    displayed_ids = [product.id for product in await list_displayed_products(session, showcase)]
+    # The product can leave the showcase while the visitor writes.
+    product_names = await session.exec(
+        select(Product.name).filter_by(id=body.product_id, member_id=showcase.member_id)
+    )
     request = QuoteRequest(
         **body.model_dump(by_alias=False, exclude={"product_id"}),
         id=request_id,
         member_id=showcase.member_id,
-        product_id=body.product_id if body.product_id in names else None,
-        product_name=names.get(body.product_id),
+        product_id=body.product_id if body.product_id in displayed_ids else None,
+        product_name=product_names.first(),
         request_digest=digest,
     )
     session.add(request)
@@ -84,12 +81,6 @@ async def create_request(
     return request
 
 
-async def list_requests(
-    session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
-) -> Row:
-    return await _REQUESTS_PAGE.fetch_page(session, cursor=cursor, limit=limit, member_id=member_id)
-
-
 async def lock_request(session: AsyncSession, caller: Caller, request_id: UUID) -> QuoteRequest:
     return await get_own_record(
         session, QuoteRequest, member_id=caller.id, record_id=request_id, for_update=True
@@ -103,18 +94,23 @@ async def mark_request_read(session: AsyncSession, request: QuoteRequest) -> Non
     )
 
 
+async def delete_request(session: AsyncSession, request: QuoteRequest) -> None:
+    await session.delete(request)
+    await delete_subject_notifications(session, request.id)
+
+
 async def _build_lines(
     session: AsyncSession, caller: Caller, request: QuoteRequest
 ) -> list[LineInput]:
-    if Module.PRICING not in caller.modules:
-        return []
-    products = await load_products(session, caller, [request.product_id])
-    return [
-        LineInput(
-            product_id=product.id, description=product.name, qty=1, unit_price=product.selling_price
-        )
-        for product in products.values()
-    ]
+    """A product that is deleted or unavailable becomes a free-text line with no price."""
+    has_pricing = Module.PRICING in caller.modules
+    products = await load_products(session, caller, [request.product_id]) if has_pricing else {}
+    if product := next(iter(products.values()), None):
+        price = product.selling_price
+        return [LineInput(product_id=product.id, description=product.name, qty=1, unit_price=price)]
+    if request.product_name:
+        return [LineInput(description=request.product_name, qty=1, unit_price=0)]
+    return []
 
 
 async def convert_request(session: AsyncSession, caller: Caller, request: QuoteRequest) -> None:
@@ -128,7 +124,7 @@ async def convert_request(session: AsyncSession, caller: Caller, request: QuoteR
         client_name=request.client_name,
         client_contact=request.client_contact,
         items=await _build_lines(session, caller, request),
-        notes=notes[:MAX_NOTES_LENGTH],
+        notes=notes,
     )
     quote = await create_quote(session, caller, body)
     await session.flush()

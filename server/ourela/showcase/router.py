@@ -6,9 +6,7 @@ from ourela.auth.dependencies import NetworkCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.records import get_own_record
-from ourela.core.untyped_rows import Row
-from ourela.notifications.service import delete_subject_notifications
-from ourela.showcase import quote_requests, service, stats
+from ourela.showcase import queries, quote_requests, request_queries, stats
 from ourela.showcase.models import QuoteRequest
 from ourela.showcase.schemas import (
     QuoteRequestResponse,
@@ -22,24 +20,24 @@ router = APIRouter(prefix="/showcase", tags=["showcase"])
 
 @router.get("")
 async def get_showcase(session: ReadSession, caller: NetworkCaller) -> ShowcaseResponse:
-    return await service.build_showcase_response(session, caller)
+    return await queries.build_showcase_response(session, caller)
 
 
-@router.get("/stats", response_model=ShowcaseReport)
+@router.get("/stats")
 async def get_showcase_report(
     session: ReadSession, caller: NetworkCaller, days: ReportPeriod = ReportPeriod.MONTH
-) -> Row:
+) -> ShowcaseReport:
     return await stats.build_report(session, caller, days)
 
 
-@router.get("/requests", response_model=Page[QuoteRequestResponse])
+@router.get("/requests")
 async def list_quote_requests(
     session: ReadSession,
     caller: NetworkCaller,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Row:
-    return await quote_requests.list_requests(
+) -> Page[QuoteRequestResponse]:
+    return await request_queries.list_requests(
         session, member_id=caller.id, cursor=cursor, limit=limit
     )
 
@@ -73,5 +71,5 @@ async def convert_quote_request(
 async def delete_quote_request(
     session: WriteSession, caller: NetworkCaller, request_id: UUID
 ) -> None:
-    await session.delete(await quote_requests.lock_request(session, caller, request_id))
-    await delete_subject_notifications(session, request_id)
+    request = await quote_requests.lock_request(session, caller, request_id)
+    await quote_requests.delete_request(session, request)

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from enum import IntEnum
 from uuid import UUID
 
@@ -73,3 +74,46 @@ class ShowcaseUpdate(RequestModel):
     product_ids: list[UUID]
     priced_product_ids: list[UUID]
     is_published: bool
+
+
+class ShowcaseView(ApiModel):
+    """A showcase with what its pages need of the owner and of the operator's settings."""
+
+    member_id: UUID
+    slug: str
+    headline: str
+    introduction: str
+    is_published: bool
+    is_blocked: bool
+    modules: list[str]
+    currency: str
+    locale: str
+    time_zone: str
+    product_limit: int
+    footer_text: str | None
+
+
+class DisplayedProduct(ApiModel):
+    id: UUID
+    name: str
+    photo_id: UUID | None
+    # None when the member hides it.
+    price: Decimal | None
+
+
+class ProductChoice(ApiModel):
+    id: UUID
+    name: str
+    photo_id: UUID | None
+    selling_price: Decimal
+    is_chosen: bool
+    shows_price: bool | None
+
+
+class ShowcaseListItem(ApiModel):
+    member_id: UUID
+    display_name: str
+    slug: str
+    is_published: bool
+    is_blocked: bool
+    is_public: bool

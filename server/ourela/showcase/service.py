@@ -1,66 +1,23 @@
-"""The member's own showcase."""
+"""A member's changes to their own showcase."""
 
-from sqlmodel import col, delete
+from sqlmodel import delete, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.schemas import AtelierUpdate
-from ourela.ateliers.service import get_atelier, update_atelier
+from ourela.ateliers.service import update_atelier
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
-from ourela.core.reads import select_columns
 from ourela.core.records import acquire_lock
-from ourela.core.untyped_rows import Row, fetch_rows
 from ourela.plans.models import Module
-from ourela.pricing.products.models import Product
 from ourela.sales.products import load_products
-from ourela.showcase.administration import get_showcase_settings
 from ourela.showcase.models import Showcase, ShowcaseProduct
-from ourela.showcase.queries import find_own_showcase, list_displayed_products
-from ourela.showcase.schemas import ShowcaseResponse, ShowcaseUpdate
-from ourela.showcase.slugs import build_showcase_url, generate_slug
-from ourela.showcase.summary import get_summary
-from ourela.showcase.visits import calculate_owner_key
-from ourela.uploads.urls import build_upload_url
+from ourela.showcase.queries import (
+    get_showcase_settings,
+)
+from ourela.showcase.schemas import ShowcaseUpdate
+from ourela.showcase.slugs import generate_slug
 
-PREVIEW_PHOTO_COUNT = 3
 BLOCKED_MESSAGE = "An administrator has unpublished your showcase. Ask them to allow it again."
-
-
-async def build_showcase_response(session: AsyncSession, caller: Caller) -> ShowcaseResponse:
-    showcase = await find_own_showcase(session, caller.id)
-    products = await list_displayed_products(session, showcase) if showcase else []
-    photo_ids = [product["photo_id"] for product in products if product["photo_id"]]
-    url = build_showcase_url(showcase.slug) if showcase and showcase.is_published else None
-    return ShowcaseResponse(
-        name=(await get_atelier(session, caller.id)).name,
-        headline=showcase.headline if showcase else "",
-        is_published=url is not None,
-        is_blocked=showcase is not None and showcase.is_blocked,
-        url=url,
-        owner_url=url and f"{url}/owner?key={calculate_owner_key(caller.id)}",
-        photo_urls=[build_upload_url(photo_id) for photo_id in photo_ids[:PREVIEW_PHOTO_COUNT]],
-        new_request_count=(await get_summary(session, caller)).new_request_count,
-    )
-
-
-async def list_product_choices(session: AsyncSession, caller: Caller) -> list[Row]:
-    """Every product: the chosen ones in order, then the rest, whose `position` is None."""
-    if Module.PRICING not in caller.modules:
-        return []
-    statement = (
-        select_columns(
-            Product.id,
-            Product.name,
-            Product.photo_id,
-            Product.selling_price,
-            ShowcaseProduct.position,
-            ShowcaseProduct.shows_price,
-        )
-        .outerjoin_from(Product, ShowcaseProduct)
-        .where(col(Product.member_id) == caller.id)
-        .order_by(col(ShowcaseProduct.position).nulls_last(), col(Product.search_text))
-    )
-    return await fetch_rows(session, statement)
 
 
 async def _replace_products(session: AsyncSession, caller: Caller, body: ShowcaseUpdate) -> None:
@@ -68,7 +25,11 @@ async def _replace_products(session: AsyncSession, caller: Caller, body: Showcas
     products = await load_products(session, caller, body.product_ids)
     product_ids = [key for key in dict.fromkeys(body.product_ids) if key in products]
     limit = (await get_showcase_settings(session)).product_limit
-    if len(product_ids) > limit:
+    stored_ids = await session.exec(
+        select(ShowcaseProduct.product_id).filter_by(member_id=caller.id)
+    )
+    # After the limit was lowered, an unpublished showcase may keep the products that it has.
+    if len(product_ids) > limit and (body.is_published or set(product_ids) - set(stored_ids)):
         message = f"You chose {len(product_ids)} products. A showcase holds up to {limit}."
         raise RuleError("too_many_products", message, field="product_ids", limit=limit)
     await session.exec(delete(ShowcaseProduct).filter_by(member_id=caller.id))
@@ -76,16 +37,25 @@ async def _replace_products(session: AsyncSession, caller: Caller, body: Showcas
         ShowcaseProduct(
             product_id=product_id,
             member_id=caller.id,
-            position=position,
+            sort_index=sort_index,
             shows_price=product_id in body.priced_product_ids,
         )
-        for position, product_id in enumerate(product_ids)
+        for sort_index, product_id in enumerate(product_ids)
     )
+
+
+async def lock_showcase(session: AsyncSession, caller: Caller) -> None:
+    """An advisory lock, because the first save has no row to lock."""
+    await acquire_lock(session, f"showcase:{caller.id}")
+
+
+async def unpublish_showcase(session: AsyncSession, caller: Caller) -> None:
+    await session.exec(update(Showcase).filter_by(member_id=caller.id).values(is_published=False))
 
 
 async def save_showcase(session: AsyncSession, caller: Caller, body: ShowcaseUpdate) -> None:
     """The slug is set by the first save, and stays when the atelier is renamed."""
-    await acquire_lock(session, f"showcase:{caller.id}")
+    await lock_showcase(session, caller)
     showcase = await session.get(Showcase, caller.id, with_for_update=True) or Showcase(
         member_id=caller.id, slug=await generate_slug(session, body.name)
     )

@@ -1,7 +1,8 @@
-"""The last segment of a showcase's address, `/s/<slug>`."""
+"""A showcase's address, `/s/<slug>`."""
 
 import re
 from itertools import count
+from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -10,6 +11,7 @@ from ourela.core.errors import RuleError
 from ourela.core.records import acquire_lock
 from ourela.core.search import normalize_search_text
 from ourela.core.settings import get_settings
+from ourela.core.signing import calculate_keyed_hash
 from ourela.showcase.models import Showcase
 
 SLUG_PATTERN = re.compile(r"[a-z0-9]+(-[a-z0-9]+)*")
@@ -22,6 +24,11 @@ LOCK_KEY = "showcase-slugs"
 
 def build_showcase_url(slug: str) -> str:
     return f"{get_settings().public_url}/s/{slug}"
+
+
+def calculate_owner_key(member_id: UUID) -> str:
+    """The key excludes a browser from the member's statistics, and grants no access."""
+    return calculate_keyed_hash(f"showcase-owner:{member_id}")
 
 
 async def generate_slug(session: AsyncSession, name: str) -> str:

@@ -11,6 +11,7 @@ from ourela.core.errors import RuleError
 from ourela.uploads.videos import CONTAINER_FORMATS
 
 MAX_NAME_LENGTH = 200
+HEADER_SIZE = 8192
 
 # The app checks the same list before it uploads; `cases/file-names.json` tests both.
 EXECUTABLE_EXTENSIONS = {
@@ -28,29 +29,21 @@ EXECUTABLE_SIGNATURES = (
     b"dex\n",
     b"#!",
 )
-# Most of these are TIFF files whose first page is only a preview, so a copy would lose the photo.
+# These can hold a position in vendor-specific data that is also needed to develop the photo.
 CAMERA_RAW_EXTENSIONS = {
-    "arw",
-    "cr2",
-    "cr3",
-    "dng",
-    "nef",
-    "nrw",
-    "orf",
-    "pef",
-    "raf",
-    "rw2",
-    "srw",
-}
+    "arw", "cr2", "cr3", "dng", "nef", "nrw", "orf", "pef", "raf", "rw2", "srw",
+}  # fmt: skip
 TIFF_MIME_TYPE = "image/tiff"
-# Little-endian and big-endian. `filetype` knows only classic TIFF.
-BIG_TIFF_SIGNATURES = (b"II+\x00", b"MM\x00+")
+HEIC_MIME_TYPE = "image/heic"
+# Classic TIFF and BigTIFF, each little-endian and big-endian.
+TIFF_SIGNATURES = (b"II*\x00", b"MM\x00*", b"II+\x00", b"MM\x00+")
+# The images that browsers display.
 PHOTO_MIME_TYPES = frozenset(
     {"image/jpeg", "image/png", "image/apng", "image/webp", "image/gif", "image/avif"}
 )
 VIDEO_MIME_TYPES = frozenset(CONTAINER_FORMATS)
 # The types whose files are rewritten without their metadata.
-CLEANED_MIME_TYPES = PHOTO_MIME_TYPES | VIDEO_MIME_TYPES | {TIFF_MIME_TYPE}
+CLEANED_MIME_TYPES = PHOTO_MIME_TYPES | VIDEO_MIME_TYPES | {HEIC_MIME_TYPE, TIFF_MIME_TYPE}
 
 
 def clean_file_name(name: str) -> str:
@@ -72,34 +65,32 @@ def reject_executable(name: str, header: bytes) -> None:
         )
 
 
+def is_camera_raw(name: str) -> bool:
+    return _get_extension(name) in CAMERA_RAW_EXTENSIONS
+
+
 def reject_camera_raw(name: str) -> None:
-    extension = _get_extension(name)
-    if extension in CAMERA_RAW_EXTENSIONS:
+    if is_camera_raw(name):
         message = "A RAW photo can reveal where it was taken. Save it as a JPEG first."
-        raise RuleError("camera_raw_file", message, field="file", extension=extension)
+        raise RuleError("camera_raw_file", message, field="file", extension=_get_extension(name))
 
 
 def _detect_content_type(header: bytes) -> str | None:
-    if header.startswith(BIG_TIFF_SIGNATURES):
+    if header.startswith(TIFF_SIGNATURES):
         return TIFF_MIME_TYPE
     content_type: str | None = filetype.guess_mime(header)
     if header[4:8] != b"ftyp" or content_type in CLEANED_MIME_TYPES:
         return content_type
     # HEIF and MP4 share one container, with more brands than `filetype` knows.
-    return "image/heic" if get_file_mimetype(header) else "video/mp4"
+    return HEIC_MIME_TYPE if get_file_mimetype(header) else "video/mp4"
 
 
-def detect_stored_type(name: str, header: bytes) -> tuple[str, str]:
-    """Return the name and MIME type to store, which for a HEIC photo are those of a JPEG.
-
-    The content decides for anything that is cleaned or served inline, and the extension otherwise.
-    """
+def detect_mime_type(name: str, header: bytes) -> str:
+    """The content decides for anything that is cleaned or served inline, else the extension."""
     content_type = _detect_content_type(header)
-    if content_type == "image/heic":
-        return PurePosixPath(name).with_suffix(".jpg").name, "image/jpeg"
     if content_type in CLEANED_MIME_TYPES:
-        return name, content_type
+        return content_type
     extension_type, _ = mimetypes.guess_type(name)
     if extension_type in CLEANED_MIME_TYPES:
         extension_type = None
-    return name, extension_type or content_type or "application/octet-stream"
+    return extension_type or content_type or "application/octet-stream"

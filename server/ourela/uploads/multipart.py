@@ -24,6 +24,10 @@ MULTIPART_BODY = {
                     "properties": {
                         "file": {"type": "string", "format": "binary"},
                         "name": {"type": "string", "description": "Overrides the file's name."},
+                        "isDocument": {
+                            "type": "boolean",
+                            "description": "Keeps an upload's bytes, unless they hold a position.",
+                        },
                     },
                 }
             }

@@ -1,10 +1,10 @@
 from fastapi.responses import FileResponse
 
 from ourela.core.errors import NotFoundError
-from ourela.uploads import storage
+from ourela.uploads import processing, storage
 from ourela.uploads.file_types import PHOTO_MIME_TYPES, VIDEO_MIME_TYPES
 from ourela.uploads.models import Upload
-from ourela.uploads.photos import THUMBNAIL_MIME_TYPE
+from ourela.uploads.previews import PREVIEW_MIME_TYPE, PREVIEW_SIZE
 
 FILE_HEADERS = {
     "Cache-Control": "private, max-age=3600",
@@ -14,12 +14,12 @@ FILE_HEADERS = {
 
 
 def build_file_response(upload: Upload, *, thumbnail: bool = False) -> FileResponse:
-    """Serve an upload that the caller has authorized. Range requests are supported."""
+    """Serve an upload after its authorization. Range requests are supported."""
     path = storage.get_thumbnail_path(upload.id) if thumbnail else storage.get_file_path(upload.id)
     if not path.exists():
         raise NotFoundError(upload_id=upload.id, thumbnail=thumbnail)
     if thumbnail:
-        return FileResponse(path, media_type=THUMBNAIL_MIME_TYPE, headers=FILE_HEADERS)
+        return FileResponse(path, media_type=PREVIEW_MIME_TYPE, headers=FILE_HEADERS)
     is_inline = upload.mime in PHOTO_MIME_TYPES or upload.mime in VIDEO_MIME_TYPES
     return FileResponse(
         path,
@@ -28,3 +28,15 @@ def build_file_response(upload: Upload, *, thumbnail: bool = False) -> FileRespo
         content_disposition_type="inline" if is_inline else "attachment",
         headers=FILE_HEADERS,
     )
+
+
+async def build_preview_response(upload: Upload) -> FileResponse:
+    """Serve a photo with no side above PREVIEW_SIZE. A copy is written on the first request."""
+    if not (upload.width and upload.height and storage.get_file_path(upload.id).exists()):
+        raise NotFoundError(upload_id=upload.id)
+    if upload.mime in PHOTO_MIME_TYPES and max(upload.width, upload.height) <= PREVIEW_SIZE:
+        return build_file_response(upload)
+    path = storage.get_preview_path(upload.id)
+    if not path.exists():
+        await processing.write_preview(upload)
+    return FileResponse(path, media_type=PREVIEW_MIME_TYPE, headers=FILE_HEADERS)

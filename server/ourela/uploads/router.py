@@ -1,15 +1,13 @@
-from uuid import UUID
-
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
-from ourela.auth.dependencies import CurrentCaller, DownloadCaller
+from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.uploads import service
-from ourela.uploads.access import get_readable_upload
+from ourela.uploads.access import ReadableUpload
 from ourela.uploads.models import Upload
 from ourela.uploads.multipart import MULTIPART_BODY, receive_file
-from ourela.uploads.responses import build_file_response
+from ourela.uploads.responses import build_file_response, build_preview_response
 from ourela.uploads.schemas import UploadResponse
 
 router = APIRouter(prefix="/uploads", tags=["uploads"])
@@ -23,23 +21,33 @@ router = APIRouter(prefix="/uploads", tags=["uploads"])
     max_body_size=service.MAX_UPLOAD_SIZE + service.MULTIPART_OVERHEAD,
 )
 async def create_upload(
-    request: Request, autocommit_session: ReadSession, session: WriteSession, caller: CurrentCaller
+    request: Request, read_session: ReadSession, session: WriteSession, caller: CurrentCaller
 ) -> Upload:
-    await service.UPLOAD_LIMIT.consume(autocommit_session, caller.id)
-    async with receive_file(request, autocommit_session) as file:
-        return await service.store_upload(session, file, member_id=caller.id)
+    await service.UPLOAD_LIMIT.consume_attempt(caller.id)
+    async with receive_file(request, read_session) as file:
+        is_document = str((await request.form()).get("isDocument")).lower() in ("true", "1")
+        return await service.store_upload(
+            session, file, member_id=caller.id, is_document=is_document
+        )
 
 
 @router.get("/{upload_id}", response_class=FileResponse)
-async def download_upload(
-    session: ReadSession, caller: DownloadCaller, upload_id: UUID
-) -> FileResponse:
-    return build_file_response(await get_readable_upload(session, caller, upload_id))
+async def download_upload(upload: ReadableUpload) -> FileResponse:
+    await service.sanitize_earlier_upload(upload)
+    return build_file_response(upload)
+
+
+@router.get("/{upload_id}/details", response_model=UploadResponse)
+async def get_upload(upload: ReadableUpload) -> Upload:
+    return upload
 
 
 @router.get("/{upload_id}/thumbnail", response_class=FileResponse)
-async def download_thumbnail(
-    session: ReadSession, caller: DownloadCaller, upload_id: UUID
-) -> FileResponse:
-    upload = await get_readable_upload(session, caller, upload_id)
+async def download_thumbnail(upload: ReadableUpload) -> FileResponse:
     return build_file_response(upload, thumbnail=True)
+
+
+@router.get("/{upload_id}/preview", response_class=FileResponse)
+async def download_preview(upload: ReadableUpload) -> FileResponse:
+    """A photo for viewing in full screen, with no side above 2,560 pixels."""
+    return await build_preview_response(upload)

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, literal_column
 
 
 def build_upload_url(upload_id: UUID | None) -> str | None:
-    """Return the download path, relative to the API. Append `/thumbnail` for a photo's."""
+    """Return the API path of the download. A photo also has `/thumbnail` and `/preview`."""
     return f"/uploads/{upload_id}" if upload_id else None
 
 

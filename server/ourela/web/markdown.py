@@ -2,7 +2,9 @@ import nh3
 from markdown_it import MarkdownIt
 from markupsafe import Markup
 
-_parser = MarkdownIt("commonmark", {"html": False}).enable(["table", "strikethrough"])
+_parser = MarkdownIt("commonmark", {"html": False, "breaks": True}).enable(
+    ["table", "strikethrough"]
+)
 # A table that is wider than the page scrolls inside its figure.
 _parser.add_render_rule("table_open", lambda *_: "<figure><table>")
 _parser.add_render_rule("table_close", lambda *_: "</table></figure>")

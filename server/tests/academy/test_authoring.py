@@ -24,13 +24,15 @@ def list_lesson_titles(member, course_id):
         (0, "up", ["One", "Two", "Three"]),
     ],
 )
-def test_lesson_moves(client, member, course_id, lessons, index, direction, expected_titles):
+def test_move_swaps_a_lesson_with_its_neighbor(
+    client, member, course_id, lessons, index, direction, expected_titles
+):
     submit_form(client, f"/admin/courses/lessons/{lessons[index].id}/move?direction={direction}")
 
     assert list_lesson_titles(member, course_id) == expected_titles
 
 
-def test_course_moves(client, database, member, course_id, lessons):
+def test_move_swaps_a_course_with_its_neighbor(client, database, member, course_id, lessons):
     create_lesson(client, database, create_course(client, title="Finishes"))
 
     submit_form(client, f"/admin/courses/{course_id}/move?direction=down")
@@ -58,22 +60,32 @@ def test_publishing_a_course_notifies_once_for_its_lessons(client, database, mem
     assert list_notification_titles(member) == ["2 new lessons"]
 
 
-def test_notification_follows_plan_and_preference(
-    client, database, administrator, member, course_id
-):
+def test_member_without_academy_is_not_notified(client, database, administrator, course_id):
+    create_lesson(client, database, course_id)
+
+    assert list_notification_titles(administrator) == []
+
+
+def test_member_with_academy_notifications_off_is_not_notified(client, database, member, course_id):
     member.patch("/me/prefs", json={"academy": False})
 
     create_lesson(client, database, course_id)
 
-    assert list_notification_titles(member) + list_notification_titles(administrator) == []
+    assert list_notification_titles(member) == []
 
 
-def test_deleting_a_course_removes_it_and_its_notifications(client, member, course_id, lessons):
+def test_course_with_progress_can_be_deleted(client, member, course_id, lessons):
     member.put(f"/lessons/{lessons[0].id}/completion")
 
     submit_form(client, f"/admin/courses/{course_id}/delete")
 
-    assert (member.get("/courses").json()["items"], list_notification_titles(member)) == ([], [])
+    assert member.get("/courses").json()["items"] == []
+
+
+def test_deleting_a_course_deletes_its_notifications(client, member, course_id, lessons):
+    submit_form(client, f"/admin/courses/{course_id}/delete")
+
+    assert list_notification_titles(member) == []
 
 
 @pytest.mark.parametrize(
@@ -96,7 +108,8 @@ def test_refusal_keeps_the_input(client, database, course_id, is_new, fields, ex
 
     page = submit_lesson(client, path, title="Kept", **fields)
 
-    assert (expected_message in page.text, 'value="Kept"' in page.text) == (True, True)
+    assert expected_message in page.text
+    assert 'value="Kept"' in page.text
 
 
 def test_file_in_a_text_field_is_refused(client):
@@ -111,12 +124,13 @@ def test_lesson_above_the_limit_is_refused(client, course_id, lessons, monkeypat
     assert "holds up to 3 lessons" in submit_lesson(client, f"{course_id}/lessons/new").text
 
 
-def test_course_list_searches_without_accents(client, course_id):
+def test_course_search_ignores_accents(client, course_id):
     create_course(client, title="Véus")
 
     html = client.get("/admin/courses?q=veus").text
 
-    assert ("Véus" in html, "Pricing" in html) == (True, False)
+    assert "Véus" in html
+    assert "Pricing" not in html
 
 
 def test_move_returns_to_the_same_page(client, course_id, lessons, monkeypatch):
@@ -129,10 +143,11 @@ def test_move_returns_to_the_same_page(client, course_id, lessons, monkeypatch):
     assert "<strong>Three" in submit_form(client, move_path).text
 
 
-def test_lesson_list_searches(client, course_id, lessons):
+def test_lesson_search_filters_by_title(client, course_id, lessons):
     html = client.get(f"/admin/courses/{course_id}?q=three").text
 
-    assert ("<strong>Three" in html, "<strong>Two" in html) == (True, False)
+    assert "<strong>Three" in html
+    assert "<strong>Two" not in html
 
 
 def test_markup_is_shown_as_text_on_every_page(client, database):
@@ -144,10 +159,17 @@ def test_markup_is_shown_as_text_on_every_page(client, database):
 
     pages = [client.get(path).text for path in paths]
 
-    assert {("<img src=x" in html, "&lt;img src=x" in html) for html in pages} == {(False, True)}
+    assert not any("<img src=x" in html for html in pages)
+    assert all("&lt;img src=x" in html for html in pages)
 
 
 def test_table_is_wrapped_in_a_scrolling_figure(client, database, course_id):
     lesson = create_lesson(client, database, course_id, body="| Size |\n|-|\n| S |")
 
     assert "<figure><table>" in client.get(f"/lessons/{lesson.id}/page").text
+
+
+def test_single_line_break_is_kept(client, database, course_id):
+    lesson = create_lesson(client, database, course_id, body="Cut 2\nPress")
+
+    assert "Cut 2<br>" in client.get(f"/lessons/{lesson.id}/page").text

@@ -40,14 +40,15 @@ def test_repeated_completion_changes_nothing(member, lessons):
     assert complete_lesson(member, lessons[0]).json() == expected
 
 
-def test_unpublished_lesson_leaves_the_progress(client, member, lessons):
+def test_unpublished_lesson_is_excluded_from_the_progress(client, member, lessons):
     complete_lesson(member, lessons[0])
 
     submit_lesson(client, f"lessons/{lessons[0].id}", is_published="")
 
     (course,) = member.get("/courses").json()["items"]
     expected_ids = [str(lesson.id) for lesson in lessons[1:]]
-    assert (course["completedCount"], course["lessonIds"]) == (0, expected_ids)
+    assert course["completedCount"] == 0
+    assert course["lessonIds"] == expected_ids
 
 
 @pytest.mark.parametrize(
@@ -81,9 +82,11 @@ def test_finished_course_is_not_current(client, database, member, lessons):
 
 @pytest.mark.parametrize(
     ("completed_indexes", "open_index", "expected_title"),
-    [([1], 0, "Three"), ([0], 2, "Two"), ([0, 1, 2], 0, "Two"), ([0, 1, 2], 2, None)],
+    [([1], 0, "Three"), ([0], 2, "Two"), ([0, 1, 2], 0, None), ([0, 1, 2], 2, None)],
 )
-def test_next_lesson(member, lessons, completed_indexes, open_index, expected_title):
+def test_next_lesson_is_the_nearest_unfinished_one(
+    member, lessons, completed_indexes, open_index, expected_title
+):
     for index in completed_indexes:
         complete_lesson(member, lessons[index])
 
@@ -92,13 +95,14 @@ def test_next_lesson(member, lessons, completed_indexes, open_index, expected_ti
     assert (next_lesson and next_lesson["title"]) == expected_title
 
 
-def test_position_is_kept_beside_the_completion(member, lessons):
+def test_saving_a_position_keeps_the_completion(member, lessons):
     complete_lesson(member, lessons[0])
 
     save_position(member, lessons[0], 95)
 
     lesson = member.get(f"/lessons/{lessons[0].id}").json()
-    assert (lesson["positionSeconds"], lesson["isCompleted"]) == (95, True)
+    assert lesson["positionSeconds"] == 95
+    assert lesson["isCompleted"] is True
 
 
 @pytest.mark.parametrize("seconds", [-1, 10**12, "soon"])
@@ -112,8 +116,15 @@ def test_removing_the_video_resets_positions(client, database, member, course_id
 
     submit_lesson(client, f"lessons/{lesson.id}", remove_video="y")
 
-    changed = member.get(f"/lessons/{lesson.id}").json()
-    assert (changed["kind"], changed["positionSeconds"]) == ("text", 0)
+    assert member.get(f"/lessons/{lesson.id}").json()["positionSeconds"] == 0
+
+
+def test_lesson_without_its_video_is_a_text_lesson(client, database, member, course_id):
+    lesson = create_video_lesson(client, database, course_id)
+
+    submit_lesson(client, f"lessons/{lesson.id}", remove_video="y")
+
+    assert member.get(f"/lessons/{lesson.id}").json()["kind"] == "text"
 
 
 def test_courses_are_paged(client, database, member, lessons):
@@ -122,7 +133,13 @@ def test_courses_are_paged(client, database, member, lessons):
 
     page = member.get("/courses", params={"cursor": cursor}).json()
 
-    assert ([course["title"] for course in page["items"]], page["courseCount"]) == (["Finishes"], 2)
+    assert [course["title"] for course in page["items"]] == ["Finishes"]
+
+
+def test_course_count_covers_every_page(client, database, member, lessons):
+    create_lesson(client, database, create_course(client, title="Finishes"))
+
+    assert member.get("/courses?limit=1").json()["courseCount"] == 2
 
 
 def test_home_counts_only_courses_with_a_published_lesson(client, member, lessons):

@@ -33,21 +33,21 @@ def collect_statuses(client, paths):
     return [client.get(path).status_code for path in paths]
 
 
-def test_member_with_academy_opens_published_content(client, database, member):
+def test_published_content_is_served_to_a_member_with_academy(client, database, member):
     paths = create_content_paths(client, database)
     member.open_web_session()
 
     assert collect_statuses(client, paths) == [200] * 4
 
 
-def test_member_without_academy_opens_nothing(client, database):
+def test_content_requires_academy(client, database):
     paths = create_content_paths(client, database)
     create_member(client, database, modules=[]).open_web_session()
 
     assert collect_statuses(client, paths) == [403, 404, 404, 404]
 
 
-def test_visitor_opens_nothing(client, database):
+def test_content_requires_authentication(client, database):
     paths = create_content_paths(client, database)
     client.cookies.clear()
 
@@ -55,7 +55,7 @@ def test_visitor_opens_nothing(client, database):
 
 
 @pytest.mark.parametrize("draft_flag", ["is_course_published", "is_lesson_published"])
-def test_member_opens_nothing_of_a_draft(client, database, member, draft_flag):
+def test_draft_content_is_not_found_for_a_member(client, database, member, draft_flag):
     paths = create_content_paths(client, database, **{draft_flag: ""})
     member.open_web_session()
 
@@ -80,7 +80,8 @@ def test_video_is_served_by_range(client, database, member):
 
     response = member.get(video_path, headers={"Range": "bytes=4-7"})
 
-    assert (response.status_code, response.content) == (206, b"ftyp")
+    assert response.status_code == 206
+    assert response.content == b"ftyp"
 
 
 def test_link_cannot_publish_a_members_file(client, member, course_id):
@@ -88,4 +89,5 @@ def test_link_cannot_publish_a_members_file(client, member, course_id):
 
     page = submit_lesson(client, f"{course_id}/lessons/new", body=f"[File]({upload['url']})")
 
-    assert (page.status_code, "is not a lesson’s file" in page.text) == (422, True)
+    assert page.status_code == 422
+    assert "is not a lesson’s file" in page.text

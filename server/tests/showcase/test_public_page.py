@@ -18,12 +18,16 @@ def get_image(client, upload_id):
     return client.get(f"{PAGE_PATH}/images/{upload_id}")
 
 
-def test_page_shows_a_chosen_price_and_no_cost(client, member, product):
+def test_page_shows_a_chosen_price(client, member, product):
     save_showcase(member, product_ids=product["id"], priced_product_ids=product["id"])
 
-    page = client.get(PAGE_PATH).text
+    assert "$70.13" in client.get(PAGE_PATH).text
 
-    assert ("$70.13" in page, "46.75" in page) == (True, False)
+
+def test_page_shows_no_cost(client, member, product):
+    save_showcase(member, product_ids=product["id"], priced_product_ids=product["id"])
+
+    assert "46.75" not in client.get(PAGE_PATH).text
 
 
 def test_page_hides_a_price_that_was_not_chosen(client, member, product):
@@ -31,7 +35,8 @@ def test_page_hides_a_price_that_was_not_chosen(client, member, product):
 
     page = client.get(PAGE_PATH).text
 
-    assert ("Linen apron" in page, "70.13" in page) == (True, False)
+    assert "Linen apron" in page
+    assert "70.13" not in page
 
 
 def test_link_preview_image_is_public(client, member, product):
@@ -58,7 +63,7 @@ def test_photo_of_an_unchosen_product_is_private(client, member, product):
     ],
     ids=["unpublished", "suspended", "plan without Network", "deletion requested"],
 )
-def test_page_and_images_disappear(client, database, member, product, hide_showcase):
+def test_hidden_showcase_serves_no_page_or_image(client, database, member, product, hide_showcase):
     save_showcase(member, product_ids=product["id"])
 
     hide_showcase(database, member)
@@ -90,7 +95,8 @@ def test_markup_shows_as_text(client, database, path):
 
     page = client.get(path.format(PAGE_PATH)).text
 
-    assert ("<img src=x>" in page, "&lt;img src=x&gt;" in page) == (False, True)
+    assert "<img src=x>" not in page
+    assert "&lt;img src=x&gt;" in page
 
 
 @pytest.mark.parametrize(

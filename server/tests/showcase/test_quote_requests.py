@@ -23,7 +23,15 @@ def product(member):
 @pytest.fixture
 def request_path(client, member, product):
     send_quote_request(client, product_id=product["id"])
+    return get_request_path(member)
+
+
+def get_request_path(member):
     return f"/showcase/requests/{list_quote_requests(member)[0]['id']}"
+
+
+def list_descriptions(quote):
+    return [item["description"] for item in quote["items"]]
 
 
 def convert_request(member, request_path):
@@ -80,39 +88,48 @@ def test_resent_form_is_stored_only_if_edited(client, member, second_message, ex
 def test_invalid_request_keeps_the_message(client, member, fields):
     response = send_quote_request(client, **fields)
 
-    assert (response.status_code, "A veil for June" in response.text) == (422, True)
+    assert response.status_code == 422
+    assert "A veil for June" in response.text
     assert list_quote_requests(member) == []
 
 
 def test_sixth_request_in_an_hour_is_refused_with_the_input_kept(client, member):
     *_, response = [send_quote_request(client) for _ in range(6)]
 
-    assert (response.status_code, "A veil for June" in response.text) == (429, True)
+    assert response.status_code == 429
+    assert "A veil for June" in response.text
     assert len(list_quote_requests(member)) == 5
 
 
-def test_product_that_is_not_displayed_is_dropped(client, member, other_member):
+def test_another_members_product_is_ignored(client, member, other_member):
     send_quote_request(client, product_id=create_product(other_member)["id"])
 
     assert list_quote_requests(member)[0]["productName"] is None
 
 
-def test_reading_clears_the_new_count_and_the_notification(member, request_path):
+def test_reading_clears_the_new_count(member, request_path):
     member.post(f"{request_path}/read")
 
-    home = member.get("/home").json()
-    assert (home["network"]["newRequestCount"], home["hasUnreadNotifications"]) == (0, False)
+    assert member.get("/home").json()["network"]["newRequestCount"] == 0
 
 
-def test_draft_has_the_client_product_and_message(member, request_path):
-    quote = convert_request(member, request_path)
+def test_reading_marks_the_notification_read(member, request_path):
+    member.post(f"{request_path}/read")
 
-    assert [quote[key] for key in ("status", "clientName", "total", "notes")] == [
-        "draft",
-        "Beatriz Alves",
-        "42.00",
-        "Your request: A veil for June",
-    ]
+    assert member.get("/home").json()["hasUnreadNotifications"] is False
+
+
+@pytest.mark.parametrize(
+    ("field", "expected"),
+    [
+        ("status", "draft"),
+        ("clientName", "Beatriz Alves"),
+        ("total", "42.00"),
+        ("notes", "Your request: A veil for June"),
+    ],
+)
+def test_draft_is_filled_from_the_request(member, request_path, field, expected):
+    assert convert_request(member, request_path)[field] == expected
 
 
 def test_converting_twice_gives_one_draft(member, request_path):
@@ -125,10 +142,27 @@ def test_request_converts_again_after_its_draft_is_deleted(member, request_path)
     assert convert_request(member, request_path)["number"] == 2
 
 
-def test_request_for_a_deleted_product_gives_an_empty_draft(member, product, request_path):
+def test_deleted_product_becomes_a_free_text_line(member, product, request_path):
     member.delete(f"/products/{product['id']}")
 
-    assert convert_request(member, request_path)["items"] == []
+    assert list_descriptions(convert_request(member, request_path)) == ["Linen apron"]
+
+
+def test_product_that_left_the_showcase_becomes_a_free_text_line(client, member, product):
+    save_showcase(member)
+
+    send_quote_request(client, product_id=product["id"])
+
+    assert list_descriptions(convert_request(member, get_request_path(member))) == ["Linen apron"]
+
+
+def test_long_message_and_default_notes_are_not_cut(client, member):
+    member.patch("/me/atelier", json={"defaultNotes": "n" * 4000})
+    send_quote_request(client, message="m" * 2000)
+
+    quote = convert_request(member, get_request_path(member))
+
+    assert quote["notes"] == f"{'n' * 4000}\n\nYour request: {'m' * 2000}"
 
 
 def test_request_can_only_be_read_without_quotes(database, member, request_path):
@@ -141,4 +175,10 @@ def test_request_can_only_be_read_without_quotes(database, member, request_path)
 def test_deleting_a_request_deletes_its_notification(member, request_path):
     member.delete(request_path)
 
-    assert (list_quote_requests(member), list_notification_titles(member)) == ([], [])
+    assert list_notification_titles(member) == []
+
+
+def test_deleted_request_is_not_listed(member, request_path):
+    member.delete(request_path)
+
+    assert list_quote_requests(member) == []

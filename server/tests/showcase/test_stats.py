@@ -35,15 +35,22 @@ def test_report_refuses_another_period(member):
     assert member.get("/showcase/stats?days=8").status_code == 422
 
 
-def test_totals_split_at_the_period_boundaries(database, member):
+@pytest.fixture
+def stats_at_boundaries(database, member):
     for age, views in ((0, 1), (6, 2), (7, 10), (13, 20), (14, 100)):
         day = get_today("UTC") - timedelta(days=age)
         database.add(ShowcaseStat(member_id=member.id, day=day, views=views))
     database.commit()
 
+
+def test_totals_split_at_the_period_boundaries(member, stats_at_boundaries):
     report = get_report(member)
 
-    assert (report["totals"]["views"], report["previousTotals"]["views"]) == (3, 30)
+    assert report["totals"]["views"] == 3
+    assert report["previousTotals"]["views"] == 30
+
+
+def test_home_counts_the_views_of_seven_days(member, stats_at_boundaries):
     assert member.get("/home").json()["network"]["weekViewCount"] == 3
 
 
@@ -79,8 +86,9 @@ def test_link_preview_does_not_count(client, member):
     assert count_views(member) == 0
 
 
-def test_crawler_does_not_count(client, member):
-    send_beacon(client, user_agent="Mozilla/5.0 (compatible; Googlebot/2.1)")
+@pytest.mark.parametrize("name", ["Googlebot/2.1", "GoogleOther", "Google-InspectionTool/1.0"])
+def test_crawler_does_not_count(client, member, name):
+    send_beacon(client, user_agent=f"Mozilla/5.0 (compatible; {name})")
 
     assert count_views(member) == 0
 
@@ -94,11 +102,17 @@ def test_owner_with_a_web_session_does_not_count(client, member):
 
 
 def test_browser_opened_from_the_app_does_not_count(client, member):
-    page = client.get(member.get("/showcase").json()["ownerUrl"])
+    client.get(member.get("/showcase").json()["ownerUrl"])
 
     send_beacon(client)
 
-    assert (str(page.url), count_views(member)) == (f"http://testserver{PAGE_PATH}", 0)
+    assert count_views(member) == 0
+
+
+def test_owner_url_redirects_to_the_public_address(client, member):
+    page = client.get(member.get("/showcase").json()["ownerUrl"])
+
+    assert str(page.url) == f"http://testserver{PAGE_PATH}"
 
 
 def test_another_member_counts(client, member, other_member):

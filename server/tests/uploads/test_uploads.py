@@ -1,22 +1,36 @@
+from functools import partial
+from unittest.mock import AsyncMock
 from urllib.parse import unquote
 
 import pytest
 
 from ourela.uploads.service import MAX_UPLOAD_SIZE
 from tests.support.cases import load_cases
-from tests.support.uploads import post_upload
+from tests.support.uploads import post_upload, upload_photo
 
 FILE_NAMES = load_cases("file-names.json")
 
 
 @pytest.mark.parametrize("name", FILE_NAMES["accepted"])
-def test_download_has_the_uploaded_name_and_bytes(member, name):
+def test_download_has_the_uploaded_name(member, name):
     upload = post_upload(member, name, b"pattern bytes").json()
 
     response = member.get(upload["url"])
 
-    assert (upload["name"], response.content) == (name, b"pattern bytes")
+    assert upload["name"] == name
     assert name in unquote(response.headers["content-disposition"])
+
+
+def test_download_has_the_uploaded_bytes(member):
+    upload = post_upload(member, "pattern.pdf", b"pattern bytes").json()
+
+    assert member.get(upload["url"]).content == b"pattern bytes"
+
+
+def test_details_repeat_the_upload_response(member):
+    upload = post_upload(member, "pattern.pdf", b"pattern bytes").json()
+
+    assert member.get(f"{upload['url']}/details").json() == upload
 
 
 def test_executable_names_are_refused(member):
@@ -38,7 +52,8 @@ def test_file_at_the_size_limit_is_accepted(member):
 def test_file_past_the_size_limit_is_refused_with_the_limit(member, excess):
     response = post_upload(member, "scan.pdf", b"x" * (MAX_UPLOAD_SIZE + excess))
 
-    assert (response.status_code, "25 MB" in response.json()["message"]) == (413, True)
+    assert response.status_code == 413
+    assert "25 MB" in response.json()["message"]
 
 
 def test_sixty_first_upload_in_an_hour_is_refused(member):
@@ -57,13 +72,31 @@ def test_markup_is_never_served_inline(member, name):
     assert headers["x-content-type-options"] == "nosniff"
 
 
-def test_unattached_upload_is_hidden_from_other_members(member, other_member):
-    upload = post_upload(member, "notes.txt", b"notes").json()
+@pytest.mark.parametrize("path_suffix", ["", "/details", "/thumbnail", "/preview"])
+def test_unattached_upload_is_hidden_from_other_members(member, other_member, path_suffix):
+    upload = upload_photo(member)
 
-    assert other_member.get(upload["url"]).status_code == 404
+    assert other_member.get(upload["url"] + path_suffix).status_code == 404
 
 
 def test_name_loses_its_directories_and_control_characters(member):
     upload = post_upload(member, "../../etc/no\r\ntes.txt", b"notes").json()
 
     assert upload["name"] == "notes.txt"
+
+
+def test_abandoned_upload_raises_no_error(client, member, run_async):
+    headers = member.headers | {"Content-Type": "multipart/form-data; boundary=end"}
+    scope = {
+        "type": "http",
+        "method": "POST",
+        "path": "/uploads",
+        "query_string": b"",
+        "headers": [(name.lower().encode(), value.encode()) for name, value in headers.items()],
+    }
+    receive = AsyncMock(return_value={"type": "http.disconnect"})
+    send = AsyncMock()
+
+    run_async(partial(client.app, scope, receive, send))
+
+    assert send.call_args_list[0].args[0]["status"] == 422

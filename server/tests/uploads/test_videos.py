@@ -1,33 +1,14 @@
+from contextlib import nullcontext
 from io import BytesIO
+from pathlib import Path
 
 import av
 import pytest
 
+from ourela.uploads import storage
 from tests.support.academy import VIDEO
-from tests.support.uploads import post_upload
-
-POSITION = "+38.7223-009.1393/"
-SAMPLE_RATE = 48_000
-
-
-def build_video(container_format="mp4", codec="libx264", codec_tag=None):
-    """A portrait recording with sound and a position, with its index last as a phone writes it."""
-    content = BytesIO()
-    with av.open(content, "w", container_format) as container:
-        container.metadata["location"] = POSITION
-        video = container.add_stream(codec, rate=10, width=64, height=64)
-        video.set_display_rotation(90)
-        if codec_tag:
-            video.cctx.codec_tag = codec_tag
-        audio_codec = "libopus" if container_format == "webm" else "aac"
-        audio = container.add_stream(audio_codec, rate=SAMPLE_RATE)
-        silence = av.AudioFrame("s16", "stereo", SAMPLE_RATE)
-        silence.sample_rate = SAMPLE_RATE
-        silence.planes[0].update(bytes(silence.planes[0].buffer_size))
-        for frame in [*(av.VideoFrame(64, 64) for _ in range(10)), None]:
-            container.mux(video.encode(frame))
-        container.mux([*audio.encode(silence), *audio.encode(None)])
-    return content.getvalue()
+from tests.support.uploads import post_upload, read_upload_case, upload_document
+from tests.support.videos import POSITION, build_video, find_position
 
 
 def upload_and_download(member, content):
@@ -40,11 +21,6 @@ def read_packets(content, stream_type):
         return [bytes(packet) for packet in packets]
 
 
-def find_position(content):
-    with av.open(BytesIO(content)) as container:
-        return next((value for value in container.metadata.values() if "38.72" in value), None)
-
-
 @pytest.mark.parametrize(
     ("container_format", "codec"),
     [("mp4", "libx264"), ("mov", "libx264"), ("matroska", "libx264"), ("webm", "libvpx")],
@@ -54,7 +30,8 @@ def test_video_loses_its_position(member, container_format, codec):
 
     stored = upload_and_download(member, video)
 
-    assert (find_position(video), find_position(stored)) == (POSITION, None)
+    assert find_position(video) == POSITION
+    assert find_position(stored) is None
 
 
 @pytest.mark.parametrize("stream_type", ["video", "audio"])
@@ -98,3 +75,40 @@ def test_range_request_gets_part_of_the_stored_video(member):
 @pytest.mark.parametrize("size", [100, len(VIDEO) // 2])
 def test_truncated_video_is_refused(member, size):
     assert post_upload(member, "hem.mp4", VIDEO[:size]).json()["code"] == "unreadable_video"
+
+
+@pytest.mark.parametrize("fields", [{}, {"isDocument": "true"}])
+def test_avi_loses_its_position(member, fields):
+    video = build_video("avi", "mpeg4", tag="comment")
+
+    upload = post_upload(member, "hem.avi", video, **fields).json()
+
+    assert find_position(video) == POSITION
+    assert find_position(member.get(upload["url"]).content) is None
+
+
+@pytest.mark.parametrize("container_format", ["mp4", "mov", "matroska"])
+def test_video_document_loses_its_position(member, container_format):
+    upload = upload_document(member, build_video(container_format))
+
+    assert find_position(member.get(upload["url"]).content) is None
+
+
+def test_video_document_without_a_position_is_stored_unchanged(member):
+    video = build_video(tag=None)
+
+    assert member.get(upload_document(member, video)["url"]).content == video
+
+
+@pytest.mark.parametrize("fields", [{}, {"isDocument": "true"}])
+def test_voice_note_is_stored_as_audio(member, fields):
+    upload = post_upload(member, "voice.m4a", read_upload_case("voice.m4a"), **fields).json()
+
+    assert upload["mime"] == "audio/mp4"
+
+
+@pytest.mark.skipif(not Path("/dev/full").exists(), reason="needs a device that is always full")
+def test_full_disk_gives_503_instead_of_blaming_the_video(member, monkeypatch):
+    monkeypatch.setattr(storage, "replace_atomically", lambda path: nullcontext(Path("/dev/full")))
+
+    assert post_upload(member, "hem.mp4", VIDEO).status_code == 503

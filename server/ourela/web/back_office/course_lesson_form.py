@@ -1,11 +1,13 @@
-from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.datastructures import UploadFile
 from wtforms import BooleanField, FileField, Form, MultipleFileField, StringField, ValidationError
 
 from ourela.academy import authoring
 from ourela.academy.models import Lesson
 from ourela.academy.schemas import MAX_DURATION_MINUTES
+from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
 from ourela.core.middleware import MEBIBYTE
+from ourela.uploads.service import can_play_on_phones
 from ourela.web.back_office import forms
 from ourela.web.form_fields import build_text_field, clean_text
 from ourela.web.forms import PageForm
@@ -24,6 +26,11 @@ def _validate_minutes(form: Form, field: StringField) -> None:
     if text and not (text.isdecimal() and len(text) < 5 and 0 < int(text) <= MAX_DURATION_MINUTES):
         raise ValidationError(f"Enter whole minutes, from 1 to {MAX_DURATION_MINUTES}.")
     field.data = text
+
+
+def _is_heic(file: UploadFile) -> bool:
+    """A browser cannot display HEIC, so such a file is converted like any photo."""
+    return (file.filename or "").lower().endswith((".heic", ".heif"))
 
 
 class LessonForm(PageForm):
@@ -63,20 +70,23 @@ class LessonForm(PageForm):
     def has_new_files(self) -> bool:
         return any(map(forms.is_chosen_file, self.files.data or []))
 
-    async def _save_video(self, session: AsyncSession, lesson: Lesson) -> None:
+    async def _save_video(self, session: WriteSession, lesson: Lesson) -> None:
         if file := forms.get_chosen_file(self.video):
             video = await forms.store_file(session, file, "video", max_size=MAX_VIDEO_SIZE)
             if video.mime not in VIDEO_MIME_TYPES:
                 raise RuleError("not_a_video", "Choose an MP4 or MOV video.", field="video")
+            if not await can_play_on_phones(video):
+                message = "Phones can’t play this video’s format. Export it as MP4 with H.264."
+                raise RuleError("unplayable_video", message, field="video")
             await authoring.replace_video(session, lesson, video.id)
         elif self.remove_video.data:
             await authoring.replace_video(session, lesson, None)
 
-    async def save_lesson(self, session: AsyncSession, lesson: Lesson) -> None:
+    async def save_lesson(self, session: WriteSession, lesson: Lesson) -> None:
         """Store the validated form's files, and its values in `lesson`."""
         await self._save_video(session, lesson)
         new_uploads = [
-            await forms.store_file(session, file, "files")
+            await forms.store_file(session, file, "files", is_document=not _is_heic(file))
             for file in filter(forms.is_chosen_file, self.files.data or [])
         ]
         minutes = self.duration_minutes.data

@@ -4,13 +4,13 @@ from fastapi import APIRouter, Request, Response
 from wtforms import BooleanField
 
 from ourela.academy import authoring
-from ourela.academy.authoring_queries import COURSES_PAGE, LESSONS_PAGE
+from ourela.academy.authoring_queries import list_authored_courses, list_authored_lessons
 from ourela.academy.models import Course
 from ourela.academy.ordering import Direction, move_record
 from ourela.core.database import WriteSession
 from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
-from ourela.core.search import SearchQuery, build_search_pattern
+from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
@@ -29,6 +29,7 @@ class CourseForm(PageForm):
         "Description", 500, required=False, multiline=True, render_kw={"rows": 3}
     )
     cover = forms.build_image_field("Cover")
+    remove_cover = BooleanField("Remove the current cover")
     is_published = BooleanField("Published: members with Academy see its published lessons")
 
 
@@ -40,9 +41,11 @@ def redirect_to_same_page(request: Request, list_path: str) -> Response:
 async def _render_course_form(
     page: BackOfficePage, form: CourseForm, course_id: UUID | None
 ) -> Response:
-    if course_id is None:
+    course = await get_record(page.session, Course, course_id) if course_id else None
+    if not (course and course.cover_id):
+        del form.remove_cover
+    if course is None:
         return await page.render_form(form, title="New course", back_path=LIST_PATH)
-    course = await get_record(page.session, Course, course_id)
     return await page.render_form(
         form,
         title="Edit course",
@@ -59,6 +62,8 @@ async def _save_course(
     if form.validate():
         async with roll_back_on_refusal(session, form):
             course = await get_record(session, Course, course_id) if course_id else Course()
+            if form.remove_cover.data:
+                course.cover_id = None
             course.cover_id = await forms.store_image(session, form.cover) or course.cover_id
             await authoring.save_course(session, course.sqlmodel_update(form.data))
             return redirect_with_notice(f"{LIST_PATH}/{course.id}")
@@ -69,9 +74,7 @@ async def _save_course(
 async def show_courses(
     page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None
 ) -> Response:
-    courses = await COURSES_PAGE.fetch_page(
-        page.session, cursor=cursor, limit=PAGE_SIZE, pattern=build_search_pattern(q)
-    )
+    courses = await list_authored_courses(page.session, cursor=cursor, limit=PAGE_SIZE, query=q)
     return await page.render("courses.html", courses=courses)
 
 
@@ -90,9 +93,8 @@ async def show_course_lessons(
     page: BackOfficePage, course_id: UUID, q: SearchQuery = "", cursor: Cursor = None
 ) -> Response:
     course = await get_record(page.session, Course, course_id)
-    pattern = build_search_pattern(q)
-    lessons = await LESSONS_PAGE.fetch_page(
-        page.session, cursor=cursor, limit=PAGE_SIZE, course_id=course_id, pattern=pattern
+    lessons = await list_authored_lessons(
+        page.session, cursor=cursor, limit=PAGE_SIZE, course_id=course_id, query=q
     )
     return await page.render("course.html", course=course, lessons=lessons, back_path=LIST_PATH)
 

@@ -40,11 +40,18 @@ def get_chosen_file(field: FileField) -> UploadFile | None:
 
 
 async def store_file(
-    session: WriteSession, file: UploadFile, field_name: str, *, max_size: int = MAX_UPLOAD_SIZE
+    session: WriteSession,
+    file: UploadFile,
+    field_name: str,
+    *,
+    max_size: int = MAX_UPLOAD_SIZE,
+    is_document: bool = False,
 ) -> Upload:
     """Store `file` as the operator's. A refusal names `field_name`."""
     try:
-        return await store_upload(session, file, member_id=None, max_size=max_size)
+        return await store_upload(
+            session, file, member_id=None, max_size=max_size, is_document=is_document
+        )
     except DomainError as error:
         error.field = field_name
         raise

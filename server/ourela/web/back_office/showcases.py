@@ -9,7 +9,7 @@ from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
 from ourela.members.models import Member
-from ourela.showcase import administration
+from ourela.showcase import administration, queries
 from ourela.showcase.models import MAX_PRODUCT_LIMIT, Showcase
 from ourela.showcase.slugs import MAX_SLUG_LENGTH
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
@@ -62,15 +62,13 @@ async def _render_showcase_form(
 async def show_showcases(
     page: BackOfficePage, q: SearchQuery = "", cursor: Cursor = None
 ) -> Response:
-    showcases = await administration.list_showcases(
-        page.session, query=q, cursor=cursor, limit=PAGE_SIZE
-    )
+    showcases = await queries.list_showcases(page.session, query=q, cursor=cursor, limit=PAGE_SIZE)
     return await page.render("showcases.html", showcases=showcases)
 
 
 @router.get("/settings")
 async def show_settings(page: BackOfficePage) -> Response:
-    settings = await administration.get_showcase_settings(page.session)
+    settings = await queries.get_showcase_settings(page.session)
     return await _render_settings_form(page, SettingsForm(obj=settings))
 
 
@@ -79,7 +77,7 @@ async def update_settings(page: BackOfficePage, session: WriteSession) -> Respon
     form = await SettingsForm.read_request(page.request)
     if not form.validate():
         return await _render_settings_form(page, form)
-    session.add((await administration.get_showcase_settings(session)).sqlmodel_update(form.data))
+    await administration.update_settings(session, **form.data)
     return redirect_with_notice(LIST_PATH)
 
 

@@ -22,7 +22,7 @@ from ourela.quotes.models import Quote, QuoteItem
 from ourela.quotes.status import get_status
 from ourela.sales.schemas import LineResponse
 from ourela.sales.service import format_quote_number, load_lines
-from ourela.uploads.photos import THUMBNAIL_MIME_TYPE
+from ourela.uploads.previews import PREVIEW_MIME_TYPE
 from ourela.uploads.storage import get_thumbnail_path
 from ourela.web.rendering import STATIC_DIRECTORY, render_page
 from ourela.web.stylesheet import STYLES_DIRECTORY
@@ -50,7 +50,7 @@ async def _load_logo(logo_id: UUID | None) -> str | None:
     if logo_id is None:
         return None
     path = get_thumbnail_path(logo_id)
-    return await to_thread.run_sync(_read_as_data_uri, path, THUMBNAIL_MIME_TYPE)
+    return await to_thread.run_sync(_read_as_data_uri, path, PREVIEW_MIME_TYPE)
 
 
 async def _build_context(session: AsyncSession, quote: Quote, member: Member) -> dict[str, Any]:

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from ourela.academy.lessons import get_visible_lesson
+from ourela.academy.lesson_queries import get_visible_lesson
 from ourela.academy.models import Lesson
 from ourela.auth.dependencies import WebCaller
 from ourela.core.database import ReadSession
@@ -17,7 +17,9 @@ router = APIRouter()
 @router.get("/lessons/{lesson_id}/page")
 async def show_lesson(session: ReadSession, caller: WebCaller, lesson_id: UUID) -> Response:
     """A text lesson, or the notes of a video lesson. An administrator can preview drafts."""
-    if caller.role != Role.ADMIN:
+    if caller.role == Role.ADMIN:
+        lesson = await get_record(session, Lesson, lesson_id)
+    else:
         caller.check_module(Module.ACADEMY)
-        await get_visible_lesson(session, lesson_id)
-    return render_page("lessons/lesson.html", lesson=await get_record(session, Lesson, lesson_id))
+        lesson = await get_visible_lesson(session, lesson_id)
+    return render_page("lessons/lesson.html", lesson=lesson)

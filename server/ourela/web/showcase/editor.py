@@ -13,8 +13,7 @@ from ourela.auth.dependencies import WebCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.plans.models import Module
 from ourela.showcase import service
-from ourela.showcase.administration import get_showcase_settings
-from ourela.showcase.queries import find_own_showcase
+from ourela.showcase.queries import find_own_showcase, get_showcase_settings, list_product_choices
 from ourela.showcase.schemas import ShowcaseUpdate
 from ourela.showcase.slugs import build_showcase_url
 from ourela.web.form_fields import build_text_field
@@ -59,29 +58,30 @@ class ShowcaseForm(PageForm):
     is_published = BooleanField()
 
 
+async def _load_stored_form(session: AsyncSession, caller: Caller) -> ShowcaseForm:
+    atelier = await get_atelier(session, caller.id)
+    products = await list_product_choices(session, caller)
+    return ShowcaseForm(
+        obj=await find_own_showcase(session, caller.id),
+        name=atelier.name,
+        contact=atelier.contact,
+        product_ids=[str(product.id) for product in products if product.is_chosen],
+        priced_product_ids=[str(product.id) for product in products if product.shows_price],
+    )
+
+
 async def _render_editor(
-    session: AsyncSession, caller: Caller, form: ShowcaseForm | None, *, is_saved: bool = False
+    session: AsyncSession, caller: Caller, form: ShowcaseForm, *, is_saved: bool = False
 ) -> Response:
-    """Without `form`, the fields have the stored values."""
     showcase = await find_own_showcase(session, caller.id)
-    products = await service.list_product_choices(session, caller)
-    if form is None:
-        atelier = await get_atelier(session, caller.id)
-        form = ShowcaseForm(
-            obj=showcase,
-            name=atelier.name,
-            contact=atelier.contact,
-            product_ids=[str(row["id"]) for row in products if row["position"] is not None],
-            priced_product_ids=[str(row["id"]) for row in products if row["shows_price"]],
-        )
     return render_page(
         "showcase/editor.html",
-        status_code=422 if form.errors else 200,
+        status_code=form.status_code,
         caller=caller,
         form=form,
         showcase=showcase,
         url=showcase and build_showcase_url(showcase.slug),
-        products=products,
+        products=await list_product_choices(session, caller),
         product_limit=(await get_showcase_settings(session)).product_limit,
         blocked_message=service.BLOCKED_MESSAGE,
         is_saved=is_saved,
@@ -90,16 +90,23 @@ async def _render_editor(
 
 @router.get("/edit")
 async def show_editor(session: ReadSession, caller: EditingMember, saved: bool = False) -> Response:
-    return await _render_editor(session, caller, None, is_saved=saved)
+    form = await _load_stored_form(session, caller)
+    return await _render_editor(session, caller, form, is_saved=saved)
 
 
 @router.post("/edit")
 async def save_showcase(request: Request, session: WriteSession, caller: EditingMember) -> Response:
     form = await ShowcaseForm.read_request(request)
+    await service.lock_showcase(session, caller)
+    form.merge_stored_values(await _load_stored_form(session, caller))
     if form.validate():
         async with roll_back_on_refusal(session, form):
             await service.save_showcase(session, caller, ShowcaseUpdate(**form.data))
             return redirect_to(f"{EDITOR_PATH}?saved=true")
+    # A refusal of the edits must not keep the page public.
+    if not form.is_published.data:
+        await service.unpublish_showcase(session, caller)
+        form.baseline = (await _load_stored_form(session, caller)).baseline
     return await _render_editor(session, caller, form)
 
 

@@ -10,7 +10,8 @@ from ourela.ateliers.service import get_atelier
 from ourela.core.database import ReadSession
 from ourela.core.errors import NotFoundError
 from ourela.core.records import get_record
-from ourela.showcase.queries import ShowcaseView, find_public_showcase, list_displayed_products
+from ourela.showcase.queries import find_public_showcase, list_displayed_products
+from ourela.showcase.schemas import ShowcaseView
 from ourela.showcase.slugs import build_showcase_url
 from ourela.uploads.models import Upload
 from ourela.uploads.responses import build_file_response
@@ -66,7 +67,7 @@ async def download_image(
 ) -> Response:
     """Serve the thumbnail of the logo or of a displayed product, and no other upload."""
     context = await load_page_context(session, showcase)
-    photo_ids = [product["photo_id"] for product in context["products"]]
+    photo_ids = [product.photo_id for product in context["products"]]
     if upload_id not in (context["atelier"].logo_id, *photo_ids):
         raise NotFoundError(upload_id=upload_id, slug=showcase.slug)
     return build_file_response(await get_record(session, Upload, upload_id), thumbnail=True)

@@ -53,7 +53,7 @@ def _render_form(
 ) -> Response:
     form.product_id.choices = [
         SelectChoice("", "Something made for me"),
-        *(SelectChoice(str(product["id"]), product["name"]) for product in context["products"]),
+        *(SelectChoice(str(product.id), product.name) for product in context["products"]),
     ]
     return render_page(
         "showcase/request.html", status_code=status_code, form=form, form_id=form_id, **context

@@ -11,7 +11,8 @@ from ourela.core.database import WriteSession
 from ourela.core.errors import InactiveError, UnauthenticatedError
 from ourela.core.settings import get_settings
 from ourela.showcase.models import Metric
-from ourela.showcase.visits import Visitor, calculate_owner_key, count_visit
+from ourela.showcase.slugs import calculate_owner_key
+from ourela.showcase.visits import Visitor, count_visit
 from ourela.web.rendering import redirect_to
 from ourela.web.showcase.pages import PublicShowcase
 

@@ -1,3 +1,5 @@
+import './app-bridge.js';
+
 // On a phone the sections are one scrolling row, which must start at the current section.
 document
   .querySelector('.office-sidebar [aria-current]')

@@ -18,11 +18,10 @@ window.addEventListener('load', () => {
   reportEndIfReached();
 });
 
-// A WebView cannot save a download, and another page of ours must not replace the lesson.
+// Another page of ours must not replace the lesson.
 document.addEventListener('click', (event) => {
   const link = event.target.closest('a[href]');
-  if (!isInApp() || link?.origin !== window.location.origin) return;
+  if (!isInApp() || event.defaultPrevented || link?.origin !== window.location.origin) return;
   event.preventDefault();
-  const type = link.pathname.startsWith('/uploads/') ? 'download' : 'link';
-  postToApp({ type, path: link.pathname + link.search });
+  postToApp({ type: 'link', path: link.pathname + link.search });
 });

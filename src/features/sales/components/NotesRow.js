@@ -32,7 +32,7 @@ export function NotesRow({ value, placeholder, isWrite, onChangeText }) {
           <FormField
             control={control}
             name="notes"
-            rules={createTextRules({ maxLength: 4000, isOptional: true })}
+            rules={createTextRules({ maxLength: 8000, isOptional: true })}
             aria-label={t('notes')}
             hint={placeholder}
             multiline

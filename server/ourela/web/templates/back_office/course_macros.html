@@ -4,8 +4,8 @@
 {# A course or lesson of a paged `result`, with the buttons that reorder it. A search hides them. #}
 {% macro ordered_row(page, result, record, path, subtitle, leading) -%}
 {% set cursor = page.request.query_params.get("cursor") %}
-{% set is_first = record == result["items"][0] and not cursor %}
-{% set is_last = record == result["items"][-1] and not result.next_cursor %}
+{% set is_first = record == result.items[0] and not cursor %}
+{% set is_last = record == result.items[-1] and not result.next_cursor %}
 <div class="ordered-row">
   {% call row(record.title, subtitle, leading, path) %}
   <span class="badge {{ 'success' if record.is_published else 'warning' }}">{{ "Published" if record.is_published else "Draft" }}</span>

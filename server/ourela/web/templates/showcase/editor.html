@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "macros.html" import editor_status, editor_support, field, form_errors, headline, icon %}
+{% from "macros.html" import editor_status, editor_support, field, form_errors, form_state, headline, icon, newer_values %}
 {% from "back_office/macros.html" import thumbnail %}
 {% block title %}Edit your showcase{% endblock %}
 {% block content %}
@@ -9,7 +9,7 @@
 {% if is_saved %}<p class="notice success" role="status">{{ "Saved. Anyone with the link can see it." if is_published else "Saved. Only you can see it." }}</p>{% endif %}
 {% if is_blocked and not form.form_errors %}<p class="notice warning">{{ blocked_message }}</p>{% endif %}
 {{ form_errors(form) }}
-{% if form.errors and not form.form_errors %}<p class="notice danger" role="alert">Nothing was saved. {{ form.errors.values() | map("first") | unique | join(" ") }}</p>{% endif %}
+{% if form.errors and not form.form_errors %}<p class="notice danger" role="alert">Your edits were not saved. {{ form.errors.values() | map("first") | unique | join(" ") }}</p>{% endif %}
 {% if showcase %}
 <div class="rows">
   <a class="row" href="/showcase/preview">
@@ -20,10 +20,12 @@
 </div>
 {% endif %}
 <form method="post" action="/showcase/edit" class="stack" data-editor>
+  {{ form_state(form) }}
   {{ field(form.name) }}
   {{ field(form.headline) }}
   {{ field(form.introduction) }}
   {{ field(form.contact) }}
+  {{ newer_values(form) }}
 
   <h2 class="overline inset">Products · up to {{ product_limit }}</h2>
   {% for error in form.product_ids.errors + form.priced_product_ids.errors %}<p class="field-error inset">{{ icon("circle-alert") }}{{ error }}</p>{% endfor %}
@@ -54,7 +56,7 @@
     {{ editor_status() }}
     {% if is_published %}
     <button class="button" name="is_published" value="true">Save</button>
-    <button class="button secondary">Unpublish</button>
+    <button class="button secondary" formnovalidate>Unpublish</button>
     {% else %}
     <button class="button secondary">Save draft</button>
     {% if not is_blocked %}<button class="button" name="is_published" value="true">Publish</button>{% endif %}

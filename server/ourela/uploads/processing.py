@@ -1,0 +1,71 @@
+"""Writing an upload's files, in threads whose number bounds the memory of a process."""
+
+from functools import partial
+from pathlib import Path, PurePosixPath
+from typing import BinaryIO
+
+from anyio import CapacityLimiter, to_thread
+
+from ourela.uploads import file_types, photos, storage, videos
+from ourela.uploads.metadata.tiff import METADATA_TAGS, POSITION_TAGS
+from ourela.uploads.models import Upload
+
+# Above a phone camera's default of 12 megapixels.
+LARGE_PIXEL_COUNT = 13_000_000
+
+# A large image takes up to 600 MB and several seconds, so ordinary photos have their own thread.
+_large_image_limiter = CapacityLimiter(1)
+_image_limiter = CapacityLimiter(1)
+_file_limiter = CapacityLimiter(2)
+
+
+def _select_image_limiter(pixel_count: int) -> CapacityLimiter:
+    return _large_image_limiter if pixel_count > LARGE_PIXEL_COUNT else _image_limiter
+
+
+async def _write_photo(upload: Upload, source: BinaryIO, path: Path, *, is_document: bool) -> None:
+    pixel_count = await to_thread.run_sync(photos.count_pixels, source, limiter=_image_limiter)
+    thumbnail_path = storage.get_thumbnail_path(upload.id)
+    write = partial(photos.write_photo, source, path, thumbnail_path, is_document=is_document)
+    photo = await to_thread.run_sync(write, limiter=_select_image_limiter(pixel_count))
+    upload.width, upload.height = photo.size or (None, None)
+    if photo.is_converted_to_jpeg:
+        upload.name = PurePosixPath(upload.name).with_suffix(".jpg").name
+        upload.mime = "image/jpeg"
+
+
+async def write_files(upload: Upload, source: BinaryIO, *, is_document: bool) -> None:
+    """Store `source` without a position, and set the fields of `upload` that describe the result.
+
+    A home atelier's GPS position is a home address. A document is changed only if it holds one.
+    """
+    with storage.replace_atomically(storage.get_file_path(upload.id)) as path:
+        if upload.mime in (*file_types.PHOTO_MIME_TYPES, file_types.HEIC_MIME_TYPE):
+            await _write_photo(upload, source, path, is_document=is_document)
+        elif upload.mime == file_types.TIFF_MIME_TYPE:
+            # Earlier releases accepted RAW files, which need their EXIF data to be developed.
+            tags = POSITION_TAGS if file_types.is_camera_raw(upload.name) else METADATA_TAGS
+            write_tiff = partial(
+                photos.write_tiff, source, path, is_document=is_document, tags=tags
+            )
+            await to_thread.run_sync(write_tiff, limiter=_image_limiter)
+        elif upload.mime in file_types.VIDEO_MIME_TYPES:
+            write = partial(videos.write_video, source, path, upload.mime, is_document=is_document)
+            upload.mime = await to_thread.run_sync(write, limiter=_file_limiter)
+        else:
+            await to_thread.run_sync(storage.copy_file, source, path, limiter=_file_limiter)
+        upload.size = path.stat().st_size
+    upload.is_sanitized = True
+
+
+def _write_missing_preview(upload: Upload) -> None:
+    preview_path = storage.get_preview_path(upload.id)
+    # Another request may have written it while this one waited for the limiter.
+    if not preview_path.exists():
+        with storage.replace_atomically(preview_path) as path:
+            photos.write_preview(storage.get_file_path(upload.id), path)
+
+
+async def write_preview(upload: Upload) -> None:
+    limiter = _select_image_limiter((upload.width or 0) * (upload.height or 0))
+    await to_thread.run_sync(_write_missing_preview, upload, limiter=limiter)
