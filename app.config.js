@@ -1,6 +1,7 @@
+const fs = require('node:fs');
 const path = require('node:path');
 
-const { withEntitlementsPlist } = require('expo/config-plugins');
+const { withDangerousMod, withEntitlementsPlist } = require('expo/config-plugins');
 
 const { version } = require('./package.json');
 const { PALETTES } = require('./src/ui/tokens');
@@ -29,6 +30,27 @@ function removePushEntitlement(config) {
   });
 }
 
+/** Crashlytics' build phase reads the service file from `ios/`; Expo puts it in `ios/<App>/`. */
+function copyServiceFileForCrashlytics(config) {
+  return withDangerousMod(config, [
+    'ios',
+    (modConfig) => {
+      const { projectRoot, platformProjectRoot } = modConfig.modRequest;
+      fs.copyFileSync(
+        path.resolve(projectRoot, GOOGLE_SERVICES_PLIST),
+        path.join(platformProjectRoot, 'GoogleService-Info.plist'),
+      );
+      return modConfig;
+    },
+  ]);
+}
+
+const CRASHLYTICS_PLUGINS = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  copyServiceFileForCrashlytics,
+];
+
 module.exports = {
   name,
   slug: 'ourela',
@@ -40,13 +62,17 @@ module.exports = {
   icon: getAssetPath('icon.png'),
   ios: {
     bundleIdentifier: identifier,
-    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    googleServicesFile: hasCrashlytics ? GOOGLE_SERVICES_PLIST : undefined,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // For "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Ourela saves the photos and videos you choose to keep.',
+    },
   },
   android: {
     package: identifier,
-    googleServicesFile: GOOGLE_SERVICES_JSON,
+    googleServicesFile: hasCrashlytics ? GOOGLE_SERVICES_JSON : undefined,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
@@ -64,7 +90,7 @@ module.exports = {
     // First in the list, so that it runs last.
     removePushEntitlement,
     'expo-router',
-    'expo-localization',
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -72,7 +98,8 @@ module.exports = {
       {
         photosPermission: 'Ourela uses the photos you choose for products, chats and your profile.',
         cameraPermission: 'Ourela uses the camera to photograph your work for products and chats.',
-        microphonePermission: false,
+        // For "Take Video" in a web form's file input.
+        microphonePermission: 'Ourela uses the microphone for the sound of the videos you record.',
       },
     ],
     [
@@ -89,7 +116,7 @@ module.exports = {
       },
     ],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-    ...(hasCrashlytics ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...(hasCrashlytics ? CRASHLYTICS_PLUGINS : []),
   ],
-  extra: { hasCrashlytics },
+  extra: { hasCrashlytics, eas: { projectId: process.env.EAS_PROJECT_ID } },
 };

@@ -13,5 +13,6 @@ function chooseFile(accept) {
 
 export const pickers = {
   pickPhoto: () => chooseFile('image/*'),
-  pickDocument: () => chooseFile(''),
+  recoverPhoto: async () => null,
+  pickDocument: () => chooseFile('').then((file) => file && { ...file, isDocument: true }),
 };

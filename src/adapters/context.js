@@ -7,7 +7,10 @@ import { createContext, use } from 'react';
  * @property {string} mime
  * @property {number} size In bytes.
  * @property {object} formPart The value to append to a FormData.
+ * @property {boolean} [isDocument] Picked as a file, so the server keeps its image data.
  */
+
+/** @typedef {{url: string, headers: object, name: string, mime: string}} RemoteFile */
 
 /** @typedef {'granted' | 'denied' | 'undetermined'} Permission */
 
@@ -32,9 +35,11 @@ import { createContext, use } from 'react';
  * @property {{recordError: (error: Error) => void}} crashReporter
  * @property {object} pickers
  * @property {(source: 'camera' | 'library') => Promise<PickedFile | null>} pickers.pickPhoto
+ * @property {() => Promise<PickedFile | null>} pickers.recoverPhoto The photo of a picker that outlived the app.
  * @property {() => Promise<PickedFile | null>} pickers.pickDocument
  * @property {object} sharing
- * @property {(file: {url: string, headers: object, name: string, mime: string}) => Promise<void>} sharing.shareRemoteFile
+ * @property {(file: RemoteFile) => Promise<void>} sharing.openRemoteFile
+ * @property {(file: RemoteFile) => Promise<void>} sharing.shareRemoteFile
  * @property {(document: {html: string, name: string}) => Promise<void>} sharing.sharePdf
  * @property {(text: string) => Promise<void>} sharing.shareText
  * @property {object} system

@@ -1,17 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useAdapters } from '../adapters/context';
-import { shareDownload } from './uploads';
+import { useStableCallback } from '../lib/useStableCallback';
+import { useAction } from '../ui/controls/useAction';
 import { IconCircle } from '../ui/content/Icon';
 import { ImageViewer } from '../ui/overlays/ImageViewer';
 import { Picture } from '../ui/content/Picture';
 import { Text } from '../ui/content/Text';
 import { mergeClasses, useColors } from '../ui/theme';
-import { showErrorToast } from '../ui/overlays/Toast';
+import { openDownload, shareDownload } from './uploads';
 
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * KILOBYTE;
@@ -71,28 +71,25 @@ export function AttachmentSummary({ attachment, thumbnailSize, isLoading, isInve
   );
 }
 
+/** An action whose `run(upload)` downloads the file into the system's share sheet. */
+export function useShareAttachment() {
+  const { sharing } = useAdapters();
+  return useAction(({ url, name, mime }) => shareDownload(sharing, { path: url, name, mime }));
+}
+
 /**
- * `openAttachment(upload)` shows a photo in full screen, and downloads any other file into the
- * system's share sheet. Render `viewer` once.
+ * `openAttachment(upload)` shows a photo in full screen, and opens any other file in another app.
+ * Render `viewer` once.
  */
 export function useAttachmentViewer() {
   const { sharing } = useAdapters();
   const [photo, setPhoto] = useState(null);
-  const {
-    mutate: shareFile,
-    isPending,
-    variables,
-  } = useMutation({
-    mutationFn: ({ url, name, mime }) => shareDownload(sharing, { path: url, name, mime }),
-    onError: showErrorToast,
-  });
-
-  const openAttachment = useCallback(
-    (upload) => {
-      if (isPhoto(upload)) setPhoto(upload);
-      else if (!isPending) shareFile(upload);
-    },
-    [isPending, shareFile],
+  const shareAction = useShareAttachment();
+  const openAction = useAction(({ url, name, mime }) =>
+    openDownload(sharing, { path: url, name, mime }),
+  );
+  const openAttachment = useStableCallback((upload) =>
+    isPhoto(upload) ? setPhoto(upload) : openAction.run(upload),
   );
 
   const viewer = (
@@ -100,10 +97,10 @@ export function useAttachmentViewer() {
       visible={photo !== null}
       url={photo?.url}
       label={photo?.name}
-      isSharing={isPending}
-      onShare={() => shareFile(photo)}
+      isSharing={shareAction.isRunning}
+      onShare={() => shareAction.run(photo)}
       onClose={() => setPhoto(null)}
     />
   );
-  return { openAttachment, viewer, downloadingId: isPending ? variables.id : null };
+  return { openAttachment, viewer, downloadingId: openAction.runningArgument?.id ?? null };
 }

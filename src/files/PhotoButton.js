@@ -17,11 +17,11 @@ import { usePickPhoto } from './usePickPhoto';
 /**
  * A round photo that can be replaced from the camera or the library, with progress and retry.
  * `onChange` gets the stored upload (`{id, url}`), or null when the photo is removed.
- * `onUploadingChange` lets a form hold back its save until the photo has arrived.
+ * `onUploadingChange` lets a form disable saving during the upload.
  */
 export function PhotoButton({ label, url, size = 44, onChange, onUploadingChange }) {
   const { t } = useTranslation();
-  const pickPhoto = usePickPhoto();
+  const pickPhoto = usePickPhoto((file) => uploadPhoto(file));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [progress, setProgress] = useState(null);
 

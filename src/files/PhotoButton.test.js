@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../testing/renderApp';
+import { savePickerPathname } from './photoRecovery';
 
 const PHOTO = { name: 'photo.jpg', mime: 'image/jpeg', size: 1000, formPart: 'content' };
 const ATELIER = { name: 'Ateliê Marina', logoId: null, defaultValidityDays: 14 };
@@ -10,7 +11,7 @@ test.each([
   ['/settings/atelier', 'Change logo'],
 ])('%s cannot be saved while its photo uploads', async (path, label) => {
   await renderApp(path, {
-    adapters: { pickers: { pickPhoto: async () => PHOTO } },
+    adapters: { pickers: { pickPhoto: async () => PHOTO, recoverPhoto: async () => null } },
     responses: { 'GET /me/atelier': ATELIER },
   });
 
@@ -19,4 +20,15 @@ test.each([
   await screen.findByLabelText('Uploading photo');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('a photo taken while the app was ended is uploaded on the screen that asked for it', async () => {
+  async function recoverPhoto() {
+    await savePickerPathname('/settings/profile');
+    return PHOTO;
+  }
+
+  await renderApp('/', { adapters: { pickers: { recoverPhoto } } });
+
+  expect(await screen.findByLabelText('Uploading photo')).toBeOnTheScreen();
 });

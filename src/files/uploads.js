@@ -29,6 +29,7 @@ export function postFile(path, file, { params, signal, onProgress } = {}) {
   const body = new FormData();
   // React Native mangles non-ASCII file names in a part's header.
   body.append('name', file.name);
+  if (file.isDocument) body.append('isDocument', 'true');
   body.append('file', file.formPart);
   return api.post(path, body, {
     params,
@@ -45,8 +46,17 @@ export async function uploadFile(file, options) {
   return postFile('/uploads', file, options);
 }
 
-/** Download the file at an API `path` and open the system's share sheet on it. */
-export function shareDownload(sharing, { path, name, mime }) {
+function buildRemoteFile({ path, name, mime }) {
   const { uri, headers } = buildMediaSource(path);
-  return sharing.shareRemoteFile({ url: uri, headers, name, mime });
+  return { url: uri, headers, name, mime };
+}
+
+/** Download the file at an API `path` and open the system's share sheet on it. */
+export function shareDownload(sharing, download) {
+  return sharing.shareRemoteFile(buildRemoteFile(download));
+}
+
+/** Download the file at an API `path` and open it in another app. */
+export function openDownload(sharing, download) {
+  return sharing.openRemoteFile(buildRemoteFile(download));
 }

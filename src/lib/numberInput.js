@@ -1,18 +1,9 @@
-import { DEVICE_LOCALE } from './region';
+import { DEVICE_DECIMAL_SEPARATOR } from './region';
 
 const CURRENCY_SIGN_PATTERN = /^[A-Z]{0,2}[$€£¥₹₩₽₺₴₪₱฿]|[$€£¥₹₩₽₺₴₪₱฿]$/g;
 const PLAIN_NUMBER_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 // Groups of three with one separator, then optional decimals after a different one.
 const GROUPED_NUMBER_PATTERN = /^([1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
-
-const decimalSeparators = new Map();
-
-function getDecimalSeparator(locale) {
-  if (!decimalSeparators.has(locale)) {
-    decimalSeparators.set(locale, (1.5).toLocaleString(locale).includes(',') ? ',' : '.');
-  }
-  return decimalSeparators.get(locale);
-}
 
 function joinDigits(integerPart, fractionPart = '') {
   const integerDigits = integerPart.replace(/\D/g, '').replace(/^0+/, '') || '0';
@@ -25,7 +16,7 @@ function joinDigits(integerPart, fractionPart = '') {
  * An `ambiguous` result carries both `readings`: as a fraction, then as thousands.
  * @returns {{value?: string, error?: 'required' | 'negative' | 'invalid' | 'ambiguous', readings?: string[]}}
  */
-export function parseDecimalInput(text, locale = DEVICE_LOCALE) {
+export function parseDecimalInput(text, separator = DEVICE_DECIMAL_SEPARATOR) {
   if (text.trim() === '') return { error: 'required' };
   const numberText = text.trim().replace(CURRENCY_SIGN_PATTERN, '').trim();
   if (/^[-−]/.test(numberText)) return { error: 'negative' };
@@ -33,7 +24,7 @@ export function parseDecimalInput(text, locale = DEVICE_LOCALE) {
 
   const plain = numberText.match(PLAIN_NUMBER_PATTERN);
   const grouped = numberText.match(GROUPED_NUMBER_PATTERN);
-  if (plain && grouped && grouped[2] !== getDecimalSeparator(locale)) {
+  if (plain && grouped && grouped[2] !== separator) {
     const readings = [joinDigits(plain[1], plain[2]), joinDigits(grouped[1])];
     return { error: 'ambiguous', readings };
   }
@@ -42,7 +33,7 @@ export function parseDecimalInput(text, locale = DEVICE_LOCALE) {
   return { error: 'invalid' };
 }
 
-/** Format a decimal string for a number field: no grouping, and the locale's separator. */
-export function formatDecimalInput(value, locale = DEVICE_LOCALE) {
-  return String(value ?? '').replace('.', getDecimalSeparator(locale));
+/** Format a decimal string for a number field: no grouping, and the decimal `separator`. */
+export function formatDecimalInput(value, separator = DEVICE_DECIMAL_SEPARATOR) {
+  return String(value ?? '').replace('.', separator);
 }

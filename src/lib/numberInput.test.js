@@ -1,18 +1,22 @@
 import cases from '../../cases/number-input.json';
 import { formatDecimalInput, parseDecimalInput } from './numberInput';
 
+function getSeparator(locale) {
+  return (1.5).toLocaleString(locale)[1];
+}
+
 test.each(cases)('parses "$text" in $locale', ({ text, locale, expected, expectedError }) => {
-  const { value, error } = parseDecimalInput(text, locale);
+  const { value, error } = parseDecimalInput(text, getSeparator(locale));
 
   expect({ value, error }).toEqual({ value: expected, error: expectedError });
 });
 
 test('gives both readings of an ambiguous entry', () => {
-  expect(parseDecimalInput('1,500', 'en-US').readings).toEqual(['1.5', '1500']);
+  expect(parseDecimalInput('1,500', '.').readings).toEqual(['1.5', '1500']);
 });
 
-test.each(['en-US', 'pt-BR'])('parses a value that it filled in, in %s', (locale) => {
-  expect(parseDecimalInput(formatDecimalInput('1.125', locale), locale)).toEqual({
+test.each(['.', ','])('parses its own output with the separator "%s"', (separator) => {
+  expect(parseDecimalInput(formatDecimalInput('1.125', separator), separator)).toEqual({
     value: '1.125',
   });
 });

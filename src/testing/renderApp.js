@@ -42,14 +42,19 @@ function createAdapters(token) {
     connectivity: { subscribe: () => () => {} },
     crashReporter: { recordError: jest.fn() },
     datePicker: { Picker: (props) => <View testID="date-picker" {...props} />, isInline: true },
-    pickers: { pickPhoto: jest.fn(), pickDocument: jest.fn() },
+    pickers: { pickPhoto: jest.fn(), pickDocument: jest.fn(), recoverPhoto: async () => null },
     push: createPushFake(socket),
     secureStorage: {
       getItem: async (key) => secrets.get(key) ?? null,
       setItem: async (key, value) => secrets.set(key, value),
       deleteItem: async (key) => secrets.delete(key),
     },
-    sharing: { shareRemoteFile: jest.fn(), sharePdf: jest.fn(), shareText: jest.fn() },
+    sharing: {
+      openRemoteFile: jest.fn(),
+      shareRemoteFile: jest.fn(),
+      sharePdf: jest.fn(),
+      shareText: jest.fn(),
+    },
     system: {
       openSettings: jest.fn(),
       openUrl: jest.fn(async () => {}),

@@ -36,11 +36,18 @@ function renderPlayer({ isActive = true, ...playerState } = {}) {
   return { events, handlers, player };
 }
 
-test('plays the source, with its headers, from startSeconds', () => {
-  const { player } = renderPlayer();
+test('loads the source with its headers', () => {
+  renderPlayer();
 
   expect(useVideoPlayer).toHaveBeenLastCalledWith(source, expect.any(Function));
-  expect([player.currentTime, player.play.mock.calls.length]).toEqual([95, 1]);
+});
+
+test('seeks to startSeconds', () => {
+  expect(renderPlayer().player.currentTime).toBe(95);
+});
+
+test('plays on mount', () => {
+  expect(renderPlayer().player.play).toHaveBeenCalledTimes(1);
 });
 
 test.each([

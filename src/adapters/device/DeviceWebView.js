@@ -5,6 +5,17 @@ import { isOwnUrl } from '../../api/config';
 
 // iOS defaults to no momentum, and Android accepts only a number.
 const NORMAL_DECELERATION_RATE = 0.998;
+const EXTERNAL_URL_PREFIX = 'externalUrl:';
+// Android loads a link in place if `onShouldStartLoadWithRequest` takes over 250 ms to answer.
+const INTERCEPT_LINKS_SCRIPT = `
+  window.onclick = (event) => {
+    const link = event.target.closest('a[href]');
+    if (!link || link.origin === location.origin || event.defaultPrevented) return;
+    event.preventDefault();
+    ReactNativeWebView.postMessage('${EXTERNAL_URL_PREFIX}' + link.href);
+  };
+  true;
+`;
 
 /**
  * Shows pages of our origin only; every other address goes to `onExternalUrl`.
@@ -28,6 +39,17 @@ export function DeviceWebView({
     return false;
   }
 
+  /** A link tapped before the script was injected can still load in place. */
+  function leaveExternalPage({ nativeEvent }) {
+    if (/^https?:/.test(nativeEvent.url) && !isOwnUrl(nativeEvent.url)) webViewRef.current.goBack();
+  }
+
+  function handleMessage({ nativeEvent: { url: senderUrl, data } }) {
+    if (!isOwnUrl(senderUrl)) return;
+    if (data.startsWith(EXTERNAL_URL_PREFIX)) onExternalUrl(data.slice(EXTERNAL_URL_PREFIX.length));
+    else onMessage(data);
+  }
+
   return (
     <WebView
       ref={webViewRef}
@@ -39,6 +61,8 @@ export function DeviceWebView({
       // `originWhitelist` matches by prefix, so the origin is compared in `shouldLoadRequest`.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldLoadRequest}
+      injectedJavaScript={INTERCEPT_LINKS_SCRIPT}
+      onLoadStart={leaveExternalPage}
       setSupportMultipleWindows={false}
       onNavigationStateChange={({ title, canGoBack }) => onNavigate({ title, canGoBack })}
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
@@ -48,7 +72,7 @@ export function DeviceWebView({
       // The operating system can end the page's process, which leaves a blank view.
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
-      onMessage={({ nativeEvent }) => isOwnUrl(nativeEvent.url) && onMessage(nativeEvent.data)}
+      onMessage={handleMessage}
       style={{ backgroundColor: 'transparent' }}
     />
   );

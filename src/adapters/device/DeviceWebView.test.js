@@ -1,3 +1,5 @@
+import { runInNewContext } from 'node:vm';
+
 import { render } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 
@@ -51,3 +53,42 @@ test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
     expect(handlers.onError).toHaveBeenCalledTimes(1);
   },
 );
+
+function clickLink(props, href) {
+  const window = {};
+  const postMessage = (data) => props.onMessage({ nativeEvent: { url: props.source.uri, data } });
+  runInNewContext(props.injectedJavaScript, {
+    window,
+    location: new URL(props.source.uri),
+    ReactNativeWebView: { postMessage },
+  });
+  const event = { target: { closest: () => new URL(href) }, preventDefault: jest.fn() };
+  window.onclick(event);
+  return event;
+}
+
+test.each([
+  ['https://other.example/', 1],
+  ['https://api.test/privacy', 0],
+])('the page cancels a click on %s %i times', (href, expectedCount) => {
+  const event = clickLink(renderWebView().props, href);
+
+  expect(event.preventDefault).toHaveBeenCalledTimes(expectedCount);
+});
+
+test('a click on an external link is reported with its address', () => {
+  const { handlers, props } = renderWebView();
+
+  clickLink(props, 'https://other.example/');
+
+  expect(handlers.onExternalUrl).toHaveBeenCalledWith('https://other.example/');
+});
+
+test('an external page that loaded in place is left', () => {
+  const { props } = renderWebView();
+  props.ref.current = { goBack: jest.fn() };
+
+  props.onLoadStart({ nativeEvent: { url: 'https://other.example/' } });
+
+  expect(props.ref.current.goBack).toHaveBeenCalledTimes(1);
+});

@@ -8,7 +8,9 @@ export const connectivity = {
     NetInfo.configure({
       reachabilityUrl: `${API_URL}/ping`,
       reachabilityMethod: 'HEAD',
-      // Any answer proves a connection; a failing server is reported by the request that meets it.
+      // Android's own result is about the internet, and our server can be on the local network.
+      useNativeReachability: false,
+      // Any response proves a connection; each request reports a server error itself.
       reachabilityTest: async () => true,
     });
     // `null` means unknown, which counts as online.

@@ -24,3 +24,9 @@ test('the probe goes to our own server', () => {
 
   expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe('https://api.test/ping');
 });
+
+test('the probe decides instead of the system’s internet check', () => {
+  connectivity.subscribe(jest.fn());
+
+  expect(NetInfo.configure.mock.lastCall[0].useNativeReachability).toBe(false);
+});

@@ -1,17 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
-const isInline = Platform.OS === 'ios';
+import { useStableCallback } from '../../lib/useStableCallback';
 
-/** A function with a constant identity that calls the latest `callback`. */
-function useStableCallback(callback) {
-  const callbackRef = useRef(callback);
-  useEffect(() => {
-    callbackRef.current = callback;
-  });
-  return useCallback((...parameters) => callbackRef.current(...parameters), []);
-}
+const isInline = Platform.OS === 'ios';
 
 function Picker({ value, minimumDate, maximumDate, accentColor, onChange, onDismiss }) {
   // On Android, a change of either handler resets the open dialog's selection to `value`.

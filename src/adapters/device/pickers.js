@@ -13,27 +13,39 @@ const PHOTO_OPTIONS = {
 };
 
 /** A picker can omit the name, type and size, so the file itself supplies them. */
-function describeResult({ canceled, assets }) {
-  if (canceled) return null;
-  const [asset] = assets;
-  const file = new File(asset.uri);
-  const name = asset.name ?? asset.fileName ?? file.name;
-  const mime = asset.mimeType || file.type || 'application/octet-stream';
-  const formPart = { uri: asset.uri, name: 'upload', type: mime };
-  return { uri: asset.uri, name, mime, size: file.size, formPart };
+function describeFile(uri, { name, mime }) {
+  const file = new File(uri);
+  const type = mime || file.type || 'application/octet-stream';
+  const formPart = { uri, name: 'upload', type };
+  return { uri, name: name ?? file.name, mime: type, size: file.size, formPart };
+}
+
+/** Android reports the name and type of a HEIC original for its JPEG copy. */
+function describePhoto(result) {
+  const asset = result?.assets?.[0];
+  if (!asset) return null;
+  const name = asset.fileName?.replace(/\.\w+$/, new File(asset.uri).extension);
+  return describeFile(asset.uri, { name });
 }
 
 export const pickers = {
   async pickPhoto(source) {
     if (source === 'library') {
-      return describeResult(await ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS));
+      return describePhoto(await ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS));
     }
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new PermissionDeniedError('camera');
-    return describeResult(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+    return describePhoto(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+  },
+
+  async recoverPhoto() {
+    return describePhoto(await ImagePicker.getPendingResultAsync());
   },
 
   async pickDocument() {
-    return describeResult(await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true }));
+    const result = await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true });
+    if (result.canceled) return null;
+    const [{ uri, name, mimeType }] = result.assets;
+    return { ...describeFile(uri, { name, mime: mimeType }), isDocument: true };
   },
 };

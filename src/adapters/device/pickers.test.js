@@ -8,11 +8,17 @@ import { pickers } from './pickers';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
+  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
 jest.mock('expo-file-system', () => ({
-  File: jest.fn(() => ({ name: 'copy.jpg', size: 30 * 1024 * 1024, type: 'image/jpeg' })),
+  File: jest.fn(() => ({
+    name: 'copy.jpg',
+    extension: '.jpg',
+    size: 30 * 1024 * 1024,
+    type: 'image/jpeg',
+  })),
 }));
 
 test('a 30 MB file whose size the picker omits is refused before upload', async () => {
@@ -54,4 +60,36 @@ test('a denied camera permission is reported', async () => {
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   await expect(pickers.pickPhoto('camera')).rejects.toBeInstanceOf(PermissionDeniedError);
+});
+
+test('a HEIC photo has the name and type of its JPEG copy', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///a', fileName: 'IMG_1.heic', mimeType: 'image/heic' }],
+  });
+
+  expect(await pickers.pickPhoto('library')).toMatchObject({
+    name: 'IMG_1.jpg',
+    mime: 'image/jpeg',
+  });
+});
+
+test('a photo that arrived after the activity ended is recovered', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ assets: [{ uri: 'file:///a' }] });
+
+  expect(await pickers.recoverPhoto()).toMatchObject({ uri: 'file:///a' });
+});
+
+test.each([null, { canceled: true, assets: null }])(
+  'the pending result %j gives null',
+  async (result) => {
+    ImagePicker.getPendingResultAsync.mockResolvedValue(result);
+
+    expect(await pickers.recoverPhoto()).toBeNull();
+  },
+);
+
+test('a picked file is marked as a document', async () => {
+  DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///a' }] });
+
+  expect(await pickers.pickDocument()).toMatchObject({ isDocument: true });
 });

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
@@ -30,22 +30,18 @@ export function useLesson(lessonId) {
   });
 }
 
-export function useCompleteLesson(lessonId) {
-  return useMutation({
-    mutationFn: () => api.put(`/lessons/${lessonId}/completion`),
-    onSuccess() {
-      queryClient.setQueryData(queryKeys.courses.lesson(lessonId), (lesson) =>
-        lesson?.isCompleted === false
-          ? {
-              ...lesson,
-              isCompleted: true,
-              course: { ...lesson.course, completedCount: lesson.course.completedCount + 1 },
-            }
-          : lesson,
-      );
-      invalidateAfter('lessonProgress');
-    },
-  });
+export async function completeLesson(lessonId) {
+  await api.put(`/lessons/${lessonId}/completion`);
+  queryClient.setQueryData(queryKeys.courses.lesson(lessonId), (lesson) =>
+    lesson?.isCompleted === false
+      ? {
+          ...lesson,
+          isCompleted: true,
+          course: { ...lesson.course, completedCount: lesson.course.completedCount + 1 },
+        }
+      : lesson,
+  );
+  invalidateAfter('lessonProgress');
 }
 
 export function savePosition(lessonId, positionSeconds) {

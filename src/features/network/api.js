@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
@@ -40,35 +40,24 @@ export function useQuoteRequest(requestId) {
   });
 }
 
-function useRequestMutation(mutationFn, write = 'quoteRequest') {
-  return useMutation({
-    mutationFn,
-    onSuccess: () => invalidateAfter(write),
+export async function markRequestRead(requestId) {
+  await api.post(`/showcase/requests/${requestId}/read`);
+  invalidateAfter('quoteRequest');
+}
+
+/** @returns {Promise<Schemas['QuoteRequestResponse']>} `quoteId` is its existing quote or a new draft. */
+export async function convertRequest(requestId) {
+  const request = await api.post(`/showcase/requests/${requestId}/quote`);
+  invalidateAfter('quoteRequestConversion');
+  return request;
+}
+
+export async function deleteRequest(requestId) {
+  await api.delete(`/showcase/requests/${requestId}`);
+  // The closing screen must not refetch the request and flash "no longer here".
+  queryClient.invalidateQueries({
+    queryKey: queryKeys.showcase.request(requestId),
+    refetchType: 'none',
   });
-}
-
-export function useMarkRequestRead(requestId) {
-  return useRequestMutation(() => api.post(`/showcase/requests/${requestId}/read`));
-}
-
-/** Resolves to the request, whose `quoteId` is its existing quote or a new draft. */
-export function useConvertRequest(requestId) {
-  return useRequestMutation(
-    () => api.post(`/showcase/requests/${requestId}/quote`),
-    'quoteRequestConversion',
-  );
-}
-
-export function useDeleteRequest(requestId) {
-  return useMutation({
-    mutationFn: () => api.delete(`/showcase/requests/${requestId}`),
-    onSuccess() {
-      // The closing screen must not refetch the request and flash "no longer here".
-      queryClient.invalidateQueries({
-        queryKey: queryKeys.showcase.request(requestId),
-        refetchType: 'none',
-      });
-      invalidateAfter('quoteRequestDeletion');
-    },
-  });
+  invalidateAfter('quoteRequestDeletion');
 }

@@ -8,8 +8,8 @@ import { Icon } from './Icon';
 import { mergeClasses } from '../theme';
 
 /**
- * An image that holds its space. `url` is an upload's API path and loads its thumbnail unless
- * `isFullSize`; `source` is a bundled or local image. With neither, `icon` shows.
+ * An image with a fixed frame. `url` is an upload's API path and loads its thumbnail, or its
+ * preview with `isFullSize`; `source` is a bundled or local image. Without either, `icon` shows.
  */
 export function Picture({
   url,
@@ -23,7 +23,7 @@ export function Picture({
   style,
 }) {
   const imageSource = useMemo(
-    () => (url ? buildMediaSource(isFullSize ? url : `${url}/thumbnail`) : source),
+    () => (url ? buildMediaSource(`${url}/${isFullSize ? 'preview' : 'thumbnail'}`) : source),
     [url, isFullSize, source],
   );
   return (

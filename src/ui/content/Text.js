@@ -1,30 +1,49 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { mergeClasses } from '../theme';
+import { TYPE_SCALE } from '../tokens';
 
-const VARIANT_CLASSES = {
-  amount: 'text-amount font-bold',
-  display: 'text-display font-bold',
-  title: 'text-title font-bold',
-  heading: 'text-heading font-bold',
-  strong: 'text-strong font-semibold',
-  body: 'text-body font-normal',
-  label: 'text-small font-semibold',
-  small: 'text-small font-medium text-secondary',
-  caption: 'text-caption font-medium text-secondary',
-  overline: 'text-overline font-bold uppercase text-accent-text',
+const VARIANTS = {
+  amount: { size: 'text-amount', classes: 'font-bold' },
+  display: { size: 'text-display', classes: 'font-bold' },
+  title: { size: 'text-title', classes: 'font-bold' },
+  heading: { size: 'text-heading', classes: 'font-bold' },
+  strong: { size: 'text-strong', classes: 'font-semibold' },
+  body: { size: 'text-body', classes: 'font-normal' },
+  label: { size: 'text-small', classes: 'font-semibold' },
+  small: { size: 'text-small', classes: 'font-medium text-secondary' },
+  caption: { size: 'text-caption', classes: 'font-medium text-secondary' },
+  overline: { size: 'text-overline', classes: 'font-bold uppercase text-accent-text' },
 };
 
 const LARGE_VARIANTS = new Set(['amount', 'display', 'title']);
 const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
+// Inter's own line height, as a multiple of the font size.
+const NATURAL_LINE_HEIGHT = 1.21;
+
+/**
+ * `sizeClass` with margins in place of its line height. On iOS, layout can round the frame to just
+ * under a fixed line height, and `adjustsFontSizeToFit` then shrinks the text to 4 points.
+ */
+function buildShrinkableStyle(sizeClass) {
+  const [fontSize, lineHeight, letterSpacing] = TYPE_SCALE[sizeClass.replace('text-', '')];
+  const marginVertical = (lineHeight - fontSize * NATURAL_LINE_HEIGHT) / 2;
+  return { fontSize, letterSpacing, marginVertical, includeFontPadding: false };
+}
 
 /** Colour and weight are classes: `<Text variant="small" className="text-danger font-bold">`. */
 export function Text({ variant = 'body', isTabular = false, className, style, ...props }) {
+  const { size, classes } = VARIANTS[variant];
+  const isShrinkable = props.adjustsFontSizeToFit;
   return (
     <NativeText
       maxFontSizeMultiplier={LARGE_VARIANTS.has(variant) ? 1.3 : 2}
-      className={mergeClasses('text-foreground', VARIANT_CLASSES[variant], className)}
-      style={isTabular ? [TABULAR_STYLE, style] : style}
+      className={mergeClasses('text-foreground', !isShrinkable && size, classes, className)}
+      style={StyleSheet.flatten([
+        isShrinkable && buildShrinkableStyle(size),
+        isTabular && TABULAR_STYLE,
+        style,
+      ])}
       {...props}
     />
   );

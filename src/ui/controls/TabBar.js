@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../content/Icon';
@@ -10,9 +10,11 @@ import { Touchable } from './Touchable';
 const TAB_BAR_HEIGHT = 60;
 // On a narrower screen the active tab has room for its label only.
 const MIN_WIDTH_FOR_ACTIVE_ICON = 360;
+// The home indicator leaves part of its inset free; Android's navigation buttons fill theirs.
+const INSET_ADJUSTMENT = Platform.OS === 'android' ? 4 : -10;
 
 function useTabBarOffset() {
-  return Math.max(useSafeAreaInsets().bottom - 10, 12);
+  return Math.max(useSafeAreaInsets().bottom + INSET_ADJUSTMENT, 12);
 }
 
 /** The distance from the bottom of the screen to the top of the tab bar. */

@@ -8,6 +8,13 @@ import { Button } from '../controls/Button';
 import { Sheet } from '../overlays/Sheet';
 import { useColors } from '../theme';
 
+/** iOS displays the nearest allowed date for one out of range, without reporting a change. */
+function getInitialDate(value, minimumDate, maximumDate) {
+  const date = value || minimumDate || toCalendarDate(new Date());
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 function InlinePicker({ Picker, pickerProps, onSelect }) {
   const { t } = useTranslation();
   const [date, setDate] = useState(pickerProps.value);
@@ -33,9 +40,8 @@ export function DatePickerSheet({
 }) {
   const { Picker, isInline } = useAdapters().datePicker;
   const colors = useColors();
-  const initialDate = value || minimumDate;
   const pickerProps = {
-    value: initialDate ? parseCalendarDate(initialDate) : new Date(),
+    value: parseCalendarDate(getInitialDate(value, minimumDate, maximumDate)),
     minimumDate: minimumDate && parseCalendarDate(minimumDate),
     maximumDate: maximumDate && parseCalendarDate(maximumDate),
     accentColor: colors['accent-text'],

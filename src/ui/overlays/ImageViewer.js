@@ -10,7 +10,7 @@ import { buildMediaSource } from '../../api/client';
 import { IconButton } from '../controls/Button';
 import { ModalLayer } from './ModalLayer';
 
-/** An upload in full screen, with pinch and double-tap zoom. `onShare` adds a share button. */
+/** An upload's preview in full screen, with zoom. `onShare` adds a share button. */
 export function ImageViewer({ visible, url, label, isSharing, onShare, onClose }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
@@ -20,7 +20,9 @@ export function ImageViewer({ visible, url, label, isSharing, onShare, onClose }
       <View className="flex-1 bg-media">
         <ResumableZoom maxScale={6}>
           <Image
-            source={url ? buildMediaSource(url) : null}
+            source={url ? buildMediaSource(`${url}/preview`) : null}
+            // Otherwise the image is decoded at the screen's size, and zooming blurs it.
+            allowDownscaling={false}
             accessibilityLabel={label}
             contentFit="contain"
             style={{ width, height }}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ModalLayer } from './ModalLayer';
+import { InputFocusContext, SheetScroll } from './SheetScroll';
 import { OfflineBanner } from '../layout/OfflineBanner';
 import { Text } from '../content/Text';
 import { ANIMATION_DURATION_MS } from '../tokens';
@@ -58,12 +59,7 @@ function SheetPanel({ overline, title, hasList, footer, onClose, children }) {
             {hasList ? (
               <View className="flex-1">{children}</View>
             ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-5"
-              >
-                {children}
-              </ScrollView>
+              <SheetScroll>{children}</SheetScroll>
             )}
             {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
           </View>
@@ -81,7 +77,10 @@ function SheetPanel({ overline, title, hasList, footer, onClose, children }) {
 export function Sheet({ visible, label, ...props }) {
   return (
     <ModalLayer visible={visible} label={label ?? props.title} onClose={props.onClose}>
-      <SheetPanel {...props} />
+      {/* An input of this sheet must not scroll the sheet beneath it. */}
+      <InputFocusContext value={null}>
+        <SheetPanel {...props} />
+      </InputFocusContext>
     </ModalLayer>
   );
 }

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -47,11 +48,12 @@ export function useToastHaptics() {
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   if (!toast) return null;
   return (
     <View
       className="pointer-events-none absolute left-4 right-4 items-center"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{ bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET }}
     >
       <View
         role="status"

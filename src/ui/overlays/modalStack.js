@@ -3,7 +3,7 @@
 import { create } from 'zustand';
 
 // iOS reports no dismissal for a modal that it failed to present.
-const DISMISSAL_TIMEOUT_MS = 1000;
+export const DISMISSAL_TIMEOUT_MS = 1000;
 
 const useModalStack = create(() => ({ layerIds: [], closingIds: [] }));
 
@@ -15,7 +15,7 @@ function addId(listName, id) {
     }));
 }
 
-/** Each of these returns the function that undoes it. */
+/** Each of these returns a function that removes `id` again. */
 export const addLayer = (id) => addId('layerIds', id);
 export const markLayerClosing = (id) => addId('closingIds', id);
 

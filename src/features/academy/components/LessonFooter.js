@@ -14,8 +14,10 @@ import { CourseProgress, isCourseComplete } from './CourseProgress';
 // The footer does not scroll, and must leave room for the lesson.
 const MAX_FONT_SCALE = 1.3;
 
-function NextStep({ lesson: { course, nextLesson } }) {
+function NextStep({ lesson }) {
   const { t } = useTranslation('academy');
+  const { course } = lesson;
+  const nextLesson = isCourseComplete(course) ? null : lesson.nextLesson;
   return (
     <View className="flex-1 gap-3">
       <View className="flex-row items-center gap-3 px-1">
@@ -46,8 +48,8 @@ function NextStep({ lesson: { course, nextLesson } }) {
   );
 }
 
-/** `completion` is the mutation that `onComplete` runs. */
-export function LessonFooter({ lesson, completion, onComplete }) {
+/** `completion` is the action that completes the lesson. */
+export function LessonFooter({ lesson, completion }) {
   const { t } = useTranslation('academy');
   if (lesson.isCompleted) {
     return (
@@ -62,9 +64,9 @@ export function LessonFooter({ lesson, completion, onComplete }) {
         title={t('markComplete')}
         icon={Check}
         isWrite
-        isLoading={completion.isPending}
+        isLoading={completion.isRunning}
         className="flex-1"
-        onPress={onComplete}
+        onPress={() => completion.run()}
       />
     </Footer>
   );

@@ -11,6 +11,7 @@ import { openUpgradeNotice } from '../../../session/modules';
 import { useHasModule } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Button } from '../../../ui/controls/Button';
+import { useAction } from '../../../ui/controls/useAction';
 import { Card, RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
@@ -19,34 +20,30 @@ import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useContactActions } from '../../../ui/overlays/useContactActions';
-import { useConvertRequest, useMarkRequestRead } from '../api';
+import { convertRequest, markRequestRead } from '../api';
 
 function ConvertFooter({ request }) {
   const { t } = useTranslation('network');
   const hasQuotes = useHasModule('quotes');
-  const convertRequest = useConvertRequest(request.id);
-
-  function openQuote({ quoteId }) {
-    if (quoteId !== request.quoteId) showToast(t('requests.converted'));
-    router.push(`/quotes/${quoteId}`);
-  }
-
-  function handlePress() {
-    if (!hasQuotes) openUpgradeNotice('quotes');
-    else if (request.quoteId) openQuote(request);
-    else convertRequest.mutate(undefined, { onSuccess: openQuote });
-  }
+  const conversion = useAction(
+    async () => {
+      const { quoteId } = request.quoteId ? request : await convertRequest(request.id);
+      if (!request.quoteId) showToast(t('requests.converted'));
+      router.push(`/quotes/${quoteId}`);
+    },
+    { onError: null },
+  );
 
   return (
-    <Footer error={convertRequest.error && getErrorMessage(convertRequest.error)}>
+    <Footer error={conversion.error && getErrorMessage(conversion.error)}>
       <Button
         title={t(request.quoteId ? 'requests.openQuote' : 'requests.convert')}
         icon={hasQuotes ? FileText : Lock}
         variant={hasQuotes ? 'primary' : 'secondary'}
         isWrite={!request.quoteId}
-        isLoading={convertRequest.isPending}
+        isLoading={conversion.isRunning}
         className="flex-1"
-        onPress={handlePress}
+        onPress={() => (hasQuotes ? conversion.run() : openUpgradeNotice('quotes'))}
       />
     </Footer>
   );
@@ -55,11 +52,11 @@ function ConvertFooter({ request }) {
 export function RequestDetails({ request }) {
   const { t } = useTranslation('network');
   const contactActions = useContactActions(request.clientContact);
-  const { mutate: markRead } = useMarkRequestRead(request.id);
 
   useEffect(() => {
-    if (request.isNew) markRead();
-  }, [request.isNew, markRead]);
+    // After a failure the request stays new, and is marked when it is next opened.
+    if (request.isNew) markRequestRead(request.id).catch(() => null);
+  }, [request.id, request.isNew]);
 
   return (
     <>

@@ -4,35 +4,33 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '../../../lib/navigation';
 import { IconButton } from '../../../ui/controls/Button';
-import { confirmAction } from '../../../ui/overlays/Dialog';
+import { useAction } from '../../../ui/controls/useAction';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
-import { useDeleteRequest, useQuoteRequest } from '../api';
+import { showToast } from '../../../ui/overlays/Toast';
+import { deleteRequest, useQuoteRequest } from '../api';
 import { RequestDetails } from '../components/RequestDetails';
 
 export function RequestScreen() {
   const { t } = useTranslation('network');
   const { id } = useLocalSearchParams();
   const query = useQuoteRequest(id);
-  const deleteRequest = useDeleteRequest(id);
-
-  function leaveScreen() {
-    showToast(t('requests.deleted'));
-    goBack('/network/requests');
-  }
-
-  async function confirmDeletion() {
-    const isConfirmed = await confirmAction({
-      title: t('requests.deleteTitle'),
-      message: t('requests.deleteMessage', { name: query.data.clientName }),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    deleteRequest.mutate(undefined, { onSuccess: leaveScreen, onError: showErrorToast });
-  }
+  const deletion = useAction(
+    async () => {
+      await deleteRequest(id);
+      showToast(t('requests.deleted'));
+      goBack('/network/requests');
+    },
+    {
+      getConfirmation: () => ({
+        title: t('requests.deleteTitle'),
+        message: t('requests.deleteMessage', { name: query.data.clientName }),
+        confirmLabel: t('actions.delete'),
+        isDestructive: true,
+      }),
+    },
+  );
 
   return (
     <Screen>
@@ -46,8 +44,8 @@ export function RequestScreen() {
             icon={Trash}
             label={t('requests.delete')}
             isWrite
-            isLoading={deleteRequest.isPending}
-            onPress={confirmDeletion}
+            isLoading={deletion.isRunning}
+            onPress={() => deletion.run()}
           />
         ) : null}
       </ScreenHeader>

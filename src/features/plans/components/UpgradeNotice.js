@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useMember } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
@@ -15,6 +15,11 @@ const ILLUSTRATION_NAMES = {
   academy: 'sewingPattern',
   network: 'embroideryHoop',
 };
+
+// The App Store allows no call to purchase elsewhere, so iOS only describes the plans.
+const IS_IOS = Platform.OS === 'ios';
+
+export const ACTION_KEY = IS_IOS ? 'aboutPlans' : 'upgrade';
 
 function usePlansSentence(module) {
   const { t } = useTranslation('plans');
@@ -36,11 +41,11 @@ export function UpgradeNotice({ module, onUpgrade, onClose }) {
         {t('notInPlan', { plan: plan.name })}
       </Text>
       <Text variant="title" role="heading">
-        {t(`${module}.title`)}
+        {t(IS_IOS ? `modules.${module}` : `${module}.title`)}
       </Text>
       <Text className="mb-5 mt-2 text-secondary">{`${t(`${module}.offer`)} ${plansSentence}`}</Text>
-      <Button title={t('upgrade')} onPress={onUpgrade} />
-      <Button title={t('notNow')} variant="plain" onPress={onClose} />
+      <Button title={t(ACTION_KEY)} onPress={onUpgrade} />
+      <Button title={t(IS_IOS ? 'actions.goBack' : 'notNow')} variant="plain" onPress={onClose} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openWebPage } from '../../../lib/navigation';
 import { closeUpgradeNotice, useUpgradeNoticeStore } from '../../../session/modules';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { UpgradeNotice } from './UpgradeNotice';
+import { ACTION_KEY, UpgradeNotice } from './UpgradeNotice';
 
 export function UpgradeSheet() {
   const { t } = useTranslation('plans');
@@ -15,7 +15,7 @@ export function UpgradeSheet() {
   }
 
   return (
-    <Sheet visible={module !== null} label={t('upgrade')} onClose={closeUpgradeNotice}>
+    <Sheet visible={module !== null} label={t(ACTION_KEY)} onClose={closeUpgradeNotice}>
       <UpgradeNotice module={module} onUpgrade={openMembershipPage} onClose={closeUpgradeNotice} />
     </Sheet>
   );

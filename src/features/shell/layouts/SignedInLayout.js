@@ -1,6 +1,7 @@
 import { Redirect, Stack, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { usePhotoRecovery } from '../../../files/photoRecovery';
 import { addSignOutListener } from '../../../session/lifecycle';
 import { useHasModule, useIsSignedIn } from '../../../session/store';
 import { dismissDialog } from '../../../ui/overlays/Dialog';
@@ -12,6 +13,7 @@ import { UpgradeSheet } from '../../plans/components/UpgradeSheet';
 function SignedInStack() {
   const hasCommunity = useHasModule('community');
   useEffect(() => addSignOutListener(dismissDialog), []);
+  usePhotoRecovery();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} screenLayout={renderGatedScreen} />

@@ -5,10 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
+import { useAttachmentViewer } from '../../../files/Attachment';
+import { openWebPage } from '../../../lib/navigation';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { ProgressBar } from '../../../ui/content/ProgressBar';
+import { useAction } from '../../../ui/controls/useAction';
 import { showErrorToast } from '../../../ui/overlays/Toast';
-import { createPageUrl } from '../api';
+import { createPageUrl, fetchUpload } from '../api';
 
 const EXTERNAL_URL_PATTERN = /^(https?|mailto|tel|sms):/i;
 
@@ -27,11 +30,20 @@ function PageAttempt({
   const { mutate: requestUrl, data: url, isError } = useMutation({ mutationFn: createPageUrl });
   const [progress, setProgress] = useState(0);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const { openAttachment, viewer } = useAttachmentViewer();
+  const openUpload = useAction((uploadPath) => fetchUpload(uploadPath).then(openAttachment));
 
   useEffect(() => requestUrl(path), [requestUrl, path]);
 
   function openExternalUrl(externalUrl) {
     if (EXTERNAL_URL_PATTERN.test(externalUrl)) system.openUrl(externalUrl).catch(showErrorToast);
+  }
+
+  function handleMessage(text) {
+    const message = JSON.parse(text);
+    if (message.type === 'download') openUpload.run(message.path);
+    else if (message.type === 'link') openWebPage(message.path);
+    else onMessage(message);
   }
 
   function handleError() {
@@ -58,7 +70,7 @@ function PageAttempt({
           onNavigate={onNavigate}
           onProgress={setProgress}
           onError={handleError}
-          onMessage={(text) => onMessage(JSON.parse(text))}
+          onMessage={handleMessage}
           onExternalUrl={openExternalUrl}
         />
       ) : null}
@@ -69,13 +81,15 @@ function PageAttempt({
           className="absolute left-0 right-0 h-[3px] rounded-none"
         />
       ) : null}
+      {viewer}
     </View>
   );
 }
 
 /**
  * A server page at `path`, signed in, with progress and an error state.
- * `onMessage` gets the objects that the page posts with the server's `app-bridge.js`.
+ * It opens the page's `{type: 'download' | 'link', path}` messages, and `onMessage` gets the other
+ * objects that the page posts with the server's `app-bridge.js`.
  */
 export function WebPage(props) {
   // A code works once, so each retry mounts a new attempt.

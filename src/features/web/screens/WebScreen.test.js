@@ -5,6 +5,7 @@ import { BackHandler, View } from 'react-native';
 
 import { openWebPage } from '../../../lib/navigation';
 import { clearSession } from '../../../session/lifecycle';
+import { testOnAndroid, testOnIos } from '../../../testing/platforms';
 import { renderApp } from '../../../testing/renderApp';
 
 async function openEditor(adapters) {
@@ -93,4 +94,33 @@ test('going back in the page history waits for the discard confirmation', async 
   await act(async () => fireEvent.press(discardButton));
 
   await waitFor(() => expect(page.goBack).toHaveBeenCalledTimes(1));
+});
+
+test('a download link opens its file', async () => {
+  const upload = { url: '/uploads/1', name: 'sheet.pdf', mime: 'application/pdf' };
+  const { adapters } = await renderApp('/web?path=/admin/reports', {
+    responses: { 'POST /auth/web-session': { code: 'c' }, 'GET /uploads/1/details': upload },
+  });
+  const message = JSON.stringify({ type: 'download', path: upload.url });
+
+  fireEvent(await screen.findByTestId('web-view'), 'message', message);
+
+  await waitFor(() =>
+    expect(adapters.sharing.openRemoteFile).toHaveBeenCalledWith(
+      expect.objectContaining({ url: 'https://api.test/uploads/1', name: 'sheet.pdf' }),
+    ),
+  );
+});
+
+async function getMembershipUrl() {
+  await renderApp('/web?path=/membership', { member: null });
+  return (await screen.findByTestId('web-view')).props.url;
+}
+
+testOnIos('the membership page is requested with the iOS wording', async () => {
+  expect(await getMembershipUrl()).toBe('https://api.test/membership?platform=ios');
+});
+
+testOnAndroid('the membership page is requested with the default wording', async () => {
+  expect(await getMembershipUrl()).toBe('https://api.test/membership');
 });

@@ -15,7 +15,7 @@ import { usePickPhoto } from '../../../../files/usePickPhoto';
 export function AttachButton({ onPick, onError }) {
   const { t } = useTranslation('chat');
   const { pickers } = useAdapters();
-  const pickPhoto = usePickPhoto();
+  const pickPhoto = usePickPhoto((photo) => attachFile(() => photo));
   const [isOpen, setIsOpen] = useState(false);
 
   async function attachFile(pickFile) {

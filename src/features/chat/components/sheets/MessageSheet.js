@@ -3,11 +3,13 @@ import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShareAttachment } from '../../../../files/Attachment';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
 import { Icon } from '../../../../ui/content/Icon';
 import { Section } from '../../../../ui/content/Section';
@@ -56,6 +58,7 @@ function MessageActions({ channel, message, onClose }) {
   const { t } = useTranslation('chat');
   const { memberId, startReply, startEdit, openSheet } = useRoom();
   const isModerator = useIsModerator();
+  const shareAttachment = useShareAttachment();
   const { sender } = message;
   const isOwn = sender.id === memberId;
   const isSaved = channel.savedMessageIds?.includes(message.id);
@@ -64,6 +67,11 @@ function MessageActions({ channel, message, onClose }) {
   const actions = [
     { title: t('sheet.reply'), icon: Reply, onPress: () => startReply(message) },
     buildCopyAction(message),
+    message.attachment && {
+      title: t('actions.share'),
+      icon: Share,
+      onPress: () => shareAttachment.run(message.attachment),
+    },
     {
       title: t(isSaved ? 'sheet.unsave' : 'sheet.save'),
       icon: isSaved ? BookmarkMinus : Bookmark,
