@@ -56,3 +56,11 @@ test('catalog states', async ({ page }) => {
   await expect(getButton(page, 'Retry')).toBeVisible();
   await capture(page, 'catalog/error');
 });
+
+test('no results in a filter', async ({ page }) => {
+  await openApp(page, await startSession('marina'), CATALOG_PATH);
+  await page.getByRole('tab', { name: 'Favourites' }).click();
+  await page.getByRole('searchbox').fill('teapot');
+  await expect(getText(page, /in Favourites/)).toBeVisible();
+  await capture(page, 'catalog/no-results-in-filter');
+});

@@ -195,3 +195,17 @@ test('first visit and failures', async ({ page, room }) => {
   await expect(getText(page, 'No files yet')).toBeVisible();
   await capture(page, 'chat/files-empty');
 });
+
+test('refused file and unknown mention', async ({ page, ana, bia, room }) => {
+  await postMessages(bia, room, `Ask @nobody or @${ana.username}`);
+  await openApp(page, ana, room.path);
+  await getButton(page, 'Attach').click();
+  await pickFile(page, getButton(page, /^Choose a file/), {
+    name: 'pattern.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(0),
+  });
+  await getButton(page, 'Send').click();
+  await expect(getButton(page, /Discard/)).toBeVisible();
+  await capture(page, 'chat/refused-file');
+});

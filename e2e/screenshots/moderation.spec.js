@@ -112,3 +112,22 @@ test('long names and failures', async ({ page, ana, moderator }) => {
   await expect(getText(page, 'This is for moderators')).toBeVisible();
   await capture(page, 'moderation/forbidden');
 });
+
+test('report after one action', async ({ page, ana, bia, moderator, room }) => {
+  const [message] = await postMessages(bia, room, 'Followers for sale');
+  const report = await ana.api.post('/reports', { messageId: message.id, reason: 'spam' });
+  await moderator.api.put(`/mutes/${bia.id}`, { duration: 'week' });
+  await moderator.api.post(`/reports/${report.id}/resolve`, { action: 'remove', keepOpen: true });
+  await openApp(page, moderator, '/moderation');
+  const card = page.getByTestId('report').filter({ hasText: 'Followers for sale' });
+  await card.scrollIntoViewIfNeeded();
+  await capture(page, 'moderation/report-kept-open');
+  await getButton(card, 'Mute').click();
+  await expect(getButton(page, 'For an hour')).toBeVisible();
+  await capture(page, 'moderation/mute-current');
+  await moderator.api.post(`/reports/${report.id}/resolve`, { action: 'dismiss' });
+  await page.reload();
+  await page.getByRole('tab', { name: 'History' }).click();
+  await expect(getButton(page, 'Mute').first()).toBeVisible();
+  await capture(page, 'moderation/history-removal');
+});

@@ -1,5 +1,6 @@
 const { getButton, getField } = require('./actions');
-const { createMember } = require('./members');
+const { createMember, openApp } = require('./members');
+const { expect } = require('./test');
 
 const PHOTO_PATH = `${__dirname}/../../dev/demo/images/linen-apron.png`;
 const LONG_NAME =
@@ -64,7 +65,7 @@ async function chooseMessageAction(page, text, action) {
   await getButton(page.getByRole('dialog'), action).click();
 }
 
-/** Relay the page's socket, so that a test can lose frames in either direction or cut it. */
+/** Relay the page's socket, so that a test can drop frames in either direction or close it. */
 async function interceptSocket(page) {
   const link = { isUp: true, dropsOutgoing: false, dropsIncoming: false, readyCount: 0 };
   await page.routeWebSocket(/\/ws\?/, (client) => {
@@ -81,6 +82,13 @@ async function interceptSocket(page) {
   return link;
 }
 
+async function openChatList(page, member) {
+  const link = await interceptSocket(page);
+  await openApp(page, member, '/community');
+  await expect.poll(() => link.readyCount).toBe(1);
+  return link;
+}
+
 module.exports = {
   LONG_NAME,
   PDF_FILE,
@@ -91,6 +99,7 @@ module.exports = {
   createChatMember,
   getMessage,
   interceptSocket,
+  openChatList,
   openMessageActions,
   postMessages,
   sendText,

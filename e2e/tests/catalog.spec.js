@@ -12,14 +12,22 @@ test('acceptance check 11: the Catalog search is kept after opening Orders', asy
   await openTab(page, 'Orders');
   await expect(page.getByRole('heading', { name: 'Orders', exact: true })).toBeVisible();
   await openTab(page, 'Community');
-  await openTab(page, 'Catalog');
 
   await expect(page.getByRole('searchbox', { name: 'Search the catalog' })).toHaveValue('bride');
   await expect(getButton(page, /^Two-tier veil/)).toBeVisible();
 });
 
+test('the category is kept after opening Orders', async ({ page }) => {
+  await openTab(page, 'Patterns');
+
+  await openTab(page, 'Orders');
+  await openTab(page, 'Community');
+
+  await expect(page.getByRole('tab', { name: 'Patterns', selected: true })).toBeVisible();
+});
+
 test('a search shows its number of results', async ({ page }) => {
-  await page.getByRole('searchbox').fill('two-tier veil');
+  await page.getByRole('searchbox').fill('veil two-tier');
 
   await expect(getText(page, '1 result')).toBeVisible();
 });

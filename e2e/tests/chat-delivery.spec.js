@@ -64,7 +64,7 @@ test('an unsent message survives a restart and can be retried', async ({ page, a
   expect(await listStoredTexts(ana, room)).toEqual(['Still here']);
 });
 
-test('a reconnection brings missed messages and removals', async ({ page, ana, bia, room }) => {
+test('a reconnection loads missed messages and removals', async ({ page, ana, bia, room }) => {
   const [original] = await postMessages(bia, room, 'Private address');
   await postMessages(bia, room, { text: 'See above', replyToId: original.id });
   const link = await openConnectedRoom(page, ana, room);
@@ -123,4 +123,36 @@ test('the next member on the phone sees nothing of the previous one', async ({
   await expect(page.getByTestId('message')).toHaveCount(1);
   await expect(getField(page, 'Message')).toHaveValue('');
   expect(await getShownNotifications(page)).toEqual([]);
+});
+
+test('an expired session keeps an unsent message for the same member', async ({
+  page,
+  ana,
+  room,
+}) => {
+  const link = await openConnectedRoom(page, ana, room);
+  link.dropsOutgoing = true;
+  await sendText(page, 'Unsent by Ana');
+  await ana.api.post('/auth/logout');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  link.dropsOutgoing = false;
+
+  await submitSignIn(page, ana);
+  await page.getByRole('tab', { name: /^Community/ }).click();
+  await getButton(page, /^Quilters/).click();
+
+  await expect(getMessage(page, 'Unsent by Ana')).toContainText('Not sent · Retry');
+});
+
+test('a message that timed out is stored before the next one', async ({ page, ana, room }) => {
+  const link = await openConnectedRoom(page, ana, room);
+  link.dropsOutgoing = true;
+  await sendText(page, 'First');
+  await expect(getButton(page, /Not sent · Retry/)).toBeVisible({ timeout: 15_000 });
+  await sendText(page, 'Second');
+
+  link.dropsOutgoing = false;
+  await link.close();
+
+  await expect.poll(() => listStoredTexts(ana, room)).toEqual(['First', 'Second']);
 });

@@ -102,3 +102,13 @@ test('a chosen file is still attached after an edit', async ({ page }) => {
 
   await expect(getText(page, PDF_FILE.name)).toBeVisible();
 });
+
+test('a chosen file stays with the draft after leaving the chat', async ({ page }) => {
+  await attachFile(page, PDF_FILE);
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Quilters Draft: molde/).click();
+  await getButton(page, 'Send').click();
+
+  await expect(getButton(getMessage(page, PDF_FILE.name), /^Sent/)).toBeVisible();
+});

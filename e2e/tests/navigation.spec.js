@@ -1,4 +1,4 @@
-const { getButton, getText } = require('../support/actions');
+const { getButton, getText, openTab } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
@@ -29,4 +29,14 @@ test('closing the web environment with an edited form asks first', async ({ page
   await getButton(page, 'Close').click();
 
   await expect(getText(page, 'Discard your changes?')).toBeVisible();
+});
+
+test('Pricing returns to its last segment', async ({ page }) => {
+  await openApp(page, await createMember(), '/pricing');
+  await openTab(page, 'Supplies');
+
+  await openTab(page, 'Orders');
+  await openTab(page, 'Pricing');
+
+  await expect(page.getByRole('tab', { name: /^Supplies/, selected: true })).toBeVisible();
 });

@@ -22,7 +22,8 @@ import { createContext, use } from 'react';
  * @property {() => Promise<Permission>} getPermission
  * @property {() => Promise<Permission>} requestPermission
  * @property {(notification: {id: string, title: string, body: string, path: string}) => Promise<void>} show
- * @property {() => Promise<{id: string, path?: string}[]>} listShown Those of earlier launches too.
+ * @property {() => Promise<{id: string, category?: string, path?: string}[]>} listShown
+ *   Those of earlier launches too.
  * @property {(id: string) => Promise<void>} dismiss Does nothing if `id` is not displayed.
  * @property {() => Promise<void>} dismissAll
  */

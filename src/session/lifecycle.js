@@ -12,11 +12,22 @@ const TOKEN_KEY = 'sessionToken';
 const MEMBER_KEY = 'member';
 
 const signOutListeners = new Set();
+const dataRemovalListeners = new Set();
 
-/** Register the reset of a feature's in-memory state. AsyncStorage is cleared for it. */
+/** Register the reset of a feature's in-memory state, for any end of a session. */
 export function addSignOutListener(listener) {
   signOutListeners.add(listener);
   return () => signOutListeners.delete(listener);
+}
+
+/** Register the reset of a feature's drafts, which an expired session keeps. */
+export function addDataRemovalListener(listener) {
+  dataRemovalListeners.add(listener);
+}
+
+function removeMemberData({ system }) {
+  dataRemovalListeners.forEach((listener) => listener());
+  return Promise.allSettled([AsyncStorage.clear(), system.clearCachedFiles()]);
 }
 
 export async function storeMember(member) {
@@ -36,16 +47,19 @@ export async function refreshMember() {
   if (member && token === useSessionStore.getState().token) await storeMember(member);
 }
 
-export async function signIn({ secureStorage }, { username, password }) {
+export async function signIn(adapters, { username, password }) {
   const body = { username, password, ...getDeviceRegion() };
   const { token, member } = await api.post('/auth/login', body);
-  await secureStorage.setItem(TOKEN_KEY, token);
+  const previousMember = JSON.parse(await AsyncStorage.getItem(MEMBER_KEY));
+  if (previousMember && previousMember.id !== member.id) await removeMemberData(adapters);
+  await adapters.secureStorage.setItem(TOKEN_KEY, token);
   await storeMember(member);
   useSessionStore.setState({ token, signOutReason: null });
 }
 
-/** Remove everything of the member from this device. */
-export async function clearSession({ secureStorage, system, push }, signOutReason = null) {
+/** Remove the member's data from this device. Drafts outlive an expired session. */
+export async function clearSession(adapters, signOutReason = null) {
+  const { secureStorage, push } = adapters;
   const { token } = useSessionStore.getState();
   // The socket can report the end of a session before the request that ended it is answered.
   if (!token && signOutReason !== 'deletion') return;
@@ -56,8 +70,7 @@ export async function clearSession({ secureStorage, system, push }, signOutReaso
   signOutListeners.forEach((listener) => listener());
   await Promise.allSettled([
     secureStorage.deleteItem(TOKEN_KEY),
-    AsyncStorage.clear(),
-    system.clearCachedFiles(),
+    signOutReason === 'unauthenticated' ? null : removeMemberData(adapters),
     push.dismissAll(),
   ]);
 }

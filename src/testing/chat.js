@@ -19,6 +19,7 @@ export function buildMessage(sequence, fields) {
     sender: { id: senderId, displayName: 'Paula Rocha', avatarUrl: null },
     text: `m${sequence}`,
     mentions: [],
+    mentionedUsernames: [],
     attachment: null,
     replyTo: null,
     reactions: {},

@@ -68,10 +68,10 @@ export function createPushService(socket) {
       return convertPermission(await Notifications.requestPermissionsAsync());
     },
 
-    async show({ id, title, body, path }) {
+    async show({ id, category, title, body, path }) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, data: { id, path } },
+        content: { title, body, data: { id, category, path } },
         trigger: { channelId: CHANNEL_ID },
       });
     },
@@ -81,6 +81,7 @@ export function createPushService(socket) {
       // Android also lists entries that the system made, which have no data.
       return notifications.map(({ request }) => ({
         id: request.identifier,
+        category: request.content.data?.category,
         path: request.content.data?.path,
       }));
     },

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
@@ -37,17 +37,16 @@ export function useCatalogItem(itemId) {
   });
 }
 
-/** Takes whether the item should be a favourite. */
-export function useSetFavourite(itemId) {
-  const path = `/catalog/${itemId}/favourite`;
-  return useMutation({
-    mutationFn: (isFavourite) => (isFavourite ? api.put(path) : api.delete(path)),
-    onSuccess(response, isFavourite) {
-      queryClient.setQueryData(queryKeys.catalog.item(itemId), (item) => ({
-        ...item,
-        isFavourite,
-      }));
-      invalidateAfter('favourite');
-    },
+/** An edit in the back office can change the items, their lists and the categories together. */
+export function refreshCatalog() {
+  return queryClient.invalidateQueries({ queryKey: queryKeys.catalog.all });
+}
+
+export async function setFavourite(itemId, isFavourite) {
+  await api.request({
+    method: isFavourite ? 'put' : 'delete',
+    url: `/catalog/${itemId}/favourite`,
   });
+  queryClient.setQueryData(queryKeys.catalog.item(itemId), (item) => ({ ...item, isFavourite }));
+  invalidateAfter('favourite');
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
@@ -69,17 +69,17 @@ export function useMemberSearch(params, options) {
   });
 }
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberCard']>} */
-export function useMemberCard(memberId) {
-  return useQuery({
-    queryKey: queryKeys.members.card(memberId),
-    queryFn: () => api.get(`/members/${memberId}`),
-  });
-}
-
 /** @returns {Promise<Schemas['MessageResponse']>} */
 export function fetchMessage(messageId) {
   return api.get(`/messages/${messageId}`);
+}
+
+/** @returns {Promise<Schemas['MessageResponse'] | null>} Null if the server has not stored it. */
+export function findSentMessage(clientMessageId) {
+  return api.get(`/sent-messages/${clientMessageId}`).catch((error) => {
+    if (error.code !== 'not_found') throw error;
+    return null;
+  });
 }
 
 /** @returns {Promise<Schemas['ChannelDetail']>} */
@@ -99,11 +99,8 @@ function storeMessage(message) {
   findTimeline(message.channelId)?.receive(message);
 }
 
-export function useEditMessage() {
-  return useMutation({
-    mutationFn: ({ id, text }) => api.patch(`/messages/${id}`, { text }),
-    onSuccess: storeMessage,
-  });
+export async function editMessage(messageId, text) {
+  storeMessage(await api.patch(`/messages/${messageId}`, { text }));
 }
 
 export async function removeMessage(messageId) {
@@ -122,6 +119,6 @@ export async function setMessageSaved({ id, channelId }, isSaved) {
   invalidateQueries(queryKeys.channels.detail(channelId));
 }
 
-export function useAcceptRules() {
-  return useMutation({ mutationFn: () => api.post('/me/accept-rules'), onSuccess: storeMember });
+export async function acceptRules() {
+  await storeMember(await api.post('/me/accept-rules'));
 }

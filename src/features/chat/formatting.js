@@ -20,10 +20,6 @@ export function formatUnreadCount(count) {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
-export function formatMuteEnd(timestamp) {
-  return formatDate(timestamp, 'd MMMM, H:mm');
-}
-
 export function formatDay(timestamp, now = new Date()) {
   const ageInDays = differenceInCalendarDays(now, timestamp);
   if (ageInDays === 0) return i18n.t('today');
@@ -31,7 +27,7 @@ export function formatDay(timestamp, now = new Date()) {
   return formatDate(timestamp, isSameYear(now, timestamp) ? 'EEEE, d MMMM' : 'd MMMM yyyy');
 }
 
-/** A message or a quote in one line. */
+/** A message or a reply preview, as one line. */
 export function describeMessage({ removed, text, attachment }) {
   if (removed) return i18n.t('chat:message.removed');
   if (text) return text.replace(/\s+/g, ' ');
@@ -48,18 +44,23 @@ export function describePreview({ lastMessage, type, description }, memberId) {
   return `${name}: ${text}`;
 }
 
-function foldText(text) {
+function normalizeSearchText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
 
-/** The channels whose name has `query`: groups, then direct chats, each by latest message. */
-export function selectChannels(channels, query) {
+/** The channels whose row has every word of `query`: groups first, each type by latest message. */
+export function selectChannels(channels, query, memberId) {
+  const words = normalizeSearchText(query).split(/\s+/);
+  function isMatch(channel) {
+    const text = normalizeSearchText(`${channel.name} ${describePreview(channel, memberId)}`);
+    return words.every((word) => text.includes(word));
+  }
   const getTime = ({ lastMessage }) => (lastMessage ? Date.parse(lastMessage.createdAt) : 0);
   const getRank = ({ type }) => (type === 'group' ? 0 : 1);
   return channels
-    .filter(({ name }) => foldText(name).includes(foldText(query)))
+    .filter(isMatch)
     .sort((first, second) => getRank(first) - getRank(second) || getTime(second) - getTime(first));
 }

@@ -2,10 +2,11 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 const GROUP_INTERVAL_MS = 5 * 60_000;
 
-/** Give an outbox entry the fields of a message, so that one bubble draws both. */
+/** Give an outbox entry the fields of a message, so that one component renders both. */
 function convertEntry(entry, member) {
   return {
     mentions: [],
+    mentionedUsernames: [],
     ...entry,
     senderId: member.id,
     sender: member,

@@ -18,12 +18,12 @@ test.each([
   ['the same sender a minute later', { createdAt: '2027-01-12T09:01:00' }, false],
   ['the same sender an hour later', { createdAt: '2027-01-12T10:00:00' }, true],
   ['another sender', { senderId: 'member-3' }, true],
-])('whether %s starts a group', (description, fields, expectedIsGroupStart) => {
-  const [first, second] = listRows([buildMessage(1), buildMessage(2, fields)]);
+])('isGroupStart is correct for a message from %s', (description, fields, expectedIsGroupStart) => {
+  const rows = listRows([buildMessage(1), buildMessage(2, fields)]);
 
-  expect([first.isGroupEnd, second.isGroupStart]).toEqual([
-    expectedIsGroupStart,
-    expectedIsGroupStart,
+  expect(rows).toMatchObject([
+    { isGroupEnd: expectedIsGroupStart },
+    { isGroupStart: expectedIsGroupStart },
   ]);
 });
 
@@ -46,7 +46,7 @@ test('the unread separator breaks a group', () => {
   ]);
 });
 
-test('a confirmed message takes over the row of its pending entry', () => {
+test('a confirmed message keeps the row key of its pending entry', () => {
   const entries = [
     { clientMessageId: 'client-1', status: 'pending', createdAt: '2027-01-12T09:00:00' },
   ];

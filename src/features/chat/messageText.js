@@ -13,14 +13,14 @@ function trimPunctuation(token) {
 /** @returns {{type: 'text' | 'link' | 'mention', value: string}[]} Parts that join to `text`. */
 export function splitMessageText(text) {
   const parts = [];
-  let position = 0;
+  let startIndex = 0;
   for (const match of text.matchAll(TOKEN_PATTERN)) {
     const value = trimPunctuation(match[0]);
-    parts.push({ type: 'text', value: text.slice(position, match.index) });
+    parts.push({ type: 'text', value: text.slice(startIndex, match.index) });
     parts.push({ type: match[1] ? 'link' : 'mention', value });
-    position = match.index + value.length;
+    startIndex = match.index + value.length;
   }
-  parts.push({ type: 'text', value: text.slice(position) });
+  parts.push({ type: 'text', value: text.slice(startIndex) });
   return parts.filter((part) => part.value);
 }
 
@@ -59,4 +59,10 @@ export function selectMentionedIds(text, members) {
   const mentions = splitMessageText(text.toLowerCase()).filter(({ type }) => type === 'mention');
   const isMentioned = ({ username }) => mentions.some(({ value }) => value === `@${username}`);
   return [...new Set(members.filter(isMentioned).map(({ id }) => id))];
+}
+
+/** Whether the `mention` part of a text names one of `usernames`. A final dot may be the name's. */
+export function isResolvedMention(mention, usernames) {
+  const name = mention.slice(1).normalize('NFC').toLowerCase();
+  return usernames.some((username) => trimPunctuation(username) === name);
 }

@@ -2,6 +2,7 @@ import {
   completeMention,
   findCaretIndex,
   findPartialMention,
+  isResolvedMention,
   selectMentionedIds,
   splitMessageText,
 } from './messageText';
@@ -15,7 +16,7 @@ test.each([
   ['(www.mill.example)', ['www.mill.example']],
   ['https://wiki.example/Tulle_(fabric)', ['https://wiki.example/Tulle_(fabric)']],
   ['javascript:alert(1) tel:123', []],
-])('the links and mentions of %j', (text, expectedValues) => {
+])('splitMessageText finds the links and mentions of %j', (text, expectedValues) => {
   const parts = splitMessageText(text);
 
   expect(parts.filter(({ type }) => type !== 'text').map(({ value }) => value)).toEqual(
@@ -29,7 +30,7 @@ test.each([
   ['@', ''],
   ['Hi @joa ', undefined],
   ['shop@ana', undefined],
-])('the partial mention of %j', (text, expectedQuery) => {
+])('findPartialMention reads the query of %j', (text, expectedQuery) => {
   expect(findPartialMention(text, text.length)?.query).toBe(expectedQuery);
 });
 
@@ -38,7 +39,7 @@ test.each([
   ['Hi @ there', 'Hi @j there', 5],
   ['Hi @jo there', 'Hi @j there', 5],
   ['@an', '@ann', 4],
-])('the caret after changing %j to %j', (previousText, text, expectedIndex) => {
+])('findCaretIndex follows a change from %j to %j', (previousText, text, expectedIndex) => {
   expect(findCaretIndex(previousText, text)).toBe(expectedIndex);
 });
 
@@ -55,4 +56,11 @@ test('a suggested member whose name was edited away is not mentioned', () => {
   ];
 
   expect(selectMentionedIds('Thanks @ana.lima.', members)).toEqual(['2']);
+});
+
+test.each([
+  ['@Bia', true],
+  ['@nobody', false],
+])('isResolvedMention of %s beside a mention of bia is %s', (mention, expectedResult) => {
+  expect(isResolvedMention(mention, ['bia'])).toBe(expectedResult);
 });

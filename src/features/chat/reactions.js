@@ -5,7 +5,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
-import { showErrorToast } from '../../ui/overlays/Toast';
+import { useAction } from '../../ui/controls/useAction';
 import { setReaction } from './api';
 
 export const REACTION_ICONS = {
@@ -17,17 +17,22 @@ export const REACTION_ICONS = {
   thanks: HandHeart,
 };
 
-/** @returns {{reaction: string, count: number}[]} The reactions in use, in a fixed order. */
-export function countReactions(reactionsByMemberId) {
-  const chosen = Object.values(reactionsByMemberId);
+/** @returns {{reaction: string, count: number}[]} Those of unblocked members, in a fixed order. */
+export function countReactions(reactionsByMemberId, blockedIds) {
+  const chosenReactions = Object.entries(reactionsByMemberId)
+    .filter(([memberId]) => !blockedIds.has(memberId))
+    .map(([, reaction]) => reaction);
   return Object.keys(REACTION_ICONS)
-    .map((reaction) => ({ reaction, count: chosen.filter((other) => other === reaction).length }))
+    .map((reaction) => ({
+      reaction,
+      count: chosenReactions.filter((other) => other === reaction).length,
+    }))
     .filter(({ count }) => count > 0);
 }
 
-/** Choose `reaction`, or withdraw it if it is the member's current one. */
-export function toggleReaction(message, memberId, reaction) {
-  setReaction(message.id, message.reactions[memberId] === reaction ? null : reaction).catch(
-    showErrorToast,
-  );
+/** @returns A function that chooses a reaction, or withdraws it if it is the member's current one. */
+export function useToggleReaction({ id, reactions }, memberId) {
+  return useAction((reaction) =>
+    setReaction(id, reactions[memberId] === reaction ? null : reaction),
+  ).run;
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { api } from '../../api/client';
@@ -29,12 +29,20 @@ export async function setMemberBlocked(memberId, isBlocked) {
   invalidateAfter('block');
 }
 
-/** The mutation takes a `Schemas['ReportCreate']`. */
-export function useCreateReport() {
-  return useMutation({
-    mutationFn: (body) => api.post('/reports', body),
-    onSuccess: () => invalidateAfter('report'),
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['MemberCard']>} */
+export function useMemberCard(memberId) {
+  return useQuery({
+    // Another moderator may have changed the mute.
+    staleTime: 0,
+    queryKey: queryKeys.members.card(memberId),
+    queryFn: () => api.get(`/members/${memberId}`),
   });
+}
+
+/** @param {Schemas['ReportCreate']} body */
+export async function createReport(body) {
+  await api.post('/reports', body);
+  invalidateAfter('report');
 }
 
 /** The open reports, oldest first. */
@@ -55,7 +63,7 @@ export function useModerationLog() {
 }
 
 /** Another moderator may have acted first, so the queue is reloaded after a refusal too. */
-async function sendModeration(request) {
+async function sendModerationRequest(request) {
   try {
     return await api.request(request);
   } finally {
@@ -67,16 +75,20 @@ async function sendModeration(request) {
   }
 }
 
-/** @param {Schemas['ReportResolution']} resolution */
+/**
+ * A report of a message stays open until it is dismissed, or both other actions are done.
+ * @param {Schemas['ReportResolution']} resolution
+ */
 export function resolveReport(reportId, resolution) {
-  return sendModeration({ method: 'post', url: `/reports/${reportId}/resolve`, data: resolution });
+  const data = { ...resolution, keepOpen: true };
+  return sendModerationRequest({ method: 'post', url: `/reports/${reportId}/resolve`, data });
 }
 
 /** @param {Schemas['MuteDuration']} duration */
 export function muteMember(memberId, duration) {
-  return sendModeration({ method: 'put', url: `/mutes/${memberId}`, data: { duration } });
+  return sendModerationRequest({ method: 'put', url: `/mutes/${memberId}`, data: { duration } });
 }
 
 export function unmuteMember(memberId) {
-  return sendModeration({ method: 'delete', url: `/mutes/${memberId}` });
+  return sendModerationRequest({ method: 'delete', url: `/mutes/${memberId}` });
 }

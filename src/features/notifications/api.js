@@ -1,7 +1,7 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
@@ -23,11 +23,9 @@ export function markNotificationRead(notificationId) {
     .then(invalidateNotifications, () => null);
 }
 
-export function useMarkAllRead() {
-  return useMutation({
-    mutationFn: () => api.post('/notifications/read'),
-    onSuccess: invalidateNotifications,
-  });
+export async function markAllNotificationsRead() {
+  await api.post('/notifications/read');
+  invalidateNotifications();
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['PreferencesResponse']>} */
@@ -38,18 +36,32 @@ export function useNotificationPreferences() {
   });
 }
 
-/** Takes `Schemas['PreferencesUpdate']`. The change shows at once and is undone on failure. */
-export function useUpdatePreferences() {
-  return useMutation({
+/**
+ * `mutate` takes a `Schemas['PreferencesUpdate']`. The cache holds only what the server returned;
+ * `pendingChanges` is what to show over it until the requests settle.
+ */
+export function useUpdatePreferences({ onError }) {
+  const queryKey = queryKeys.notificationPreferences;
+  const { mutate } = useMutation({
+    mutationKey: queryKey,
+    // One request at a time, so that the last change is the one stored.
+    scope: { id: 'notificationPreferences' },
     mutationFn: (changes) => api.patch('/me/prefs', changes),
-    onMutate(changes) {
-      const previous = queryClient.getQueryData(queryKeys.notificationPreferences);
-      queryClient.setQueryData(queryKeys.notificationPreferences, { ...previous, ...changes });
-      return previous;
+    async onSuccess(preferences) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, preferences);
     },
-    onError: (error, changes, previous) =>
-      queryClient.setQueryData(queryKeys.notificationPreferences, previous),
+    onError(error) {
+      // The change is stored if only the response was lost.
+      invalidateQueries(queryKey);
+      onError(error);
+    },
   });
+  const changes = useMutationState({
+    filters: { mutationKey: queryKey, status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  });
+  return { mutate, pendingChanges: Object.assign({}, ...changes) };
 }
 
 /** @returns {Promise<Schemas['PreferencesResponse']>} */

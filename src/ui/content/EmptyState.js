@@ -45,13 +45,16 @@ export function EmptyState({ icon, title, message, action, children }) {
   );
 }
 
-export function NoResultsState({ query }) {
+export function NoResultsState({ query, filterLabel }) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={SearchX}
       title={t('states.noResultsTitle')}
-      message={t('states.noResultsMessage', { query })}
+      message={t(filterLabel ? 'states.noResultsInFilter' : 'states.noResultsMessage', {
+        query,
+        filterLabel,
+      })}
     />
   );
 }

@@ -39,6 +39,7 @@ export function PagedList({
   header,
   empty,
   searchQuery,
+  filterLabel,
   skeleton = <ListSkeleton />,
   horizontalInset = 16,
 }) {
@@ -73,7 +74,7 @@ export function PagedList({
   function renderEmptyState() {
     if (!items || query.isPlaceholderData)
       return <QueryPlaceholder query={query} skeleton={skeleton} />;
-    return searchQuery ? <NoResultsState query={searchQuery} /> : empty;
+    return searchQuery ? <NoResultsState query={searchQuery} filterLabel={filterLabel} /> : empty;
   }
 
   // Offline, the previous filter's rows must not pass for the current filter's.

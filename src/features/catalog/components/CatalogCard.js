@@ -22,7 +22,7 @@ function FavouriteIcon() {
   return <Icon icon={Heart} size={16} color="accent-text" isFilled />;
 }
 
-/** Takes the card's place when the text is too large for two columns. */
+/** Replaces the card when the text is too large for two columns. */
 export function CatalogRow({ item }) {
   const buttonProps = useItemButtonProps(item);
   return (

@@ -8,13 +8,14 @@ import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { SearchField } from '../../../ui/controls/SearchField';
 import { useIsLargeText } from '../../../ui/theme';
-import { useCatalog, useCatalogCategories } from '../api';
+import { refreshCatalog, useCatalog, useCatalogCategories } from '../api';
 import { CatalogCard, CatalogRow, CatalogSkeleton } from './CatalogCard';
 
 const ALL = 'all';
 const FAVOURITES = 'favourites';
-// Keeps a category named "all" apart from the filter of that name.
+// Distinguishes a category named "all" from the filter of that name.
 const CATEGORY_PREFIX = 'category:';
+const EMPTY_TEXT_KEYS = { [ALL]: 'empty', [FAVOURITES]: 'noFavourites' };
 
 /** `renderScreenHeader` gets the number of results as its overline while there is a search. */
 export function CatalogTab({ renderScreenHeader, header }) {
@@ -35,7 +36,8 @@ export function CatalogTab({ renderScreenHeader, header }) {
     category: filter.startsWith(CATEGORY_PREFIX) ? filter.slice(CATEGORY_PREFIX.length) : undefined,
     favourites: filter === FAVOURITES,
   });
-  const emptyKey = filter === FAVOURITES ? 'noFavourites' : 'empty';
+  const filterLabel = options.find(({ value }) => value === filter).label;
+  const emptyKey = EMPTY_TEXT_KEYS[filter] ?? 'emptyCategory';
 
   function describeResults() {
     if (!search.query || !query.data || query.isPlaceholderData) return undefined;
@@ -46,7 +48,8 @@ export function CatalogTab({ renderScreenHeader, header }) {
     <>
       {renderScreenHeader(describeResults())}
       <PagedList
-        query={query}
+        query={{ ...query, refetch: refreshCatalog }}
+        filterLabel={filter === ALL ? undefined : filterLabel}
         columnCount={isLargeText ? 1 : 2}
         searchQuery={search.query}
         renderItem={(item) =>
@@ -67,7 +70,7 @@ export function CatalogTab({ renderScreenHeader, header }) {
         empty={
           <EmptyState
             icon={filter === FAVOURITES ? Heart : BookImage}
-            title={t(`${emptyKey}.title`)}
+            title={t(`${emptyKey}.title`, { category: filterLabel })}
             message={t(`${emptyKey}.message`)}
           />
         }

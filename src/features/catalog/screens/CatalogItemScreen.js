@@ -16,21 +16,18 @@ import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
-import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
+import { showToast } from '../../../ui/overlays/Toast';
 import { Touchable } from '../../../ui/controls/Touchable';
-import { useCatalogItem, useSetFavourite } from '../api';
+import { useAction } from '../../../ui/controls/useAction';
+import { setFavourite, useCatalogItem } from '../api';
 
 function ItemDetails({ item }) {
   const { t } = useTranslation('catalog');
   const [isViewerOpen, setIsViewerOpen] = useState(false);
-  const setFavourite = useSetFavourite(item.id);
-
-  function toggleFavourite() {
-    setFavourite.mutate(!item.isFavourite, {
-      onSuccess: (response, isFavourite) => showToast(t(isFavourite ? 'added' : 'removed')),
-      onError: showErrorToast,
-    });
-  }
+  const favouriteToggle = useAction(async () => {
+    await setFavourite(item.id, !item.isFavourite);
+    showToast(t(item.isFavourite ? 'removed' : 'added'));
+  });
 
   return (
     <>
@@ -55,9 +52,9 @@ function ItemDetails({ item }) {
           icon={item.isFavourite ? HeartOff : Heart}
           variant={item.isFavourite ? 'secondary' : 'primary'}
           isWrite
-          isLoading={setFavourite.isPending}
+          isLoading={favouriteToggle.isRunning}
           className="flex-1"
-          onPress={toggleFavourite}
+          onPress={() => favouriteToggle.run()}
         />
       </Footer>
       <ImageViewer

@@ -11,7 +11,7 @@ import { Text } from '../../../ui/content/Text';
 import { useIsLargeText } from '../../../ui/theme';
 import { describePreview, formatUnreadCount } from '../formatting';
 import { openChannel } from '../navigation';
-import { useDraft } from '../sync/drafts';
+import { useDraft, useDraftFile } from '../sync/drafts';
 import { useOutboxStore } from '../sync/outbox';
 import { ChannelPicture } from './ChannelPicture';
 
@@ -37,7 +37,8 @@ export function ChannelRow({ channel }) {
   const isLargeText = useIsLargeText();
   const memberId = useMember().id;
   const { id, name, unread, silenced, lastMessage } = channel;
-  const draft = useDraft(id).trim();
+  const draftFile = useDraftFile(id);
+  const draft = useDraft(id).trim() || draftFile?.name;
   const hasUnsent = useOutboxStore(({ entries }) =>
     entries.some(({ channelId, status }) => channelId === id && status === 'failed'),
   );

@@ -60,3 +60,28 @@ test('opening a chat dismisses only its notifications', async () => {
 
   await waitFor(() => expect(getShownIds()).toEqual(['n2', 'n3']));
 });
+
+test('opening a chat keeps the notification of a mention that is not visible', async () => {
+  const { push } = (
+    await renderApp('/', {
+      responses: {
+        'GET /channels/channel-1': buildChannel(),
+        'GET /channels/channel-1/messages': {
+          items: [buildMessage(9)],
+          nextCursor: null,
+          revision: 9,
+        },
+      },
+    })
+  ).adapters;
+  await screen.findAllByText(/Marina/);
+  push.shown = [
+    { id: 'n1', category: 'mentions', path: '/chat/channel-1?message=m1' },
+    { id: 'n2', category: 'chat', path: '/chat/channel-1?message=m2' },
+  ];
+  await receiveFrame({ type: 'ready' });
+
+  act(() => router.push('/chat/channel-1'));
+
+  await waitFor(() => expect(push.shown).toMatchObject([{ id: 'n1' }]));
+});

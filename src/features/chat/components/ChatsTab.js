@@ -3,6 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
+import { useMember } from '../../../session/store';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { SearchField } from '../../../ui/controls/SearchField';
@@ -25,12 +26,13 @@ function renderItem(item) {
 export function ChatsTab({ header }) {
   const { t } = useTranslation('chat');
   const isLargeText = useIsLargeText();
+  const memberId = useMember().id;
   const search = useSearch('chats');
   const channelsQuery = useChannels();
   const messagesQuery = useMessageSearch({ q: search.query });
   const query = search.query ? messagesQuery : channelsQuery;
   const items = [
-    ...selectChannels(channelsQuery.data?.items ?? [], search.query),
+    ...selectChannels(channelsQuery.data?.items ?? [], search.query, memberId),
     ...((search.query && messagesQuery.data?.items) || []),
   ];
 

@@ -64,6 +64,7 @@ export function FilesTab({ header }) {
       <PagedList
         query={query}
         searchQuery={search.query}
+        filterLabel={filter === 'file' ? undefined : t(`files.filters.${filter}`)}
         getSection={({ message }) => ({ title: formatDate(message.createdAt, 'MMMM yyyy') })}
         renderItem={(result) => (
           <FileRow

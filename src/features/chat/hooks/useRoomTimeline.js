@@ -9,7 +9,7 @@ import { buildRows } from '../messageRows';
 import { removeEntry, useOutboxStore } from '../sync/outbox';
 import { getTimeline, registerRoom } from '../sync/timelines';
 
-async function openInitialPosition(timeline, messageId, firstUnreadSequence) {
+async function openInitialMessage(timeline, messageId, firstUnreadSequence) {
   if (messageId) {
     const loaded = timeline.state.messages?.find(({ id }) => id === messageId);
     const message = loaded ?? (await fetchMessage(messageId).catch(showErrorToast));
@@ -33,10 +33,10 @@ export function useRoomTimeline(channel, messageId) {
   useEffect(() => registerRoom(channel.id), [channel.id]);
 
   useEffect(() => {
-    openInitialPosition(timeline, messageId, firstUnreadSequence).then(() => setHasOpened(true));
+    openInitialMessage(timeline, messageId, firstUnreadSequence).then(() => setHasOpened(true));
   }, [timeline, messageId, firstUnreadSequence]);
 
-  // An entry whose confirmation was lost turns up in the history.
+  // The history confirms an entry whose `message.new` frame was lost.
   useEffect(() => {
     if (entries.length === 0) return;
     const ownMessages = messages?.filter(({ senderId }) => senderId === member.id) ?? [];

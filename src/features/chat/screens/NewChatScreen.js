@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
@@ -12,21 +11,17 @@ import { Row } from '../../../ui/content/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { SearchField } from '../../../ui/controls/SearchField';
-import { showErrorToast } from '../../../ui/overlays/Toast';
+import { useAction } from '../../../ui/controls/useAction';
 import { createDirectChat, useMemberSearch } from '../api';
 
 export function NewChatScreen() {
   const { t } = useTranslation('chat');
   const search = useSearch('members');
   const query = useMemberSearch({ q: search.query });
-  const creation = useMutation({
-    mutationFn: (memberId) => createDirectChat(memberId),
-    onError: showErrorToast,
+  const creation = useAction(async (memberId) => {
+    const channel = await createDirectChat(memberId);
+    router.replace(`/chat/${channel.id}`);
   });
-
-  function startChat(memberId) {
-    creation.mutate(memberId, { onSuccess: ({ id }) => router.replace(`/chat/${id}`) });
-  }
 
   return (
     <Screen>
@@ -50,8 +45,8 @@ export function NewChatScreen() {
             trailing={
               role === 'member' ? null : <Badge tone="accent" label={t(`member.roles.${role}`)} />
             }
-            disabled={creation.isPending && creation.variables === id}
-            onPress={() => startChat(id)}
+            disabled={creation.runningArgument === id}
+            onPress={() => creation.run(id)}
           />
         )}
         empty={

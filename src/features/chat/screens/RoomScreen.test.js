@@ -152,3 +152,18 @@ test('closing a report with a note asks first', async () => {
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
+
+test('a permanently refused message offers Discard in place of Retry', async () => {
+  const { findSentFrame } = await renderRoom();
+  sendText('Silk tulle');
+  await receiveFrame({
+    ...findSentFrame('message.send'),
+    type: 'error',
+    code: 'invalid',
+    message: 'Refused.',
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: /Can’t be sent · Discard/ }));
+
+  await waitFor(() => expect(screen.queryByText('Silk tulle')).toBeNull());
+});

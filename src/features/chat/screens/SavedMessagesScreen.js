@@ -10,11 +10,12 @@ import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useSavedMessages } from '../api';
 import { MessageResultRow } from '../components/MessageResultRow';
-import { saveMessage } from '../components/sheets/messageActions';
+import { useSaveMessage } from '../components/sheets/messageActions';
 
 export function SavedMessagesScreen() {
   const { t } = useTranslation('chat');
   const query = useSavedMessages();
+  const saving = useSaveMessage();
   return (
     <Screen>
       <ScreenHeader hasBack overline={t('modules.community')} title={t('saved.title')} />
@@ -28,7 +29,7 @@ export function SavedMessagesScreen() {
               icon={BookmarkMinus}
               label={t('sheet.unsave')}
               className="bg-background"
-              onPress={() => saveMessage(message, false)}
+              onPress={() => saving.run({ message, isSaved: false })}
             />
           </View>
         )}

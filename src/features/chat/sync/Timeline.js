@@ -7,15 +7,15 @@ const CATCH_UP_PAGE_SIZE = 100;
 const MAX_CATCH_UP_REVISIONS = 2000;
 
 const INITIAL_STATE = {
-  /** An unbroken run of the channel's messages, oldest first. Null until the first load. */
+  /** A contiguous range of the channel's messages, oldest first. Null until the first load. */
   messages: null,
   hasOlder: false,
   hasNewer: false,
   /** The cursor: every change up to this revision is in `messages`. */
   revision: 0,
-  /** Where the list should be: at a sequence, or at the end for null. */
+  /** The scroll target: a sequence, or the end for null. */
   anchor: { sequence: null, isHighlighted: false },
-  /** Counts the times that `messages` was replaced by another run. */
+  /** Counts the times that `messages` was replaced by another range. */
   generation: 0,
   error: null,
 };

@@ -57,6 +57,38 @@ test.each([2, 10])('a gap of %i messages is filled once each, in order', async (
   expect(listTexts(timeline)).toEqual(buildTexts(1, missedCount + 2));
 });
 
+test.each([
+  ['love', { 'member-1': 'love' }],
+  [null, {}],
+])(
+  'the next reaction frame, %s, is applied without a request',
+  async (reaction, expectedReactions) => {
+    const { server, timeline } = await openTimeline(1);
+    timeline.receive(server.change('m1', { reactions: { 'member-1': 'like' } }));
+
+    timeline.receiveReaction({ messageId: 'm1', revision: 3, memberId: 'member-1', reaction });
+
+    expect(timeline.state.messages[0].reactions).toEqual(expectedReactions);
+  },
+);
+
+test('a reaction frame after a gap loads every reaction', async () => {
+  const { server, timeline } = await openTimeline(1);
+  const reactions = { 'member-1': 'like', 'member-2': 'love' };
+  server.change('m1', { reactions: { 'member-1': 'like' } });
+  server.change('m1', { reactions });
+
+  timeline.receiveReaction({
+    messageId: 'm1',
+    revision: 3,
+    memberId: 'member-2',
+    reaction: 'love',
+  });
+  await timeline.syncMissedMessages();
+
+  expect(timeline.state.messages[0].reactions).toEqual(reactions);
+});
+
 test('a very long gap loads the latest page instead', async () => {
   const { server, timeline } = await openTimeline(1);
   server.postMany(2500);
@@ -68,7 +100,7 @@ test('a very long gap loads the latest page instead', async () => {
   expect(timeline.state.hasOlder).toBe(true);
 });
 
-test('a missed removal clears the quote of a message that is not loaded', async () => {
+test('a missed removal clears the reply preview of a message that is not loaded', async () => {
   const { server, timeline } = await openTimeline(5);
   timeline.receive(server.post({ replyTo: { id: 'm1', text: 'm1', removed: false } }));
   server.change('m1', REMOVAL);
@@ -124,7 +156,7 @@ test('repeated requests for the older page load it once', async () => {
   expect(listTexts(timeline)).toEqual(buildTexts(5, 10));
 });
 
-test('a live message is not appended to a run that ends before the latest', async () => {
+test('a live message is not appended to a range that ends before the latest', async () => {
   const { server, timeline } = await openTimeline(20, { sequence: 5 });
 
   timeline.receive(server.post());

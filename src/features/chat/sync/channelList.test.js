@@ -18,7 +18,7 @@ test.each([
   ['an own message', buildMessage(6, { senderId: MEMBER_ID }), 1],
   ['a message that the server already counted', buildMessage(5), 1],
   ['an edit', buildMessage(6, { revision: 7 }), 1],
-])('the unread count after %s', (description, message, expectedCount) => {
+])('applyMessage gives the unread count after %s', (description, message, expectedCount) => {
   expect(applyMessage(CHANNEL, message, MEMBER_ID).unread).toBe(expectedCount);
 });
 
@@ -31,7 +31,7 @@ test('messages that arrive out of order are both counted, and the later is the p
   expect(channel).toMatchObject({ unread: 3, lastMessage: { id: 'm7' } });
 });
 
-test('a mention sets the mark', () => {
+test('a mention sets hasMention', () => {
   expect(
     applyMessage(CHANNEL, buildMessage(6, { mentions: [MEMBER_ID] }), MEMBER_ID).hasMention,
   ).toBe(true);

@@ -2,15 +2,20 @@
 import { invalidateAfter, invalidateQueries, queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { socket } from '../../../api/socket';
-import { addSignOutListener } from '../../../session/lifecycle';
+import { addDataRemovalListener, addSignOutListener } from '../../../session/lifecycle';
 import { invalidateNotifications } from '../../notifications/api';
 import { applyMessage, applyUnreadUpdate, reloadChannels, updateChannel } from './channelList';
 import { clearDrafts } from './drafts';
-import { clearOutbox, rejectEntry, removeEntry, resendPendingEntries } from './outbox';
+import { clearOutbox, interruptOutbox, rejectEntry, resendPendingEntries } from './outbox';
 import { clearTimelines, findTimeline, reloadTimelines, syncTimelines } from './timelines';
+import { confirmEntry, reconcileOutbox } from './unconfirmedMessages';
 
 addSignOutListener(() => {
   clearTimelines();
+  interruptOutbox();
+});
+
+addDataRemovalListener(() => {
   clearOutbox();
   clearDrafts();
 });
@@ -31,7 +36,7 @@ function syncChannels() {
 export function subscribeToChat(memberId) {
   function receiveMessage({ message }) {
     findTimeline(message.channelId)?.receive(message);
-    if (message.senderId === memberId) removeEntry(message.clientMessageId);
+    if (message.senderId === memberId) confirmEntry(message);
     updateChannel(message.channelId, (channel) => applyMessage(channel, message, memberId));
     if (message.removed) invalidateNotifications();
     if (message.removed || message.editedAt) discardMessageLists();
@@ -43,6 +48,7 @@ export function subscribeToChat(memberId) {
     ready() {
       syncChannels();
       resendPendingEntries();
+      reconcileOutbox();
     },
     error: rejectEntry,
     'message.new': receiveMessage,

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 const useDraftStore = create(
-  persist(() => ({ drafts: {} }), {
+  persist(() => ({ drafts: {}, files: {} }), {
     name: 'chatDrafts',
     storage: createJSONStorage(() => AsyncStorage),
   }),
@@ -19,6 +19,15 @@ export function setDraft(channelId, text) {
   }));
 }
 
+/** @returns {import('../../../adapters/context').PickedFile | null} */
+export function useDraftFile(channelId) {
+  return useDraftStore((state) => state.files[channelId] ?? null);
+}
+
+export function setDraftFile(channelId, file) {
+  useDraftStore.setState(({ files }) => ({ files: { ...files, [channelId]: file ?? undefined } }));
+}
+
 export function clearDrafts() {
-  useDraftStore.setState({ drafts: {} });
+  useDraftStore.setState({ drafts: {}, files: {} });
 }

@@ -1,6 +1,6 @@
 /** @typedef {import('../../../api/schema').components['schemas']['MessageResponse']} Message */
 
-function updateQuote(message, changesById) {
+function updateReplyPreview(message, changesById) {
   const original = changesById.get(message.replyTo?.id);
   if (!original || message.replyTo.removed) return message;
   const { text, attachment, removed } = original;
@@ -8,7 +8,7 @@ function updateQuote(message, changesById) {
 }
 
 /**
- * Add `changes` to `messages`, once each and in sequence order, and update the quotes of them.
+ * Add `changes` to `messages`, once each and in sequence order, and update their reply previews.
  * A message that is not loaded yet is added only if `isInRange(sequence)`.
  * @param {Message[]} messages
  * @param {Message[]} changes
@@ -24,6 +24,6 @@ export function mergeMessages(messages, changes, isInRange = () => true) {
     if (loaded || isInRange(change.sequence)) messagesById.set(change.id, change);
   }
   return [...messagesById.values()]
-    .map((message) => updateQuote(message, changesById))
+    .map((message) => updateReplyPreview(message, changesById))
     .sort((first, second) => first.sequence - second.sequence);
 }

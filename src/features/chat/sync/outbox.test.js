@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { ApiError } from '../../../api/ApiError';
 import { api } from '../../../api/client';
 import { socket } from '../../../api/socket';
 import {
@@ -9,7 +10,7 @@ import {
   removeEntry,
   resendPendingEntries,
   sendMessage,
-  transmitEntry,
+  retryEntry,
   useOutboxStore,
 } from './outbox';
 
@@ -18,7 +19,9 @@ const FILE = { name: 'rose.pes', size: 10, formPart: 'bytes' };
 const getEntries = () => useOutboxStore.getState().entries;
 const getFirstId = () => getEntries()[0].clientMessageId;
 const listFrames = () => socket.send.mock.calls.map(([frame]) => frame);
-const send = (content) => sendMessage({ channelId: 'channel-1', text: 'Hello', ...content });
+const listSentTexts = () => listFrames().map(({ text }) => text);
+const confirmFirstEntry = () => removeEntry(getFirstId());
+const sendContent = (content) => sendMessage({ channelId: 'channel-1', text: 'Hello', ...content });
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -27,17 +30,22 @@ beforeEach(() => {
   clearOutbox();
 });
 
-test('a message is pending at once, and fails without a confirmation', () => {
-  send();
-  const { status } = getEntries()[0];
+test('a message is pending at once', () => {
+  sendContent();
+
+  expect(getEntries()[0].status).toBe('pending');
+});
+
+test('a message fails without a confirmation', () => {
+  sendContent();
 
   jest.advanceTimersByTime(CONFIRMATION_TIMEOUT_MS);
 
-  expect([status, getEntries()[0].status]).toEqual(['pending', 'failed']);
+  expect(getEntries()[0].status).toBe('failed');
 });
 
 test('a refusal keeps the message with its reason', () => {
-  send();
+  sendContent();
 
   rejectEntry({ clientMessageId: getFirstId(), code: 'muted', message: 'You are muted.' });
   jest.advanceTimersByTime(CONFIRMATION_TIMEOUT_MS);
@@ -48,10 +56,10 @@ test('a refusal keeps the message with its reason', () => {
 });
 
 test('a retry repeats the same frame without uploading again', async () => {
-  await send({ file: FILE });
+  await sendContent({ file: FILE });
   jest.advanceTimersByTime(CONFIRMATION_TIMEOUT_MS);
 
-  await transmitEntry(getFirstId());
+  await retryEntry(getFirstId());
 
   const expectedFrame = { clientMessageId: getFirstId(), attachmentId: 'upload-1' };
   expect(listFrames()).toMatchObject([expectedFrame, expectedFrame]);
@@ -59,28 +67,78 @@ test('a retry repeats the same frame without uploading again', async () => {
 });
 
 test('a retry uploads again when the server has discarded the upload', async () => {
-  await send({ file: FILE });
+  await sendContent({ file: FILE });
   rejectEntry({ clientMessageId: getFirstId(), code: 'upload_not_found', message: 'Gone.' });
 
-  await transmitEntry(getFirstId());
+  await retryEntry(getFirstId());
 
   expect(api.post).toHaveBeenCalledTimes(2);
 });
 
-test('a reconnection repeats pending messages in order, and no failed one', () => {
-  send({ text: 'failed' });
+test('a reconnection does not repeat a failed message', () => {
+  sendContent();
   jest.advanceTimersByTime(CONFIRMATION_TIMEOUT_MS);
-  send({ text: 'first' });
-  send({ text: 'second' });
   socket.send.mockClear();
 
   resendPendingEntries();
 
-  expect(listFrames().map(({ text }) => text)).toEqual(['first', 'second']);
+  expect(listFrames()).toEqual([]);
+});
+
+test('a message that timed out is sent before the next one', () => {
+  sendContent({ text: 'first' });
+  jest.advanceTimersByTime(CONFIRMATION_TIMEOUT_MS + 1000);
+  sendContent({ text: 'second' });
+  socket.send.mockClear();
+
+  resendPendingEntries();
+  confirmFirstEntry();
+
+  expect(listSentTexts()).toEqual(['first', 'second']);
+});
+
+test('text waits for the upload written before it', async () => {
+  const upload = sendContent({ text: 'photo', file: FILE });
+  sendContent({ text: 'text' });
+
+  await upload;
+  confirmFirstEntry();
+
+  expect(listSentTexts()).toEqual(['photo', 'text']);
+});
+
+test('a message does not wait for another channel', () => {
+  sendContent({ text: 'first' });
+
+  sendContent({ text: 'second', channelId: 'channel-2' });
+
+  expect(listSentTexts()).toEqual(['first', 'second']);
+});
+
+test('retrying a message sends the failed one before it first', () => {
+  sendContent({ text: 'first' });
+  sendContent({ text: 'second' });
+  jest.advanceTimersByTime(CONFIRMATION_TIMEOUT_MS);
+  socket.send.mockClear();
+
+  retryEntry(getEntries()[1].clientMessageId);
+  confirmFirstEntry();
+
+  expect(listSentTexts()).toEqual(['first', 'second']);
+});
+
+test('a permanently refused file does not block the next message', async () => {
+  api.post.mockRejectedValue(new ApiError({ code: 'damaged', message: 'Damaged.', status: 422 }));
+  const upload = sendContent({ text: 'photo', file: FILE });
+  sendContent({ text: 'text' });
+
+  await upload;
+
+  expect(listSentTexts()).toEqual(['text']);
 });
 
 test('cancelling aborts the upload and sends nothing', async () => {
-  const sending = send({ file: FILE });
+  const sending = sendContent({ file: FILE });
 
   removeEntry(getFirstId());
   await sending;
@@ -90,7 +148,7 @@ test('cancelling aborts the upload and sends nothing', async () => {
 });
 
 test('a pending message is restored as unsent after a restart', async () => {
-  send();
+  sendContent();
   const stored = await AsyncStorage.getItem('chatOutbox');
   clearOutbox();
   await AsyncStorage.setItem('chatOutbox', stored);

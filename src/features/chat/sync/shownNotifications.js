@@ -6,11 +6,11 @@ import { parseMessagePath } from '../navigation';
 async function listMessageNotifications(push) {
   const notifications = await push.listShown();
   return notifications
-    .map(({ id, path }) => ({ id, ...parseMessagePath(path) }))
+    .map(({ id, category, path }) => ({ id, category, ...parseMessagePath(path) }))
     .filter(({ messageId }) => messageId);
 }
 
-/** `isObsolete({channelId, messageId})` may be asynchronous, and is called for one at a time. */
+/** `isObsolete({category, channelId, messageId})` may be asynchronous, and is called for one at a time. */
 async function dismissNotifications(push, isObsolete) {
   for (const notification of await listMessageNotifications(push)) {
     if (await isObsolete(notification)) await push.dismiss(notification.id);
@@ -25,8 +25,14 @@ function checkIsRemoved({ messageId }) {
   );
 }
 
-export function dismissChannelNotifications(push, channelId) {
-  return dismissNotifications(push, (notification) => notification.channelId === channelId);
+/** Dismiss the channel's notifications, except those of mentions outside `seenMessageIds`. */
+export function dismissSeenNotifications(push, seenChannelId, seenMessageIds) {
+  return dismissNotifications(
+    push,
+    ({ category, channelId, messageId }) =>
+      channelId === seenChannelId &&
+      (category !== 'mentions' || seenMessageIds.includes(messageId)),
+  );
 }
 
 /**

@@ -3,6 +3,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Trash from 'lucide-react-native/icons/trash';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
@@ -11,8 +12,9 @@ import { EmptyState } from '../../../ui/content/EmptyState';
 import { IconCircle } from '../../../ui/content/Icon';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Row } from '../../../ui/content/Row';
-import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
-import { unmuteMember, useModerationLog } from '../api';
+import { useModerationLog } from '../api';
+import { useUnmute } from '../useUnmute';
+import { MuteSheet } from './MuteSheet';
 
 const ACTION_APPEARANCES = {
   'message.removed': { textKey: 'removed', icon: Trash, tone: 'danger' },
@@ -21,12 +23,19 @@ const ACTION_APPEARANCES = {
   'report.dismissed': { textKey: 'dismissed', icon: FlagOff, tone: 'neutral' },
 };
 
-function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMuteActive } }) {
+function LogRow({ entry, onMute, onUnmute }) {
+  const { action, detail, moderator, subject, createdAt, isMuteActive } = entry;
   const { t } = useTranslation('moderation');
   const { textKey, icon, tone } = ACTION_APPEARANCES[action];
   const name = subject.displayName;
-  const submitUnmute = () =>
-    unmuteMember(subject.id).then(() => showToast(t('mute.undone', { name })), showErrorToast);
+
+  function renderAction() {
+    if (isMuteActive)
+      return <LinkButton isWrite title={t('mute.undo')} onPress={() => onUnmute(subject)} />;
+    if (action !== 'message.removed') return null;
+    return <LinkButton isWrite title={t('queue.mute')} onPress={() => onMute(subject)} />;
+  }
+
   return (
     <Row
       leading={<IconCircle icon={icon} tone={tone} />}
@@ -34,9 +43,7 @@ function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMute
       titleLines={8}
       subtitleLines={2}
       subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'd MMM, H:mm')}`}
-      trailing={
-        isMuteActive ? <LinkButton isWrite title={t('mute.undo')} onPress={submitUnmute} /> : null
-      }
+      trailing={renderAction()}
     />
   );
 }
@@ -44,14 +51,25 @@ function LogRow({ entry: { action, detail, moderator, subject, createdAt, isMute
 export function ModerationLog({ header }) {
   const { t } = useTranslation('moderation');
   const query = useModerationLog();
+  const unmuting = useUnmute();
+  const [memberToMute, setMemberToMute] = useState(null);
   return (
-    <PagedList
-      query={query}
-      header={header}
-      renderItem={(entry) => <LogRow entry={entry} />}
-      empty={
-        <EmptyState icon={ScrollText} title={t('log.emptyTitle')} message={t('log.emptyMessage')} />
-      }
-    />
+    <>
+      <PagedList
+        query={query}
+        header={header}
+        renderItem={(entry) => (
+          <LogRow entry={entry} onMute={setMemberToMute} onUnmute={unmuting.run} />
+        )}
+        empty={
+          <EmptyState
+            icon={ScrollText}
+            title={t('log.emptyTitle')}
+            message={t('log.emptyMessage')}
+          />
+        }
+      />
+      <MuteSheet member={memberToMute} onClose={() => setMemberToMute(null)} />
+    </>
   );
 }

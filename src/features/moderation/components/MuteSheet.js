@@ -1,58 +1,58 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 
-import { ActionList } from '../../../ui/overlays/ActionSheet';
-import { RowGroup } from '../../../ui/content/Card';
-import { Row } from '../../../ui/content/Row';
-import { Sheet } from '../../../ui/overlays/Sheet';
-import { Switch } from '../../../ui/controls/Switch';
+import { Notice } from '../../../ui/content/Notice';
+import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
-import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
-import { muteMember, resolveReport } from '../api';
+import { useAction } from '../../../ui/controls/useAction';
+import { QueryPlaceholder } from '../../../ui/layout/QueryView';
+import { ActionList } from '../../../ui/overlays/ActionSheet';
+import { Sheet } from '../../../ui/overlays/Sheet';
+import { showToast } from '../../../ui/overlays/Toast';
+import { muteMember, resolveReport, useMemberCard } from '../api';
+import { formatMuteEnd } from '../formatting';
 
 const DURATIONS = ['hour', 'day', 'week'];
 
 function MuteOptions({ member, report, onClose }) {
   const { t } = useTranslation('moderation');
-  const [removesMessage, setRemovesMessage] = useState(false);
+  const cardQuery = useMemberCard(member.id);
+  const muting = useAction(async (duration) => {
+    if (report) await resolveReport(report.id, { action: 'mute', duration });
+    else await muteMember(member.id, duration);
+    showToast(t('mute.done', { name: member.displayName }));
+  });
 
-  async function submitMute(duration) {
-    if (report && !removesMessage) return resolveReport(report.id, { action: 'mute', duration });
-    await muteMember(member.id, duration);
-    if (removesMessage) await resolveReport(report.id, { action: 'remove' });
+  // No duration is offered before the current mute is known, since a new one replaces it.
+  if (!cardQuery.isFetchedAfterMount || !cardQuery.isSuccess) {
+    const skeleton = <ListSkeleton rowCount={DURATIONS.length} hasPicture={false} />;
+    return <QueryPlaceholder query={cardQuery} skeleton={skeleton} />;
   }
-
-  const confirmation = t('mute.done', { name: member.displayName });
+  const { mutedUntil } = cardQuery.data;
   const actions = DURATIONS.map((duration) => ({
     title: t(`mute.durations.${duration}`),
     icon: Clock,
     isWrite: true,
-    onPress: () => submitMute(duration).then(() => showToast(confirmation), showErrorToast),
+    onPress: () => muting.run(duration),
   }));
   return (
     <>
-      <Text className="text-secondary">{t('mute.message')}</Text>
-      {report?.messageId ? (
-        <RowGroup>
-          <Row
-            title={t('mute.removeMessage')}
-            trailing={
-              <Switch
-                label={t('mute.removeMessage')}
-                value={removesMessage}
-                onChange={setRemovesMessage}
-              />
-            }
-          />
-        </RowGroup>
+      {mutedUntil ? (
+        <Notice
+          tone="warning"
+          icon={VolumeX}
+          title={t('mute.current', { time: formatMuteEnd(mutedUntil) })}
+          message={t('mute.replacement')}
+        />
       ) : null}
+      <Text className="text-secondary">{t('mute.message')}</Text>
       <ActionList actions={actions} onClose={onClose} />
     </>
   );
 }
 
-/** Open while `member` is set. With `report`, the mute also resolves that report. */
+/** Open while `member` is set. With `report`, the mute is recorded on that report. */
 export function MuteSheet(props) {
   const { t } = useTranslation('moderation');
   return (

@@ -6,10 +6,10 @@ import { AttachmentSummary } from '../../../files/Attachment';
 import { Avatar } from '../../../ui/content/Avatar';
 import { Badge } from '../../../ui/content/Badge';
 import { Button } from '../../../ui/controls/Button';
-import { confirmAction } from '../../../ui/overlays/Dialog';
 import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { Touchable } from '../../../ui/controls/Touchable';
+import { formatMuteEnd } from '../formatting';
 
 const BUTTON_CLASSES = 'min-h-11 grow px-3';
 
@@ -24,17 +24,9 @@ export function ReportCard({
   const { t } = useTranslation('moderation');
   const { reportedMember, reporter, messageId, messageText, attachment, channelName, note } =
     report;
+  const { actionTaken, mutedUntil } = report;
+  const isRemoved = actionTaken === 'remove';
   const origin = messageId ? (channelName ?? t('queue.directChat')) : t('queue.memberReport');
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirmAction({
-      title: t('queue.removeTitle'),
-      message: t('queue.removeMessage'),
-      confirmLabel: t('queue.removeConfirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onResolve('remove');
-  }
 
   return (
     <View testID="report" className="gap-3 p-4">
@@ -67,10 +59,18 @@ export function ReportCard({
           note,
         })}
       </Text>
+      {isRemoved || mutedUntil ? (
+        <View className="flex-row flex-wrap gap-2">
+          {isRemoved ? <Badge tone="success" label={t('queue.removed')} /> : null}
+          {mutedUntil ? (
+            <Badge tone="success" label={t('mute.current', { time: formatMuteEnd(mutedUntil) })} />
+          ) : null}
+        </View>
+      ) : null}
       <View className="flex-row flex-wrap gap-2">
         <Button
           isWrite
-          title={t('queue.dismiss')}
+          title={t(actionTaken ? 'queue.close' : 'queue.dismiss')}
           variant="secondary"
           className={BUTTON_CLASSES}
           isLoading={pendingAction === 'dismiss'}
@@ -83,14 +83,14 @@ export function ReportCard({
           className={BUTTON_CLASSES}
           onPress={onMute}
         />
-        {messageId ? (
+        {messageId && !isRemoved ? (
           <Button
             isWrite
             title={t('queue.remove')}
             variant="danger"
             className={BUTTON_CLASSES}
             isLoading={pendingAction === 'remove'}
-            onPress={confirmRemoval}
+            onPress={() => onResolve('remove')}
           />
         ) : null}
       </View>

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAttachmentViewer } from '../../../files/Attachment';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
-import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
+import { useAction } from '../../../ui/controls/useAction';
+import { showToast } from '../../../ui/overlays/Toast';
 import { resolveReport, useReports } from '../api';
 import { MuteSheet } from './MuteSheet';
 import { ReportCard } from './ReportCard';
@@ -16,12 +16,22 @@ export function ReportQueue({ header }) {
   const query = useReports();
   const { openAttachment, viewer, downloadingId } = useAttachmentViewer();
   const [reportToMute, setReportToMute] = useState(null);
-  const resolution = useMutation({
-    mutationFn: ({ reportId, action }) => resolveReport(reportId, { action }),
-    onSuccess: (response, { action }) => showToast(t(`queue.done.${action}`)),
-    onError: showErrorToast,
+
+  async function submitResolution({ report, action }) {
+    await resolveReport(report.id, { action });
+    showToast(t(`queue.done.${action === 'dismiss' && report.actionTaken ? 'close' : action}`));
+  }
+
+  const removalConfirmation = {
+    title: t('queue.removeTitle'),
+    message: t('queue.removeMessage'),
+    confirmLabel: t('queue.removeConfirm'),
+    isDestructive: true,
+  };
+  const resolution = useAction(submitResolution, {
+    getConfirmation: ({ action }) => (action === 'remove' ? removalConfirmation : null),
   });
-  const pending = resolution.isPending ? resolution.variables : null;
+  const pending = resolution.runningArgument;
   return (
     <>
       <PagedList
@@ -32,8 +42,8 @@ export function ReportQueue({ header }) {
             report={report}
             downloadingId={downloadingId}
             onOpenAttachment={openAttachment}
-            pendingAction={pending?.reportId === report.id ? pending.action : null}
-            onResolve={(action) => resolution.mutate({ reportId: report.id, action })}
+            pendingAction={pending?.report.id === report.id ? pending.action : null}
+            onResolve={(action) => resolution.run({ report, action })}
             onMute={() => setReportToMute(report)}
           />
         )}

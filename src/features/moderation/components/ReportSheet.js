@@ -15,25 +15,23 @@ import { Text } from '../../../ui/content/Text';
 import { TextField } from '../../../ui/forms/TextField';
 import { showToast } from '../../../ui/overlays/Toast';
 import { confirmDiscard } from '../../../ui/forms/useUnsavedChangesGuard';
-import { useCreateReport } from '../api';
+import { useAction } from '../../../ui/controls/useAction';
+import { createReport } from '../api';
 
 const REASONS = ['spam', 'harassment', 'inappropriate', 'other'];
 const MAX_NOTE_LENGTH = 500;
 
 function ReportForm({ member, messageId, note, onChangeNote, onSent }) {
   const { t } = useTranslation('moderation');
-  const creation = useCreateReport();
   const [reason, setReason] = useState(null);
 
-  function finishReport() {
+  async function submitReport() {
+    const subject = messageId ? { messageId } : { memberId: member.id };
+    await createReport({ ...subject, reason, note });
     onSent();
     showToast(t('report.done'));
   }
-
-  function submitReport() {
-    const subject = messageId ? { messageId } : { memberId: member.id };
-    creation.mutate({ ...subject, reason, note }, { onSuccess: finishReport });
-  }
+  const creation = useAction(submitReport, { onError: null });
 
   return (
     <>
@@ -69,8 +67,8 @@ function ReportForm({ member, messageId, note, onChangeNote, onSent }) {
         isWrite
         title={t('report.submit')}
         disabled={!reason}
-        isLoading={creation.isPending}
-        onPress={submitReport}
+        isLoading={creation.isRunning}
+        onPress={() => creation.run()}
       />
     </>
   );

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useAdapters } from '../../../adapters/context';
 import { invalidateQueries } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
+import { socket } from '../../../api/socket';
 import { invalidateNotifications, markNotificationRead, storePushToken } from '../api';
 import { openNotification } from '../openNotification';
 
@@ -14,6 +15,17 @@ const QUERY_KEYS_BY_CATEGORY = {
   academy: [queryKeys.courses.all],
   moderation: [queryKeys.reports.all],
 };
+const MESSAGE_CATEGORIES = ['chat', 'mentions'];
+
+/** The notifications that were stored during a disconnection sent no frame. */
+function subscribeToReconnections() {
+  let hasDisconnected = false;
+  const unsubscribers = [
+    socket.subscribe('disconnected', () => (hasDisconnected = true)),
+    socket.subscribe('ready', () => hasDisconnected && invalidateNotifications()),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
 
 async function registerDevice(push) {
   await storePushToken(await push.register());
@@ -30,7 +42,9 @@ export function NotificationListener() {
     const isOnScreen =
       AppState.currentState === 'active' && notification.path.split('?')[0] === pathname;
     if (isOnScreen) {
-      await markNotificationRead(notification.id);
+      // A message's notification is read with the message, which may be scrolled out of view.
+      if (!MESSAGE_CATEGORIES.includes(notification.category))
+        await markNotificationRead(notification.id);
       return;
     }
     if (!notification.isLiveOnly) invalidateNotifications();
@@ -43,6 +57,8 @@ export function NotificationListener() {
     const unsubscribers = [push.onReceive(handleNotification), push.onOpen(openNotification)];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [push]);
+
+  useEffect(() => subscribeToReconnections(), []);
 
   return null;
 }

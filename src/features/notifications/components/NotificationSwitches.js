@@ -31,7 +31,9 @@ export function NotificationSwitches() {
   const { t } = useTranslation('notifications');
   const { push, system } = useAdapters();
   const preferences = useNotificationPreferences();
-  const updatePreferences = useUpdatePreferences();
+  const { mutate: updatePreferences, pendingChanges } = useUpdatePreferences({
+    onError: showErrorToast,
+  });
   const { data: permission = 'granted', refetch: refetchPermission } = useDevicePermission();
 
   async function allowNotifications() {
@@ -68,12 +70,10 @@ export function NotificationSwitches() {
             trailing={
               <Switch
                 label={t(`categories.${category}`)}
-                value={preferences.data[category]}
+                value={pendingChanges[category] ?? preferences.data[category]}
                 isWrite
                 disabled={permission !== 'granted'}
-                onChange={(value) =>
-                  updatePreferences.mutate({ [category]: value }, { onError: showErrorToast })
-                }
+                onChange={(value) => updatePreferences({ [category]: value })}
               />
             }
           />

@@ -53,3 +53,30 @@ test('a switch returns to its value when saving fails', async () => {
 
   await waitFor(() => expect(getChatSwitch()).toBeChecked());
 });
+
+test('two switches show the stored values when both requests fail', async () => {
+  const refusal = buildRefusal(503, { code: 'unavailable', message: 'Try again.' });
+  const { requests } = await renderSettings('granted', { 'PATCH /me/prefs': refusal });
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Chat' }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Mentions' }));
+  await waitFor(() => expect(requests.at(-1).key).toBe('GET /me/prefs'));
+
+  await waitFor(() => expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(4));
+});
+
+test('a switch shows the stored change when only the response is lost', async () => {
+  let storedPreferences = PREFERENCES;
+  await renderSettings('granted', {
+    'GET /me/prefs': () => storedPreferences,
+    'PATCH /me/prefs'(config) {
+      storedPreferences = { ...storedPreferences, ...JSON.parse(config.data) };
+      return buildRefusal(503, { code: 'unavailable', message: 'Try again.' })(config);
+    },
+  });
+
+  fireEvent.press(await screen.findByRole('switch', { name: 'Chat' }));
+  await screen.findByText('Try again.');
+
+  await waitFor(() => expect(getChatSwitch()).not.toBeChecked());
+});

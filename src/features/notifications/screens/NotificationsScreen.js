@@ -7,14 +7,14 @@ import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { showErrorToast } from '../../../ui/overlays/Toast';
-import { useMarkAllRead, useNotifications } from '../api';
+import { useAction } from '../../../ui/controls/useAction';
+import { markAllNotificationsRead, useNotifications } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
 
 export function NotificationsScreen() {
   const { t } = useTranslation('notifications');
   const query = useNotifications();
-  const markAllRead = useMarkAllRead();
+  const markAllRead = useAction(markAllNotificationsRead);
   const unreadCount = query.data?.unreadCount;
 
   return (
@@ -29,8 +29,8 @@ export function NotificationsScreen() {
             icon={CheckCheck}
             label={t('markAllRead')}
             isWrite
-            isLoading={markAllRead.isPending}
-            onPress={() => markAllRead.mutate(undefined, { onError: showErrorToast })}
+            isLoading={markAllRead.isRunning}
+            onPress={() => markAllRead.run()}
           />
         ) : null}
       </ScreenHeader>

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../testing/renderApp';
 
-/** An answer that Home cannot render. */
+/** Respond to Home with a body that it cannot render. */
 function renderCrash() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   return renderApp('/', { responses: { 'GET /home': { orders: { upNext: null } } } });

@@ -6,25 +6,26 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../../api/ApiError';
 import { AttachmentSummary, isPhoto } from '../../../../files/Attachment';
 import { selectMentionedIds } from '../../messageText';
-import { setDraft, useDraft } from '../../sync/drafts';
+import { setDraft, setDraftFile, useDraft, useDraftFile } from '../../sync/drafts';
 import { sendMessage } from '../../sync/outbox';
 import { AttachButton } from './AttachButton';
 import { ComposerBanner, TargetBanner } from './ComposerBanner';
 import { MessageInput } from './MessageInput';
 
-function buildQuote({ id, sequence, senderId, sender, text, attachment }) {
+function buildReplyPreview({ id, sequence, senderId, sender, text, attachment }) {
   return { id, sequence, senderId, senderName: sender.displayName, text, attachment };
 }
 
 /** The draft lives in its own store, so typing renders nothing outside this component. */
-export function Composer({ channel, file, replyTo, onChangeFile, onClearReply, onSend }) {
+export function Composer({ channel, replyTo, onClearReply, onSend }) {
   const { t } = useTranslation('chat');
   const text = useDraft(channel.id);
+  const file = useDraftFile(channel.id);
   const [fileError, setFileError] = useState(null);
   const [suggestedMembers, setSuggestedMembers] = useState([]);
 
   function changeFile(nextFile) {
-    onChangeFile(nextFile);
+    setDraftFile(channel.id, nextFile);
     setFileError(null);
   }
 
@@ -38,7 +39,7 @@ export function Composer({ channel, file, replyTo, onChangeFile, onClearReply, o
       channelId: channel.id,
       text: text.trim(),
       mentions: selectMentionedIds(text, suggestedMembers),
-      replyTo: replyTo && buildQuote(replyTo),
+      replyTo: replyTo && buildReplyPreview(replyTo),
       file,
     });
     changeText('');

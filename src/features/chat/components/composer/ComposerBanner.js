@@ -6,7 +6,7 @@ import { Icon } from '../../../../ui/content/Icon';
 import { Text } from '../../../../ui/content/Text';
 import { describeMessage } from '../../formatting';
 
-/** Something that goes with the text being written, and the button that drops it. */
+/** The draft's attachment, reply target or edit target, with the button that removes it. */
 export function ComposerBanner({ closeLabel, onClose, children }) {
   return (
     <View className="flex-row items-center gap-2.5 rounded-picture bg-surface py-1 pl-3 pr-1">

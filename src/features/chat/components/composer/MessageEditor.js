@@ -4,24 +4,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
+import { useAction } from '../../../../ui/controls/useAction';
 import { useUnsavedChangesGuard } from '../../../../ui/forms/useUnsavedChangesGuard';
-import { useEditMessage } from '../../api';
+import { editMessage } from '../../api';
 import { TargetBanner } from './ComposerBanner';
 import { MessageInput } from './MessageInput';
 
-/** Takes the composer's place while a message is edited. The channel's draft is left as it is. */
+/** Replaces the composer during an edit. The channel's draft is unchanged. */
 export function MessageEditor({ channel, message, onClose }) {
   const { t } = useTranslation('chat');
-  const edit = useEditMessage();
   const originalText = message.text ?? '';
   const [text, setText] = useState(originalText);
   const isChanged = text.trim() !== originalText;
   useUnsavedChangesGuard(isChanged);
 
-  function submitEdit() {
-    if (isChanged) edit.mutate({ id: message.id, text }, { onSuccess: onClose });
-    else onClose();
+  async function submitEdit() {
+    if (isChanged) await editMessage(message.id, text);
+    onClose();
   }
+  const edit = useAction(submitEdit, { onError: null });
 
   return (
     <>
@@ -42,8 +43,8 @@ export function MessageEditor({ channel, message, onClose }) {
           icon: Check,
           label: t('composer.saveEdit'),
           disabled: !text.trim() && !message.attachment,
-          isLoading: edit.isPending,
-          onPress: submitEdit,
+          isLoading: edit.isRunning,
+          onPress: () => edit.run(),
         }}
         onChangeText={setText}
       />

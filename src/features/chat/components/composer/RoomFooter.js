@@ -1,17 +1,16 @@
 import Ban from 'lucide-react-native/icons/ban';
 import UserX from 'lucide-react-native/icons/user-x';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatMuteEnd } from '../../../moderation/formatting';
 import { useMember } from '../../../../session/store';
 import { Button, LinkButton } from '../../../../ui/controls/Button';
 import { Notice } from '../../../../ui/content/Notice';
-import { useBlockActions } from '../../../moderation/components/useBlockActions';
-import { formatMuteEnd, getPeer } from '../../formatting';
-import { useIsFuture } from '../../hooks/useIsFuture';
+import { useBlockActions } from '../../../moderation/useBlockActions';
+import { getPeer } from '../../formatting';
 import { useRoom } from '../room/RoomContext';
 import { Composer } from './Composer';
 import { MessageEditor } from './MessageEditor';
@@ -21,20 +20,17 @@ export const COMPOSER_PADDING = 10;
 function FooterContent({ channel, target, onClearTarget, onSend }) {
   const { t } = useTranslation('chat');
   const { rulesAcceptedAt } = useMember();
-  const { blockedIds, openSheet } = useRoom();
+  const { restriction, openSheet } = useRoom();
   const { unblockMember } = useBlockActions();
-  const isMuted = useIsFuture(channel.mutedUntil);
-  // Held here, so that it is still attached after the editor has taken the composer's place.
-  const [file, setFile] = useState(null);
-  const { peerId, name } = channel;
+  const { name } = channel;
 
-  if (isMuted) {
+  if (restriction === 'muted') {
     const title = t('footer.mutedTitle', { time: formatMuteEnd(channel.mutedUntil) });
     return (
       <Notice tone="warning" icon={VolumeX} title={title} message={t('footer.mutedMessage')} />
     );
   }
-  if (blockedIds.has(peerId)) {
+  if (restriction === 'blocked') {
     const action = (
       <LinkButton
         isWrite
@@ -46,7 +42,7 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
       <Notice tone="neutral" icon={Ban} message={t('footer.blocked', { name })} action={action} />
     );
   }
-  if (peerId && channel.memberCount === 1) {
+  if (restriction === 'unavailable') {
     return <Notice tone="neutral" icon={UserX} message={t('footer.unavailable', { name })} />;
   }
   if (!rulesAcceptedAt) {
@@ -65,8 +61,6 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
   return (
     <Composer
       channel={channel}
-      file={file}
-      onChangeFile={setFile}
       replyTo={target?.message}
       onClearReply={onClearTarget}
       onSend={onSend}

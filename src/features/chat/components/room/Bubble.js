@@ -12,7 +12,7 @@ import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
 import { BubbleAttachment, usePhotoWidth } from './BubbleAttachment';
 import { MessageText } from './MessageText';
-import { Quote } from './Quote';
+import { ReplyPreview } from './ReplyPreview';
 import { useRoom } from './RoomContext';
 
 const BUBBLE_PADDING = 4;
@@ -88,8 +88,8 @@ export function Bubble({ message, hasName, isGroupEnd }) {
         </Text>
       ) : null}
       {replyTo ? (
-        <Quote
-          quote={replyTo}
+        <ReplyPreview
+          original={replyTo}
           className={mergeClasses('mx-2 my-1', appearance.inset)}
           {...partProps}
         />

@@ -8,8 +8,9 @@ import { ProgressBar } from '../../../../ui/content/ProgressBar';
 import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
-import { countReactions, REACTION_ICONS, toggleReaction } from '../../reactions';
-import { removeEntry, transmitEntry } from '../../sync/outbox';
+import { countReactions, REACTION_ICONS, useToggleReaction } from '../../reactions';
+import { retryEntry } from '../../sync/outbox';
+import { discardEntry } from '../../sync/unconfirmedMessages';
 import { useRoom } from './RoomContext';
 
 function UploadProgress({ message }) {
@@ -17,26 +18,24 @@ function UploadProgress({ message }) {
   return (
     <View className="flex-row items-center gap-2">
       <ProgressBar value={message.progress} label={t('unsent.uploading')} className="w-32" />
-      <LinkButton
-        title={t('actions.cancel')}
-        onPress={() => removeEntry(message.clientMessageId)}
-      />
+      <LinkButton title={t('actions.cancel')} onPress={() => discardEntry(message)} />
     </View>
   );
 }
 
 function SendFailure({ message }) {
   const { t } = useTranslation('chat');
+  const canRetry = message.cause !== 'permanent';
   return (
     <Touchable
-      isWrite
-      onPress={() => transmitEntry(message.clientMessageId)}
+      isWrite={canRetry}
+      onPress={() => (canRetry ? retryEntry(message.clientMessageId) : discardEntry(message))}
       className="min-h-11 items-end pt-1"
     >
       <View className="flex-row items-center gap-1.5">
         <Icon icon={CircleAlert} size={14} color="danger" />
         <Text variant="label" className="text-danger">
-          {t('unsent.retry')}
+          {t(canRetry ? 'unsent.retry' : 'unsent.refused')}
         </Text>
       </View>
       <Text variant="caption" className="text-right">
@@ -48,8 +47,9 @@ function SendFailure({ message }) {
 
 function Reactions({ message }) {
   const { t } = useTranslation('chat');
-  const { memberId } = useRoom();
-  const counts = countReactions(message.reactions);
+  const { memberId, blockedIds } = useRoom();
+  const toggleReaction = useToggleReaction(message, memberId);
+  const counts = countReactions(message.reactions, blockedIds);
   if (counts.length === 0) return null;
   return (
     <View className="mb-1 mt-1 flex-row flex-wrap gap-1">
@@ -62,7 +62,7 @@ function Reactions({ message }) {
             isWrite
             hitSlop={{ top: 8, bottom: 8 }}
             aria-label={t(labelKey, { name: t(`reactions.${reaction}`), count })}
-            onPress={() => toggleReaction(message, memberId, reaction)}
+            onPress={() => toggleReaction(reaction)}
             className={mergeClasses(
               'min-h-7 min-w-11 flex-row items-center justify-center gap-1 rounded-full border px-2',
               isOwn ? 'border-accent bg-accent-soft' : 'border-transparent bg-muted',
@@ -82,9 +82,9 @@ function Reactions({ message }) {
   );
 }
 
-/** What hangs under a bubble: the upload's progress, the reason it is unsent, or its reactions. */
+/** Below a bubble: the upload's progress, the reason for a failure, or the reactions. */
 export function BubbleFooter({ message }) {
   if (message.status === 'uploading') return <UploadProgress message={message} />;
   if (message.status === 'failed') return <SendFailure message={message} />;
-  return <Reactions message={message} />;
+  return Object.keys(message.reactions).length > 0 ? <Reactions message={message} /> : null;
 }

@@ -44,9 +44,12 @@ export function MessageList({ channel, timeline, state, rows }) {
     listRef,
     hasNewer ? null : rows.at(-1).key,
   );
-  const [seenSequence, setSeenSequence] = useState(0);
+  const [visibleMessages, setVisibleMessages] = useState([]);
   // A message above the cursor may still have unseen ones before it.
-  useChannelPresence(channel, Math.min(seenSequence, revision));
+  useChannelPresence(
+    channel,
+    visibleMessages.filter(({ sequence }) => sequence <= revision),
+  );
 
   const scrollToAnchor = useEffectEvent(() => {
     const index = findAnchorIndex(rows, anchor);
@@ -72,8 +75,7 @@ export function MessageList({ channel, timeline, state, rows }) {
 
   function trackSeenRows({ viewableItems }) {
     const seenRows = viewableItems.map(({ item }) => item).filter(Boolean);
-    const sequences = seenRows.map(({ message }) => message.sequence ?? 0);
-    setSeenSequence((previous) => Math.max(previous, ...sequences));
+    setVisibleMessages(seenRows.map(({ message }) => message));
     trackLastRow(seenRows.at(-1)?.key);
   }
 

@@ -65,7 +65,7 @@ export const MessageRow = memo(function MessageRow({
   isHighlighted,
 }) {
   const { t } = useTranslation('chat');
-  const { memberId, isGroup, startReply } = useRoom();
+  const { memberId, isGroup, restriction, startReply } = useRoom();
   const isOwn = message.senderId === memberId;
   const hasSender = isGroup && !isOwn;
   return (
@@ -79,7 +79,7 @@ export const MessageRow = memo(function MessageRow({
         )}
       >
         <SwipeToReply
-          isEnabled={!message.removed && !message.status}
+          isEnabled={!message.removed && !message.status && !restriction}
           onReply={() => startReply(message)}
         >
           <View

@@ -2,7 +2,7 @@ import { useAdapters } from '../../../../adapters/context';
 import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
 import { showErrorToast } from '../../../../ui/overlays/Toast';
-import { buildLinkUrl, splitMessageText } from '../../messageText';
+import { buildLinkUrl, isResolvedMention, splitMessageText } from '../../messageText';
 
 /** A message's text, with tappable links and emphasized mentions. */
 export function MessageText({ message, isInverse, onLongPress, className, ...props }) {
@@ -24,7 +24,7 @@ export function MessageText({ message, isInverse, onLongPress, className, ...pro
         </Text>
       );
     }
-    if (type === 'text' || message.mentions.length === 0) return value;
+    if (type === 'text' || !isResolvedMention(value, message.mentionedUsernames)) return value;
     return (
       <Text key={index} className={mergeClasses(accentClasses, 'font-bold')}>
         {value}

@@ -7,13 +7,14 @@ import { useAttachmentViewer } from '../../../../files/Attachment';
 import { confirmDiscard } from '../../../../ui/forms/useUnsavedChangesGuard';
 import { useBlockedIds } from '../../../moderation/api';
 import { useRoomTimeline } from '../../hooks/useRoomTimeline';
+import { useWriteRestriction } from '../../hooks/useWriteRestriction';
 import { COMPOSER_PADDING, RoomFooter } from '../composer/RoomFooter';
 import { RoomSheets } from '../sheets/RoomSheets';
 import { RoomContext } from './RoomContext';
 import { RoomHeader } from './RoomHeader';
 import { RoomHistory } from './RoomHistory';
 
-/** An open sheet or the composer's target, with its message as it is now; null once removed. */
+/** An open sheet or the composer's target, with the current version of its message; null once removed. */
 function refreshSelection(selection, messages) {
   if (!selection?.message) return selection;
   const message = messages?.find(({ id }) => id === selection.message.id) ?? selection.message;
@@ -23,6 +24,7 @@ function refreshSelection(selection, messages) {
 export function Room({ channel, messageId }) {
   const { id: memberId, rulesAcceptedAt } = useMember();
   const blockedIds = useBlockedIds();
+  const restriction = useWriteRestriction(channel, blockedIds);
   const insets = useSafeAreaInsets();
   const { timeline, state, rows } = useRoomTimeline(channel, messageId);
   const { openAttachment, viewer, downloadingId } = useAttachmentViewer();
@@ -46,6 +48,7 @@ export function Room({ channel, messageId }) {
       memberId,
       isGroup,
       blockedIds,
+      restriction,
       downloadingId,
       openAttachment,
       openSheet: setSheet,
@@ -53,7 +56,16 @@ export function Room({ channel, messageId }) {
       startEdit: (message) => changeTarget('edit', message),
       jumpToMessage: (sequence) => timeline.open(sequence, true),
     }),
-    [memberId, isGroup, blockedIds, downloadingId, openAttachment, changeTarget, timeline],
+    [
+      memberId,
+      isGroup,
+      blockedIds,
+      restriction,
+      downloadingId,
+      openAttachment,
+      changeTarget,
+      timeline,
+    ],
   );
 
   return (

@@ -6,6 +6,7 @@ import { createContext, use } from 'react';
  * @property {string} memberId
  * @property {boolean} isGroup
  * @property {Set<string>} blockedIds
+ * @property {'muted' | 'blocked' | 'unavailable' | null} restriction
  * @property {string | null} downloadingId
  * @property {(sheet: {type: string, message?: object, member?: object}) => void} openSheet
  * @property {(upload: object) => void} openAttachment

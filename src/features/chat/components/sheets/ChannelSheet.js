@@ -10,7 +10,8 @@ import { openWebPage } from '../../../../lib/navigation';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../../ui/overlays/Sheet';
 import { Text } from '../../../../ui/content/Text';
-import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
+import { useAction } from '../../../../ui/controls/useAction';
+import { showToast } from '../../../../ui/overlays/Toast';
 import { setChannelSilenced } from '../../api';
 import { getPeer } from '../../formatting';
 import { useRoom } from '../room/RoomContext';
@@ -21,10 +22,10 @@ export function ChannelSheet({ visible, channel, onClose }) {
   const { id, name, description, silenced } = channel;
   const peer = getPeer(channel);
 
-  function toggleSilenced() {
-    const confirmation = t(silenced ? 'channel.unsilenced' : 'channel.silenced');
-    setChannelSilenced(id, !silenced).then(() => showToast(confirmation), showErrorToast);
-  }
+  const silencing = useAction(async () => {
+    await setChannelSilenced(id, !silenced);
+    showToast(t(silenced ? 'channel.unsilenced' : 'channel.silenced'));
+  });
 
   const actions = [
     {
@@ -33,7 +34,7 @@ export function ChannelSheet({ visible, channel, onClose }) {
       subtitleLines: 2,
       icon: silenced ? Bell : BellOff,
       isWrite: true,
-      onPress: toggleSilenced,
+      onPress: () => silencing.run(),
     },
     peer && {
       title: t('channel.viewMember'),

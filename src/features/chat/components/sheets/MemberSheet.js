@@ -13,11 +13,13 @@ import { Badge } from '../../../../ui/content/Badge';
 import { Section } from '../../../../ui/content/Section';
 import { Sheet } from '../../../../ui/overlays/Sheet';
 import { Text } from '../../../../ui/content/Text';
-import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
-import { unmuteMember, useIsModerator } from '../../../moderation/api';
-import { useBlockActions } from '../../../moderation/components/useBlockActions';
-import { createDirectChat, useMemberCard } from '../../api';
-import { formatMuteEnd, getFirstName } from '../../formatting';
+import { useAction } from '../../../../ui/controls/useAction';
+import { useIsModerator, useMemberCard } from '../../../moderation/api';
+import { useBlockActions } from '../../../moderation/useBlockActions';
+import { useUnmute } from '../../../moderation/useUnmute';
+import { formatMuteEnd } from '../../../moderation/formatting';
+import { createDirectChat } from '../../api';
+import { getFirstName } from '../../formatting';
 import { openChannel } from '../../navigation';
 import { useRoom } from '../room/RoomContext';
 
@@ -26,6 +28,8 @@ function MemberDetails({ member, onClose }) {
   const { isGroup, blockedIds, openSheet } = useRoom();
   const { data: card } = useMemberCard(member.id);
   const { blockMember, unblockMember } = useBlockActions();
+  const unmuting = useUnmute();
+  const chatCreation = useAction(async () => openChannel((await createDirectChat(member.id)).id));
   const isModerator = useIsModerator();
   const name = getFirstName(member.displayName);
   const isBlocked = blockedIds.has(member.id);
@@ -35,8 +39,7 @@ function MemberDetails({ member, onClose }) {
       card?.isAvailable !== false && {
         title: t('member.message'),
         icon: MessageCircle,
-        onPress: () =>
-          createDirectChat(member.id).then(({ id }) => openChannel(id), showErrorToast),
+        onPress: () => chatCreation.run(),
       },
     {
       title: t('member.report', { name }),
@@ -55,11 +58,7 @@ function MemberDetails({ member, onClose }) {
         title: t('member.unmute', { name }),
         subtitle: t('member.mutedUntil', { time: formatMuteEnd(card.mutedUntil) }),
         icon: Volume2,
-        onPress: () =>
-          unmuteMember(member.id).then(
-            () => showToast(t('member.unmuted', { name })),
-            showErrorToast,
-          ),
+        onPress: () => unmuting.run(member),
       }
     : {
         title: t('member.mute', { name }),

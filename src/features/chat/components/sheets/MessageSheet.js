@@ -19,14 +19,15 @@ import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
 import { useIsModerator } from '../../../moderation/api';
 import { describeMessage, getFirstName } from '../../formatting';
-import { REACTION_ICONS, toggleReaction } from '../../reactions';
+import { REACTION_ICONS, useToggleReaction } from '../../reactions';
 import { MessageText } from '../room/MessageText';
 import { useRoom } from '../room/RoomContext';
-import { buildCopyAction, confirmRemoval, saveMessage } from './messageActions';
+import { buildCopyAction, useRemoveMessage, useSaveMessage } from './messageActions';
 
 function ReactionPicker({ message, onClose }) {
   const { t } = useTranslation('chat');
   const { memberId } = useRoom();
+  const toggleReaction = useToggleReaction(message, memberId);
   return (
     <View className="flex-row justify-between">
       {Object.entries(REACTION_ICONS).map(([reaction, icon]) => {
@@ -43,7 +44,7 @@ function ReactionPicker({ message, onClose }) {
             )}
             onPress={() => {
               onClose();
-              toggleReaction(message, memberId, reaction);
+              toggleReaction(reaction);
             }}
           >
             <Icon icon={icon} size={22} color={isChosen ? 'accent-text' : 'foreground'} />
@@ -56,16 +57,23 @@ function ReactionPicker({ message, onClose }) {
 
 function MessageActions({ channel, message, onClose }) {
   const { t } = useTranslation('chat');
-  const { memberId, startReply, startEdit, openSheet } = useRoom();
+  const { memberId, restriction, startReply, startEdit, openSheet } = useRoom();
   const isModerator = useIsModerator();
   const shareAttachment = useShareAttachment();
+  const saving = useSaveMessage();
   const { sender } = message;
   const isOwn = sender.id === memberId;
+  const removal = useRemoveMessage(isOwn ? 'delete' : 'remove');
   const isSaved = channel.savedMessageIds?.includes(message.id);
-  const removal = { icon: Trash, isWrite: true, isDestructive: true };
+  const removalAction = {
+    icon: Trash,
+    isWrite: true,
+    isDestructive: true,
+    onPress: () => removal.run(message),
+  };
 
   const actions = [
-    { title: t('sheet.reply'), icon: Reply, onPress: () => startReply(message) },
+    !restriction && { title: t('sheet.reply'), icon: Reply, onPress: () => startReply(message) },
     buildCopyAction(message),
     message.attachment && {
       title: t('actions.share'),
@@ -76,18 +84,18 @@ function MessageActions({ channel, message, onClose }) {
       title: t(isSaved ? 'sheet.unsave' : 'sheet.save'),
       icon: isSaved ? BookmarkMinus : Bookmark,
       isWrite: true,
-      onPress: () => saveMessage(message, !isSaved),
+      onPress: () => saving.run({ message, isSaved: !isSaved }),
     },
-    isOwn && {
-      title: t('sheet.edit'),
-      icon: Pencil,
-      isWrite: true,
-      onPress: () => startEdit(message),
-    },
+    isOwn &&
+      !restriction && {
+        title: t('sheet.edit'),
+        icon: Pencil,
+        isWrite: true,
+        onPress: () => startEdit(message),
+      },
     isOwn && {
       title: t('delete.action'),
-      ...removal,
-      onPress: () => confirmRemoval(message, 'delete'),
+      ...removalAction,
     },
     !isOwn && {
       title: t('sheet.report'),
@@ -103,7 +111,7 @@ function MessageActions({ channel, message, onClose }) {
       isWrite: true,
       onPress: () => openSheet({ type: 'mute', member: sender }),
     },
-    { title: t('remove.action'), ...removal, onPress: () => confirmRemoval(message, 'remove') },
+    { title: t('remove.action'), ...removalAction },
   ];
 
   return (

@@ -12,7 +12,8 @@ import { FieldError } from '../../../../ui/forms/Field';
 import { IconCircle } from '../../../../ui/content/Icon';
 import { Row } from '../../../../ui/content/Row';
 import { Sheet } from '../../../../ui/overlays/Sheet';
-import { useAcceptRules } from '../../api';
+import { useAction } from '../../../../ui/controls/useAction';
+import { acceptRules } from '../../api';
 
 const RULE_ICONS = {
   respect: HeartHandshake,
@@ -23,7 +24,7 @@ const RULE_ICONS = {
 
 export function RulesSheet({ visible, onClose }) {
   const { t } = useTranslation('chat');
-  const acceptance = useAcceptRules();
+  const acceptance = useAction(() => acceptRules().then(onClose), { onError: null });
 
   function openFullRules() {
     onClose();
@@ -36,8 +37,8 @@ export function RulesSheet({ visible, onClose }) {
       <Button
         isWrite
         title={t('rules.accept')}
-        isLoading={acceptance.isPending}
-        onPress={() => acceptance.mutate(undefined, { onSuccess: onClose })}
+        isLoading={acceptance.isRunning}
+        onPress={() => acceptance.run()}
       />
       <Button title={t('rules.readAll')} variant="plain" onPress={openFullRules} />
     </>

@@ -3,12 +3,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../../ui/overlays/ActionSheet';
-import { removeEntry, transmitEntry } from '../../sync/outbox';
+import { retryEntry } from '../../sync/outbox';
+import { discardEntry } from '../../sync/unconfirmedMessages';
 import { buildCopyAction } from './messageActions';
 
 export function UnsentSheet({ message, onClose }) {
   const { t } = useTranslation('chat');
-  const id = message?.clientMessageId;
   const isFailed = message?.status === 'failed';
   return (
     <ActionSheet
@@ -16,18 +16,19 @@ export function UnsentSheet({ message, onClose }) {
       title={t(isFailed ? 'unsent.title' : 'unsent.pendingTitle')}
       onClose={onClose}
       actions={[
-        {
-          title: t('actions.retry'),
-          icon: RotateCw,
-          isWrite: true,
-          onPress: () => transmitEntry(id),
-        },
+        isFailed &&
+          message.cause !== 'permanent' && {
+            title: t('actions.retry'),
+            icon: RotateCw,
+            isWrite: true,
+            onPress: () => retryEntry(message.clientMessageId),
+          },
         message && buildCopyAction(message),
-        isFailed && {
+        {
           title: t('unsent.discard'),
           icon: Trash,
           isDestructive: true,
-          onPress: () => removeEntry(id),
+          onPress: () => discardEntry(message),
         },
       ]}
     />

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { i18n } from '../../../../i18n/i18n';
-import { confirmAction } from '../../../../ui/overlays/Dialog';
+import { useAction } from '../../../../ui/controls/useAction';
 import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
 import { removeMessage, setMessageSaved } from '../../api';
 
@@ -15,19 +15,27 @@ export function buildCopyAction({ text }) {
   return text && { title: t('sheet.copy'), icon: Copy, onPress: copyText };
 }
 
-export function saveMessage(message, isSaved) {
-  const confirmation = t(isSaved ? 'sheet.saved' : 'sheet.unsaved');
-  setMessageSaved(message, isSaved).then(() => showToast(confirmation), showErrorToast);
+/** The action takes `{message, isSaved}`. */
+export function useSaveMessage() {
+  return useAction(async ({ message, isSaved }) => {
+    await setMessageSaved(message, isSaved);
+    showToast(t(isSaved ? 'sheet.saved' : 'sheet.unsaved'));
+  });
 }
 
 /** `kind` is `delete` for one's own message, and `remove` for a moderator's action. */
-export async function confirmRemoval(message, kind) {
-  const isConfirmed = await confirmAction({
+export function useRemoveMessage(kind) {
+  const getConfirmation = (message) => ({
     title: t(`${kind}.title`),
     message: t(message.attachment ? `${kind}.messageWithFile` : `${kind}.message`),
     confirmLabel: t(`${kind}.confirm`),
     isDestructive: true,
   });
-  if (isConfirmed)
-    removeMessage(message.id).then(() => showToast(t(`${kind}.done`)), showErrorToast);
+  return useAction(
+    async (message) => {
+      await removeMessage(message.id);
+      showToast(t(`${kind}.done`));
+    },
+    { getConfirmation },
+  );
 }

@@ -10,16 +10,16 @@ import { describeMessage } from '../../formatting';
 import { useRoom } from './RoomContext';
 
 /** The message that a reply answers. Pressing it goes to that message. */
-export function Quote({ quote, isInverse, className, onLongPress }) {
+export function ReplyPreview({ original, isInverse, className, onLongPress }) {
   const { t } = useTranslation('chat');
   const { memberId, blockedIds, jumpToMessage } = useRoom();
-  const isHidden = blockedIds.has(quote.senderId);
-  const name = quote.senderId === memberId ? t('you') : quote.senderName;
-  const text = isHidden ? t('message.hidden') : describeMessage(quote);
+  const isHidden = blockedIds.has(original.senderId);
+  const name = original.senderId === memberId ? t('you') : original.senderName;
+  const text = isHidden ? t('message.hidden') : describeMessage(original);
   return (
     <Touchable
-      aria-label={t('message.goToQuote', { name, text })}
-      onPress={() => (isHidden ? null : jumpToMessage(quote.sequence))}
+      aria-label={t('message.goToOriginal', { name, text })}
+      onPress={() => (isHidden ? null : jumpToMessage(original.sequence))}
       onLongPress={onLongPress}
       className={mergeClasses(
         'min-h-11 flex-row items-center justify-between gap-2 rounded-xl px-2.5 py-1',
@@ -38,8 +38,8 @@ export function Quote({ quote, isInverse, className, onLongPress }) {
           {text}
         </Text>
       </View>
-      {quote.attachment && isPhoto(quote.attachment) && !isHidden ? (
-        <Picture url={quote.attachment.url} size={34} className="rounded-lg" />
+      {original.attachment && isPhoto(original.attachment) && !isHidden ? (
+        <Picture url={original.attachment.url} size={34} className="rounded-lg" />
       ) : null}
     </Touchable>
   );
