@@ -58,7 +58,7 @@ test('catalog states', async ({ page }) => {
 });
 
 test('no results in a filter', async ({ page }) => {
-  await openApp(page, await startSession('marina'), CATALOG_PATH);
+  await openApp(page, await createMember(), CATALOG_PATH);
   await page.getByRole('tab', { name: 'Favourites' }).click();
   await page.getByRole('searchbox').fill('teapot');
   await expect(getText(page, /in Favourites/)).toBeVisible();

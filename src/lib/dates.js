@@ -55,3 +55,7 @@ export function formatRecentTime(timestamp, now = new Date()) {
   if (ageInDays <= 0) return formatDate(timestamp, 'H:mm');
   return formatDate(timestamp, ageInDays < 7 ? 'EEE' : 'd MMM');
 }
+
+export function formatDateTime(timestamp) {
+  return formatDate(timestamp, 'd MMMM, H:mm');
+}

@@ -3,6 +3,7 @@
 from typing import Any, Literal
 from uuid import UUID
 
+from pydantic import BaseModel
 from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,7 +15,6 @@ from ourela.community.chat.member_queries import build_name_condition
 from ourela.community.chat.models import Channel, Message, SavedMessage
 from ourela.community.chat.nested_columns import (
     MESSAGE_COLUMNS,
-    NestedColumn,
     join_message_relations,
 )
 from ourela.community.chat.schemas import MessageResponse, MessageResult
@@ -26,19 +26,26 @@ from ourela.uploads.models import Upload
 
 AttachmentKind = Literal["file", "photo", "document"]
 
+
+class _Match(BaseModel):
+    id: UUID
+    channel_name: str
+
+
 _MESSAGES = join_message_relations(select_columns(*MESSAGE_COLUMNS.values()).select_from(Message))
-_RESULTS = join_message_relations(
-    select_columns(
-        Message.id, CHANNEL_NAME.label("channel_name"), NestedColumn("message", **MESSAGE_COLUMNS)
-    ).join_from(Message, Channel)
-)
-_SEARCH_PAGES = PageQuery(MessageResult, [Message.created_at, Message.id], descending=True)
-_SAVED_PAGES = PageQuery(MessageResult, [SavedMessage.saved_at, Message.id], descending=True)
+_SEARCH_PAGES = PageQuery(_Match, [Message.created_at, Message.id], descending=True)
+_SAVED_PAGES = PageQuery(_Match, [SavedMessage.saved_at, Message.id], descending=True)
 _HAS_ATTACHMENT = col(Message.attachment_id).is_not(None)
+# A scalar subquery is a filter, not a join, so the scan keeps its order and stops at the limit.
+_IS_PHOTO = (
+    select(col(Upload.width).is_not(None))
+    .where(Upload.id == Message.attachment_id)
+    .scalar_subquery()
+)
 _ATTACHMENT_CONDITIONS: dict[AttachmentKind, ColumnElement[bool]] = {
     "file": _HAS_ATTACHMENT,
-    "photo": and_(_HAS_ATTACHMENT, col(Upload.width).is_not(None)),
-    "document": and_(_HAS_ATTACHMENT, col(Upload.width).is_(None)),
+    "photo": and_(_HAS_ATTACHMENT, _IS_PHOTO),
+    "document": and_(_HAS_ATTACHMENT, ~_IS_PHOTO),
 }
 
 
@@ -57,12 +64,32 @@ async def find_sent_message(
     return await get_message_response(session, message_id) if message_id else None
 
 
-def _select_results(member_id: UUID) -> Select[Any]:
-    return _RESULTS.outerjoin(PEER, build_peer_condition(member_id)).where(
-        build_membership_condition(member_id),
-        ~col(Message.removed),
-        build_unblocked_condition(member_id),
+def _select_matches(member_id: UUID) -> Select[Any]:
+    return (
+        select_columns(Message.id, CHANNEL_NAME.label("channel_name"))
+        .join_from(Message, Channel)
+        .outerjoin(PEER, build_peer_condition(member_id))
+        .where(
+            build_membership_condition(member_id),
+            ~col(Message.removed),
+            build_unblocked_condition(member_id),
+        )
     )
+
+
+async def _load_results(session: AsyncSession, matches: Page[_Match]) -> Page[MessageResult]:
+    """A second query, because the joins of a whole message spoil the plan of the first."""
+    is_matched = col(Message.id) == any_(
+        literal([match.id for match in matches.items], ARRAY(Uuid))
+    )
+    messages = await fetch_all(session, MessageResponse, _MESSAGES.where(is_matched))
+    message_by_id = {message.id: message for message in messages}
+    results = [
+        MessageResult(id=match.id, channel_name=match.channel_name, message=message)
+        for match in matches.items
+        if (message := message_by_id.get(match.id)) and not message.removed
+    ]
+    return Page(items=results, next_cursor=matches.next_cursor)
 
 
 async def _list_channel_names(session: AsyncSession, member_id: UUID) -> dict[UUID, str]:
@@ -102,7 +129,7 @@ async def search_messages(
     cursor: str | None,
     limit: int,
 ) -> Page[MessageResult]:
-    statement = _select_results(member_id)
+    statement = _select_matches(member_id)
     if attachment_kind:
         statement = statement.where(_ATTACHMENT_CONDITIONS[attachment_kind])
     if channel_id:
@@ -112,15 +139,17 @@ async def search_messages(
     )
     for word in query.split():
         statement = statement.where(await _build_word_condition(session, word, channel_names))
-    return await _SEARCH_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
+    matches = await _SEARCH_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
+    return await _load_results(session, matches)
 
 
 async def list_saved_messages(
     session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
 ) -> Page[MessageResult]:
     statement = (
-        _select_results(member_id)
+        _select_matches(member_id)
         .join(SavedMessage, col(SavedMessage.message_id) == Message.id)
         .where(col(SavedMessage.member_id) == member_id)
     )
-    return await _SAVED_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
+    matches = await _SAVED_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
+    return await _load_results(session, matches)

@@ -10,7 +10,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import (
+from sqlalchemy import ARRAY, TableValuedAlias, literal, (
     BigInteger,
     Uuid,
     column,
@@ -46,30 +46,30 @@ class ReadReport:
     from_sequence: int = 0
 
 
-async def _advance_markers(
-    session: AsyncSession, channel_id: UUID, sequences: dict[UUID, int]
-) -> None:
-    statement = insert(ChannelState)
-    read_sequence = func.greatest(ChannelState.read_sequence, statement.excluded.read_sequence)
-    # Sorted, so that concurrent batches lock their rows in the same order.
-    rows = [
-        {"member_id": member_id, "channel_id": channel_id, "read_sequence": sequence}
-        for member_id, sequence in sorted(sequences.items())
+def _build_seen_table(channel: Channel, reports: list[ReadReport]) -> TableValuedAlias:
+    """One row for each report: the `first` and `last` sequence that `member_id` has seen."""
+    last_sequences = [
+        channel.revision if report.sequence is None else min(report.sequence, channel.revision) for report in reports
     ]
+    rows = func.unnest(
+        literal([report.member_id for report in reports], ARRAY(Uuid)),
+        literal([report.from_sequence for report in reports], ARRAY(BigInteger)),
+        literal(last_sequences, ARRAY(BigInteger)),
+    )
+    return rows.table_valued("member_id", "first", "last").render_derived("seen")
+
+
+async def _advance_markers(session: AsyncSession, channel_id: UUID, seen: TableValuedAlias) -> None:
+    # Sorted, so that concurrent batches lock their rows in the same order.
+    rows = select(seen.c.member_id, literal(channel_id), func.max(seen.c.last)).group_by(seen.c.member_id).order_by(seen.c.member_id)
+    statement = insert(ChannelState).from_select(["member_id", "channel_id", "read_sequence"], rows)
+    read_sequence = func.greatest(ChannelState.read_sequence, statement.excluded.read_sequence)
     await session.exec(
-        statement.on_conflict_do_update(
-            index_elements=["member_id", "channel_id"], set_={"read_sequence": read_sequence}
-        ),
-        params=rows,
+        statement.on_conflict_do_update(index_elements=["member_id", "channel_id"], set_={"read_sequence": read_sequence})
     )
 
 
-async def _mark_notifications_read(
-    session: AsyncSession, channel_id: UUID, ranges: list[tuple[UUID, int, int]]
-) -> None:
-    """`ranges` holds a member id, with the first and last sequence that she has seen."""
-    columns = column("member_id", Uuid), column("first", BigInteger), column("last", BigInteger)
-    seen = values(*columns, name="seen").data(ranges)
+async def _mark_notifications_read(session: AsyncSession, channel_id: UUID, seen: TableValuedAlias) -> None:
     await session.exec(
         update(Notification)
         .where(col(Notification.member_id) == seen.c.member_id, col(Notification.read_at).is_(None))
@@ -82,7 +82,7 @@ async def _mark_notifications_read(
 
 
 async def mark_channel_read(
-    session: AsyncSession, channel_id: UUID, reports: Iterable[ReadReport]
+    session: AsyncSession, channel_id: UUID, reports: list[ReadReport]
 ) -> set[UUID]:
     """Apply the reports of the channel's members, and return the ids of those members."""
     # The share lock keeps the channel from being deleted, and does not delay a send.
@@ -91,21 +91,15 @@ async def mark_channel_read(
     )
     if channel is None:
         return set()
-    ranges, sequences = [], dict[UUID, int]()
-    for report in reports:
-        if channel.participant_ids and report.member_id not in channel.participant_ids:
-            continue
-        sequence = (
-            channel.revision if report.sequence is None else min(report.sequence, channel.revision)
-        )
-        ranges.append((report.member_id, report.from_sequence, sequence))
-        sequences[report.member_id] = max(sequence, sequences.get(report.member_id, 0))
-    if sequences:
-        await _advance_markers(session, channel_id, sequences)
-        await _mark_notifications_read(session, channel_id, ranges)
-        for member_id, frame in (await list_unread_frames(session, channel_id, sequences)).items():
-            queue_frame(session, frame, member_ids=[member_id])
-    return set(sequences)
+    participant_ids = channel.participant_ids
+    reports = [report for report in reports if not participant_ids or report.member_id in participant_ids]
+    member_ids = {report.member_id for report in reports}
+    seen = _build_seen_table(channel, reports)
+    await _advance_markers(session, channel_id, seen)
+    await _mark_notifications_read(session, channel_id, seen)
+    for member_id, frame in (await list_unread_frames(session, channel_id, member_ids)).items():
+        queue_frame(session, frame, member_ids=[member_id])
+    return member_ids
 
 
 class ReadBatcher:

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import literal_column
+from sqlalchemy import ARRAY, Uuid, any_, literal, literal_column
 from sqlalchemy.dialects.postgresql import array
 from sqlmodel import and_, col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -83,7 +83,10 @@ async def list_unread_frames(
     """Map each member to her count. With `unread_sequence`, omit those who have read it."""
     statement = select_memberships(
         col(Member.id).label("member_id"), col(Channel.id).label("channel_id"), *UNREAD_COLUMNS
-    ).where(col(Channel.id) == channel_id, col(Member.id).in_(member_ids))
+    ).where(
+        col(Channel.id) == channel_id,
+        col(Member.id) == any_(literal(list(member_ids), ARRAY(Uuid))),
+    )
     if unread_sequence is not None:
         statement = statement.where(unread_sequence > _READ_SEQUENCE)
     rows: Any = await session.exec(statement)

@@ -13,7 +13,7 @@ import { IconCircle } from '../../../ui/content/Icon';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Row } from '../../../ui/content/Row';
 import { useModerationLog } from '../api';
-import { useUnmute } from '../useUnmute';
+import { useUnmute } from './useUnmute';
 import { MuteSheet } from './MuteSheet';
 
 const ACTION_APPEARANCES = {

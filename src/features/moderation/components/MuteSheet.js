@@ -11,7 +11,7 @@ import { ActionList } from '../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { showToast } from '../../../ui/overlays/Toast';
 import { muteMember, resolveReport, useMemberCard } from '../api';
-import { formatMuteEnd } from '../formatting';
+import { formatDateTime } from '../../../lib/dates';
 
 const DURATIONS = ['hour', 'day', 'week'];
 
@@ -42,7 +42,7 @@ function MuteOptions({ member, report, onClose }) {
         <Notice
           tone="warning"
           icon={VolumeX}
-          title={t('mute.current', { time: formatMuteEnd(mutedUntil) })}
+          title={t('mute.current', { time: formatDateTime(mutedUntil) })}
           message={t('mute.replacement')}
         />
       ) : null}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatRecentTime } from '../../../lib/dates';
+import { formatRecentTime, formatDateTime } from '../../../lib/dates';
 import { AttachmentSummary } from '../../../files/Attachment';
 import { Avatar } from '../../../ui/content/Avatar';
 import { Badge } from '../../../ui/content/Badge';
@@ -9,7 +9,6 @@ import { Button } from '../../../ui/controls/Button';
 import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { Touchable } from '../../../ui/controls/Touchable';
-import { formatMuteEnd } from '../formatting';
 
 const BUTTON_CLASSES = 'min-h-11 grow px-3';
 
@@ -63,7 +62,7 @@ export function ReportCard({
         <View className="flex-row flex-wrap gap-2">
           {isRemoved ? <Badge tone="success" label={t('queue.removed')} /> : null}
           {mutedUntil ? (
-            <Badge tone="success" label={t('mute.current', { time: formatMuteEnd(mutedUntil) })} />
+            <Badge tone="success" label={t('mute.current', { time: formatDateTime(mutedUntil) })} />
           ) : null}
         </View>
       ) : null}

@@ -9,7 +9,7 @@ import { Row } from '../../../ui/content/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useBlockedMembers } from '../api';
-import { useBlockActions } from '../useBlockActions';
+import { useBlockActions } from '../components/useBlockActions';
 
 export function BlockedMembersScreen() {
   const { t } = useTranslation('moderation');

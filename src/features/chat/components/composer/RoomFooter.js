@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatMuteEnd } from '../../../moderation/formatting';
+import { formatDateTime } from '../../../../lib/dates';
 import { useMember } from '../../../../session/store';
 import { Button, LinkButton } from '../../../../ui/controls/Button';
 import { Notice } from '../../../../ui/content/Notice';
-import { useBlockActions } from '../../../moderation/useBlockActions';
+import { useBlockActions } from '../../../moderation/components/useBlockActions';
 import { getPeer } from '../../formatting';
 import { useRoom } from '../room/RoomContext';
 import { Composer } from './Composer';
@@ -25,7 +25,7 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
   const { name } = channel;
 
   if (restriction === 'muted') {
-    const title = t('footer.mutedTitle', { time: formatMuteEnd(channel.mutedUntil) });
+    const title = t('footer.mutedTitle', { time: formatDateTime(channel.mutedUntil) });
     return (
       <Notice tone="warning" icon={VolumeX} title={title} message={t('footer.mutedMessage')} />
     );

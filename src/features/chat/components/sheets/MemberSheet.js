@@ -6,7 +6,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatDate } from '../../../../lib/dates';
+import { formatDate, formatDateTime } from '../../../../lib/dates';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
 import { Avatar } from '../../../../ui/content/Avatar';
 import { Badge } from '../../../../ui/content/Badge';
@@ -15,9 +15,8 @@ import { Sheet } from '../../../../ui/overlays/Sheet';
 import { Text } from '../../../../ui/content/Text';
 import { useAction } from '../../../../ui/controls/useAction';
 import { useIsModerator, useMemberCard } from '../../../moderation/api';
-import { useBlockActions } from '../../../moderation/useBlockActions';
-import { useUnmute } from '../../../moderation/useUnmute';
-import { formatMuteEnd } from '../../../moderation/formatting';
+import { useBlockActions } from '../../../moderation/components/useBlockActions';
+import { useUnmute } from '../../../moderation/components/useUnmute';
 import { createDirectChat } from '../../api';
 import { getFirstName } from '../../formatting';
 import { openChannel } from '../../navigation';
@@ -56,7 +55,7 @@ function MemberDetails({ member, onClose }) {
   const muteAction = card?.mutedUntil
     ? {
         title: t('member.unmute', { name }),
-        subtitle: t('member.mutedUntil', { time: formatMuteEnd(card.mutedUntil) }),
+        subtitle: t('member.mutedUntil', { time: formatDateTime(card.mutedUntil) }),
         icon: Volume2,
         onPress: () => unmuting.run(member),
       }

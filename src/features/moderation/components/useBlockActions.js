@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../ui/controls/useAction';
-import { showToast } from '../../ui/overlays/Toast';
-import { setMemberBlocked } from './api';
+import { useAction } from '../../../ui/controls/useAction';
+import { showToast } from '../../../ui/overlays/Toast';
+import { setMemberBlocked } from '../api';
 
 /** Each function takes `{id, displayName}` and reports its outcome. Blocking needs confirmation. */
 export function useBlockActions() {

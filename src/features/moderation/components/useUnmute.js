@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../ui/controls/useAction';
-import { showToast } from '../../ui/overlays/Toast';
-import { unmuteMember } from './api';
+import { useAction } from '../../../ui/controls/useAction';
+import { showToast } from '../../../ui/overlays/Toast';
+import { unmuteMember } from '../api';
 
 /** The action takes `{id, displayName}`. */
 export function useUnmute() {
