@@ -19,7 +19,7 @@ from ourela.community.chat.nested_columns import (
 )
 from ourela.community.chat.schemas import MessageResponse, MessageResult
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_one, select_columns
+from ourela.core.reads import fetch_all, fetch_one, select_columns
 from ourela.core.search import build_search_condition, normalize_search_text
 from ourela.members.models import Member
 from ourela.uploads.models import Upload

@@ -6,18 +6,18 @@ BATCH_WINDOW_SECONDS share one transaction.
 
 import asyncio
 from collections import defaultdict
-from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ARRAY, TableValuedAlias, literal, (
+from sqlalchemy import (
+    ARRAY,
     BigInteger,
+    TableValuedAlias,
     Uuid,
-    column,
-    values,
+    literal,
 )
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, or_, update
+from sqlmodel import col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.community.chat.models import (
@@ -49,7 +49,8 @@ class ReadReport:
 def _build_seen_table(channel: Channel, reports: list[ReadReport]) -> TableValuedAlias:
     """One row for each report: the `first` and `last` sequence that `member_id` has seen."""
     last_sequences = [
-        channel.revision if report.sequence is None else min(report.sequence, channel.revision) for report in reports
+        channel.revision if report.sequence is None else min(report.sequence, channel.revision)
+        for report in reports
     ]
     rows = func.unnest(
         literal([report.member_id for report in reports], ARRAY(Uuid)),
@@ -61,15 +62,23 @@ def _build_seen_table(channel: Channel, reports: list[ReadReport]) -> TableValue
 
 async def _advance_markers(session: AsyncSession, channel_id: UUID, seen: TableValuedAlias) -> None:
     # Sorted, so that concurrent batches lock their rows in the same order.
-    rows = select(seen.c.member_id, literal(channel_id), func.max(seen.c.last)).group_by(seen.c.member_id).order_by(seen.c.member_id)
+    rows = (
+        select(seen.c.member_id, literal(channel_id), func.max(seen.c.last))
+        .group_by(seen.c.member_id)
+        .order_by(seen.c.member_id)
+    )
     statement = insert(ChannelState).from_select(["member_id", "channel_id", "read_sequence"], rows)
     read_sequence = func.greatest(ChannelState.read_sequence, statement.excluded.read_sequence)
     await session.exec(
-        statement.on_conflict_do_update(index_elements=["member_id", "channel_id"], set_={"read_sequence": read_sequence})
+        statement.on_conflict_do_update(
+            index_elements=["member_id", "channel_id"], set_={"read_sequence": read_sequence}
+        )
     )
 
 
-async def _mark_notifications_read(session: AsyncSession, channel_id: UUID, seen: TableValuedAlias) -> None:
+async def _mark_notifications_read(
+    session: AsyncSession, channel_id: UUID, seen: TableValuedAlias
+) -> None:
     await session.exec(
         update(Notification)
         .where(col(Notification.member_id) == seen.c.member_id, col(Notification.read_at).is_(None))
@@ -92,7 +101,9 @@ async def mark_channel_read(
     if channel is None:
         return set()
     participant_ids = channel.participant_ids
-    reports = [report for report in reports if not participant_ids or report.member_id in participant_ids]
+    reports = [
+        report for report in reports if not participant_ids or report.member_id in participant_ids
+    ]
     member_ids = {report.member_id for report in reports}
     seen = _build_seen_table(channel, reports)
     await _advance_markers(session, channel_id, seen)
