@@ -107,6 +107,7 @@ test('a chosen file stays with the draft after leaving the chat', async ({ page 
   await attachFile(page, PDF_FILE);
 
   await getButton(page, 'Back').click();
+  await page.getByRole('tab', { name: /^Community/ }).click();
   await getButton(page, /^Quilters Draft: molde/).click();
   await getButton(page, 'Send').click();
 

@@ -23,9 +23,9 @@ def convert_rows(model: type[ModelT], rows: Sequence[Any]) -> list[ModelT]:
 
 
 async def fetch_all(
-    session: AsyncSession, model: type[ModelT], statement: Select[Any]
+    session: AsyncSession, model: type[ModelT], statement: Select[Any], **parameters: Any
 ) -> list[ModelT]:
-    return convert_rows(model, (await session.exec(statement)).all())
+    return convert_rows(model, (await session.exec(statement, params=parameters)).all())
 
 
 async def fetch_first(

@@ -29,6 +29,7 @@ def test_suspended_member_is_disconnected_before_the_next_message(run_async, ana
     assert disconnect.value.code == CloseCode.INACTIVE
 
 
+@pytest.mark.slow
 def test_slow_client_is_disconnected_while_others_keep_receiving(run_async, ana, bia):
     batch_size, batch_count = 50, 30
 

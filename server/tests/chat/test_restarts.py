@@ -12,6 +12,8 @@ from websockets.sync.client import connect
 from tests.support.chat import build_send_frame
 from tests.support.processes import create_api_process, create_redis_process, wait_until
 
+pytestmark = pytest.mark.slow
+
 MESSAGES_PER_MEMBER = 15
 CONNECTION_ERRORS = (OSError, WebSocketException, httpx2.TransportError)
 

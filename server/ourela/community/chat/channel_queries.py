@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, literal_column
+from sqlalchemy import ColumnElement, Uuid, bindparam, literal_column
 from sqlalchemy.orm import aliased
 from sqlmodel import case, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -61,16 +61,19 @@ _CHANNELS = join_message_relations(
     .outerjoin(PEER, build_peer_condition(Member.id))
     .outerjoin(Message, col(Message.id) == _LAST_MESSAGE_ID)
 )
+_MEMBER_ID = bindparam("member_id", type_=Uuid)
+# Built once: SQLAlchemy takes longer to hash this statement than PostgreSQL takes to run it.
+_LISTED_CHANNELS = (
+    _CHANNELS.where(col(Member.id) == _MEMBER_ID, build_membership_condition(_MEMBER_ID))
+    .where(or_(col(Channel.first_member_id).is_(None), col(Channel.revision) > 0))
+    .order_by(col(Channel.created_at))
+)
 
 
 async def list_channels(session: AsyncSession, member_id: UUID) -> Page[ChannelResponse]:
     """A direct chat is listed from its first message."""
-    statement = (
-        _CHANNELS.where(col(Member.id) == member_id, build_membership_condition(member_id))
-        .where(or_(col(Channel.first_member_id).is_(None), col(Channel.revision) > 0))
-        .order_by(col(Channel.created_at))
-    )
-    return Page(items=await fetch_all(session, ChannelResponse, statement), next_cursor=None)
+    channels = await fetch_all(session, ChannelResponse, _LISTED_CHANNELS, member_id=member_id)
+    return Page(items=channels, next_cursor=None)
 
 
 async def get_channel_detail(

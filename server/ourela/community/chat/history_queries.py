@@ -8,12 +8,12 @@ from uuid import UUID
 from sqlalchemy import BigInteger, Text, Uuid, bindparam, literal_column
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import case, cast, col, func
-from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from ourela.community.chat.access import build_membership_condition, build_unblocked_condition
 from ourela.community.chat.models import Channel, Message
 from ourela.community.chat.sql_json import MESSAGE_JSON, build_json
+from ourela.core.database import read_scalar
 from ourela.core.errors import NotFoundError
 from ourela.core.reads import select_columns
 
@@ -61,7 +61,6 @@ def _build_page_statement(direction: Direction, limit: int) -> Select[Any]:
 
 
 async def fetch_page_json(
-    session: AsyncSession,
     *,
     member_id: UUID,
     channel_id: UUID,
@@ -70,8 +69,10 @@ async def fetch_page_json(
     limit: int,
 ) -> str:
     """Return a serialized MessagePage, from one snapshot. The counter `start` is exclusive."""
-    parameters = {"member_id": member_id, "channel_id": channel_id, "start": start}
-    row = (await session.exec(_build_page_statement(direction, limit), params=parameters)).first()
-    if row is None:
+    statement = _build_page_statement(direction, limit)
+    page: str | None = await read_scalar(
+        statement, member_id=member_id, channel_id=channel_id, start=start
+    )
+    if page is None:
         raise NotFoundError(member_id=member_id, channel_id=channel_id)
-    return str(row[0])
+    return page

@@ -4,7 +4,7 @@ from typing import Any, Literal
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, literal
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -19,7 +19,7 @@ from ourela.community.chat.nested_columns import (
 )
 from ourela.community.chat.schemas import MessageResponse, MessageResult
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.reads import fetch_all, select_columns
 from ourela.core.search import build_search_condition, normalize_search_text
 from ourela.members.models import Member
 from ourela.uploads.models import Upload
@@ -32,7 +32,10 @@ class _Match(BaseModel):
     channel_name: str
 
 
-_MESSAGES = join_message_relations(select_columns(*MESSAGE_COLUMNS.values()).select_from(Message))
+# Built once: SQLAlchemy takes longer to hash this statement than PostgreSQL takes to run it.
+_MESSAGES = join_message_relations(
+    select_columns(*MESSAGE_COLUMNS.values()).select_from(Message)
+).where(col(Message.id) == any_(bindparam("message_ids", type_=ARRAY(Uuid))))
 _SEARCH_PAGES = PageQuery(_Match, [Message.created_at, Message.id], descending=True)
 _SAVED_PAGES = PageQuery(_Match, [SavedMessage.saved_at, Message.id], descending=True)
 _HAS_ATTACHMENT = col(Message.attachment_id).is_not(None)
@@ -51,7 +54,8 @@ _ATTACHMENT_CONDITIONS: dict[AttachmentKind, ColumnElement[bool]] = {
 
 async def get_message_response(session: AsyncSession, message_id: UUID) -> MessageResponse:
     """The caller authorizes."""
-    return await fetch_one(session, MessageResponse, _MESSAGES.where(col(Message.id) == message_id))
+    [message] = await fetch_all(session, MessageResponse, _MESSAGES, message_ids=[message_id])
+    return message
 
 
 async def find_sent_message(
@@ -79,10 +83,8 @@ def _select_matches(member_id: UUID) -> Select[Any]:
 
 async def _load_results(session: AsyncSession, matches: Page[_Match]) -> Page[MessageResult]:
     """A second query, because the joins of a whole message spoil the plan of the first."""
-    is_matched = col(Message.id) == any_(
-        literal([match.id for match in matches.items], ARRAY(Uuid))
-    )
-    messages = await fetch_all(session, MessageResponse, _MESSAGES.where(is_matched))
+    message_ids = [match.id for match in matches.items]
+    messages = await fetch_all(session, MessageResponse, _MESSAGES, message_ids=message_ids)
     message_by_id = {message.id: message for message in messages}
     results = [
         MessageResult(id=match.id, channel_name=match.channel_name, message=message)
@@ -137,7 +139,7 @@ async def search_messages(
     channel_names = (
         await _list_channel_names(session, member_id) if query and not channel_id else {}
     )
-    for word in query.split():
+    for word in sorted(set(query.split())):
         statement = statement.where(await _build_word_condition(session, word, channel_names))
     matches = await _SEARCH_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
     return await _load_results(session, matches)

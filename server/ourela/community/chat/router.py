@@ -16,7 +16,7 @@ from ourela.community.chat.schemas import (
     MemberCard,
     MessagePage,
 )
-from ourela.core.database import ReadSession, WriteSession, open_read_session
+from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
 
@@ -46,16 +46,13 @@ async def list_channel_messages(
         direction, start = Direction.NEWER, since
     else:
         direction, start = Direction.OLDER, MAX_SEQUENCE if before is None else before
-    # A session dependency would cost this route a tenth of its request rate.
-    async with open_read_session() as session:
-        page = await history_queries.fetch_page_json(
-            session,
-            member_id=caller.id,
-            channel_id=channel_id,
-            direction=direction,
-            start=start if cursor is None else cursor,
-            limit=limit,
-        )
+    page = await history_queries.fetch_page_json(
+        member_id=caller.id,
+        channel_id=channel_id,
+        direction=direction,
+        start=start if cursor is None else cursor,
+        limit=limit,
+    )
     return Response(page, media_type="application/json")
 
 
