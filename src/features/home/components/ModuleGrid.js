@@ -7,6 +7,9 @@ import { useCurrency, useMember } from '../../../session/store';
 import { useUnreadChatCount } from '../../chat/api';
 import { ModuleTile } from './ModuleTile';
 
+// The Community tile counts unread chats, so it does not open the last segment.
+const TILE_PATHS = { community: '/community?tab=chats' };
+
 function getNetworkCaption(t, { isPublished, newRequestCount, weekViewCount }) {
   if (newRequestCount) return t('tiles.newRequests', { count: newRequestCount });
   return isPublished ? t('tiles.views', { count: weekViewCount }) : t('tiles.unpublished');
@@ -52,7 +55,7 @@ export function ModuleGrid({ home }) {
           icon={MODULES[module].icon}
           title={t(`modules.${module}`)}
           {...details[module]}
-          onPress={() => router.navigate(`/${module}`)}
+          onPress={() => router.navigate(TILE_PATHS[module] ?? `/${module}`)}
         />
       ))}
       {lockedModules.map((module) => (
