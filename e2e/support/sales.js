@@ -50,6 +50,14 @@ async function chooseMenuAction(page, name) {
   await getButton(page, name).click();
 }
 
+/** Use the top left corner of `page`, of `size`, as the member's logo. */
+async function uploadLogo(page, member, size) {
+  const png = await page.screenshot({ clip: { x: 0, y: 0, ...size } });
+  const form = new FormData();
+  form.append('file', new Blob([png], { type: 'image/png' }), 'logo.png');
+  await member.api.patch('/me/atelier', { logoId: (await member.api.post('/uploads', form)).id });
+}
+
 module.exports = {
   addFreeTextLine,
   buildLine,
@@ -61,4 +69,5 @@ module.exports = {
   getDate,
   getModalButton,
   listRecords,
+  uploadLogo,
 };

@@ -88,7 +88,7 @@ test('cancelling names what was already paid', async ({ page }) => {
   await expect(getText(page, /This order was cancelled/)).toBeVisible();
 });
 
-test('an item added at a fitting raises the balance', async ({ page }) => {
+test('an item added at a fitting increases the balance', async ({ page }) => {
   await openOrder(page, { paid: '150' });
 
   await getButton(page, 'Edit items').click();
@@ -107,7 +107,7 @@ test('the due date changes from the detail screen', async ({ page }) => {
   await expect(getText(page, 'Due Tue, 10 Mar')).toBeVisible();
 });
 
-test('tapping Call hands the client’s number to the phone', async ({ page }) => {
+test('tapping Call opens the client’s tel: URL', async ({ page }) => {
   await openOrder(page, { clientContact: '+1 202 555 0142' });
 
   await getButton(page, 'Contact the client').click();
@@ -138,4 +138,48 @@ test('the due-date filter narrows the list', async ({ page }) => {
   await getButton(page, 'Due before today').click();
 
   await expect(getButton(page, /Cathedral veil/)).toHaveText([/Rita/]);
+});
+
+test('the tab counts follow the due-date filter', async ({ page }) => {
+  await createOrder(member, { dueDate: getDate(-2) });
+  await createOrder(member);
+  await openApp(page, member, '/orders');
+
+  await getButton(page, 'Filter by due date').click();
+  await getButton(page, 'Due before today').click();
+
+  await expect(page.getByRole('tab', { name: /^Active/ })).toHaveText(/1$/);
+});
+
+test('a started order moves back to Received', async ({ page }) => {
+  await openOrder(page);
+  await getButton(page, 'Start making').click();
+  await getButton(page, 'Mark ready').waitFor();
+
+  await chooseMenuAction(page, 'Move back to Received');
+
+  await expect(page.getByRole('img', { name: 'Received, step 1 of 4' })).toBeVisible();
+});
+
+test('a past date is kept when the order becomes a market sale', async ({ page }) => {
+  await openApp(page, member, '/orders/new');
+  await addFreeTextLine(page, 'Zip pouch', '18');
+  await getButton(page, /^Due date/).click();
+  await pickDate(page, getDate(-1));
+  await page.getByRole('switch').click();
+
+  await getButton(page, 'Record sale').click();
+
+  await getText(page, 'Paid in full').waitFor();
+  expect((await member.api.get('/orders')).items).toMatchObject([{ dueDate: getDate(-1) }]);
+});
+
+test('the payment of a market sale follows an added item', async ({ page }) => {
+  await openOrder(page, { isDeliveredAndPaid: true, dueDate: getDate(0) });
+
+  await getButton(page, 'Edit items').click();
+  await addFreeTextLine(page, 'Gift wrap', '5');
+  await getButton(page, 'Save order').click();
+
+  await expect(getText(page, '$205.00 of $205.00 paid')).toBeVisible();
 });

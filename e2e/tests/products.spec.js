@@ -111,7 +111,7 @@ test('an invalid fee is reported after its sheet is closed', async ({ page }) =>
   await expect(getText(page, 'Selling fee: Enter 50 or less.')).toBeVisible();
 });
 
-test('after a rise, one tap takes the suggested price', async ({ page }) => {
+test('after a supply’s price increases, one tap applies the suggested price', async ({ page }) => {
   await createProduct(member, linen, { customPrice: '70.13' });
   await openApp(page, member, '/pricing?tab=supplies');
   await getButton(page, /^Linen/).click();
@@ -175,7 +175,7 @@ test('duplicating opens the copy', async ({ page }) => {
   await expect(getField(page, 'Name')).toHaveValue('Linen apron (copy)');
 });
 
-test('a deleted product leaves the list', async ({ page }) => {
+test('a deleted product is removed from the list', async ({ page }) => {
   await openApron(page);
 
   await getButton(page, 'More').click();
@@ -185,7 +185,7 @@ test('a deleted product leaves the list', async ({ page }) => {
   await expect(getText(page, 'No products yet')).toBeVisible();
 });
 
-test('leaving with unsaved changes asks first', async ({ page }) => {
+test('leaving with unsaved changes asks for confirmation', async ({ page }) => {
   await openApron(page);
 
   await getField(page, 'Minutes').fill('90');
@@ -195,7 +195,7 @@ test('leaving with unsaved changes asks first', async ({ page }) => {
   await expect(getField(page, 'Minutes')).toHaveValue('90');
 });
 
-test('Add to quote saves the product and offers it to a quote', async ({ page }) => {
+test('Add to quote saves the product and opens the choice of a quote', async ({ page }) => {
   await openApron(page);
 
   await getField(page, 'Hourly rate').fill('30');
@@ -204,4 +204,14 @@ test('Add to quote saves the product and offers it to a quote', async ({ page })
 
   await expect(getText(page, '$86.63').first()).toBeVisible();
   await expect(page).toHaveURL(/\/quotes\//);
+});
+
+test('the margin banner stays visible during a search', async ({ page }) => {
+  await createProduct(member, linen, { customPrice: '50' });
+  await openApp(page, member, '/pricing');
+
+  await page.getByPlaceholder('Search products').fill('veil');
+
+  await getText(page, 'Nothing matches').waitFor();
+  await expect(getButton(page, /margin/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 const { createMember } = require('../support/members');
-const { buildLine, createDraft, createSentQuote } = require('../support/sales');
+const { buildLine, createDraft, createSentQuote, uploadLogo } = require('../support/sales');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
@@ -12,8 +12,9 @@ const LONG_LINES = [
   ...Array.from({ length: 38 }, () => buildLine('10')),
 ];
 
-async function openDocument(page, items) {
+async function openDocument(page, items, logoSize) {
   const member = await createMember();
+  if (logoSize) await uploadLogo(page, member, logoSize);
   const { id } = await createDraft(member, { items });
   await page.setExtraHTTPHeaders({ Authorization: `Bearer ${member.token}` });
   await page.emulateMedia({ media: 'print' });
@@ -61,4 +62,12 @@ test('the client’s page fits a small phone with the largest amounts', async ({
   await page.goto(clientUrl);
 
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+});
+
+test('a wide logo keeps its aspect ratio', async ({ page }) => {
+  await openDocument(page, [buildLine('10')], { width: 600, height: 200 });
+
+  const { width, height } = await page.locator('.quote-logo').boundingBox();
+
+  expect(width / height).toBeCloseTo(3);
 });

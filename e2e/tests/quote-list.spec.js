@@ -14,7 +14,7 @@ test.beforeEach(async () => {
   member = await createMember();
 });
 
-test('a deleted draft leaves the list', async ({ page }) => {
+test('a deleted draft is removed from the list', async ({ page }) => {
   await createDraft(member);
   await openApp(page, member, '/quotes');
   await getButton(page, /Beatriz Lima/).click();

@@ -50,7 +50,7 @@ test('acceptance check 4: deleting a supply in use is blocked with an explanatio
   expect((await member.api.get('/supplies')).items).toHaveLength(1);
 });
 
-test('a deleted supply leaves the list', async ({ page }) => {
+test('a deleted supply is removed from the list', async ({ page }) => {
   await createSupply(member);
   await openApp(page, member, LIST_PATH);
 
@@ -61,7 +61,7 @@ test('a deleted supply leaves the list', async ({ page }) => {
   await expect(getText(page, 'No supplies yet')).toBeVisible();
 });
 
-test('a taken name is refused at its field and the input stays', async ({ page }) => {
+test('a duplicate name is reported at its field', async ({ page }) => {
   await createSupply(member);
   await openApp(page, member, '/supplies/new');
 
@@ -136,4 +136,19 @@ test('an exported file imports with nothing to change', async ({ page }) => {
   await pickFile(page, getButton(page, 'Choose a file'), await download.path());
 
   await expect(page.getByRole('tab', { name: /^Unchanged/ })).toContainText('1');
+});
+
+test('adding a supply clears the search and category that would hide it', async ({ page }) => {
+  await createSupply(member, { category: 'Fabric' });
+  await openApp(page, member, LIST_PATH);
+  await page.getByRole('tab', { name: /^Fabric/ }).click();
+  await page.getByPlaceholder('Search supplies').fill('linen');
+  await getButton(page, 'Add supply').click();
+  await getField(page, 'Name').fill('Zip');
+  await getField(page, 'Quantity bought').fill('1');
+  await getField(page, 'Price paid').fill('2');
+
+  await getButton(page, 'Save supply').click();
+
+  await expect(getButton(page, /^Zip/)).toBeVisible();
 });

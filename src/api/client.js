@@ -34,7 +34,7 @@ api.interceptors.response.use(
   (response) => response.data,
   (axiosError) => {
     const error = convertAxiosError(axiosError);
-    // A late answer to an earlier member's request must not affect the current one.
+    // A late response to an earlier member's request must not affect the current one.
     if (isFromCurrentSession(axiosError.config)) {
       if (error.code === 'unauthenticated' || error.code === 'inactive') {
         sessionCallbacks.onUnauthenticated(error.code);
@@ -47,8 +47,8 @@ api.interceptors.response.use(
 );
 
 /**
- * Create a record whose `body` has a client-generated `id`. If an attempt whose answer was lost
- * already stored other content, save this content over it.
+ * Create a record whose `body` has a client-generated `id`. If an attempt whose response was lost
+ * already stored other content, save this content over it, unless the record was edited since.
  */
 export async function createRecord(path, body) {
   try {
@@ -56,7 +56,7 @@ export async function createRecord(path, body) {
   } catch (error) {
     if (error.code !== 'conflict') throw error;
     const { id, ...changes } = body;
-    return api.patch(`${path}/${id}`, changes);
+    return api.patch(`${path}/${id}`, { ...changes, version: 1 });
   }
 }
 

@@ -7,7 +7,7 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: 15_000,
       gcTime: 30 * 60_000,
-      // A timeout has already cost the member 10 seconds, so it is shown at once.
+      // A timeout is not retried, since it has already taken 10 seconds.
       retry: (failureCount, error) =>
         failureCount < 1 && error.isRetryable && error.code !== 'timeout',
     },

@@ -97,5 +97,15 @@ export const INVALIDATED_KEYS = {
   savedMessage: [messages.all],
   supply: [supplies.all, products.all, home],
   // The showcase editor and the back office, which open in the web view.
-  webPage: [catalog.all, channels.all, courses.all, home, plans, reports.all, showcase.all],
+  webPage: [
+    atelier,
+    catalog.all,
+    channels.all,
+    courses.all,
+    home,
+    members.all,
+    plans,
+    reports.all,
+    showcase.all,
+  ],
 };

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from babel.lists import format_list
-from sqlmodel import col, select
+from sqlmodel import col, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
@@ -14,30 +14,41 @@ from ourela.pricing.locking import lock_pricing
 from ourela.pricing.products.models import Product, ProductSupply
 from ourela.pricing.products.repricing import BATCH_SIZE, reprice_dependents
 from ourela.pricing.supplies.changes import (
+    PURCHASE_FIELDS,
     SupplyChange,
     apply_change,
     build_creation,
     resolve_values,
 )
-from ourela.pricing.supplies.models import Supply
+from ourela.pricing.supplies.models import Supply, SupplyPrice
 from ourela.pricing.supplies.names import build_name_key, index_spellings, resolve_spelling
 from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate, SupplyValues
 
 MAX_NAMED_PRODUCTS = 5
 
 
+async def _record_purchases(session: AsyncSession, supplies: Sequence[Supply]) -> None:
+    history = [
+        {"supply_id": supply.id, "created_at": supply.updated_at}
+        | {name: getattr(supply, name) for name in PURCHASE_FIELDS}
+        for supply in supplies
+    ]
+    if history:
+        await session.exec(insert(SupplyPrice), params=history)
+
+
 async def save_changes(session: AsyncSession, changes: Sequence[SupplyChange]) -> None:
     """The caller holds `lock_pricing`."""
-    repriced_ids = []
     for start in range(0, len(changes), BATCH_SIZE):
         batch = changes[start : start + BATCH_SIZE]
-        history = [apply_change(change) for change in batch]
-        session.add_all(change.supply for change in batch)
-        # The history refers to the supplies, and the ORM does not order unrelated inserts.
+        for change in batch:
+            apply_change(change)
+            session.add(change.supply)
         await session.flush()
-        session.add_all(entry for entry in history if entry)
-        repriced_ids += [entry.supply_id for entry in history if entry]
-    await reprice_dependents(session, repriced_ids)
+        await _record_purchases(session, [item.supply for item in batch if item.is_new_purchase])
+    await reprice_dependents(
+        session, [item.supply.id for item in changes if item.previous and item.is_new_purchase]
+    )
 
 
 async def _save_form(session: AsyncSession, change: SupplyChange) -> None:

@@ -17,6 +17,10 @@ export function useAtelier(options) {
 
 /** @param {Schemas['AtelierUpdate']} changes */
 export async function updateAtelier(changes) {
-  queryClient.setQueryData(queryKeys.atelier, await api.patch('/me/atelier', changes));
+  const atelier = queryClient.setQueryData(
+    queryKeys.atelier,
+    await api.patch('/me/atelier', changes),
+  );
   invalidateAfter('atelier');
+  return atelier;
 }

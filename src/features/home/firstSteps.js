@@ -1,4 +1,4 @@
-/** The steps from an empty atelier to a sent quote, limited to the modules in the plan. */
+/** The onboarding steps, limited to the modules in the plan. */
 export function listFirstSteps({ pricing, quotes }) {
   return [
     pricing && { name: 'supply', href: '/supplies/new', isDone: pricing.supplyCount > 0 },
@@ -7,7 +7,7 @@ export function listFirstSteps({ pricing, quotes }) {
   ].filter(Boolean);
 }
 
-/** A member who has done the last step knows the way, even if they skipped an earlier one. */
+/** Onboarding ends with its last step, even if an earlier one was skipped. */
 export function isStarting(home) {
   const steps = listFirstSteps(home);
   return steps.length > 0 && !steps[steps.length - 1].isDone;

@@ -5,12 +5,12 @@ export function getDayPeriod(hour) {
   return hour >= 12 && hour < 18 ? 'afternoon' : 'evening';
 }
 
-/** The text key and count of the most pressing fact on Home. */
+/** The text key and count of the highest-priority status on Home. */
 export function selectStatusLine(home) {
   if (!home) return { key: 'welcome' };
   const { orders, quotes } = home;
-  if (orders?.dueThisWeekCount) return { key: 'dueThisWeek', count: orders.dueThisWeekCount };
   if (orders?.overdueCount) return { key: 'overdue', count: orders.overdueCount };
+  if (orders?.dueThisWeekCount) return { key: 'dueThisWeek', count: orders.dueThisWeekCount };
   if (quotes?.openCount) return { key: 'openQuotes', count: quotes.openCount };
   return { key: isStarting(home) ? 'starting' : 'clear' };
 }

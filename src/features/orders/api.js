@@ -1,16 +1,20 @@
 import { api, createRecord } from '../../api/client';
-import { deleteSale, storeSale, useSale, useSaleList } from '../sales/api';
+import { deleteSale, fetchSale, storeSale, useSale, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @returns {{list: {data?: {items: Schemas['OrderListItem'][]}}, counts?: Schemas['OrderCounts']}} */
-export function useOrders(params) {
-  return useSaleList('orders', params);
+export function useOrders(params, dueRange) {
+  return useSaleList('orders', params, dueRange);
 }
 
 /** @returns {{data?: Schemas['OrderResponse']}} */
 export function useOrder(id) {
   return useSale('orders', id);
+}
+
+export function fetchOrder(id) {
+  return fetchSale('orders', id);
 }
 
 /** @param {Schemas['OrderCreate']} body */
@@ -21,6 +25,11 @@ export function createOrder(body) {
 /** @param {Schemas['OrderUpdate']} changes */
 export function updateOrder(id, changes) {
   return storeSale('orders', api.patch(`/orders/${id}`, changes));
+}
+
+/** `version` keeps a retry from undoing a second step. */
+export function undoOrderStatus({ id, version }) {
+  return storeSale('orders', api.post(`/orders/${id}/undo-status`, { version }));
 }
 
 export function deleteOrder(id) {

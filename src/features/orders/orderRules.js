@@ -14,6 +14,15 @@ export function getNextStatus(order) {
   return isInProgress(order) ? ORDER_STEPS[ORDER_STEPS.indexOf(order.status) + 1] : null;
 }
 
+/** @returns {string | null} The status that undoing one step gives. */
+export function getPreviousStatus(order) {
+  return isInProgress(order) ? (ORDER_STEPS[ORDER_STEPS.indexOf(order.status) - 1] ?? null) : null;
+}
+
+export function hasEditableItems(order) {
+  return isInProgress(order) || order.isMarketSale;
+}
+
 /** The inclusive date range of each due-date filter. A week ends on Sunday. */
 export function getDueRanges(today) {
   const sunday = addCalendarDays(today, 7 - getISODay(parseCalendarDate(today)));
@@ -34,13 +43,13 @@ export function getDueGroup(order, today) {
   return order.dueDate <= getDueRanges(today).thisWeek.dueTo ? 'thisWeek' : 'later';
 }
 
-/** Orders keep their sequence within a group. */
+/** The sort is stable within a group. */
 export function sortByDueGroup(orders, today) {
   const groups = orders.map((order) => getDueGroup(order, today));
   return DUE_GROUPS.flatMap((group) => orders.filter((_, index) => groups[index] === group));
 }
 
-/** What is left of the deposit, or null when it is covered or no less than the balance. */
+/** The unpaid part of `deposit`, or null if it is paid or equals `total`. */
 export function getUnpaidDeposit({ deposit, paid, total }) {
   const isOwed = deposit && Number(paid) < Number(deposit) && Number(deposit) < Number(total);
   return isOwed ? subtractAmounts(deposit, paid) : null;

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
@@ -21,10 +21,14 @@ export function useProducts(params) {
   return usePagedQuery({ queryKey: queryKeys.products.list, path: '/products', params });
 }
 
+export function fetchProduct(productId) {
+  return api.get(`/products/${productId}`);
+}
+
 export function useProduct(productId) {
   return useQuery({
     queryKey: queryKeys.products.detail(productId),
-    queryFn: () => api.get(`/products/${productId}`),
+    queryFn: () => fetchProduct(productId),
     enabled: Boolean(productId),
   });
 }
@@ -46,22 +50,10 @@ export async function updateProduct(productId, changes) {
   return cacheProduct(await api.patch(`/products/${productId}`, changes));
 }
 
-export async function duplicateProduct(productId, copyId) {
-  return cacheProduct(await api.post(`/products/${productId}/duplicate`, { id: copyId }));
-}
-
 export async function deleteProduct(productId) {
   await api.delete(`/products/${productId}`);
   queryClient.removeQueries({ queryKey: queryKeys.products.detail(productId) });
   invalidateAfter('product');
-}
-
-/** Clears a product's own price, so that it follows the suggested one. */
-export function useTakeSuggestedPrice(options) {
-  return useMutation({
-    mutationFn: (productId) => updateProduct(productId, { customPrice: null }),
-    ...options,
-  });
 }
 
 export function usePricingDefaults() {
@@ -70,5 +62,8 @@ export function usePricingDefaults() {
 
 /** @param {Schemas['DefaultsUpdate']} changes */
 export async function updatePricingDefaults(changes) {
-  queryClient.setQueryData(queryKeys.pricingDefaults, await api.patch(DEFAULTS_PATH, changes));
+  return queryClient.setQueryData(
+    queryKeys.pricingDefaults,
+    await api.patch(DEFAULTS_PATH, changes),
+  );
 }

@@ -1,4 +1,4 @@
-// The pricing formula, in exact arithmetic. `cases/pricing.json` ties it to the server's.
+// The pricing formula, in exact arithmetic. `cases/pricing.json` tests it and the server's.
 import { Fraction } from 'fraction.js';
 
 import { roundDecimal, roundToCents } from '../../lib/money';
@@ -16,7 +16,7 @@ export function calculateLineCost({ supply, qty, unit }) {
 }
 
 /**
- * The figures for one piece, each rounded on its own.
+ * The figures for one piece, each rounded separately.
  * @param {Schemas['ProductResponse']} product Only its inputs are read.
  * @returns {Schemas['PricingResponse'] & {sellingPrice: string, fee: string}}
  */
@@ -53,7 +53,7 @@ export function getPriceStatus({ customPrice, pricing }) {
   return Number(customPrice) < Number(pricing.price) ? 'belowMargin' : 'healthy';
 }
 
-/** What the selling price means for the member. A ratio whose divisor is zero is null. */
+/** The earnings at the selling price. A ratio whose divisor is zero is null. */
 export function calculateEarnings({ labourMinutes, hourlyRate, batchSize = 1 }, pricing) {
   const profit = new Fraction(pricing.profit);
   const hoursPerPiece = new Fraction(labourMinutes, 60).div(batchSize);

@@ -11,6 +11,7 @@ import {
 import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
 import { convertQuantity, OTHER_LENGTH_UNITS } from '../../lib/units';
 
+export const MAX_NAME_LENGTH = 80;
 export const MAX_SUPPLY_COUNT = 200;
 export const DEFAULT_NAMES = ['hourlyRate', 'overheadPct', 'marginPct', 'feePct'];
 
@@ -35,7 +36,7 @@ function mapNames(names, getValue) {
 }
 
 export const PRODUCT_RULES = {
-  name: createTextRules({ maxLength: 80 }),
+  name: createTextRules({ maxLength: MAX_NAME_LENGTH }),
   qty: createDecimalRules(QUANTITY_LIMITS),
   ...mapNames(Object.keys(SETTINGS), (name) =>
     createDecimalRules({ ...SETTINGS[name].limits, isOptional: true }),
@@ -77,7 +78,7 @@ export function parseSettings(values, names) {
   return mapNames(names, (name) => parseNumber(values[name], SETTINGS[name]));
 }
 
-/** An empty or zero quantity counts as nothing while the member is still typing it. */
+/** An empty or zero quantity parses as 0, so that the price stays visible during typing. */
 export function parseLineQuantity(text) {
   return parseNumber(text, { limits: { ...QUANTITY_LIMITS, isPositive: false }, fallback: '0' });
 }
@@ -103,7 +104,7 @@ export function buildProductBody(values) {
   };
 }
 
-/** The same length in the other of m and cm. */
+/** Convert the line's `qty` from m to cm, or from cm to m. */
 export function switchLineUnit({ supply, qty, unit }) {
   const otherUnit = OTHER_LENGTH_UNITS[unit];
   const { value } = parseDecimalInput(qty);

@@ -1,6 +1,6 @@
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter } from '../../api/queryClient';
-import { deleteSale, storeSale, useSale, useSaleList } from '../sales/api';
+import { deleteSale, fetchSale, storeSale, useSale, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -12,6 +12,10 @@ export function useQuotes(params) {
 /** @returns {{data?: Schemas['QuoteResponse']}} */
 export function useQuote(id, options) {
   return useSale('quotes', id, options);
+}
+
+export function fetchQuote(id) {
+  return fetchSale('quotes', id);
 }
 
 /** @param {Schemas['QuoteCreate']} body */

@@ -1,37 +1,27 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createSubmitHandler } from '../../lib/formRules';
-import { useRecordId } from '../../lib/useRecordId';
+import { ApiError } from '../../api/ApiError';
+import { useSearch } from '../../session/search';
+import { useToday } from '../../session/store';
+import { useEditor } from '../../ui/forms/useEditor';
 import { confirmAction } from '../../ui/overlays/Dialog';
 import { showToast } from '../../ui/overlays/Toast';
 import { buildProductLine } from '../sales/saleForm';
-import { createQuote, postQuoteAction, updateQuote } from './api';
-import { buildQuoteBody, buildQuoteValues } from './quoteForm';
+import { postQuoteAction } from './api';
+import { findMissingContent, findPastDate, QUOTE_RESOURCE } from './quoteForm';
 import { useSharePdf } from './useSharePdf';
 
-/** The form of a draft and its actions. `quote` has no `id` until it is first saved. */
+/** The editor of a draft, with its buttons. `quote` has no `id` until it is first saved. */
 export function useQuoteEditor(quote, product) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
-  const newId = useRecordId();
+  const today = useToday();
+  const search = useSearch('quotes');
   const sharePdf = useSharePdf();
-  // Saving resets the form in the middle of an action, and with it `isSubmitted` and
-  // `isSubmitting`. So fields validate on every change, and the running action is tracked here.
-  const form = useForm({ defaultValues: buildQuoteValues(quote), mode: 'onChange' });
-  const [runningAction, setRunningAction] = useState(null);
-  const { isDirty } = form.formState;
-
-  // The screen opens on the cached quote. A fresher one replaces it unless something was typed.
-  const showStoredQuote = useEffectEvent(() => {
-    if (!isDirty) form.reset(buildQuoteValues(quote), { keepErrors: true });
-  });
-  const storedQuote = quote.id && quote;
-  useEffect(() => {
-    if (storedQuote) showStoredQuote();
-  }, [storedQuote]);
+  const editor = useEditor(QUOTE_RESOURCE, quote, { mode: 'onChange' });
+  const { form, getSubmitProps } = editor;
 
   const addProduct = useEffectEvent(() => {
     const items = [...form.getValues('items'), buildProductLine(product)];
@@ -42,13 +32,14 @@ export function useQuoteEditor(quote, product) {
     if (productId) addProduct();
   }, [productId]);
 
-  async function saveDraft(values) {
-    const body = buildQuoteBody(values);
-    const saved = await (quote.id
-      ? updateQuote(quote.id, body)
-      : createQuote({ ...body, id: newId }));
-    const isEditedSince = JSON.stringify(buildQuoteBody(form.getValues())) !== JSON.stringify(body);
-    form.reset(buildQuoteValues(saved), { keepValues: isEditedSince, keepDirty: isEditedSince });
+  /** Saves nothing if `invalidField` names a field that the next step would refuse. */
+  async function saveDraft(values, invalidField) {
+    if (invalidField) {
+      const message = t(`editor.invalid.${invalidField}`);
+      throw new ApiError({ code: 'invalid', message, fields: { [invalidField]: message } });
+    }
+    const saved = await editor.save(values);
+    if (!quote.id) search.setText('');
     // `router.setParams` targets the focused route, which can be another one after a slow save.
     navigation.setParams({ id: saved.id, productId: undefined });
     return saved;
@@ -59,7 +50,19 @@ export function useQuoteEditor(quote, product) {
     showToast(t('editor.sent'));
   }
 
-  async function shareAndOfferSending(saved) {
+  async function saveQuote(values) {
+    await saveDraft(values);
+    showToast(t('editor.saved'));
+  }
+
+  async function sendQuote(values) {
+    await markSent(
+      await saveDraft(values, findMissingContent(values) ?? findPastDate(values, today)),
+    );
+  }
+
+  async function shareQuote(values) {
+    const saved = await saveDraft(values, findPastDate(values, today));
     await sharePdf(saved);
     const isSent = await confirmAction({
       title: t('editor.sharedTitle'),
@@ -70,26 +73,10 @@ export function useQuoteEditor(quote, product) {
     if (isSent) await markSent(saved);
   }
 
-  /** The props of a button that saves the draft, then calls `afterSave` with it. */
-  function createButtonProps(name, afterSave) {
-    const submit = createSubmitHandler(form, async (values) => afterSave(await saveDraft(values)));
-    return {
-      isWrite: true,
-      isLoading: runningAction === name,
-      async onPress() {
-        if (runningAction) return;
-        setRunningAction(name);
-        form.clearErrors();
-        await submit();
-        setRunningAction(null);
-      },
-    };
-  }
-
   return {
-    form,
-    saveButton: createButtonProps('save', () => showToast(t('editor.saved'))),
-    sendButton: createButtonProps('send', markSent),
-    shareButton: createButtonProps('share', shareAndOfferSending),
+    ...editor,
+    saveButton: getSubmitProps('save', saveQuote),
+    sendButton: getSubmitProps('send', sendQuote),
+    shareButton: getSubmitProps('share', shareQuote),
   };
 }

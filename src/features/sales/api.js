@@ -1,5 +1,5 @@
 // `resource` is 'quotes' or 'orders': both the API path and the root of the query keys.
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
@@ -11,12 +11,17 @@ export function useClientSuggestions(query) {
   return usePagedQuery({ queryKey: queryKeys.clients, path: '/clients', params: { q: query } });
 }
 
-/** A list and the counts of its tabs. `list.refetch` refreshes both. */
-export function useSaleList(resource, params) {
-  const list = usePagedQuery({ queryKey: queryKeys[resource].list, path: `/${resource}`, params });
+/** A list and the counts of its tabs. `filters` apply to both, and `list.refetch` refreshes both. */
+export function useSaleList(resource, params, filters) {
+  const list = usePagedQuery({
+    queryKey: queryKeys[resource].list,
+    path: `/${resource}`,
+    params: { ...params, ...filters },
+  });
   const { data: counts, refetch: refetchCounts } = useQuery({
-    queryKey: queryKeys[resource].counts(),
-    queryFn: () => api.get(`/${resource}/counts`),
+    queryKey: queryKeys[resource].counts(filters),
+    queryFn: () => api.get(`/${resource}/counts`, { params: filters }),
+    placeholderData: keepPreviousData,
   });
   const refetch = () => Promise.all([list.refetch(), refetchCounts()]);
   return { list: { ...list, refetch }, counts };
@@ -25,16 +30,20 @@ export function useSaleList(resource, params) {
 export function useSale(resource, id, options) {
   return useQuery({
     queryKey: queryKeys[resource].detail(id),
-    queryFn: () => api.get(`/${resource}/${id}`),
+    queryFn: () => fetchSale(resource, id),
     ...options,
   });
+}
+
+export function fetchSale(resource, id) {
+  return api.get(`/${resource}/${id}`);
 }
 
 function invalidateLists(resource) {
   invalidateAfter(resource === 'quotes' ? 'quote' : 'order');
 }
 
-/** Cache the record that `request` gives. After a failure, the cached one may be outdated. */
+/** Cache the record that `request` resolves to. After a failure, the cached one may be outdated. */
 export async function storeSale(resource, request) {
   try {
     const sale = await request;

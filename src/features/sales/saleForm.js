@@ -1,4 +1,6 @@
 // What the forms of quotes and orders have in common: a client, lines, a discount and notes.
+import { randomUUID } from 'expo-crypto';
+
 import { addCalendarDays } from '../../lib/dates';
 import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
 import { calculatePercentage, calculateSubtotal, subtractAmounts } from '../../lib/totals';
@@ -7,18 +9,22 @@ import { calculatePercentage, calculateSubtotal, subtractAmounts } from '../../l
 
 const DEFAULT_LEAD_DAYS = 14;
 
+/** A field group: the form's two fields and the request's two. */
+export const DISCOUNT_FIELDS = ['discount', 'discountUnit', 'discountPct'];
+
 export function getDefaultDueDate(today) {
   return addCalendarDays(today, DEFAULT_LEAD_DAYS);
 }
 
 /** @param {Partial<Schemas['QuoteResponse'] | Schemas['OrderResponse']>} sale */
 export function buildSaleValues(sale) {
+  const discount = sale.discountPct ?? sale.discount;
   return {
     clientName: sale.clientName ?? '',
     clientContact: sale.clientContact ?? '',
     items: sale.items ?? [],
-    discount: Number(sale.discount) ? formatDecimalInput(sale.discount) : '',
-    discountUnit: 'amount',
+    discount: Number(discount) ? formatDecimalInput(discount) : '',
+    discountUnit: sale.discountPct ? 'percent' : 'amount',
     notes: sale.notes ?? '',
   };
 }
@@ -32,6 +38,8 @@ export function calculateSaleTotals({ items, discount: discountText, discountUni
 }
 
 export function buildSaleBody(values) {
+  const { value: discount = '0' } = parseDecimalInput(values.discount);
+  const isPercent = values.discountUnit === 'percent';
   return {
     clientName: values.clientName,
     clientContact: values.clientContact,
@@ -42,17 +50,23 @@ export function buildSaleBody(values) {
       qty,
       unitPrice,
     })),
-    discount: calculateSaleTotals(values).discount,
+    discount: isPercent ? '0' : discount,
+    discountPct: isPercent ? discount : null,
     notes: values.notes,
   };
+}
+
+/** A line has its id from the start, so that a retried save adds it once. */
+export function buildBlankLine() {
+  return { id: randomUUID(), description: '', qty: '1', unitPrice: '' };
 }
 
 /** @param {Schemas['ProductListItem']} product */
 export function buildProductLine(product) {
   return {
+    ...buildBlankLine(),
     productId: product.id,
     description: product.name,
-    qty: '1',
     unitPrice: product.customPrice ?? product.pricing.price,
     photoUrl: product.photoUrl,
     unitCost: product.pricing.cost,

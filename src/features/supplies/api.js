@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { ApiError } from '../../api/ApiError';
 import { api, createRecord } from '../../api/client';
@@ -25,10 +25,14 @@ export function useCategories() {
   });
 }
 
+export function fetchSupply(supplyId) {
+  return api.get(`/supplies/${supplyId}`);
+}
+
 export function useSupply(supplyId) {
   return useQuery({
     queryKey: queryKeys.supplies.detail(supplyId),
-    queryFn: () => api.get(`/supplies/${supplyId}`),
+    queryFn: () => fetchSupply(supplyId),
   });
 }
 
@@ -62,6 +66,7 @@ export async function updateSupply(supplyId, changes) {
   const supply = await api.patch(`/supplies/${supplyId}`, changes);
   queryClient.setQueryData(queryKeys.supplies.detail(supplyId), supply);
   invalidateAfter('supply');
+  return supply;
 }
 
 export async function deleteSupply(supplyId) {
@@ -81,7 +86,7 @@ async function postImport(file, dryRun) {
   return postFile('/supplies/import', file, { params: { dryRun, locale: DEVICE_LOCALE } });
 }
 
-/** What importing the picked `file` would do. Idle while `file` is null. */
+/** The dry-run report of `file`. Disabled while `file` is null. */
 export function useImportPreview(file) {
   return useQuery({
     queryKey: queryKeys.importPreview(file?.uri),
@@ -92,9 +97,8 @@ export function useImportPreview(file) {
   });
 }
 
-export function useImportSupplies() {
-  return useMutation({
-    mutationFn: (file) => postImport(file, false),
-    onSuccess: () => invalidateAfter('supply'),
-  });
+export async function importSupplies(file) {
+  const report = await postImport(file, false);
+  invalidateAfter('supply');
+  return report;
 }

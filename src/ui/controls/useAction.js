@@ -5,7 +5,7 @@ import { confirmAction } from '../overlays/Dialog';
 import { showErrorToast } from '../overlays/Toast';
 
 // A fast response can change or move the control between the two taps of a double tap.
-const DOUBLE_TAP_INTERVAL_MS = 700;
+export const DOUBLE_TAP_INTERVAL_MS = 700;
 
 /**
  * An action that has no form. `run(argument)` calls `perform(argument)`, unless a call is pending

@@ -11,10 +11,15 @@ from ourela.pricing.spreadsheets.rows import parse_row, read_text, resolve_decim
 from ourela.pricing.spreadsheets.schemas import ImportReport, ImportRow, RowStatus
 from ourela.pricing.spreadsheets.table import Table
 from ourela.pricing.spreadsheets.vocabulary import HEADINGS
-from ourela.pricing.supplies.changes import SupplyChange, build_creation, resolve_values
+from ourela.pricing.supplies.changes import (
+    PURCHASE_FIELDS,
+    SupplyChange,
+    build_creation,
+    resolve_values,
+)
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import MAX_NAME_LENGTH, build_name_key, resolve_spelling
-from ourela.pricing.supplies.schemas import PurchaseResponse, SupplyUpdate, SupplyValues
+from ourela.pricing.supplies.schemas import SupplyUpdate, SupplyValues
 
 
 @dataclass(frozen=True)
@@ -34,7 +39,7 @@ def _build_row_change(body: SupplyUpdate, existing: ExistingSupplies) -> SupplyC
         previous = SupplyValues.model_validate(supply)
         values = resolve_values(previous, body, is_in_use=supply.id in existing.used_ids)
         return SupplyChange(supply, previous, values)
-    for field in PurchaseResponse.model_fields:
+    for field in PURCHASE_FIELDS:
         if field not in body.model_fields_set:
             message = "The file has no such column, and a new supply needs it."
             raise RuleError("column_missing", message, field=field)

@@ -3,14 +3,15 @@
 from dataclasses import dataclass
 from decimal import Decimal
 from fractions import Fraction
-from uuid import UUID
+from typing import Any
+from uuid import UUID, uuid4
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.money import round_to_cents
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
-from ourela.pricing.supplies.models import Supply, SupplyPrice
+from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import build_name_key
 from ourela.pricing.supplies.schemas import (
     PurchaseResponse,
@@ -27,6 +28,8 @@ from ourela.pricing.supplies.units import (
     is_convertible,
 )
 
+PURCHASE_FIELDS = tuple(PurchaseResponse.model_fields)
+
 
 @dataclass(frozen=True, slots=True)
 class SupplyChange:
@@ -35,6 +38,12 @@ class SupplyChange:
     supply: Supply
     previous: SupplyValues | None
     values: SupplyValues
+
+    @property
+    def is_new_purchase(self) -> bool:
+        return self.previous is None or any(
+            getattr(self.previous, name) != getattr(self.values, name) for name in PURCHASE_FIELDS
+        )
 
 
 def _reject_other_dimension(supply: SupplyValues, unit: Unit) -> None:
@@ -66,10 +75,20 @@ def resolve_values(
     return SupplyValues.model_validate((dict(previous) if previous else {}) | changes)
 
 
+def _build_columns(values: SupplyValues) -> dict[str, Any]:
+    return dict(values) | {
+        "name_key": build_name_key(values.name),
+        "search_text": normalize_search_text(values.name),
+        "category_search_text": normalize_search_text(values.category),
+        "updated_at": get_now(),
+    }
+
+
 def build_creation(member_id: UUID, body: SupplyCreate | SupplyUpdate) -> SupplyChange:
     """`body` holds a name and a whole purchase."""
     values = resolve_values(None, body)
-    return SupplyChange(Supply(member_id=member_id, **dict(values)), None, values)
+    supply = Supply(id=uuid4(), member_id=member_id, **_build_columns(values))
+    return SupplyChange(supply, None, values)
 
 
 def _calculate_unit_cost(purchase: PurchaseResponse, unit: Unit) -> Fraction:
@@ -90,20 +109,14 @@ def _record_price_change(supply: Supply, previous: SupplyValues, values: SupplyV
     supply.price_changed_at = get_now()
 
 
-def apply_change(change: SupplyChange) -> SupplyPrice | None:
-    """Update `change.supply`, and return a history entry if its purchase changed."""
+def apply_change(change: SupplyChange) -> None:
     supply, previous, values = change.supply, change.previous, change.values
     if values == previous:
-        return None
-    supply.sqlmodel_update(dict(values))
-    supply.name_key = build_name_key(values.name)
-    supply.search_text = normalize_search_text(values.name)
-    supply.category_search_text = normalize_search_text(values.category)
-    supply.updated_at = get_now()
-    purchase = {name: getattr(values, name) for name in PurchaseResponse.model_fields}
+        return
+    for name, value in _build_columns(values).items():
+        # Assigning to a table model is slow enough to dominate an import.
+        if getattr(supply, name) != value:
+            setattr(supply, name, value)
     if previous:
         supply.version += 1
-        if purchase.items() <= dict(previous).items():
-            return None
         _record_price_change(supply, previous, values)
-    return SupplyPrice(supply_id=supply.id, created_at=supply.updated_at, **purchase)

@@ -46,7 +46,6 @@
   flex: none;
   max-width: 192px;
   max-height: 64px;
-  border-radius: 8px;
 }
 .quote-atelier {
   flex: 1;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createDecimalRules, createSubmitHandler, createTextRules } from '../../../lib/formRules';
+import { createDecimalRules, createTextRules } from '../../../lib/formRules';
 import { goBack } from '../../../lib/navigation';
 import { parseDecimalInput } from '../../../lib/numberInput';
 import { Button } from '../../../ui/controls/Button';
@@ -13,7 +13,7 @@ import { Row } from '../../../ui/content/Row';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/content/Section';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { useEditor } from '../../../ui/forms/useEditor';
 import { updateAtelier } from '../api';
 
 const LONG_TEXT_RULES = createTextRules({ maxLength: 4000, isOptional: true });
@@ -29,25 +29,30 @@ function buildValues(atelier) {
   };
 }
 
+function buildBody({ logo, defaultValidityDays, ...texts }) {
+  return {
+    ...texts,
+    logoId: logo?.id ?? null,
+    defaultValidityDays: Number(parseDecimalInput(defaultValidityDays).value),
+  };
+}
+
+/** @type {import('../../../ui/forms/useEditor').Resource} */
+const ATELIER_RESOURCE = { buildValues, buildBody, update: (_, changes) => updateAtelier(changes) };
+
 export function AtelierForm({ atelier }) {
   const { t } = useTranslation('atelier');
-  // The showcase editor also writes the name and contact, so the cached `atelier` can be outdated.
-  const form = useForm({ values: buildValues(atelier), resetOptions: { keepDirtyValues: true } });
-  const { control, formState } = form;
+  const { form, errors, save, getSubmitProps, allowLeaving } = useEditor(ATELIER_RESOURCE, atelier);
+  const { control } = form;
   const { field: logoField } = useController({ control, name: 'logo' });
   const [isUploading, setIsUploading] = useState(false);
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
-  const saveAtelier = createSubmitHandler(form, async ({ logo, defaultValidityDays, ...texts }) => {
-    await updateAtelier({
-      ...texts,
-      logoId: logo?.id ?? null,
-      defaultValidityDays: Number(parseDecimalInput(defaultValidityDays).value),
-    });
+  async function saveAtelier(values) {
+    await save(values);
     showToast(t('saved'));
     allowLeaving();
     goBack('/settings');
-  });
+  }
 
   return (
     <>
@@ -112,14 +117,12 @@ export function AtelierForm({ atelier }) {
           />
         </Section>
       </ScreenScroll>
-      <Footer error={formState.errors.root?.message}>
+      <Footer error={errors.root?.message}>
         <Button
           title={t('actions.save')}
-          isWrite
           disabled={isUploading}
-          isLoading={formState.isSubmitting}
           className="flex-1"
-          onPress={saveAtelier}
+          {...getSubmitProps('save', saveAtelier)}
         />
       </Footer>
     </>

@@ -24,7 +24,7 @@ test('a newer stored name replaces the cached one', async () => {
   expect(await screen.findByDisplayValue('Casa Marina')).toBeOnTheScreen();
 });
 
-test('typed text survives a refetch', async () => {
+test('a refetch keeps typed text', async () => {
   const renameAtelier = await renderAtelier();
   fireEvent.changeText(screen.getByLabelText('How to pay'), 'Cash');
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useToday } from '../../../session/store';
 import { Avatar } from '../../../ui/content/Avatar';
 import { RowGroup } from '../../../ui/content/Card';
 import { Row } from '../../../ui/content/Row';
@@ -14,6 +15,7 @@ import { updateOrder } from '../api';
 
 export function OrderDetails({ order, onContact }) {
   const { t } = useTranslation('orders');
+  const today = useToday();
 
   async function saveChanges(changes) {
     await updateOrder(order.id, changes);
@@ -32,7 +34,8 @@ export function OrderDetails({ order, onContact }) {
           onPress={onContact}
         />
         <DateRow
-          label={t('dueDate')}
+          label={t(order.isMarketSale ? 'form.soldOn' : 'dueDate')}
+          maximumDate={order.isMarketSale ? today : undefined}
           value={order.dueDate}
           isWrite
           onChangeText={rescheduling.run}
@@ -41,7 +44,7 @@ export function OrderDetails({ order, onContact }) {
           value={order.notes}
           placeholder={t('notesPlaceholder')}
           isWrite
-          onChangeText={(notes) => saveChanges({ notes })}
+          onChangeText={(notes) => saveChanges({ notes, version: order.version })}
         />
         {order.quoteId ? (
           <Row

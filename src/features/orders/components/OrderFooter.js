@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../ui/controls/Button';
+import { DoubleTapGuard } from '../../../ui/controls/DoubleTapGuard';
 import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
@@ -27,7 +28,7 @@ export function OrderFooter({ order, currency }) {
     };
   }
 
-  const advance = useAction(
+  const statusChange = useAction(
     async (status) => {
       await updateOrder(order.id, { status });
       showToast(t(`advanced.${status}`));
@@ -38,26 +39,28 @@ export function OrderFooter({ order, currency }) {
   return (
     <>
       {takesPayment || nextStatus ? (
-        <Footer>
-          {takesPayment ? (
-            <Button
-              title={t('payments.record')}
-              variant={nextStatus ? 'secondary' : 'primary'}
-              isWrite
-              className="flex-1 px-2"
-              onPress={() => setIsPaying(true)}
-            />
-          ) : null}
-          {nextStatus ? (
-            <Button
-              title={t(`advance.${nextStatus}`)}
-              isWrite
-              isLoading={advance.isRunning}
-              className="flex-1 px-2"
-              onPress={() => advance.run(nextStatus)}
-            />
-          ) : null}
-        </Footer>
+        <DoubleTapGuard stateKey={order.status}>
+          <Footer>
+            {takesPayment ? (
+              <Button
+                title={t('payments.record')}
+                variant={nextStatus ? 'secondary' : 'primary'}
+                isWrite
+                className="flex-1 px-2"
+                onPress={() => setIsPaying(true)}
+              />
+            ) : null}
+            {nextStatus ? (
+              <Button
+                title={t(`advance.${nextStatus}`)}
+                isWrite
+                isLoading={statusChange.isRunning}
+                className="flex-1 px-2"
+                onPress={() => statusChange.run(nextStatus)}
+              />
+            ) : null}
+          </Footer>
+        </DoubleTapGuard>
       ) : null}
       <PaymentSheet
         order={order}

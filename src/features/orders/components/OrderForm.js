@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
+import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/content/Section';
@@ -21,21 +22,29 @@ function OrderTotals({ control, currency }) {
 
 /** `children` are further rows, above the due date. */
 export function OrderForm({
-  form,
+  editor,
   currency,
   canEditItems = true,
   submitLabel,
-  onSubmit,
+  onSaved,
   children,
 }) {
   const { t } = useTranslation('orders');
-  const { control } = form;
-  const { errors, isSubmitting } = form.formState;
+  const { control } = editor.form;
+  const { errors } = editor;
   const isSold = useWatch({ control, name: 'isDeliveredAndPaid' });
   const today = useToday();
   const footerError = errors.root ?? errors.clientName ?? errors.items ?? errors.dueDate;
+
+  async function saveOrder(values) {
+    const order = await editor.save(values);
+    editor.allowLeaving();
+    onSaved(order);
+  }
+
   return (
     <>
+      <EditorNotices editor={editor} />
       <ScreenScroll>
         <ClientField control={control} rules={{ required: t('form.clientMissing') }} />
         {canEditItems ? (
@@ -69,10 +78,8 @@ export function OrderForm({
       <Footer error={footerError?.message}>
         <Button
           title={submitLabel}
-          isWrite
-          isLoading={isSubmitting}
           className="flex-1"
-          onPress={onSubmit}
+          {...editor.getSubmitProps('save', saveOrder)}
         />
       </Footer>
     </>

@@ -2,6 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,18 +11,18 @@ import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
-import { deleteOrder, updateOrder } from '../api';
-import { isInProgress } from '../orderRules';
+import { deleteOrder, undoOrderStatus, updateOrder } from '../api';
+import { getPreviousStatus, isInProgress } from '../orderRules';
 
 export function OrderMenu({ order, currency, onEdit }) {
   const { t } = useTranslation('orders');
   const [isOpen, setIsOpen] = useState(false);
   const hasPayment = Number(order.paid) > 0;
 
-  function getConfirmation(action, messageKey = 'message') {
+  function getConfirmation(action) {
     return {
       title: t(`${action}.title`),
-      message: t(`${action}.${messageKey}`, {
+      message: t(`${action}.${hasPayment ? 'paidMessage' : 'message'}`, {
         name: order.clientName,
         paid: currency.format(order.paid),
       }),
@@ -36,7 +37,7 @@ export function OrderMenu({ order, currency, onEdit }) {
       await updateOrder(order.id, { status: 'cancelled' });
       showToast(t('cancel.done'));
     },
-    { getConfirmation: () => getConfirmation('cancel', hasPayment ? 'paidMessage' : 'message') },
+    { getConfirmation: () => getConfirmation('cancel') },
   );
 
   const deletion = useAction(
@@ -48,14 +49,19 @@ export function OrderMenu({ order, currency, onEdit }) {
     { getConfirmation: () => getConfirmation('delete') },
   );
 
+  const undoing = useAction(async () => {
+    await undoOrderStatus(order);
+    showToast(t('undo.done'));
+  });
+
   const destructive = { isDestructive: true, isWrite: true };
-  const isDeletable = !order.quoteId && !hasPayment;
+  const previousStatus = getPreviousStatus(order);
   return (
     <>
       <IconButton
         icon={Ellipsis}
         label={t('actions.more')}
-        isLoading={cancellation.isRunning || deletion.isRunning}
+        isLoading={cancellation.isRunning || deletion.isRunning || undoing.isRunning}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
@@ -65,13 +71,19 @@ export function OrderMenu({ order, currency, onEdit }) {
         onClose={() => setIsOpen(false)}
         actions={[
           { icon: Pencil, title: t('edit'), onPress: onEdit },
+          previousStatus && {
+            icon: Undo2,
+            title: t('undo.action', { status: t(`status.${previousStatus}`) }),
+            isWrite: true,
+            onPress: undoing.run,
+          },
           isInProgress(order) && {
             ...destructive,
             icon: CircleX,
             title: t('cancel.action'),
             onPress: cancellation.run,
           },
-          isDeletable && {
+          order.isDeletable && {
             ...destructive,
             icon: Trash2,
             title: t('delete.action'),

@@ -1,59 +1,58 @@
 import { router } from 'expo-router';
-import { useController, useForm } from 'react-hook-form';
+import { useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createSubmitHandler } from '../../../lib/formRules';
-import { useRecordId } from '../../../lib/useRecordId';
+import { useSearch } from '../../../session/search';
 import { useCurrency, useToday } from '../../../session/store';
 import { Row } from '../../../ui/content/Row';
+import { Switch } from '../../../ui/controls/Switch';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { Switch } from '../../../ui/controls/Switch';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
-import { buildSaleBody, buildSaleValues, getDefaultDueDate } from '../../sales/saleForm';
-import { createOrder } from '../api';
+import { getDefaultDueDate } from '../../sales/saleForm';
 import { OrderForm } from '../components/OrderForm';
+import { useOrderEditor } from '../useOrderEditor';
 
 export function NewOrderScreen() {
   const { t } = useTranslation('orders');
-  const id = useRecordId();
   const currency = useCurrency();
   const today = useToday();
-  const form = useForm({
-    defaultValues: {
-      ...buildSaleValues({}),
-      dueDate: getDefaultDueDate(today),
-      isDeliveredAndPaid: false,
-    },
-  });
+  const search = useSearch('orders');
+  const editor = useOrderEditor({ dueDate: getDefaultDueDate(today) });
+  const { form } = editor;
   const { field: soldField } = useController({ control: form.control, name: 'isDeliveredAndPaid' });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  // A sale cannot be in the future, so today replaces such a date until the switch is off again.
+  const replacedDateRef = useRef(null);
 
   function toggleSold(isSold) {
     soldField.onChange(isSold);
-    form.setValue('dueDate', isSold ? today : getDefaultDueDate(today));
-    if (isSold && !form.getValues('clientName')) {
-      form.setValue('clientName', t('form.walkInClient'), { shouldValidate: true });
+    const dueDate = form.getValues('dueDate');
+    if (isSold) {
+      replacedDateRef.current = dueDate > today ? dueDate : null;
+      if (dueDate > today) form.setValue('dueDate', today);
+      if (!form.getValues('clientName')) {
+        form.setValue('clientName', t('form.walkInClient'), { shouldValidate: true });
+      }
+    } else if (replacedDateRef.current && dueDate === today) {
+      form.setValue('dueDate', replacedDateRef.current);
     }
   }
 
-  const saveOrder = createSubmitHandler(form, async (values) => {
-    const { dueDate, isDeliveredAndPaid } = values;
-    await createOrder({ ...buildSaleBody(values), id, dueDate, isDeliveredAndPaid });
+  function openOrder(order) {
     showToast(t('form.created'));
-    allowLeaving();
-    router.replace(`/orders/${id}`);
-  });
+    search.setText('');
+    router.replace(`/orders/${order.id}`);
+  }
 
   return (
     <Screen>
       <ScreenHeader overline={t('form.newOverline')} title={t('new')} hasBack />
       <OrderForm
-        form={form}
+        editor={editor}
         currency={currency}
         submitLabel={t(soldField.value ? 'form.recordSale' : 'form.create')}
-        onSubmit={saveOrder}
+        onSaved={openOrder}
       >
         <Row
           title={t('form.sold')}

@@ -14,7 +14,7 @@ import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Section } from '../../../ui/content/Section';
 import { LineRow } from '../../sales/components/LineRow';
-import { isPending, PendingScreen } from '../../sales/components/PendingScreen';
+import { isQueryPending, PendingScreen } from '../../sales/components/PendingScreen';
 import { TotalsCard } from '../../sales/components/TotalsCard';
 import { useOrder } from '../api';
 import { BalanceCard } from '../components/BalanceCard';
@@ -24,7 +24,7 @@ import { OrderFooter } from '../components/OrderFooter';
 import { OrderMenu } from '../components/OrderMenu';
 import { OrderStepper } from '../components/OrderStepper';
 import { PaymentList } from '../components/PaymentList';
-import { isInProgress } from '../orderRules';
+import { hasEditableItems, isInProgress } from '../orderRules';
 
 export function OrderScreen() {
   const { t } = useTranslation('orders');
@@ -33,7 +33,7 @@ export function OrderScreen() {
   const currency = useCurrency(order?.currency);
   const today = useToday();
   const [isContacting, setIsContacting] = useState(false);
-  if (isPending(query)) return <PendingScreen title={t('detail.title')} query={query} />;
+  if (isQueryPending(query)) return <PendingScreen title={t('detail.title')} query={query} />;
 
   function getOverline() {
     if (!isInProgress(order)) return t(`status.${order.status}`);
@@ -61,7 +61,9 @@ export function OrderScreen() {
         <Section
           title={t('sales:lines.title')}
           action={
-            isInProgress(order) && <LinkButton title={t('detail.editItems')} onPress={openEditor} />
+            hasEditableItems(order) && (
+              <LinkButton title={t('detail.editItems')} onPress={openEditor} />
+            )
           }
         >
           <RowGroup>

@@ -36,12 +36,12 @@ test('names the unpaid balance before marking the order delivered', async () => 
   expect(await screen.findByText(/Helena still owes €50\.00/)).toBeOnTheScreen();
 });
 
-test('retries a payment under the same id', async () => {
+test('retries a payment with the same id', async () => {
   const key = 'POST /orders/order-1/payments';
   const { requests } = await openOrder({
     [key]: buildRefusal(503, { code: 'unavailable', message: 'Try again.' }),
   });
-  const getPaymentBodies = () => requests.filter((request) => request.key === key);
+  const listPaymentRequests = () => requests.filter((request) => request.key === key);
   fireEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Full balance' }));
   const submitButton = screen.getAllByRole('button', { name: 'Record payment' }).at(-1);
@@ -50,8 +50,8 @@ test('retries a payment under the same id', async () => {
 
   fireEvent.press(submitButton);
 
-  await waitFor(() => expect(getPaymentBodies()).toHaveLength(2));
-  const [first, retry] = getPaymentBodies();
+  await waitFor(() => expect(listPaymentRequests()).toHaveLength(2));
+  const [first, retry] = listPaymentRequests();
   expect(first.body.id).toEqual(expect.any(String));
   expect(retry.body).toEqual(first.body);
 });

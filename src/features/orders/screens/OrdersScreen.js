@@ -25,10 +25,10 @@ export function OrdersScreen() {
   const [dueFilter, setDueFilter] = useState('any');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const dueRanges = getDueRanges(today);
-  const { list, counts = {} } = useOrders({
-    ...(search.query ? { q: search.query } : { status }),
-    ...dueRanges[dueFilter],
-  });
+  const { list, counts = {} } = useOrders(
+    search.query ? { q: search.query } : { status },
+    dueRanges[dueFilter],
+  );
   const tabCounts = { ...counts, in_production: counts.inProduction };
   const isFiltered = dueFilter !== 'any';
   const emptyKey = isFiltered || status !== 'active' ? 'filtered' : 'active';
@@ -62,6 +62,7 @@ export function OrdersScreen() {
         items={list.data && sortByDueGroup(list.data.items, today)}
         renderItem={(order) => <OrderRow order={order} />}
         getSection={getSection}
+        filterLabel={isFiltered ? t(`due.${dueFilter}`) : undefined}
         header={
           isFiltered && (
             <Notice

@@ -22,7 +22,7 @@ function SuggestedPrice({ control }) {
   return live ? t('extras.overline', { price: format(live.pricing.price) }) : t('card.invalid');
 }
 
-/** One row, with batch, waste, fee and the own price in a sheet behind it. */
+/** A row that opens a sheet with batch size, waste, fee and custom price. */
 export function ExtrasSection({ control }) {
   const { t } = useTranslation('products');
   const { symbol } = useCurrency();

@@ -48,7 +48,7 @@ const VerdictNotice = memo(function VerdictNotice({ values }) {
   );
 });
 
-/** What the member keeps at the selling price. Deferred, so that the price card is drawn first. */
+/** The profit at the selling price. Deferred, so that the price card renders first. */
 export function PriceVerdict({ control }) {
   return <VerdictNotice values={useDeferredValue(useWatch({ control }))} />;
 }

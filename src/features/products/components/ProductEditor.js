@@ -1,12 +1,12 @@
-import { memo, useEffect, useEffectEvent, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../ui/controls/Button';
+import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
-import { buildProductValues, PRODUCT_RULES } from '../productForm';
-import { useProductActions } from '../useProductActions';
+import { PRODUCT_RULES } from '../productForm';
+import { useProductEditor } from '../useProductEditor';
 import { ExtrasSection } from './ExtrasSection';
 import { LabourSection } from './LabourSection';
 import { PriceCard } from './PriceCard';
@@ -38,45 +38,27 @@ const ProductFields = memo(function ProductFields({ form, isNew }) {
   );
 });
 
-/** `source` is a stored product, or the pricing defaults for a new one. */
-export function ProductEditor({ source }) {
+/** The data of `query` is a stored product, or the pricing defaults for a new one. */
+export function ProductEditor({ query }) {
   const { t } = useTranslation('products');
-  const form = useForm({ defaultValues: buildProductValues(source), mode: 'onTouched' });
-  const { isDirty, errors } = form.formState;
+  const editor = useProductEditor(query.data);
+  const { form } = editor;
   const [isUploading, setIsUploading] = useState(false);
-  const actions = useProductActions({ form, storedId: source.id, isDirty });
-
-  // The cached product is drawn first; a newer one replaces it unless the member has typed.
-  const showLatest = useEffectEvent((latest) => {
-    const values = buildProductValues(latest);
-    const isOutdated = JSON.stringify(values) !== JSON.stringify(form.formState.defaultValues);
-    if (isOutdated && !isDirty && actions.isStored === Boolean(latest.id)) form.reset(values);
-  });
-  useEffect(() => showLatest(source), [source]);
-
+  const buttonProps = { disabled: isUploading, className: 'flex-1' };
   return (
     <>
-      <ProductHeader control={form.control} actions={actions} onUploadingChange={setIsUploading} />
+      <ProductHeader editor={editor} onUploadingChange={setIsUploading} />
+      <EditorNotices editor={editor} query={query} />
       <PriceCard control={form.control} />
-      <ProductFields form={form} isNew={!source.id} />
-      <Footer error={errors.root?.message}>
+      <ProductFields form={form} isNew={!query.data.id} />
+      <Footer error={editor.errors.root?.message}>
         <Button
           title={t('form.addToQuote')}
           variant="secondary"
-          isWrite
-          disabled={isUploading}
-          isLoading={actions.pendingAction === 'addToQuote'}
-          onPress={actions.addToQuote}
-          className="flex-1"
+          {...buttonProps}
+          {...editor.addToQuoteButton}
         />
-        <Button
-          title={t('actions.save')}
-          isWrite
-          disabled={isUploading}
-          isLoading={actions.pendingAction === 'save'}
-          onPress={actions.save}
-          className="flex-1"
-        />
+        <Button title={t('actions.save')} {...buttonProps} {...editor.saveButton} />
       </Footer>
     </>
   );

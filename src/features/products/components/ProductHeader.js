@@ -10,8 +10,13 @@ import { IconButton } from '../../../ui/controls/Button';
 import { PhotoButton } from '../../../files/PhotoButton';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 
-export function ProductHeader({ control, actions, onUploadingChange }) {
+export function ProductHeader({ editor, onUploadingChange }) {
   const { t } = useTranslation('products');
+  const {
+    form: { control },
+    deletion,
+    duplicateButton,
+  } = editor;
   const name = useWatch({ control, name: 'name' }).trim();
   const { field: photo } = useController({ control, name: 'photo' });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -23,11 +28,11 @@ export function ProductHeader({ control, actions, onUploadingChange }) {
         url={photo.value?.url}
         onChange={(upload) => photo.onChange(upload && { id: upload.id, url: upload.url })}
       />
-      {actions.isStored ? (
+      {editor.storedId ? (
         <IconButton
           icon={Ellipsis}
           label={t('actions.more')}
-          isLoading={actions.pendingAction === 'menu'}
+          isLoading={duplicateButton.isLoading || deletion.isRunning}
           onPress={() => setIsMenuOpen(true)}
         />
       ) : null}
@@ -36,13 +41,18 @@ export function ProductHeader({ control, actions, onUploadingChange }) {
         title={name}
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          { icon: Copy, title: t('form.duplicate'), isWrite: true, onPress: actions.duplicate },
+          {
+            icon: Copy,
+            title: t('form.duplicate'),
+            isWrite: true,
+            onPress: duplicateButton.onPress,
+          },
           {
             icon: Trash2,
             title: t('delete.label'),
             isWrite: true,
             isDestructive: true,
-            onPress: actions.remove,
+            onPress: deletion.run,
           },
         ]}
       />

@@ -5,10 +5,9 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Tag from 'lucide-react-native/icons/tag';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSearch } from '../../../session/search';
+import { useSearch, useStoredChoice } from '../../../session/search';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { PricingHeader } from '../../supplies/components/PricingHeader';
@@ -21,11 +20,11 @@ const SORT_ICONS = { name: ArrowDownAZ, price: Tag, profit: TrendingUp };
 const openNewProduct = () => router.push('/products/new');
 const openDefaults = () => router.push('/settings/pricing');
 
-/** The Products half of the Pricing tab. */
+/** The Products segment of the Pricing tab. */
 export function ProductList() {
   const { t } = useTranslation('products');
   const search = useSearch('products');
-  const [sort, setSort] = useState('name');
+  const [sort, setSort] = useStoredChoice('products:sort', 'name');
   const products = useProducts({ q: search.query, sort });
   const alert = useMarginAlert();
 
@@ -41,9 +40,7 @@ export function ProductList() {
         key={`${sort} ${search.query}`}
         query={{ ...products, refetch: () => Promise.all([products.refetch(), alert.refetch()]) }}
         searchQuery={search.query}
-        header={
-          alert.data?.productCount && !search.query ? <MarginAlert alert={alert.data} /> : null
-        }
+        header={alert.data?.productCount ? <MarginAlert alert={alert.data} /> : null}
         empty={
           <EmptyState
             icon={Scissors}

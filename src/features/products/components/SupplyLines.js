@@ -50,9 +50,9 @@ export function SupplyLines({ form }) {
       }
     >
       <RowGroup>
-        {fields.map(({ id, supply, unit }, index) => (
+        {fields.map(({ supply, unit }, index) => (
           <SupplyLine
-            key={id}
+            key={supply.id}
             control={control}
             index={index}
             supply={supply}

@@ -6,23 +6,23 @@ import { View } from 'react-native';
 import { goBack } from '../../../lib/navigation';
 import { useCurrency } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
+import { useAction } from '../../../ui/controls/useAction';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Text } from '../../../ui/content/Text';
-import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
-import { useProducts, useTakeSuggestedPrice } from '../api';
+import { showToast } from '../../../ui/overlays/Toast';
+import { updateProduct, useProducts } from '../api';
 import { ProductRow } from '../components/ProductRow';
 
 export function BelowMarginScreen() {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
   const products = useProducts({ belowMargin: true, sort: 'name' });
-  const takeSuggestedPrice = useTakeSuggestedPrice({
-    onSuccess: ({ name, pricing }) =>
-      showToast(t('review.taken', { name, price: format(pricing.price) })),
-    onError: showErrorToast,
+  const priceReset = useAction(async (productId) => {
+    const { name, pricing } = await updateProduct(productId, { customPrice: null });
+    showToast(t('review.taken', { name, price: format(pricing.price) }));
   });
 
   function renderProduct(product) {
@@ -33,8 +33,8 @@ export function BelowMarginScreen() {
           title={t('review.take', { price: format(product.pricing.price) })}
           variant="secondary"
           isWrite
-          isLoading={takeSuggestedPrice.isPending && takeSuggestedPrice.variables === product.id}
-          onPress={() => takeSuggestedPrice.mutate(product.id)}
+          isLoading={priceReset.runningArgument === product.id}
+          onPress={() => priceReset.run(product.id)}
           className="mx-4 mb-4 min-h-11"
         />
       </View>

@@ -6,13 +6,10 @@ import { ProductEditor } from '../components/ProductEditor';
 
 export function NewProductScreen() {
   const { t } = useTranslation('products');
+  const query = usePricingDefaults();
   return (
-    <EditorScreen
-      query={usePricingDefaults()}
-      overline={t('form.overline')}
-      title={t('form.newTitle')}
-    >
-      {(defaults) => <ProductEditor source={defaults} />}
+    <EditorScreen query={query} overline={t('form.overline')} title={t('form.newTitle')}>
+      {() => <ProductEditor query={query} />}
     </EditorScreen>
   );
 }

@@ -1,9 +1,7 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createSubmitHandler } from '../../../lib/formRules';
 import { goBack } from '../../../lib/navigation';
 import { formatDecimalInput } from '../../../lib/numberInput';
 import { useCurrency } from '../../../session/store';
@@ -16,12 +14,19 @@ import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { useEditor } from '../../../ui/forms/useEditor';
 import { updatePricingDefaults, usePricingDefaults } from '../api';
 import { RateCalculatorSheet } from '../components/RateCalculatorSheet';
 import { SettingRow } from '../components/SettingRow';
 import { buildSettingValues, DEFAULT_NAMES, parseSettings } from '../productForm';
 import { useSettingField } from '../useSettingField';
+
+/** @type {import('../../../ui/forms/useEditor').Resource} */
+const DEFAULTS_RESOURCE = {
+  buildValues: (defaults) => buildSettingValues(defaults, DEFAULT_NAMES),
+  buildBody: (values) => parseSettings(values, DEFAULT_NAMES),
+  update: (_, changes) => updatePricingDefaults(changes),
+};
 
 function DefaultRow({ control, name }) {
   const { symbol } = useCurrency();
@@ -31,12 +36,10 @@ function DefaultRow({ control, name }) {
 
 function DefaultsForm({ defaults }) {
   const { t } = useTranslation('products');
-  const form = useForm({
-    values: buildSettingValues(defaults, DEFAULT_NAMES),
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { isDirty, isSubmitting, errors } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const { form, errors, save, getSubmitProps, allowLeaving } = useEditor(
+    DEFAULTS_RESOURCE,
+    defaults,
+  );
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
 
   function applyRate(rate) {
@@ -47,12 +50,12 @@ function DefaultsForm({ defaults }) {
     setIsCalculatorOpen(false);
   }
 
-  const save = createSubmitHandler(form, async (values) => {
-    await updatePricingDefaults(parseSettings(values, DEFAULT_NAMES));
+  async function saveDefaults(values) {
+    await save(values);
     allowLeaving();
     showToast(t('defaults.saved'));
     goBack('/settings');
-  });
+  }
 
   return (
     <>
@@ -73,9 +76,7 @@ function DefaultsForm({ defaults }) {
       <Footer error={errors.root?.message}>
         <Button
           title={t('defaults.save')}
-          isWrite
-          isLoading={isSubmitting}
-          onPress={save}
+          {...getSubmitProps('save', saveDefaults)}
           className="flex-1"
         />
       </Footer>

@@ -8,9 +8,10 @@ import { ProductEditor } from '../components/ProductEditor';
 export function ProductScreen() {
   const { t } = useTranslation('products');
   const { id } = useLocalSearchParams();
+  const query = useProduct(id);
   return (
-    <EditorScreen query={useProduct(id)} overline={t('form.overline')}>
-      {(product) => <ProductEditor key={product.id} source={product} />}
+    <EditorScreen query={query} overline={t('form.overline')}>
+      {(product) => <ProductEditor key={product.id} query={query} />}
     </EditorScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
 
+import { invalidateAfter } from '../../../api/queryClient';
 import { buildRefusal, renderApp } from '../../../testing/renderApp';
 
 const linen = { id: 'linen', name: 'Linen', unit: 'm', purchaseQty: '2', purchasePrice: '30.00' };
@@ -15,12 +16,11 @@ const apron = {
   customPrice: null,
 };
 
-async function openApron(responses) {
-  const app = await renderApp('/products/apron', {
-    responses: { 'GET /products/apron': apron, ...responses },
-  });
+async function openApron(overrides) {
+  const responses = { 'GET /products/apron': apron, ...overrides };
+  const app = await renderApp('/products/apron', { responses });
   await screen.findByText('$70.13');
-  return app;
+  return { ...app, responses };
 }
 
 test('recalculates the price as a number is typed with a comma', async () => {
@@ -95,4 +95,27 @@ test('disables saving while offline', async () => {
   act(() => onlineManager.setOnline(false));
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('reports a failed refresh above the form', async () => {
+  const { responses } = await openApron();
+  responses['GET /products/apron'] = buildRefusal(422, { code: 'invalid', message: 'No refresh.' });
+
+  act(() => invalidateAfter('supply'));
+
+  expect(await screen.findByText('No refresh.')).toBeOnTheScreen();
+});
+
+test('Duplicate sends the edits to the copy only', async () => {
+  const { requests } = await openApron({ 'POST /products': { ...apron, id: 'copy' } });
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Long apron');
+
+  fireEvent.press(screen.getByRole('button', { name: 'More' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Duplicate' }));
+
+  const listWrites = () =>
+    requests.filter(({ key }) => !key.startsWith('GET') && key.includes('/products'));
+  await waitFor(() =>
+    expect(listWrites()).toMatchObject([{ key: 'POST /products', body: { name: 'Long apron' } }]),
+  );
 });

@@ -13,6 +13,7 @@ import { acceptQuote } from '../api';
 export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
   const { t } = useTranslation('quotes');
   const today = useToday();
+  const hasDeliveryDate = Boolean(quote.deliveryDate) && quote.deliveryDate >= today;
 
   async function createOrder({ dueDate }) {
     const order = await acceptQuote(quote.id, dueDate);
@@ -29,7 +30,9 @@ export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
       title={t('accept.title')}
       submitLabel={t('accept.confirm')}
       isWrite
-      createValues={() => ({ dueDate: quote.deliveryDate ?? getDefaultDueDate(today) })}
+      createValues={() => ({
+        dueDate: hasDeliveryDate ? quote.deliveryDate : getDefaultDueDate(today),
+      })}
       onSubmit={createOrder}
       onClose={onClose}
     >
@@ -38,7 +41,13 @@ export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
           <Text className="text-secondary">
             {t('accept.message', { total: currency.format(quote.total) })}
           </Text>
-          <FormField as={DateField} control={control} name="dueDate" label={t('accept.dueDate')} />
+          <FormField
+            as={DateField}
+            control={control}
+            name="dueDate"
+            label={t('accept.dueDate')}
+            minimumDate={today}
+          />
         </>
       )}
     </FormSheet>

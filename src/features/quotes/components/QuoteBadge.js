@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countDaysBetween, formatDate } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
+import { formatQuoteNumber } from '../../sales/labels';
 
 const STATUS_TONES = {
   draft: 'neutral',
@@ -11,10 +12,13 @@ const STATUS_TONES = {
   expired: 'warning',
 };
 
-/** The status, or for a sent quote the most pressing thing to know about it. */
-export function QuoteBadge({ quote: { status, validUntil, openedAt } }) {
+/** The status, or for a sent quote its nearest deadline or whether the client opened it. */
+export function QuoteBadge({ quote: { status, validUntil, openedAt, replacedByNumber } }) {
   const { t } = useTranslation('quotes');
   const remainingDays = countDaysBetween(useToday(), validUntil);
+  if (replacedByNumber) {
+    return <Badge label={t('badge.replaced', { number: formatQuoteNumber(replacedByNumber) })} />;
+  }
   if (status !== 'sent') return <Badge label={t(`status.${status}`)} tone={STATUS_TONES[status]} />;
   if (remainingDays <= 1) {
     return (

@@ -18,7 +18,7 @@ import { QuoteMenu } from './QuoteMenu';
 import { QuoteShortcuts } from './QuoteShortcuts';
 import { SentTerms } from './SentTerms';
 
-/** A quote that has left the draft status, and so can no longer be edited. */
+/** A quote in any status but draft. It is read-only. */
 export function QuoteDetail({ query }) {
   const { t } = useTranslation('quotes');
   const quote = query.data;

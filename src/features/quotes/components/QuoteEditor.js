@@ -5,7 +5,7 @@ import { useCurrency } from '../../../session/store';
 import { Button, IconButton } from '../../../ui/controls/Button';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { formatQuoteNumber } from '../../sales/labels';
 import { ClientField } from '../../sales/components/ClientField';
 import { LinesField } from '../../sales/components/LinesField';
@@ -14,13 +14,12 @@ import { DraftPrice } from './DraftPrice';
 import { DraftTerms } from './DraftTerms';
 import { QuoteMenu } from './QuoteMenu';
 
-export function QuoteEditor({ quote, product }) {
+export function QuoteEditor({ quote, query, product }) {
   const { t } = useTranslation('quotes');
   const currency = useCurrency(quote.currency);
-  const { form, saveButton, sendButton, shareButton } = useQuoteEditor(quote, product);
-  const { control } = form;
-  const { errors, isDirty } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const editor = useQuoteEditor(quote, product);
+  const { errors, isDirty, allowLeaving, saveButton, sendButton, shareButton } = editor;
+  const { control } = editor.form;
   // These fields cannot take the focus, so their messages would stay out of view.
   const footerError = errors.root ?? errors.clientName ?? errors.validUntil ?? errors.deliveryDate;
 
@@ -34,6 +33,7 @@ export function QuoteEditor({ quote, product }) {
         <IconButton icon={Share} label={t('sharePdf')} {...shareButton} />
         {quote.id ? <QuoteMenu quote={quote} isDirty={isDirty} onDeleted={allowLeaving} /> : null}
       </ScreenHeader>
+      <EditorNotices editor={editor} query={query} />
       <ScreenScroll>
         <ClientField control={control} />
         <LinesField control={control} currency={currency} />

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { openUpgradeNotice } from '../../../session/modules';
 import { useHasModule } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
+import { DoubleTapGuard } from '../../../ui/controls/DoubleTapGuard';
 import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
+import { formatQuoteNumber } from '../../sales/labels';
 import { postQuoteAction } from '../api';
 import { useCopyQuote } from '../useCopyQuote';
 import { AcceptSheet } from './AcceptSheet';
@@ -62,16 +64,25 @@ export function QuoteFooter({ quote, currency }) {
     accepted: [
       { title: t('detail.openOrder'), isWrite: false, onPress: () => openOrder(quote.orderId) },
     ],
-  }[quote.status];
+    replaced: quote.replacedById && [
+      {
+        title: t('detail.openReplacement', { number: formatQuoteNumber(quote.replacedByNumber) }),
+        isWrite: false,
+        onPress: () => router.push(`/quotes/${quote.replacedById}`),
+      },
+    ],
+  }[quote.replacedByNumber ? 'replaced' : quote.status];
 
   return (
     <>
       {buttons ? (
-        <Footer>
-          {buttons.map((props) => (
-            <Button key={props.title} isWrite className="flex-1" {...props} />
-          ))}
-        </Footer>
+        <DoubleTapGuard stateKey={quote.status}>
+          <Footer>
+            {buttons.map((props) => (
+              <Button key={props.title} isWrite className="flex-1" {...props} />
+            ))}
+          </Footer>
+        </DoubleTapGuard>
       ) : null}
       <AcceptSheet
         quote={quote}

@@ -60,13 +60,14 @@ export function QuoteMenu({ quote, isDirty = false, onDeleted }) {
             disabled: isDirty,
             onPress: () => copying.run('duplicate'),
           },
-          ['sent', 'expired'].includes(quote.status) && {
-            icon: FilePen,
-            title: t('revise.action'),
-            subtitle: t('menu.reviseHint'),
-            isWrite: true,
-            onPress: () => copying.run('revise'),
-          },
+          ['sent', 'expired'].includes(quote.status) &&
+            !quote.replacedByNumber && {
+              icon: FilePen,
+              title: t('revise.action'),
+              subtitle: t('menu.reviseHint'),
+              isWrite: true,
+              onPress: () => copying.run('revise'),
+            },
           {
             icon: Store,
             title: t('menu.atelier'),

@@ -5,7 +5,7 @@ import { addCalendarDays } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
 import { useAtelier } from '../../atelier/api';
 import { useProduct } from '../../products/api';
-import { isPending, PendingScreen } from '../../sales/components/PendingScreen';
+import { isQueryPending, PendingScreen } from '../../sales/components/PendingScreen';
 import { useQuote } from '../api';
 import { QuoteDetail } from '../components/QuoteDetail';
 import { QuoteEditor } from '../components/QuoteEditor';
@@ -21,7 +21,7 @@ export function QuoteScreen() {
   const productQuery = useProduct(productId);
 
   const requiredQueries = [isNew ? atelierQuery : quoteQuery, ...(productId ? [productQuery] : [])];
-  const pendingQuery = requiredQueries.find(isPending);
+  const pendingQuery = requiredQueries.find(isQueryPending);
   if (pendingQuery)
     return <PendingScreen title={t(isNew ? 'new' : 'quote')} query={pendingQuery} />;
   if (!isNew && quoteQuery.data.status !== 'draft') return <QuoteDetail query={quoteQuery} />;
@@ -30,5 +30,5 @@ export function QuoteScreen() {
     notes: atelierQuery.data.defaultNotes,
     validUntil: addCalendarDays(today, atelierQuery.data.defaultValidityDays),
   };
-  return <QuoteEditor quote={quote} product={productQuery.data} />;
+  return <QuoteEditor quote={quote} query={quoteQuery} product={productQuery.data} />;
 }

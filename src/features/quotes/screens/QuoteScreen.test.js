@@ -31,7 +31,7 @@ async function startSlowSave() {
   return { ...app, resolveSave };
 }
 
-test('hands the document to the share sheet under the quote’s number', async () => {
+test('shares the document as a file named with the quote’s number', async () => {
   const { adapters } = await openDraft({
     'PATCH /quotes/quote-1': DRAFT,
     'GET /quotes/quote-1/document': '<html>',
@@ -66,7 +66,7 @@ test('keeps what was typed after a failed save', async () => {
   expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('50');
 });
 
-test('keeps what was typed while the save was under way', async () => {
+test('keeps what was typed while the save was pending', async () => {
   const { resolveSave } = await startSlowSave();
   await act(async () => fireEvent.changeText(screen.getByLabelText('Deposit'), '30'));
 
@@ -76,7 +76,7 @@ test('keeps what was typed while the save was under way', async () => {
   expect(screen.getByLabelText('Deposit')).toHaveDisplayValue('30');
 });
 
-test('a save that ends under another screen leaves that screen’s id unchanged', async () => {
+test('a save that resolves after navigation does not change the new route’s id', async () => {
   const { getPathname, resolveSave } = await startSlowSave();
   await act(async () => router.push('/orders/order-1'));
 
@@ -84,4 +84,40 @@ test('a save that ends under another screen leaves that screen’s id unchanged'
 
   await screen.findByText('Draft saved');
   expect(getPathname()).toBe('/orders/order-1');
+});
+
+test('saves a percentage discount as a percentage', async () => {
+  const { requests } = await openDraft({
+    'GET /quotes/quote-1': { ...DRAFT, version: 3, discount: '15.12', discountPct: '10' },
+    'PATCH /quotes/quote-1': DRAFT,
+  });
+  fireEvent.changeText(await screen.findByLabelText('Discount'), '15');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save draft' }));
+
+  await screen.findByText('Draft saved');
+  const { body } = requests.find(({ key }) => key === 'PATCH /quotes/quote-1');
+  expect(body).toEqual({ version: 3, discount: '0', discountPct: '15' });
+});
+
+test('asks for a new date instead of sharing a draft past its validity', async () => {
+  const { adapters } = await openDraft({
+    'GET /quotes/quote-1': { ...DRAFT, validUntil: '2020-01-01' },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Share PDF' }));
+
+  await screen.findByText(/date has passed/);
+  expect(adapters.sharing.sharePdf).not.toHaveBeenCalled();
+});
+
+test('Mark sent on an empty form creates no draft', async () => {
+  const { requests } = await renderApp('/quotes/new', {
+    responses: { 'GET /me/atelier': { defaultValidityDays: 14 } },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Mark sent' }));
+
+  await screen.findByText('Add the client’s name first.');
+  expect(requests.filter(({ key }) => key === 'POST /quotes')).toEqual([]);
 });

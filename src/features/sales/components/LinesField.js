@@ -12,12 +12,11 @@ import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { ProductPicker } from '../../products/components/ProductPicker';
-import { buildProductLine } from '../saleForm';
+import { buildBlankLine, buildProductLine } from '../saleForm';
 import { LineRow } from './LineRow';
 import { LineSheet } from './LineSheet';
 
 const MAX_LINE_COUNT = 200;
-const BLANK_LINE = { description: '', qty: '1', unitPrice: '' };
 
 /** The section that edits `items`. */
 export function LinesField({ control, rules, currency }) {
@@ -30,23 +29,27 @@ export function LinesField({ control, rules, currency }) {
   });
   const lines = field.value;
   const [isPicking, setIsPicking] = useState(false);
-  // The line in the sheet and its `index`, which for a new line is the end of the list.
-  const [editing, setEditing] = useState(null);
+  const [editedLine, setEditedLine] = useState(null);
+  const isEditedLine = ({ id }) => id === editedLine?.id;
+  const isListed = lines.some(isEditedLine);
 
   function openNewLine(line) {
     setIsPicking(false);
-    setEditing({ line, index: lines.length });
+    setEditedLine(line);
   }
 
   function startAdding() {
     if (hasPricing) setIsPicking(true);
-    else openNewLine(BLANK_LINE);
+    else openNewLine(buildBlankLine());
   }
 
   function replaceEditedLine(...replacements) {
-    const { index } = editing;
-    setEditing(null);
-    field.onChange([...lines.slice(0, index), ...replacements, ...lines.slice(index + 1)]);
+    setEditedLine(null);
+    field.onChange(
+      isListed
+        ? lines.flatMap((line) => (isEditedLine(line) ? replacements : line))
+        : [...lines, ...replacements],
+    );
   }
 
   const canAddMore = lines.length > 0 && lines.length < MAX_LINE_COUNT;
@@ -56,12 +59,12 @@ export function LinesField({ control, rules, currency }) {
       action={canAddMore && <LinkButton title={t('lines.add')} onPress={startAdding} />}
     >
       <RowGroup>
-        {lines.map((line, index) => (
+        {lines.map((line) => (
           <LineRow
-            key={index}
+            key={line.id}
             line={line}
             currency={currency}
-            onPress={() => setEditing({ line, index })}
+            onPress={() => setEditedLine(line)}
           />
         ))}
         {lines.length === 0 && (
@@ -90,17 +93,17 @@ export function LinesField({ control, rules, currency }) {
             subtitle={t('lines.freeTextHint')}
             subtitleLines={2}
             hasChevron
-            onPress={() => openNewLine(BLANK_LINE)}
+            onPress={() => openNewLine(buildBlankLine())}
           />
         </RowGroup>
         <ProductPicker onSelect={(product) => openNewLine(buildProductLine(product))} />
       </Sheet>
       <LineSheet
-        line={editing?.line}
+        line={editedLine}
         currency={currency}
         onSave={replaceEditedLine}
-        onRemove={editing?.index < lines.length ? () => replaceEditedLine() : undefined}
-        onClose={() => setEditing(null)}
+        onRemove={isListed ? () => replaceEditedLine() : undefined}
+        onClose={() => setEditedLine(null)}
       />
     </Section>
   );

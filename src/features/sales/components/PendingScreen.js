@@ -4,11 +4,11 @@ import { QueryPlaceholder } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 
-export function isPending(query) {
+export function isQueryPending(query) {
   return query.data === undefined || query.error?.code === 'not_found';
 }
 
-/** Stands in for a screen whose header and footer need the data of `query`. */
+/** The placeholder of a screen whose header and footer need the data of `query`. */
 export function PendingScreen({ title, query }) {
   return (
     <Screen>

@@ -1,20 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../ui/controls/Button';
 import { confirmAction } from '../../../ui/overlays/Dialog';
-import { showErrorToast } from '../../../ui/overlays/Toast';
+import { useAction } from '../../../ui/controls/useAction';
 import { deleteSupply, listProductNames } from '../api';
 
 export function DeleteSupplyButton({ supply, onDeleted }) {
   const { t } = useTranslation('supplies');
-  const [isLoading, setIsLoading] = useState(false);
-
-  function showProgress(request) {
-    setIsLoading(true);
-    return request.finally(() => setIsLoading(false));
-  }
 
   async function explainUsage(names) {
     const otherCount = supply.productCount - names.length;
@@ -41,26 +34,22 @@ export function DeleteSupplyButton({ supply, onDeleted }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await showProgress(deleteSupply(supply.id));
+    await deleteSupply(supply.id);
     onDeleted();
   }
 
-  async function requestDeletion() {
-    try {
-      const names = await showProgress(listProductNames(supply.id));
-      await (names.length > 0 ? explainUsage(names) : confirmDeletion());
-    } catch (error) {
-      showErrorToast(error);
-    }
-  }
+  const deletion = useAction(async () => {
+    const names = await listProductNames(supply.id);
+    await (names.length > 0 ? explainUsage(names) : confirmDeletion());
+  });
 
   return (
     <IconButton
       icon={Trash2}
       label={t('delete.label')}
       isWrite
-      isLoading={isLoading}
-      onPress={requestDeletion}
+      isLoading={deletion.isRunning}
+      onPress={deletion.run}
     />
   );
 }

@@ -12,7 +12,7 @@ import { Text } from '../../../ui/content/Text';
 import { isSamePurchase } from '../supplyForm';
 import { usePurchaseText } from '../usePurchaseText';
 
-// In display order: what needs attention comes first.
+// In display order.
 const STATUS_TONES = { refused: 'danger', updated: 'info', new: 'success', unchanged: 'neutral' };
 const STATUSES = Object.keys(STATUS_TONES);
 

@@ -1,33 +1,39 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createSubmitHandler } from '../../../lib/formRules';
 import { goBack } from '../../../lib/navigation';
-import { useRecordId } from '../../../lib/useRecordId';
 import { Button } from '../../../ui/controls/Button';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
-import { createSupply, updateSupply } from '../api';
+import { EditorNotices } from '../../../ui/forms/EditorNotices';
+import { useEditor } from '../../../ui/forms/useEditor';
+import { createSupply, fetchSupply, updateSupply } from '../api';
 import { buildSupplyBody, buildSupplyValues } from '../supplyForm';
+import { useSupplyFilters } from '../useSupplyFilters';
 import { DeleteSupplyButton } from './DeleteSupplyButton';
 import { PriceHistory } from './PriceHistory';
 import { SupplyFields } from './SupplyFields';
 import { UnitCostCard } from './UnitCostCard';
 import { UsageSection } from './UsageSection';
 
-/** Edits `supply`, or creates one when it is undefined. */
-export function SupplyEditor({ supply }) {
+/** @type {import('../../../ui/forms/useEditor').Resource} */
+const SUPPLY_RESOURCE = {
+  buildValues: buildSupplyValues,
+  buildBody: buildSupplyBody,
+  fieldGroups: [['unit', 'purchaseQty']],
+  create: createSupply,
+  update: updateSupply,
+  fetch: fetchSupply,
+};
+
+/** Edits the data of `query`, or creates a supply without one. */
+export function SupplyEditor({ query }) {
   const { t } = useTranslation('supplies');
-  const newId = useRecordId();
-  const form = useForm({
-    values: buildSupplyValues(supply ?? {}),
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { isDirty, isSubmitting, errors } = form.formState;
-  const allowLeaving = useUnsavedChangesGuard(isDirty);
+  const supply = query?.data;
+  const editor = useEditor(SUPPLY_RESOURCE, supply ?? {});
+  const { form, errors, allowLeaving } = editor;
+  const { clearFilters } = useSupplyFilters();
 
   function leaveWithToast(message) {
     allowLeaving();
@@ -35,11 +41,11 @@ export function SupplyEditor({ supply }) {
     goBack('/pricing?tab=supplies');
   }
 
-  const save = createSubmitHandler(form, async (values) => {
-    const body = buildSupplyBody(values);
-    await (supply ? updateSupply(supply.id, body) : createSupply({ id: newId, ...body }));
+  async function saveSupply(values) {
+    await editor.save(values);
+    if (!supply) clearFilters();
     leaveWithToast(t('form.saved'));
-  });
+  }
 
   return (
     <>
@@ -52,6 +58,7 @@ export function SupplyEditor({ supply }) {
           <DeleteSupplyButton supply={supply} onDeleted={() => leaveWithToast(t('delete.done'))} />
         ) : null}
       </ScreenHeader>
+      <EditorNotices editor={editor} query={query} />
       <ScreenScroll>
         <UnitCostCard control={form.control} history={supply?.history} />
         <SupplyFields form={form} />
@@ -67,9 +74,7 @@ export function SupplyEditor({ supply }) {
       <Footer error={errors.root?.message}>
         <Button
           title={t('form.save')}
-          isWrite
-          isLoading={isSubmitting}
-          onPress={save}
+          {...editor.getSubmitProps('save', saveSupply)}
           className="flex-1"
         />
       </Footer>

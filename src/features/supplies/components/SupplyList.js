@@ -4,16 +4,16 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Spool from 'lucide-react-native/icons/spool';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSearch } from '../../../session/search';
+import { useStoredChoice } from '../../../session/search';
 import { LinkButton } from '../../../ui/controls/Button';
 import { ChipTabs } from '../../../ui/controls/Chip';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { useCategories, useSupplies } from '../api';
+import { useSupplyFilters } from '../useSupplyFilters';
 import { PricingHeader } from './PricingHeader';
 import { SupplyRow } from './SupplyRow';
 
@@ -50,14 +50,13 @@ function NoSupplies() {
   );
 }
 
-/** The Supplies half of the Pricing tab. */
+/** The Supplies segment of the Pricing tab. */
 export function SupplyList() {
   const { t } = useTranslation('supplies');
-  const search = useSearch('supplies');
-  const [sort, setSort] = useState('name');
-  const [chosenCategory, setChosenCategory] = useState('');
+  const { search, category: chosenCategory, setCategory } = useSupplyFilters();
+  const [sort, setSort] = useStoredChoice('supplies:sort', 'name');
   const categories = useCategories();
-  // A category disappears with its last supply.
+  // The chosen category no longer exists once its last supply is deleted.
   const category = categories.data?.items.some(({ name }) => name === chosenCategory)
     ? chosenCategory
     : '';
@@ -71,7 +70,7 @@ export function SupplyList() {
         sort={{ icons: SORT_ICONS, value: sort, onChange: setSort }}
         menuAction={{ icon: FileUp, title: t('import.open'), isWrite: true, onPress: openImport }}
       >
-        <CategoryChips categories={categories.data} value={category} onChange={setChosenCategory} />
+        <CategoryChips categories={categories.data} value={category} onChange={setCategory} />
       </PricingHeader>
       <PagedList
         key={`${sort} ${category} ${search.query}`}
@@ -80,6 +79,7 @@ export function SupplyList() {
           refetch: () => Promise.all([supplies.refetch(), categories.refetch()]),
         }}
         searchQuery={search.query}
+        filterLabel={category}
         skeleton={<ListSkeleton hasPicture={false} />}
         empty={<NoSupplies />}
         renderItem={(supply) => (

@@ -5,33 +5,34 @@ import { useAdapters } from '../../../adapters/context';
 import { getErrorMessage } from '../../../api/ApiError';
 import { goBack } from '../../../lib/navigation';
 import { Button } from '../../../ui/controls/Button';
+import { useAction } from '../../../ui/controls/useAction';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
-import { useImportPreview, useImportSupplies } from '../api';
+import { importSupplies, useImportPreview } from '../api';
 import { ImportGuide } from '../components/ImportGuide';
 import { ImportPreview } from '../components/ImportPreview';
+import { useSupplyFilters } from '../useSupplyFilters';
 
 export function ImportScreen() {
   const { t } = useTranslation('supplies');
   const { pickers } = useAdapters();
   const [file, setFile] = useState(null);
   const preview = useImportPreview(file);
-  const importSupplies = useImportSupplies();
+  const { clearFilters } = useSupplyFilters();
   const report = preview.data;
-  const error = report ? importSupplies.error : preview.error;
 
   async function chooseFile() {
     const pickedFile = await pickers.pickDocument().catch(showErrorToast);
-    if (!pickedFile) return;
-    importSupplies.reset();
-    setFile(pickedFile);
+    if (pickedFile) setFile(pickedFile);
   }
 
-  function finishImport({ newCount, updatedCount }) {
+  const importing = useAction(async () => {
+    const { newCount, updatedCount } = await importSupplies(file);
+    clearFilters();
     showToast(t('import.done', { count: newCount + updatedCount }));
     goBack('/pricing?tab=supplies');
-  }
+  });
 
   return (
     <Screen>
@@ -47,12 +48,12 @@ export function ImportScreen() {
           <ImportGuide />
         </ScreenScroll>
       )}
-      <Footer error={error && getErrorMessage(error)}>
+      <Footer error={preview.error && getErrorMessage(preview.error)}>
         <Button
           title={t(report ? 'import.chooseOther' : 'import.choose')}
           variant={report ? 'secondary' : 'primary'}
           isWrite
-          disabled={importSupplies.isPending}
+          disabled={importing.isRunning}
           isLoading={preview.isLoading}
           onPress={chooseFile}
           className="flex-1"
@@ -62,8 +63,8 @@ export function ImportScreen() {
             title={t('import.confirm')}
             isWrite
             disabled={report.newCount + report.updatedCount === 0}
-            isLoading={importSupplies.isPending}
-            onPress={() => importSupplies.mutate(file, { onSuccess: finishImport })}
+            isLoading={importing.isRunning}
+            onPress={importing.run}
             className="flex-1"
           />
         ) : null}

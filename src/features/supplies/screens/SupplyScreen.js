@@ -8,9 +8,10 @@ import { SupplyEditor } from '../components/SupplyEditor';
 export function SupplyScreen() {
   const { t } = useTranslation('supplies');
   const { id } = useLocalSearchParams();
+  const query = useSupply(id);
   return (
-    <EditorScreen query={useSupply(id)} overline={t('form.overline')}>
-      {(supply) => <SupplyEditor key={supply.id} supply={supply} />}
+    <EditorScreen query={query} overline={t('form.overline')}>
+      {(supply) => <SupplyEditor key={supply.id} query={query} />}
     </EditorScreen>
   );
 }

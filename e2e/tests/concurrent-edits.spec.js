@@ -1,0 +1,198 @@
+const { getButton, getField, getText } = require('../support/actions');
+const { createMember, openApp } = require('../support/members');
+const { createProduct, createSupply, getPriceCardText } = require('../support/pricing');
+const {
+  addFreeTextLine,
+  buildLine,
+  createDraft,
+  createOrder,
+  enterClient,
+  listRecords,
+} = require('../support/sales');
+const { expect, test } = require('../support/test');
+
+const CONFLICT_TITLE = 'Also changed somewhere else';
+
+let member;
+test.beforeEach(async () => {
+  member = await createMember();
+});
+
+async function saveThroughConflict(page, label) {
+  await getButton(page, label).click();
+  await expect(getText(page, CONFLICT_TITLE)).toBeVisible();
+  await expect(getButton(page, label)).toHaveAttribute('aria-busy', 'false');
+  await getButton(page, label).click();
+  await expect(getText(page, CONFLICT_TITLE)).toBeHidden();
+}
+
+/** The server handles the next request with `method`, and the app gets no response. */
+async function dropNextResponse(page, method) {
+  let isDropped = false;
+  await page.route(/\/orders/, async (route) => {
+    if (isDropped || route.request().method() !== method) return route.fallback();
+    isDropped = true;
+    await route.fetch();
+    return route.abort();
+  });
+}
+
+async function tapTwice(page, locator, intervalMs) {
+  await locator.hover();
+  for (const delayMs of [intervalMs, 1000]) {
+    await page.mouse.down();
+    await page.mouse.up();
+    // The interval is the test's input, and the last delay lets a wrong request finish.
+    await page.waitForTimeout(delayMs);
+  }
+}
+
+test('a supply keeps the edits of two devices', async ({ page }) => {
+  const linen = await createSupply(member);
+  await openApp(page, member, `/supplies/${linen.id}`);
+  await getField(page, 'Price paid').fill('36');
+  await member.api.patch(`/supplies/${linen.id}`, { name: 'Irish linen' });
+
+  await saveThroughConflict(page, 'Save supply');
+
+  expect(await listRecords(member, '/supplies')).toMatchObject([
+    { name: 'Irish linen', purchasePrice: '36.00' },
+  ]);
+});
+
+test('a recipe keeps the edits of two devices', async ({ page }) => {
+  const [linen, tape] = [await createSupply(member), await createSupply(member, { name: 'Tape' })];
+  const path = `/products/${(await createProduct(member, linen)).id}`;
+  await openApp(page, member, path);
+  await getField(page, 'Quantity of Linen').fill('2');
+  const supplies = [tape, linen].map(({ id }) => ({ supplyId: id, qty: '1.5' }));
+  await member.api.patch(path, { supplies });
+
+  await saveThroughConflict(page, 'Save');
+
+  expect((await member.api.get(path)).supplies).toMatchObject([
+    { supplyId: tape.id, qty: '1.5' },
+    { supplyId: linen.id, qty: '2' },
+  ]);
+});
+
+test('an order keeps the lines and notes of two devices', async ({ page }) => {
+  const order = await createOrder(member);
+  await openApp(page, member, `/orders/edit/${order.id}`);
+  await addFreeTextLine(page, 'Sleeves', '45');
+  const items = [...order.items, buildLine('20', { description: 'Comb' })];
+  await member.api.patch(`/orders/${order.id}`, { items, notes: 'Ivory' });
+
+  await saveThroughConflict(page, 'Save order');
+
+  expect(await member.api.get(`/orders/${order.id}`)).toMatchObject({
+    total: '265.00',
+    notes: 'Ivory',
+  });
+});
+
+test('a draft that changed on another device is shown before it is sent', async ({ page }) => {
+  const quote = await createDraft(member);
+  await openApp(page, member, `/quotes/${quote.id}`);
+  await getButton(page, 'Mark sent').waitFor();
+  await member.api.patch(`/quotes/${quote.id}`, { discount: '50' });
+
+  await getButton(page, 'Mark sent').click();
+
+  await expect(getText(page, '$300.00')).toBeVisible();
+  expect(await listRecords(member, '/quotes')).toMatchObject([{ status: 'draft' }]);
+});
+
+test('saving an unedited product that was deleted elsewhere reports the deletion', async ({
+  page,
+}) => {
+  const path = `/products/${(await createProduct(member, await createSupply(member))).id}`;
+  await openApp(page, member, path);
+  await getButton(page, 'Save').waitFor();
+  await member.api.delete(path);
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('alert')).toContainText('It may have been deleted');
+});
+
+test('a new supply cost arrives while a quantity is being typed', async ({ page }) => {
+  const linen = await createSupply(member);
+  await createProduct(member, linen);
+  await openApp(page, member, '/pricing');
+  await getButton(page, /^Linen apron/).click();
+  await getButton(page, 'Save').click();
+  await getText(page, 'Product saved').waitFor();
+  await member.api.patch(`/supplies/${linen.id}`, { purchasePrice: '60' });
+  let finishTyping;
+  const typing = new Promise((resolve) => (finishTyping = resolve));
+  await page.route(/\/products\/[\da-f-]{36}$/, (route) => typing.then(() => route.fallback()));
+  await page.clock.setFixedTime(Date.now() + 60_000);
+  await getButton(page, /^Linen apron/).click();
+  await getField(page, 'Quantity of Linen').fill('1');
+
+  finishTyping();
+
+  await expect(getPriceCardText(page, '$82.50')).toBeVisible();
+  await expect(getField(page, 'Quantity of Linen')).toBeFocused();
+});
+
+test('a create that is retried as a sale is stored once, delivered and paid', async ({ page }) => {
+  await openApp(page, member, '/orders/new');
+  await enterClient(page, 'Helena');
+  await addFreeTextLine(page, 'Zip pouch', '18');
+  await dropNextResponse(page, 'POST');
+  await getButton(page, 'Create order').click();
+  await getText(page, /We couldn’t reach Ourela/).waitFor();
+  await page.getByRole('switch').click();
+
+  await getButton(page, 'Record sale').click();
+
+  await expect(getText(page, 'Paid in full')).toBeVisible();
+  expect(await listRecords(member, '/orders')).toMatchObject([
+    { status: 'delivered', paid: '18.00' },
+  ]);
+});
+
+test('an edit that is retried after a lost response adds its line once', async ({ page }) => {
+  const order = await createOrder(member);
+  await openApp(page, member, `/orders/edit/${order.id}`);
+  await addFreeTextLine(page, 'Sleeves', '45');
+  await dropNextResponse(page, 'PATCH');
+  await getButton(page, 'Save order').click();
+  await getText(page, CONFLICT_TITLE).waitFor();
+
+  await getButton(page, 'Save order').click();
+
+  await getText(page, 'Order saved').waitFor();
+  expect(await listRecords(member, '/orders')).toMatchObject([{ total: '245.00' }]);
+});
+
+test('a double tap on Start making advances one step', async ({ page }) => {
+  await openApp(page, member, `/orders/${(await createOrder(member)).id}`);
+
+  await tapTwice(page, getButton(page, 'Start making'), 300);
+
+  expect(await listRecords(member, '/orders')).toMatchObject([{ status: 'in_production' }]);
+});
+
+test('a double tap on a new order’s button does not start the order', async ({ page }) => {
+  await openApp(page, member, '/orders/new');
+  await enterClient(page, 'Helena');
+  await addFreeTextLine(page, 'Gift', '0');
+
+  await tapTwice(page, getButton(page, 'Create order'), 400);
+
+  expect(await listRecords(member, '/orders')).toMatchObject([{ status: 'received' }]);
+});
+
+test('a double tap on Charge clears one product’s own price', async ({ page }) => {
+  const linen = await createSupply(member);
+  for (const name of ['Apron', 'Tote'])
+    await createProduct(member, linen, { name, customPrice: '50' });
+  await openApp(page, member, '/products/below-margin');
+
+  await tapTwice(page, getButton(page, /^Charge/).first(), 500);
+
+  expect(await listRecords(member, '/products?belowMargin=true')).toMatchObject([{ name: 'Tote' }]);
+});

@@ -1,0 +1,47 @@
+// Three-way merge of form values. `base` is what the form started from, `edited` what it holds now
+// and `latest` what is stored. The fields of one of `fieldGroups` change together, as a quantity and
+// its unit do.
+
+export function isSameValue(first, second) {
+  return JSON.stringify(first) === JSON.stringify(second);
+}
+
+/** The fields of `edited` that differ from `base`, with the other fields of their groups. */
+export function pickChanges(base, edited, fieldGroups = []) {
+  const isChanged = (name) => !isSameValue(base[name], edited[name]);
+  const getGroup = (name) => fieldGroups.find((group) => group.includes(name)) ?? [name];
+  return Object.fromEntries(
+    Object.entries(edited).filter(([name]) => getGroup(name).some(isChanged)),
+  );
+}
+
+/** Lines keep the stored order, followed by the added ones. An edit outranks a removal elsewhere. */
+function mergeLines(base, edited, latest, options) {
+  const { getLineId = (line) => line.id } = options;
+  const [baseById, editedById, latestById] = [base, edited, latest].map(
+    (lines) => new Map(lines.map((line) => [getLineId(line), line])),
+  );
+  const ids = new Set([...latestById.keys(), ...editedById.keys()]);
+  return [...ids].flatMap((id) => {
+    const [baseLine, editedLine, latestLine] = [baseById, editedById, latestById].map((lines) =>
+      lines.get(id),
+    );
+    if (!editedLine) return baseLine ? [] : [latestLine];
+    if (!latestLine) return isSameValue(baseLine, editedLine) ? [] : [editedLine];
+    return [mergeEdits(baseLine ?? {}, editedLine, latestLine, options)];
+  });
+}
+
+/**
+ * `latest` with the changes from `base` to `edited` on top. An array holds lines.
+ * @param {{fieldGroups?: string[][], getLineId?: (line: object) => string}} [options]
+ */
+export function mergeEdits(base, edited, latest, options = {}) {
+  const merged = { ...latest };
+  for (const [name, value] of Object.entries(pickChanges(base, edited, options.fieldGroups))) {
+    merged[name] = Array.isArray(value)
+      ? mergeLines(base[name], value, latest[name], options)
+      : value;
+  }
+  return merged;
+}
