@@ -54,7 +54,7 @@ test('a visit and a contact click count once, and a reload does not', async ({
   expect(await getTotals(member)).toEqual({ views: 1, contactClicks: 1, quoteRequests: 0 });
 });
 
-test('the browser that View opens is not counted, then or later', async ({ page, playwright }) => {
+test('visits from the browser that View opened are not counted', async ({ page, playwright }) => {
   const member = await createMember();
   const url = await publishShowcase(playwright, member);
   await openApp(page, member, '/network');
@@ -81,7 +81,10 @@ test('a request becomes a draft quote in one tap', async ({ page, playwright }) 
   await expect(getText(page, /A veil for June/)).toBeVisible();
 });
 
-test('without Quotes a request can only be read', async ({ page, playwright }) => {
+test('converting a request without Quotes shows the upgrade notice', async ({
+  page,
+  playwright,
+}) => {
   const member = await createMember({ modules: ['network'] });
   await page.goto(`${await publishShowcase(playwright, member)}/request`);
   await sendQuoteRequest(page);

@@ -16,12 +16,12 @@ import { openDownload, shareDownload } from './uploads';
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * KILOBYTE;
 
-/** An upload is a photo if it has dimensions; a picked file, if its type says so. */
+/** An upload is a photo if it has dimensions; a picked file, if its MIME type is an image's. */
 export function isPhoto({ url, width, mime }) {
   return url ? Boolean(width) : /^image\/(jpeg|png|webp)$/.test(mime);
 }
 
-/** Such as `PDF · 1.2 MB`. */
+/** Format the extension and size, such as `PDF · 1.2 MB`. */
 export function describeFile({ name, size }) {
   const extension = /\.(\w{1,5})$/.exec(name)?.[1].toUpperCase();
   const sizeText =

@@ -27,7 +27,7 @@ export function checkFile(file) {
 /** POST a picked file as multipart, with no timeout. `onProgress` gets 0 to 1. */
 export function postFile(path, file, { params, signal, onProgress } = {}) {
   const body = new FormData();
-  // React Native mangles non-ASCII file names in a part's header.
+  // React Native corrupts non-ASCII file names in a part's header.
   body.append('name', file.name);
   if (file.isDocument) body.append('isDocument', 'true');
   body.append('file', file.formPart);

@@ -71,7 +71,7 @@ class QuoteRequest(SQLModel, table=True):
     product_id: UUID | None = Field(
         default=None, foreign_key="products.id", ondelete="SET NULL", index=True
     )
-    # A snapshot, which outlives the product.
+    # A snapshot, which remains after the product is deleted.
     product_name: str | None = None
     quote_id: UUID | None = Field(
         default=None, foreign_key="quotes.id", ondelete="SET NULL", index=True

@@ -17,7 +17,7 @@ from ourela.showcase.models import Showcase
 SLUG_PATTERN = re.compile(r"[a-z0-9]+(-[a-z0-9]+)*")
 SLUG_MESSAGE = "Use letters without accents, digits and single hyphens, like atelier-rosa."
 MAX_SLUG_LENGTH = 60
-# Leaves room for a numeric suffix.
+# The rest of MAX_SLUG_LENGTH is for a numeric suffix.
 MAX_STEM_LENGTH = 50
 LOCK_KEY = "showcase-slugs"
 

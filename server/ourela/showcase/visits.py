@@ -1,4 +1,4 @@
-"""Which visits count. A visitor is stored only as a keyed hash that expires within a day."""
+"""Counting visits. A visitor is stored only as a keyed hash that expires within a day."""
 
 from contextlib import suppress
 from dataclasses import dataclass

@@ -44,7 +44,7 @@ async def receive_file(request: Request, read_session: AsyncSession) -> AsyncIte
         file, name = form.get("file"), form.get("name")
         if not isinstance(file, UploadFile):
             raise RuleError("invalid", "Choose a file.", field="file")
-        # React Native mangles non-ASCII file names in the part's header.
+        # React Native corrupts non-ASCII file names in the part's header.
         if isinstance(name, str) and name:
             file.filename = name
         yield file

@@ -31,11 +31,11 @@ export function createPositionTracker(initialSeconds, save) {
   }
 
   /** A video that has played to its end resumes from the start. */
-  function update({ seconds, duration }) {
+  function updatePosition({ seconds, duration }) {
     const isAtEnd = duration > 0 && seconds >= duration - END_TOLERANCE_SECONDS;
     currentSeconds = isAtEnd ? 0 : Math.floor(seconds);
     if (Math.abs(currentSeconds - attemptedSeconds) >= SAVE_INTERVAL_SECONDS) flush();
   }
 
-  return { flush, update, getSeconds: () => currentSeconds };
+  return { flush, updatePosition, getSeconds: () => currentSeconds };
 }

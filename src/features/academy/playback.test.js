@@ -5,7 +5,7 @@ const DURATION = 600;
 async function playThrough(initialSeconds, positions, save = jest.fn()) {
   const tracker = createPositionTracker(initialSeconds, save);
   for (const seconds of positions) {
-    tracker.update({ seconds, duration: DURATION });
+    tracker.updatePosition({ seconds, duration: DURATION });
     await new Promise(setImmediate);
   }
   return { tracker, getSavedPositions: () => save.mock.calls.flat() };

@@ -26,7 +26,7 @@ export function Chip({ label, count, isSelected = false, ...props }) {
   );
 }
 
-/** A scrolling row of filters that bleeds to the screen's edges. Options: {value, label, count}. */
+/** A scrolling row of filters that extends to the screen's edges. Options: {value, label, count}. */
 export function ChipTabs({ options, value, onChange }) {
   return (
     <ScrollView

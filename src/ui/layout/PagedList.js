@@ -47,7 +47,7 @@ export function PagedList({
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const isGrid = columnCount > 1;
-  // A grid cell has 5 points of padding on each side, which the list's own inset makes up for.
+  // A grid cell has 5 points of padding on each side, which the list's own inset subtracts.
   const cellPadding = isGrid ? 5 : 0;
 
   function isInSameSection(item, neighbor) {
@@ -77,7 +77,7 @@ export function PagedList({
     return searchQuery ? <NoResultsState query={searchQuery} filterLabel={filterLabel} /> : empty;
   }
 
-  // Offline, the previous filter's rows must not pass for the current filter's.
+  // Offline, the previous filter's rows must not be shown as the current filter's.
   const isOutdated = query.isPlaceholderData && query.isPaused;
   return (
     <FlashList

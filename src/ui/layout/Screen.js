@@ -12,10 +12,10 @@ import { useRefreshControl } from './useRefreshControl';
 const KEYBOARD_CLEARANCE = 124;
 const CONTENT_END_GAP = 16;
 
-/** The height of whatever floats over the bottom of the screen, such as the tab bar. */
+/** The height of the overlay at the bottom of the screen, such as the tab bar. */
 export const BottomOverlayContext = createContext(0);
 
-/** The padding that lets scrolling content end clear of the home bar and the tab bar. */
+/** The padding that keeps the end of scrolling content above the home bar and the tab bar. */
 export function useBottomInset() {
   return Math.max(useSafeAreaInsets().bottom, use(BottomOverlayContext)) + CONTENT_END_GAP;
 }
@@ -49,7 +49,7 @@ export function ScreenScroll({ onRefresh, className, children, ...props }) {
   );
 }
 
-/** A screen's actions, in a row that rides above the keyboard. Give each button `flex-1`. */
+/** A screen's actions, in a row that stays above the keyboard. Give each button `flex-1`. */
 export function Footer({ error, children }) {
   const { bottom } = useSafeAreaInsets();
   return (

@@ -6,7 +6,7 @@ import { Picture } from '../../../ui/content/Picture';
 
 const BANNER_STYLE = { aspectRatio: 1.88 };
 
-/** The top of a card. */
+/** The cover image at the top of a course's card. */
 export function CourseCover({ course }) {
   if (!course.coverUrl) {
     return (

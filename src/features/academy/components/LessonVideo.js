@@ -30,7 +30,7 @@ export function LessonVideo({ lesson, onEnd }) {
   );
 
   function savePausedPosition(playback) {
-    tracker.update(playback);
+    tracker.updatePosition(playback);
     tracker.flush();
   }
 
@@ -57,7 +57,7 @@ export function LessonVideo({ lesson, onEnd }) {
         label={lesson.title}
         startSeconds={tracker.getSeconds()}
         isActive={isFocused}
-        onProgress={tracker.update}
+        onProgress={tracker.updatePosition}
         onPause={savePausedPosition}
         onEnd={onEnd}
         onError={() => setHasFailed(true)}

@@ -16,7 +16,7 @@ const INSET = 6;
 // With this `yAxisExtraHeight`, LineChart's baseline is exactly `height` below its top.
 const Y_AXIS_EXTRA_HEIGHT = 1;
 
-/** Drawn over the chart, because LineChart's `customDataPoint` can go missing on Android. */
+/** Drawn over the chart, because LineChart's `customDataPoint` is sometimes not rendered on Android. */
 function Marker({ x, y, color, fillColor }) {
   return (
     <View
@@ -34,7 +34,7 @@ function Marker({ x, y, color, fillColor }) {
   );
 }
 
-/** Sits above the chart. Its spacers place it over the point, and keep it inside the card. */
+/** A label above the chart. Its spacers align it with the point, within the card's bounds. */
 function Tooltip({ point, ratio }) {
   const { t } = useTranslation('network');
   const values = { day: formatDate(point.day, 'EEE d MMM'), value: formatNumber(point.value) };
@@ -59,7 +59,7 @@ function Tooltip({ point, ratio }) {
   );
 }
 
-/** A line of `{day, value}` points that shows the value under the finger. `color` is a token. */
+/** A line of `{day, value}` points that shows the touched point's value. `color` is a token. */
 export function MetricChart({ points, color, height }) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
@@ -82,7 +82,7 @@ export function MetricChart({ points, color, height }) {
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectPoint}
       onResponderMove={selectPoint}
-      // The touch turned into a scroll of the screen.
+      // The scroll view has taken over the touch.
       onResponderTerminate={() => setSelectedIndex(null)}
     >
       <View aria-hidden className="overflow-hidden" style={{ height, pointerEvents: 'none' }}>

@@ -13,14 +13,14 @@ import { MetricCard } from './MetricCard';
 
 const DAY_COUNTS = [7, 30, 90];
 const DEFAULT_DAY_COUNT = 30;
-// More points than this are unreadable in half the width.
+// The most points that are legible in a half-width chart.
 const MAX_COMPACT_DAY_COUNT = 30;
 
 function ReportCards({ query }) {
   const { t } = useTranslation('network');
   const isLargeText = useIsLargeText();
   const report = query.data;
-  // Offline, the previous period's figures must not pass for the selected period's.
+  // Offline, the previous period's figures must not be shown as the selected period's.
   if (!report || (query.isPlaceholderData && query.isPaused)) {
     const skeleton = (
       <Skeleton>

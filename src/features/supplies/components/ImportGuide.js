@@ -10,7 +10,6 @@ import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { useIsLargeText } from '../../../ui/theme';
-import { showErrorToast } from '../../../ui/overlays/Toast';
 
 const COLUMNS = ['name', 'unit', 'quantity', 'price', 'category'];
 
@@ -19,7 +18,6 @@ export function ImportGuide() {
   const shareTemplate = useShareSpreadsheet({
     path: '/supplies/import-template',
     title: t('import.templateName'),
-    onError: showErrorToast,
   });
   const isLargeText = useIsLargeText();
   return (
@@ -47,8 +45,8 @@ export function ImportGuide() {
         title={t('import.template')}
         variant="secondary"
         isWrite
-        isLoading={shareTemplate.isPending}
-        onPress={() => shareTemplate.mutate()}
+        isLoading={shareTemplate.isRunning}
+        onPress={() => shareTemplate.run()}
       />
     </>
   );

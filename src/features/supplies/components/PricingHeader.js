@@ -14,7 +14,6 @@ import { SearchField } from '../../../ui/controls/SearchField';
 import { Section } from '../../../ui/content/Section';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { showErrorToast } from '../../../ui/overlays/Toast';
 
 const RESOURCES = ['products', 'supplies'];
 
@@ -29,11 +28,10 @@ export function PricingHeader({ resource, search, sort, menuAction, children }) 
   const exporting = useShareSpreadsheet({
     path: `/${resource}/export`,
     title: t('list.exportName'),
-    onError: showErrorToast,
   });
   const menuActions = [
     menuAction,
-    { icon: FileDown, title: t('list.export'), isWrite: true, onPress: exporting.mutate },
+    { icon: FileDown, title: t('list.export'), isWrite: true, onPress: exporting.run },
   ];
   const sortActions = Object.entries(sort.icons).map(([value, icon]) => ({
     icon,
@@ -48,7 +46,7 @@ export function PricingHeader({ resource, search, sort, menuAction, children }) 
         <IconButton
           icon={Ellipsis}
           label={t('actions.more')}
-          isLoading={exporting.isPending}
+          isLoading={exporting.isRunning}
           onPress={() => setIsMenuOpen(true)}
         />
         <IconButton
