@@ -1,8 +1,13 @@
+const { devices } = require('@playwright/test');
+
 const { getButton, getField, getSystemCalls, getText, openTab } = require('../support/actions');
 const { followLink } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
 const { getChart, publishShowcase, sendQuoteRequest, visitPage } = require('../support/showcase');
 const { expect, test } = require('../support/test');
+
+// The default user agent names HeadlessChrome, which the showcase treats as a crawler.
+test.use({ userAgent: devices['Pixel 7'].userAgent });
 
 const CHART_NAMES = ['Views', 'Contact clicks', 'Quote requests'];
 

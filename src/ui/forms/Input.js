@@ -38,7 +38,7 @@ export function Input({ ref, autoFocus, selectTextOnFocus, onFocus, className, .
   function handleFocus(event) {
     // Android's own `selectTextOnFocus` selects at the next layout, which can follow a keystroke.
     if (IS_ANDROID && selectTextOnFocus) inputRef.current.setSelection(0, props.value?.length ?? 0);
-    reportFocus?.(inputRef.current);
+    reportFocus?.(inputRef);
     onFocus?.(event);
   }
 

@@ -4,29 +4,33 @@ import { ScrollView, View } from 'react-native';
 // Room for the field's border and its error line.
 const INPUT_CLEARANCE = 32;
 
-/** The function that an Input calls with its TextInput when it gains focus. */
+/** The function that an Input calls with its TextInput's ref when it gains focus. */
 export const InputFocusContext = createContext(null);
 
 /** A sheet's content. It scrolls the focused input into view when the keyboard shortens it. */
 export function SheetScroll({ children }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
-  const inputRef = useRef(null);
+  const focusedRef = useRef(null);
   const viewportRef = useRef({ offset: 0, height: Infinity });
 
-  const revealInput = useCallback((input) => {
-    inputRef.current = input;
+  const trackFocus = useCallback((inputRef) => {
+    focusedRef.current = inputRef;
+  }, []);
+
+  function revealInput(input) {
     input.measureLayout(contentRef.current, (x, y, width, height) => {
       const minOffset = y + height + INPUT_CLEARANCE - viewportRef.current.height;
       if (minOffset <= viewportRef.current.offset) return;
       scrollRef.current?.scrollTo({ y: minOffset, animated: false });
     });
-  }, []);
+  }
 
   function trackLayout({ nativeEvent: { layout } }) {
     const hasShrunk = layout.height < viewportRef.current.height;
     viewportRef.current.height = layout.height;
-    if (hasShrunk && inputRef.current?.isFocused()) revealInput(inputRef.current);
+    const input = focusedRef.current?.current;
+    if (hasShrunk && input?.isFocused()) revealInput(input);
   }
 
   function trackScroll({ nativeEvent: { contentOffset } }) {
@@ -42,7 +46,7 @@ export function SheetScroll({ children }) {
       onScroll={trackScroll}
     >
       <View ref={contentRef} collapsable={false} className="gap-3 px-5">
-        <InputFocusContext value={revealInput}>{children}</InputFocusContext>
+        <InputFocusContext value={trackFocus}>{children}</InputFocusContext>
       </View>
     </ScrollView>
   );
