@@ -19,7 +19,7 @@ from ourela.notifications.models import Notification
 from ourela.uploads.models import Upload
 
 # Messages changed under one channel lock. Sends to that channel wait for one batch at most.
-ERASURE_BATCH_SIZE = 200
+ERASURE_BATCH_SIZE = 100
 
 
 class ExportedMessage(BaseModel):

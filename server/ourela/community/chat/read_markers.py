@@ -7,6 +7,7 @@ BATCH_WINDOW_SECONDS share one transaction.
 import asyncio
 from collections import defaultdict
 from dataclasses import dataclass
+from itertools import groupby
 from uuid import UUID
 
 from sqlalchemy import (
@@ -108,8 +109,10 @@ async def mark_channel_read(
     seen = _build_seen_table(channel, reports)
     await _advance_markers(session, channel_id, seen)
     await _mark_notifications_read(session, channel_id, seen)
-    for member_id, frame in (await list_unread_frames(session, channel_id, member_ids)).items():
-        queue_frame(session, frame, member_ids=[member_id])
+    frames = await list_unread_frames(session, channel_id, member_ids)
+    # Members who have read everything get equal frames, which one event can carry.
+    for frame, recipient_ids in groupby(frames, key=lambda member_id: frames[member_id]):
+        queue_frame(session, frame, member_ids=recipient_ids)
     return member_ids
 
 
