@@ -29,6 +29,7 @@ REPLACED_COLUMNS = {
     "alembic_version.version_num",
     "search_text",
     "showcase_products.position",
+    "notifications.title",
     "quote_counters.sent_count",
     "quote_counters.accepted_count",
     "quote_counters.rejected_count",

@@ -11,9 +11,10 @@ from ourela.academy.files import delete_file_references, store_file_references
 from ourela.academy.models import Course, Lesson, LessonProgress
 from ourela.academy.ordering import append_record
 from ourela.core.errors import RuleError
-from ourela.core.records import get_record
+from ourela.core.i18n import _
+from ourela.core.records import delete_record, get_record
 from ourela.core.search import normalize_search_text
-from ourela.notifications.models import Category
+from ourela.notifications.models import Category, Kind, Parameters
 from ourela.notifications.service import delete_subject_notifications, notify_members
 from ourela.plans.models import Module
 from ourela.uploads.models import Upload
@@ -36,16 +37,19 @@ async def _announce_lessons(session: AsyncSession, course: Course) -> None:
         case []:
             return
         case [(subject_id, body)]:
-            title, path = f"New lesson in {course.title}", f"/academy/lessons/{subject_id}"
+            kind, path = Kind.NEW_LESSON, f"/academy/lessons/{subject_id}"
+            parameters: Parameters = {"course": course.title}
         case lessons:
             subject_id, body = course.id, course.title
-            title, path = f"{len(lessons)} new lessons", f"/academy/{course.id}"
+            kind, path = Kind.NEW_LESSONS, f"/academy/{course.id}"
+            parameters = {"count": len(lessons)}
     await notify_members(
         session,
         None,
         category=Category.ACADEMY,
         module=Module.ACADEMY,
-        title=title,
+        kind=kind,
+        parameters=parameters,
         body=body,
         path=path,
         subject_id=subject_id,
@@ -64,7 +68,7 @@ async def _append_lesson(session: AsyncSession, lesson: Lesson) -> None:
     await append_record(session, lesson)
     statement = select(func.count()).where(Lesson.course_id == lesson.course_id)
     if (await session.exec(statement)).one() > MAX_LESSON_COUNT:
-        message = f"A course holds up to {MAX_LESSON_COUNT} lessons."
+        message = _("A course holds up to {limit} lessons.", limit=MAX_LESSON_COUNT)
         raise RuleError("too_many_lessons", message, course_id=lesson.course_id)
 
 
@@ -74,9 +78,11 @@ async def save_lesson(
     """Store a new or changed lesson, with `new_uploads` linked at the end of its body."""
     course = await get_record(session, Course, lesson.course_id)
     if lesson.video_id and lesson.duration_minutes is None:
-        raise RuleError("invalid", "Say how long the video is.", field="duration_minutes")
+        raise RuleError("invalid", _("Say how long the video is."), field="duration_minutes")
     if lesson.is_published and not (lesson.body or lesson.video_id or new_uploads):
-        raise RuleError("invalid", "Write the lesson or add a video to publish it.", field="body")
+        raise RuleError(
+            "invalid", _("Write the lesson or add a video to publish it."), field="body"
+        )
     lesson.reading_minutes = max(1, ceil(len(lesson.body.split()) / WORDS_PER_MINUTE))
     lesson.search_text = normalize_search_text(lesson.title)
     if lesson not in session:
@@ -93,14 +99,19 @@ async def replace_video(session: AsyncSession, lesson: Lesson, video_id: UUID | 
     )
 
 
-async def delete_lesson(session: AsyncSession, lesson: Lesson) -> None:
+async def delete_lesson(session: AsyncSession, lesson_id: UUID) -> UUID | None:
+    """Return the id of its course, or None if the lesson was already deleted."""
+    lesson = await session.get(Lesson, lesson_id, with_for_update=True)
+    if lesson is None:
+        return None
     await delete_subject_notifications(session, lesson.id)
     await delete_file_references(session, lesson.id)
     await session.delete(lesson)
+    return lesson.course_id
 
 
-async def delete_course(session: AsyncSession, course: Course) -> None:
-    lesson_ids = (await session.exec(select(Lesson.id).filter_by(course_id=course.id))).all()
-    for subject_id in (course.id, *lesson_ids):
+async def delete_course(session: AsyncSession, course_id: UUID) -> None:
+    lesson_ids = (await session.exec(select(Lesson.id).filter_by(course_id=course_id))).all()
+    for subject_id in (course_id, *lesson_ids):
         await delete_subject_notifications(session, subject_id)
-    await session.delete(course)
+    await delete_record(session, Course, course_id)

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.academy.models import Lesson, LessonFile
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.uploads.file_types import PHOTO_MIME_TYPES
 from ourela.uploads.models import Upload
 from ourela.uploads.service import release_uploads
@@ -37,7 +38,9 @@ async def _check_linked_uploads(session: AsyncSession, upload_ids: Collection[UU
     unknown_ids = set(upload_ids) - set((await session.exec(statement)).all())
     if unknown_ids:
         url = build_upload_url(min(unknown_ids))
-        message = f"{url} is not a lesson’s file. Remove that link and add the file below."
+        message = _(
+            "{url} is not a lesson’s file. Remove that link and add the file below.", url=url
+        )
         raise RuleError("unknown_file", message, field="body", upload_ids=unknown_ids)
 
 
@@ -53,6 +56,10 @@ async def store_file_references(
     """Append links to `new_uploads` to the body, and make the lesson's references match it."""
     linked_ids = {UUID(text) for text in UPLOAD_LINK_PATTERN.findall(lesson.body)}
     await _check_linked_uploads(session, linked_ids)
+    # A form that is sent again after a lost response carries the same files.
+    statement = select(Upload.name, Upload.size).where(col(Upload.id).in_(linked_ids))
+    linked_files = set(await session.exec(statement))
+    new_uploads = [new for new in new_uploads if (new.name, new.size) not in linked_files]
     lesson.body = "\n\n".join([lesson.body, *map(build_file_link, new_uploads)]).strip()
     await delete_file_references(session, lesson.id)
     session.add_all(

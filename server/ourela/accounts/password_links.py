@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.codes import create_code, find_code
 from ourela.auth.models import CodePurpose
 from ourela.core.clock import get_now
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.core.settings import get_settings
 from ourela.mail.content import MailContent, render_body
@@ -21,7 +22,10 @@ RESET_LIFETIME = timedelta(hours=1)
 MAX_RESET_MAIL_DELAY = timedelta(days=1)
 
 RESET_LIMIT = RateLimit(
-    "password_reset", 5, timedelta(hours=1), "That was 5 requests for a link in an hour."
+    "password_reset",
+    5,
+    timedelta(hours=1),
+    lazy_gettext("That was 5 requests for a link in an hour."),
 )
 
 
@@ -52,7 +56,7 @@ async def build_reset_mail(
         session, CodePurpose.SET_PASSWORD, member_id=member.id, lifetime=RESET_LIFETIME
     )
     body = render_body(mail, member, link=build_password_link(code))
-    return MailContent("Choose a new password", body)
+    return MailContent(_("Choose a new password"), body)
 
 
 async def build_invitation_mail(
@@ -62,4 +66,4 @@ async def build_invitation_mail(
         session, CodePurpose.SET_PASSWORD, member_id=member.id, lifetime=INVITATION_LIFETIME
     )
     body = render_body(mail, member, link=build_password_link(code))
-    return MailContent("Welcome to Ourela", body)
+    return MailContent(_("Welcome to Ourela"), body)

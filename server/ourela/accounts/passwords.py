@@ -13,6 +13,7 @@ from ourela.auth.models import CodePurpose
 from ourela.auth.service import end_member_sessions
 from ourela.core.database import open_read_session
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.mail.models import MailKind
 from ourela.mail.service import cancel_member_mail
@@ -20,7 +21,10 @@ from ourela.members.models import Member
 
 RECEIPT_LIFETIME = timedelta(minutes=10)
 PASSWORD_CHANGE_LIMIT = RateLimit(
-    "password_change", 10, timedelta(minutes=15), "That was 10 attempts in 15 minutes."
+    "password_change",
+    10,
+    timedelta(minutes=15),
+    lazy_gettext("That was 10 attempts in 15 minutes."),
 )
 
 
@@ -46,7 +50,7 @@ async def change_password(session: AsyncSession, caller: Caller, body: PasswordC
             return
         raise RuleError(
             "wrong_password",
-            "That isn’t your current password.",
+            _("That isn’t your current password."),
             field="currentPassword",
             member_id=caller.id,
         )

@@ -9,6 +9,7 @@ from ourela.auth.codes import revoke_codes
 from ourela.auth.models import CodePurpose
 from ourela.core.clock import get_now
 from ourela.core.events import queue_reauthentication
+from ourela.core.i18n import find_language
 from ourela.mail.models import MailKind
 from ourela.mail.service import cancel_member_mail
 from ourela.members.models import Member
@@ -26,13 +27,14 @@ async def change_email(session: AsyncSession, member: Member, email: str | None)
 
 
 async def adopt_device_region(session: AsyncSession, member_id: UUID, region: DeviceRegion) -> None:
-    """Take the locale at every sign-in, and the currency and time zone at the first."""
+    """Take the locale at every sign-in, and the language, currency and time zone at the first."""
     member = await session.get_one(Member, member_id)
     if locale := find_locale(region.locale or ""):
         member.locale = str(locale).replace("_", "-")
     if member.first_signed_in_at:
         return
     member.first_signed_in_at = get_now()
+    member.language = find_language(region.language or "") or member.language
     if region.currency and region.currency in get_currency_names():
         member.currency = region.currency
     if region.time_zone and region.time_zone in get_time_zones():

@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from ourela.auth.hashing import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
+from ourela.core.i18n import LANGUAGES, _
 from ourela.core.schemas import ApiModel, Name, RequestModel, build_patch_field
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
@@ -18,14 +19,20 @@ ShortText = Annotated[str, Field(max_length=100)]
 
 def _validate_currency(code: str) -> str:
     if code not in get_currency_names():
-        raise ValueError("Choose a currency from the list.")
+        raise ValueError(_("Choose a currency from the list."))
     return code
 
 
 def _validate_time_zone(name: str) -> str:
     if name not in get_time_zones():
-        raise ValueError("Choose a time zone from the list.")
+        raise ValueError(_("Choose a time zone from the list."))
     return name
+
+
+def _validate_language(language: str) -> str:
+    if language not in LANGUAGES:
+        raise ValueError(_("Choose a language from the list."))
+    return language
 
 
 class MemberResponse(ApiModel):
@@ -40,6 +47,7 @@ class MemberResponse(ApiModel):
     role: Role
     currency: str
     time_zone: str
+    language: str
     created_at: datetime
     rules_accepted_at: datetime | None
 
@@ -50,6 +58,7 @@ class ProfileUpdate(RequestModel):
     avatar_id: UUID | None = None
     currency: Annotated[str, AfterValidator(_validate_currency)] = build_patch_field()
     time_zone: Annotated[str, AfterValidator(_validate_time_zone)] = build_patch_field()
+    language: Annotated[str, AfterValidator(_validate_language)] = build_patch_field()
 
 
 class CurrencyResponse(ApiModel):
@@ -68,6 +77,7 @@ class DeviceRegion(RequestModel):
     currency: ShortText | None = None
     time_zone: ShortText | None = None
     locale: ShortText | None = None
+    language: ShortText | None = None
 
 
 class LoginRequest(DeviceRegion):

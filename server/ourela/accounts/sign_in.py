@@ -5,13 +5,14 @@ from datetime import timedelta
 from ourela.auth.hashing import verify_password
 from ourela.core.database import open_transaction
 from ourela.core.errors import UnauthenticatedError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.members.models import Member
 from ourela.members.service import find_member_by_username
 from ourela.members.usernames import normalize_username
 
 SIGN_IN_LIMIT = RateLimit(
-    "sign_in", 10, timedelta(minutes=15), "That was 10 wrong passwords in 15 minutes."
+    "sign_in", 10, timedelta(minutes=15), lazy_gettext("That was 10 wrong passwords in 15 minutes.")
 )
 
 
@@ -27,7 +28,9 @@ async def verify_credentials(*, username: str, password: str, client_address: st
         subject = (normalize_username(username), client_address, password_hash)
         await SIGN_IN_LIMIT.consume(session, subject)
     if not await verify_password(password, password_hash) or member is None:
-        raise UnauthenticatedError("invalid_credentials", "That username or password isn’t right.")
+        raise UnauthenticatedError(
+            "invalid_credentials", _("That username or password isn’t right.")
+        )
     async with open_transaction() as session:
         await SIGN_IN_LIMIT.reset(session, subject)
     return member

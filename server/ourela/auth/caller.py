@@ -13,9 +13,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.models import LoginSession
 from ourela.core.clock import get_now, get_today
 from ourela.core.errors import ForbiddenError, InactiveError, UnauthenticatedError
+from ourela.core.i18n import _
 from ourela.core.reads import select_columns
 from ourela.members.models import AccountStatus, Member, Role
-from ourela.plans.models import Module, Plan
+from ourela.plans.models import MODULE_NAMES, Module, Plan
 
 
 @dataclass(frozen=True, slots=True)
@@ -31,6 +32,7 @@ class Caller:
     currency: str
     time_zone: str
     locale: str
+    language: str
 
     @property
     def today(self) -> date:
@@ -42,7 +44,7 @@ class Caller:
 
     def check_module(self, module: Module) -> None:
         if module not in self.modules:
-            message = f"{module.title()} is not part of your plan."
+            message = _("{module} is not part of your plan.", module=MODULE_NAMES[module])
             raise ForbiddenError("module_locked", message, module=module, member_id=self.id)
 
 
@@ -60,6 +62,7 @@ _CALLERS = (
         Member.currency,
         Member.time_zone,
         Member.locale,
+        Member.language,
     )
     .join_from(LoginSession, Member)
     .join(Plan)

@@ -9,6 +9,7 @@ from uuid import UUID
 
 from ourela.auth.caller import Caller, check_caller, load_callers
 from ourela.core.database import open_read_session
+from ourela.core.i18n import set_reader
 
 # Bounds the wait for a previous query whose connection has stalled.
 MAX_WAIT_SECONDS = 0.1
@@ -23,10 +24,13 @@ class CallerBatcher:
         self._running_task: BatchTask | None = None
 
     async def load_caller(self, login_session_id: UUID) -> Caller:
+        """Also makes the caller's language that of the request."""
         self._session_ids.add(login_session_id)
         self._open_task = self._open_task or asyncio.create_task(self._load_batch())
         callers = await asyncio.shield(self._open_task)
-        return check_caller(callers.get(login_session_id))
+        if caller := callers.get(login_session_id):
+            set_reader(caller)
+        return check_caller(caller)
 
     async def _load_batch(self) -> dict[UUID, Caller]:
         if self._running_task and not self._running_task.done():

@@ -12,6 +12,7 @@ from ourela.auth.models import CodePurpose, LoginSession
 from ourela.core.clock import get_now
 from ourela.core.errors import InactiveError, UnauthenticatedError
 from ourela.core.events import queue_reauthentication
+from ourela.core.i18n import _
 from ourela.members.models import AccountStatus, Member
 
 SESSION_LIFETIME = timedelta(days=180)
@@ -59,7 +60,9 @@ async def start_web_session(session: AsyncSession, code: str) -> LoginSession:
     """Exchange the app's `code` for a session that can end without ending the app's."""
     stored_code = await redeem_code(session, CodePurpose.WEB_SESSION, code)
     if stored_code is None:
-        raise UnauthenticatedError(message="This link has expired. Open the page again in the app.")
+        raise UnauthenticatedError(
+            message=_("This link has expired. Open the page again in the app.")
+        )
     login_session = LoginSession(
         member_id=stored_code.member_id,
         parent_id=stored_code.login_session_id,

@@ -17,6 +17,7 @@ from ourela.core.errors import (
     RuleError,
     UnavailableError,
 )
+from ourela.core.i18n import _
 from ourela.core.validation_messages import describe_fields
 
 logger = structlog.get_logger()
@@ -41,16 +42,18 @@ def convert_to_domain_error(error: Exception) -> DomainError:
         case DomainError():
             return error
         case ClientDisconnect():
-            return RuleError("incomplete_request", "The connection ended before the request did.")
+            return RuleError(
+                "incomplete_request", _("The connection ended before the request did.")
+            )
         case HTTPException(status_code=404):
             return NotFoundError()
         case HTTPException():
-            converted = DomainError("bad_request", "We couldn’t read that request.")
+            converted = DomainError("bad_request", _("We couldn’t read that request."))
             converted.status_code = error.status_code
             converted.headers = dict(error.headers or {})
             return converted
         case sqlalchemy_errors.DataError():
-            return RuleError("invalid", "Something you entered is out of range or not allowed.")
+            return RuleError("invalid", _("Something you entered is out of range or not allowed."))
         case sqlalchemy_errors.IntegrityError():
             # Services check their rules first, so a violated constraint is a lost race.
             logger.warning(
@@ -60,7 +63,7 @@ def convert_to_domain_error(error: Exception) -> DomainError:
         case sqlalchemy_errors.OperationalError() | sqlalchemy_errors.TimeoutError() | OSError():
             logger.error("dependency_unavailable", error=str(error))
             return UnavailableError()
-    unexpected = DomainError("internal", "Something went wrong on our side. Please try again.")
+    unexpected = DomainError("internal", _("Something went wrong on our side. Please try again."))
     unexpected.status_code = 500
     return unexpected
 

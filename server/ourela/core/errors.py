@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from ourela.core.i18n import _
+
 
 class DomainError(Exception):
     """A refusal that the member can understand.
@@ -20,7 +22,7 @@ class DomainError(Exception):
         values = " ".join(f"{name}={value}" for name, value in context.items())
         super().__init__(f"{code} {values}".strip())
         self.code = code
-        self.message = message
+        self.message = str(message)
         self.field = field
         self.headers: dict[str, str] = {}
 
@@ -32,31 +34,27 @@ class RuleError(DomainError):
 class UnauthenticatedError(DomainError):
     status_code = 401
 
-    def __init__(
-        self, code: str = "unauthenticated", message: str = "Please sign in again."
-    ) -> None:
-        super().__init__(code, message)
+    def __init__(self, code: str = "unauthenticated", message: str | None = None) -> None:
+        super().__init__(code, message or _("Please sign in again."))
         self.headers = {"WWW-Authenticate": "Bearer"}
 
 
 class ForbiddenError(DomainError):
     status_code = 403
 
-    def __init__(
-        self, code: str = "forbidden", message: str = "You can’t do that.", **context: Any
-    ) -> None:
-        super().__init__(code, message, **context)
+    def __init__(self, code: str = "forbidden", message: str | None = None, **context: Any) -> None:
+        super().__init__(code, message or _("You can’t do that."), **context)
 
 
 class InactiveError(ForbiddenError):
     def __init__(
         self,
-        message: str = "Your membership is not active.",
+        message: str | None = None,
         *,
         reason: str | None = None,
         **context: Any,
     ) -> None:
-        super().__init__("inactive", message, **context)
+        super().__init__("inactive", message or _("Your membership is not active."), **context)
         self.reason = reason
 
 
@@ -64,14 +62,16 @@ class NotFoundError(DomainError):
     status_code = 404
 
     def __init__(self, **context: Any) -> None:
-        super().__init__("not_found", "We couldn’t find that. It may have been deleted.", **context)
+        super().__init__(
+            "not_found", _("We couldn’t find that. It may have been deleted."), **context
+        )
 
 
 class ConflictError(DomainError):
     status_code = 409
 
     def __init__(self, **context: Any) -> None:
-        super().__init__("conflict", "This was already saved with other details.", **context)
+        super().__init__("conflict", _("This was already saved with other details."), **context)
 
 
 class TooLargeError(DomainError):
@@ -91,5 +91,5 @@ class UnavailableError(DomainError):
 
     def __init__(self, **context: Any) -> None:
         super().__init__(
-            "unavailable", "Ourela can’t do that right now. Please try again.", **context
+            "unavailable", _("Ourela can’t do that right now. Please try again."), **context
         )

@@ -29,6 +29,7 @@ class Event(BaseModel):
     excluded_member_ids: set[UUID] = set()
     excluded_channel_id: UUID | None = None
     module: str | None = None
+    language: str | None = None
 
 
 @cache
@@ -60,11 +61,13 @@ def queue_frame(
     excluded_member_ids: Iterable[UUID] = (),
     excluded_channel_id: UUID | None = None,
     module: str | None = None,
+    language: str | None = None,
 ) -> None:
     """Send `frame` after `session` commits.
 
     The audience is `member_ids`, or every connected member for None, less `excluded_member_ids`,
     the sockets that are viewing `excluded_channel_id` and the members whose plan lacks `module`.
+    With a `language`, only the members who use it get the frame.
     """
     event = Event(
         frame=frame.model_dump_json(),
@@ -72,6 +75,7 @@ def queue_frame(
         excluded_member_ids=set(excluded_member_ids),
         excluded_channel_id=excluded_channel_id,
         module=module,
+        language=language,
     )
     session.info.setdefault(QUEUED_EVENTS_KEY, []).append(event)
 

@@ -4,12 +4,13 @@ from secrets import token_hex
 from time import perf_counter
 
 import structlog
-from starlette.datastructures import MutableHeaders
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from ourela.core.error_handlers import build_error_response
 from ourela.core.errors import TooLargeError
+from ourela.core.i18n import SOURCE_LANGUAGE, LanguageChoice, _, find_language, set_reader
 
 logger = structlog.get_logger()
 
@@ -17,7 +18,7 @@ MEBIBYTE = 1024 * 1024
 
 
 class RequestContextMiddleware:
-    """Adds a request id and the default headers to the response, and logs the request."""
+    """Sets the language, adds a request id and the default headers, and logs the request."""
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
@@ -26,6 +27,9 @@ class RequestContextMiddleware:
         if scope["type"] != "http":
             await self.app(scope, receive, send)
             return
+        # Authentication replaces this with the member's language.
+        language = find_language(Headers(scope=scope).get("accept-language", "")) or SOURCE_LANGUAGE
+        set_reader(LanguageChoice(language, language))
         request_id = token_hex(8)
         started_at = perf_counter()
         status_code = 500
@@ -73,7 +77,9 @@ class BodyLimitErrorMiddleware:
             if message["type"] == "http.response.start" and message["status"] == 413:
                 is_replaced = True
                 limit = scope[MAX_BODY_SIZE_SCOPE_KEY] // MEBIBYTE
-                error = TooLargeError("too_large", f"That is larger than the {limit} MB limit.")
+                error = TooLargeError(
+                    "too_large", _("That is larger than the {limit} MB limit.", limit=limit)
+                )
                 await build_error_response(error)(scope, receive, send)
             elif not is_replaced:
                 await send(message)

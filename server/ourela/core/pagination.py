@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.reads import convert_rows
 from ourela.core.schemas import ApiModel
 
@@ -81,5 +82,5 @@ class PageQuery(Generic[ItemT]):
             return self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
         except ValueError as error:
             raise RuleError(
-                "invalid", "This list has changed. Please refresh it.", field="cursor"
+                "invalid", _("This list has changed. Please refresh it."), field="cursor"
             ) from error

@@ -13,6 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.core.errors import RateLimitError
+from ourela.core.i18n import _, get_locale
 from ourela.core.signing import calculate_keyed_hash
 
 
@@ -65,8 +66,11 @@ class RateLimit:
     def _build_error(self, expires_at: datetime) -> RateLimitError:
         seconds = max(ceil((expires_at - get_now()).total_seconds()), 1)
         rounded_up = timedelta(seconds=seconds if seconds < 60 else ceil(seconds / 60) * 60)
-        delay = format_timedelta(rounded_up, threshold=1, locale="en")
-        return RateLimitError(f"{self.message} Try again in {delay}.", retry_after_seconds=seconds)
+        delay = format_timedelta(rounded_up, threshold=1, locale=get_locale())
+        return RateLimitError(
+            " ".join([str(self.message), _("Try again in {delay}.", delay=delay)]),
+            retry_after_seconds=seconds,
+        )
 
     async def reset(self, session: AsyncSession, subject: object) -> None:
         await session.exec(delete(RateLimitCounter).filter_by(key=self._build_key(subject)))

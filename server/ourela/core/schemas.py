@@ -15,6 +15,8 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from ourela.core.i18n import _
+
 MONEY_LIMIT = 100_000_000
 
 
@@ -39,7 +41,7 @@ class RequestModel(ApiModel):
     @classmethod
     def reject_nul_character(cls, value: Any) -> Any:
         if isinstance(value, str) and "\x00" in value:
-            raise ValueError("This contains a character that can’t be saved.")
+            raise ValueError(_("This contains a character that can’t be saved."))
         return value
 
     def get_changes(self) -> dict[str, Any]:
@@ -74,7 +76,7 @@ def _format_cents(value: Decimal) -> str:
 
 def _reject_distant_date(value: date) -> date:
     if not 2000 <= value.year <= 2100:
-        raise ValueError("Choose a date between 2000 and 2100.")
+        raise ValueError(_("Choose a date between 2000 and 2100."))
     return value
 
 

@@ -1,38 +1,43 @@
 """Wording of Pydantic's validation errors for members."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Callable, Mapping, Sequence
+from decimal import Decimal
 from typing import Any
 
-REQUIRED_MESSAGE = "Please fill this in."
-DEFAULT_MESSAGE = "This doesn’t look right. Please check it."
+from ourela.core.i18n import _, format_number, lazy_gettext
 
-MESSAGE_TEMPLATES = {
-    "missing": REQUIRED_MESSAGE,
-    "string_too_short": "Use at least {min_length:,} characters.",
-    "string_too_long": "Use at most {max_length:,} characters.",
-    "too_short": "Add at least {min_length:,}.",
-    "too_long": "There is room for at most {max_length:,}.",
-    "greater_than": "Enter more than {gt:,}.",
-    "greater_than_equal": "Enter {ge:,} or more.",
-    "less_than": "Enter less than {lt:,}.",
-    "less_than_equal": "Enter {le:,} or less.",
-    "decimal_max_places": "Use at most {decimal_places} decimals.",
-    "decimal_parsing": "Enter a number.",
-    "int_parsing": "Enter a whole number.",
-    "int_from_float": "Enter a whole number.",
-    "value_error": "{error}",
+REQUIRED_MESSAGE = lazy_gettext("Please fill this in.")
+
+# By Pydantic's error type. `limit` is the constraint's one value.
+_DESCRIBERS: dict[str, Callable[[str], str]] = {
+    "string_too_short": lambda limit: _("Use at least {limit} characters.", limit=limit),
+    "string_too_long": lambda limit: _("Use at most {limit} characters.", limit=limit),
+    "too_short": lambda limit: _("Add at least {limit}.", limit=limit),
+    "too_long": lambda limit: _("There is room for at most {limit}.", limit=limit),
+    "greater_than": lambda limit: _("Enter more than {limit}.", limit=limit),
+    "greater_than_equal": lambda limit: _("Enter {limit} or more.", limit=limit),
+    "less_than": lambda limit: _("Enter less than {limit}.", limit=limit),
+    "less_than_equal": lambda limit: _("Enter {limit} or less.", limit=limit),
+    "decimal_max_places": lambda limit: _("Use at most {limit} decimals.", limit=limit),
 }
+_LIMIT_KEYS = ("min_length", "max_length", "gt", "ge", "lt", "le", "decimal_places")
 
 
 def describe_error(error: Mapping[str, Any]) -> str:
     context = error.get("ctx", {})
-    if error["type"] == "string_too_short" and context["min_length"] == 1:
-        return REQUIRED_MESSAGE
-    try:
-        return MESSAGE_TEMPLATES.get(error["type"], DEFAULT_MESSAGE).format(**context)
-    except (KeyError, ValueError):
-        # The template does not fit this constraint, such as a date as the bound.
-        return DEFAULT_MESSAGE
+    limit = next((context[key] for key in _LIMIT_KEYS if key in context), None)
+    match error["type"], limit:
+        case ("missing", None) | ("string_too_short", 1):
+            return str(REQUIRED_MESSAGE)
+        case "value_error", None:
+            return str(context["error"])
+        case "decimal_parsing", None:
+            return _("Enter a number.")
+        case "int_parsing" | "int_from_float", None:
+            return _("Enter a whole number.")
+        case error_type, int() | Decimal() if error_type in _DESCRIBERS:
+            return _DESCRIBERS[error_type](format_number(limit))
+    return _("This doesn’t look right. Please check it.")
 
 
 def describe_fields(errors: Sequence[Mapping[str, Any]]) -> dict[str, str]:

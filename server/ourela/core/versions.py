@@ -6,6 +6,7 @@ from pydantic import Field
 from sqlmodel import SQLModel
 
 from ourela.core.errors import DomainError
+from ourela.core.i18n import _
 from ourela.core.schemas import RequestModel
 
 
@@ -13,7 +14,7 @@ class StaleError(DomainError):
     status_code = 409
 
     def __init__(self, **context: Any) -> None:
-        super().__init__("stale", "This was changed somewhere else. Please check it.", **context)
+        super().__init__("stale", _("This was changed somewhere else. Please check it."), **context)
 
 
 class VersionedRecord(SQLModel):

@@ -7,12 +7,14 @@ from typing import Any
 from jinja2 import Environment, PackageLoader, StrictUndefined
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core.i18n import _, ngettext
 from ourela.mail.models import OutgoingMail
 from ourela.members.models import Member
 
 _templates = Environment(
     loader=PackageLoader("ourela.mail"), undefined=StrictUndefined, trim_blocks=True
 )
+_templates.globals.update(_=_, ngettext=ngettext)
 
 
 @dataclass(frozen=True)

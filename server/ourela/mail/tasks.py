@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
+from ourela.core.i18n import use_reader
 from ourela.mail.content import BuildContent, MailContent
 from ourela.mail.models import MailKind, OutgoingMail
 from ourela.mail.transport import SendMail
@@ -68,7 +69,8 @@ async def deliver_pending_mail(
             if mail is None:
                 return
             member = await session.get_one(Member, mail.member_id)
-            content = await content_builders[mail.kind](session, member, mail)
+            with use_reader(member):
+                content = await content_builders[mail.kind](session, member, mail)
             if content is None or member.email is None:
                 await session.delete(mail)
                 continue

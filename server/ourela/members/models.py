@@ -11,6 +11,7 @@ from ourela.core.columns import (
     build_search_text_field,
     build_timestamp_field,
 )
+from ourela.core.i18n import SOURCE_LANGUAGE, lazy_gettext
 
 
 class AccountStatus(StrEnum):
@@ -23,6 +24,18 @@ class Role(StrEnum):
     MEMBER = "member"
     MODERATOR = "moderator"
     ADMIN = "admin"
+
+
+STATUS_NAMES = {
+    AccountStatus.ACTIVE: lazy_gettext("Active"),
+    AccountStatus.INACTIVE: lazy_gettext("Inactive"),
+    AccountStatus.SUSPENDED: lazy_gettext("Suspended"),
+}
+ROLE_NAMES = {
+    Role.MEMBER: lazy_gettext("Member"),
+    Role.MODERATOR: lazy_gettext("Moderator"),
+    Role.ADMIN: lazy_gettext("Administrator"),
+}
 
 
 class Member(SQLModel, table=True):
@@ -45,6 +58,7 @@ class Member(SQLModel, table=True):
     currency: str = "USD"
     time_zone: str = "UTC"
     locale: str = "en-US"
+    language: str = SOURCE_LANGUAGE
     created_at: datetime = build_timestamp_field()
     first_signed_in_at: datetime | None = None
     rules_accepted_at: datetime | None = None

@@ -4,6 +4,7 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.search import normalize_search_text
 from ourela.members.models import Member, Role
 from ourela.members.usernames import USERNAME_MESSAGE, is_valid_username, normalize_username
@@ -32,7 +33,7 @@ async def create_member(
         raise RuleError("invalid", USERNAME_MESSAGE, field="username", username=username)
     if await find_member_by_username(session, username):
         raise RuleError(
-            "username_taken", "That username is taken.", field="username", username=username
+            "username_taken", _("That username is taken."), field="username", username=username
         )
     member = Member(
         id=member_id or uuid4(),

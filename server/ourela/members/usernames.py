@@ -3,8 +3,10 @@
 import re
 import unicodedata
 
+from ourela.core.i18n import lazy_gettext
+
 USERNAME_PATTERN = re.compile(r"[\w.]{3,30}")
-USERNAME_MESSAGE = "Use 3 to 30 letters, digits, dots or underscores."
+USERNAME_MESSAGE = lazy_gettext("Use 3 to 30 letters, digits, dots or underscores.")
 
 
 def normalize_username(text: str) -> str:

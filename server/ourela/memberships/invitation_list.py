@@ -3,6 +3,7 @@
 import csv
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
 from ourela.members.usernames import normalize_username
@@ -13,7 +14,12 @@ MAX_NAME_LENGTH = 80
 
 
 def build_line_error(line_number: int, message: str) -> RuleError:
-    return RuleError("invalid", f"Line {line_number}: {message}", field="people", line=line_number)
+    return RuleError(
+        "invalid",
+        _("Line {line_number}: {message}", line_number=line_number, message=message),
+        field="people",
+        line=line_number,
+    )
 
 
 def _parse_line(line_number: int, line: str) -> Invitee:
@@ -24,9 +30,13 @@ def _parse_line(line_number: int, line: str) -> Invitee:
     emails = [cell for cell in others if "@" in cell]
     names = [cell for cell in others if cell and "@" not in cell]
     if len(emails) > 1 or len(names) > 1:
-        raise build_line_error(line_number, "Write a username, then a name and an email address.")
+        raise build_line_error(
+            line_number, _("Write a username, then a name and an email address.")
+        )
     if names and len(names[0]) > MAX_NAME_LENGTH:
-        raise build_line_error(line_number, f"Use at most {MAX_NAME_LENGTH} characters in a name.")
+        raise build_line_error(
+            line_number, _("Use at most {limit} characters in a name.", limit=MAX_NAME_LENGTH)
+        )
     try:
         email = normalize_email(emails[0] if emails else None)
         display_name = normalize_display_name(names[0]) if names else None
@@ -43,12 +53,12 @@ def parse_invitation_list(text: str) -> dict[int, Invitee]:
     """Map line numbers to invitees: a username, then optionally a name and an email address."""
     lines = [(number, line) for number, line in enumerate(text.splitlines(), 1) if line.strip()]
     if len(lines) > MAX_LINE_COUNT:
-        message = f"Invite at most {MAX_LINE_COUNT} people at a time."
+        message = _("Invite at most {limit} people at a time.", limit=MAX_LINE_COUNT)
         raise RuleError("invalid", message, field="people", line_count=len(lines))
     invitees: dict[int, Invitee] = {}
     for line_number, line in lines:
         invitee = _parse_line(line_number, line)
         if any(other.username == invitee.username for other in invitees.values()):
-            raise build_line_error(line_number, "That username is already in this list.")
+            raise build_line_error(line_number, _("That username is already in this list."))
         invitees[line_number] = invitee
     return invitees

@@ -24,6 +24,7 @@ from ourela.members.usernames import normalize_username
 from ourela.memberships.invitation_list import build_line_error, parse_invitation_list
 from ourela.memberships.members import record_action
 from ourela.memberships.schemas import Invitee
+from ourela.operator.queries import get_operator_profile
 from ourela.plans.models import Plan
 
 
@@ -75,6 +76,7 @@ async def invite_member(
         member = await create_member(
             session, **invitee.model_dump(), plan_id=plan.id, member_id=member_id
         )
+        member.language = (await get_operator_profile(session)).language
         record_action(session, actor_id, member, "member.invited", plan.name)
     code = _derive_code(member, submission_id)
     is_link_issued = await find_code(session, CodePurpose.SET_PASSWORD, code)

@@ -8,6 +8,7 @@ from ourela.accounts.profile import change_email
 from ourela.audit.models import AuditEntry
 from ourela.auth.service import set_account_status
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.records import get_record
 from ourela.members.administrators import check_not_last_administrator
 from ourela.members.models import AccountStatus, Member, Role
@@ -32,13 +33,13 @@ async def _check_access_change(
         await check_not_last_administrator(
             session,
             member.id,
-            message="This is the only administrator. Make someone else an administrator first.",
+            message=_("This is the only administrator. Make someone else an administrator first."),
             field="role" if role != Role.ADMIN else "status",
         )
     if status != member.account_status and await find_deletion_request(session, member.id):
         raise RuleError(
             "deletion_pending",
-            "This member asked for deletion. Cancel the deletion first.",
+            _("This member asked for deletion. Cancel the deletion first."),
             field="status",
             member_id=member.id,
         )
@@ -64,3 +65,4 @@ async def update_member(
     await set_account_status(session, member, changes.status)
     member.plan_id = changes.plan_id
     member.role = changes.role
+    member.language = changes.language

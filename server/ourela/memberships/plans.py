@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.audit.models import AuditEntry
 from ourela.core.errors import RuleError
 from ourela.core.events import queue_reauthentication
+from ourela.core.i18n import _, ngettext
 from ourela.members.models import Member
 from ourela.memberships.queries import count_plan_members
 from ourela.plans.models import Module, Plan
@@ -26,12 +27,12 @@ async def save_plan(
     """Store a new or changed `plan`."""
     existing_plan = await find_plan_by_name(session, name)
     if existing_plan is not None and existing_plan is not plan:
-        raise RuleError("name_taken", "There is already a plan with this name.", field="name")
+        raise RuleError("name_taken", _("There is already a plan with this name."), field="name")
     action = "plan.changed" if plan in session else "plan.created"
     plan.name, plan.description = name, description
     plan.modules = [module.value for module in Module if module in modules]
     session.add(plan)
-    detail = f"{name}: {', '.join(plan.modules) or 'no modules'}"
+    detail = f"{name}: {', '.join(plan.modules) or '-'}"
     session.add(AuditEntry(actor_id=actor_id, action=action, detail=detail))
     queue_reauthentication(
         session, await session.exec(select(Member.id).filter_by(plan_id=plan.id))
@@ -40,8 +41,12 @@ async def save_plan(
 
 async def check_plan_unused(session: AsyncSession, plan: Plan) -> None:
     if member_count := (await count_plan_members(session)).get(plan.id):
-        members = "1 member is" if member_count == 1 else f"{member_count} members are"
-        message = f"{members} on {plan.name}. Move them to another plan first."
+        message = ngettext(
+            "{count} member is on {plan}. Move them to another plan first.",
+            "{count} members are on {plan}. Move them to another plan first.",
+            member_count,
+            plan=plan.name,
+        )
         raise RuleError("plan_in_use", message, plan_id=plan.id, member_count=member_count)
 
 

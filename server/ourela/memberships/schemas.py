@@ -21,6 +21,7 @@ class MemberChanges(BaseModel):
     plan_id: UUID
     status: AccountStatus
     role: Role
+    language: str
 
 
 class Invitee(BaseModel):

@@ -8,12 +8,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
+from ourela.core.i18n import _
 from ourela.mail.content import MailContent, render_body
 from ourela.mail.models import MailKind, OutgoingMail
 from ourela.mail.service import queue_mail
 from ourela.members.models import AccountStatus, Member
 from ourela.notifications.models import Notification
 from ourela.notifications.preferences import get_preferences
+from ourela.notifications.wording import format_notification
 
 MAIL_DELAY = timedelta(minutes=15)
 MAX_MAILED_AGE = timedelta(days=7)
@@ -52,7 +54,7 @@ async def build_unread_mail(
     notifications = (await session.exec(statement.order_by(col(Notification.created_at)))).all()
     preferences = await get_preferences(session, member.id)
     listed_notifications = [
-        notification
+        format_notification(notification)
         for notification in notifications
         if getattr(preferences, notification.category, True)
     ]
@@ -70,4 +72,4 @@ async def build_unread_mail(
         await mark_mailed(session)
         return None
     body = render_body(mail, member, notifications=listed_notifications)
-    return MailContent("What you missed on Ourela", body, record_delivery=mark_mailed)
+    return MailContent(_("What you missed on Ourela"), body, record_delivery=mark_mailed)

@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import (
@@ -21,6 +22,28 @@ class Category(StrEnum):
     ORDERS = "orders"
     ACADEMY = "academy"
     MODERATION = "moderation"
+
+
+class Kind(StrEnum):
+    """`wording.py` has each kind's title and the parameters that it takes."""
+
+    LITERAL = "literal"
+    MESSAGE = "message"
+    MENTION = "mention"
+    REPLY = "reply"
+    REPORT = "report"
+    NEW_LESSON = "new_lesson"
+    NEW_LESSONS = "new_lessons"
+    QUOTE_REQUEST = "quote_request"
+    QUOTE_ACCEPTED = "quote_accepted"
+    QUOTE_DECLINED = "quote_declined"
+    QUOTE_EXPIRES_TODAY = "quote_expires_today"
+    QUOTE_EXPIRES_TOMORROW = "quote_expires_tomorrow"
+    ORDER_DUE_TODAY = "order_due_today"
+    ORDER_DUE_TOMORROW = "order_due_tomorrow"
+
+
+Parameters = dict[str, str | int | None]
 
 
 class NotificationPreferences(SQLModel, table=True):
@@ -48,7 +71,9 @@ class Notification(SQLModel, table=True):
     id: UUID = build_id_field()
     member_id: UUID = build_owner_field(primary_key=True)
     category: Category = build_enum_field(Category)
-    title: str
+    kind: Kind = build_enum_field(Kind)
+    parameters: Parameters = Field(default_factory=dict, sa_type=JSONB)
+    # Quoted text and names, which are never translated.
     body: str
     path: str
     subject_id: UUID | None = Field(default=None, index=True)

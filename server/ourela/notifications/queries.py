@@ -1,30 +1,33 @@
 from uuid import UUID
 
+from sqlalchemy.orm import class_mapper
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.pagination import PageQuery
 from ourela.core.reads import select_columns
 from ourela.notifications.models import Notification
-from ourela.notifications.schemas import NotificationPage, NotificationResponse
+from ourela.notifications.schemas import NotificationPage
+from ourela.notifications.wording import format_notification
 
 _NOTIFICATION_PAGES = PageQuery(
-    NotificationResponse, [Notification.created_at, Notification.id], descending=True
+    Notification, [Notification.created_at, Notification.id], descending=True
 )
 
 
 async def list_notifications(
     session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
 ) -> NotificationPage:
-    columns = [getattr(Notification, name) for name in NotificationResponse.model_fields]
-    statement = select_columns(*columns).filter_by(member_id=member_id)
+    statement = select_columns(*class_mapper(Notification).columns).filter_by(member_id=member_id)
     page = await _NOTIFICATION_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
     count_statement = select(func.count(col(Notification.id))).filter_by(
         member_id=member_id, read_at=None
     )
     unread_count = (await session.exec(count_statement)).one()
     return NotificationPage(
-        items=page.items, next_cursor=page.next_cursor, unread_count=unread_count
+        items=[format_notification(item) for item in page.items],
+        next_cursor=page.next_cursor,
+        unread_count=unread_count,
     )
 
 

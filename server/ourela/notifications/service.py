@@ -13,8 +13,15 @@ from ourela.core.events import queue_frame
 from ourela.core.reads import select_columns
 from ourela.members.conditions import build_module_access_condition
 from ourela.members.models import Member
-from ourela.notifications.models import Category, Notification, NotificationPreferences
-from ourela.notifications.schemas import NotificationNewFrame, NotificationResponse
+from ourela.notifications.models import (
+    Category,
+    Kind,
+    Notification,
+    NotificationPreferences,
+    Parameters,
+)
+from ourela.notifications.schemas import NotificationNewFrame
+from ourela.notifications.wording import format_in_every_language
 from ourela.plans.models import Module
 
 MAX_BODY_LENGTH = 160
@@ -47,8 +54,9 @@ async def notify_members(
     *,
     category: Category,
     module: Module,
-    title: str,
-    body: str,
+    kind: Kind,
+    parameters: Parameters | None = None,
+    body: str = "",
     path: str,
     subject_id: UUID | None = None,
     actor_id: UUID | None = None,
@@ -64,7 +72,8 @@ async def notify_members(
     """
     notification = Notification(
         category=category,
-        title=title,
+        kind=kind,
+        parameters=parameters or {},
         body=truncate_body(body),
         path=path,
         subject_id=subject_id,
@@ -82,8 +91,14 @@ async def notify_members(
         (await session.exec(statement.returning(col(Notification.member_id)))).scalars()
     )
     if recipient_ids:
-        frame = NotificationNewFrame(notification=NotificationResponse.model_validate(notification))
-        queue_frame(session, frame, member_ids=recipient_ids, excluded_channel_id=channel_id)
+        for language, response in format_in_every_language(notification).items():
+            queue_frame(
+                session,
+                NotificationNewFrame(notification=response),
+                member_ids=recipient_ids,
+                excluded_channel_id=channel_id,
+                language=language,
+            )
     return recipient_ids
 
 

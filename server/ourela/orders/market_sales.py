@@ -4,6 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.orders.models import Order, OrderStatus
 from ourela.orders.payments import build_paid_at, load_payments, record_payment
 from ourela.orders.schemas import PaymentCreate
@@ -14,11 +15,11 @@ async def convert_to_market_sale(
 ) -> None:
     """Apply a changed `isDeliveredAndPaid`, as a create that is retried with edits sends it."""
     if not is_market_sale:
-        message = "This was already saved as delivered and paid. Delete it to start again."
+        message = _("This was already saved as delivered and paid. Delete it to start again.")
         raise RuleError("already_sold", message, order_id=order.id)
     is_started = order.status != OrderStatus.RECEIVED or await load_payments(session, order)
     if order.quote_id or is_started:
-        message = "This order is already under way. Record its payment and deliver it instead."
+        message = _("This order is already under way. Record its payment and deliver it instead.")
         raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
     order.is_market_sale = True
     order.status = OrderStatus.DELIVERED

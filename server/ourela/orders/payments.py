@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError, RuleError
+from ourela.core.i18n import _
 from ourela.core.money import format_money
 from ourela.core.records import calculate_request_digest, find_repeated_create
 from ourela.orders.models import Order, OrderStatus, Payment
@@ -27,12 +28,14 @@ def build_paid_at(caller: Caller, paid_on: date) -> datetime:
 
 def _check_payment(caller: Caller, order: Order, body: PaymentCreate) -> None:
     if order.status == OrderStatus.CANCELLED:
-        raise RuleError("invalid_status", "A cancelled order takes no payments.", order_id=order.id)
+        raise RuleError(
+            "invalid_status", _("A cancelled order takes no payments."), order_id=order.id
+        )
     if body.amount > order.balance:
         excess = format_money(body.amount - order.balance, order.currency, caller.locale)
         raise RuleError(
             "overpayment",
-            f"That is {excess} more than {order.client_name} owes.",
+            _("That is {excess} more than {client} owes.", excess=excess, client=order.client_name),
             field="amount",
             amount=body.amount,
             balance=order.balance,
@@ -40,7 +43,7 @@ def _check_payment(caller: Caller, order: Order, body: PaymentCreate) -> None:
         )
     if body.paid_on and body.paid_on > caller.today:
         raise RuleError(
-            "invalid", "Choose today or an earlier date.", field="paidOn", paid_on=body.paid_on
+            "invalid", _("Choose today or an earlier date."), field="paidOn", paid_on=body.paid_on
         )
 
 

@@ -4,6 +4,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.money import format_money
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.versions import advance_version
@@ -12,7 +13,7 @@ from ourela.orders import market_sales
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem, OrderStatus
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCreate, OrderUpdate
-from ourela.orders.status import check_transition
+from ourela.orders.status import STATUS_NAMES, check_transition
 from ourela.sales.service import apply_changes, merge_lines, refresh_sale, store_sale
 
 PRICED_FIELDS = {"items", "discount", "discount_pct"}
@@ -51,7 +52,7 @@ def _check_total_covers_payments(order: Order, locale: str) -> None:
         paid = format_money(order.paid, order.currency, locale)
         raise RuleError(
             "total_below_paid",
-            f"The total can’t be less than the {paid} already paid.",
+            _("The total can’t be less than the {paid} already paid.", paid=paid),
             field="items",
             total=order.total,
             paid=order.paid,
@@ -60,7 +61,9 @@ def _check_total_covers_payments(order: Order, locale: str) -> None:
 
 def _check_items_editable(order: Order) -> None:
     if order.status not in IN_PROGRESS_STATUSES and not order.is_market_sale:
-        message = f"This order is {order.status}, so its items can’t change."
+        message = _(
+            "This order is {status}, so its items can’t change.", status=STATUS_NAMES[order.status]
+        )
         raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
 
 
@@ -91,7 +94,7 @@ async def update_order(
 
 async def delete_order(session: AsyncSession, order: Order) -> None:
     if not order.is_deletable(await load_payments(session, order)):
-        message = "An order with a quote or a payment can be cancelled, but not deleted."
+        message = _("An order with a quote or a payment can be cancelled, but not deleted.")
         raise RuleError("order_not_deletable", message, order_id=order.id, quote_id=order.quote_id)
     await delete_subject_notifications(session, order.id)
     await session.delete(order)

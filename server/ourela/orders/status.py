@@ -1,9 +1,17 @@
 """The order's state machine."""
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.versions import VersionedUpdate, check_version
 from ourela.orders.models import Order, OrderStatus
 
+STATUS_NAMES = {
+    OrderStatus.RECEIVED: lazy_gettext("received"),
+    OrderStatus.IN_PRODUCTION: lazy_gettext("in production"),
+    OrderStatus.READY: lazy_gettext("ready"),
+    OrderStatus.DELIVERED: lazy_gettext("delivered"),
+    OrderStatus.CANCELLED: lazy_gettext("cancelled"),
+}
 ALLOWED_TRANSITIONS = {
     OrderStatus.RECEIVED: {OrderStatus.IN_PRODUCTION, OrderStatus.CANCELLED},
     OrderStatus.IN_PRODUCTION: {OrderStatus.READY, OrderStatus.CANCELLED},
@@ -20,10 +28,13 @@ PREVIOUS_STATUSES = {
 def check_transition(order: Order, status: OrderStatus) -> None:
     """Refuse a `status` that `order` cannot take. Its current status passes, for a retry."""
     if status != order.status and status not in ALLOWED_TRANSITIONS[order.status]:
-        current_label, new_label = (value.replace("_", " ") for value in (order.status, status))
         raise RuleError(
             "invalid_status",
-            f"This order is {current_label}, so it can’t be marked {new_label}.",
+            _(
+                "This order is {status}, so it can’t be marked {new_status}.",
+                status=STATUS_NAMES[order.status],
+                new_status=STATUS_NAMES[status],
+            ),
             order_id=order.id,
             current_status=order.status,
             status=status,
@@ -34,7 +45,9 @@ def undo_status(order: Order, body: VersionedUpdate) -> None:
     """Move `order` one step back. With `body.version`, a repeat cannot undo a second step."""
     check_version(order, body)
     if order.status not in PREVIOUS_STATUSES:
-        message = f"This order is {order.status}, so it can’t go back a step."
+        message = _(
+            "This order is {status}, so it can’t go back a step.", status=STATUS_NAMES[order.status]
+        )
         raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
     order.status = PREVIOUS_STATUSES[order.status]
     order.version += 1

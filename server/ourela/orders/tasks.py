@@ -2,7 +2,7 @@ from sqlmodel import col, select
 
 from ourela.core.database import open_transaction
 from ourela.members.models import Member
-from ourela.notifications.models import Category
+from ourela.notifications.models import Category, Kind
 from ourela.notifications.service import notify_members
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order
 from ourela.plans.models import Module
@@ -25,7 +25,7 @@ async def remind_of_due_orders() -> None:
                     [order.member_id],
                     category=Category.ORDERS,
                     module=Module.ORDERS,
-                    title="An order is due today" if is_late else "An order is due tomorrow",
+                    kind=Kind.ORDER_DUE_TODAY if is_late else Kind.ORDER_DUE_TOMORROW,
                     body=f"{order.client_name} · {order.first_item_description}",
                     path=f"/orders/{order.id}",
                     subject_id=order.id,

@@ -5,6 +5,7 @@ from sqlalchemy import ARRAY, String
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import build_id_field
+from ourela.core.i18n import lazy_gettext
 
 
 class Module(StrEnum):
@@ -14,6 +15,16 @@ class Module(StrEnum):
     COMMUNITY = "community"
     ACADEMY = "academy"
     NETWORK = "network"
+
+
+MODULE_NAMES = {
+    Module.PRICING: lazy_gettext("Pricing"),
+    Module.QUOTES: lazy_gettext("Quotes"),
+    Module.ORDERS: lazy_gettext("Orders"),
+    Module.COMMUNITY: lazy_gettext("Community"),
+    Module.ACADEMY: lazy_gettext("Academy"),
+    Module.NETWORK: lazy_gettext("Network"),
+}
 
 
 class Plan(SQLModel, table=True):

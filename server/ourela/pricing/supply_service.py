@@ -8,6 +8,7 @@ from sqlmodel import col, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, format_number, get_locale, ngettext
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.versions import check_version
 from ourela.pricing.locking import lock_pricing
@@ -58,7 +59,9 @@ async def _save_form(session: AsyncSession, change: SupplyChange) -> None:
         *is_sibling, Supply.name_key == build_name_key(values.name)
     )
     if existing_name := (await session.exec(same_name)).first():
-        message = f"You already have a supply called {existing_name}."
+        message = _(
+            "You already have a supply called {existing_name}.", existing_name=existing_name
+        )
         raise RuleError("name_taken", message, field="name", supply_id=supply.id)
     categories = await session.exec(select(Supply.category).where(*is_sibling).distinct())
     values.category = resolve_spelling(values.category, index_spellings(categories))
@@ -110,11 +113,13 @@ async def delete_supply(session: AsyncSession, *, member_id: UUID, supply_id: UU
     if names := await _list_product_names(session, supply_id):
         labels = names[:MAX_NAMED_PRODUCTS]
         if len(names) > len(labels):
-            labels.append(f"{len(names) - len(labels):,} more")
-        products = "that product" if len(names) == 1 else "those products"
-        message = (
-            f"{supply.name} is used in {format_list(labels, locale='en_GB')}. "
-            f"Remove it from {products} first."
+            labels.append(_("{count} more", count=format_number(len(names) - len(labels))))
+        message = ngettext(
+            "{supply} is used in {products}. Remove it from that product first.",
+            "{supply} is used in {products}. Remove it from those products first.",
+            len(names),
+            supply=supply.name,
+            products=format_list(labels, locale=get_locale()),
         )
         raise RuleError("supply_in_use", message, supply_id=supply_id, product_count=len(names))
     await session.delete(supply)

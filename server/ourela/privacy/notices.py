@@ -3,7 +3,9 @@
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_local_date
+from ourela.core.dates import format_date
 from ourela.core.errors import InactiveError
+from ourela.core.i18n import _
 from ourela.mail.content import MailContent, render_body
 from ourela.mail.models import OutgoingMail
 from ourela.members.models import Member
@@ -18,9 +20,11 @@ async def describe_erasure(session: AsyncSession, member: Member, request: Delet
         filter(None, [operator.name, operator.contact_email, operator.contact_phone])
     )
     erases_on = get_local_date(request.erases_at, member.time_zone)
-    return (
-        f"Your account is closed, and your data will be erased on {erases_on.day} "
-        f"{erases_on:%B %Y}. To keep it, get in touch before then: {contact}"
+    return _(
+        "Your account is closed, and your data will be erased on {date}. "
+        "To keep it, get in touch before then: {contact}",
+        date=format_date(erases_on, "long"),
+        contact=contact,
     )
 
 
@@ -37,4 +41,4 @@ async def build_deletion_mail(
     if request is None:
         return None
     body = render_body(mail, member, explanation=await describe_erasure(session, member, request))
-    return MailContent("Your Ourela data will be erased", body)
+    return MailContent(_("Your Ourela data will be erased"), body)

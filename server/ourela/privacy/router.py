@@ -8,6 +8,7 @@ from fastapi.responses import StreamingResponse
 from ourela.auth.caller import Caller
 from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import WriteSession, open_transaction
+from ourela.core.i18n import lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.privacy import service
 from ourela.privacy.export import stream_export_archive
@@ -17,7 +18,9 @@ from ourela.privacy.schemas import DeletionRequestResponse
 router = APIRouter(tags=["privacy"])
 
 # The window frees the member if a process dies during her export.
-EXPORT_LIMIT = RateLimit("export", 1, timedelta(minutes=15), "Your export is already running.")
+EXPORT_LIMIT = RateLimit(
+    "export", 1, timedelta(minutes=15), lazy_gettext("Your export is already running.")
+)
 
 
 async def get_exporting_caller(caller: CurrentCaller) -> AsyncIterator[Caller]:

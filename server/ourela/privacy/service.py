@@ -10,6 +10,7 @@ from ourela.auth.models import OneTimeCode
 from ourela.auth.service import end_member_sessions
 from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError, RuleError
+from ourela.core.i18n import _
 from ourela.mail.models import MailKind
 from ourela.mail.service import cancel_member_mail, queue_mail
 from ourela.members.administrators import check_not_last_administrator
@@ -24,7 +25,7 @@ async def request_deletion(session: AsyncSession, member_id: UUID) -> DeletionRe
     await check_not_last_administrator(
         session,
         member_id,
-        message="You are the only administrator. Make someone else an administrator first.",
+        message=_("You are the only administrator. Make someone else an administrator first."),
     )
     if existing := await find_deletion_request(session, member_id):
         return existing
@@ -50,7 +51,7 @@ async def cancel_deletion(session: AsyncSession, *, request_id: UUID, actor_id: 
     if request is None:
         return
     if request.erases_at <= get_now():
-        message = "It is too late to cancel: this member’s data is being erased, or is gone."
+        message = _("It is too late to cancel: this member’s data is being erased, or is gone.")
         raise RuleError("already_erased", message, request_id=request_id)
     member = await session.get_one(Member, request.member_id)
     member.account_status = request.previous_account_status

@@ -9,13 +9,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.community.privacy import erase_member_content
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
+from ourela.core.i18n import LanguageChoice, _, use_reader
 from ourela.members.models import AccountStatus, Member
+from ourela.operator.queries import get_operator_profile
 from ourela.privacy.erased_members import record_erased_members
 from ourela.privacy.models import DeletionRequest, DeletionStatus
 from ourela.uploads import storage
 from ourela.uploads.models import Upload
-
-ERASED_DISPLAY_NAME = "Former member"
 
 
 async def _delete_owned_rows(session: AsyncSession, member_id: UUID) -> None:
@@ -32,7 +32,7 @@ def _anonymize_member(member: Member) -> None:
         id=member.id,
         # The hyphen is not valid in a username, so nobody can take or sign in with this one.
         username=f"erased-{member.id.hex}",
-        display_name=ERASED_DISPLAY_NAME,
+        display_name=_("Former member"),
         plan_id=member.plan_id,
         account_status=AccountStatus.INACTIVE,
         erased_at=get_now(),
@@ -44,7 +44,9 @@ async def _erase_member(session: AsyncSession, member_id: UUID) -> Sequence[UUID
     """Return the ids of the deleted uploads, whose files go after the commit."""
     upload_ids = (await session.exec(select(Upload.id).filter_by(member_id=member_id))).all()
     await erase_member_content(member_id)
-    _anonymize_member(await session.get_one(Member, member_id))
+    language = (await get_operator_profile(session)).language
+    with use_reader(LanguageChoice(language, language)):
+        _anonymize_member(await session.get_one(Member, member_id))
     await session.flush()
     await _delete_owned_rows(session, member_id)
     return upload_ids

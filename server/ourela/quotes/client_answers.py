@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.clock import get_now, get_today
 from ourela.core.money import format_money
 from ourela.members.models import Member
-from ourela.notifications.models import Category
+from ourela.notifications.models import Category, Kind, Parameters
 from ourela.notifications.service import notify_members
 from ourela.plans.models import Module
 from ourela.quotes.models import Quote, QuoteStatus
@@ -19,7 +19,13 @@ def mark_opened(quote: Quote) -> None:
 
 
 async def notify_quote_owner(
-    session: AsyncSession, quote: Quote, member: Member, *, title: str, key: str
+    session: AsyncSession,
+    quote: Quote,
+    member: Member,
+    *,
+    kind: Kind,
+    key: str,
+    parameters: Parameters | None = None,
 ) -> None:
     """Notify `member` about `quote`, at most once for each `key`."""
     total = format_money(quote.total, quote.currency, member.locale)
@@ -28,7 +34,8 @@ async def notify_quote_owner(
         [member.id],
         category=Category.ORDERS,
         module=Module.QUOTES,
-        title=title,
+        kind=kind,
+        parameters=parameters,
         body=f"{format_quote_number(quote.number)} · {quote.client_name} · {total}",
         path=f"/quotes/{quote.id}",
         subject_id=quote.id,
@@ -49,5 +56,7 @@ async def record_client_answer(
         reject_quote(quote, today)
     quote.is_answered_by_client = True
     mark_opened(quote)
-    title = f"{quote.client_name} {'accepted' if is_accepted else 'declined'} your quote"
-    await notify_quote_owner(session, quote, member, title=title, key="answered")
+    kind = Kind.QUOTE_ACCEPTED if is_accepted else Kind.QUOTE_DECLINED
+    await notify_quote_owner(
+        session, quote, member, kind=kind, key="answered", parameters={"client": quote.client_name}
+    )

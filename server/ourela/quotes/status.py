@@ -6,15 +6,16 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.sales.service import format_quote_number
 
 REFUSAL_MESSAGES = {
-    QuoteStatus.DRAFT: "This quote is still a draft. Mark it sent first.",
-    QuoteStatus.SENT: "This quote was already sent. Revise it to make changes.",
-    QuoteStatus.ACCEPTED: "This quote was already accepted.",
-    QuoteStatus.REJECTED: "This quote was already rejected.",
-    QuoteStatus.EXPIRED: "This quote has expired. Extend or revise it first.",
+    QuoteStatus.DRAFT: lazy_gettext("This quote is still a draft. Mark it sent first."),
+    QuoteStatus.SENT: lazy_gettext("This quote was already sent. Revise it to make changes."),
+    QuoteStatus.ACCEPTED: lazy_gettext("This quote was already accepted."),
+    QuoteStatus.REJECTED: lazy_gettext("This quote was already rejected."),
+    QuoteStatus.EXPIRED: lazy_gettext("This quote has expired. Extend or revise it first."),
 }
 
 
@@ -37,7 +38,10 @@ def build_status_condition(status: QuoteStatus, today: date) -> ColumnElement[bo
 def check_status(quote: Quote, today: date, *allowed_statuses: QuoteStatus) -> None:
     """A replaced quote is refused whatever `allowed_statuses` holds."""
     if quote.replaced_by_number:
-        message = f"This quote was replaced by {format_quote_number(quote.replaced_by_number)}."
+        message = _(
+            "This quote was replaced by {number}.",
+            number=format_quote_number(quote.replaced_by_number),
+        )
         raise RuleError("quote_replaced", message, quote_id=quote.id)
     status = get_status(quote, today)
     if status not in allowed_statuses:

@@ -2,6 +2,7 @@ from sqlmodel import select
 
 from ourela.core.database import open_transaction
 from ourela.members.models import Member
+from ourela.notifications.models import Kind
 from ourela.quotes.client_answers import notify_quote_owner
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.sales.reminders import list_reminder_days
@@ -18,7 +19,7 @@ async def remind_of_expiring_quotes() -> None:
             )
             for quote, member in rows:
                 is_late = quote.valid_until == day.today
-                title = "A quote expires today" if is_late else "A quote expires tomorrow"
+                kind = Kind.QUOTE_EXPIRES_TODAY if is_late else Kind.QUOTE_EXPIRES_TOMORROW
                 await notify_quote_owner(
-                    session, quote, member, title=title, key=str(quote.valid_until)
+                    session, quote, member, kind=kind, key=str(quote.valid_until)
                 )

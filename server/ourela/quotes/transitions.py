@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem
 from ourela.quotes.links import create_link
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
@@ -23,7 +24,7 @@ def _check_validity_date(valid_until: date, today: date) -> None:
     if valid_until < today:
         raise RuleError(
             "validity_passed",
-            "The “Valid until” date has passed. Choose today or later.",
+            _("The “Valid until” date has passed. Choose today or later."),
             field="validUntil",
             valid_until=valid_until,
             today=today,
@@ -34,16 +35,16 @@ def check_draft_dates(quote: Quote, today: date) -> None:
     """Refuse to show a client a draft whose dates have passed."""
     _check_validity_date(quote.valid_until, today)
     if quote.delivery_date and quote.delivery_date < today:
-        message = "The delivery date has passed. Choose today or later."
+        message = _("The delivery date has passed. Choose today or later.")
         raise RuleError("delivery_passed", message, field="deliveryDate", today=today)
 
 
 def send_quote(quote: Quote, today: date) -> None:
     check_status(quote, today, QuoteStatus.DRAFT)
     if not quote.client_name:
-        raise RuleError("client_missing", "Add the client’s name first.", field="clientName")
+        raise RuleError("client_missing", _("Add the client’s name first."), field="clientName")
     if not quote.item_count:
-        raise RuleError("items_missing", "Add at least one item first.", field="items")
+        raise RuleError("items_missing", _("Add at least one item first."), field="items")
     check_draft_dates(quote, today)
     quote.status = QuoteStatus.SENT
     quote.sent_at = get_now()
@@ -54,7 +55,7 @@ def extend_quote(quote: Quote, today: date, valid_until: date) -> None:
     check_status(quote, today, QuoteStatus.SENT, QuoteStatus.EXPIRED)
     _check_validity_date(valid_until, today)
     if valid_until < quote.valid_until:
-        message = "The quote is already valid past that date."
+        message = _("The quote is already valid past that date.")
         raise RuleError("invalid", message, field="validUntil", valid_until=valid_until)
     quote.valid_until = valid_until
 
@@ -89,7 +90,7 @@ async def accept_quote(
     If the client accepted first, the member's `due_date` still applies.
     """
     if due_date and due_date < today:
-        message = "Choose today or a later date."
+        message = _("Choose today or a later date.")
         raise RuleError("invalid", message, field="dueDate", due_date=due_date, today=today)
     if quote.status == QuoteStatus.ACCEPTED:
         statement = select(Order).filter_by(quote_id=quote.id).with_for_update()

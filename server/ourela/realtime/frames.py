@@ -7,6 +7,7 @@ from pydantic import BaseModel, ValidationError
 
 from ourela.core.error_handlers import convert_to_domain_error
 from ourela.core.errors import DomainError, RuleError
+from ourela.core.i18n import _, set_reader
 from ourela.core.validation_messages import describe_error
 from ourela.realtime.connection import Connection
 from ourela.realtime.hub import reauthenticate_connections
@@ -37,12 +38,13 @@ def _convert_error(error: Exception) -> DomainError:
 
 async def handle_frame(handlers: FrameHandlers, connection: Connection, text: str) -> None:
     """Run the frame's handler. A refusal is answered with an `error` frame."""
+    set_reader(connection.caller)
     client_message_id = None
     try:
         header = FrameHeader.model_validate_json(text)
         client_message_id = header.clientMessageId
         if header.type not in handlers:
-            raise RuleError("unknown_frame", "Please update the app.", frame_type=header.type)
+            raise RuleError("unknown_frame", _("Please update the app."), frame_type=header.type)
         frame_model, handler = handlers[header.type]
         await handler(connection, frame_model.model_validate_json(text))
     except Exception as error:

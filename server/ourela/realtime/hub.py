@@ -36,6 +36,7 @@ def _is_in_audience(connection: Connection, event: Event) -> bool:
     caller = connection.caller
     return (
         (event.module is None or event.module in caller.modules)
+        and event.language in (None, caller.language)
         and caller.id not in event.excluded_member_ids
         and (
             event.excluded_channel_id is None

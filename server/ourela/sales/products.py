@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.plans.models import Module
 from ourela.pricing.products.models import Product
 from ourela.sales.schemas import LineInput
@@ -35,7 +36,10 @@ def get_line_product(caller: Caller, products: ProductsById, line: LineInput) ->
     if line.product_id not in products:
         raise RuleError(
             "product_not_found",
-            f"“{line.description}” is no longer among your products. Remove it.",
+            _(
+                "“{description}” is no longer among your products. Remove it.",
+                description=line.description,
+            ),
             field="items",
             product_id=line.product_id,
         )

@@ -20,7 +20,7 @@ async def update_showcase(
     """Blocking unpublishes. Unblocking does not publish: that stays the member's decision."""
     showcase = await session.get(Showcase, member_id, with_for_update=True)
     if showcase is None:
-        raise NotFoundError(model="Showcase", member_id=member_id)
+        raise NotFoundError(model=Showcase.__name__, member_id=member_id)
     actions = []
     if slug != showcase.slug:
         await change_slug(session, showcase, slug)

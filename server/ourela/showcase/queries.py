@@ -54,6 +54,7 @@ def _select_views() -> Select[Any]:
             Plan.modules,
             Member.currency,
             Member.locale,
+            Member.language,
             Member.time_zone,
             func.coalesce(product_limit, DEFAULT_PRODUCT_LIMIT).label("product_limit"),
             select(ShowcaseSettings.footer_text).label("footer_text"),

@@ -8,9 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
 from ourela.auth.caller import Caller
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
-from ourela.notifications.models import Category, Notification
+from ourela.notifications.models import Category, Kind, Notification
 from ourela.notifications.service import (
     delete_subject_notifications,
     mark_notifications_read,
@@ -28,7 +29,9 @@ from ourela.showcase.schemas import QuoteRequestCreate, ShowcaseView
 from ourela.showcase.stats import increment_metric
 from ourela.showcase.visits import Visitor
 
-REQUEST_LIMIT = RateLimit("quote-request", 5, timedelta(hours=1), "That was 5 requests in an hour.")
+REQUEST_LIMIT = RateLimit(
+    "quote-request", 5, timedelta(hours=1), lazy_gettext("That was 5 requests in an hour.")
+)
 
 
 async def create_request(
@@ -73,7 +76,8 @@ async def create_request(
         [showcase.member_id],
         category=Category.ORDERS,
         module=Module.NETWORK,
-        title=f"{body.client_name} asked for a quote",
+        kind=Kind.QUOTE_REQUEST,
+        parameters={"client": body.client_name},
         body=body.message,
         path=f"/network/requests/{request_id}",
         subject_id=request_id,
@@ -119,7 +123,9 @@ async def convert_request(session: AsyncSession, caller: Caller, request: QuoteR
     if request.quote_id:
         return
     default_notes = (await get_atelier(session, caller.id)).default_notes
-    notes = "\n\n".join(filter(None, [default_notes, f"Your request: {request.message}"]))
+    notes = "\n\n".join(
+        filter(None, [default_notes, _("Your request: {message}", message=request.message)])
+    )
     body = QuoteCreate(
         client_name=request.client_name,
         client_contact=request.client_contact,

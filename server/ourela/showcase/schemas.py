@@ -88,6 +88,7 @@ class ShowcaseView(ApiModel):
     modules: list[str]
     currency: str
     locale: str
+    language: str
     time_zone: str
     product_limit: int
     footer_text: str | None

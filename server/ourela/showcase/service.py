@@ -7,6 +7,7 @@ from ourela.ateliers.schemas import AtelierUpdate
 from ourela.ateliers.service import update_atelier
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.records import acquire_lock
 from ourela.plans.models import Module
 from ourela.sales.products import load_products
@@ -17,7 +18,9 @@ from ourela.showcase.queries import (
 from ourela.showcase.schemas import ShowcaseUpdate
 from ourela.showcase.slugs import generate_slug
 
-BLOCKED_MESSAGE = "An administrator has unpublished your showcase. Ask them to allow it again."
+BLOCKED_MESSAGE = lazy_gettext(
+    "An administrator has unpublished your showcase. Ask them to allow it again."
+)
 
 
 async def _replace_products(session: AsyncSession, caller: Caller, body: ShowcaseUpdate) -> None:
@@ -30,7 +33,11 @@ async def _replace_products(session: AsyncSession, caller: Caller, body: Showcas
     )
     # After the limit was lowered, an unpublished showcase may keep the products that it has.
     if len(product_ids) > limit and (body.is_published or set(product_ids) - set(stored_ids)):
-        message = f"You chose {len(product_ids)} products. A showcase holds up to {limit}."
+        message = _(
+            "You chose {count} products. A showcase holds up to {limit}.",
+            count=len(product_ids),
+            limit=limit,
+        )
         raise RuleError("too_many_products", message, field="product_ids", limit=limit)
     await session.exec(delete(ShowcaseProduct).filter_by(member_id=caller.id))
     session.add_all(
@@ -62,7 +69,7 @@ async def save_showcase(session: AsyncSession, caller: Caller, body: ShowcaseUpd
     if body.is_published and showcase.is_blocked:
         raise RuleError("showcase_blocked", BLOCKED_MESSAGE, member_id=caller.id)
     if body.is_published and not body.contact:
-        raise RuleError("invalid", "Add a way to reach you before you publish.", field="contact")
+        raise RuleError("invalid", _("Add a way to reach you before you publish."), field="contact")
     showcase.headline = body.headline
     showcase.introduction = body.introduction
     showcase.is_published = body.is_published

@@ -8,6 +8,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.records import acquire_lock
 from ourela.core.search import normalize_search_text
 from ourela.core.settings import get_settings
@@ -15,7 +16,9 @@ from ourela.core.signing import calculate_keyed_hash
 from ourela.showcase.models import Showcase
 
 SLUG_PATTERN = re.compile(r"[a-z0-9]+(-[a-z0-9]+)*")
-SLUG_MESSAGE = "Use letters without accents, digits and single hyphens, like atelier-rosa."
+SLUG_MESSAGE = lazy_gettext(
+    "Use letters without accents, digits and single hyphens, like atelier-rosa."
+)
 MAX_SLUG_LENGTH = 60
 # The rest of MAX_SLUG_LENGTH is for a numeric suffix.
 MAX_STEM_LENGTH = 50
@@ -48,5 +51,7 @@ async def change_slug(session: AsyncSession, showcase: Showcase, slug: str) -> N
         raise RuleError("invalid", SLUG_MESSAGE, field="slug", slug=slug)
     await acquire_lock(session, LOCK_KEY)
     if (await session.exec(select(Showcase.member_id).filter_by(slug=slug))).first():
-        raise RuleError("slug_taken", "Another showcase has that address.", field="slug", slug=slug)
+        raise RuleError(
+            "slug_taken", _("Another showcase has that address."), field="slug", slug=slug
+        )
     showcase.slug = slug

@@ -8,6 +8,7 @@ import filetype
 from pillow_heif import get_file_mimetype
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.uploads.videos import CONTAINER_FORMATS
 
 MAX_NAME_LENGTH = 200
@@ -61,7 +62,10 @@ def reject_executable(name: str, header: bytes) -> None:
     extension = _get_extension(name)
     if extension in EXECUTABLE_EXTENSIONS or header.startswith(EXECUTABLE_SIGNATURES):
         raise RuleError(
-            "executable_file", "Programs can’t be shared here.", field="file", extension=extension
+            "executable_file",
+            _("Programs can’t be shared here."),
+            field="file",
+            extension=extension,
         )
 
 
@@ -71,7 +75,7 @@ def is_camera_raw(name: str) -> bool:
 
 def reject_camera_raw(name: str) -> None:
     if is_camera_raw(name):
-        message = "A RAW photo can reveal where it was taken. Save it as a JPEG first."
+        message = _("A RAW photo can reveal where it was taken. Save it as a JPEG first.")
         raise RuleError("camera_raw_file", message, field="file", extension=_get_extension(name))
 
 

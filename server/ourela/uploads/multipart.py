@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 
 MULTIPART_BODY = {
     "requestBody": {
@@ -26,7 +27,7 @@ MULTIPART_BODY = {
                         "name": {"type": "string", "description": "Overrides the file's name."},
                         "isDocument": {
                             "type": "boolean",
-                            "description": "Keeps an upload's bytes, unless they hold a position.",
+                            "description": "Keeps an upload intact unless it holds a position.",
                         },
                     },
                 }
@@ -43,7 +44,7 @@ async def receive_file(request: Request, read_session: AsyncSession) -> AsyncIte
     async with request.form(max_files=1, max_fields=5) as form:
         file, name = form.get("file"), form.get("name")
         if not isinstance(file, UploadFile):
-            raise RuleError("invalid", "Choose a file.", field="file")
+            raise RuleError("invalid", _("Choose a file."), field="file")
         # React Native corrupts non-ASCII file names in the part's header.
         if isinstance(name, str) and name:
             file.filename = name

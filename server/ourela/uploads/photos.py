@@ -11,6 +11,7 @@ from PIL.ExifTags import Base
 from pillow_heif import register_heif_opener
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.uploads.metadata.images import POSITION_MARKERS, has_position, strip_metadata
 from ourela.uploads.metadata.tiff import METADATA_TAGS, TiffFile
 from ourela.uploads.previews import PREVIEW_SIZE, THUMBNAIL_SIZE, write_reduced_copy
@@ -37,7 +38,7 @@ class StoredPhoto(NamedTuple):
 
 
 def _build_too_large_error() -> RuleError:
-    return RuleError("image_too_large", "That photo is over 100 megapixels.", field="file")
+    return RuleError("image_too_large", _("That photo is over 100 megapixels."), field="file")
 
 
 @contextmanager
@@ -51,7 +52,7 @@ def _refuse_damaged_image() -> Iterator[None]:
         # A decoder's OSError has no `errno`; one from the upload directory does.
         if getattr(error, "errno", None):
             raise
-        message = "That photo is damaged. Try another one."
+        message = _("That photo is damaged. Try another one.")
         raise RuleError("unreadable_image", message, field="file") from error
 
 

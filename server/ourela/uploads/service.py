@@ -11,6 +11,7 @@ from starlette.datastructures import UploadFile
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.core.errors import RuleError, TooLargeError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.rate_limits import RateLimit
 from ourela.uploads import file_types, processing, storage, videos
@@ -20,7 +21,9 @@ MAX_UPLOAD_SIZE = 25 * MEBIBYTE
 # The multipart boundaries and the other fields around a file of the maximum size.
 MULTIPART_OVERHEAD = 64 * 1024
 
-UPLOAD_LIMIT = RateLimit("upload", 60, timedelta(hours=1), "That was 60 uploads in an hour.")
+UPLOAD_LIMIT = RateLimit(
+    "upload", 60, timedelta(hours=1), lazy_gettext("That was 60 uploads in an hour.")
+)
 
 
 def _clear_pending_on_commit(session: AsyncSession, upload: Upload) -> None:
@@ -45,11 +48,11 @@ async def store_upload(
     """Check and store `file`. `member_id` is None for the operator's content."""
     name = file_types.clean_file_name(file.filename or "")
     if (file.size or 0) > max_size:
-        message = f"That is larger than the {max_size // MEBIBYTE} MB limit."
+        message = _("That is larger than the {limit} MB limit.", limit=max_size // MEBIBYTE)
         raise TooLargeError("too_large", message, field="file", size=file.size, max_size=max_size)
     header = await file.read(file_types.HEADER_SIZE)
     if not header:
-        raise RuleError("empty_file", "That file is empty.", field="file")
+        raise RuleError("empty_file", _("That file is empty."), field="file")
     file_types.reject_executable(name, header)
     file_types.reject_camera_raw(name)
     mime = file_types.detect_mime_type(name, header)
@@ -109,10 +112,10 @@ async def get_own_upload(
     if upload is None or upload.member_id != member_id:
         raise RuleError(
             "upload_not_found",
-            "That file is no longer available. Please add it again.",
+            _("That file is no longer available. Please add it again."),
             upload_id=upload_id,
             member_id=member_id,
         )
     if require_image and upload.width is None:
-        raise RuleError("not_an_image", "Choose a JPEG, PNG or WebP photo.", mime=upload.mime)
+        raise RuleError("not_an_image", _("Choose a JPEG, PNG or WebP photo."), mime=upload.mime)
     return upload

@@ -10,6 +10,7 @@ from av.container import InputContainer, OutputContainer
 from av.stream import Disposition, Stream
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.metadata.images import POSITION_MARKERS
 from ourela.uploads.storage import copy_file
@@ -129,7 +130,7 @@ def write_video(source: BinaryIO, path: Path, mime: str, *, is_document: bool) -
     except (av.FFmpegError, ValueError) as error:
         if (error_number := getattr(error, "errno", None)) in STORAGE_ERROR_NUMBERS:
             raise OSError(error_number, f"cannot write path={path}: {error}") from error
-        message = "That video is damaged, or in a format we can’t read. Try saving it as MP4."
+        message = _("That video is damaged, or in a format we can’t read. Try saving it as MP4.")
         raise RuleError("unreadable_video", message, field="file", mime=mime) from error
     return mime if has_video else AUDIO_MIME_TYPES.get(container_format, mime)
 

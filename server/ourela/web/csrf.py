@@ -5,6 +5,7 @@ from urllib.parse import urlsplit
 from fastapi import Request
 
 from ourela.core.errors import ForbiddenError
+from ourela.core.i18n import _
 
 
 async def verify_request_origin(request: Request) -> None:
@@ -19,7 +20,7 @@ async def verify_request_origin(request: Request) -> None:
         is_same_origin = fetch_site == "same-origin"
     if not is_same_origin:
         raise ForbiddenError(
-            message="That form came from another site. Open the page again and resend it.",
+            message=_("That form came from another site. Open the page again and resend it."),
             fetch_site=fetch_site,
             origin=origin,
         )

@@ -3,9 +3,10 @@
 from collections.abc import Callable
 from typing import Any
 
-from wtforms import Form, StringField, TextAreaField, ValidationError
+from wtforms import Form, SelectChoice, SelectField, StringField, TextAreaField, ValidationError
 from wtforms.validators import DataRequired, Length
 
+from ourela.core.i18n import LANGUAGES, SOURCE_LANGUAGE, get_language_name, lazy_gettext
 from ourela.core.validation_messages import REQUIRED_MESSAGE
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
@@ -23,7 +24,9 @@ def require_value() -> DataRequired:
 
 
 def limit_length(max_length: int) -> Length:
-    return Length(max=max_length, message=f"Use at most {max_length:,} characters.")
+    return Length(
+        max=max_length, message=lazy_gettext("Use at most {limit} characters.", limit=max_length)
+    )
 
 
 def build_text_field(
@@ -60,3 +63,8 @@ def build_email_field(label: str, **options: Any) -> Any:
 def build_display_name_field(label: str) -> Any:
     validators = [require_value(), limit_length(80), _build_normalizer(normalize_display_name)]
     return StringField(label, validators, [clean_text])
+
+
+def build_language_field(label: str, **options: Any) -> Any:
+    choices = [SelectChoice(language, get_language_name(language)) for language in LANGUAGES]
+    return SelectField(label, choices=choices, default=SOURCE_LANGUAGE, **options)

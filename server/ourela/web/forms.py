@@ -11,12 +11,14 @@ from fastapi import Request
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import FormData
 from wtforms import Field, FileField, Form
+from wtforms.i18n import get_translations
 
 from ourela.core.errors import DomainError
 from ourela.core.events import QUEUED_EVENTS_KEY
+from ourela.core.i18n import get_language, lazy_gettext
 from ourela.web.form_fields import clean_text
 
-CONFLICT_MESSAGE = (
+CONFLICT_MESSAGE = lazy_gettext(
     "This was changed elsewhere while you were editing. Nothing is saved yet: "
     "save again to keep your version."
 )
@@ -53,6 +55,11 @@ class PageForm(Form):
     retry, and is the id of what the form creates. `baseline` has the digest of each field as it
     was first shown, which tells the edited fields from the untouched ones.
     """
+
+    class Meta:
+        def get_translations(self, form: Form) -> Any:
+            """For the messages of WTForms itself."""
+            return get_translations([get_language().replace("-", "_")])
 
     def __init__(self, formdata: FormData | None = None, **options: Any) -> None:
         super().__init__(formdata, **options)

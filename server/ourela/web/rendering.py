@@ -7,8 +7,12 @@ from fastapi import Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from ourela.core.dates import format_date
 from ourela.core.errors import DomainError
+from ourela.core.i18n import _, format_number, get_language, ngettext, pgettext
 from ourela.core.money import format_money
+from ourela.members.models import ROLE_NAMES, STATUS_NAMES
+from ourela.plans.models import MODULE_NAMES
 from ourela.uploads.urls import build_upload_url
 from ourela.web.markdown import render_markdown
 from ourela.web.stylesheet import STYLESHEET_URL
@@ -37,7 +41,18 @@ templates = Environment(
     lstrip_blocks=True,
     auto_reload=False,
 )
-templates.globals["stylesheet_url"] = STYLESHEET_URL
+templates.globals.update(
+    stylesheet_url=STYLESHEET_URL,
+    _=_,
+    ngettext=ngettext,
+    pgettext=pgettext,
+    get_language=get_language,
+    format_date=format_date,
+    format_number=format_number,
+    module_names=MODULE_NAMES,
+    role_names=ROLE_NAMES,
+    status_names=STATUS_NAMES,
+)
 templates.filters.update(
     money=format_money, markdown=render_markdown, initials=get_initials, upload_url=build_upload_url
 )
@@ -57,11 +72,11 @@ def render_notice(*, icon: str, title: str, message: str, status_code: int = 200
 
 def render_error_page(request: Request, error: DomainError) -> HTMLResponse:
     icon, title = {
-        401: ("lock", "You are signed out"),
-        403: ("lock", "This page isn’t available to you"),
-        404: ("link-2-off", "Page not found"),
-        429: ("clock", "One moment"),
-    }.get(error.status_code, ("circle-alert", "That didn’t work"))
+        401: ("lock", _("You are signed out")),
+        403: ("lock", _("This page isn’t available to you")),
+        404: ("link-2-off", _("Page not found")),
+        429: ("clock", _("One moment")),
+    }.get(error.status_code, ("circle-alert", _("That didn’t work")))
     response = render_notice(
         icon=icon, title=title, message=error.message, status_code=error.status_code
     )

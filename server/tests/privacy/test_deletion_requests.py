@@ -11,7 +11,7 @@ from tests.support.mail import deliver_mail
 from tests.support.members import PASSWORD, update_member
 
 EXPECTED_NOTICE = (
-    "erased on 17 March 2030. To keep it, get in touch before then: Makers, hello@makers.example"
+    "erased on March 17, 2030. To keep it, get in touch before then: Makers, hello@makers.example"
 )
 
 
@@ -93,4 +93,4 @@ def test_web_page_names_the_erasure_date_in_the_members_time_zone(client, databa
             client, "/request-deletion", username="marina", password=PASSWORD, confirmation="y"
         )
 
-    assert "erased on 16 March 2030" in page.text
+    assert "erased on March 16, 2030" in page.text

@@ -1,5 +1,5 @@
 from ourela.core.database import open_transaction
-from ourela.notifications.models import Category
+from ourela.notifications.models import Category, Kind
 from ourela.notifications.service import notify_members
 from ourela.plans.models import Module
 
@@ -12,8 +12,8 @@ def send_notification(member, title="Order due tomorrow", **options):
                 [member.id],
                 category=Category.ORDERS,
                 module=Module.ORDERS,
-                title=title,
-                body="",
+                kind=Kind.LITERAL,
+                parameters={"title": title},
                 path="/orders",
                 **options,
             )

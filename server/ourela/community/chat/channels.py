@@ -11,13 +11,16 @@ from ourela.community.chat.frames import ChannelsChangedFrame
 from ourela.community.chat.models import Channel, ChannelState, ChannelType
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.events import queue_frame
+from ourela.core.i18n import _
 from ourela.members.models import Member
 
 
 async def open_direct_channel(session: AsyncSession, *, member_id: UUID, peer_id: UUID) -> UUID:
     """Return the id of the two members' direct chat, which is created if absent."""
     if peer_id == member_id:
-        raise RuleError("invalid", "Choose another member.", field="memberId", member_id=member_id)
+        raise RuleError(
+            "invalid", _("Choose another member."), field="memberId", member_id=member_id
+        )
     peer = select(Member.id).where(Member.id == peer_id, IS_COMMUNITY_MEMBER)
     if (await session.exec(peer)).first() is None:
         raise NotFoundError(peer_id=peer_id)

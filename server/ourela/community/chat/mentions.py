@@ -9,6 +9,7 @@ from ourela.community.chat.access import IS_COMMUNITY_MEMBER
 from ourela.community.chat.frames import MAX_MENTION_COUNT
 from ourela.community.chat.models import Channel
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.members.models import Member
 from ourela.members.usernames import normalize_username
 
@@ -46,6 +47,6 @@ async def resolve_mentions(
         matches = [id_by_username[name] for name in candidates if name in id_by_username]
         mentioned_ids.update(matches[:1])
     if len(mentioned_ids) > MAX_MENTION_COUNT:
-        message = f"A message can mention up to {MAX_MENTION_COUNT} members."
+        message = _("A message can mention up to {limit} members.", limit=MAX_MENTION_COUNT)
         raise RuleError("too_many_mentions", message, mention_count=len(mentioned_ids))
     return sorted(mentioned_ids)

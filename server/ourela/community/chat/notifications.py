@@ -13,16 +13,23 @@ from ourela.community.chat.models import (
 )
 from ourela.community.chat.schemas import MessageResponse
 from ourela.core.events import queue_frame
-from ourela.notifications.models import Category, Notification, NotificationPreferences
+from ourela.notifications.models import (
+    Category,
+    Kind,
+    Notification,
+    NotificationPreferences,
+    Parameters,
+)
 from ourela.notifications.schemas import LiveNotification, NotificationNewFrame
 from ourela.notifications.service import notify_members, truncate_body
+from ourela.notifications.wording import format_in_every_language
 from ourela.plans.models import Module
 
 
 def _describe_content(message: MessageResponse) -> str:
     if message.text or not message.attachment:
         return truncate_body(message.text or "")
-    return "Photo" if message.attachment.width else message.attachment.name
+    return "" if message.attachment.width else message.attachment.name
 
 
 async def _list_silenced_ids(session: AsyncSession, channel_id: UUID) -> set[UUID]:
@@ -41,19 +48,21 @@ async def notify_of_message(
 ) -> None:
     """Notify of a new or edited `message`. An edit notifies only those whom it newly mentions."""
     excluded_ids = {message.sender_id, *await list_blocker_ids(session, message.sender_id)}
-    sender_name = message.sender.display_name
-    location = f" in {channel.name}" if channel.name else ""
+    parameters: Parameters = {"sender": message.sender.display_name, "channel": channel.name}
+    if message.attachment and message.attachment.width:
+        parameters["subject"] = "photo"
     body = _describe_content(message)
     path = f"/chat/{channel.id}?message={message.id}"
 
-    async def notify(member_ids: Iterable[UUID], category: Category, title: str) -> None:
+    async def notify(member_ids: Iterable[UUID], category: Category, kind: Kind) -> None:
         if recipient_ids := set(member_ids) - excluded_ids:
             notified_ids = await notify_members(
                 session,
                 recipient_ids,
                 category=category,
                 module=Module.COMMUNITY,
-                title=title,
+                kind=kind,
+                parameters=parameters,
                 body=body,
                 path=path,
                 subject_id=message.id,
@@ -63,33 +72,34 @@ async def notify_of_message(
             )
             excluded_ids.update(notified_ids)
 
-    await notify(message.mentions, Category.MENTIONS, f"{sender_name} mentioned you{location}")
+    await notify(message.mentions, Category.MENTIONS, Kind.MENTION)
     if message.edited_at:
         await session.exec(update(Notification).filter_by(subject_id=message.id).values(body=body))
         return
     if message.reply_to:
-        title = f"{sender_name} replied to you{location}"
-        await notify([message.reply_to.sender_id], Category.MENTIONS, title)
+        await notify([message.reply_to.sender_id], Category.MENTIONS, Kind.REPLY)
 
     excluded_ids.update(await _list_silenced_ids(session, channel.id))
     if channel.participant_ids:
-        await notify(channel.participant_ids, Category.CHAT, sender_name)
+        await notify(channel.participant_ids, Category.CHAT, Kind.MESSAGE)
         return
-    live_notification = LiveNotification(
+    unstored_notification = Notification(
         id=message.id,
         category=Category.CHAT,
-        title=f"{sender_name}{location}",
+        kind=Kind.MESSAGE,
+        parameters=parameters,
         body=body,
         path=path,
         created_at=message.created_at,
-        read_at=None,
-        is_live_only=True,
     )
-    queue_frame(
-        session,
-        NotificationNewFrame(notification=live_notification),
-        member_ids=None,
-        excluded_member_ids=excluded_ids,
-        excluded_channel_id=channel.id,
-        module=Module.COMMUNITY,
-    )
+    for language, response in format_in_every_language(unstored_notification).items():
+        live_notification = LiveNotification(**dict(response), is_live_only=True)
+        queue_frame(
+            session,
+            NotificationNewFrame(notification=live_notification),
+            member_ids=None,
+            excluded_member_ids=excluded_ids,
+            excluded_channel_id=channel.id,
+            module=Module.COMMUNITY,
+            language=language,
+        )

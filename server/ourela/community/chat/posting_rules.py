@@ -2,24 +2,24 @@
 
 from datetime import timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from babel.dates import format_datetime
 from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.community.chat.access import IS_COMMUNITY_MEMBER, build_mute_end_column
 from ourela.community.chat.models import Block, Channel, Message
+from ourela.core.dates import format_date_time
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.members.models import Member
 
 MESSAGE_LIMIT = RateLimit(
-    "message", 20, timedelta(seconds=10), "That was 20 messages in 10 seconds."
+    "message", 20, timedelta(seconds=10), lazy_gettext("That was 20 messages in 10 seconds.")
 )
 REACTION_LIMIT = RateLimit(
-    "reaction", 30, timedelta(seconds=10), "That was 30 reactions in 10 seconds."
+    "reaction", 30, timedelta(seconds=10), lazy_gettext("That was 30 reactions in 10 seconds.")
 )
 
 
@@ -28,7 +28,7 @@ async def check_direct_chat_open(session: AsyncSession, channel: Channel, member
         return
     [peer_id] = channel.participant_ids - {member_id}
     if await session.get(Block, (member_id, peer_id)):
-        raise RuleError("blocked", "Unblock this member to message them.", peer_id=peer_id)
+        raise RuleError("blocked", _("Unblock this member to message them."), peer_id=peer_id)
     # One error for a block and for an unavailable peer, so that a block is not disclosed.
     is_blocking = exists().where(
         col(Block.member_id) == peer_id, col(Block.blocked_member_id) == member_id
@@ -37,7 +37,9 @@ async def check_direct_chat_open(session: AsyncSession, channel: Channel, member
         Member.id == peer_id, IS_COMMUNITY_MEMBER, ~is_blocking
     )
     if (await session.exec(reachable_peer)).first() is None:
-        raise RuleError("unreachable", "This member can’t receive your messages.", peer_id=peer_id)
+        raise RuleError(
+            "unreachable", _("This member can’t receive your messages."), peer_id=peer_id
+        )
 
 
 async def check_can_post(session: AsyncSession, caller: Caller, channel: Channel) -> None:
@@ -46,20 +48,19 @@ async def check_can_post(session: AsyncSession, caller: Caller, channel: Channel
     )
     rules_accepted_at, muted_until = (await session.exec(statement)).one()
     if rules_accepted_at is None:
-        message = "Accept the community rules before you post."
+        message = _("Accept the community rules before you post.")
         raise RuleError("rules_not_accepted", message, member_id=caller.id)
     if muted_until:
-        time_zone = ZoneInfo(caller.time_zone)
-        end = format_datetime(muted_until, "d MMMM, HH:mm", tzinfo=time_zone, locale="en")
-        raise RuleError("muted", f"You are muted until {end}.", muted_until=muted_until)
+        end = format_date_time(muted_until, caller.time_zone)
+        raise RuleError("muted", _("You are muted until {end}.", end=end), muted_until=muted_until)
     await check_direct_chat_open(session, channel, caller.id)
 
 
 def check_has_content(text: str | None, attachment_id: UUID | None) -> None:
     if text is None and attachment_id is None:
-        raise RuleError("empty_message", "Write a message or attach a file.", field="text")
+        raise RuleError("empty_message", _("Write a message or attach a file."), field="text")
 
 
 def check_not_removed(message: Message) -> None:
     if message.removed:
-        raise RuleError("message_removed", "That message was removed.", message_id=message.id)
+        raise RuleError("message_removed", _("That message was removed."), message_id=message.id)

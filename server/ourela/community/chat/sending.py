@@ -14,6 +14,7 @@ from ourela.community.chat.posting_rules import MESSAGE_LIMIT, check_can_post, c
 from ourela.community.chat.publishing import publish_message
 from ourela.community.chat.schemas import MessageResponse
 from ourela.core.errors import NotFoundError, RuleError
+from ourela.core.i18n import _
 from ourela.core.search import normalize_search_text
 from ourela.plans.models import Module
 from ourela.uploads.models import Upload
@@ -30,7 +31,7 @@ async def _get_unattached_upload(session: AsyncSession, member_id: UUID, upload_
     """An upload serves one message, because removing the message revokes the download."""
     upload = await get_own_upload(session, member_id=member_id, upload_id=upload_id)
     if (await session.exec(select(Message.id).filter_by(attachment_id=upload_id))).first():
-        raise RuleError("upload_in_use", "That file was already sent.", upload_id=upload_id)
+        raise RuleError("upload_in_use", _("That file was already sent."), upload_id=upload_id)
     return upload
 
 

@@ -13,6 +13,7 @@ from ourela.community.moderation.schemas import ModerationAction, MuteDuration
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError, NotFoundError
 from ourela.core.events import queue_frame
+from ourela.core.i18n import _
 from ourela.members.models import Member, Role
 
 MUTE_DURATIONS = {
@@ -27,9 +28,9 @@ async def _check_can_moderate(session: AsyncSession, moderator: Caller, member_i
     if member is None or member.erased_at:
         raise NotFoundError(member_id=member_id)
     if member.id == moderator.id:
-        raise ForbiddenError(message="You can’t mute or unmute yourself.", member_id=member_id)
+        raise ForbiddenError(message=_("You can’t mute or unmute yourself."), member_id=member_id)
     if member.role != Role.MEMBER and moderator.role != Role.ADMIN:
-        message = "Only an administrator can mute or unmute a moderator."
+        message = _("Only an administrator can mute or unmute a moderator.")
         raise ForbiddenError(message=message, member_id=member_id, role=member.role)
 
 

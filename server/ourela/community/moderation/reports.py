@@ -18,14 +18,17 @@ from ourela.community.moderation.mutes import mute_member
 from ourela.community.moderation.queries import build_report_access_condition
 from ourela.community.moderation.schemas import ModerationAction, ReportCreate, ReportResolution
 from ourela.core.errors import ForbiddenError, NotFoundError, RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.rate_limits import RateLimit
 from ourela.core.records import acquire_lock
 from ourela.members.models import Member, Role
-from ourela.notifications.models import Category, Notification
+from ourela.notifications.models import Category, Kind, Notification
 from ourela.notifications.service import notify_members
 from ourela.plans.models import Module
 
-REPORT_LIMIT = RateLimit("report", 30, timedelta(hours=1), "That was 30 reports in an hour.")
+REPORT_LIMIT = RateLimit(
+    "report", 30, timedelta(hours=1), lazy_gettext("That was 30 reports in an hour.")
+)
 
 
 async def _build_report(session: AsyncSession, reporter_id: UUID, body: ReportCreate) -> Report:
@@ -37,7 +40,7 @@ async def _build_report(session: AsyncSession, reporter_id: UUID, body: ReportCr
     if subject is None:
         raise NotFoundError(member_id=body.member_id)
     if subject.id == reporter_id:
-        raise RuleError("invalid", "You can’t report yourself.", member_id=reporter_id)
+        raise RuleError("invalid", _("You can’t report yourself."), member_id=reporter_id)
     return Report(
         reporter_id=reporter_id,
         reported_member_id=subject.id,
@@ -64,8 +67,8 @@ async def create_report(session: AsyncSession, reporter_id: UUID, body: ReportCr
         set(moderator_ids) - {reporter_id, report.reported_member_id},
         category=Category.MODERATION,
         module=Module.COMMUNITY,
-        title="New report",
-        body=f"A {'message' if report.message_id else 'member'} is waiting for your review.",
+        kind=Kind.REPORT,
+        parameters={"subject": "reported_message" if report.message_id else "reported_member"},
         path="/moderation",
         subject_id=report.id,
     )
@@ -104,13 +107,15 @@ async def resolve_report(
     )
     report = (await session.exec(statement)).first()
     if report is None:
-        raise RuleError("report_resolved", "That report was already resolved.", report_id=report_id)
+        raise RuleError(
+            "report_resolved", _("That report was already resolved."), report_id=report_id
+        )
     subject_id = report.reported_member_id
     if body.action == "mute":
         await mute_member(session, moderator, member_id=subject_id, duration=body.duration)
     elif body.action == "remove" and report.action_taken != "remove":
         if report.message_id is None:
-            raise RuleError("invalid", "This report has no message to remove.", field="action")
+            raise RuleError("invalid", _("This report has no message to remove."), field="action")
         message = await session.get_one(Message, report.message_id)
         await remove_message_as_moderator(session, moderator, message, kept_report_id=report_id)
     elif body.action == "dismiss" and report.action_taken is None:

@@ -7,6 +7,7 @@ from pydantic import Field, model_validator
 
 from ourela.community.chat.schemas import MemberSummary
 from ourela.community.moderation.models import ReportReason
+from ourela.core.i18n import _
 from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel
 from ourela.uploads.schemas import UploadResponse
 
@@ -41,7 +42,7 @@ class ReportCreate(RequestModel):
     @model_validator(mode="after")
     def require_one_subject(self) -> Self:
         if (self.message_id is None) == (self.member_id is None):
-            raise ValueError("Choose a message or a member to report.")
+            raise ValueError(_("Choose a message or a member to report."))
         return self
 
 

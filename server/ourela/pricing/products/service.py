@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.search import normalize_search_text
 from ourela.core.versions import advance_version
@@ -42,14 +43,19 @@ async def _replace_lines(
         path = f"supplies.{position}"
         supply = supplies.get(line.supply_id)
         if supply is None:
-            message = "This supply no longer exists. Please remove it."
+            message = _("This supply no longer exists. Please remove it.")
             raise RuleError("supply_not_found", message, field=f"{path}.supplyId", line=line)
         if supply.id in used_ids:
-            message = f"{supply.name} is already in this product."
+            message = _("{name} is already in this product.", name=supply.name)
             raise RuleError("supply_repeated", message, field=f"{path}.supplyId", line=line)
         unit = line.unit or supply.unit
         if not is_convertible(unit, supply.unit):
-            message = f"{supply.name} is bought in {supply.unit}, so it can’t be used in {unit}."
+            message = _(
+                "{name} is bought in {unit}, so it can’t be used in {other_unit}.",
+                name=supply.name,
+                unit=supply.unit,
+                other_unit=unit,
+            )
             raise RuleError("unit_mismatch", message, field=f"{path}.unit", line=line)
         used_ids.add(supply.id)
         session.add(

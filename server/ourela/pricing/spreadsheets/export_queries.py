@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.reads import select_columns
 from ourela.pricing.products.models import Product
 from ourela.pricing.spreadsheets.vocabulary import HEADINGS
@@ -19,20 +20,14 @@ _SUPPLY_COLUMNS = [
     Column("purchase_price", HEADINGS["purchase_price"], width=14, number_format=MONEY_FORMAT),
     Column("category", HEADINGS["category"], width=24),
 ]
-_EXAMPLES = [
-    ("Example: linen", "m", Decimal(2), Decimal(30), "Fabric"),
-    ("Example: buttons", "unit", Decimal(100), Decimal("12.50"), "Hardware"),
-]
-TEMPLATE = Sheet("Supplies template", _SUPPLY_COLUMNS, _EXAMPLES)
-
 _PRICE_HEADINGS = {
-    "selling_price": "Price",
-    "price": "Suggested price",
-    "material": "Material",
-    "labour": "Labour",
-    "overhead": "Overhead",
-    "cost": "Total cost",
-    "profit": "Profit",
+    "selling_price": lazy_gettext("Price"),
+    "price": lazy_gettext("Suggested price"),
+    "material": lazy_gettext("Material"),
+    "labour": lazy_gettext("Labour"),
+    "overhead": lazy_gettext("Overhead"),
+    "cost": lazy_gettext("Total cost"),
+    "profit": lazy_gettext("Profit"),
 }
 
 
@@ -51,16 +46,24 @@ async def _build_sheet(
     return Sheet(title, columns, (await session.exec(statement)).all())
 
 
+def build_template_sheet() -> Sheet:
+    examples = [
+        (_("Example: linen"), "m", Decimal(2), Decimal(30), _("Fabric")),
+        (_("Example: buttons"), _("unit"), Decimal(100), Decimal("12.50"), _("Hardware")),
+    ]
+    return Sheet(_("Supplies template"), _SUPPLY_COLUMNS, examples)
+
+
 async def build_supplies_sheet(session: AsyncSession, member_id: UUID) -> Sheet:
-    return await _build_sheet(session, Supply, member_id, "Supplies", _SUPPLY_COLUMNS)
+    return await _build_sheet(session, Supply, member_id, _("Supplies"), _SUPPLY_COLUMNS)
 
 
 async def build_price_list(session: AsyncSession, *, member_id: UUID, currency: str) -> Sheet:
     columns = [
-        Column("name", "Product", width=40),
+        Column("name", _("Product"), width=40),
         *(
             Column(key, f"{heading} ({currency})", width=22, number_format=MONEY_FORMAT)
             for key, heading in _PRICE_HEADINGS.items()
         ),
     ]
-    return await _build_sheet(session, Product, member_id, "Price list", columns)
+    return await _build_sheet(session, Product, member_id, _("Price list"), columns)

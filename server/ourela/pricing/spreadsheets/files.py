@@ -10,6 +10,7 @@ from bs4 import UnicodeDammit
 from openpyxl import load_workbook
 
 from ourela.core.errors import DomainError, RuleError
+from ourela.core.i18n import _, format_number
 from ourela.core.middleware import MEBIBYTE
 
 DELIMITERS = ",;\t|"
@@ -32,7 +33,10 @@ def _read_csv_rows(text: str, delimiter: str) -> Rows:
             row_count += 1
             yield [cell.strip() for cell in cells]
     except csv.Error as error:
-        message = f"Row {row_count + 1:,} can’t be read. Check its quotation marks."
+        message = _(
+            "Row {row} can’t be read. Check its quotation marks.",
+            row=format_number(row_count + 1),
+        )
         raise RuleError("unreadable_file", message, field="file", cause=error) from error
 
 
@@ -44,7 +48,7 @@ def _convert_xlsx_value(value: object) -> Cell:
 
 
 def _build_damaged_file_error(cause: Exception) -> DomainError:
-    message = "We couldn’t open that spreadsheet. Save it again as XLSX or CSV."
+    message = _("We couldn’t open that spreadsheet. Save it again as XLSX or CSV.")
     return RuleError("unreadable_file", message, field="file", cause=type(cause).__name__)
 
 
@@ -60,13 +64,15 @@ def _check_xlsx_size(content: bytes) -> None:
     archive = ZipFile(BytesIO(content))
     unpacked_size = sum(entry.file_size for entry in archive.infolist())
     if unpacked_size > MAX_UNPACKED_SIZE:
-        message = f"That spreadsheet unpacks to more than {MAX_UNPACKED_SIZE // MEBIBYTE} MB."
+        message = _(
+            "That spreadsheet unpacks to more than {limit} MB.", limit=MAX_UNPACKED_SIZE // MEBIBYTE
+        )
         raise RuleError("too_large", message, field="file", unpacked_size=unpacked_size)
     # Reading at most `file_size` bytes bounds an entry that understates its size.
     parts = (archive.open(entry).read(entry.file_size) for entry in archive.infolist())
     element_count = sum(part.count(b"<") - part.count(b"</") for part in parts)
     if element_count > MAX_ELEMENT_COUNT:
-        message = "That spreadsheet has too many cells, counting empty ones. Save it as CSV."
+        message = _("That spreadsheet has too many cells, counting empty ones. Save it as CSV.")
         raise RuleError("too_large", message, field="file", element_count=element_count)
 
 

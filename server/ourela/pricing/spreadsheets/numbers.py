@@ -4,6 +4,7 @@ import re
 from decimal import Decimal
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.schemas import format_decimal
 
 MAX_NUMBER_LENGTH = 40
@@ -48,20 +49,24 @@ def parse_decimal_input(text: str, decimal_mark: str | None) -> Decimal:
     """
     text = text.strip()
     if not text:
-        raise RuleError("required", "This is empty.")
+        raise RuleError("required", _("This is empty."))
     readings = _list_readings(text)
     if not readings:
         if _list_readings(re.sub(r"[-−]|^\((.*)\)$", r"\1", text, count=1)):
-            raise RuleError("negative", f"“{text}” is below zero.", text=text)
-        raise RuleError("invalid", f"“{text[:MAX_NUMBER_LENGTH]}” isn’t a number.")
+            raise RuleError("negative", _("“{text}” is below zero.", text=text), text=text)
+        raise RuleError("invalid", _("“{text}” isn’t a number.", text=text[:MAX_NUMBER_LENGTH]))
     decimal_reading, grouped_reading = min(readings.values()), max(readings.values())
     if decimal_reading == grouped_reading or (decimal_mark and decimal_mark in text):
         return decimal_reading
     shortest = format_decimal(decimal_reading)
     # Three decimals are what makes a text ambiguous, so a fourth settles it.
     unambiguous = f"{shortest}0" if shortest == str(decimal_reading) else shortest
-    message = (
-        f"“{text}” could mean {grouped_reading} or {shortest}. "
-        f"Write it as {grouped_reading} or {unambiguous}."
+    message = _(
+        "“{text}” could mean {grouped_reading} or {shortest}. Write it as "
+        "{grouped_reading} or {unambiguous}.",
+        text=text,
+        grouped_reading=grouped_reading,
+        shortest=shortest,
+        unambiguous=unambiguous,
     )
     raise RuleError("ambiguous", message, text=text, decimal_mark=decimal_mark)

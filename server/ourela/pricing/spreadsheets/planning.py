@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_snake
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, format_number
 from ourela.pricing.spreadsheets.rows import parse_row, read_text, resolve_decimal_mark
 from ourela.pricing.spreadsheets.schemas import ImportReport, ImportRow, RowStatus
 from ourela.pricing.spreadsheets.table import Table
@@ -41,7 +42,7 @@ def _build_row_change(body: SupplyUpdate, existing: ExistingSupplies) -> SupplyC
         return SupplyChange(supply, previous, values)
     for field in PURCHASE_FIELDS:
         if field not in body.model_fields_set:
-            message = "The file has no such column, and a new supply needs it."
+            message = _("The file has no such column, and a new supply needs it.")
             raise RuleError("column_missing", message, field=field)
     return build_creation(existing.member_id, body)
 
@@ -49,7 +50,10 @@ def _build_row_change(body: SupplyUpdate, existing: ExistingSupplies) -> SupplyC
 def _reject_repeated_name(row_number: int, same_name_row_numbers: list[int]) -> None:
     other_number = next((number for number in same_name_row_numbers if number != row_number), None)
     if other_number:
-        message = f"The same name is in row {other_number:,}. Keep only one of them."
+        message = _(
+            "The same name is in row {other_number}. Keep only one of them.",
+            other_number=format_number(other_number),
+        )
         raise RuleError("name_repeated", message, field="name", row_number=row_number)
 
 
@@ -59,7 +63,12 @@ def _describe_refusal(table: Table, row_number: int, name: str, error: RuleError
         row_number=row_number,
         name=name[:MAX_NAME_LENGTH],
         status=RowStatus.REFUSED,
-        reason=f"Row {row_number:,}{column}: {error.message}",
+        reason=_(
+            "Row {row_number}{column}: {message}",
+            row_number=format_number(row_number),
+            column=column,
+            message=error.message,
+        ),
     )
 
 
@@ -82,7 +91,7 @@ def _build_report(table: Table, rows: list[ImportRow]) -> ImportReport:
     return ImportReport(
         **{f"{status}_count": counts[status] for status in RowStatus},
         missing_columns=[
-            heading for field, heading in HEADINGS.items() if field not in table.column_indexes
+            str(heading) for field, heading in HEADINGS.items() if field not in table.column_indexes
         ],
         ignored_columns=[
             heading[:MAX_NAME_LENGTH]

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query, Request
 from ourela.auth.dependencies import PricingCaller
 from ourela.core.database import ReadSession
 from ourela.core.errors import TooLargeError
+from ourela.core.i18n import _
 from ourela.core.middleware import MEBIBYTE
 from ourela.pricing.spreadsheets import export_queries, service
 from ourela.pricing.spreadsheets.schemas import ImportReport
@@ -29,7 +30,7 @@ async def import_supplies(
     async with receive_file(request, read_session) as file:
         content = await file.read()
     if len(content) > MAX_FILE_SIZE:
-        message = f"That is larger than the {MAX_FILE_SIZE // MEBIBYTE} MB limit."
+        message = _("That is larger than the {limit} MB limit.", limit=MAX_FILE_SIZE // MEBIBYTE)
         raise TooLargeError("too_large", message, field="file", size=len(content))
     return await service.import_supplies(
         member_id=caller.id, content=content, locale_mark=locale_mark, dry_run=dry_run
@@ -38,7 +39,7 @@ async def import_supplies(
 
 @router.get("/supplies/import-template", tags=["supplies"], response_class=XlsxResponse)
 async def get_import_template(caller: PricingCaller) -> XlsxResponse:
-    return await build_xlsx_response(export_queries.TEMPLATE)
+    return await build_xlsx_response(export_queries.build_template_sheet())
 
 
 @router.get("/supplies/export", tags=["supplies"], response_class=XlsxResponse)

@@ -5,6 +5,7 @@ from decimal import Decimal
 from pydantic import ValidationError
 
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.schemas import format_decimal
 from ourela.core.validation_messages import describe_error
 from ourela.pricing.spreadsheets.files import Cell
@@ -44,7 +45,7 @@ def resolve_decimal_mark(table: Table, locale_mark: str) -> str | None:
 
 def _parse_cell(field: str, cell: Cell, decimal_mark: str | None) -> Cell:
     if cell == "" and field != "category":
-        raise RuleError("required", "This is empty.", field=field)
+        raise RuleError("required", _("This is empty."), field=field)
     if field in NUMBER_FIELDS:
         if isinstance(cell, Decimal):
             return cell
@@ -58,7 +59,10 @@ def _parse_cell(field: str, cell: Cell, decimal_mark: str | None) -> Cell:
         return text
     if unit := find_unit(text):
         return unit
-    message = f"“{text[:MAX_NAME_LENGTH]}” isn’t a unit we know. Use m, cm, kg, g, l, ml or unit."
+    message = _(
+        "“{text}” isn’t a unit we know. Use m, cm, kg, g, l, ml or unit.",
+        text=text[:MAX_NAME_LENGTH],
+    )
     raise RuleError("unknown_unit", message, field=field)
 
 
@@ -69,7 +73,9 @@ def _reject_shifted_cells(table: Table, row_number: int) -> None:
         read_text(last_cell).isdigit()
     )
     if any(extra_cells) or (extra_cells and is_last_numeric):
-        message = "This row has more cells than headings. Put quotes around a value with a comma."
+        message = _(
+            "This row has more cells than headings. Put quotes around a value with a comma."
+        )
         raise RuleError("extra_cells", message, row_number=row_number)
 
 

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.database import open_transaction
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.members.regions import find_locale
 from ourela.pricing.locking import get_process_lock, lock_pricing
 from ourela.pricing.products.models import ProductSupply
@@ -27,7 +28,7 @@ def get_decimal_mark(locale: str) -> str:
     """Return the decimal mark of a BCP 47 `locale`."""
     if known_locale := find_locale(locale):
         return get_decimal_symbol(known_locale)
-    raise RuleError("invalid", "We don’t know that language.", field="locale", locale=locale)
+    raise RuleError("invalid", _("We don’t know that language."), field="locale", locale=locale)
 
 
 async def _load_existing_supplies(session: AsyncSession, member_id: UUID) -> ExistingSupplies:

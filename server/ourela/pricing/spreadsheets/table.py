@@ -3,7 +3,10 @@
 from dataclasses import dataclass
 from itertools import islice
 
+from babel.lists import format_list
+
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, format_number, get_locale
 from ourela.pricing.spreadsheets.files import (
     MAX_COLUMN_COUNT,
     Cell,
@@ -31,7 +34,7 @@ class Table:
 
     def get_heading(self, field: str) -> str:
         index = self.column_indexes.get(field)
-        return HEADINGS[field] if index is None else self.header[index]
+        return str(HEADINGS[field]) if index is None else self.header[index]
 
 
 def _match_columns(header: list[str]) -> dict[str, list[int]]:
@@ -47,10 +50,13 @@ def _choose_column(field: str, indexes: list[int], header: list[str], row_number
     exact = [index for index in indexes if header[index].lower() == HEADINGS[field].lower()]
     if len(exact or indexes) == 1:
         return (exact or indexes)[0]
-    headings = " and ".join(f"“{header[index]}”" for index in indexes)
-    message = (
-        f"Row {row_number}: the columns {headings} could each be the {HEADINGS[field].lower()}. "
-        f"Name only the right one “{HEADINGS[field]}”."
+    message = _(
+        "Row {row}: the columns {headings} could each be the {meaning}. "
+        "Name only the right one “{heading}”.",
+        row=row_number,
+        headings=format_list([f"“{header[index]}”" for index in indexes], locale=get_locale()),
+        meaning=HEADINGS[field].lower(),
+        heading=HEADINGS[field],
     )
     raise RuleError("ambiguous_column", message, field="file", column=field, indexes=indexes)
 
@@ -61,10 +67,13 @@ def _read_body(rows: Rows, first_row_number: int, indexes: list[int]) -> dict[in
         if any(cells[index] != "" for index in indexes if index < len(cells)):
             body[row_number] = cells
         if len(body) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
-            message = f"That file has more than {MAX_ROW_COUNT:,} rows. Import it in parts."
+            message = _(
+                "That file has more than {limit} rows. Import it in parts.",
+                limit=format_number(MAX_ROW_COUNT),
+            )
             raise RuleError("too_many_rows", message, field="file", row_number=row_number)
     if not body:
-        raise RuleError("no_rows", "That file has headings but no supplies.", field="file")
+        raise RuleError("no_rows", _("That file has headings but no supplies."), field="file")
     return body
 
 
@@ -93,8 +102,9 @@ def read_table(content: bytes) -> Table:
             }
             body = _read_body(rows, row_number + 1, list(column_indexes.values()))
             return Table(header, column_indexes, body)
-    message = (
-        "We couldn’t find the headings. Use a CSV or XLSX file with a “Name” column, next to "
-        f"“Unit”, “Quantity” and “Price”, in its first {MAX_HEADER_ROW_NUMBER} rows."
+    message = _(
+        "We couldn’t find the headings. Use a CSV or XLSX file with a “Name” column, "
+        "next to “Unit”, “Quantity” and “Price”, in its first {limit} rows.",
+        limit=MAX_HEADER_ROW_NUMBER,
     )
     raise RuleError("header_not_found", message, field="file", size=len(content))

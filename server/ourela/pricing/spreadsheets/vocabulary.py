@@ -4,16 +4,17 @@ import re
 
 from babel.numbers import list_currencies
 
+from ourela.core.i18n import lazy_gettext
 from ourela.core.search import normalize_search_text
 from ourela.pricing.spreadsheets.numbers import CURRENCY_SIGN
 
 # The template's headings, by SupplyUpdate field.
 HEADINGS = {
-    "name": "Name",
-    "unit": "Unit",
-    "purchase_qty": "Quantity",
-    "purchase_price": "Price",
-    "category": "Category",
+    "name": lazy_gettext("Name"),
+    "unit": lazy_gettext("Unit"),
+    "purchase_qty": lazy_gettext("Quantity"),
+    "purchase_price": lazy_gettext("Price"),
+    "category": lazy_gettext("Category"),
 }
 
 # "Unit price" and "Cost per unit" are absent on purpose: they are not the price of the purchase.

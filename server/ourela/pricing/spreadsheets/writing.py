@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from io import BytesIO
 from typing import Any
 
+from anyascii import anyascii
 from anyio import to_thread
 from fastapi import Response
 from openpyxl import Workbook
@@ -46,12 +47,12 @@ def _build_cell(worksheet: Any, value: Any, number_format: str | None = None) ->
 
 def _write_workbook(sheet: Sheet) -> bytes:
     workbook = Workbook(write_only=True)
-    worksheet = workbook.create_sheet(sheet.title)
+    worksheet = workbook.create_sheet(str(sheet.title))
     worksheet.freeze_panes = "A2"
     header = []
     for number, column in enumerate(sheet.columns, 1):
         worksheet.column_dimensions[get_column_letter(number)].width = column.width
-        header.append(_build_cell(worksheet, column.heading))
+        header.append(_build_cell(worksheet, str(column.heading)))
         header[-1].font = Font(bold=True)
     worksheet.append(header)
     for row in sheet.rows:
@@ -65,8 +66,5 @@ def _write_workbook(sheet: Sheet) -> bytes:
 
 
 async def build_xlsx_response(sheet: Sheet) -> XlsxResponse:
-    headers = {
-        "Content-Disposition": f'attachment; filename="{sheet.title}.xlsx"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{anyascii(str(sheet.title))}.xlsx"'}
     return XlsxResponse(await to_thread.run_sync(_write_workbook, sheet), headers=headers)

@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, format_number
 from ourela.core.money import round_to_cents
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
@@ -48,9 +49,12 @@ class SupplyChange:
 
 def _reject_other_dimension(supply: SupplyValues, unit: Unit) -> None:
     if not is_convertible(supply.unit, unit):
-        message = (
-            f"Your products measure {supply.name} in {supply.unit}, "
-            f"so it can’t change to {unit}. Add a new supply instead."
+        message = _(
+            "Your products measure {name} in {unit}, so it can’t change to {other_unit}. "
+            "Add a new supply instead.",
+            name=supply.name,
+            unit=supply.unit,
+            other_unit=unit,
         )
         raise RuleError("unit_in_use", message, field="unit", unit=unit)
 
@@ -65,12 +69,14 @@ def resolve_values(
         if previous and is_in_use:
             _reject_other_dimension(previous, unit)
         if previous and unit != previous.unit and "purchase_qty" not in changes:
-            message = f"The unit changes to {body.unit}, so the quantity is needed too."
+            message = _(
+                "The unit changes to {unit}, so the quantity is needed too.", unit=body.unit
+            )
             raise RuleError("quantity_required", message, field="purchaseQty", unit=unit)
     if body.unit in BULK_UNITS and "purchase_qty" in changes:
         changes["purchase_qty"] = quantity = body.purchase_qty * BULK_FACTOR
         if quantity >= MONEY_LIMIT:
-            message = f"Enter less than {MONEY_LIMIT // BULK_FACTOR:,}."
+            message = _("Enter less than {limit}.", limit=format_number(MONEY_LIMIT // BULK_FACTOR))
             raise RuleError("invalid", message, field="purchaseQty", quantity=quantity)
     return SupplyValues.model_validate((dict(previous) if previous else {}) | changes)
 

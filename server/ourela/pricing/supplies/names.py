@@ -7,6 +7,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
+from ourela.core.i18n import _
 from ourela.core.validation_messages import REQUIRED_MESSAGE
 
 MAX_NAME_LENGTH = 80
@@ -37,7 +38,7 @@ def resolve_spelling(name: str | None, spellings: dict[str, str]) -> str | None:
 def _validate_optional_name(text: str | None) -> str | None:
     name = normalize_name(text or "")
     if _ILLEGAL_CHARACTERS.search(name):
-        raise ValueError("This contains a character that can’t be saved.")
+        raise ValueError(_("This contains a character that can’t be saved."))
     return name or None
 
 

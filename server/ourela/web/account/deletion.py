@@ -8,6 +8,7 @@ from ourela.accounts.sign_in import verify_credentials
 from ourela.auth.dependencies import ClientAddress
 from ourela.core.database import WriteSession
 from ourela.core.errors import DomainError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.privacy.notices import describe_erasure
 from ourela.privacy.service import request_deletion
 from ourela.web.account.credentials_form import CredentialsForm
@@ -20,8 +21,8 @@ TEMPLATE = "account/request_deletion.html"
 
 class DeletionForm(CredentialsForm):
     confirmation = BooleanField(
-        "I understand that everything will be erased",
-        [DataRequired("Tick this box to continue.")],
+        lazy_gettext("I understand that everything will be erased"),
+        [DataRequired(lazy_gettext("Tick this box to continue."))],
     )
 
 
@@ -50,4 +51,4 @@ async def submit_deletion_form(
         form.add_error(error)
         return render_page(TEMPLATE, form=form, status_code=422)
     message = await describe_erasure(session, member, deletion)
-    return render_notice(icon="check", title="We have your request", message=message)
+    return render_notice(icon="check", title=_("We have your request"), message=message)

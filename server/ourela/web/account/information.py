@@ -1,13 +1,24 @@
 """Public pages that explain the service."""
 
-from fastapi import APIRouter, Response
+from contextlib import suppress
 
+from fastapi import APIRouter, Depends, Request, Response
+
+from ourela.auth.dependencies import get_web_caller
 from ourela.core.database import ReadSession
+from ourela.core.errors import DomainError
 from ourela.operator.queries import get_operator_profile
 from ourela.plans.queries import list_plans
 from ourela.web.rendering import redirect_to, render_page
 
-router = APIRouter()
+
+async def apply_member_language(request: Request) -> None:
+    """These pages are public, but a member who opens them in the app has a session."""
+    with suppress(DomainError):
+        await get_web_caller(request)
+
+
+router = APIRouter(dependencies=[Depends(apply_member_language)])
 
 
 @router.get("/")

@@ -8,6 +8,7 @@ from wtforms.validators import EqualTo, Length
 from ourela.accounts import password_links, passwords
 from ourela.auth.hashing import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.i18n import _, lazy_gettext, set_reader
 from ourela.mail.transport import has_sender
 from ourela.operator.queries import get_operator_profile
 from ourela.web.form_fields import build_text_field, limit_length
@@ -18,20 +19,24 @@ router = APIRouter()
 
 
 class ResetRequestForm(PageForm):
-    username = build_text_field("Username or email", 254)
+    username = build_text_field(lazy_gettext("Username or email"), 254)
 
 
 class SetPasswordForm(PageForm):
     password = PasswordField(
-        "New password",
+        lazy_gettext("New password"),
         [
-            Length(MIN_PASSWORD_LENGTH, message=f"Use at least {MIN_PASSWORD_LENGTH} characters."),
+            Length(
+                MIN_PASSWORD_LENGTH,
+                message=lazy_gettext("Use at least {limit} characters.", limit=MIN_PASSWORD_LENGTH),
+            ),
             limit_length(MAX_PASSWORD_LENGTH),
         ],
-        description=f"At least {MIN_PASSWORD_LENGTH} characters.",
+        description=lazy_gettext("At least {limit} characters.", limit=MIN_PASSWORD_LENGTH),
     )
     confirmation = PasswordField(
-        "Repeat the password", [EqualTo("password", "The two passwords differ.")]
+        lazy_gettext("Repeat the password"),
+        [EqualTo("password", lazy_gettext("The two passwords differ."))],
     )
 
 
@@ -64,9 +69,11 @@ async def request_password_reset(request: Request, session: WriteSession) -> Res
 def _render_expired_link() -> Response:
     return render_notice(
         icon="link-2-off",
-        title="This link has expired",
-        message="A link works once, for a limited time. Ask for a new one in the app, under "
-        "“Forgot your password?”.",
+        title=_("This link has expired"),
+        message=_(
+            "A link works once, for a limited time. Ask for a new one in the app, under "
+            "“Forgot your password?”."
+        ),
         status_code=410,
     )
 
@@ -77,6 +84,7 @@ async def _render_password_page(
     member = await password_links.find_link_member(session, code)
     if member is None:
         return _render_expired_link()
+    set_reader(member)
     return render_page("account/set_password.html", form=form, member=member)
 
 
@@ -95,8 +103,9 @@ async def set_password(request: Request, session: WriteSession, code: str = "") 
     )
     if member is None:
         return _render_expired_link()
+    set_reader(member)
     return render_notice(
         icon="check",
-        title="Your password is set",
-        message=f"Open the Ourela app and sign in as {member.username}.",
+        title=_("Your password is set"),
+        message=_("Open the Ourela app and sign in as {username}.", username=member.username),
     )

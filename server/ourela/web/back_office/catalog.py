@@ -6,6 +6,7 @@ from ourela.catalog import queries, service
 from ourela.catalog.models import CatalogItem
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.pagination import Cursor
 from ourela.core.records import delete_record, get_record
 from ourela.core.search import SearchQuery
@@ -21,21 +22,25 @@ LIST_PATH = "/admin/catalog"
 
 
 class ItemForm(PageForm):
-    title = build_text_field("Title", 80)
-    category = build_text_field("Category", 40, description="Members filter the catalog by it.")
-    description = build_text_field("Description", 2000, multiline=True, render_kw={"rows": 5})
-    image = forms.build_image_field("Image")
+    title = build_text_field(lazy_gettext("Title"), 80)
+    category = build_text_field(
+        lazy_gettext("Category"), 40, description=lazy_gettext("Members filter the catalog by it.")
+    )
+    description = build_text_field(
+        lazy_gettext("Description"), 2000, multiline=True, render_kw={"rows": 5}
+    )
+    image = forms.build_image_field(lazy_gettext("Image"))
 
 
 async def _render_item_form(page: BackOfficePage, form: ItemForm, item_id: UUID | None) -> Response:
     if item_id is None:
         return await page.render_form(
-            form, title="New item", back_path=LIST_PATH, submit_label="Publish"
+            form, title=_("New item"), back_path=LIST_PATH, submit_label=_("Publish")
         )
     item = await get_record(page.session, CatalogItem, item_id)
     return await page.render_form(
         form,
-        title="Edit item",
+        title=_("Edit item"),
         back_path=LIST_PATH,
         delete_path=f"{LIST_PATH}/{item_id}/delete",
         image_url=build_upload_url(item.image_id),
@@ -49,7 +54,7 @@ async def _save_item(page: BackOfficePage, session: WriteSession, item_id: UUID 
         async with roll_back_on_refusal(session, form):
             item.image_id = await forms.store_image(session, form.image) or item.image_id
             if item.image_id is None:
-                raise RuleError("invalid", "Choose an image.", field="image")
+                raise RuleError("invalid", _("Choose an image."), field="image")
             await service.save_item(session, item.sqlmodel_update(form.data))
             return redirect_with_notice(LIST_PATH)
     return await _render_item_form(page, form, item_id)
@@ -88,9 +93,9 @@ async def update_item(page: BackOfficePage, session: WriteSession, item_id: UUID
 async def confirm_item_deletion(page: BackOfficePage, item_id: UUID) -> Response:
     item = await get_record(page.session, CatalogItem, item_id)
     return await page.render_confirmation(
-        title=f"Delete {item.title}?",
-        message="It leaves the catalog and every member’s favourites.",
-        action_label="Delete item",
+        title=_("Delete {title}?", title=item.title),
+        message=_("It leaves the catalog and every member’s favourites."),
+        action_label=_("Delete item"),
         back_path=f"{LIST_PATH}/{item_id}",
     )
 

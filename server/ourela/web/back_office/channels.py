@@ -5,6 +5,7 @@ from fastapi import APIRouter, Response
 from ourela.community.chat import group_channels
 from ourela.community.chat.models import Channel
 from ourela.core.database import WriteSession
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
@@ -19,20 +20,20 @@ LIST_PATH = "/admin/channels"
 
 
 class ChannelForm(PageForm):
-    name = build_text_field("Name", 80)
-    description = build_text_field("Description", 200, required=False)
-    image = forms.build_image_field("Image")
+    name = build_text_field(lazy_gettext("Name"), 80)
+    description = build_text_field(lazy_gettext("Description"), 200, required=False)
+    image = forms.build_image_field(lazy_gettext("Image"))
 
 
 async def _render_channel_form(
     page: BackOfficePage, form: ChannelForm, channel_id: UUID | None
 ) -> Response:
     if channel_id is None:
-        return await page.render_form(form, title="New channel", back_path=LIST_PATH)
+        return await page.render_form(form, title=_("New channel"), back_path=LIST_PATH)
     channel = await group_channels.get_group_channel(page.session, channel_id)
     return await page.render_form(
         form,
-        title="Edit channel",
+        title=_("Edit channel"),
         back_path=LIST_PATH,
         delete_path=f"{LIST_PATH}/{channel_id}/delete",
         image_url=build_upload_url(channel.image_id),
@@ -87,9 +88,9 @@ async def update_channel(page: BackOfficePage, session: WriteSession, channel_id
 async def confirm_channel_deletion(page: BackOfficePage, channel_id: UUID) -> Response:
     channel = await group_channels.get_group_channel(page.session, channel_id)
     return await page.render_confirmation(
-        title=f"Delete {channel.name}?",
-        message="Every message and file in this channel is deleted for all members, for good.",
-        action_label="Delete channel",
+        title=_("Delete {name}?", name=channel.name),
+        message=_("Every message and file in this channel is deleted for all members, for good."),
+        action_label=_("Delete channel"),
         back_path=f"{LIST_PATH}/{channel_id}",
     )
 

@@ -6,6 +6,7 @@ from ourela.academy.models import Lesson
 from ourela.academy.schemas import MAX_DURATION_MINUTES
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.service import can_play_on_phones
 from ourela.web.back_office import forms
@@ -24,7 +25,9 @@ VIDEO_MIME_TYPES = ("video/mp4", "video/x-m4v", "video/quicktime")
 def _validate_minutes(form: Form, field: StringField) -> None:
     text = clean_text(field.data)
     if text and not (text.isdecimal() and len(text) < 5 and 0 < int(text) <= MAX_DURATION_MINUTES):
-        raise ValidationError(f"Enter whole minutes, from 1 to {MAX_DURATION_MINUTES}.")
+        raise ValidationError(
+            _("Enter whole minutes, from 1 to {limit}.", limit=MAX_DURATION_MINUTES)
+        )
     field.data = text
 
 
@@ -34,38 +37,47 @@ def _is_heic(file: UploadFile) -> bool:
 
 
 class LessonForm(PageForm):
-    title = build_text_field("Title", 80)
+    title = build_text_field(lazy_gettext("Title"), 80)
     body = build_text_field(
-        "Text",
+        lazy_gettext("Text"),
         MAX_BODY_LENGTH,
         required=False,
         multiline=True,
-        description="Markdown: ## heading, **bold**, - list, > tip. With a video, it is the notes.",
+        description=lazy_gettext(
+            "Markdown: ## heading, **bold**, - list, > tip. With a video, it is the notes."
+        ),
         render_kw={"rows": 14},
     )
     files = MultipleFileField(
-        "Add images and downloads",
-        description=f"Up to {forms.MAX_UPLOAD_MEGABYTES} MB at a time. Saving puts each "
-        "at the end of the text: move its line where you like, or delete the line to remove it.",
+        lazy_gettext("Add images and downloads"),
+        description=lazy_gettext(
+            "Up to {limit} MB at a time. Saving puts each at the end of the text: move "
+            "its line where you like, or delete the line to remove it.",
+            limit=forms.MAX_UPLOAD_MEGABYTES,
+        ),
         render_kw={"data-max-megabytes": forms.MAX_UPLOAD_MEGABYTES},
     )
     video = FileField(
-        "Video",
-        description=f"MP4 or MOV (H.264), up to {MAX_VIDEO_SIZE // MEBIBYTE} MB.",
+        lazy_gettext("Video"),
+        description=lazy_gettext(
+            "MP4 or MOV (H.264), up to {limit} MB.", limit=MAX_VIDEO_SIZE // MEBIBYTE
+        ),
         render_kw={
             "accept": ",".join(VIDEO_MIME_TYPES),
             "data-max-megabytes": MAX_VIDEO_SIZE // MEBIBYTE,
             "data-minutes-field": "duration_minutes",
         },
     )
-    remove_video = BooleanField("Remove the current video")
+    remove_video = BooleanField(lazy_gettext("Remove the current video"))
     duration_minutes = StringField(
-        "Length in minutes",
+        lazy_gettext("Length in minutes"),
         [_validate_minutes],
-        description="Needed for a video. Left empty, a text lesson shows its reading time.",
+        description=lazy_gettext(
+            "Needed for a video. Left empty, a text lesson shows its reading time."
+        ),
         render_kw={"inputmode": "numeric"},
     )
-    is_published = BooleanField("Published: members are notified the first time")
+    is_published = BooleanField(lazy_gettext("Published: members are notified the first time"))
 
     def has_new_files(self) -> bool:
         return any(map(forms.is_chosen_file, self.files.data or []))
@@ -74,9 +86,9 @@ class LessonForm(PageForm):
         if file := forms.get_chosen_file(self.video):
             video = await forms.store_file(session, file, "video", max_size=MAX_VIDEO_SIZE)
             if video.mime not in VIDEO_MIME_TYPES:
-                raise RuleError("not_a_video", "Choose an MP4 or MOV video.", field="video")
+                raise RuleError("not_a_video", _("Choose an MP4 or MOV video."), field="video")
             if not await can_play_on_phones(video):
-                message = "Phones can’t play this video’s format. Export it as MP4 with H.264."
+                message = _("Phones can’t play this video’s format. Export it as MP4 with H.264.")
                 raise RuleError("unplayable_video", message, field="video")
             await authoring.replace_video(session, lesson, video.id)
         elif self.remove_video.data:

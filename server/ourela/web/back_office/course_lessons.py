@@ -6,9 +6,11 @@ from ourela.academy import authoring
 from ourela.academy.models import Course, Lesson
 from ourela.academy.ordering import Direction, move_record
 from ourela.core.database import WriteSession
+from ourela.core.i18n import _
 from ourela.core.records import get_record
 from ourela.web.back_office.course_lesson_form import LESSON_FORM_SIZE, MAX_FILE_COUNT, LessonForm
 from ourela.web.back_office.courses import LIST_PATH, redirect_to_same_page
+from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
 from ourela.web.forms import roll_back_on_refusal
 
@@ -27,7 +29,7 @@ async def _render_lesson_form(
     return await page.render_form(
         form,
         template="lesson.html",
-        title="Edit lesson" if lesson else "New lesson",
+        title=_("Edit lesson") if lesson else _("New lesson"),
         course=await get_record(page.session, Course, course_id),
         lesson=lesson,
         back_path=f"{LIST_PATH}/{course_id}",
@@ -41,13 +43,10 @@ async def _save_lesson(
     # A video can take minutes to arrive, and must not hold a database connection meanwhile.
     await page.session.close()
     form = await LessonForm.read_request(page.request, max_files=MAX_FILE_COUNT)
+    lesson = await lock_form_record(session, form, Lesson, stored.id if stored else None)
+    lesson.course_id = course_id
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            lesson = (
-                await get_record(session, Lesson, stored.id)
-                if stored
-                else Lesson(course_id=course_id)
-            )
             await form.save_lesson(session, lesson)
             # New files were linked at the end of the text, where the author can now move them.
             if form.has_new_files():
@@ -91,15 +90,14 @@ async def move_lesson(
 async def confirm_lesson_deletion(page: BackOfficePage, lesson_id: UUID) -> Response:
     lesson = await get_record(page.session, Lesson, lesson_id)
     return await page.render_confirmation(
-        title=f"Delete {lesson.title}?",
-        message="Its text, its files and every member’s progress in it are deleted for good.",
-        action_label="Delete lesson",
+        title=_("Delete {title}?", title=lesson.title),
+        message=_("Its text, its files and every member’s progress in it are deleted for good."),
+        action_label=_("Delete lesson"),
         back_path=_build_lesson_path(lesson_id),
     )
 
 
 @router.post("/lessons/{lesson_id}/delete")
 async def delete_lesson(session: WriteSession, lesson_id: UUID) -> Response:
-    lesson = await get_record(session, Lesson, lesson_id)
-    await authoring.delete_lesson(session, lesson)
-    return redirect_with_notice(f"{LIST_PATH}/{lesson.course_id}", "deleted")
+    course_id = await authoring.delete_lesson(session, lesson_id)
+    return redirect_with_notice(f"{LIST_PATH}/{course_id}" if course_id else LIST_PATH, "deleted")

@@ -8,6 +8,7 @@ from ourela.academy.authoring_queries import list_authored_courses, list_authore
 from ourela.academy.models import Course
 from ourela.academy.ordering import Direction, move_record
 from ourela.core.database import WriteSession
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
@@ -24,13 +25,15 @@ LIST_PATH = "/admin/courses"
 
 
 class CourseForm(PageForm):
-    title = build_text_field("Title", 80)
+    title = build_text_field(lazy_gettext("Title"), 80)
     description = build_text_field(
-        "Description", 500, required=False, multiline=True, render_kw={"rows": 3}
+        lazy_gettext("Description"), 500, required=False, multiline=True, render_kw={"rows": 3}
     )
-    cover = forms.build_image_field("Cover")
-    remove_cover = BooleanField("Remove the current cover")
-    is_published = BooleanField("Published: members with Academy see its published lessons")
+    cover = forms.build_image_field(lazy_gettext("Cover"))
+    remove_cover = BooleanField(lazy_gettext("Remove the current cover"))
+    is_published = BooleanField(
+        lazy_gettext("Published: members with Academy see its published lessons")
+    )
 
 
 def redirect_to_same_page(request: Request, list_path: str) -> Response:
@@ -45,10 +48,10 @@ async def _render_course_form(
     if not (course and course.cover_id):
         del form.remove_cover
     if course is None:
-        return await page.render_form(form, title="New course", back_path=LIST_PATH)
+        return await page.render_form(form, title=_("New course"), back_path=LIST_PATH)
     return await page.render_form(
         form,
-        title="Edit course",
+        title=_("Edit course"),
         back_path=f"{LIST_PATH}/{course_id}",
         delete_path=f"{LIST_PATH}/{course_id}/delete",
         image_url=build_upload_url(course.cover_id),
@@ -59,9 +62,9 @@ async def _save_course(
     page: BackOfficePage, session: WriteSession, course_id: UUID | None
 ) -> Response:
     form = await CourseForm.read_request(page.request, max_files=1)
+    course = await forms.lock_form_record(session, form, Course, course_id)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            course = await get_record(session, Course, course_id) if course_id else Course()
             if form.remove_cover.data:
                 course.cover_id = None
             course.cover_id = await forms.store_image(session, form.cover) or course.cover_id
@@ -122,15 +125,17 @@ async def move_course(
 async def confirm_course_deletion(page: BackOfficePage, course_id: UUID) -> Response:
     course = await get_record(page.session, Course, course_id)
     return await page.render_confirmation(
-        title=f"Delete {course.title}?",
-        message="Its lessons, their files and every member’s progress are deleted for good. "
-        "To hide it for now, make it a draft instead.",
-        action_label="Delete course",
+        title=_("Delete {title}?", title=course.title),
+        message=_(
+            "Its lessons, their files and every member’s progress are deleted for good. "
+            "To hide it for now, make it a draft instead."
+        ),
+        action_label=_("Delete course"),
         back_path=f"{LIST_PATH}/{course_id}/edit",
     )
 
 
 @router.post("/{course_id}/delete")
 async def delete_course(session: WriteSession, course_id: UUID) -> Response:
-    await authoring.delete_course(session, await get_record(session, Course, course_id))
+    await authoring.delete_course(session, course_id)
     return redirect_with_notice(LIST_PATH, "deleted")

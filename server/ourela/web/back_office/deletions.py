@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession, open_transaction
+from ourela.core.i18n import _
 from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
@@ -37,9 +38,11 @@ async def confirm_erasure(page: BackOfficePage, request_id: UUID) -> Response:
     request = await get_record(page.session, DeletionRequest, request_id)
     member = await get_record(page.session, Member, request.member_id)
     return await page.render_confirmation(
-        title=f"Erase {member.display_name} now?",
-        message="Their supplies, products, quotes, orders, messages and files are erased for good.",
-        action_label="Erase now",
+        title=_("Erase {name} now?", name=member.display_name),
+        message=_(
+            "Their supplies, products, quotes, orders, messages and files are erased for good."
+        ),
+        action_label=_("Erase now"),
         back_path=LIST_PATH,
     )
 

@@ -8,6 +8,7 @@ from wtforms import FileField
 
 from ourela.core.database import WriteSession
 from ourela.core.errors import DomainError, RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.records import RecordT, acquire_lock, get_record
 from ourela.uploads.models import Upload
@@ -22,7 +23,9 @@ IMAGE_FORM_SIZE = MAX_UPLOAD_SIZE + MULTIPART_OVERHEAD
 def build_image_field(label: str) -> Any:
     return FileField(
         label,
-        description=f"JPEG, PNG or WebP, up to {MAX_UPLOAD_MEGABYTES} MB.",
+        description=lazy_gettext(
+            "JPEG, PNG or WebP, up to {limit} MB.", limit=MAX_UPLOAD_MEGABYTES
+        ),
         render_kw={
             "accept": "image/jpeg,image/png,image/webp",
             "data-max-megabytes": MAX_UPLOAD_MEGABYTES,
@@ -64,7 +67,7 @@ async def store_image(session: WriteSession, field: FileField) -> UUID | None:
         return None
     upload = await store_file(session, file, field.name)
     if upload.width is None:
-        raise RuleError("not_an_image", "Choose a JPEG, PNG or WebP image.", field=field.name)
+        raise RuleError("not_an_image", _("Choose a JPEG, PNG or WebP image."), field=field.name)
     return upload.id
 
 

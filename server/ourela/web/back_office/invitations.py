@@ -3,6 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession
+from ourela.core.i18n import _, lazy_gettext
 from ourela.mail.transport import has_sender
 from ourela.members.usernames import USERNAME_MESSAGE
 from ourela.memberships import invitations
@@ -19,19 +20,27 @@ router = APIRouter(prefix="/members")
 
 class InvitationForm(PlanChoiceForm):
     username = build_text_field(
-        "Username", 100, description=USERNAME_MESSAGE, render_kw={"autocapitalize": "none"}
+        lazy_gettext("Username"),
+        100,
+        description=USERNAME_MESSAGE,
+        render_kw={"autocapitalize": "none"},
     )
-    display_name = build_display_name_field("Name")
-    email = build_email_field("Email", description="Optional. Without one, you hand over the link.")
+    display_name = build_display_name_field(lazy_gettext("Name"))
+    email = build_email_field(
+        lazy_gettext("Email"),
+        description=lazy_gettext("Optional. Without one, you hand over the link."),
+    )
 
 
 class InvitationListForm(PlanChoiceForm):
     people = build_text_field(
-        "People",
+        lazy_gettext("People"),
         50_000,
         multiline=True,
-        description="One on each line: username, name, email. You can paste from a spreadsheet.",
-        render_kw={"rows": 10, "placeholder": "rita, Rita Moura, rita@example.com"},
+        description=lazy_gettext(
+            "One on each line: username, name, email. You can paste from a spreadsheet."
+        ),
+        render_kw={"rows": 10, "placeholder": lazy_gettext("rita, Rita Moura, rita@example.com")},
     )
 
 
@@ -40,9 +49,9 @@ async def _render_invitation_form(page: BackOfficePage, form: PlanChoiceForm) ->
     return await page.render_form(
         form,
         template="invite.html",
-        title="Invite members",
+        title=_("Invite members"),
         back_path="/admin/members",
-        submit_label="Invite",
+        submit_label=_("Invite"),
     )
 
 

@@ -5,24 +5,23 @@ from wtforms import SelectChoice, SelectField
 
 from ourela.audit.queries import list_activity
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.i18n import lazy_gettext
 from ourela.core.pagination import Cursor
 from ourela.core.search import SearchQuery
-from ourela.members.models import AccountStatus, Member, Role
+from ourela.members.models import ROLE_NAMES, STATUS_NAMES, AccountStatus, Member, Role
 from ourela.memberships import members, queries
 from ourela.memberships.schemas import MemberChanges
 from ourela.plans.queries import list_plans
 from ourela.privacy.queries import find_deletion_request
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.form_fields import build_display_name_field, build_email_field
+from ourela.web.form_fields import build_display_name_field, build_email_field, build_language_field
 from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/members")
 
-ROLE_NAMES = {Role.MEMBER: "Member", Role.MODERATOR: "Moderator", Role.ADMIN: "Administrator"}
-
 
 class PlanChoiceForm(PageForm):
-    plan_id = SelectField("Plan", coerce=lambda value: UUID(str(value)))
+    plan_id = SelectField(lazy_gettext("Plan"), coerce=lambda value: UUID(str(value)))
 
     async def load_plans(self, session: ReadSession) -> None:
         self.plan_id.choices = [
@@ -32,16 +31,21 @@ class PlanChoiceForm(PageForm):
 
 class MemberForm(PlanChoiceForm):
     status = SelectField(
-        "Status",
-        choices=[SelectChoice(status.value, status.title()) for status in AccountStatus],
+        lazy_gettext("Status"),
+        choices=[SelectChoice(*pair) for pair in STATUS_NAMES.items()],
         coerce=AccountStatus,
-        description="An inactive or suspended member is signed out, and keeps their data.",
+        description=lazy_gettext(
+            "An inactive or suspended member is signed out, and keeps their data."
+        ),
     )
     role = SelectField(
-        "Role", choices=[SelectChoice(*pair) for pair in ROLE_NAMES.items()], coerce=Role
+        lazy_gettext("Role"),
+        choices=[SelectChoice(*pair) for pair in ROLE_NAMES.items()],
+        coerce=Role,
     )
-    display_name = build_display_name_field("Name")
-    email = build_email_field("Email")
+    display_name = build_display_name_field(lazy_gettext("Name"))
+    email = build_email_field(lazy_gettext("Email"))
+    language = build_language_field(lazy_gettext("Language"))
 
 
 def _build_member_form(member: Member) -> MemberForm:
@@ -62,7 +66,6 @@ async def show_members(
         ),
         counts=await queries.count_members_by_status(page.session),
         status=status,
-        role_names=ROLE_NAMES,
     )
 
 

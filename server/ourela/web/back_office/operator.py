@@ -1,29 +1,37 @@
 from fastapi import APIRouter, Response
 
 from ourela.core.database import WriteSession
+from ourela.core.i18n import _, lazy_gettext
 from ourela.operator.queries import get_operator_profile
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.form_fields import build_email_field, build_text_field
+from ourela.web.form_fields import build_email_field, build_language_field, build_text_field
 from ourela.web.forms import PageForm
 
 router = APIRouter(prefix="/settings")
 
 
 class OperatorForm(PageForm):
-    name = build_text_field("Your organization’s name", 80)
+    name = build_text_field(lazy_gettext("Your organization’s name"), 80)
+    language = build_language_field(
+        lazy_gettext("Community language"),
+        description=lazy_gettext("Invitations use it. Each member then has their own."),
+    )
     contact_email = build_email_field(
-        "Contact email", description="Published on the membership, rules and privacy pages."
+        lazy_gettext("Contact email"),
+        description=lazy_gettext("Published on the membership, rules and privacy pages."),
     )
     contact_phone = build_text_field(
-        "Contact phone", 30, required=False, render_kw={"inputmode": "tel"}
+        lazy_gettext("Contact phone"), 30, required=False, render_kw={"inputmode": "tel"}
     )
     rules = build_text_field(
-        "Community rules",
+        lazy_gettext("Community rules"),
         20_000,
         required=False,
         multiline=True,
-        description="Markdown. Members accept them before their first post. While this is empty, "
-        "the standard rules show.",
+        description=lazy_gettext(
+            "Markdown. Members accept them before their first post. While this is empty, "
+            "the standard rules show."
+        ),
         render_kw={"rows": 12},
     )
 
@@ -31,7 +39,7 @@ class OperatorForm(PageForm):
 @router.get("")
 async def show_settings(page: BackOfficePage) -> Response:
     form = OperatorForm(obj=await get_operator_profile(page.session))
-    return await page.render_form(form, title="Settings")
+    return await page.render_form(form, title=_("Settings"))
 
 
 @router.post("")
@@ -40,6 +48,6 @@ async def update_settings(page: BackOfficePage, session: WriteSession) -> Respon
     profile = await get_operator_profile(session, for_update=True)
     form.merge_stored_values(OperatorForm(obj=profile))
     if not form.validate():
-        return await page.render_form(form, title="Settings")
+        return await page.render_form(form, title=_("Settings"))
     session.add(profile.sqlmodel_update(form.data))
     return redirect_with_notice("/admin/settings")

@@ -3,7 +3,6 @@
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Any
-from zoneinfo import ZoneInfo
 
 from fastapi import Depends, Request, Response
 
@@ -11,26 +10,31 @@ from ourela.auth.caller import Caller
 from ourela.auth.dependencies import get_web_caller
 from ourela.community.moderation.queries import count_reports
 from ourela.core.database import ReadSession
+from ourela.core.dates import format_date_time
 from ourela.core.errors import DomainError, ForbiddenError, UnauthenticatedError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.members.models import Role
+from ourela.web.back_office.activity_wording import format_action, format_detail
 from ourela.web.forms import PageForm
 from ourela.web.rendering import redirect_to, render_page
 
 PAGE_SIZE = 25
-SESSION_ENDED_MESSAGE = "You were signed out. Sign in again in another tab, then try again here."
+SESSION_ENDED_MESSAGE = lazy_gettext(
+    "You were signed out. Sign in again in another tab, then try again here."
+)
 
 
 class SignInRequiredError(DomainError):
     status_code = 303
 
     def __init__(self) -> None:
-        super().__init__("unauthenticated", "Please sign in.")
-        self.headers = {"Location": "/admin/sign-in"}
+        super().__init__("unauthenticated", _("Please sign in."))
+        self.headers = {"Location": "/admin/sign-in"}  # untranslated
 
 
 def check_administrator(role: Role) -> None:
     if role != Role.ADMIN:
-        raise ForbiddenError(message="The back office is for administrators.", role=role)
+        raise ForbiddenError(message=_("The back office is for administrators."), role=role)
 
 
 async def get_administrator(request: Request) -> Caller:
@@ -51,9 +55,11 @@ class PageContext:
     session: ReadSession
     administrator: Annotated[Caller, Depends(get_administrator)]
 
+    format_action = staticmethod(format_action)
+    format_detail = staticmethod(format_detail)
+
     def format_time(self, moment: datetime) -> str:
-        local = moment.astimezone(ZoneInfo(self.administrator.time_zone))
-        return f"{local.day} {local:%b %Y, %H:%M}"
+        return format_date_time(moment, self.administrator.time_zone)
 
     async def render(self, template: str, *, status_code: int = 200, **context: Any) -> Response:
         """Render `back_office/<template>`, which extends the layout."""

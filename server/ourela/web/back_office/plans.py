@@ -5,11 +5,12 @@ from wtforms import SelectChoice, SelectMultipleField
 
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
 from ourela.memberships import plans
 from ourela.memberships.queries import count_plan_members
-from ourela.plans.models import Module, Plan
+from ourela.plans.models import MODULE_NAMES, Plan
 from ourela.plans.queries import list_plans
 from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
@@ -23,21 +24,26 @@ LIST_PATH = "/admin/plans"
 
 
 class PlanForm(PageForm):
-    name = build_text_field("Name", 40)
+    name = build_text_field(lazy_gettext("Name"), 40)
     description = build_text_field(
-        "Description", 200, required=False, description="Shown on the membership page."
+        lazy_gettext("Description"),
+        200,
+        required=False,
+        description=lazy_gettext("Shown on the membership page."),
     )
     modules = SelectMultipleField(
-        "Modules",
-        choices=[SelectChoice(module.value, module.title()) for module in Module],
-        description="Removing a module hides its data from members and deletes none of it.",
+        lazy_gettext("Modules"),
+        choices=[SelectChoice(*pair) for pair in MODULE_NAMES.items()],
+        description=lazy_gettext(
+            "Removing a module hides its data from members and deletes none of it."
+        ),
     )
 
 
 async def _render_plan_form(page: BackOfficePage, form: PlanForm, plan_id: UUID | None) -> Response:
     return await page.render_form(
         form,
-        title="Edit plan" if plan_id else "New plan",
+        title=_("Edit plan") if plan_id else _("New plan"),
         back_path=LIST_PATH,
         delete_path=plan_id and f"{LIST_PATH}/{plan_id}/delete",
     )
@@ -92,12 +98,15 @@ async def confirm_plan_deletion(page: BackOfficePage, plan_id: UUID) -> Response
         await plans.check_plan_unused(page.session, plan)
     except RuleError as error:
         return await page.render(
-            "confirm.html", title="This plan is in use", message=error.message, back_path=LIST_PATH
+            "confirm.html",
+            title=_("This plan is in use"),
+            message=error.message,
+            back_path=LIST_PATH,
         )
     return await page.render_confirmation(
-        title=f"Delete {plan.name}?",
-        message="No member is on this plan. It disappears from the membership page.",
-        action_label="Delete plan",
+        title=_("Delete {name}?", name=plan.name),
+        message=_("No member is on this plan. It disappears from the membership page."),
+        action_label=_("Delete plan"),
         back_path=f"{LIST_PATH}/{plan_id}",
     )
 

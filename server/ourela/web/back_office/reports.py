@@ -7,6 +7,7 @@ from ourela.community.moderation import queries, reports
 from ourela.community.moderation.schemas import MuteDuration, ReportResolution
 from ourela.core.database import WriteSession
 from ourela.core.errors import RuleError
+from ourela.core.i18n import _
 from ourela.core.pagination import Cursor
 from ourela.core.search import SearchQuery
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
@@ -29,9 +30,9 @@ async def show_reports(
 @router.get("/{report_id}/remove")
 async def confirm_removal(page: BackOfficePage, report_id: UUID) -> Response:
     return await page.render_confirmation(
-        title="Remove this message?",
-        message="Everyone sees “Message removed” in its place. Its text and file are deleted.",
-        action_label="Remove message",
+        title=_("Remove this message?"),
+        message=_("Everyone sees “Message removed” in its place. Its text and file are deleted."),
+        action_label=_("Remove message"),
         back_path=LIST_PATH,
     )
 

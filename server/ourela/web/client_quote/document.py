@@ -9,13 +9,12 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from anyio import to_thread
-from babel.dates import format_date
-from babel.numbers import format_decimal
 from fastapi.responses import HTMLResponse
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
 from ourela.core.clock import get_now, get_today
+from ourela.core.i18n import set_reader
 from ourela.core.money import format_money
 from ourela.members.models import Member
 from ourela.quotes.models import Quote, QuoteItem
@@ -56,7 +55,6 @@ async def _load_logo(logo_id: UUID | None) -> str | None:
 async def _build_context(session: AsyncSession, quote: Quote, member: Member) -> dict[str, Any]:
     atelier = await get_atelier(session, member.id)
     lines = await load_lines(session, QuoteItem, quote_id=quote.id)
-    babel_locale = member.locale.replace("-", "_")
     return {
         "quote": quote,
         "number": format_quote_number(quote.number),
@@ -67,12 +65,11 @@ async def _build_context(session: AsyncSession, quote: Quote, member: Member) ->
         "atelier": atelier,
         "logo": await _load_logo(atelier.logo_id),
         "format_money": partial(format_money, currency=quote.currency, locale=member.locale),
-        "format_number": partial(format_decimal, format="#,##0.####", locale=babel_locale),
-        "format_date": partial(format_date, format="d MMM y", locale="en"),
     }
 
 
 async def render_client_page(session: AsyncSession, quote: Quote, member: Member) -> HTMLResponse:
+    set_reader(member)
     context = await _build_context(session, quote, member)
     return render_page(TEMPLATE, embedded_styles=None, **context)
 

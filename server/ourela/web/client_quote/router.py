@@ -5,6 +5,7 @@ from typing import Literal
 from fastapi import APIRouter, Response
 
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.i18n import _
 from ourela.quotes.client_answers import mark_opened, record_client_answer
 from ourela.quotes.links import find_linked_quote
 from ourela.web.client_quote.document import render_client_page
@@ -16,8 +17,8 @@ router = APIRouter(prefix="/q/{token}")
 def _render_inactive_link() -> Response:
     return render_notice(
         icon="link-2-off",
-        title="This link is no longer active",
-        message="The quote may have been revised or withdrawn. Ask the atelier for a new link.",
+        title=_("This link is no longer active"),
+        message=_("The quote may have been revised or withdrawn. Ask the atelier for a new link."),
         status_code=404,
     )
 

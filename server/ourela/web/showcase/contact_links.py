@@ -3,6 +3,8 @@
 import re
 from typing import NamedTuple
 
+from ourela.core.i18n import _
+
 CONTACT_PATTERN = re.compile(
     r"(?P<website>(?i:https?://|\bwww\.)[^\s,;<>]*[^\s,;<>.!?)])"
     r"|(?P<email>[^\s@<>(),;:?&#%/]+@[\w-]+(?:\.[\w-]+)+)"
@@ -19,10 +21,10 @@ class ContactLink(NamedTuple):
 def _build_link(match: re.Match[str]) -> ContactLink:
     if match["website"]:
         url = match[0] if "://" in match[0] else f"https://{match[0]}"
-        return ContactLink("globe", "Open the link", url)
+        return ContactLink("globe", _("Open the link"), url)
     if match["email"]:
-        return ContactLink("mail", "Send an email", f"mailto:{match[0]}")
-    return ContactLink("phone", "Call", "tel:" + re.sub(r"[^\d+]", "", match[0]))
+        return ContactLink("mail", _("Send an email"), f"mailto:{match[0]}")
+    return ContactLink("phone", _("Call"), "tel:" + re.sub(r"[^\d+]", "", match[0]))
 
 
 def find_contact_links(contact: str) -> list[ContactLink]:

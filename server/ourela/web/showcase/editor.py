@@ -11,6 +11,7 @@ from ourela.ateliers.service import get_atelier
 from ourela.auth.caller import Caller
 from ourela.auth.dependencies import WebCaller
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.i18n import lazy_gettext
 from ourela.plans.models import Module
 from ourela.showcase import service
 from ourela.showcase.queries import find_own_showcase, get_showcase_settings, list_product_choices
@@ -35,21 +36,23 @@ EditingMember = Annotated[Caller, Depends(get_editing_member)]
 
 
 class ShowcaseForm(PageForm):
-    name = build_text_field("Atelier name", 80)
+    name = build_text_field(lazy_gettext("Atelier name"), 80)
     headline = build_text_field(
-        "What you make",
+        lazy_gettext("What you make"),
         60,
         required=False,
-        description="A few words, like “Veils and linen goods”.",
+        description=lazy_gettext("A few words, like “Veils and linen goods”."),
     )
     introduction = build_text_field(
-        "Introduction", 600, required=False, multiline=True, render_kw={"rows": 3}
+        lazy_gettext("Introduction"), 600, required=False, multiline=True, render_kw={"rows": 3}
     )
     contact = build_text_field(
-        "Contact",
+        lazy_gettext("Contact"),
         200,
         required=False,
-        description="An email, a phone number or a link. It is public, and also on your quotes.",
+        description=lazy_gettext(
+            "An email, a phone number or a link. It is public, and also on your quotes."
+        ),
         render_kw={"autocapitalize": "none"},
     )
     product_ids = SelectMultipleField(coerce=UUID, choices=[], validate_choice=False)

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.ateliers.service import get_atelier
 from ourela.core.database import ReadSession
 from ourela.core.errors import NotFoundError
+from ourela.core.i18n import _, set_reader
 from ourela.core.records import get_record
 from ourela.showcase.queries import find_public_showcase, list_displayed_products
 from ourela.showcase.schemas import ShowcaseView
@@ -25,8 +26,9 @@ async def get_public_showcase(session: ReadSession, slug: str) -> ShowcaseView:
     showcase = await find_public_showcase(session, slug)
     if showcase is None:
         error = NotFoundError(slug=slug)
-        error.message = "There is no showcase at this address right now."
+        error.message = _("There is no showcase at this address right now.")
         raise error
+    set_reader(showcase)
     return showcase
 
 

@@ -8,6 +8,7 @@ from wtforms import SelectChoice, SelectField, StringField, ValidationError
 
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.errors import RateLimitError
+from ourela.core.i18n import _, lazy_gettext
 from ourela.showcase.quote_requests import create_request
 from ourela.showcase.schemas import QuoteRequestCreate
 from ourela.web.form_fields import build_text_field
@@ -26,33 +27,35 @@ def _parse_product_id(value: Any) -> UUID | None:
 
 class RequestForm(PageForm):
     product_id = SelectField(
-        "What are you interested in?", coerce=_parse_product_id, validate_choice=False
+        lazy_gettext("What are you interested in?"), coerce=_parse_product_id, validate_choice=False
     )
     message = build_text_field(
-        "What would you like made?",
+        lazy_gettext("What would you like made?"),
         2000,
         multiline=True,
-        description="Sizes, colours, how many, and when you need it.",
+        description=lazy_gettext("Sizes, colours, how many, and when you need it."),
         render_kw={"rows": 4},
     )
-    client_name = build_text_field("Your name", 80, render_kw={"autocomplete": "name"})
+    client_name = build_text_field(
+        lazy_gettext("Your name"), 80, render_kw={"autocomplete": "name"}
+    )
     client_contact = build_text_field(
-        "Email or phone",
+        lazy_gettext("Email or phone"),
         200,
-        description="Only the atelier sees it, to answer you.",
+        description=lazy_gettext("Only the atelier sees it, to answer you."),
         render_kw={"autocomplete": "email", "inputmode": "email", "autocapitalize": "none"},
     )
 
     def validate_client_contact(self, field: StringField) -> None:
         if not find_contact_links(field.data or ""):
-            raise ValidationError("Enter an email address or a phone number.")
+            raise ValidationError(_("Enter an email address or a phone number."))
 
 
 def _render_form(
     form: RequestForm, form_id: UUID, context: dict[str, Any], status_code: int = 200
 ) -> Response:
     form.product_id.choices = [
-        SelectChoice("", "Something made for me"),
+        SelectChoice("", _("Something made for me")),
         *(SelectChoice(str(product.id), product.name) for product in context["products"]),
     ]
     return render_page(

@@ -13,5 +13,5 @@ document.addEventListener('click', async ({ target }) => {
   field.select();
   if (!navigator.clipboard) return;
   await navigator.clipboard.writeText(field.value);
-  button.textContent = 'Copied';
+  button.textContent = button.dataset.copiedLabel;
 });

@@ -3,8 +3,6 @@ import './file-inputs.js';
 import { setDirty } from './unsaved-changes.js';
 
 const TIMEOUT_MS = 20_000;
-const NETWORK_MESSAGE = 'We couldn’t reach Ourela. Check your connection and try again.';
-const SERVER_MESSAGE = 'Ourela can’t do that right now. Please try again.';
 
 function listChosenFileInputs(form) {
   return [...form.querySelectorAll('[type=file]')].filter((input) => input.files.length > 0);
@@ -55,10 +53,10 @@ function showRefusedForm(page, previousForm) {
   document.querySelector('.field-error')?.scrollIntoView({ block: 'center' });
 }
 
-function getFailureMessage(request) {
-  if (request.status === 0) return NETWORK_MESSAGE;
+function getFailureMessage(request, { networkMessage, serverMessage }) {
+  if (request.status === 0) return networkMessage;
   const isJson = request.getResponseHeader('Content-Type') === 'application/json';
-  return isJson ? JSON.parse(request.responseText).message : SERVER_MESSAGE;
+  return isJson ? JSON.parse(request.responseText).message : serverMessage;
 }
 
 async function submitForm(form, submitter) {
@@ -80,7 +78,8 @@ async function submitForm(form, submitter) {
     showRefusedForm(page, form);
   } else {
     setBusy(form, submitter, false);
-    Object.assign(failureNotice, { hidden: false, textContent: getFailureMessage(request) });
+    failureNotice.textContent = getFailureMessage(request, failureNotice.dataset);
+    failureNotice.hidden = false;
     failureNotice.scrollIntoView({ block: 'center' });
   }
 }

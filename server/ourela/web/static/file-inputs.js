@@ -14,7 +14,8 @@ function enforceSizeLimit(input) {
   const error = document.createElement('p');
   error.className = 'field-error';
   error.setAttribute('role', 'alert');
-  error.textContent = `That is larger than the ${maxMegabytes} MB limit, so it wasn’t added.`;
+  const { sizeMessage } = input.form.querySelector('[data-failure]').dataset;
+  error.textContent = sizeMessage.replace('%limit%', maxMegabytes);
   helpElement.prepend(error);
 }
 

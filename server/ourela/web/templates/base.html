@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{ get_language() }}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
@@ -11,7 +11,7 @@
     {% block head %}{% endblock %}
   </head>
   <body>
-    <p id="offline-notice" class="offline-notice" role="status" hidden>Connect to the internet to continue</p>
+    <p id="offline-notice" class="offline-notice" role="status" hidden>{{ _("Connect to the internet to continue") }}</p>
     {% block body %}
     <main class="page">{% block content %}{% endblock %}</main>
     {% endblock %}

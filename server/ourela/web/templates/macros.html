@@ -6,7 +6,9 @@
 <p class="brand"><img src="/static/logo.svg" alt="" width="32" height="32">ourela</p>
 {%- endmacro %}
 
-{% macro headline(bold_line, light_line) -%}
+{# `text` is a bold line and a light line, separated by a line feed. #}
+{% macro headline(text) -%}
+{% set bold_line, light_line = text.rsplit("\n", 1) %}
 <h1 class="display">{{ bold_line }} <span class="display-light">{{ light_line }}{% if light_line[-1:] not in "!?…" %}<span class="display-stop">.</span>{% endif %}</span></h1>
 {%- endmacro %}
 
@@ -50,7 +52,7 @@
 {# The stored text of each field that was also changed elsewhere. #}
 {% macro newer_values(form) -%}
 {% for name, value in form.conflicts.items() if value and form[name].type in ("StringField", "TextAreaField") %}
-<details class="notice"><summary>{{ form[name].label.text }}: see the newer version</summary><p class="newer-value">{{ value }}</p></details>
+<details class="notice"><summary>{{ _("{field}: see the newer version", field=form[name].label.text) }}</summary><p class="newer-value">{{ value }}</p></details>
 {% endfor %}
 {%- endmacro %}
 
@@ -60,8 +62,8 @@
 
 {# Inside a `form[data-editor]`: where `editor-form.js` shows an upload's progress and a failure. #}
 {% macro editor_status() -%}
-<progress class="upload-progress" aria-label="Upload" hidden></progress>
-<p class="notice danger" role="alert" data-failure hidden></p>
+<progress class="upload-progress" aria-label="{{ _("Upload") }}" hidden></progress>
+<p class="notice danger" role="alert" data-failure data-network-message="{{ _("We couldn’t reach Ourela. Check your connection and try again.") }}" data-server-message="{{ _("Ourela can’t do that right now. Please try again.") }}" data-size-message="{{ _("That is larger than the {limit} MB limit, so it wasn’t added.", limit="%limit%") }}" hidden></p>
 {%- endmacro %}
 
 {# After a `form[data-editor]`: its script, and the question before its edits are discarded. #}
@@ -69,10 +71,10 @@
 <script type="module" src="/static/editor-form.js"></script>
 <dialog id="discard-dialog" class="dialog" aria-labelledby="discard-title">
   <form method="dialog" class="stack">
-    <h2 id="discard-title" class="heading">Discard your changes?</h2>
-    <p class="secondary">What you changed here hasn’t been saved.</p>
-    <button class="button secondary">Keep editing</button>
-    <button class="button danger" value="discard">Discard</button>
+    <h2 id="discard-title" class="heading">{{ _("Discard your changes?") }}</h2>
+    <p class="secondary">{{ _("What you changed here hasn’t been saved.") }}</p>
+    <button class="button secondary">{{ _("Keep editing") }}</button>
+    <button class="button danger" value="discard">{{ _("Discard") }}</button>
   </form>
 </dialog>
 {%- endmacro %}
@@ -87,7 +89,7 @@
   <a class="contact-link" href="tel:{{ operator.contact_phone | replace(' ', '') }}">{{ icon("phone") }}{{ operator.contact_phone }}</a>
   {% endif %}
   {% if not operator.contact_email and not operator.contact_phone %}
-  <p class="secondary">Speak to the person who runs your community.</p>
+  <p class="secondary">{{ _("Speak to the person who runs your community.") }}</p>
   {% endif %}
 </section>
 {%- endmacro %}

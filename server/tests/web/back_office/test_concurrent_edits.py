@@ -1,6 +1,7 @@
 import pytest
 from sqlmodel import select
 
+from ourela.academy.models import Lesson
 from ourela.members.models import Member
 from ourela.plans.models import Plan
 from tests.support.back_office import create_administrator, parse_form, read_form, submit_form
@@ -74,3 +75,15 @@ def test_untouched_checkboxes_keep_their_newer_value(client, database, member):
     submit_form(client, path, **form | {"name": "Studio"})
 
     assert database.exec(select(Plan.modules).filter_by(name="Studio")).one() == ["pricing"]
+
+
+def test_renaming_a_lesson_keeps_the_rewrite_from_another_tab(client, database):
+    course_page = submit_form(client, "/admin/courses/new", title="Pricing")
+    submit_form(client, f"{course_page.url.path}/lessons/new", title="Costs", body="First\r\ndraft")
+    path = f"/admin/courses/lessons/{database.exec(select(Lesson.id)).one()}"
+    form = read_form(client, path)
+    submit_form(client, path, **form | {"body": "Rewritten"})
+
+    submit_form(client, path, **form | {"title": "Real costs"})
+
+    assert database.exec(select(Lesson.title, Lesson.body)).one() == ("Real costs", "Rewritten")

@@ -3,10 +3,12 @@ from uuid import uuid4
 import pytest
 from sqlmodel import select
 
+from ourela.academy.models import Lesson
 from ourela.plans.models import Plan
 from tests.support.back_office import create_administrator, parse_form, read_form, submit_form
 from tests.support.mail import deliver_mail, find_link
 from tests.support.members import update_member
+from tests.support.notifications import list_notification_titles
 from tests.support.uploads import build_image
 
 INVITATIONS = [
@@ -85,6 +87,27 @@ def test_repeated_catalog_create_stores_one_item(client, member):
     assert len(member.get("/catalog").json()["items"]) == 1
 
 
-@pytest.mark.parametrize("section", ["plans", "channels", "catalog"])
+@pytest.mark.parametrize("section", ["plans", "channels", "catalog", "courses", "courses/lessons"])
 def test_deleting_an_already_deleted_record_shows_the_success_page(client, section):
     assert "Deleted." in submit_form(client, f"/admin/{section}/{uuid4()}/delete").text
+
+
+@pytest.fixture
+def new_lesson_path(client):
+    course_page = submit_form(client, "/admin/courses/new", title="Pricing", is_published="y")
+    return f"{course_page.url.path}/lessons/new"
+
+
+def test_repeated_lesson_create_notifies_once(client, member, new_lesson_path):
+    submit_twice(client, new_lesson_path, title="Costs", body="Add them up.", is_published="y")
+
+    assert list_notification_titles(member) == ["New lesson in Pricing"]
+
+
+def test_repeated_lesson_edit_links_its_file_once(client, database, new_lesson_path):
+    submit_form(client, new_lesson_path, title="Costs", body="Add them up.")
+    path = f"/admin/courses/lessons/{database.exec(select(Lesson.id)).one()}"
+
+    submit_twice(client, path, {"files": ("sheet.csv", b"1,2")})
+
+    assert database.exec(select(Lesson.body)).one().count("/uploads/") == 1

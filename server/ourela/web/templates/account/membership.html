@@ -1,18 +1,18 @@
 {% extends "base.html" %}
 {% from "macros.html" import brand, headline, icon, operator_contact %}
 {% set modules = {
-  "pricing": ("scissors", "Pricing", "Know what each piece costs to make"),
-  "quotes": ("file-text", "Quotes", "Send a PDF or a link your client can accept"),
-  "orders": ("package", "Orders", "Follow due dates and payments"),
-  "community": ("messages-square", "Community", "Chat, files and a catalog of ideas"),
-  "academy": ("graduation-cap", "Academy", "Short courses from working makers"),
-  "network": ("store", "Network", "Your own public showcase"),
+  "pricing": ("scissors", _("Pricing"), _("Know what each piece costs to make")),
+  "quotes": ("file-text", _("Quotes"), _("Send a PDF or a link your client can accept")),
+  "orders": ("package", _("Orders"), _("Follow due dates and payments")),
+  "community": ("messages-square", _("Community"), _("Chat, files and a catalog of ideas")),
+  "academy": ("graduation-cap", _("Academy"), _("Short courses from working makers")),
+  "network": ("store", _("Network"), _("Your own public showcase")),
 } %}
-{% block title %}Membership{% endblock %}
+{% block title %}{{ _("Membership") }}{% endblock %}
 {% block content %}
 {{ brand() }}
-{{ headline("One membership", "for your whole atelier") }}
-<p class="secondary inset">{{ operator.name }} opens each account by invitation. Your plan decides which tools you have, and changing it never deletes your work.</p>
+{{ headline(_("One membership\nfor your whole atelier")) }}
+<p class="secondary inset">{{ _("{operator} opens each account by invitation. Your plan decides which tools you have, and changing it never deletes your work.", operator=operator.name) }}</p>
 {% for plan in plans %}
 <section class="card stack">
   <div>
@@ -29,6 +29,6 @@
   </ul>
 </section>
 {% endfor %}
-{{ operator_contact(operator, ("To join, renew or change your plan, contact " if may_invite_purchase else "Questions about your account? Contact ") ~ operator.name ~ ".") }}
-<p class="link-row"><a href="/rules">Community rules</a><a href="/privacy">Privacy</a></p>
+{{ operator_contact(operator, _("To join, renew or change your plan, contact {operator}.", operator=operator.name) if may_invite_purchase else _("Questions about your account? Contact {operator}.", operator=operator.name)) }}
+<p class="link-row"><a href="/rules">{{ _("Community rules") }}</a><a href="/privacy">{{ _("Privacy") }}</a></p>
 {% endblock %}

@@ -1,9 +1,9 @@
 {% extends "back_office/layout.html" %}
 {% from "back_office/macros.html" import create_button, empty_list, page_links, row, search_form, thumbnail %}
-{% block title %}Catalog{% endblock %}
-{% block actions %}{{ create_button("/admin/catalog/new", "New item") }}{% endblock %}
+{% block title %}{{ _("Catalog") }}{% endblock %}
+{% block actions %}{{ create_button("/admin/catalog/new", _("New item")) }}{% endblock %}
 {% block content %}
-{{ search_form(page, "Search the catalog") }}
+{{ search_form(page, _("Search the catalog")) }}
 {% if items.items %}
 <div class="rows">
   {% for item in items.items %}
@@ -11,7 +11,7 @@
   {% endfor %}
 </div>
 {% else %}
-{{ empty_list(page, "book-image", "The catalog is empty", "Add patterns, fabrics and ideas for members to browse.") }}
+{{ empty_list(page, "book-image", _("The catalog is empty"), _("Add patterns, fabrics and ideas for members to browse.")) }}
 {% endif %}
 {{ page_links(page, items) }}
 {% endblock %}

@@ -1,9 +1,9 @@
 {% extends "back_office/layout.html" %}
 {% from "back_office/macros.html" import create_button, empty_list, page_links, row, search_form, thumbnail %}
-{% block title %}Channels{% endblock %}
-{% block actions %}{{ create_button("/admin/channels/new", "New channel") }}{% endblock %}
+{% block title %}{{ _("Channels") }}{% endblock %}
+{% block actions %}{{ create_button("/admin/channels/new", _("New channel")) }}{% endblock %}
 {% block content %}
-{{ search_form(page, "Search channels") }}
+{{ search_form(page, _("Search channels")) }}
 {% if channels["items"] %}
 <div class="rows">
   {% for channel in channels["items"] %}
@@ -11,7 +11,7 @@
   {% endfor %}
 </div>
 {% else %}
-{{ empty_list(page, "messages-square", "No channels yet", "Every member with Community joins each channel you open.") }}
+{{ empty_list(page, "messages-square", _("No channels yet"), _("Every member with Community joins each channel you open.")) }}
 {% endif %}
 {{ page_links(page, channels) }}
 {% endblock %}

@@ -5,7 +5,7 @@
   <p>{{ message }}</p>
   <div class="button-row">
     {% if action_label is defined %}<button class="button danger">{{ action_label }}</button>{% endif %}
-    <a class="button secondary" href="{{ back_path }}">{{ "Cancel" if action_label is defined else "Go back" }}</a>
+    <a class="button secondary" href="{{ back_path }}">{{ _("Cancel") if action_label is defined else _("Go back") }}</a>
   </div>
 </form>
 {% endblock %}

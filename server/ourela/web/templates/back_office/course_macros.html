@@ -8,12 +8,12 @@
 {% set is_last = record == result.items[-1] and not result.next_cursor %}
 <div class="ordered-row">
   {% call row(record.title, subtitle, leading, path) %}
-  <span class="badge {{ 'success' if record.is_published else 'warning' }}">{{ "Published" if record.is_published else "Draft" }}</span>
+  <span class="badge {{ 'success' if record.is_published else 'warning' }}">{{ _("Published") if record.is_published else _("Draft") }}</span>
   {% endcall %}
   {% if not page.request.query_params.get("q") %}
   <form method="post">
     {% for direction, is_disabled in [("up", is_first), ("down", is_last)] %}
-    <button class="round-button" formaction="{{ path }}/move?{{ {'direction': direction, 'cursor': cursor or ''} | urlencode }}" aria-label="Move {{ record.title }} {{ direction }}"{% if is_disabled %} disabled{% endif %}>{{ icon("arrow-" ~ direction) }}</button>
+    <button class="round-button" formaction="{{ path }}/move?{{ {'direction': direction, 'cursor': cursor or ''} | urlencode }}" aria-label="{{ _("Move {title} up", title=record.title) if direction == "up" else _("Move {title} down", title=record.title) }}"{% if is_disabled %} disabled{% endif %}>{{ icon("arrow-" ~ direction) }}</button>
     {% endfor %}
   </form>
   {% endif %}

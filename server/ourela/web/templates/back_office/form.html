@@ -7,7 +7,7 @@
 <form method="post" class="card stack office-form" data-editor{% if has_file %} enctype="multipart/form-data"{% endif %}>
   {{ form_state(form) }}
   {{ form_errors(form) }}
-  {% if image_url | default(none) %}<img class="form-image" src="{{ image_url }}/thumbnail" alt="The current image">{% endif %}
+  {% if image_url | default(none) %}<img class="form-image" src="{{ image_url }}/thumbnail" alt="{{ _("The current image") }}">{% endif %}
   {% for form_field in form %}
   {% if form_field.type == "SelectMultipleField" %}
   <fieldset class="field">
@@ -28,8 +28,8 @@
   {{ newer_values(form) }}
   {{ editor_status() }}
   <div class="button-row">
-    <button class="button">{{ submit_label | default("Save") }}</button>
-    {% if delete_path | default(none) %}<a class="button danger" href="{{ delete_path }}">Delete</a>{% endif %}
+    <button class="button">{{ submit_label | default(_("Save")) }}</button>
+    {% if delete_path | default(none) %}<a class="button danger" href="{{ delete_path }}">{{ _("Delete") }}</a>{% endif %}
   </div>
 </form>
 {{ editor_support() }}

@@ -34,53 +34,33 @@
 
 {% macro empty_list(page, icon_name, title, message) -%}
 {% set query = page.request.query_params.get("q") %}
-{{ empty_state("search", "Nothing matches", "We found nothing for “" ~ query ~ "”.") if query else empty_state(icon_name, title, message) }}
+{{ empty_state("search", _("Nothing matches"), _("We found nothing for “{query}”.", query=query)) if query else empty_state(icon_name, title, message) }}
 {%- endmacro %}
 
 {% macro page_links(page, result) -%}
 {% set url = page.request.url.remove_query_params(["cursor", "notice"]) %}
 {% set has_cursor = "cursor" in page.request.query_params %}
 {% if has_cursor or result.next_cursor %}
-<nav class="link-row" aria-label="Pages">
-  {% if has_cursor %}<a href="?{{ url.query }}">First page</a>{% endif %}
-  {% if result.next_cursor %}<a href="?{{ url.include_query_params(cursor=result.next_cursor).query }}">Next page</a>{% endif %}
+<nav class="link-row" aria-label="{{ _("Pages") }}">
+  {% if has_cursor %}<a href="?{{ url.query }}">{{ _("First page") }}</a>{% endif %}
+  {% if result.next_cursor %}<a href="?{{ url.include_query_params(cursor=result.next_cursor).query }}">{{ _("Next page") }}</a>{% endif %}
 </nav>
 {% endif %}
 {%- endmacro %}
 
 {% macro deletion_actions(deletion) -%}
 <form method="post" action="/admin/deletions/{{ deletion.id }}/cancel" class="button-row">
-  <button class="button compact secondary">Cancel deletion</button>
-  <a class="button compact danger" href="/admin/deletions/{{ deletion.id }}/erase">Erase now</a>
+  <button class="button compact secondary">{{ _("Cancel deletion") }}</button>
+  <a class="button compact danger" href="/admin/deletions/{{ deletion.id }}/erase">{{ _("Erase now") }}</a>
 </form>
 {%- endmacro %}
 
 {% macro activity_rows(page, entries) -%}
-{% set verbs = {
-  "member.invited": "invited",
-  "member.link_created": "made a sign-in link for",
-  "member.plan_changed": "changed the plan of",
-  "member.status_changed": "changed the status of",
-  "member.role_changed": "changed the role of",
-  "member.profile_changed": "edited the name or email of",
-  "member.muted": "muted",
-  "member.unmuted": "unmuted",
-  "message.removed": "removed a message by",
-  "report.dismissed": "dismissed a report about",
-  "deletion.cancelled": "cancelled the deletion of",
-  "deletion.expedited": "erased the data of",
-  "showcase.slug_changed": "changed the showcase address of",
-  "showcase.blocked": "unpublished the showcase of",
-  "showcase.unblocked": "allowed the showcase of",
-  "plan.created": "created a plan",
-  "plan.changed": "changed a plan",
-  "plan.deleted": "deleted a plan",
-} %}
 <div class="rows">
   {% for entry in entries %}
   {{ row(
-    [entry.actor_name, verbs.get(entry.action, entry.action), entry.subject_name] | select | join(" "),
-    [page.format_time(entry.created_at), entry.detail] | select | join(" · "),
+    page.format_action(entry),
+    [page.format_time(entry.created_at), page.format_detail(entry)] | select | join(" · "),
     avatar(entry.actor_name)
   ) }}
   {% endfor %}

@@ -5,7 +5,7 @@
 {% block before_form %}
 {% if deletion %}
 <section class="card stack office-form">
-  <p><strong>{{ member.display_name }} asked for deletion.</strong> The data will be erased on {{ page.format_time(deletion.erases_at) }}.</p>
+  <p><strong>{{ _("{name} asked for deletion.", name=member.display_name) }}</strong> {{ _("The data will be erased on {date}.", date=page.format_time(deletion.erases_at)) }}</p>
   {{ deletion_actions(deletion) }}
 </section>
 {% endif %}
@@ -14,12 +14,12 @@
 {% if not deletion %}
 <form method="post" action="/admin/members/{{ member.id }}/link" class="card stack office-form">
   {{ form_state(link_form) }}
-  <p><strong>Can’t sign in?</strong> A new link lets {{ member.display_name }} choose a password. Earlier links stop working.</p>
-  <div class="button-row"><button class="button secondary">New sign-in link</button></div>
+  <p><strong>{{ _("Can’t sign in?") }}</strong> {{ _("A new link lets {name} choose a password. Earlier links stop working.", name=member.display_name) }}</p>
+  <div class="button-row"><button class="button secondary">{{ _("New sign-in link") }}</button></div>
 </form>
 {% endif %}
 {% if activity["items"] %}
-<h2 class="overline inset">History</h2>
+<h2 class="overline inset">{{ _("History") }}</h2>
 <div class="office-form">{{ activity_rows(page, activity["items"]) }}</div>
 {% endif %}
 {% endblock %}

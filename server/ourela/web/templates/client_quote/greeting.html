@@ -1,24 +1,23 @@
 {% from "macros.html" import headline %}
 <div class="quote-greeting screen-only">
-  <p class="overline inset">Quote {{ number }}</p>
+  <p class="overline inset">{{ _("Quote {number}", number=number) }}</p>
   {% if status == "accepted" %}
-  {{ headline("Thank you,", "your order is placed") }}
+  {{ headline(_("Thank you,\nyour order is placed")) }}
   <p class="notice success" role="status">
-    This quote was accepted.
-    {% if quote.deposit %}The deposit is {{ format_money(quote.deposit) }}.{% endif %}
-    {{ atelier.name }} will be in touch about the next steps.
+    {{ _("This quote was accepted.") }}
+    {% if quote.deposit %}{{ _("The deposit is {amount}.", amount=format_money(quote.deposit)) }}{% endif %}
+    {{ _("{atelier} will be in touch about the next steps.", atelier=atelier.name) }}
   </p>
   {% elif status == "rejected" %}
-  {{ headline("This quote", "was declined") }}
-  <p class="notice" role="status">If you change your mind, ask {{ atelier.name }} for a new one.</p>
+  {{ headline(_("This quote\nwas declined")) }}
+  <p class="notice" role="status">{{ _("If you change your mind, ask {atelier} for a new one.", atelier=atelier.name) }}</p>
   {% elif status == "expired" %}
-  {{ headline("This quote", "has expired") }}
+  {{ headline(_("This quote\nhas expired")) }}
   <p class="notice warning" role="status">
-    It was valid until {{ format_date(quote.valid_until) }}. If you are still interested, ask
-    {{ atelier.name }} to extend it.
+    {{ _("It was valid until {date}. If you are still interested, ask {atelier} to extend it.", date=format_date(quote.valid_until), atelier=atelier.name) }}
   </p>
   {% else %}
   {# A long name, such as an organization's, would fill the first screen. #}
-  {{ headline("Hello, " ~ (quote.client_name if quote.client_name | length <= 30), "here is your quote") }}
+  {{ headline(_("Hello, {name}\nhere is your quote", name=quote.client_name if quote.client_name | length <= 30 else "")) }}
   {% endif %}
 </div>

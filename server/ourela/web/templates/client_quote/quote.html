@@ -1,15 +1,15 @@
 {# With `embedded_styles` this is the self-contained document; without, the client's page. #}
 {% set is_page = not embedded_styles %}
 <!doctype html>
-<html lang="en">
+<html lang="{{ get_language() }}">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
-    <title>Quote {{ number }} · {{ atelier.name }}</title>
+    <title>{{ _("Quote {number}", number=number) }} · {{ atelier.name }}</title>
     {% if is_page %}
     <meta name="color-scheme" content="light dark">
     <meta name="robots" content="noindex">
-    <meta property="og:title" content="Your quote from {{ atelier.name }}">
+    <meta property="og:title" content="{{ _("Your quote from {atelier}", atelier=atelier.name) }}">
     <link rel="icon" href="/static/logo.svg" type="image/svg+xml">
     <link rel="stylesheet" href="{{ stylesheet_url }}">
     <script defer src="/static/client-quote.js"></script>
@@ -26,7 +26,7 @@
           <p class="quote-name"><bdi>{{ atelier.name }}</bdi></p>
           {% if atelier.contact %}<p class="secondary">{{ atelier.contact }}</p>{% endif %}
         </div>
-        <p class="quote-number"><span class="overline">Quote</span> {{ number }}</p>
+        <p class="quote-number"><span class="overline">{{ _("Quote") }}</span> {{ number }}</p>
       </header>
 
       {% if is_page %}{% include "client_quote/greeting.html" %}{% endif %}
@@ -35,21 +35,21 @@
         <dl class="quote-facts">
           {% if quote.client_name %}
           <div class="quote-client paper-only">
-            <dt>Prepared for</dt>
+            <dt>{{ _("Prepared for") }}</dt>
             <dd class="quote-name"><bdi>{{ quote.client_name }}</bdi></dd>
             {% if quote.client_contact %}<dd class="secondary">{{ quote.client_contact }}</dd>{% endif %}
           </div>
           {% endif %}
-          <div class="paper-only"><dt>Date</dt><dd>{{ format_date(issued_on) }}</dd></div>
+          <div class="paper-only"><dt>{{ _("Date") }}</dt><dd>{{ format_date(issued_on) }}</dd></div>
           {% if quote.delivery_date %}
-          <div><dt>Delivery</dt><dd>{{ format_date(quote.delivery_date) }}</dd></div>
+          <div><dt>{{ _("Delivery") }}</dt><dd>{{ format_date(quote.delivery_date) }}</dd></div>
           {% endif %}
-          <div><dt>Valid until</dt><dd>{{ format_date(quote.valid_until) }}</dd></div>
+          <div><dt>{{ _("Valid until") }}</dt><dd>{{ format_date(quote.valid_until) }}</dd></div>
         </dl>
 
         <table class="quote-lines">
           <thead>
-            <tr><th>Item</th><th>Qty</th><th>Unit price</th><th>Amount</th></tr>
+            <tr><th>{{ _("Item") }}</th><th>{{ _("Qty") }}</th><th>{{ _("Unit price") }}</th><th>{{ _("Amount") }}</th></tr>
           </thead>
           <tbody>
             {% for line in lines %}
@@ -65,17 +65,17 @@
 
         <dl class="quote-totals">
           {% if quote.discount %}
-          <div><dt>Subtotal</dt><dd>{{ format_money(quote.subtotal) }}</dd></div>
-          <div><dt>{% if quote.discount_pct %}{{ format_number(quote.discount_pct) }}% discount{% else %}Discount{% endif %}</dt><dd>−{{ format_money(quote.discount) }}</dd></div>
+          <div><dt>{{ _("Subtotal") }}</dt><dd>{{ format_money(quote.subtotal) }}</dd></div>
+          <div><dt>{% if quote.discount_pct %}{{ _("{percent}% discount", percent=format_number(quote.discount_pct)) }}{% else %}{{ _("Discount") }}{% endif %}</dt><dd>−{{ format_money(quote.discount) }}</dd></div>
           {% endif %}
-          <div class="quote-total"><dt>Total</dt><dd>{{ format_money(quote.total) }}</dd></div>
+          <div class="quote-total"><dt>{{ _("Total") }}</dt><dd>{{ format_money(quote.total) }}</dd></div>
           {% if quote.deposit %}
-          <div><dt>{{ format_number(quote.deposit_pct) }}% deposit</dt><dd>{{ format_money(quote.deposit) }}</dd></div>
+          <div><dt>{{ _("{percent}% deposit", percent=format_number(quote.deposit_pct)) }}</dt><dd>{{ format_money(quote.deposit) }}</dd></div>
           {% endif %}
         </dl>
       </div>
 
-      {% for heading, text in [("Notes", quote.notes), ("How to pay", atelier.payment_instructions)] if text %}
+      {% for heading, text in [(_("Notes"), quote.notes), (_("How to pay"), atelier.payment_instructions)] if text %}
       <section class="quote-note">
         <h2 class="overline">{{ heading }}</h2>
         <p dir="auto">{{ text }}</p>

@@ -6,7 +6,7 @@
 <main class="page lesson">
   <header>
     <h1 class="{{ 'heading' if lesson.video_id else 'title' }}">{{ lesson.title }}</h1>
-    <p class="small secondary">{{ icon("clock") }}{{ lesson.duration_minutes or lesson.reading_minutes }} min {{ "video" if lesson.video_id else "read" }}</p>
+    <p class="small secondary">{{ icon("clock") }}{% set minutes = lesson.duration_minutes or lesson.reading_minutes %}{{ _("{minutes} min video", minutes=minutes) if lesson.video_id else _("{minutes} min read", minutes=minutes) }}</p>
   </header>
   <article class="prose">{{ lesson.body | markdown }}</article>
   <hr class="lesson-end">

@@ -1,9 +1,9 @@
 {% extends "showcase/layout.html" %}
 {% from "macros.html" import headline, icon %}
-{% block title %}Contact {{ atelier.name }}{% endblock %}
+{% block title %}{{ _("Contact {atelier}", atelier=atelier.name) }}{% endblock %}
 {% block head %}<script src="/static/visit-beacon.js" data-url="{{ path }}/visits/contact_clicks" defer></script>{% endblock %}
 {% block content %}
-{{ headline("Get in touch", "Ask anything") }}
+{{ headline(_("Get in touch\nAsk anything")) }}
 {% if atelier.contact %}
 <section class="card stack">
   <p class="showcase-text heading">{{ atelier.contact }}</p>
@@ -12,5 +12,5 @@
   {% endfor %}
 </section>
 {% endif %}
-<a class="button secondary" href="{{ path }}/request">Request a quote</a>
+<a class="button secondary" href="{{ path }}/request">{{ _("Request a quote") }}</a>
 {% endblock %}

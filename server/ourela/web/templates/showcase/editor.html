@@ -1,20 +1,20 @@
 {% extends "base.html" %}
 {% from "macros.html" import editor_status, editor_support, field, form_errors, form_state, headline, icon, newer_values %}
 {% from "back_office/macros.html" import thumbnail %}
-{% block title %}Edit your showcase{% endblock %}
+{% block title %}{{ _("Edit your showcase") }}{% endblock %}
 {% block content %}
 {% set is_published = showcase and showcase.is_published %}
 {% set is_blocked = showcase and showcase.is_blocked %}
-{{ headline("Your showcase", "is published" if is_published else "is private for now") }}
-{% if is_saved %}<p class="notice success" role="status">{{ "Saved. Anyone with the link can see it." if is_published else "Saved. Only you can see it." }}</p>{% endif %}
+{{ headline(_("Your showcase\nis published") if is_published else _("Your showcase\nis private for now")) }}
+{% if is_saved %}<p class="notice success" role="status">{{ _("Saved. Anyone with the link can see it.") if is_published else _("Saved. Only you can see it.") }}</p>{% endif %}
 {% if is_blocked and not form.form_errors %}<p class="notice warning">{{ blocked_message }}</p>{% endif %}
 {{ form_errors(form) }}
-{% if form.errors and not form.form_errors %}<p class="notice danger" role="alert">Your edits were not saved. {{ form.errors.values() | map("first") | unique | join(" ") }}</p>{% endif %}
+{% if form.errors and not form.form_errors %}<p class="notice danger" role="alert">{{ _("Your edits were not saved.") }} {{ form.errors.values() | map("first") | unique | join(" ") }}</p>{% endif %}
 {% if showcase %}
 <div class="rows">
   <a class="row" href="/showcase/preview">
     <span class="icon-circle">{{ icon("eye") }}</span>
-    <span class="row-text"><strong>Preview the saved page</strong><span class="small secondary">{{ url }}</span></span>
+    <span class="row-text"><strong>{{ _("Preview the saved page") }}</strong><span class="small secondary">{{ url }}</span></span>
     {{ icon("chevron-right") }}
   </a>
 </div>
@@ -27,7 +27,7 @@
   {{ field(form.contact) }}
   {{ newer_values(form) }}
 
-  <h2 class="overline inset">Products · up to {{ product_limit }}</h2>
+  <h2 class="overline inset">{{ _("Products · up to {limit}", limit=product_limit) }}</h2>
   {% for error in form.product_ids.errors + form.priced_product_ids.errors %}<p class="field-error inset">{{ icon("circle-alert") }}{{ error }}</p>{% endfor %}
   {% if products %}
   <div class="rows">
@@ -39,27 +39,27 @@
         <span class="row-text"><strong>{{ product.name }}</strong><span class="small secondary">{{ product.selling_price | money(caller.currency, caller.locale) }}</span></span>
       </label>
       <label class="checkbox price-choice">
-        <input type="checkbox" name="priced_product_ids" value="{{ product.id }}" aria-label="Show price of {{ product.name }}"{% if product.id in (form.priced_product_ids.data or []) %} checked{% endif %}>Show price
+        <input type="checkbox" name="priced_product_ids" value="{{ product.id }}" aria-label="{{ _("Show price of {product}", product=product.name) }}"{% if product.id in (form.priced_product_ids.data or []) %} checked{% endif %}>{{ _("Show price") }}
       </label>
     </div>
     {% endfor %}
   </div>
-  <p class="small secondary inset">Visitors never see your costs or margins.</p>
+  <p class="small secondary inset">{{ _("Visitors never see your costs or margins.") }}</p>
   {% elif "pricing" in caller.modules %}
-  <p class="card secondary">Add products in Pricing, then choose here which ones to show.</p>
+  <p class="card secondary">{{ _("Add products in Pricing, then choose here which ones to show.") }}</p>
   {% else %}
-  <p class="card secondary">Products come from Pricing, which is not part of your plan. Visitors can still ask for a quote.</p>
+  <p class="card secondary">{{ _("Products come from Pricing, which is not part of your plan. Visitors can still ask for a quote.") }}</p>
   {% endif %}
 
   {# The Enter key presses the first button, which keeps the current state. #}
   <div class="showcase-actions editor-actions">
     {{ editor_status() }}
     {% if is_published %}
-    <button class="button" name="is_published" value="true">Save</button>
-    <button class="button secondary" formnovalidate>Unpublish</button>
+    <button class="button" name="is_published" value="true">{{ _("Save") }}</button>
+    <button class="button secondary" formnovalidate>{{ _("Unpublish") }}</button>
     {% else %}
-    <button class="button secondary">Save draft</button>
-    {% if not is_blocked %}<button class="button" name="is_published" value="true">Publish</button>{% endif %}
+    <button class="button secondary">{{ _("Save draft") }}</button>
+    {% if not is_blocked %}<button class="button" name="is_published" value="true">{{ _("Publish") }}</button>{% endif %}
     {% endif %}
   </div>
 </form>

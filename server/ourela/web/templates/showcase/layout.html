@@ -5,7 +5,7 @@
   {% block header %}
   {% from "macros.html" import icon %}
   <header class="media-row inset">
-    <a class="round-button" href="{{ path }}" aria-label="Back to the showcase">{{ icon("arrow-left") }}</a>
+    <a class="round-button" href="{{ path }}" aria-label="{{ _("Back to the showcase") }}">{{ icon("arrow-left") }}</a>
     <strong>{{ atelier.name }}</strong>
   </header>
   {% endblock %}

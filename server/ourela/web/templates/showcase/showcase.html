@@ -2,7 +2,7 @@
 {% from "macros.html" import headline, icon %}
 {% block page_class %}showcase-wide{% endblock %}
 {% block head %}
-{% set description = showcase.introduction or showcase.headline or "Ask for a quote." %}
+{% set description = showcase.introduction or showcase.headline or _("Ask for a quote.") %}
 {% set image_id = products | map(attribute="photo_id") | select | first | default(atelier.logo_id) %}
 <meta name="description" content="{{ description }}">
 <link rel="canonical" href="{{ url }}">
@@ -16,7 +16,7 @@
 {% endblock %}
 
 {% block header %}
-{% if is_preview %}<p class="notice">This is a preview, so its buttons are off. <a href="/showcase/edit">Back to the editor</a></p>{% endif %}
+{% if is_preview %}<p class="notice">{{ _("This is a preview, so its buttons are off.") }} <a href="/showcase/edit">{{ _("Back to the editor") }}</a></p>{% endif %}
 <header class="showcase-header">
   {% if atelier.logo_id %}
   <img class="showcase-logo" src="{{ image_path.format(atelier.logo_id) }}" alt="">
@@ -24,7 +24,7 @@
   <span class="showcase-logo" aria-hidden="true">{{ atelier.name | initials }}</span>
   {% endif %}
   {% if showcase.headline %}
-  {{ headline(atelier.name, showcase.headline.rstrip(".")) }}
+  {{ headline(atelier.name ~ "\n" ~ showcase.headline.rstrip(".")) }}
   {% else %}
   <h1 class="display">{{ atelier.name }}</h1>
   {% endif %}
@@ -35,11 +35,11 @@
 {% block content %}
 {% macro href(suffix) %}{% if not is_preview %} href="{{ path }}{{ suffix }}"{% endif %}{% endmacro %}
 <div class="showcase-actions">
-  <a class="button"{{ href("/request") }}>Request a quote</a>
-  {% if atelier.contact %}<a class="button secondary"{{ href("/contact") }}>{{ icon("message-circle") }}Contact</a>{% endif %}
+  <a class="button"{{ href("/request") }}>{{ _("Request a quote") }}</a>
+  {% if atelier.contact %}<a class="button secondary"{{ href("/contact") }}>{{ icon("message-circle") }}{{ _("Contact") }}</a>{% endif %}
 </div>
 {% if products %}
-<ul class="showcase-grid plain-list" aria-label="Products">
+<ul class="showcase-grid plain-list" aria-label="{{ _("Products") }}">
   {% for product in products %}
   <li>
     <a class="showcase-product"{{ href("/request?product=" ~ product.id) }}>
@@ -49,7 +49,7 @@
       <span class="showcase-photo">{{ icon("scissors") }}</span>
       {% endif %}
       <strong>{{ product.name }}</strong>
-      <span class="small secondary">{{ "Price on request" if product.price is none else product.price | money(showcase.currency, showcase.locale) }}</span>
+      <span class="small secondary">{{ _("Price on request") if product.price is none else product.price | money(showcase.currency, showcase.locale) }}</span>
     </a>
   </li>
   {% endfor %}
