@@ -18,6 +18,14 @@ const { name, identifier } = VARIANTS[process.env.APP_VARIANT ?? 'production'];
 // The Firebase plugins throw without their service files.
 const hasCrashlytics = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
 
+const LANGUAGES = fs
+  .readdirSync(path.join(__dirname, 'src/i18n'), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
+const PERMISSION_TEXTS = Object.fromEntries(
+  LANGUAGES.map((language) => [language, require(`./src/i18n/${language}/permissions.json`)]),
+);
+
 function getAssetPath(fileName) {
   return path.join(__dirname, 'assets', fileName);
 }
@@ -60,14 +68,18 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: getAssetPath('icon.png'),
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { ios: PERMISSION_TEXTS[language] }]),
+  ),
   ios: {
     bundleIdentifier: identifier,
     googleServicesFile: hasCrashlytics ? GOOGLE_SERVICES_PLIST : undefined,
     supportsTablet: false,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
       // For "Save Image" in the share sheet.
-      NSPhotoLibraryAddUsageDescription: 'Ourela saves the photos and videos you choose to keep.',
+      NSPhotoLibraryAddUsageDescription: PERMISSION_TEXTS.en.NSPhotoLibraryAddUsageDescription,
     },
   },
   android: {
@@ -96,10 +108,10 @@ module.exports = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Ourela uses the photos you choose for products, chats and your profile.',
-        cameraPermission: 'Ourela uses the camera to photograph your work for products and chats.',
+        photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
         // For "Take Video" in a web form's file input.
-        microphonePermission: 'Ourela uses the microphone for the sound of the videos you record.',
+        microphonePermission: PERMISSION_TEXTS.en.NSMicrophoneUsageDescription,
       },
     ],
     [

@@ -40,6 +40,15 @@ const layerZones = [
   { target: './src/!(features|files)/**', from: './src/files' },
 ];
 
+const TEXT_PROPS = /^(title|subtitle|label|overline|message|hint|placeholder|caption|aria-label)$/;
+const untranslatedTextSelectors = [
+  'JSXText[value=/[A-Za-z]{2}/]',
+  'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]{2}/]',
+  `JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=/[A-Za-z]{2}/]`,
+  `Property[key.name=${TEXT_PROPS}] > Literal[value=/^[A-Z][a-z]/]`,
+  'CallExpression[callee.name="showToast"] > Literal',
+].map((selector) => ({ selector, message: 'Put text in src/i18n and read it with t().' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/.data/', '**/.expo/', '**/.venv/', 'android/', 'dist/', 'ios/', '**/*.d.ts']),
   expoConfig,
@@ -58,7 +67,10 @@ module.exports = defineConfig([
   {
     files: ['app/**', 'src/**', 'index.js'],
     ignores: ['**/*.test.js', 'src/testing/**'],
-    rules: { 'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
+      'no-restricted-syntax': ['error', ...untranslatedTextSelectors],
+    },
   },
   {
     files: ['**/*.test.js', 'src/testing/**'],

@@ -104,7 +104,7 @@ test('the due date changes from the detail screen', async ({ page }) => {
   await getButton(page, /^Due date/).click();
   await pickDate(page, '2099-03-10');
 
-  await expect(getText(page, 'Due Tue, 10 Mar')).toBeVisible();
+  await expect(getText(page, 'Due Tue, Mar 10')).toBeVisible();
 });
 
 test('tapping Call opens the client’s tel: URL', async ({ page }) => {

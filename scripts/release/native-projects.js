@@ -72,6 +72,8 @@ function checkUsageDescriptions(directory) {
   const infoPlist = readProjectFile(directory, 'ios/Ourela/Info.plist');
   const keys = listMatches(infoPlist, /<key>(\w+UsageDescription)<\/key>\s*<string>\w/g);
   assert.deepEqual(keys.sort(), EXPECTED_USAGE_KEYS);
+  const strings = readProjectFile(directory, 'ios/Ourela/Supporting/pt-BR.lproj/InfoPlist.strings');
+  assert.deepEqual(listMatches(strings, /(\w+UsageDescription)/g).sort(), EXPECTED_USAGE_KEYS);
 }
 
 /** The build merges each linked library's manifest into the app's, less the removed entries. */

@@ -71,12 +71,15 @@ def test_translations_have_the_placeholders_of_their_messages(language):
 
 
 def find_python_strings(node):
-    """Yield the string nodes that are no docstring and no argument of an exempt call."""
+    """Yield the string nodes that are not in a docstring, an OpenAPI object or an exempt call."""
     if isinstance(node, ast.Constant) and isinstance(node.value, str):
         yield node
     is_docstring = isinstance(node, ast.Expr) and isinstance(node.value, ast.Constant)
     call_name = getattr(node.func, "id", "") if isinstance(node, ast.Call) else ""
-    if not is_docstring and call_name not in {*KEYWORDS, *TECHNICAL_CALLS}:
+    is_openapi = isinstance(node, ast.Dict) and "'requestBody'" in map(
+        ast.unparse, filter(None, node.keys)
+    )
+    if not is_docstring and not is_openapi and call_name not in {*KEYWORDS, *TECHNICAL_CALLS}:
         for child in ast.iter_child_nodes(node):
             yield from find_python_strings(child)
 

@@ -1,5 +1,6 @@
 import { create as createAxios } from 'axios';
 
+import { i18n } from '../i18n/i18n';
 import { convertAxiosError } from './ApiError';
 import { API_URL } from './config';
 
@@ -21,6 +22,7 @@ function getAuthorizationHeaders() {
 export const api = createAxios({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS });
 
 api.interceptors.request.use((config) => {
+  config.headers.set('Accept-Language', i18n.language);
   config.headers.set(getAuthorizationHeaders(), false);
   return config;
 });

@@ -85,8 +85,17 @@ export const INVALIDATED_KEYS = {
   order: [orders.list, clients, home],
   plan: [home, plans],
   product: [products.all, supplies.all, showcase.all, home],
-  // The display name, the currency and the time zone.
-  profile: [atelier, home, members.all, messages.all, orders.all, quotes.all, showcase.all],
+  // The display name, the language, the currency and the time zone.
+  profile: [
+    atelier,
+    home,
+    members.all,
+    messages.all,
+    notifications,
+    orders.all,
+    quotes.all,
+    showcase.all,
+  ],
   quote: [quotes.list, clients, home],
   quoteAcceptance: [quotes.all, orders.list, home],
   quoteDeletion: [quotes.list, clients, showcase.all, home],

@@ -5,6 +5,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
+import { getDateLocale } from '../i18n/i18n';
+
 export function parseCalendarDate(calendarDate) {
   return parseISO(calendarDate);
 }
@@ -13,9 +15,41 @@ export function toCalendarDate(date) {
   return format(date, 'yyyy-MM-dd');
 }
 
-/** Format a calendar date, or a timestamp in the device's time zone, with a date-fns pattern. */
-export function formatDate(dateOrTimestamp, pattern = 'd MMM yyyy') {
-  return format(parseISO(dateOrTimestamp), pattern);
+const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' };
+const DATE_FORMATS = {
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', ...TIME_OPTIONS },
+  day: { day: 'numeric' },
+  dayMonth: { day: 'numeric', month: 'long' },
+  dayMonthTime: { day: 'numeric', month: 'short', ...TIME_OPTIONS },
+  longDate: { day: 'numeric', month: 'long', year: 'numeric' },
+  longWeekdayDate: { weekday: 'long', day: 'numeric', month: 'long' },
+  month: { month: 'long' },
+  monthYear: { month: 'long', year: 'numeric' },
+  shortDayMonth: { day: 'numeric', month: 'short' },
+  shortMonth: { month: 'short' },
+  time: TIME_OPTIONS,
+  weekday: { weekday: 'short' },
+  weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  year: { year: 'numeric' },
+};
+
+// Constructing an Intl.DateTimeFormat is slow on Hermes, so each is kept.
+const displayFormatters = new Map();
+
+/**
+ * Format a calendar date, or a timestamp in the device's time zone, in the member's locale.
+ * @param {keyof typeof DATE_FORMATS} formatName
+ */
+export function formatDate(dateOrTimestamp, formatName = 'date') {
+  const date = parseISO(dateOrTimestamp);
+  const locale = getDateLocale();
+  // A formatter keeps the time zone of its construction, which changes when the member travels.
+  const key = `${locale} ${formatName} ${date.getTimezoneOffset()}`;
+  if (!displayFormatters.has(key)) {
+    displayFormatters.set(key, new Intl.DateTimeFormat(locale, DATE_FORMATS[formatName]));
+  }
+  return displayFormatters.get(key).format(date);
 }
 
 export function addCalendarDays(calendarDate, dayCount) {
@@ -52,10 +86,10 @@ export function getToday(timeZone, now = new Date()) {
 /** A list's short timestamp: the time today, the weekday this week, otherwise the date. */
 export function formatRecentTime(timestamp, now = new Date()) {
   const ageInDays = differenceInCalendarDays(now, parseISO(timestamp));
-  if (ageInDays <= 0) return formatDate(timestamp, 'H:mm');
-  return formatDate(timestamp, ageInDays < 7 ? 'EEE' : 'd MMM');
+  if (ageInDays <= 0) return formatDate(timestamp, 'time');
+  return formatDate(timestamp, ageInDays < 7 ? 'weekday' : 'shortDayMonth');
 }
 
 export function formatDateTime(timestamp) {
-  return formatDate(timestamp, 'd MMMM, H:mm');
+  return formatDate(timestamp, 'dayMonthTime');
 }

@@ -1,4 +1,5 @@
-import { addCalendarDays, getToday, parseCalendarDate, toCalendarDate } from './dates';
+import { i18n } from '../i18n/i18n';
+import { addCalendarDays, formatDate, getToday, parseCalendarDate, toCalendarDate } from './dates';
 
 test.each([
   ['America/Sao_Paulo', '2027-03-10'],
@@ -17,4 +18,13 @@ test('a calendar date survives a round trip through Date', () => {
 
 test('adding days crosses the end of a month', () => {
   expect(addCalendarDays('2027-02-20', 14)).toBe('2027-03-06');
+});
+
+test.each([
+  ['en', 'March 10'],
+  ['pt-BR', '10 de março'],
+])('a date in %s on a US phone reads %s', (language, expected) => {
+  i18n.changeLanguage(language);
+
+  expect(formatDate('2027-03-10', 'dayMonth')).toBe(expected);
 });

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { api, setSessionCallbacks } from '../api/client';
 import { invalidateAfter, queryClient } from '../api/queryClient';
+import { DEVICE_LANGUAGE } from '../i18n/i18n';
 import { getDeviceRegion } from '../lib/region';
 import { closeUpgradeNotice, useUpgradeNoticeStore } from './modules';
 import { queueRevocation, revokeQueuedTokens } from './revocation';
@@ -48,7 +49,7 @@ export async function refreshMember() {
 }
 
 export async function signIn(adapters, { username, password }) {
-  const body = { username, password, ...getDeviceRegion() };
+  const body = { username, password, language: DEVICE_LANGUAGE, ...getDeviceRegion() };
   const { token, member } = await api.post('/auth/login', body);
   const previousMember = JSON.parse(await AsyncStorage.getItem(MEMBER_KEY));
   if (previousMember && previousMember.id !== member.id) await removeMemberData(adapters);

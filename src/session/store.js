@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { DEVICE_LANGUAGE, i18n } from '../i18n/i18n';
 import { getToday } from '../lib/dates';
 import { formatMoney, getCurrencySymbol } from '../lib/money';
 
@@ -11,6 +12,11 @@ export const useSessionStore = create(() => ({
   /** @type {null | 'inactive' | 'unauthenticated' | 'deletion'} */
   signOutReason: null,
 }));
+
+useSessionStore.subscribe(({ token, member }) => {
+  const language = (token && member.language) || DEVICE_LANGUAGE;
+  if (language !== i18n.language) i18n.changeLanguage(language);
+});
 
 export function useIsSignedIn() {
   return useSessionStore((state) => state.token !== null);

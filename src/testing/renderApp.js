@@ -21,6 +21,7 @@ export function buildMember({ modules = Object.keys(MODULES), ...fields } = {}) 
     email: null,
     avatarUrl: null,
     role: 'member',
+    language: 'en',
     currency: 'USD',
     timeZone: 'UTC',
     rulesAcceptedAt: '2027-01-01T00:00:00Z',

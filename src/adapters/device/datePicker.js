@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
+import { getDateLocale } from '../../i18n/i18n';
 import { useStableCallback } from '../../lib/useStableCallback';
 
 const isInline = Platform.OS === 'ios';
@@ -13,6 +14,7 @@ function Picker({ value, minimumDate, maximumDate, accentColor, onChange, onDism
     <DateTimePicker
       mode="date"
       display={isInline ? 'inline' : 'default'}
+      locale={getDateLocale()}
       value={value}
       minimumDate={minimumDate}
       maximumDate={maximumDate}

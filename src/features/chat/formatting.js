@@ -24,7 +24,7 @@ export function formatDay(timestamp, now = new Date()) {
   const ageInDays = differenceInCalendarDays(now, timestamp);
   if (ageInDays === 0) return i18n.t('today');
   if (ageInDays === 1) return i18n.t('chat:room.yesterday');
-  return formatDate(timestamp, isSameYear(now, timestamp) ? 'EEEE, d MMMM' : 'd MMMM yyyy');
+  return formatDate(timestamp, isSameYear(now, timestamp) ? 'longWeekdayDate' : 'longDate');
 }
 
 /** A message or a reply preview, as one line. */

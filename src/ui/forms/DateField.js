@@ -41,9 +41,9 @@ export function DateField({
             className,
           )}
         >
-          {value ? <Text variant="strong">{formatDate(value, 'd MMM')}</Text> : null}
+          {value ? <Text variant="strong">{formatDate(value, 'shortDayMonth')}</Text> : null}
           <Text className="font-medium text-secondary">
-            {value ? formatDate(value, 'yyyy') : emptyText}
+            {value ? formatDate(value, 'year') : emptyText}
           </Text>
         </Touchable>
       ) : (

@@ -65,7 +65,7 @@ export function FilesTab({ header }) {
         query={query}
         searchQuery={search.query}
         filterLabel={filter === 'file' ? undefined : t(`files.filters.${filter}`)}
-        getSection={({ message }) => ({ title: formatDate(message.createdAt, 'MMMM yyyy') })}
+        getSection={({ message }) => ({ title: formatDate(message.createdAt, 'monthYear') })}
         renderItem={(result) => (
           <FileRow
             result={result}

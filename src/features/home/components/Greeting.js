@@ -15,7 +15,7 @@ export function Greeting({ home }) {
   return (
     <View className="gap-1 pb-2 pt-1.5">
       <Text variant="overline" className="px-1">
-        {formatDate(today, 'EEEE, d MMMM')}
+        {formatDate(today, 'longWeekdayDate')}
       </Text>
       <Headline
         boldLine={t(`greeting.${getDayPeriod(new Date().getHours())}`, { name: firstName })}

@@ -35,7 +35,7 @@ export function OrdersOverview({ orders }) {
         <Row
           leading={<IconCircle icon={Banknote} tone="success" size={48} iconSize={22} />}
           title={t('received')}
-          subtitle={formatDate(today, 'MMMM')}
+          subtitle={formatDate(today, 'month')}
           trailing={<RowValue value={format(orders.receivedThisMonth)} />}
         />
       </RowGroup>

@@ -42,7 +42,7 @@ function LogRow({ entry, onMute, onUnmute }) {
       title={t(`log.${textKey}`, { name, context: detail || undefined })}
       titleLines={8}
       subtitleLines={2}
-      subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'd MMM, H:mm')}`}
+      subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'dayMonthTime')}`}
       trailing={renderAction()}
     />
   );

@@ -14,7 +14,7 @@ function AxisLabels({ points }) {
     <View className="flex-row justify-between">
       {selectLabelledPoints(points).map(({ day }) => (
         <Text key={day} variant="caption" maxFontSizeMultiplier={1.3}>
-          {formatDate(day, isWeekPeriod(points) ? 'EEE' : 'd MMM')}
+          {formatDate(day, isWeekPeriod(points) ? 'weekday' : 'shortDayMonth')}
         </Text>
       ))}
     </View>
@@ -31,7 +31,7 @@ export function MetricCard({ report, metric, color, isCompact = false }) {
   const peak = findPeak(points);
   const summary = [
     t('reports.summary', { name, total, previousTotal, dayCount: points.length }),
-    total && t('reports.peak', { day: formatDate(peak.day, 'd MMMM'), value: peak.value }),
+    total && t('reports.peak', { day: formatDate(peak.day, 'dayMonth'), value: peak.value }),
   ];
 
   return (

@@ -73,7 +73,7 @@ export function RequestDetails({ request }) {
             <Text variant="small" selectable>
               {request.clientContact}
             </Text>
-            <Text variant="small">{formatDate(request.createdAt, 'd MMM yyyy, H:mm')}</Text>
+            <Text variant="small">{formatDate(request.createdAt, 'dateTime')}</Text>
           </View>
         </Card>
         {contactActions.length > 0 ? (

@@ -16,14 +16,14 @@ export function DueDateTile({ date, group }) {
       )}
     >
       <Text variant="heading" maxFontSizeMultiplier={1} className={tone?.text}>
-        {formatDate(date, 'd')}
+        {formatDate(date, 'day')}
       </Text>
       <Text
         variant="overline"
         maxFontSizeMultiplier={1}
         className={mergeClasses('-mt-0.5', tone?.text ?? 'text-foreground')}
       >
-        {formatDate(date, 'MMM')}
+        {formatDate(date, 'shortMonth')}
       </Text>
     </View>
   );

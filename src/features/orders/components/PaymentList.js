@@ -17,7 +17,7 @@ import { voidPayment } from '../api';
 function PaymentRow({ payment, currency, onPress }) {
   const { t } = useTranslation('orders');
   const isVoided = payment.voidedAt !== null;
-  const date = formatDate(payment.paidOn, 'd MMMM');
+  const date = formatDate(payment.paidOn, 'dayMonth');
   return (
     <Row
       leading={
@@ -73,7 +73,7 @@ export function PaymentList({ payments, currency }) {
       </RowGroup>
       <ActionSheet
         visible={selected !== null}
-        overline={selected && formatDate(selected.paidOn, 'd MMMM yyyy')}
+        overline={selected && formatDate(selected.paidOn, 'longDate')}
         title={selected && currency.format(selected.amount)}
         onClose={() => setSelected(null)}
         actions={[

@@ -38,8 +38,8 @@ export function OrderScreen() {
   function getOverline() {
     if (!isInProgress(order)) return t(`status.${order.status}`);
     if (order.dueDate < today)
-      return t('detail.overdue', { date: formatDate(order.dueDate, 'd MMM') });
-    return t('detail.due', { date: formatDate(order.dueDate, 'EEE, d MMM') });
+      return t('detail.overdue', { date: formatDate(order.dueDate, 'shortDayMonth') });
+    return t('detail.due', { date: formatDate(order.dueDate, 'weekdayDate') });
   }
 
   const openEditor = () => router.push(`/orders/edit/${order.id}`);

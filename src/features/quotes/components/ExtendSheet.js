@@ -19,13 +19,13 @@ export function ExtendSheet({ quote, visible, onClose }) {
 
   async function extendQuote(values) {
     await postQuoteAction(quote.id, 'extend', values);
-    showToast(t('extend.done', { date: formatDate(values.validUntil, 'd MMMM') }));
+    showToast(t('extend.done', { date: formatDate(values.validUntil, 'dayMonth') }));
   }
 
   return (
     <FormSheet
       visible={visible}
-      overline={t('extend.current', { date: formatDate(quote.validUntil, 'd MMMM') })}
+      overline={t('extend.current', { date: formatDate(quote.validUntil, 'dayMonth') })}
       title={t('extend.title')}
       submitLabel={t('extend.confirm')}
       isWrite

@@ -26,5 +26,5 @@ export function QuoteBadge({ quote: { status, validUntil, openedAt, replacedByNu
     );
   }
   if (openedAt) return <Badge label={t('badge.seen')} tone="info" />;
-  return <Badge label={t('badge.until', { date: formatDate(validUntil, 'd MMM') })} />;
+  return <Badge label={t('badge.until', { date: formatDate(validUntil, 'shortDayMonth') })} />;
 }

@@ -27,7 +27,7 @@ export function QuoteDetail({ query }) {
   return (
     <Screen>
       <ScreenHeader
-        overline={t('detail.sentOn', { date: formatDate(quote.sentAt, 'd MMMM') })}
+        overline={t('detail.sentOn', { date: formatDate(quote.sentAt, 'dayMonth') })}
         title={t('title', { number: formatQuoteNumber(quote.number) })}
         hasBack
       >

@@ -19,6 +19,7 @@ import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { NotificationSwitches } from '../../notifications/components/NotificationSwitches';
+import { LanguageRow } from '../components/LanguageRow';
 import { PrivacyRows } from '../components/PrivacyRows';
 import { SettingsRow } from '../components/SettingsRow';
 
@@ -62,6 +63,7 @@ export function SettingsScreen() {
               title={t('region.title')}
               onPress={() => router.push('/settings/region')}
             />
+            <LanguageRow />
           </RowGroup>
         </Section>
         <Section title={t('sections.privacy')}>

@@ -35,7 +35,7 @@ export function UnitCostCard({ control, history = [] }) {
     if (!previous) return describePurchase(purchase).summary;
     return t('cost.wasUntil', {
       cost: describeCost(previous),
-      date: formatDate(stored.createdAt, 'd MMMM'),
+      date: formatDate(stored.createdAt, 'dayMonth'),
     });
   }
 

@@ -32,7 +32,7 @@ function getAppearance({ senderId, status, mentions }, memberId) {
 /** The time and delivery state. It also opens the actions, for those who cannot long-press. */
 function Timestamp({ message, isOwn, onPress }) {
   const { t } = useTranslation('chat');
-  const time = formatDate(message.createdAt, 'H:mm');
+  const time = formatDate(message.createdAt, 'time');
   const label = message.editedAt ? t('message.editedAt', { time }) : time;
   const status = isOwn ? (message.status ?? 'sent') : 'received';
   return (

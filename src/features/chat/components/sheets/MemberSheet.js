@@ -77,7 +77,7 @@ function MemberDetails({ member, onClose }) {
           {card &&
             t('member.since', {
               username: card.username,
-              date: formatDate(card.createdAt, 'MMMM yyyy'),
+              date: formatDate(card.createdAt, 'monthYear'),
             })}
         </Text>
         {card && card.role !== 'member' ? (

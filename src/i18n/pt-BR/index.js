@@ -1,0 +1,17 @@
+export { default as academy } from './academy.json';
+export { default as atelier } from './atelier.json';
+export { default as auth } from './auth.json';
+export { default as catalog } from './catalog.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as home } from './home.json';
+export { default as moderation } from './moderation.json';
+export { default as network } from './network.json';
+export { default as notifications } from './notifications.json';
+export { default as orders } from './orders.json';
+export { default as plans } from './plans.json';
+export { default as products } from './products.json';
+export { default as quotes } from './quotes.json';
+export { default as sales } from './sales.json';
+export { default as settings } from './settings.json';
+export { default as supplies } from './supplies.json';
