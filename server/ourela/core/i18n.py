@@ -1,9 +1,10 @@
 """The current language, and its gettext catalog in `locales/<language tag>.po`.
 
-A message is a whole sentence whose `{placeholders}` are filled from keyword arguments.
+A message is a whole sentence whose `{placeholders}` are filled from keyword arguments. An int
+is formatted in the reader's locale.
 """
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from contextvars import ContextVar
 from decimal import Decimal
@@ -102,19 +103,25 @@ def _load_translations(language: str) -> NullTranslations:
     return Translations(compiled_catalog)
 
 
+def _fill_placeholders(message: str, values: Mapping[str, object]) -> str:
+    numbers = {name: format_number(value) for name, value in values.items() if type(value) is int}
+    return message.format_map({**values, **numbers})
+
+
 def _(message: str, /, **values: object) -> str:
-    return _load_translations(get_language()).gettext(message).format(**values)
+    return _fill_placeholders(_load_translations(get_language()).gettext(message), values)
 
 
 def pgettext(context: str, message: str, /, **values: object) -> str:
     """For a short `message` whose translation depends on its `context`."""
-    return _load_translations(get_language()).pgettext(context, message).format(**values)
+    translation = _load_translations(get_language()).pgettext(context, message)
+    return _fill_placeholders(translation, values)
 
 
 def ngettext(singular: str, plural: str, count: int, /, **values: object) -> str:
     """`count` selects the form and fills `{count}`."""
     message = _load_translations(get_language()).ngettext(singular, plural, count)
-    return message.format(count=format_number(count), **values)
+    return _fill_placeholders(message, {"count": count, **values})
 
 
 def lazy_gettext(message: str, /, **values: object) -> str:

@@ -8,7 +8,7 @@ from sqlmodel import col, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, format_number, get_locale, ngettext
+from ourela.core.i18n import _, get_locale, ngettext
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.versions import check_version
 from ourela.pricing.locking import lock_pricing
@@ -113,7 +113,7 @@ async def delete_supply(session: AsyncSession, *, member_id: UUID, supply_id: UU
     if names := await _list_product_names(session, supply_id):
         labels = names[:MAX_NAMED_PRODUCTS]
         if len(names) > len(labels):
-            labels.append(_("{count} more", count=format_number(len(names) - len(labels))))
+            labels.append(_("{count} more", count=len(names) - len(labels)))
         message = ngettext(
             "{supply} is used in {products}. Remove it from that product first.",
             "{supply} is used in {products}. Remove it from those products first.",

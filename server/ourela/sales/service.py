@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, format_number
+from ourela.core.i18n import _
 from ourela.core.money import format_money
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
@@ -79,7 +79,7 @@ def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, local
     """Check the totals of `sale`, and write the columns that derive from `lines`."""
     subtotal = calculate_subtotal(lines)
     if subtotal >= MONEY_LIMIT:
-        message = _("The items must add up to less than {limit}.", limit=format_number(MONEY_LIMIT))
+        message = _("The items must add up to less than {limit}.", limit=MONEY_LIMIT)
         raise RuleError("total_too_large", message, field="items", subtotal=subtotal)
     if sale.discount_pct is not None:
         sale.discount = calculate_percentage(subtotal, sale.discount_pct)

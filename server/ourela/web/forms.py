@@ -98,6 +98,8 @@ class PageForm(Form):
         is_valid = super().validate(extra_validators)
         for name in self.conflicts:
             self[name].errors = [*self[name].errors, CONFLICT_MESSAGE]
+        for field in self:
+            field.errors = [str(error) for error in field.errors]
         return is_valid and not self.conflicts
 
     def add_error(self, error: DomainError) -> None:

@@ -5,7 +5,7 @@ import time_machine
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.notifications.mail import queue_unread_mail
-from ourela.notifications.models import Category
+from ourela.notifications.models import Category, Kind
 from ourela.notifications.service import notify_members
 from ourela.plans.models import Module
 from tests.support.mail import deliver_mail
@@ -107,7 +107,8 @@ def test_reading_a_shared_notification_leaves_it_unread_for_others(member, other
                 None,
                 category=Category.ACADEMY,
                 module=Module.ACADEMY,
-                title="New lesson",
+                kind=Kind.NEW_LESSON,
+                parameters={"course": "Pricing"},
                 body="",
                 path="/academy",
             )

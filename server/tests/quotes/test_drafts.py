@@ -120,7 +120,7 @@ def test_document_prints_the_stored_validity_date(member, database, time_zone):
     update_member(database, member, time_zone=time_zone)
     quote = create_quote(member, validUntil="2099-03-10")
 
-    assert "10 Mar 2099" in member.get(f"/quotes/{quote['id']}/document").text
+    assert "Mar 10, 2099" in member.get(f"/quotes/{quote['id']}/document").text
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, format_number
+from ourela.core.i18n import _
 from ourela.core.reads import select_columns
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.pricing.products.formula import Pricing, PricingLine, PricingSettings, calculate_pricing
@@ -54,7 +54,7 @@ def price_product(product: Product, lines: Iterable[PricingLine]) -> Pricing:
         message = _(
             "The price of {name} would be {limit} or more. Please check the quantities and prices.",
             name=product.name,
-            limit=format_number(MONEY_LIMIT),
+            limit=MONEY_LIMIT,
         )
         raise RuleError("price_too_large", message, price=pricing.price, limit=MONEY_LIMIT)
     return pricing

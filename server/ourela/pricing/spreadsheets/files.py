@@ -10,7 +10,7 @@ from bs4 import UnicodeDammit
 from openpyxl import load_workbook
 
 from ourela.core.errors import DomainError, RuleError
-from ourela.core.i18n import _, format_number
+from ourela.core.i18n import _
 from ourela.core.middleware import MEBIBYTE
 
 DELIMITERS = ",;\t|"
@@ -35,7 +35,7 @@ def _read_csv_rows(text: str, delimiter: str) -> Rows:
     except csv.Error as error:
         message = _(
             "Row {row} can’t be read. Check its quotation marks.",
-            row=format_number(row_count + 1),
+            row=row_count + 1,
         )
         raise RuleError("unreadable_file", message, field="file", cause=error) from error
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_snake
 
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, format_number
+from ourela.core.i18n import _
 from ourela.pricing.spreadsheets.rows import parse_row, read_text, resolve_decimal_mark
 from ourela.pricing.spreadsheets.schemas import ImportReport, ImportRow, RowStatus
 from ourela.pricing.spreadsheets.table import Table
@@ -52,7 +52,7 @@ def _reject_repeated_name(row_number: int, same_name_row_numbers: list[int]) -> 
     if other_number:
         message = _(
             "The same name is in row {other_number}. Keep only one of them.",
-            other_number=format_number(other_number),
+            other_number=other_number,
         )
         raise RuleError("name_repeated", message, field="name", row_number=row_number)
 
@@ -65,7 +65,7 @@ def _describe_refusal(table: Table, row_number: int, name: str, error: RuleError
         status=RowStatus.REFUSED,
         reason=_(
             "Row {row_number}{column}: {message}",
-            row_number=format_number(row_number),
+            row_number=row_number,
             column=column,
             message=error.message,
         ),

@@ -6,7 +6,7 @@ from itertools import islice
 from babel.lists import format_list
 
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, format_number, get_locale
+from ourela.core.i18n import _, get_locale
 from ourela.pricing.spreadsheets.files import (
     MAX_COLUMN_COUNT,
     Cell,
@@ -69,7 +69,7 @@ def _read_body(rows: Rows, first_row_number: int, indexes: list[int]) -> dict[in
         if len(body) > MAX_ROW_COUNT or row_number > MAX_ROW_NUMBER:
             message = _(
                 "That file has more than {limit} rows. Import it in parts.",
-                limit=format_number(MAX_ROW_COUNT),
+                limit=MAX_ROW_COUNT,
             )
             raise RuleError("too_many_rows", message, field="file", row_number=row_number)
     if not body:

@@ -8,7 +8,7 @@ from uuid import UUID, uuid4
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, format_number
+from ourela.core.i18n import _
 from ourela.core.money import round_to_cents
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
@@ -76,7 +76,7 @@ def resolve_values(
     if body.unit in BULK_UNITS and "purchase_qty" in changes:
         changes["purchase_qty"] = quantity = body.purchase_qty * BULK_FACTOR
         if quantity >= MONEY_LIMIT:
-            message = _("Enter less than {limit}.", limit=format_number(MONEY_LIMIT // BULK_FACTOR))
+            message = _("Enter less than {limit}.", limit=MONEY_LIMIT // BULK_FACTOR)
             raise RuleError("invalid", message, field="purchaseQty", quantity=quantity)
     return SupplyValues.model_validate((dict(previous) if previous else {}) | changes)
 
