@@ -37,7 +37,7 @@ const layerZones = [
   { target: './src', from: './app' },
   { target: './src/!(features)/**', from: './src/features' },
   { target: ['./src/api', './src/lib', './src/adapters'], from: ['./src/ui', './src/session'] },
-  { target: './src/!(features|files)/**', from: './src/files' },
+  { target: './src/!(features|files|contacts)/**', from: ['./src/files', './src/contacts'] },
 ];
 
 const TEXT_PROPS = /^(title|subtitle|label|overline|message|hint|placeholder|caption|aria-label)$/;

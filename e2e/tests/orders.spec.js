@@ -183,3 +183,21 @@ test('the payment of a market sale follows an added item', async ({ page }) => {
 
   await expect(getText(page, '$205.00 of $205.00 paid')).toBeVisible();
 });
+
+test('a mobile number opens WhatsApp with a ready message', async ({ page }) => {
+  const member = await createMember();
+  const order = await member.api.post('/orders', {
+    clientName: 'Helena',
+    clientContact: '+55 11 90000-0123',
+    dueDate: '2099-03-10',
+    items: [{ description: 'Veil', qty: '1', unitPrice: '200' }],
+  });
+  await openApp(page, member, `/orders/${order.id}`);
+  await getButton(page, 'Contact the client').click();
+
+  await getButton(page, /^WhatsApp/).click();
+
+  await expect
+    .poll(async () => (await getSystemCalls(page))[0]?.argument)
+    .toMatch(/^https:\/\/wa\.me\/5511900000123\?text=Hello%20Helena/);
+});

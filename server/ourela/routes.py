@@ -13,6 +13,7 @@ from ourela.catalog.router import router as catalog_router
 from ourela.community import upload_access as chat_access
 from ourela.community.chat.router import router as chat_router
 from ourela.community.moderation.router import router as moderation_router
+from ourela.contacts.router import router as contacts_router
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.schemas import ErrorResponse
 from ourela.health.router import router as health_router
@@ -46,6 +47,7 @@ ROUTERS = (
     notifications_router,
     members_router,
     ateliers_router,
+    contacts_router,
     moderation_router,
     plans_router,
     auth_router,

@@ -13,6 +13,7 @@ PUBLIC_OPERATIONS = {("POST", "/auth/login"), ("GET", "/health"), ("HEAD", "/pin
 ACCOUNT_TAGS = {
     "ateliers",
     "auth",
+    "contacts",
     "home",
     "members",
     "notifications",

@@ -14,6 +14,7 @@ export const queryKeys = {
     detail: (id) => ['channels', 'detail', id],
   },
   clients: ['clients'],
+  contactLinks: { all: ['contactLinks'], detail: (contact) => ['contactLinks', contact] },
   courses: {
     all: ['courses'],
     list: ['courses', 'list'],
@@ -88,6 +89,7 @@ export const INVALIDATED_KEYS = {
   // The display name, the language, the currency and the time zone.
   profile: [
     atelier,
+    queryKeys.contactLinks.all,
     home,
     members.all,
     messages.all,

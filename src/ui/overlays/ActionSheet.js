@@ -21,7 +21,7 @@ export function ActionList({ actions, onClose }) {
     <RowGroup>
       {actions.filter(Boolean).map(({ icon, isSelected, onPress, ...action }) => (
         <Row
-          key={action.title}
+          key={`${action.title} ${action.subtitle}`}
           leading={
             icon && <Icon icon={icon} color={action.isDestructive ? 'danger' : 'foreground'} />
           }

@@ -7,6 +7,8 @@ from fastapi import APIRouter, Depends, Response
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
+from ourela.contacts.links import find_public_links
+from ourela.contacts.regions import find_region
 from ourela.core.database import ReadSession
 from ourela.core.errors import NotFoundError
 from ourela.core.i18n import _, set_reader
@@ -17,7 +19,6 @@ from ourela.showcase.slugs import build_showcase_url
 from ourela.uploads.models import Upload
 from ourela.uploads.responses import build_file_response
 from ourela.web.rendering import render_page
-from ourela.web.showcase.contact_links import find_contact_links
 
 router = APIRouter(prefix="/s/{slug}")
 
@@ -59,7 +60,8 @@ async def show_showcase(session: ReadSession, showcase: PublicShowcase) -> Respo
 @router.get("/contact")
 async def show_contact(session: ReadSession, showcase: PublicShowcase) -> Response:
     context = await load_page_context(session, showcase)
-    links = find_contact_links(context["atelier"].contact or "")
+    region = find_region(time_zone=showcase.time_zone, locale=showcase.locale)
+    links = find_public_links(context["atelier"].contact or "", region)
     return render_page("showcase/contact.html", links=links, **context)
 
 

@@ -6,6 +6,8 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter, Request, Response
 from wtforms import SelectChoice, SelectField, StringField, ValidationError
 
+from ourela.contacts.links import find_public_links
+from ourela.contacts.regions import find_region
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.errors import RateLimitError
 from ourela.core.i18n import _, lazy_gettext
@@ -14,7 +16,6 @@ from ourela.showcase.schemas import QuoteRequestCreate
 from ourela.web.form_fields import build_text_field
 from ourela.web.forms import PageForm
 from ourela.web.rendering import redirect_to, render_page
-from ourela.web.showcase.contact_links import find_contact_links
 from ourela.web.showcase.pages import PublicShowcase, load_page_context
 from ourela.web.showcase.visitors import CurrentVisitor
 
@@ -46,9 +47,13 @@ class RequestForm(PageForm):
         render_kw={"autocomplete": "email", "inputmode": "email", "autocapitalize": "none"},
     )
 
+    region: str | None = None
+
     def validate_client_contact(self, field: StringField) -> None:
-        if not find_contact_links(field.data or ""):
-            raise ValidationError(_("Enter an email address or a phone number."))
+        if not find_public_links(field.data or "", self.region):
+            raise ValidationError(
+                _("Enter an email address, or a phone number with its area or country code.")
+            )
 
 
 def _render_form(
@@ -80,6 +85,7 @@ async def submit_request(
     form_id: UUID,
 ) -> Response:
     form = await RequestForm.read_request(request)
+    form.region = find_region(time_zone=showcase.time_zone, locale=showcase.locale)
     status_code = 422
     if form.validate():
         try:

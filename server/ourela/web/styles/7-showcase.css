@@ -128,3 +128,16 @@
 html:has(.editor-actions) {
   scroll-padding-bottom: 120px;
 }
+
+.contact-button {
+  height: auto;
+  padding-block: 8px;
+  justify-content: flex-start;
+  text-align: start;
+}
+
+.contact-button .small {
+  display: block;
+  overflow-wrap: anywhere;
+  white-space: normal;
+}

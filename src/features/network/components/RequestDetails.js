@@ -19,7 +19,7 @@ import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useContactActions } from '../../../ui/overlays/useContactActions';
+import { useContactActions } from '../../../contacts/useContactActions';
 import { convertRequest, markRequestRead } from '../api';
 
 function ConvertFooter({ request }) {
@@ -51,7 +51,10 @@ function ConvertFooter({ request }) {
 
 export function RequestDetails({ request }) {
   const { t } = useTranslation('network');
-  const contactActions = useContactActions(request.clientContact);
+  const contactActions = useContactActions(
+    request.clientContact,
+    t('requests.greeting', { name: request.clientName }),
+  );
 
   useEffect(() => {
     // After a failure the request stays new, and is marked when it is next opened.
@@ -79,9 +82,9 @@ export function RequestDetails({ request }) {
         {contactActions.length > 0 ? (
           <Section title={t('requests.answer')}>
             <RowGroup>
-              {contactActions.map(({ icon, ...action }) => (
+              {contactActions.map(({ kind, icon, ...action }) => (
                 <Row
-                  key={action.title}
+                  key={`${kind} ${action.subtitle}`}
                   leading={<IconCircle icon={icon} />}
                   hasChevron
                   {...action}

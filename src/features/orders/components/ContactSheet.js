@@ -2,11 +2,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
-import { useContactActions } from '../../../ui/overlays/useContactActions';
+import { useContactActions } from '../../../contacts/useContactActions';
 
 export function ContactSheet({ order, visible, onEdit, onClose }) {
   const { t } = useTranslation('orders');
-  const contactActions = useContactActions(order.clientContact);
+  const contactActions = useContactActions(
+    order.clientContact,
+    t('contact.greeting', { name: order.clientName }),
+  );
   return (
     <ActionSheet
       visible={visible}

@@ -7,8 +7,10 @@
 {% if atelier.contact %}
 <section class="card stack">
   <p class="showcase-text heading">{{ atelier.contact }}</p>
+  {% set actions = {"call": ("phone", _("Call")), "whatsapp": ("message-circle", "WhatsApp"), "mail": ("mail", _("Send an email")), "website": ("globe", _("Open the link"))} %}
   {% for link in links %}
-  <a class="button{% if not loop.first %} secondary{% endif %}" href="{{ link.url }}" rel="nofollow ugc">{{ icon(link.icon) }}{{ link.label }}</a>
+  {% set icon_name, label = actions[link.kind] %}
+  <a class="button contact-button{% if not loop.first %} secondary{% endif %}" href="{{ link.url }}" rel="nofollow ugc">{{ icon(icon_name) }}<span>{{ label }}<span class="small">{{ link.address }}</span></span></a>
   {% endfor %}
 </section>
 {% endif %}
