@@ -151,7 +151,7 @@ test('a calculated hourly rate becomes the default of a new product', async ({ p
   await expect(getText(page, 'Defaults saved')).toBeVisible();
   await page.goto('/products/new');
 
-  await expect(getField(page, 'Hourly rate')).toHaveValue('25.00');
+  await expect(getField(page, 'Hourly rate')).toHaveValue('25');
 });
 
 test('a photo is saved with the product', async ({ page }) => {

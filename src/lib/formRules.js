@@ -1,16 +1,20 @@
 import { ApiError, getErrorMessage } from '../api/ApiError';
 import { i18n } from '../i18n/i18n';
 import { formatNumber } from './money';
-import { formatDecimalInput, parseDecimalInput } from './numberInput';
+import { formatDecimalInput, parseDecimalInput, parseMoneyInput } from './numberInput';
 
-export const MONEY_LIMITS = { decimalPlaces: 2, max: 99_999_999.99 };
 export const QUANTITY_LIMITS = { decimalPlaces: 4, max: 99_999_999, isPositive: true };
 export const PERCENTAGE_LIMITS = { decimalPlaces: 2, max: 100 };
+
+/** Parse a number field's `text` by the rule of its `limits`: as an amount or as a quantity. */
+export function parseNumberInput(text, { isMoney = false }) {
+  return isMoney ? parseMoneyInput(text) : parseDecimalInput(text);
+}
 
 /** @returns {string | undefined} The message for a number field's `text`, if it is invalid. */
 export function findDecimalError(text, limits) {
   const { decimalPlaces, min = 0, max, isPositive = false, isOptional = false } = limits;
-  const { value, error, readings = [] } = parseDecimalInput(text);
+  const { value, error, readings = [] } = parseNumberInput(text, limits);
   if (error === 'required' && isOptional) return undefined;
   if (error) {
     const [fraction, thousands] = readings.map((reading) => formatDecimalInput(reading));
@@ -25,7 +29,7 @@ export function findDecimalError(text, limits) {
   return undefined;
 }
 
-/** react-hook-form rules for a number field, e.g. `{...MONEY_LIMITS, isOptional: true}`. */
+/** react-hook-form rules for a number field, e.g. `{...currency.limits, isOptional: true}`. */
 export function createDecimalRules(limits) {
   return { validate: (text) => findDecimalError(text, limits) ?? true };
 }

@@ -2,8 +2,10 @@ import { Fraction } from 'fraction.js';
 
 import { DEVICE_LOCALE } from './region';
 
+const MAX_AMOUNT = 99_999_999.99;
+
 const formatters = new Map();
-const currencySymbols = new Map();
+const currencies = new Map();
 
 /** Constructing an Intl.NumberFormat is slow on Hermes, so each is kept. */
 function getFormatter(options) {
@@ -30,14 +32,10 @@ export function roundDecimal(amount, decimalPlaces) {
   return `${sign}${digits.slice(0, -decimalPlaces)}.${digits.slice(-decimalPlaces)}`;
 }
 
-export function roundToCents(amount) {
-  return roundDecimal(amount, 2);
-}
-
-/** Format an already rounded decimal string. `maxDecimals` above 2 is for unit costs. */
-export function formatMoney(amount, currency, maxDecimals = 2) {
-  const options = { minimumFractionDigits: 2, maximumFractionDigits: maxDecimals };
-  return getFormatter({ style: 'currency', currency, ...options })
+/** Format an already rounded decimal string. `maxDecimals` is higher for unit costs. */
+export function formatMoney(amount, { code, decimalPlaces }, maxDecimals = decimalPlaces) {
+  const options = { minimumFractionDigits: decimalPlaces, maximumFractionDigits: maxDecimals };
+  return getFormatter({ style: 'currency', currency: code, ...options })
     .format(Number(amount))
     .replace('-', '−');
 }
@@ -47,9 +45,24 @@ export function formatNumber(value) {
   return getFormatter({ maximumFractionDigits: 4 }).format(Number(value));
 }
 
-export function getCurrencySymbol(currency) {
-  if (!currencySymbols.has(currency)) {
-    currencySymbols.set(currency, formatMoney('0', currency).replace(/0[.,]00|\s/g, ''));
-  }
-  return currencySymbols.get(currency);
+function buildCurrency(code, decimalPlaces) {
+  return {
+    code,
+    decimalPlaces,
+    symbol: formatMoney('0', { code, decimalPlaces: 0 }).replace(/[\d\s]/g, ''),
+    /** The limits of a field for an amount, as `createDecimalRules` takes them. */
+    limits: { decimalPlaces, max: MAX_AMOUNT, isMoney: true },
+    format: (amount, maxDecimals) => formatMoney(amount, { code, decimalPlaces }, maxDecimals),
+    round: (amount) => roundDecimal(amount, decimalPlaces),
+  };
+}
+
+/**
+ * The currency of a member, quote or order. The decimals are the API's, since Intl's can differ.
+ * A member stored by version 1.1.0 has no `currencyDecimals`.
+ */
+export function getCurrency({ currency: code, currencyDecimals = 2 }) {
+  const key = `${code} ${currencyDecimals}`;
+  if (!currencies.has(key)) currencies.set(key, buildCurrency(code, currencyDecimals));
+  return currencies.get(key);
 }

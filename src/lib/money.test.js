@@ -1,4 +1,5 @@
-import { formatMoney, roundToCents } from './money';
+import { JPY, USD } from '../testing/currencies';
+import { getCurrency } from './money';
 
 test.each([
   ['70.125', '70.13'],
@@ -8,9 +9,17 @@ test.each([
   ['-0.004', '0.00'],
   ['200', '200.00'],
 ])('rounds %s to %s', (amount, expected) => {
-  expect(roundToCents(amount)).toBe(expected);
+  expect(USD.round(amount)).toBe(expected);
 });
 
 test('formats the largest amount exactly', () => {
-  expect(formatMoney('99999999.99', 'USD')).toBe('$99,999,999.99');
+  expect(USD.format('99999999.99')).toBe('$99,999,999.99');
+});
+
+test('formats a currency without decimals', () => {
+  expect(JPY.format('2714.00')).toBe('¥2,714');
+});
+
+test('takes the decimals from the API where Intl has others', () => {
+  expect(getCurrency({ currency: 'KWD', currencyDecimals: 2 }).format('1.50')).toMatch(/1\.50$/);
 });

@@ -33,7 +33,18 @@ export function parseDecimalInput(text, separator = DEVICE_DECIMAL_SEPARATOR) {
   return { error: 'invalid' };
 }
 
+/** As `parseDecimalInput`. An amount has no third decimal, so an ambiguous one is in thousands. */
+export function parseMoneyInput(text, separator) {
+  const result = parseDecimalInput(text, separator);
+  return result.error === 'ambiguous' ? { value: result.readings[1] } : result;
+}
+
 /** Format a decimal string for a number field: no grouping, and the decimal `separator`. */
 export function formatDecimalInput(value, separator = DEVICE_DECIMAL_SEPARATOR) {
   return String(value ?? '').replace('.', separator);
+}
+
+/** As `formatDecimalInput`. The API writes two decimals in every currency, so `.00` is dropped. */
+export function formatMoneyInput(amount, separator) {
+  return formatDecimalInput(String(amount ?? '').replace(/\.00$/, ''), separator);
 }

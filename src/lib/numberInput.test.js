@@ -1,5 +1,5 @@
 import cases from '../../cases/number-input.json';
-import { formatDecimalInput, parseDecimalInput } from './numberInput';
+import { formatDecimalInput, parseDecimalInput, parseMoneyInput } from './numberInput';
 
 function getSeparator(locale) {
   return (1.5).toLocaleString(locale)[1];
@@ -19,4 +19,12 @@ test.each(['.', ','])('parses its own output with the separator "%s"', (separato
   expect(parseDecimalInput(formatDecimalInput('1.125', separator), separator)).toEqual({
     value: '1.125',
   });
+});
+
+test.each([
+  ['2,500', '.', '2500'],
+  ['2.500', ',', '2500'],
+  ['2,50', '.', '2.5'],
+])('parses the amount "%s" with the separator "%s" as %s', (text, separator, expected) => {
+  expect(parseMoneyInput(text, separator)).toEqual({ value: expected });
 });

@@ -1,7 +1,7 @@
 import { Fraction } from 'fraction.js';
 
 import { i18n } from '../i18n/i18n';
-import { formatMoney, formatNumber, roundDecimal } from './money';
+import { formatNumber, roundDecimal } from './money';
 
 /** In display order. The server saves kg as g and l as ml. */
 export const PURCHASE_UNITS = ['m', 'cm', 'kg', 'g', 'l', 'ml', 'unit'];
@@ -24,11 +24,11 @@ export function calculateUnitCost(purchase, unit = purchase.unit) {
   return new Fraction(purchase.purchasePrice).div(quantity);
 }
 
-/** Two decimals; below 1, up to three significant digits. */
+/** The decimals of `currency`, or as many as three significant digits need. */
 export function formatUnitCost(unitCost, currency) {
-  let decimalPlaces = 2;
+  let { decimalPlaces } = currency;
   while (unitCost.gt(0) && unitCost.mul(10 ** decimalPlaces).lt(100)) decimalPlaces += 1;
-  return formatMoney(roundDecimal(unitCost, decimalPlaces), currency, decimalPlaces);
+  return currency.format(roundDecimal(unitCost, decimalPlaces), decimalPlaces);
 }
 
 export function formatUnit(unit, quantity = 1) {

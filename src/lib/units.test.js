@@ -1,3 +1,4 @@
+import { USD } from '../testing/currencies';
 import { calculateUnitCost, formatQuantity, formatUnitCost } from './units';
 
 test.each([
@@ -11,7 +12,7 @@ test.each([
 ])('formatUnitCost shows %s for %s as %s', (purchasePrice, purchaseQty, expected) => {
   const unitCost = calculateUnitCost({ purchasePrice, purchaseQty, unit: 'g' });
 
-  expect(formatUnitCost(unitCost, 'USD')).toBe(expected);
+  expect(formatUnitCost(unitCost, USD)).toBe(expected);
 });
 
 test('calculateUnitCost converts to another unit of the dimension', () => {

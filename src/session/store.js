@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { DEVICE_LANGUAGE, i18n } from '../i18n/i18n';
 import { getToday } from '../lib/dates';
-import { formatMoney, getCurrencySymbol } from '../lib/money';
+import { getCurrency } from '../lib/money';
 
 export const useSessionStore = create(() => ({
   isRestored: false,
@@ -36,13 +36,12 @@ export function useToday() {
   return getToday(useMember().timeZone);
 }
 
-/** Money helpers for `currency`, by default the member's. */
-export function useCurrency(currency) {
-  const memberCurrency = useMember().currency;
-  const code = currency ?? memberCurrency;
-  return {
-    code,
-    symbol: getCurrencySymbol(code),
-    format: (amount, maxDecimals) => formatMoney(amount, code, maxDecimals),
-  };
+/** The currency of `sale`, a quote or order, or else the member's. */
+export function useCurrency(sale) {
+  return useSessionStore(({ member }) => getCurrency(sale?.currency ? sale : member));
+}
+
+/** The member's currency, for form rules and other code outside a component. */
+export function getMemberCurrency() {
+  return getCurrency(useSessionStore.getState().member);
 }

@@ -23,6 +23,7 @@ export function buildMember({ modules = Object.keys(MODULES), ...fields } = {}) 
     role: 'member',
     language: 'en',
     currency: 'USD',
+    currencyDecimals: 2,
     timeZone: 'UTC',
     rulesAcceptedAt: '2027-01-01T00:00:00Z',
     plan: { id: 'plan-1', name: 'Studio', modules },

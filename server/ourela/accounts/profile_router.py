@@ -4,6 +4,7 @@ from ourela.accounts import profile, queries
 from ourela.accounts.schemas import CurrencyResponse, MemberResponse, ProfileUpdate, RegionsResponse
 from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.money import get_decimal_places
 from ourela.members.regions import get_currency_names, get_time_zones
 
 router = APIRouter(tags=["members"])
@@ -32,7 +33,8 @@ async def accept_rules(session: WriteSession, caller: CurrentCaller) -> MemberRe
 async def list_regions(caller: CurrentCaller) -> RegionsResponse:
     return RegionsResponse(
         currencies=[
-            CurrencyResponse(code=code, name=name) for code, name in get_currency_names().items()
+            CurrencyResponse(code=code, name=name, decimals=get_decimal_places(code))
+            for code, name in get_currency_names().items()
         ],
         time_zones=sorted(get_time_zones()),
     )

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from ourela.auth.hashing import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from ourela.core.i18n import LANGUAGES, _
+from ourela.core.money import CurrencyModel
 from ourela.core.schemas import ApiModel, Name, RequestModel, build_patch_field
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
@@ -35,7 +36,7 @@ def _validate_language(language: str) -> str:
     return language
 
 
-class MemberResponse(ApiModel):
+class MemberResponse(CurrencyModel):
     id: UUID
     username: str
     display_name: str
@@ -45,7 +46,6 @@ class MemberResponse(ApiModel):
     plan: PlanResponse
     account_status: AccountStatus
     role: Role
-    currency: str
     time_zone: str
     language: str
     created_at: datetime
@@ -64,6 +64,7 @@ class ProfileUpdate(RequestModel):
 class CurrencyResponse(ApiModel):
     code: str
     name: str
+    decimals: int
 
 
 class RegionsResponse(ApiModel):

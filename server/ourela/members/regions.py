@@ -5,19 +5,18 @@ from functools import cache
 from zoneinfo import available_timezones
 
 from babel import Locale, UnknownLocaleError
-from babel.numbers import get_currency_precision, get_territory_currencies
+from babel.numbers import get_territory_currencies
 
 DISPLAY_LOCALE = Locale("en")
 
 
 @cache
 def get_currency_names() -> dict[str, str]:
-    """Map the code of each current two-decimal currency to its English name."""
+    """Map the code of each current currency to its English name."""
     codes = {
         code
         for territory in DISPLAY_LOCALE.territories
         for code in get_territory_currencies(str(territory))
-        if get_currency_precision(code) == 2
     }
     return {code: DISPLAY_LOCALE.currencies.get(code, code) for code in sorted(codes)}
 

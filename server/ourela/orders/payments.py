@@ -11,7 +11,7 @@ from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.i18n import _
-from ourela.core.money import format_money
+from ourela.core.money import check_decimal_places, format_money
 from ourela.core.records import calculate_request_digest, find_repeated_create
 from ourela.orders.models import Order, OrderStatus, Payment
 from ourela.orders.schemas import PaymentCreate
@@ -31,6 +31,7 @@ def _check_payment(caller: Caller, order: Order, body: PaymentCreate) -> None:
         raise RuleError(
             "invalid_status", _("A cancelled order takes no payments."), order_id=order.id
         )
+    check_decimal_places(body.amount, order.currency, field="amount")
     if body.amount > order.balance:
         excess = format_money(body.amount - order.balance, order.currency, caller.locale)
         raise RuleError(

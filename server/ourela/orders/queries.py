@@ -14,7 +14,8 @@ from ourela.orders.models import IN_PROGRESS_STATUSES, IS_ACTIVE, Order, OrderIt
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCounts, OrderListItem, OrderResponse
 from ourela.sales.queries import build_sale_search_condition
-from ourela.sales.service import load_lines
+from ourela.sales.schemas import LineResponse
+from ourela.sales.service import build_line_responses, load_lines
 
 StatusFilter = OrderStatus | Literal["active"] | None
 
@@ -73,10 +74,11 @@ async def count_orders(session: AsyncSession, caller: Caller, due_range: DueRang
 
 async def build_order_response(session: AsyncSession, order: Order) -> OrderResponse:
     payments = await load_payments(session, order)
+    lines = await load_lines(session, OrderItem, order_id=order.id)
     return OrderResponse(
         **order.model_dump(),
         balance=order.balance,
         is_deletable=order.is_deletable(payments),
-        items=await load_lines(session, OrderItem, order_id=order.id),
+        items=build_line_responses(LineResponse, lines, order.currency),
         payments=payments,
     )

@@ -39,7 +39,9 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         status=OrderStatus.DELIVERED if body.is_delivered_and_paid else OrderStatus.RECEIVED,
         is_market_sale=body.is_delivered_and_paid,
     )
-    lines = await merge_lines(session, caller, OrderItem, body.items, order_id=order.id)
+    lines = await merge_lines(
+        session, caller, OrderItem, body.items, order.currency, order_id=order.id
+    )
     refresh_sale(order, lines, number=None, locale=caller.locale)
     await store_sale(session, order, lines)
     if order.is_market_sale:
@@ -81,7 +83,9 @@ async def update_order(
     if body.status:
         check_transition(order, body.status)
     is_paid_at_once = await market_sales.is_paid_at_once(session, order)
-    lines = await merge_lines(session, caller, OrderItem, body.items, order_id=order.id)
+    lines = await merge_lines(
+        session, caller, OrderItem, body.items, order.currency, order_id=order.id
+    )
     apply_changes(order, body)
     refresh_sale(order, lines, number=order.quote_number, locale=caller.locale)
     if is_paid_at_once:

@@ -9,6 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
 from ourela.core.records import get_own_record
+from ourela.members.models import Member
 from ourela.pricing.products.models import Product, ProductSupply
 from ourela.pricing.products.repricing import load_pricing_lines, price_product
 from ourela.pricing.products.schemas import SupplyUsage
@@ -49,7 +50,10 @@ async def _preview_prices(
                 purchase_qty=values.purchase_qty,
                 purchase_price=values.purchase_price,
             )
-            usages_by_id[product.id].new_price = price_product(product, lines.values()).price
+            member = await session.get_one(Member, product.member_id)
+            usages_by_id[product.id].new_price = price_product(
+                product, lines.values(), member.currency
+            ).price
 
 
 async def list_usage(

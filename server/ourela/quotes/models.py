@@ -50,7 +50,9 @@ class Quote(Sale, table=True):
 
     @property
     def deposit(self) -> Decimal | None:
-        return calculate_percentage(self.total, self.deposit_pct) if self.deposit_pct else None
+        if not self.deposit_pct:
+            return None
+        return calculate_percentage(self.total, self.deposit_pct, self.currency)
 
 
 class QuoteItem(Line, table=True):
@@ -65,11 +67,12 @@ class QuoteItem(Line, table=True):
     unit_cost: Decimal | None = Field(default=None, sa_type=MONEY)
     fee_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
 
-    def take_snapshot(self, product: Product) -> None:
+    def take_snapshot(self, product: Product, *, has_cost: bool = True) -> None:
         super().take_snapshot(product)
         self.product_id = product.id
-        self.unit_cost = product.cost
-        self.fee_pct = product.fee_pct
+        if has_cost:
+            self.unit_cost = product.cost
+            self.fee_pct = product.fee_pct
 
 
 class QuoteCounter(SQLModel, table=True):

@@ -8,10 +8,10 @@ from ourela.core.reads import fetch_one, select_columns
 from ourela.orders.models import Order
 from ourela.quotes.links import build_client_url
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
-from ourela.quotes.schemas import QuoteCounts, QuoteListItem, QuoteResponse
+from ourela.quotes.schemas import QuoteCounts, QuoteLineResponse, QuoteListItem, QuoteResponse
 from ourela.quotes.status import build_status_condition, get_status
 from ourela.sales.queries import build_sale_search_condition
-from ourela.sales.service import load_lines
+from ourela.sales.service import build_line_responses, load_lines
 
 _NEWEST_FIRST = PageQuery(QuoteListItem, [Quote.number], descending=True)
 # The validity date nearest to today comes first.
@@ -58,11 +58,12 @@ async def count_quotes(session: AsyncSession, caller: Caller) -> QuoteCounts:
 async def build_quote_response(
     session: AsyncSession, caller: Caller, quote: Quote
 ) -> QuoteResponse:
+    lines = await load_lines(session, QuoteItem, quote_id=quote.id)
     return QuoteResponse(
         **quote.model_dump(exclude={"status"}),
         status=get_status(quote, caller.today),
         deposit=quote.deposit,
         client_url=build_client_url(quote),
         order_id=(await session.exec(select(Order.id).filter_by(quote_id=quote.id))).first(),
-        items=await load_lines(session, QuoteItem, quote_id=quote.id),
+        items=build_line_responses(QuoteLineResponse, lines, quote.currency),
     )

@@ -60,7 +60,7 @@ async def _edit_draft(
     session: AsyncSession, caller: Caller, quote: Quote, body: QuoteInput
 ) -> None:
     inputs = body.items if "items" in body.model_fields_set else None
-    lines = await merge_lines(session, caller, QuoteItem, inputs, quote_id=quote.id)
+    lines = await merge_lines(session, caller, QuoteItem, inputs, quote.currency, quote_id=quote.id)
     apply_changes(quote, body)
     await save_draft(session, caller, quote, lines)
 

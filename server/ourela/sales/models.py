@@ -20,7 +20,6 @@ from ourela.core.columns import (
 )
 from ourela.core.versions import VersionedRecord
 from ourela.pricing.products.models import Product
-from ourela.sales.totals import calculate_line_amount
 from ourela.uploads.urls import build_upload_url
 
 
@@ -55,14 +54,11 @@ class Line(SQLModel):
     photo_id: UUID | None = build_upload_field()
 
     @property
-    def amount(self) -> Decimal:
-        return calculate_line_amount(self)
-
-    @property
     def photo_url(self) -> str | None:
         return build_upload_url(self.photo_id)
 
-    def take_snapshot(self, product: Product) -> None:
+    def take_snapshot(self, product: Product, *, has_cost: bool = True) -> None:
+        """`has_cost` is False in a sale whose currency is not that of `product`."""
         self.photo_id = product.photo_id
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from ourela.ateliers.schemas import Contact, SaleNotes
+from ourela.core.money import CurrencyModel
 from ourela.core.schemas import (
     ApiModel,
     DecimalText,
@@ -48,10 +49,9 @@ class LineResponse(ApiModel):
     photo_url: str | None
 
 
-class SaleListItem(ApiModel):
+class SaleListItem(CurrencyModel):
     id: UUID
     client_name: str
-    currency: str
     total: MoneyText
     first_item_description: str | None
     item_count: int

@@ -9,15 +9,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.core.money import format_money
+from ourela.core.money import check_decimal_places, format_money
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
 from ourela.sales.models import Line, Sale
 from ourela.sales.products import get_line_product, load_products
-from ourela.sales.schemas import LineInput, SaleInput
-from ourela.sales.totals import calculate_percentage, calculate_subtotal
+from ourela.sales.schemas import LineInput, LineResponse, SaleInput
+from ourela.sales.totals import calculate_line_amount, calculate_percentage, calculate_subtotal
 
 LineT = TypeVar("LineT", bound=Line)
+ResponseT = TypeVar("ResponseT", bound=LineResponse)
 
 
 def format_quote_number(number: int) -> str:
@@ -30,11 +31,25 @@ async def load_lines(session: AsyncSession, model: type[LineT], **parent: UUID) 
     return list(await session.exec(statement))
 
 
+def build_line_responses(
+    model: type[ResponseT], lines: Sequence[Line], currency: str
+) -> list[ResponseT]:
+    return [
+        model(
+            **line.model_dump(),
+            amount=calculate_line_amount(line, currency),
+            photo_url=line.photo_url,
+        )
+        for line in lines
+    ]
+
+
 async def merge_lines(
     session: AsyncSession,
     caller: Caller,
     model: type[LineT],
     inputs: Sequence[LineInput] | None,
+    currency: str,
     **parent: UUID,
 ) -> list[LineT]:
     """Return one line for each of `inputs`, and delete the other lines of `parent`.
@@ -51,13 +66,14 @@ async def merge_lines(
     unused_lines = {line.id: line for line in stored_lines}
     lines = []
     for position, line_input in enumerate(inputs):
+        check_decimal_places(line_input.unit_price, currency, field=f"items.{position}.unitPrice")
         stored = unused_lines.pop(line_input.id, None) if line_input.id else None
         line = stored or model().sqlmodel_update(dict(parent))
         if line_input.id in free_ids:
             line.id = line_input.id
             free_ids.remove(line.id)
         if not stored and (product := get_line_product(caller, products, line_input)):
-            line.take_snapshot(product)
+            line.take_snapshot(product, has_cost=currency == caller.currency)
         line.position = position
         line.sqlmodel_update(
             line_input.model_dump(include={"description", "qty", "unit_price"}, by_alias=False)
@@ -77,12 +93,13 @@ def apply_changes(sale: Sale, body: SaleInput) -> None:
 
 def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
     """Check the totals of `sale`, and write the columns that derive from `lines`."""
-    subtotal = calculate_subtotal(lines)
+    subtotal = calculate_subtotal(lines, sale.currency)
     if subtotal >= MONEY_LIMIT:
         message = _("The items must add up to less than {limit}.", limit=MONEY_LIMIT)
         raise RuleError("total_too_large", message, field="items", subtotal=subtotal)
     if sale.discount_pct is not None:
-        sale.discount = calculate_percentage(subtotal, sale.discount_pct)
+        sale.discount = calculate_percentage(subtotal, sale.discount_pct, sale.currency)
+    check_decimal_places(sale.discount, sale.currency, field="discount")
     if sale.discount > subtotal:
         limit = format_money(subtotal, sale.currency, locale)
         raise RuleError(

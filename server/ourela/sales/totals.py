@@ -5,7 +5,7 @@ from decimal import Decimal
 from fractions import Fraction
 from typing import Protocol
 
-from ourela.core.money import round_to_cents
+from ourela.core.money import round_money
 
 
 class PricedLine(Protocol):
@@ -13,14 +13,14 @@ class PricedLine(Protocol):
     unit_price: Decimal
 
 
-def calculate_line_amount(line: PricedLine) -> Decimal:
-    return round_to_cents(Fraction(line.qty) * Fraction(line.unit_price))
+def calculate_line_amount(line: PricedLine, currency: str) -> Decimal:
+    return round_money(Fraction(line.qty) * Fraction(line.unit_price), currency)
 
 
-def calculate_subtotal(lines: Iterable[PricedLine]) -> Decimal:
+def calculate_subtotal(lines: Iterable[PricedLine], currency: str) -> Decimal:
     """Round each line before the sum, so that the printed lines add up."""
-    return sum(map(calculate_line_amount, lines), Decimal("0.00"))
+    return sum((calculate_line_amount(line, currency) for line in lines), Decimal("0.00"))
 
 
-def calculate_percentage(amount: Decimal, percentage: Decimal) -> Decimal:
-    return round_to_cents(Fraction(amount) * Fraction(percentage) / 100)
+def calculate_percentage(amount: Decimal, percentage: Decimal, currency: str) -> Decimal:
+    return round_money(Fraction(amount) * Fraction(percentage) / 100, currency)

@@ -91,7 +91,7 @@ def test_only_the_first_sign_in_adopts_the_device_region(client, member):
 
 
 def test_sign_in_ignores_an_unsupported_device_region(client, member):
-    response = sign_in(client, currency="JPY", timeZone="Mars/Olympus", locale="../x")
+    response = sign_in(client, currency="XYZ", timeZone="Mars/Olympus", locale="../x")
 
     profile = response.json()["member"]
     assert (profile["currency"], profile["timeZone"]) == ("USD", "UTC")

@@ -18,7 +18,7 @@ def test_update_changes_only_the_sent_fields(member):
         ("displayName", "\u200b\u3164"),
         ("email", "marina@"),
         ("email", "marina@atelie.example\nBcc: other@atelie.example"),
-        ("currency", "JPY"),
+        ("currency", "XYZ"),
         ("timeZone", "../etc/passwd"),
     ],
 )

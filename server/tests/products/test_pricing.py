@@ -6,7 +6,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from ourela.core.money import round_to_cents
+from ourela.core.money import round_money
 from ourela.pricing.products.formula import PricingLine, PricingSettings, calculate_pricing
 from ourela.pricing.supplies.units import Unit
 from tests.support.cases import load_cases
@@ -57,16 +57,18 @@ def test_price_never_falls_when_a_cost_rises(line, settings, supply_rise, rate_r
     raised_line = replace(line, purchase_price=line.purchase_price + supply_rise)
     raised_settings = replace(settings, hourly_rate=settings.hourly_rate + rate_rise)
 
-    raised_price = calculate_pricing([raised_line], raised_settings).price
+    raised_price = calculate_pricing([raised_line], raised_settings, "USD").price
 
-    assert raised_price >= calculate_pricing([line], settings).price
+    assert raised_price >= calculate_pricing([line], settings, "USD").price
 
 
 @given(lines, full_settings)
 def test_metres_and_centimetres_give_the_same_pricing(line, settings):
     in_centimetres = replace(line, qty=line.qty * 100, unit=Unit.CENTIMETRE)
 
-    assert calculate_pricing([in_centimetres], settings) == calculate_pricing([line], settings)
+    assert calculate_pricing([in_centimetres], settings, "USD") == calculate_pricing(
+        [line], settings, "USD"
+    )
 
 
 @given(st.lists(lines, max_size=5), basic_settings)
@@ -77,6 +79,6 @@ def test_default_values_give_the_basic_formula(product_lines, settings):
     )
     labour = Fraction(settings.labour_minutes, 60) * Fraction(settings.hourly_rate)
     cost = (material + labour) * (1 + Fraction(settings.overhead_pct) / 100)
-    expected_price = round_to_cents(cost * (1 + Fraction(settings.margin_pct) / 100))
+    expected_price = round_money(cost * (1 + Fraction(settings.margin_pct) / 100), "USD")
 
-    assert calculate_pricing(product_lines, settings).price == expected_price
+    assert calculate_pricing(product_lines, settings, "USD").price == expected_price

@@ -1,7 +1,7 @@
 // The pricing formula, in exact arithmetic. `cases/pricing.json` tests it and the server's.
 import { Fraction } from 'fraction.js';
 
-import { roundDecimal, roundToCents } from '../../lib/money';
+import { roundDecimal } from '../../lib/money';
 import { calculateUnitCost } from '../../lib/units';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -20,7 +20,7 @@ export function calculateLineCost({ supply, qty, unit }) {
  * @param {Schemas['ProductResponse']} product Only its inputs are read.
  * @returns {Schemas['PricingResponse'] & {sellingPrice: string, fee: string}}
  */
-export function calculatePricing(product) {
+export function calculatePricing(product, currency) {
   const { batchSize = 1, wastePct = 0, feePct = 0, customPrice = null } = product;
   const suppliesCost = product.supplies.reduce(
     (sum, line) => sum.add(calculateLineCost(line)),
@@ -31,18 +31,18 @@ export function calculatePricing(product) {
   const overhead = material.add(labour).mul(convertToRatio(product.overheadPct));
   const cost = material.add(labour).add(overhead);
   const netRatio = new Fraction(1).sub(convertToRatio(feePct));
-  const price = roundToCents(cost.mul(convertToRatio(product.marginPct).add(1)).div(netRatio));
+  const price = currency.round(cost.mul(convertToRatio(product.marginPct).add(1)).div(netRatio));
   const sellingPrice = new Fraction(customPrice ?? price);
-  const netPrice = new Fraction(roundToCents(sellingPrice.mul(netRatio)));
+  const netPrice = new Fraction(currency.round(sellingPrice.mul(netRatio)));
   return {
-    material: roundToCents(material),
-    labour: roundToCents(labour),
-    overhead: roundToCents(overhead),
-    cost: roundToCents(cost),
+    material: currency.round(material),
+    labour: currency.round(labour),
+    overhead: currency.round(overhead),
+    cost: currency.round(cost),
     price,
-    sellingPrice: roundToCents(sellingPrice),
-    fee: roundToCents(sellingPrice.sub(netPrice)),
-    profit: roundToCents(netPrice.sub(roundToCents(cost))),
+    sellingPrice: currency.round(sellingPrice),
+    fee: currency.round(sellingPrice.sub(netPrice)),
+    profit: currency.round(netPrice.sub(currency.round(cost))),
   };
 }
 
@@ -54,18 +54,18 @@ export function getPriceStatus({ customPrice, pricing }) {
 }
 
 /** The earnings at the selling price. A ratio whose divisor is zero is null. */
-export function calculateEarnings({ labourMinutes, hourlyRate, batchSize = 1 }, pricing) {
+export function calculateEarnings({ labourMinutes, hourlyRate, batchSize = 1 }, pricing, currency) {
   const profit = new Fraction(pricing.profit);
   const hoursPerPiece = new Fraction(labourMinutes, 60).div(batchSize);
   const hasPrice = Number(pricing.sellingPrice) > 0;
   return {
-    shortfall: roundToCents(new Fraction(pricing.price).sub(pricing.sellingPrice)),
+    shortfall: currency.round(new Fraction(pricing.price).sub(pricing.sellingPrice)),
     profitSharePct: hasPrice ? roundDecimal(profit.div(pricing.sellingPrice).mul(100), 0) : null,
     hourlyEarnings:
-      labourMinutes > 0 ? roundToCents(profit.div(hoursPerPiece).add(hourlyRate)) : null,
+      labourMinutes > 0 ? currency.round(profit.div(hoursPerPiece).add(hourlyRate)) : null,
   };
 }
 
-export function calculateHourlyRate(monthlyIncome, monthlyHours) {
-  return roundToCents(new Fraction(monthlyIncome).div(monthlyHours));
+export function calculateHourlyRate(monthlyIncome, monthlyHours, currency) {
+  return currency.round(new Fraction(monthlyIncome).div(monthlyHours));
 }

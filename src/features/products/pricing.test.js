@@ -1,4 +1,5 @@
 import cases from '../../../cases/pricing.json';
+import { USD } from '../../testing/currencies';
 import {
   calculateEarnings,
   calculateHourlyRate,
@@ -18,7 +19,7 @@ function buildProduct({ supplies, ...settings }) {
 const apron = buildProduct(cases.products[0].input);
 
 test.each(cases.products)('calculatePricing passes the case: $name', ({ input, expected }) => {
-  expect(calculatePricing(buildProduct(input))).toMatchObject(expected);
+  expect(calculatePricing(buildProduct(input), USD)).toMatchObject(expected);
 });
 
 test.each([
@@ -29,7 +30,7 @@ test.each([
   [{ customPrice: '46.74' }, 'belowCost'],
   [{ customPrice: '50', feePct: '10' }, 'belowCost'],
 ])('getPriceStatus of %j is %s', (changes, expected) => {
-  const pricing = calculatePricing({ ...apron, ...changes });
+  const pricing = calculatePricing({ ...apron, ...changes }, USD);
 
   expect(getPriceStatus({ ...changes, pricing })).toBe(expected);
 });
@@ -37,7 +38,7 @@ test.each([
 test('calculateEarnings spreads the profit of a batch over its hours', () => {
   const product = { ...apron, batchSize: 2, customPrice: '30' };
 
-  expect(calculateEarnings(product, calculatePricing(product))).toEqual({
+  expect(calculateEarnings(product, calculatePricing(product, USD), USD)).toEqual({
     shortfall: '5.06',
     profitSharePct: '22',
     hourlyEarnings: '33.24',
@@ -47,12 +48,12 @@ test('calculateEarnings spreads the profit of a batch over its hours', () => {
 test('calculateEarnings omits ratios whose divisor is zero', () => {
   const product = { ...apron, labourMinutes: 0, customPrice: '0' };
 
-  expect(calculateEarnings(product, calculatePricing(product))).toMatchObject({
+  expect(calculateEarnings(product, calculatePricing(product, USD), USD)).toMatchObject({
     profitSharePct: null,
     hourlyEarnings: null,
   });
 });
 
 test('calculateHourlyRate divides the monthly income by the hours', () => {
-  expect(calculateHourlyRate('2500', '120')).toBe('20.83');
+  expect(calculateHourlyRate('2500', '120', USD)).toBe('20.83');
 });

@@ -4,12 +4,13 @@ import {
   createDecimalRules,
   createTextRules,
   findDecimalError,
-  MONEY_LIMITS,
+  parseNumberInput,
   PERCENTAGE_LIMITS,
   QUANTITY_LIMITS,
 } from '../../lib/formRules';
-import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
+import { formatDecimalInput, formatMoneyInput, parseDecimalInput } from '../../lib/numberInput';
 import { convertQuantity, OTHER_LENGTH_UNITS } from '../../lib/units';
+import { getMemberCurrency } from '../../session/store';
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_SUPPLY_COUNT = 200;
@@ -22,14 +23,18 @@ const MIN_MINUTES_FOR_HOURS = 120;
 const SETTINGS = {
   hours: { limits: { decimalPlaces: 2, max: 10_000 }, fallback: '0' },
   minutes: { limits: { decimalPlaces: 0, max: 100_000 }, fallback: '0' },
-  hourlyRate: { limits: MONEY_LIMITS, fallback: '0' },
+  hourlyRate: { isMoney: true, fallback: '0' },
   overheadPct: { limits: PERCENTAGE_LIMITS, fallback: '0' },
   marginPct: { limits: { ...PERCENTAGE_LIMITS, max: 500 }, fallback: '0' },
   batchSize: { limits: { decimalPlaces: 0, min: 1, max: 1_000_000 }, fallback: '1' },
   wastePct: { limits: PERCENTAGE_LIMITS, fallback: '0' },
   feePct: { limits: { ...PERCENTAGE_LIMITS, max: 50 }, fallback: '0' },
-  customPrice: { limits: MONEY_LIMITS, fallback: null },
+  customPrice: { isMoney: true, fallback: null },
 };
+
+function getLimits({ isMoney, limits }) {
+  return { ...(isMoney ? getMemberCurrency().limits : limits), isOptional: true };
+}
 
 function mapNames(names, getValue) {
   return Object.fromEntries(names.map((name) => [name, getValue(name)]));
@@ -38,17 +43,18 @@ function mapNames(names, getValue) {
 export const PRODUCT_RULES = {
   name: createTextRules({ maxLength: MAX_NAME_LENGTH }),
   qty: createDecimalRules(QUANTITY_LIMITS),
-  ...mapNames(Object.keys(SETTINGS), (name) =>
-    createDecimalRules({ ...SETTINGS[name].limits, isOptional: true }),
-  ),
+  ...mapNames(Object.keys(SETTINGS), (name) => ({
+    validate: (text) => findDecimalError(text, getLimits(SETTINGS[name])) ?? true,
+  })),
 };
 
 /** The form's strings for `names`. A value equal to its fallback shows as the placeholder. */
 export function buildSettingValues(source, names) {
   return mapNames(names, (name) => {
-    const { fallback } = SETTINGS[name];
+    const { fallback, isMoney } = SETTINGS[name];
     const isFallback = fallback !== null && Number(source[name]) === Number(fallback);
-    return isFallback ? '' : formatDecimalInput(source[name]);
+    const formatInput = isMoney ? formatMoneyInput : formatDecimalInput;
+    return isFallback ? '' : formatInput(source[name]);
   });
 }
 
@@ -69,9 +75,10 @@ export function buildProductValues({ labourMinutes = 0, supplies = [], ...source
 }
 
 /** @returns {string | null | undefined} `fallback` for an empty `text`, undefined for a bad one. */
-function parseNumber(text, { limits, fallback }) {
-  if (findDecimalError(text, { ...limits, isOptional: true })) return undefined;
-  return parseDecimalInput(text).value ?? fallback;
+function parseNumber(text, setting) {
+  const limits = getLimits(setting);
+  if (findDecimalError(text, limits)) return undefined;
+  return parseNumberInput(text, limits).value ?? setting.fallback;
 }
 
 export function parseSettings(values, names) {

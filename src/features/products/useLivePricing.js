@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { getMemberCurrency } from '../../session/store';
 import { calculatePricing, getPriceStatus } from './pricing';
 import { parseProductValues } from './productForm';
 
@@ -7,7 +8,7 @@ import { parseProductValues } from './productForm';
 export function calculateLivePricing(values) {
   const product = parseProductValues(values);
   if (!product) return null;
-  const pricing = calculatePricing(product);
+  const pricing = calculatePricing(product, getMemberCurrency());
   return { product, pricing, status: getPriceStatus({ ...product, pricing }) };
 }
 

@@ -1,3 +1,4 @@
+import { USD } from '../../testing/currencies';
 import { calculateProfit } from './profit';
 
 const APRONS = { qty: '2', unitPrice: '75.00', unitCost: '50.00', feePct: '0' };
@@ -12,5 +13,5 @@ test.each([
   ['the whole cost when free', [{ ...APRONS, unitPrice: '0' }], '0.00', '0.00', '-100.00'],
   ['absent without a product line', [FREE_TEXT], '50.00', '50.00', null],
 ])('the profit is %s', (name, items, subtotal, total, expectedProfit) => {
-  expect(calculateProfit({ items, subtotal, total })).toBe(expectedProfit);
+  expect(calculateProfit({ items, subtotal, total }, USD)).toBe(expectedProfit);
 });

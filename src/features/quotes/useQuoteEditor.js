@@ -24,7 +24,7 @@ export function useQuoteEditor(quote, product) {
   const { form, getSubmitProps } = editor;
 
   const addProduct = useEffectEvent(() => {
-    const items = [...form.getValues('items'), buildProductLine(product)];
+    const items = [...form.getValues('items'), buildProductLine(product, true)];
     form.setValue('items', items, { shouldDirty: true });
   });
   const productId = product?.id;

@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { addCalendarDays } from '../../lib/dates';
-import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
+import { formatMoneyInput, parseDecimalInput, parseMoneyInput } from '../../lib/numberInput';
 import { calculatePercentage, calculateSubtotal, subtractAmounts } from '../../lib/totals';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -23,22 +23,29 @@ export function buildSaleValues(sale) {
     clientName: sale.clientName ?? '',
     clientContact: sale.clientContact ?? '',
     items: sale.items ?? [],
-    discount: Number(discount) ? formatDecimalInput(discount) : '',
+    discount: Number(discount) ? formatMoneyInput(discount) : '',
     discountUnit: sale.discountPct ? 'percent' : 'amount',
     notes: sale.notes ?? '',
   };
 }
 
-/** A discount that is empty or not yet a number counts as none. `total` may be negative. */
-export function calculateSaleTotals({ items, discount: discountText, discountUnit }) {
-  const subtotal = calculateSubtotal(items);
-  const { value = '0' } = parseDecimalInput(discountText);
-  const discount = discountUnit === 'percent' ? calculatePercentage(subtotal, value) : value;
+/** A discount that is empty or not yet a number counts as none. */
+function parseDiscount({ discount, discountUnit }) {
+  const parse = discountUnit === 'percent' ? parseDecimalInput : parseMoneyInput;
+  return parse(discount).value ?? '0';
+}
+
+/** `total` may be negative. */
+export function calculateSaleTotals(values, currency) {
+  const subtotal = calculateSubtotal(values.items, currency);
+  const value = parseDiscount(values);
+  const discount =
+    values.discountUnit === 'percent' ? calculatePercentage(subtotal, value, currency) : value;
   return { subtotal, discount, total: subtractAmounts(subtotal, discount) };
 }
 
 export function buildSaleBody(values) {
-  const { value: discount = '0' } = parseDecimalInput(values.discount);
+  const discount = parseDiscount(values);
   const isPercent = values.discountUnit === 'percent';
   return {
     clientName: values.clientName,
@@ -61,15 +68,20 @@ export function buildBlankLine() {
   return { id: randomUUID(), description: '', qty: '1', unitPrice: '' };
 }
 
-/** @param {Schemas['ProductListItem']} product */
-export function buildProductLine(product) {
+/**
+ * In a sale of another currency than the member's, the line has no price or cost.
+ * @param {Schemas['ProductListItem']} product
+ */
+export function buildProductLine(product, isOwnCurrency) {
   return {
     ...buildBlankLine(),
     productId: product.id,
     description: product.name,
-    unitPrice: product.customPrice ?? product.pricing.price,
     photoUrl: product.photoUrl,
-    unitCost: product.pricing.cost,
-    feePct: product.feePct,
+    ...(isOwnCurrency && {
+      unitPrice: product.customPrice ?? product.pricing.price,
+      unitCost: product.pricing.cost,
+      feePct: product.feePct,
+    }),
   };
 }

@@ -2,17 +2,21 @@ import {
   createDecimalRules,
   createTextRules,
   findDecimalError,
-  MONEY_LIMITS,
   QUANTITY_LIMITS,
 } from '../../lib/formRules';
-import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
+import {
+  formatDecimalInput,
+  formatMoneyInput,
+  parseDecimalInput,
+  parseMoneyInput,
+} from '../../lib/numberInput';
+import { getMemberCurrency } from '../../session/store';
 
 export const MAX_NAME_LENGTH = 80;
 
 export const SUPPLY_RULES = {
   name: createTextRules({ maxLength: MAX_NAME_LENGTH }),
   purchaseQty: createDecimalRules(QUANTITY_LIMITS),
-  purchasePrice: createDecimalRules(MONEY_LIMITS),
 };
 
 /** The form's strings for a stored supply, or for the given start of a new one. */
@@ -22,18 +26,18 @@ export function buildSupplyValues({ name = '', unit = 'm', category, purchaseQty
     unit,
     category: category ?? '',
     purchaseQty: formatDecimalInput(purchaseQty),
-    purchasePrice: formatDecimalInput(purchasePrice),
+    purchasePrice: formatMoneyInput(purchasePrice),
   };
 }
 
 /** @returns {{unit: string, purchaseQty: string, purchasePrice: string} | null} Null until valid. */
 export function parsePurchase({ unit, purchaseQty, purchasePrice }) {
   if (findDecimalError(purchaseQty, QUANTITY_LIMITS)) return null;
-  if (findDecimalError(purchasePrice, MONEY_LIMITS)) return null;
+  if (findDecimalError(purchasePrice, getMemberCurrency().limits)) return null;
   return {
     unit,
     purchaseQty: parseDecimalInput(purchaseQty).value,
-    purchasePrice: parseDecimalInput(purchasePrice).value,
+    purchasePrice: parseMoneyInput(purchasePrice).value,
   };
 }
 

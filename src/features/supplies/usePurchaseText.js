@@ -12,7 +12,7 @@ export function usePurchaseText() {
       quantity: formatQuantity(purchase.purchaseQty, purchase.unit),
       price: currency.format(purchase.purchasePrice),
     }),
-    unitCost: formatUnitCost(calculateUnitCost(purchase), currency.code),
+    unitCost: formatUnitCost(calculateUnitCost(purchase), currency),
     perUnit: t('perUnit', { unit: formatUnit(purchase.unit) }),
   });
 }

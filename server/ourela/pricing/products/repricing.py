@@ -13,6 +13,7 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _
 from ourela.core.reads import select_columns
 from ourela.core.schemas import MONEY_LIMIT
+from ourela.members.models import Member
 from ourela.pricing.products.formula import Pricing, PricingLine, PricingSettings, calculate_pricing
 from ourela.pricing.products.models import Product, ProductSupply
 from ourela.pricing.supplies.models import Supply
@@ -46,10 +47,10 @@ async def load_pricing_lines(
     return lines
 
 
-def price_product(product: Product, lines: Iterable[PricingLine]) -> Pricing:
+def price_product(product: Product, lines: Iterable[PricingLine], currency: str) -> Pricing:
     """Apply the formula, and refuse a price that its column cannot store."""
     settings = PricingSettings(**{name: getattr(product, name) for name in SETTING_NAMES})
-    pricing = calculate_pricing(lines, settings)
+    pricing = calculate_pricing(lines, settings, currency)
     if pricing.price >= MONEY_LIMIT:
         message = _(
             "The price of {name} would be {limit} or more. Please check the quantities and prices.",
@@ -62,8 +63,11 @@ def price_product(product: Product, lines: Iterable[PricingLine]) -> Pricing:
 
 async def reprice_products(session: AsyncSession, products: Collection[Product]) -> None:
     lines = await load_pricing_lines(session, [product.id for product in products])
+    member = await session.get_one(Member, next(iter(products)).member_id)
     for product in products:
-        product.sqlmodel_update(asdict(price_product(product, lines[product.id].values())))
+        product.sqlmodel_update(
+            asdict(price_product(product, lines[product.id].values(), member.currency))
+        )
     await session.flush()
 
 

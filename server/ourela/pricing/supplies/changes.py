@@ -9,7 +9,7 @@ from uuid import UUID, uuid4
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.core.money import round_to_cents
+from ourela.core.money import round_decimal
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
 from ourela.pricing.supplies.models import Supply
@@ -110,7 +110,7 @@ def _record_price_change(supply: Supply, previous: SupplyValues, values: SupplyV
         if new_cost == old_cost:
             return
         if old_cost:
-            percentage = round_to_cents(new_cost / old_cost - 1) * 100 or None
+            percentage = round_decimal((new_cost / old_cost - 1) * 100, 0) or None
     supply.price_change_pct = percentage
     supply.price_changed_at = get_now()
 

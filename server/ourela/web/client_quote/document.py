@@ -20,7 +20,7 @@ from ourela.members.models import Member
 from ourela.quotes.models import Quote, QuoteItem
 from ourela.quotes.status import get_status
 from ourela.sales.schemas import LineResponse
-from ourela.sales.service import format_quote_number, load_lines
+from ourela.sales.service import build_line_responses, format_quote_number, load_lines
 from ourela.uploads.previews import PREVIEW_MIME_TYPE
 from ourela.uploads.storage import get_thumbnail_path
 from ourela.web.rendering import STATIC_DIRECTORY, render_page
@@ -61,7 +61,7 @@ async def _build_context(session: AsyncSession, quote: Quote, member: Member) ->
         "status": get_status(quote, get_today(member.time_zone)),
         "issued_on": (quote.sent_at or get_now()).astimezone(ZoneInfo(member.time_zone)).date(),
         # LineResponse has no cost or fee, so the template cannot print one.
-        "lines": [LineResponse.model_validate(line) for line in lines],
+        "lines": build_line_responses(LineResponse, lines, quote.currency),
         "atelier": atelier,
         "logo": await _load_logo(atelier.logo_id),
         "format_money": partial(format_money, currency=quote.currency, locale=member.locale),

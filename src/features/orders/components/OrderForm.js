@@ -17,7 +17,9 @@ import { NotesRow } from '../../sales/components/NotesRow';
 import { TotalsCard } from '../../sales/components/TotalsCard';
 
 function OrderTotals({ control, currency }) {
-  return <TotalsCard totals={calculateSaleTotals(useWatch({ control }))} currency={currency} />;
+  return (
+    <TotalsCard totals={calculateSaleTotals(useWatch({ control }), currency)} currency={currency} />
+  );
 }
 
 /** `children` are further rows, above the due date. */

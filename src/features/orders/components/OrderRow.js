@@ -19,7 +19,7 @@ const STATUS_TONES = {
 
 export function OrderRow({ order }) {
   const { t } = useTranslation('orders');
-  const currency = useCurrency(order.currency);
+  const currency = useCurrency(order);
   const group = getDueGroup(order, useToday());
   const balance = currency.format(subtractAmounts(order.total, order.paid));
   return (

@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createDecimalRules, createTextRules, MONEY_LIMITS } from '../../../lib/formRules';
-import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
+import { createDecimalRules, createTextRules } from '../../../lib/formRules';
+import { formatMoneyInput, parseMoneyInput } from '../../../lib/numberInput';
 import { useToday } from '../../../session/store';
 import { Chip } from '../../../ui/controls/Chip';
 import { DateField } from '../../../ui/forms/DateField';
@@ -22,12 +22,12 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
   const fieldClasses = useIsLargeText() ? 'w-full' : 'min-w-40 flex-1';
 
   async function savePayment(values) {
-    await recordPayment(order.id, { ...values, amount: parseDecimalInput(values.amount).value });
+    await recordPayment(order.id, { ...values, amount: parseMoneyInput(values.amount).value });
     showToast(t('payments.recorded'));
   }
 
   function fillAmount(form, amount) {
-    form.setValue('amount', formatDecimalInput(amount), { shouldValidate: true });
+    form.setValue('amount', formatMoneyInput(amount), { shouldValidate: true });
   }
 
   function fillDeposit(form) {
@@ -51,7 +51,7 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
           <FormField
             control={form.control}
             name="amount"
-            rules={createDecimalRules({ ...MONEY_LIMITS, isPositive: true })}
+            rules={createDecimalRules({ ...currency.limits, isPositive: true })}
             label={t('payments.amount')}
             prefix={currency.symbol}
             inputMode="decimal"

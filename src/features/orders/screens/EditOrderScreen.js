@@ -14,7 +14,7 @@ import { useOrderEditor } from '../useOrderEditor';
 
 function OrderEditor({ order }) {
   const { t } = useTranslation('orders');
-  const currency = useCurrency(order.currency);
+  const currency = useCurrency(order);
   const editor = useOrderEditor(order);
 
   function closeEditor() {

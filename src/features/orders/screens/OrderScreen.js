@@ -30,7 +30,7 @@ export function OrderScreen() {
   const { t } = useTranslation('orders');
   const query = useOrder(useLocalSearchParams().id);
   const order = query.data;
-  const currency = useCurrency(order?.currency);
+  const currency = useCurrency(order);
   const today = useToday();
   const [isContacting, setIsContacting] = useState(false);
   if (isQueryPending(query)) return <PendingScreen title={t('detail.title')} query={query} />;

@@ -13,11 +13,16 @@ import { STATUS_TONES } from './ProductRow';
 
 const VerdictNotice = memo(function VerdictNotice({ values }) {
   const { t } = useTranslation('products');
-  const { format } = useCurrency();
+  const currency = useCurrency();
+  const { format } = currency;
   const { product, pricing, status } = calculateLivePricing(values) ?? {};
   if (!pricing || Number(pricing.price) === 0) return null;
 
-  const { shortfall, profitSharePct, hourlyEarnings } = calculateEarnings(product, pricing);
+  const { shortfall, profitSharePct, hourlyEarnings } = calculateEarnings(
+    product,
+    pricing,
+    currency,
+  );
   const tone = STATUS_TONES[status];
   const amount = format(pricing.profit);
   const headline = {

@@ -1,8 +1,8 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createDecimalRules, findDecimalError, MONEY_LIMITS } from '../../../lib/formRules';
-import { parseDecimalInput } from '../../../lib/numberInput';
+import { createDecimalRules, findDecimalError } from '../../../lib/formRules';
+import { parseDecimalInput, parseMoneyInput } from '../../../lib/numberInput';
 import { useCurrency } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
 import { AmountCard } from '../../../ui/content/Card';
@@ -12,19 +12,25 @@ import { calculateHourlyRate } from '../pricing';
 
 const HOURS_LIMITS = { decimalPlaces: 2, min: 1, max: 31 * 24 };
 
-function parseRate({ income, hours }) {
-  if (findDecimalError(income, MONEY_LIMITS) || findDecimalError(hours, HOURS_LIMITS)) return null;
-  return calculateHourlyRate(parseDecimalInput(income).value, parseDecimalInput(hours).value);
+function parseRate({ income, hours }, currency) {
+  if (findDecimalError(income, currency.limits) || findDecimalError(hours, HOURS_LIMITS))
+    return null;
+  return calculateHourlyRate(
+    parseMoneyInput(income).value,
+    parseDecimalInput(hours).value,
+    currency,
+  );
 }
 
 export function RateCalculatorSheet({ visible, onApply, onClose }) {
   const { t } = useTranslation('products');
-  const { format, symbol } = useCurrency();
+  const currency = useCurrency();
+  const { format, symbol } = currency;
   const { control, handleSubmit } = useForm({
     defaultValues: { income: '', hours: '' },
     mode: 'onTouched',
   });
-  const rate = parseRate(useWatch({ control }));
+  const rate = parseRate(useWatch({ control }), currency);
   return (
     <Sheet
       visible={visible}
@@ -36,7 +42,7 @@ export function RateCalculatorSheet({ visible, onApply, onClose }) {
       <FormField
         control={control}
         name="income"
-        rules={createDecimalRules(MONEY_LIMITS)}
+        rules={createDecimalRules(currency.limits)}
         label={t('calculator.income')}
         prefix={symbol}
         inputMode="decimal"

@@ -4,7 +4,6 @@ import { get, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { roundToCents } from '../../../lib/money';
 import { formatUnit } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { IconButton } from '../../../ui/controls/Button';
@@ -16,9 +15,9 @@ import { calculateLineCost } from '../pricing';
 import { parseLineQuantity, PRODUCT_RULES } from '../productForm';
 
 function LineCost({ control, name, supply, unit }) {
-  const { format } = useCurrency();
+  const { format, round } = useCurrency();
   const qty = parseLineQuantity(useWatch({ control, name, exact: true }));
-  return qty ? format(roundToCents(calculateLineCost({ supply, qty, unit }))) : '—';
+  return qty ? format(round(calculateLineCost({ supply, qty, unit }))) : '—';
 }
 
 function QuantityCell({ unit, ...props }) {

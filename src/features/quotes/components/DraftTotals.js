@@ -28,10 +28,10 @@ function ProfitNotice({ profit, hasFreeText, currency }) {
 export function DraftTotals({ control, currency }) {
   const { t } = useTranslation('quotes');
   const values = useWatch({ control });
-  const totals = calculateSaleTotals(values);
-  const profit = calculateProfit({ ...totals, items: values.items });
+  const totals = calculateSaleTotals(values, currency);
+  const profit = calculateProfit({ ...totals, items: values.items }, currency);
   const { value: depositPct = '0' } = parseDecimalInput(values.depositPct);
-  const deposit = calculatePercentage(totals.total, depositPct);
+  const deposit = calculatePercentage(totals.total, depositPct, currency);
   const depositCaption = t('terms.depositCaption', {
     percentage: formatNumber(depositPct),
     amount: currency.format(deposit),

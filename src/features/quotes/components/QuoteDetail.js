@@ -22,8 +22,8 @@ import { SentTerms } from './SentTerms';
 export function QuoteDetail({ query }) {
   const { t } = useTranslation('quotes');
   const quote = query.data;
-  const currency = useCurrency(quote.currency);
-  const profit = calculateProfit(quote);
+  const currency = useCurrency(quote);
+  const profit = calculateProfit(quote, currency);
   return (
     <Screen>
       <ScreenHeader

@@ -1,7 +1,9 @@
+import Coins from 'lucide-react-native/icons/coins';
 import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '../../../session/store';
+import { Notice } from '../../../ui/content/Notice';
 import { Button, IconButton } from '../../../ui/controls/Button';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -16,8 +18,10 @@ import { QuoteMenu } from './QuoteMenu';
 
 export function QuoteEditor({ quote, query, product }) {
   const { t } = useTranslation('quotes');
-  const currency = useCurrency(quote.currency);
-  const editor = useQuoteEditor(quote, product);
+  const currency = useCurrency(quote);
+  const ownCurrency = useCurrency();
+  const isOwnCurrency = currency === ownCurrency;
+  const editor = useQuoteEditor(quote, isOwnCurrency ? product : undefined);
   const { errors, isDirty, allowLeaving, saveButton, sendButton, shareButton } = editor;
   const { control } = editor.form;
   // These fields cannot take the focus, so their messages would stay out of view.
@@ -35,8 +39,19 @@ export function QuoteEditor({ quote, query, product }) {
       </ScreenHeader>
       <EditorNotices editor={editor} query={query} />
       <ScreenScroll>
+        {isOwnCurrency ? null : (
+          <Notice
+            icon={Coins}
+            title={t('editor.otherCurrency', { currency: currency.code })}
+            message={t('editor.otherCurrencyHint', { currency: ownCurrency.code })}
+          />
+        )}
         <ClientField control={control} />
-        <LinesField control={control} currency={currency} />
+        <LinesField
+          control={control}
+          currency={currency}
+          unpricedProduct={isOwnCurrency ? undefined : product}
+        />
         <DraftPrice control={control} currency={currency} />
         <DraftTerms control={control} />
       </ScreenScroll>

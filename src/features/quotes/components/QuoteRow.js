@@ -10,7 +10,7 @@ import { QuoteBadge } from './QuoteBadge';
 
 export function QuoteRow({ quote, onPress }) {
   const { t } = useTranslation('quotes');
-  const currency = useCurrency(quote.currency);
+  const currency = useCurrency(quote);
   const { clientName } = quote;
   return (
     <Row

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { findDecimalError, MONEY_LIMITS, PERCENTAGE_LIMITS } from '../../../lib/formRules';
+import { findDecimalError, PERCENTAGE_LIMITS } from '../../../lib/formRules';
 import { FieldError } from '../../../ui/forms/Field';
 import { NumberCell } from '../../../ui/forms/NumberCell';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
@@ -14,10 +14,10 @@ export function DiscountField({ control, currency }) {
   const { t } = useTranslation('sales');
 
   function validateDiscount(text, values) {
-    const limits = values.discountUnit === 'percent' ? PERCENTAGE_LIMITS : MONEY_LIMITS;
+    const limits = values.discountUnit === 'percent' ? PERCENTAGE_LIMITS : currency.limits;
     const numberError = findDecimalError(text, { ...limits, isOptional: true });
     if (numberError) return numberError;
-    const { subtotal, total } = calculateSaleTotals(values);
+    const { subtotal, total } = calculateSaleTotals(values, currency);
     return Number(total) >= 0 || t('discount.tooLarge', { subtotal: currency.format(subtotal) });
   }
 

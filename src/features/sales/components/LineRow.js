@@ -14,7 +14,7 @@ export function LineRow({ line, currency, onPress }) {
       titleLines={onPress ? 2 : 0}
       subtitle={`${formatNumber(line.qty)} × ${currency.format(line.unitPrice)}`}
       subtitleLines={2}
-      trailing={<RowValue value={currency.format(calculateLineAmount(line))} />}
+      trailing={<RowValue value={currency.format(calculateLineAmount(line, currency))} />}
       onPress={onPress}
     />
   );

@@ -1,13 +1,13 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
+import { createDecimalRules, createTextRules, QUANTITY_LIMITS } from '../../../lib/formRules';
 import {
-  createDecimalRules,
-  createTextRules,
-  MONEY_LIMITS,
-  QUANTITY_LIMITS,
-} from '../../../lib/formRules';
-import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
+  formatDecimalInput,
+  formatMoneyInput,
+  parseDecimalInput,
+  parseMoneyInput,
+} from '../../../lib/numberInput';
 import { Button } from '../../../ui/controls/Button';
 import { FieldRow } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
@@ -25,14 +25,14 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
       createValues={() => ({
         description: line.description,
         qty: formatDecimalInput(line.qty),
-        unitPrice: formatDecimalInput(line.unitPrice),
+        unitPrice: formatMoneyInput(line.unitPrice),
       })}
       onSubmit={({ description, qty, unitPrice }) =>
         onSave({
           ...line,
           description: description.trim(),
           qty: parseDecimalInput(qty).value,
-          unitPrice: parseDecimalInput(unitPrice).value,
+          unitPrice: parseMoneyInput(unitPrice).value,
         })
       }
       onClose={onClose}
@@ -61,9 +61,14 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
             <FormField
               control={control}
               name="unitPrice"
-              rules={createDecimalRules(MONEY_LIMITS)}
+              rules={createDecimalRules(currency.limits)}
               label={t('lines.unitPrice')}
               prefix={currency.symbol}
+              hint={
+                line?.productId &&
+                !line.unitPrice &&
+                t('lines.otherCurrency', { currency: currency.code })
+              }
               inputMode="decimal"
               selectTextOnFocus
             />

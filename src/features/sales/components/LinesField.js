@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useHasModule } from '../../../session/store';
+import { useCurrency, useHasModule } from '../../../session/store';
 import { LinkButton } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
@@ -18,10 +18,11 @@ import { LineSheet } from './LineSheet';
 
 const MAX_LINE_COUNT = 200;
 
-/** The section that edits `items`. */
-export function LinesField({ control, rules, currency }) {
+/** The section that edits `items`. It starts by asking for the price of `unpricedProduct`. */
+export function LinesField({ control, rules, currency, unpricedProduct }) {
   const { t } = useTranslation('sales');
   const hasPricing = useHasModule('pricing');
+  const ownCurrency = useCurrency();
   const { field, fieldState } = useController({
     control,
     name: 'items',
@@ -29,7 +30,9 @@ export function LinesField({ control, rules, currency }) {
   });
   const lines = field.value;
   const [isPicking, setIsPicking] = useState(false);
-  const [editedLine, setEditedLine] = useState(null);
+  const [editedLine, setEditedLine] = useState(
+    () => unpricedProduct && buildProductLine(unpricedProduct, false),
+  );
   const isEditedLine = ({ id }) => id === editedLine?.id;
   const isListed = lines.some(isEditedLine);
 
@@ -96,7 +99,9 @@ export function LinesField({ control, rules, currency }) {
             onPress={() => openNewLine(buildBlankLine())}
           />
         </RowGroup>
-        <ProductPicker onSelect={(product) => openNewLine(buildProductLine(product))} />
+        <ProductPicker
+          onSelect={(product) => openNewLine(buildProductLine(product, currency === ownCurrency))}
+        />
       </Sheet>
       <LineSheet
         line={editedLine}

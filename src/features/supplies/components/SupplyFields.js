@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { createDecimalRules } from '../../../lib/formRules';
 import { formatUnit, PURCHASE_UNITS } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { Field, FieldRow } from '../../../ui/forms/Field';
@@ -12,7 +13,7 @@ import { CategoryField } from './CategoryField';
 
 export function SupplyFields({ form }) {
   const { t } = useTranslation('supplies');
-  const { symbol } = useCurrency();
+  const { symbol, limits } = useCurrency();
   const { control } = form;
   const unit = useController({ control, name: 'unit' });
   return (
@@ -50,7 +51,7 @@ export function SupplyFields({ form }) {
         <FormField
           control={control}
           name="purchasePrice"
-          rules={SUPPLY_RULES.purchasePrice}
+          rules={createDecimalRules(limits)}
           label={t('form.price')}
           prefix={symbol}
           inputMode="decimal"

@@ -27,7 +27,7 @@ export function UnitCostCard({ control, history = [] }) {
     if (!purchase) return t('cost.incomplete');
     const storedUnit = STORED_UNITS[purchase.unit];
     if (storedUnit) {
-      const cost = formatUnitCost(calculateUnitCost(purchase, storedUnit), currency.code);
+      const cost = formatUnitCost(calculateUnitCost(purchase, storedUnit), currency);
       return t('cost.savedAs', { cost, unit: storedUnit });
     }
     if (stored && !isSamePurchase(stored, purchase))
