@@ -1,8 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AfterValidator, Field, HttpUrl
 
+from ourela.ateliers.pix import MAX_KEY_LENGTH, normalize_pix_key
+from ourela.core.i18n import _
 from ourela.core.schemas import ApiModel, BlankAsNone, RequestModel, build_patch_field
 
 Contact = Annotated[str | None, Field(max_length=200), BlankAsNone]
@@ -11,12 +13,32 @@ Notes = Annotated[str | None, Field(max_length=4000), BlankAsNone]
 SaleNotes = Annotated[str | None, Field(max_length=8000), BlankAsNone]
 
 
+def _normalize_url(text: str | None) -> str | None:
+    if not text:
+        return None
+    message = _("Enter a web address, such as paypal.me/yourname.")
+    try:
+        url = HttpUrl(text if "://" in text else f"https://{text}")
+    except ValueError as error:
+        raise ValueError(message) from error
+    if "." not in (url.host or "") or url.username:
+        raise ValueError(message)
+    return str(url)
+
+
+PaymentUrl = Annotated[str | None, Field(max_length=500), AfterValidator(_normalize_url)]
+PixKey = Annotated[str | None, Field(max_length=MAX_KEY_LENGTH), AfterValidator(normalize_pix_key)]
+
+
 class AtelierResponse(ApiModel):
     name: str
     logo_id: UUID | None
     logo_url: str | None
     contact: str | None
     payment_instructions: str | None
+    payment_url: str | None
+    pix_key: str | None
+    pix_city: str | None
     default_notes: str | None
     default_validity_days: int
 
@@ -26,5 +48,8 @@ class AtelierUpdate(RequestModel):
     logo_id: UUID | None = None
     contact: Contact = None
     payment_instructions: Notes = None
+    payment_url: PaymentUrl = None
+    pix_key: PixKey = None
+    pix_city: Annotated[str | None, Field(max_length=80), BlankAsNone] = None
     default_notes: Notes = None
     default_validity_days: Annotated[int, Field(ge=1, le=365)] = build_patch_field()

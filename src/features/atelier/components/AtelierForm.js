@@ -15,6 +15,7 @@ import { Section } from '../../../ui/content/Section';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useEditor } from '../../../ui/forms/useEditor';
 import { updateAtelier } from '../api';
+import { buildPaymentValues, PaymentFields } from './PaymentFields';
 
 const LONG_TEXT_RULES = createTextRules({ maxLength: 4000, isOptional: true });
 
@@ -24,6 +25,7 @@ function buildValues(atelier) {
     name: atelier.name,
     contact: atelier.contact ?? '',
     paymentInstructions: atelier.paymentInstructions ?? '',
+    ...buildPaymentValues(atelier),
     defaultNotes: atelier.defaultNotes ?? '',
     defaultValidityDays: String(atelier.defaultValidityDays),
   };
@@ -98,6 +100,7 @@ export function AtelierForm({ atelier }) {
           placeholder={t('paymentPlaceholder')}
           multiline
         />
+        <PaymentFields control={control} />
         <Section title={t('defaults')}>
           <FormField
             control={control}
