@@ -19,10 +19,9 @@ from ourela.orders.schemas import OrderCreate, PaymentCreate
 from ourela.orders.service import create_order
 from ourela.pricing.products.models import Product
 from ourela.quotes.models import Quote
-from ourela.quotes.schemas import QuoteCreate
+from ourela.quotes.schemas import QuoteCreate, QuoteLineInput
 from ourela.quotes.service import create_quote
 from ourela.quotes.transitions import accept_quote, reject_quote, send_quote
-from ourela.sales.schemas import LineInput
 
 # Description, quantity and unit price. A description that names a product refers to it.
 Line = tuple[str, int, str]
@@ -38,10 +37,10 @@ class Workspace:
     def get_date(self, days: int) -> date:
         return self.caller.today + timedelta(days=days)
 
-    async def build_line(self, description: str, qty: int, unit_price: str) -> LineInput:
+    async def build_line(self, description: str, qty: int, unit_price: str) -> QuoteLineInput:
         statement = select(Product.id).filter_by(member_id=self.caller.id, name=description)
         product_id = (await self.session.exec(statement)).first()
-        return LineInput(
+        return QuoteLineInput(
             product_id=product_id, description=description, qty=qty, unit_price=unit_price
         )
 

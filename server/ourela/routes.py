@@ -10,6 +10,7 @@ from ourela.accounts.profile_router import router as members_router
 from ourela.ateliers.router import router as ateliers_router
 from ourela.catalog import upload_access as catalog_access
 from ourela.catalog.router import router as catalog_router
+from ourela.client_history.router import router as clients_router
 from ourela.community import upload_access as chat_access
 from ourela.community.chat.router import router as chat_router
 from ourela.community.moderation.router import router as moderation_router
@@ -40,6 +41,7 @@ ROUTERS = (
     home_router,
     quotes_router,
     orders_router,
+    clients_router,
     uploads_router,
     catalog_router,
     academy_router,

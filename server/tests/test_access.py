@@ -32,8 +32,7 @@ MODULES_BY_TAG = {
     "academy": Module.ACADEMY,
     "showcase": Module.NETWORK,
 }
-# Either module opens these.
-MODULES_BY_PATH = {"/clients": {Module.QUOTES, Module.ORDERS}}
+CLIENT_MODULES = {Module.QUOTES, Module.ORDERS}
 
 OPERATIONS = [
     (method.upper(), path, operation["tags"][0])
@@ -59,7 +58,7 @@ def test_operation_needs_authentication(application_client, method, path, tag):
 
 @pytest.mark.parametrize(("method", "path", "tag"), GATED_OPERATIONS)
 def test_operation_needs_its_module(client, database, method, path, tag):
-    other_modules = set(Module) - MODULES_BY_PATH.get(path, {MODULES_BY_TAG[tag]})
+    other_modules = set(Module) - (CLIENT_MODULES if tag == "clients" else {MODULES_BY_TAG[tag]})
     member = create_member(client, database, modules=other_modules, role="admin")
 
     response = member.request(method, fill_path(path))

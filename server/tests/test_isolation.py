@@ -1,5 +1,7 @@
 """Every route that names a record, tried by a member who may not see the record."""
 
+from uuid import uuid4
+
 import pytest
 
 from ourela.main import app
@@ -18,6 +20,10 @@ REQUEST_BODIES = {
     "/messages/{message_id}/reaction": {"reaction": "love"},
     "/channels/{channel_id}": {"silenced": True},
     "/quotes/{quote_id}/extend": {"validUntil": get_date(60)},
+    "/clients/{client_id}/merge": {"sourceId": str(uuid4())},
+    "/clients/{client_id}/measurement-sets/{set_id}": {
+        "measurements": [{"label": "Waist", "value": "70"}]
+    },
     "/orders/{order_id}/payments": {"amount": "1"},
     "/reports/{report_id}/resolve": {"action": "dismiss"},
 }
@@ -50,6 +56,8 @@ def record_ids(client, database):
         "product_id": create_product(owner)["id"],
         "quote_id": create_quote(owner, "sent")["id"],
         "order_id": order["id"],
+        "client_id": order["clientId"],
+        "set_id": uuid4(),
         "payment_id": post_payment(owner, order, "10").json()["payments"][0]["id"],
         "upload_id": upload_photo(owner)["id"],
         "notification_id": owner.get("/notifications").json()["items"][0]["id"],

@@ -28,6 +28,8 @@ RECORDED_RESPONSES = json.loads((RELEASE_DIRECTORY / "responses.json").read_text
 REPLACED_COLUMNS = {
     "alembic_version.version_num",
     "search_text",
+    "client_search_text",
+    "orders.notes",
     "showcase_products.position",
     "notifications.title",
     "quote_counters.sent_count",
@@ -35,7 +37,8 @@ REPLACED_COLUMNS = {
     "quote_counters.rejected_count",
 }
 # `ownerUrl` is signed with the deployment's SECRET_KEY. A finished course has no `nextLesson`.
-CHANGED_FIELDS = re.compile(r"\.(ownerUrl|nextLesson)$")
+# An order's notes became its private note. `/clients` goes on past the five latest clients.
+CHANGED_FIELDS = re.compile(r"\.(ownerUrl|nextLesson)$|^\./orders/.*\.notes$|^\./clients\.items$")
 
 
 def read_tables():
@@ -104,3 +107,39 @@ def test_upgraded_api_returns_the_released_responses(application_client, release
     differences = find_differences(RECORDED_RESPONSES, responses)
 
     assert [location for location in differences if not CHANGED_FIELDS.search(location)] == []
+
+
+def test_upgraded_clients_start_with_the_released_suggestions(application_client, released_tables):
+    member = sign_in_demo_member(application_client, "marina")
+
+    clients = member.get("/clients?limit=5").json()["items"]
+
+    assert find_differences(RECORDED_RESPONSES["/clients"]["items"], clients) == []
+
+
+def test_upgrade_makes_order_notes_private(released_tables):
+    expected_notes = {order["id"]: (None, order["notes"]) for order in released_tables["orders"]}
+
+    orders = read_tables()["orders"]
+
+    assert {row["id"]: (row["notes"], row["private_note"]) for row in orders} == expected_notes
+
+
+def test_upgrade_links_an_order_to_the_client_of_its_quote(released_tables):
+    tables = read_tables()
+    client_ids = {quote["id"]: quote["client_id"] for quote in tables["quotes"]}
+
+    orders = [order for order in tables["orders"] if order["quote_id"]]
+
+    assert all(order["client_id"] == client_ids[order["quote_id"]] is not None for order in orders)
+
+
+def test_upgrade_fills_order_lines_from_their_quotes(released_tables):
+    tables = read_tables()
+
+    order_costs, quote_costs = (
+        {line["unit_cost"] for line in tables[name] if line["description"] == "Cathedral veil"}
+        for name in ("order_items", "quote_items")
+    )
+
+    assert order_costs == quote_costs != {None}

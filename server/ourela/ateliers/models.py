@@ -1,9 +1,10 @@
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint
-from sqlmodel import SQLModel
+from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import build_owner_field, build_upload_field
+from ourela.core.columns import TAX_RATE, build_owner_field, build_upload_field
 
 DEFAULT_VALIDITY_DAYS = 14
 
@@ -25,3 +26,8 @@ class Atelier(SQLModel, table=True):
     pix_city: str | None = None
     default_notes: str | None = None
     default_validity_days: int = DEFAULT_VALIDITY_DAYS
+    # The app prefills a new quote or order with these. The API does not apply them.
+    default_tax_pct: Decimal = Field(default=Decimal(0), sa_type=TAX_RATE)
+    default_tax_label: str | None = None
+    default_is_tax_included: bool = False
+    default_is_shipping_taxed: bool = True

@@ -20,6 +20,7 @@ SQLModel.metadata.naming_convention = {
 MONEY = Numeric(10, 2)
 QUANTITY = Numeric(12, 4)
 PERCENTAGE = Numeric(5, 2)
+TAX_RATE = Numeric(6, 3)
 
 
 def build_id_field() -> Any:

@@ -94,6 +94,7 @@ DecimalText = Annotated[Decimal, PlainSerializer(format_decimal, when_used="json
 Money = Annotated[Decimal, Field(ge=0, lt=MONEY_LIMIT, decimal_places=2), _DECIMAL_STRING]
 Quantity = Annotated[Decimal, Field(gt=0, lt=MONEY_LIMIT, decimal_places=4), _DECIMAL_STRING]
 Percentage = Annotated[Decimal, Field(ge=0, lt=1000, decimal_places=2), _DECIMAL_STRING]
+TaxRate = Annotated[Decimal, Field(ge=0, le=100, decimal_places=3), _DECIMAL_STRING]
 CalendarDate = Annotated[date, AfterValidator(_reject_distant_date)]
 Name = Annotated[str, Field(min_length=1, max_length=80)]
 BlankAsNone = AfterValidator(_convert_blank_to_none)

@@ -14,7 +14,7 @@ from ourela.orders.models import IN_PROGRESS_STATUSES, IS_ACTIVE, Order, OrderIt
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCounts, OrderListItem, OrderResponse
 from ourela.sales.queries import build_sale_search_condition
-from ourela.sales.schemas import LineResponse
+from ourela.sales.schemas import OwnerLineResponse
 from ourela.sales.service import build_line_responses, load_lines
 
 StatusFilter = OrderStatus | Literal["active"] | None
@@ -79,6 +79,6 @@ async def build_order_response(session: AsyncSession, order: Order) -> OrderResp
         **order.model_dump(),
         balance=order.balance,
         is_deletable=order.is_deletable(payments),
-        items=build_line_responses(LineResponse, lines, order.currency),
+        items=build_line_responses(OwnerLineResponse, lines, order.currency),
         payments=payments,
     )

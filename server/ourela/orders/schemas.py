@@ -20,7 +20,7 @@ from ourela.orders.models import OrderStatus
 from ourela.sales.schemas import (
     MAX_LINE_COUNT,
     LineInput,
-    LineResponse,
+    OwnerLineResponse,
     SaleDetails,
     SaleInput,
     SaleListItem,
@@ -76,7 +76,7 @@ class OrderResponse(OrderListItem, SaleDetails):
     balance: MoneyText
     is_market_sale: bool
     is_deletable: bool
-    items: list[LineResponse]
+    items: list[OwnerLineResponse]
     payments: list[PaymentResponse]
 
 

@@ -16,7 +16,15 @@ from ourela.orders.schemas import OrderCreate, OrderUpdate
 from ourela.orders.status import STATUS_NAMES, check_transition
 from ourela.sales.service import apply_changes, merge_lines, refresh_sale, store_sale
 
-PRICED_FIELDS = {"items", "discount", "discount_pct"}
+PRICED_FIELDS = {
+    "items",
+    "discount",
+    "discount_pct",
+    "shipping",
+    "tax_pct",
+    "is_tax_included",
+    "is_shipping_taxed",
+}
 
 
 async def lock_order(session: AsyncSession, caller: Caller, order_id: UUID) -> Order:
@@ -32,7 +40,9 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
     ):
         return existing
     order = Order(
-        **body.model_dump(exclude={"items", "is_delivered_and_paid"}, by_alias=False),
+        id=body.id,
+        client_name="",
+        due_date=body.due_date,
         member_id=caller.id,
         currency=caller.currency,
         request_digest=digest,
@@ -42,6 +52,7 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
     lines = await merge_lines(
         session, caller, OrderItem, body.items, order.currency, order_id=order.id
     )
+    await apply_changes(session, order, body)
     refresh_sale(order, lines, number=None, locale=caller.locale)
     await store_sale(session, order, lines)
     if order.is_market_sale:
@@ -86,7 +97,7 @@ async def update_order(
     lines = await merge_lines(
         session, caller, OrderItem, body.items, order.currency, order_id=order.id
     )
-    apply_changes(order, body)
+    await apply_changes(session, order, body)
     refresh_sale(order, lines, number=order.quote_number, locale=caller.locale)
     if is_paid_at_once:
         order.paid = min(order.paid, order.total)

@@ -31,6 +31,7 @@ EXCLUDED_COLUMNS = {
     "push_token",
     "request_digest",
     "search_text",
+    "source_sale_id",
 }
 # The limit of common file systems.
 MAX_FILE_NAME_BYTES = 255

@@ -37,8 +37,10 @@ async def accept_quote(
     quote: LockedQuote,
     body: QuoteAcceptance | None = None,
 ) -> OrderResponse:
-    due_date = body.due_date if body else None
-    order = await transitions.accept_quote(session, quote, caller.today, due_date)
+    body = body or QuoteAcceptance()
+    order = await transitions.accept_quote(
+        session, quote, caller.today, body.due_date, selected_ids=body.selected_item_ids
+    )
     return await build_order_response(session, order)
 
 

@@ -7,11 +7,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.core.records import find_repeated_create
 from ourela.plans.models import Module
-from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
+from ourela.quotes.models import Quote, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.service import build_draft, save_draft
 from ourela.quotes.status import check_status
+from ourela.sales.clients import link_existing_client
 from ourela.sales.products import load_products
 from ourela.sales.service import load_lines
+from ourela.uploads.photo_lists import list_photos, replace_photos
 
 COPIED_FIELDS = {
     "client_name",
@@ -21,7 +23,14 @@ COPIED_FIELDS = {
     "discount_pct",
     "deposit_pct",
     "delivery_date",
+    "shipping",
+    "tax_pct",
+    "tax_label",
+    "is_tax_included",
+    "is_shipping_taxed",
+    "is_wholesale",
     "notes",
+    "private_note",
 }
 
 
@@ -30,7 +39,7 @@ async def _copy_lines(
 ) -> list[QuoteItem]:
     """Copy the lines with their prices, and with today's cost of each product that still exists."""
     lines = [
-        QuoteItem(**line.model_dump(exclude={"id", "quote_id"}), quote_id=target.id)
+        QuoteItem(**line.model_dump(exclude={"id", "quote_id", "is_selected"}), quote_id=target.id)
         for line in await load_lines(session, QuoteItem, quote_id=source.id)
     ]
     # A cost is in the member's current currency, which an old quote may not share.
@@ -54,7 +63,11 @@ async def duplicate_quote(
     quote.sqlmodel_update(source.model_dump(include=COPIED_FIELDS))
     if quote.delivery_date and quote.delivery_date < caller.today:
         quote.delivery_date = None
+    if source.client_id:
+        await link_existing_client(session, quote, source.client_id)
     await save_draft(session, caller, quote, await _copy_lines(session, caller, source, quote))
+    photo_ids = [photo.id for photo in await list_photos(session, QuotePhoto, quote_id=source.id)]
+    await replace_photos(session, QuotePhoto, photo_ids, member_id=caller.id, quote_id=quote.id)
     return quote
 
 

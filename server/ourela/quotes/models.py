@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import MONEY, PERCENTAGE, build_enum_field, build_owner_field
-from ourela.pricing.products.models import Product
+from ourela.core.columns import PERCENTAGE, build_enum_field, build_owner_field
 from ourela.sales.models import Line, Sale, build_line_constraint, build_sale_constraints
 from ourela.sales.totals import calculate_percentage
+from ourela.uploads.photo_lists import ListedPhoto
 
 
 class QuoteStatus(StrEnum):
@@ -50,9 +50,12 @@ class Quote(Sale, table=True):
 
     @property
     def deposit(self) -> Decimal | None:
+        return self.calculate_deposit(self.total)
+
+    def calculate_deposit(self, total: Decimal) -> Decimal | None:
         if not self.deposit_pct:
             return None
-        return calculate_percentage(self.total, self.deposit_pct, self.currency)
+        return calculate_percentage(total, self.deposit_pct, self.currency)
 
 
 class QuoteItem(Line, table=True):
@@ -60,19 +63,19 @@ class QuoteItem(Line, table=True):
     __table_args__ = (build_line_constraint(),)
 
     quote_id: UUID = Field(foreign_key="quotes.id", ondelete="CASCADE", index=True)
-    product_id: UUID | None = Field(
-        default=None, foreign_key="products.id", ondelete="SET NULL", index=True
-    )
-    # Snapshots of the product, which outlive it. None on a free-text line.
-    unit_cost: Decimal | None = Field(default=None, sa_type=MONEY)
-    fee_pct: Decimal | None = Field(default=None, sa_type=PERCENTAGE)
+    is_optional: bool = False
+    # Set for the optional lines that were chosen when the quote was accepted.
+    is_selected: bool = False
 
-    def take_snapshot(self, product: Product, *, has_cost: bool = True) -> None:
-        super().take_snapshot(product)
-        self.product_id = product.id
-        if has_cost:
-            self.unit_cost = product.cost
-            self.fee_pct = product.fee_pct
+    @property
+    def is_included(self) -> bool:
+        return self.is_selected or not self.is_optional
+
+
+class QuotePhoto(ListedPhoto, table=True):
+    __tablename__ = "quote_photos"
+
+    quote_id: UUID = Field(foreign_key="quotes.id", ondelete="CASCADE", index=True)
 
 
 class QuoteCounter(SQLModel, table=True):

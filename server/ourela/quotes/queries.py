@@ -7,11 +7,12 @@ from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
 from ourela.orders.models import Order
 from ourela.quotes.links import build_client_url
-from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
+from ourela.quotes.models import Quote, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.schemas import QuoteCounts, QuoteLineResponse, QuoteListItem, QuoteResponse
-from ourela.quotes.status import build_status_condition, get_status
+from ourela.quotes.status import build_status_column, build_status_condition, get_status
 from ourela.sales.queries import build_sale_search_condition
 from ourela.sales.service import build_line_responses, load_lines
+from ourela.uploads.photo_lists import list_photos
 
 _NEWEST_FIRST = PageQuery(QuoteListItem, [Quote.number], descending=True)
 # The validity date nearest to today comes first.
@@ -32,9 +33,8 @@ async def list_quotes(
     cursor: str | None,
     limit: int,
 ) -> Page[QuoteListItem]:
-    is_expired = build_status_condition(QuoteStatus.EXPIRED, caller.today)
     statement = select_columns(
-        case((is_expired, QuoteStatus.EXPIRED.value), else_=Quote.status).label("status"),
+        build_status_column(caller.today).label("status"),
         *(getattr(Quote, name) for name in QuoteListItem.model_fields if name != "status"),
     ).where(col(Quote.member_id) == caller.id, build_sale_search_condition(Quote, query))
     if status:
@@ -66,4 +66,5 @@ async def build_quote_response(
         client_url=build_client_url(quote),
         order_id=(await session.exec(select(Order.id).filter_by(quote_id=quote.id))).first(),
         items=build_line_responses(QuoteLineResponse, lines, quote.currency),
+        photos=await list_photos(session, QuotePhoto, quote_id=quote.id),
     )

@@ -2,16 +2,14 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from ourela.auth.dependencies import CurrentCaller, QuotesCaller
+from ourela.auth.dependencies import QuotesCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.records import get_own_record
 from ourela.core.search import SearchQuery
-from ourela.plans.models import Module
-from ourela.quotes import actions_router, client_queries, queries, service
+from ourela.quotes import actions_router, queries, service
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.quotes.schemas import (
-    ClientSuggestion,
     QuoteCounts,
     QuoteCreate,
     QuoteListItem,
@@ -67,16 +65,6 @@ async def update_quote(
 @router.delete("/quotes/{quote_id}", status_code=204)
 async def delete_quote(session: WriteSession, caller: QuotesCaller, quote_id: UUID) -> None:
     await service.delete_quote(session, caller, await service.lock_quote(session, caller, quote_id))
-
-
-@router.get("/clients")
-async def suggest_clients(
-    session: ReadSession, caller: CurrentCaller, q: SearchQuery = ""
-) -> Page[ClientSuggestion]:
-    """The most recent clients that match, each with the latest contact. There is one page."""
-    if Module.ORDERS not in caller.modules:
-        caller.check_module(Module.QUOTES)
-    return Page(items=await client_queries.suggest_clients(session, caller, q), next_cursor=None)
 
 
 router.include_router(actions_router.router)

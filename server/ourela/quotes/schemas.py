@@ -18,16 +18,26 @@ from ourela.quotes.models import QuoteStatus
 from ourela.sales.schemas import (
     MAX_LINE_COUNT,
     LineInput,
-    LineResponse,
+    OwnerLineResponse,
     SaleDetails,
     SaleInput,
     SaleListItem,
 )
+from ourela.uploads.photo_lists import PhotoResponse
+
+MAX_PHOTO_COUNT = 6
+
+
+class QuoteLineInput(LineInput):
+    is_optional: bool = Field(default=False, description="Left out of the total until chosen.")
 
 
 class QuoteInput(SaleInput):
     client_name: Annotated[str, Field(max_length=80)] = ""
-    items: list[LineInput] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
+    items: list[QuoteLineInput] = Field(default_factory=list, max_length=MAX_LINE_COUNT)
+    photo_ids: list[UUID] = Field(
+        default_factory=list, max_length=MAX_PHOTO_COUNT, description="Reference photos."
+    )
     deposit_pct: Annotated[Percentage, Field(le=100)] | None = None
     delivery_date: CalendarDate | None = None
     valid_until: CalendarDate = build_patch_field()
@@ -53,12 +63,14 @@ class QuoteExtension(RequestModel):
 
 class QuoteAcceptance(RequestModel):
     due_date: CalendarDate | None = None
+    selected_item_ids: list[UUID] = Field(
+        default_factory=list, max_length=MAX_LINE_COUNT, description="The chosen optional items."
+    )
 
 
-class QuoteLineResponse(LineResponse):
-    product_id: UUID | None
-    unit_cost: MoneyText | None
-    fee_pct: DecimalText | None
+class QuoteLineResponse(OwnerLineResponse):
+    is_optional: bool
+    is_selected: bool
 
 
 class QuoteListItem(SaleListItem):
@@ -80,6 +92,7 @@ class QuoteResponse(QuoteListItem, SaleDetails):
     client_url: str | None
     order_id: UUID | None
     items: list[QuoteLineResponse]
+    photos: list[PhotoResponse]
 
 
 class QuoteCounts(ApiModel):
@@ -92,8 +105,3 @@ class QuoteCounts(ApiModel):
     expired: int
     open_total: MoneyText
     sent_total: MoneyText
-
-
-class ClientSuggestion(ApiModel):
-    client_name: str
-    client_contact: str | None

@@ -15,10 +15,11 @@ from ourela.core.records import (
     get_own_record,
 )
 from ourela.core.versions import advance_version
-from ourela.quotes.models import Quote, QuoteCounter, QuoteItem, QuoteStatus
+from ourela.quotes.models import Quote, QuoteCounter, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.schemas import QuoteCreate, QuoteInput, QuoteUpdate
 from ourela.quotes.status import check_status
 from ourela.sales.service import apply_changes, merge_lines, refresh_sale, store_sale
+from ourela.uploads.photo_lists import replace_photos
 
 
 async def lock_quote(session: AsyncSession, caller: Caller, quote_id: UUID) -> Quote:
@@ -61,8 +62,12 @@ async def _edit_draft(
 ) -> None:
     inputs = body.items if "items" in body.model_fields_set else None
     lines = await merge_lines(session, caller, QuoteItem, inputs, quote.currency, quote_id=quote.id)
-    apply_changes(quote, body)
+    await apply_changes(session, quote, body)
     await save_draft(session, caller, quote, lines)
+    if "photo_ids" in body.model_fields_set:
+        await replace_photos(
+            session, QuotePhoto, body.photo_ids, member_id=caller.id, quote_id=quote.id
+        )
 
 
 async def create_quote(session: AsyncSession, caller: Caller, body: QuoteCreate) -> Quote:

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, case
 from sqlmodel import col
 
 from ourela.core.errors import RuleError
@@ -33,6 +33,12 @@ def build_status_condition(status: QuoteStatus, today: date) -> ColumnElement[bo
     if status == QuoteStatus.EXPIRED:
         return is_stored | ((col(Quote.status) == QuoteStatus.SENT) & is_past)
     return is_stored
+
+
+def build_status_column(today: date) -> ColumnElement[QuoteStatus]:
+    """`get_status` as a SQL expression."""
+    is_expired = build_status_condition(QuoteStatus.EXPIRED, today)
+    return case((is_expired, QuoteStatus.EXPIRED.value), else_=Quote.status)
 
 
 def check_status(quote: Quote, today: date, *allowed_statuses: QuoteStatus) -> None:

@@ -1,6 +1,8 @@
 """The quote's state machine. Callers lock the quote first, so a race has one outcome."""
 
+from collections.abc import Collection, Sequence
 from datetime import date, timedelta
+from uuid import UUID
 
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,9 +13,10 @@ from ourela.core.i18n import _
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem
 from ourela.quotes.links import create_link
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
+from ourela.quotes.options import select_lines
 from ourela.quotes.status import check_status
 from ourela.sales.models import Line, Sale
-from ourela.sales.service import load_lines, store_sale
+from ourela.sales.service import load_lines, store_sale, write_totals
 
 DEFAULT_LEAD_TIME = timedelta(days=14)
 ORDER_FIELDS = Sale.model_fields.keys() - {"id", "version", "request_digest", "created_at"}
@@ -44,7 +47,9 @@ def send_quote(quote: Quote, today: date) -> None:
     if not quote.client_name:
         raise RuleError("client_missing", _("Add the client’s name first."), field="clientName")
     if not quote.item_count:
-        raise RuleError("items_missing", _("Add at least one item first."), field="items")
+        raise RuleError(
+            "items_missing", _("Add at least one item that isn’t optional."), field="items"
+        )
     check_draft_dates(quote, today)
     quote.status = QuoteStatus.SENT
     quote.sent_at = get_now()
@@ -60,7 +65,9 @@ def extend_quote(quote: Quote, today: date, valid_until: date) -> None:
     quote.valid_until = valid_until
 
 
-async def _create_order(session: AsyncSession, quote: Quote, due_date: date) -> Order:
+async def _create_order(
+    session: AsyncSession, quote: Quote, quote_lines: Sequence[QuoteItem], due_date: date
+) -> Order:
     order = Order(
         **quote.model_dump(include=ORDER_FIELDS),
         quote_id=quote.id,
@@ -70,7 +77,7 @@ async def _create_order(session: AsyncSession, quote: Quote, due_date: date) -> 
     )
     lines = [
         OrderItem(**line.model_dump(include=ORDER_LINE_FIELDS), order_id=order.id)
-        for line in await load_lines(session, QuoteItem, quote_id=quote.id)
+        for line in quote_lines
     ]
     await store_sale(session, order, lines)
     return order
@@ -83,11 +90,17 @@ def _get_default_due_date(quote: Quote, today: date) -> date:
 
 
 async def accept_quote(
-    session: AsyncSession, quote: Quote, today: date, due_date: date | None = None
+    session: AsyncSession,
+    quote: Quote,
+    today: date,
+    due_date: date | None = None,
+    *,
+    selected_ids: Collection[UUID] = (),
 ) -> Order:
     """Return the quote's one order, which the first call creates.
 
-    If the client accepted first, the member's `due_date` still applies.
+    The first call's `selected_ids` stand. If the client accepted first, the member's `due_date`
+    still applies.
     """
     if due_date and due_date < today:
         message = _("Choose today or a later date.")
@@ -100,9 +113,15 @@ async def accept_quote(
             order.version += 1
         return order
     check_status(quote, today, QuoteStatus.SENT)
+    lines = select_lines(await load_lines(session, QuoteItem, quote_id=quote.id), selected_ids)
+    for line in lines:
+        line.is_selected = line.is_optional
+    write_totals(quote, lines)
     quote.status = QuoteStatus.ACCEPTED
     quote.answered_at = get_now()
-    return await _create_order(session, quote, due_date or _get_default_due_date(quote, today))
+    return await _create_order(
+        session, quote, lines, due_date or _get_default_due_date(quote, today)
+    )
 
 
 def reject_quote(quote: Quote, today: date) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from ourela.ateliers.schemas import Contact, SaleNotes
+from ourela.ateliers.schemas import Contact, Notes, SaleNotes, TaxLabel
 from ourela.core.money import CurrencyModel
 from ourela.core.schemas import (
     ApiModel,
@@ -15,6 +15,7 @@ from ourela.core.schemas import (
     Percentage,
     Quantity,
     RequestModel,
+    TaxRate,
 )
 
 MAX_LINE_COUNT = 200
@@ -29,15 +30,28 @@ class LineInput(RequestModel):
     description: Annotated[str, Field(min_length=1, max_length=500)]
     qty: Quantity
     unit_price: Money
+    details: Notes = Field(
+        default=None, description="When omitted, a new line takes its product's description."
+    )
 
 
 class SaleInput(RequestModel):
+    client_id: UUID | None = Field(
+        default=None, description="An existing client. Without it, a new `clientName` creates one."
+    )
     client_contact: Contact = None
     discount: Money = Decimal(0)
     discount_pct: Annotated[Percentage, Field(le=100)] | None = Field(
         default=None, description="Replaces `discount`, which then follows the subtotal."
     )
-    notes: SaleNotes = None
+    shipping: Money = Decimal(0)
+    tax_pct: TaxRate = Decimal(0)
+    tax_label: TaxLabel = None
+    is_tax_included: bool = False
+    is_shipping_taxed: bool = True
+    is_wholesale: bool = Field(default=False, description="No selling fee reduces the profit.")
+    notes: SaleNotes = Field(default=None, description="The client sees these.")
+    private_note: SaleNotes = None
 
 
 class LineResponse(ApiModel):
@@ -46,7 +60,17 @@ class LineResponse(ApiModel):
     qty: DecimalText
     unit_price: MoneyText
     amount: MoneyText
+    details: str | None
     photo_url: str | None
+
+
+class OwnerLineResponse(LineResponse):
+    """A line with the fields that a client must never see."""
+
+    product_id: UUID | None
+    unit_cost: MoneyText | None
+    fee_pct: DecimalText | None
+    minutes: DecimalText | None = Field(description="The making time of one unit.")
 
 
 class SaleListItem(CurrencyModel):
@@ -60,9 +84,18 @@ class SaleListItem(CurrencyModel):
 class SaleDetails(ApiModel):
     member_id: UUID
     version: int
+    client_id: UUID | None
     client_contact: str | None
     notes: str | None
+    private_note: str | None
     subtotal: MoneyText
     discount: MoneyText
     discount_pct: DecimalText | None
+    shipping: MoneyText
+    tax_pct: DecimalText
+    tax_label: str | None
+    is_tax_included: bool
+    is_shipping_taxed: bool
+    tax: MoneyText
+    is_wholesale: bool
     created_at: datetime

@@ -1,4 +1,5 @@
 from collections.abc import Sequence
+from dataclasses import asdict
 from decimal import Decimal
 from typing import TypeVar
 from uuid import UUID
@@ -12,10 +13,11 @@ from ourela.core.i18n import _
 from ourela.core.money import check_decimal_places, format_money
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
+from ourela.sales.clients import link_client
 from ourela.sales.models import Line, Sale
 from ourela.sales.products import get_line_product, load_products
 from ourela.sales.schemas import LineInput, LineResponse, SaleInput
-from ourela.sales.totals import calculate_line_amount, calculate_percentage, calculate_subtotal
+from ourela.sales.totals import calculate_line_amount, calculate_totals
 
 LineT = TypeVar("LineT", bound=Line)
 ResponseT = TypeVar("ResponseT", bound=LineResponse)
@@ -76,7 +78,7 @@ async def merge_lines(
             line.take_snapshot(product, has_cost=currency == caller.currency)
         line.position = position
         line.sqlmodel_update(
-            line_input.model_dump(include={"description", "qty", "unit_price"}, by_alias=False)
+            line_input.model_dump(exclude={"id", "product_id"}, exclude_unset=True, by_alias=False)
         )
         lines.append(line)
     for line in unused_lines.values():
@@ -84,39 +86,53 @@ async def merge_lines(
     return lines
 
 
-def apply_changes(sale: Sale, body: SaleInput) -> None:
-    """Copy the columns that `body` sent. Either discount field replaces a stored percentage."""
+async def apply_changes(session: AsyncSession, sale: Sale, body: SaleInput) -> None:
+    """Copy the columns that `body` sent, and link the client.
+
+    Either discount field replaces a stored percentage.
+    """
+    # First, because it flushes, and a changed amount breaks a constraint until `refresh_sale`.
+    await link_client(session, sale, body)
     if sale.discount_pct is not None and body.model_fields_set & {"discount", "discount_pct"}:
         sale.discount, sale.discount_pct = Decimal(0), None
-    sale.sqlmodel_update(body.get_changes())
+    changes = body.get_changes()
+    changes.pop("client_id", None)
+    sale.sqlmodel_update(changes)
 
 
-def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
-    """Check the totals of `sale`, and write the columns that derive from `lines`."""
-    subtotal = calculate_subtotal(lines, sale.currency)
-    if subtotal >= MONEY_LIMIT:
+def _check_totals(sale: Sale, lines: Sequence[Line], locale: str) -> None:
+    check_decimal_places(sale.shipping, sale.currency, field="shipping")
+    # With the optional lines, so that no selection can exceed the limit.
+    highest = calculate_totals(lines, sale)
+    if max(highest.subtotal, highest.total) >= MONEY_LIMIT:
         message = _("The items must add up to less than {limit}.", limit=MONEY_LIMIT)
-        raise RuleError("total_too_large", message, field="items", subtotal=subtotal)
-    if sale.discount_pct is not None:
-        sale.discount = calculate_percentage(subtotal, sale.discount_pct, sale.currency)
+        raise RuleError("total_too_large", message, field="items", subtotal=highest.subtotal)
     check_decimal_places(sale.discount, sale.currency, field="discount")
-    if sale.discount > subtotal:
-        limit = format_money(subtotal, sale.currency, locale)
+    if sale.discount > sale.subtotal:
+        limit = format_money(sale.subtotal, sale.currency, locale)
         raise RuleError(
             "discount_too_large",
             _("The discount can’t be more than the subtotal of {limit}.", limit=limit),
             field="discount",
             discount=sale.discount,
-            subtotal=subtotal,
+            subtotal=sale.subtotal,
         )
-    sale.subtotal = subtotal
-    sale.total = subtotal - sale.discount
-    sale.first_item_description = lines[0].description if lines else None
-    sale.first_item_qty = lines[0].qty if lines else None
-    sale.item_count = len(lines)
-    sale.client_search_text = normalize_search_text(sale.client_name, sale.client_contact)
+
+
+def write_totals(sale: Sale, included_lines: Sequence[Line]) -> None:
+    sale.sqlmodel_update(asdict(calculate_totals(included_lines, sale)))
+    sale.first_item_description = included_lines[0].description if included_lines else None
+    sale.first_item_qty = included_lines[0].qty if included_lines else None
+    sale.item_count = len(included_lines)
+
+
+def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
+    """Check the totals of `sale`, and write the columns that derive from `lines`."""
+    write_totals(sale, [line for line in lines if line.is_included])
+    _check_totals(sale, lines, locale)
     sale.search_text = normalize_search_text(
-        sale.client_search_text,
+        sale.client_name,
+        sale.client_contact,
         format_quote_number(number) if number else None,
         *(line.description for line in lines),
     )

@@ -19,10 +19,9 @@ from ourela.notifications.service import (
 )
 from ourela.plans.models import Module
 from ourela.pricing.products.models import Product
-from ourela.quotes.schemas import QuoteCreate
+from ourela.quotes.schemas import QuoteCreate, QuoteLineInput
 from ourela.quotes.service import create_quote
 from ourela.sales.products import load_products
-from ourela.sales.schemas import LineInput
 from ourela.showcase.models import Metric, QuoteRequest
 from ourela.showcase.queries import list_displayed_products
 from ourela.showcase.schemas import QuoteRequestCreate, ShowcaseView
@@ -105,15 +104,17 @@ async def delete_request(session: AsyncSession, request: QuoteRequest) -> None:
 
 async def _build_lines(
     session: AsyncSession, caller: Caller, request: QuoteRequest
-) -> list[LineInput]:
+) -> list[QuoteLineInput]:
     """A product that is deleted or unavailable becomes a free-text line with no price."""
     has_pricing = Module.PRICING in caller.modules
     products = await load_products(session, caller, [request.product_id]) if has_pricing else {}
     if product := next(iter(products.values()), None):
         price = product.selling_price
-        return [LineInput(product_id=product.id, description=product.name, qty=1, unit_price=price)]
+        return [
+            QuoteLineInput(product_id=product.id, description=product.name, qty=1, unit_price=price)
+        ]
     if request.product_name:
-        return [LineInput(description=request.product_name, qty=1, unit_price=0)]
+        return [QuoteLineInput(description=request.product_name, qty=1, unit_price=0)]
     return []
 
 
@@ -122,15 +123,19 @@ async def convert_request(session: AsyncSession, caller: Caller, request: QuoteR
     caller.check_module(Module.QUOTES)
     if request.quote_id:
         return
-    default_notes = (await get_atelier(session, caller.id)).default_notes
+    atelier = await get_atelier(session, caller.id)
     notes = "\n\n".join(
-        filter(None, [default_notes, _("Your request: {message}", message=request.message)])
+        filter(None, [atelier.default_notes, _("Your request: {message}", message=request.message)])
     )
     body = QuoteCreate(
         client_name=request.client_name,
         client_contact=request.client_contact,
         items=await _build_lines(session, caller, request),
         notes=notes,
+        tax_pct=atelier.default_tax_pct,
+        tax_label=atelier.default_tax_label,
+        is_tax_included=atelier.default_is_tax_included,
+        is_shipping_taxed=atelier.default_is_shipping_taxed,
     )
     quote = await create_quote(session, caller, body)
     await session.flush()

@@ -62,10 +62,11 @@ def test_renaming_and_deleting_product_changes_no_record(member, database, produ
     quote = create_quote(member, "accepted", items=items)
 
     def read_records():
+        order = get_order(member, {"id": quote["orderId"]})
         return (
             [line | {"productId": None} for line in get_quote(member, quote)["items"]],
             member.get(f"/quotes/{quote['id']}/document").text,
-            get_order(member, {"id": quote["orderId"]}),
+            [line | {"productId": None} for line in order["items"]],
         )
 
     expected_records = read_records()

@@ -1,0 +1,1 @@
+"""Clients together with their quotes and orders, and the `/clients` routes."""

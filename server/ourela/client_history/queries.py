@@ -1,0 +1,126 @@
+from typing import Any, Literal
+
+from sqlalchemy import ColumnElement, String, cast, func, literal, null, union_all
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from ourela.auth.caller import Caller
+from ourela.client_history.schemas import ClientListItem, ClientResponse, HistoryEntry
+from ourela.clients.measurements import list_measurement_sets
+from ourela.clients.models import Client, ClientPhoto
+from ourela.clients.schemas import ClientFields
+from ourela.core.pagination import Page, PageQuery
+from ourela.core.reads import fetch_one, select_columns
+from ourela.core.search import build_search_condition
+from ourela.orders.models import IS_ACTIVE, Order, OrderItem, OrderStatus
+from ourela.plans.models import Module
+from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
+from ourela.quotes.status import build_status_column
+from ourela.sales.models import Line, Sale
+from ourela.sales.schemas import SaleListItem
+from ourela.uploads.photo_lists import list_photos
+
+ClientSort = Literal["recent", "name"]
+
+_PAGE_QUERIES: dict[ClientSort, PageQuery[ClientListItem]] = {
+    "recent": PageQuery(ClientListItem, [Client.last_sale_at, Client.id], descending=True),
+    "name": PageQuery(ClientListItem, [Client.search_text, Client.id]),
+}
+
+
+def _build_order_sum(caller: Caller, amount: Any, condition: Any) -> ColumnElement[Any]:
+    if Module.ORDERS not in caller.modules:
+        return null()
+    return (
+        select(func.coalesce(func.sum(amount), 0))
+        .where(Order.client_id == Client.id, Order.currency == caller.currency, condition)
+        .scalar_subquery()
+    )
+
+
+def _select_own_clients(caller: Caller) -> Select[Any]:
+    is_not_cancelled = Order.status != OrderStatus.CANCELLED
+    return select_columns(
+        *(getattr(Client, name) for name in ClientFields.model_fields),
+        _build_order_sum(caller, Order.total, is_not_cancelled).label("ordered_amount"),
+        _build_order_sum(caller, Order.total - Order.paid, IS_ACTIVE).label("owed_amount"),
+    ).where(col(Client.member_id) == caller.id)
+
+
+async def list_clients(
+    session: AsyncSession,
+    caller: Caller,
+    *,
+    query: str,
+    sort: ClientSort,
+    cursor: str | None,
+    limit: int,
+) -> Page[ClientListItem]:
+    statement = _select_own_clients(caller).where(build_search_condition(Client.search_text, query))
+    return await _PAGE_QUERIES[sort].fetch_page(session, statement, cursor=cursor, limit=limit)
+
+
+async def build_client_response(
+    session: AsyncSession, caller: Caller, client: Client
+) -> ClientResponse:
+    statement = _select_own_clients(caller).where(col(Client.id) == client.id)
+    item = await fetch_one(session, ClientListItem, statement)
+    return ClientResponse(
+        **item.model_dump(),
+        version=client.version,
+        notes=client.notes,
+        photos=await list_photos(session, ClientPhoto, client_id=client.id),
+        measurement_sets=await list_measurement_sets(session, client),
+    )
+
+
+def _select_entries(
+    client: Client, model: type[Sale], line_model: type[Line], line_key: Any, **columns: Any
+) -> Select[Any]:
+    photo_id = (
+        select(line_model.photo_id)
+        .where(line_key == model.id, col(line_model.photo_id).is_not(None))
+        .order_by(col(line_model.position))
+        .limit(1)
+    )
+    names = [*SaleListItem.model_fields, "first_item_qty", "created_at"]
+    return select_columns(
+        *(column.label(name) for name, column in columns.items()),
+        *(getattr(model, name) for name in names),
+        photo_id.scalar_subquery().label("photo_id"),
+    ).where(col(model.client_id) == client.id)
+
+
+async def list_history(
+    session: AsyncSession, caller: Caller, client: Client, *, cursor: str | None, limit: int
+) -> Page[HistoryEntry]:
+    """The sales in the caller's modules, latest first. An order stands for its quote."""
+    quotes = _select_entries(
+        client,
+        Quote,
+        QuoteItem,
+        QuoteItem.quote_id,
+        kind=literal("quote"),
+        number=Quote.number,
+        status=cast(build_status_column(caller.today), String),
+    )
+    orders = _select_entries(
+        client,
+        Order,
+        OrderItem,
+        OrderItem.order_id,
+        kind=literal("order"),
+        number=Order.quote_number,
+        status=cast(Order.status, String),
+    )
+    if Module.ORDERS in caller.modules:
+        quotes = quotes.where(col(Quote.status) != QuoteStatus.ACCEPTED)
+    sources = {Module.QUOTES: quotes, Module.ORDERS: orders}
+    entries = union_all(
+        *(sources[module] for module in sources if module in caller.modules)
+    ).subquery()
+    page_query = PageQuery(HistoryEntry, [entries.c.created_at, entries.c.id], descending=True)
+    return await page_query.fetch_page(
+        session, select_columns(*entries.c), cursor=cursor, limit=limit
+    )
