@@ -9,12 +9,20 @@ import time_machine
 from dev.demo.context import DemoContext
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
-from ourela.pricing.products.schemas import DefaultsUpdate, ProductCreate
-from ourela.pricing.products.service import create_product, update_defaults
+from ourela.pricing.products.defaults import update_defaults
+from ourela.pricing.products.defaults_schemas import DefaultsUpdate
+from ourela.pricing.products.schemas import ProductCreate
+from ourela.pricing.products.service import create_product
 from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate
 from ourela.pricing.supply_service import create_supply, update_supply
 
 DEFAULTS = {"hourly_rate": 20, "overhead_pct": 10, "margin_pct": 50}
+MONTH = {
+    "monthly_pay": 2800,
+    "monthly_hours": 140,
+    "monthly_bills": 380,
+    "monthly_supply_spending": 1000,
+}
 
 # Name: unit, quantity bought, price paid, category.
 SUPPLIES = {
@@ -61,7 +69,13 @@ PRODUCTS: dict[str, tuple[str, list[str], dict[str, Any]]] = {
     "Zip pouch": (
         "zip-pouch",
         ["Waxed canvas|1|m", "Zip, 20 cm|6|unit", "Woven labels|6|unit"],
-        {"labour_minutes": 87, "batch_size": 6, "waste_pct": 5, "margin_pct": 80},
+        {
+            "labour_minutes": 87,
+            "batch_size": 6,
+            "waste_pct": 5,
+            "margin_pct": 80,
+            "wholesale_price": "14.00",
+        },
     ),
     "Wildflower hoop": (
         "embroidery-hoop",
@@ -78,7 +92,7 @@ PRODUCTS: dict[str, tuple[str, list[str], dict[str, Any]]] = {
 
 
 async def _load_atelier(demo: DemoContext, caller: Caller, product_names: list[str]) -> None:
-    await update_defaults(demo.session, caller.id, DefaultsUpdate(**DEFAULTS))
+    await update_defaults(demo.session, caller.id, DefaultsUpdate(**DEFAULTS, **MONTH))
     supply_ids: dict[str, UUID] = {}
     with time_machine.travel(get_now() - timedelta(days=160)):
         for name, (unit, quantity, price, category) in SUPPLIES.items():
@@ -87,13 +101,6 @@ async def _load_atelier(demo: DemoContext, caller: Caller, product_names: list[s
             )
             await create_supply(demo.session, member_id=caller.id, body=supply)
             supply_ids[name] = supply.id
-    for day_count, price in ((70, "25.00"), (6, "30.00")):
-        with time_machine.travel(get_now() - timedelta(days=day_count)):
-            body = SupplyUpdate(purchase_price=price)
-            await update_supply(
-                demo.session, member_id=caller.id, supply_id=supply_ids["Linen"], body=body
-            )
-
     for name in product_names:
         image, lines, settings = PRODUCTS[name]
         product = ProductCreate(
@@ -106,8 +113,57 @@ async def _load_atelier(demo: DemoContext, caller: Caller, product_names: list[s
             **DEFAULTS | settings,
         )
         await create_product(demo.session, member_id=caller.id, body=product)
+    for day_count, price in ((70, "25.00"), (6, "30.00")):
+        with time_machine.travel(get_now() - timedelta(days=day_count)):
+            body = SupplyUpdate(purchase_price=price)
+            await update_supply(
+                demo.session, member_id=caller.id, supply_id=supply_ids["Linen"], body=body
+            )
+
+
+async def _load_candles(demo: DemoContext, caller: Caller) -> None:
+    """A blend that is measured in grams, in a batch of candles, in a gift set."""
+    wax = SupplyCreate(
+        name="Soy wax", unit="lb", purchase_qty=10, purchase_price=28, category="Wax"
+    )
+    jars = SupplyCreate(
+        name="Amber jars",
+        unit="unit",
+        purchase_qty=12,
+        purchase_price="17.40",
+        category="Packaging",
+    )
+    blend = ProductCreate(
+        name="Wax blend",
+        supplies=[{"supply_id": wax.id, "qty": 2, "unit": "kg"}],
+        batch_size=2000,
+        batch_unit="g",
+        labour_minutes=40,
+        **DEFAULTS,
+    )
+    candle = ProductCreate(
+        name="Workroom candle",
+        description="Soy wax in an amber jar. Burns for about 40 hours.",
+        supplies=[{"supply_id": jars.id, "qty": 6}],
+        components=[{"product_id": blend.id, "qty": 45, "unit": "oz"}],
+        batch_size=6,
+        labour_minutes=25,
+        wholesale_price="8.50",
+        **DEFAULTS,
+    )
+    gift_set = ProductCreate(
+        name="Three-candle gift set",
+        components=[{"product_id": candle.id, "qty": 3}],
+        labour_minutes=10,
+        **DEFAULTS,
+    )
+    for supply in (wax, jars):
+        await create_supply(demo.session, member_id=caller.id, body=supply)
+    for product in (blend, candle, gift_set):
+        await create_product(demo.session, member_id=caller.id, body=product)
 
 
 async def load(demo: DemoContext) -> None:
     await _load_atelier(demo, demo.callers["marina"], list(PRODUCTS))
+    await _load_candles(demo, demo.callers["marina"])
     await _load_atelier(demo, demo.callers["paula"], ["Patchwork cushion", "Zip pouch"])

@@ -17,6 +17,8 @@ from ourela.community.moderation.router import router as moderation_router
 from ourela.contacts.router import router as contacts_router
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.schemas import ErrorResponse
+from ourela.currencies.router import router as currencies_router
+from ourela.currencies.service import relabel_currency
 from ourela.health.router import router as health_router
 from ourela.home.router import router as home_router
 from ourela.memberships.session_router import router as auth_router
@@ -48,6 +50,7 @@ ROUTERS = (
     showcase_router,
     notifications_router,
     members_router,
+    currencies_router,
     ateliers_router,
     contacts_router,
     moderation_router,
@@ -70,5 +73,6 @@ UPLOAD_ACCESS_RULES = (
 
 def add_routes(app: FastAPI) -> None:
     app.state.upload_access_rules = UPLOAD_ACCESS_RULES
+    app.state.relabel_currency = relabel_currency
     for router in ROUTERS:
         app.include_router(router, max_body_size=MAX_BODY_SIZE, responses={"4XX": ERROR_RESPONSE})

@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from ourela.accounts import profile, queries
 from ourela.accounts.schemas import CurrencyResponse, MemberResponse, ProfileUpdate, RegionsResponse
@@ -17,8 +17,10 @@ async def get_profile(session: ReadSession, caller: CurrentCaller) -> MemberResp
 
 @router.patch("/me")
 async def update_profile(
-    session: WriteSession, caller: CurrentCaller, body: ProfileUpdate
+    request: Request, session: WriteSession, caller: CurrentCaller, body: ProfileUpdate
 ) -> MemberResponse:
+    if body.currency:
+        await request.app.state.relabel_currency(session, caller.id, body.currency)
     await profile.update_profile(session, member_id=caller.id, body=body)
     return await queries.get_profile(session, caller.id)
 

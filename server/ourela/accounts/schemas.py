@@ -36,6 +36,9 @@ def _validate_language(language: str) -> str:
     return language
 
 
+CurrencyCode = Annotated[str, AfterValidator(_validate_currency)]
+
+
 class MemberResponse(CurrencyModel):
     id: UUID
     username: str
@@ -56,7 +59,7 @@ class ProfileUpdate(RequestModel):
     display_name: Annotated[Name, AfterValidator(normalize_display_name)] = build_patch_field()
     email: Annotated[str | None, Field(max_length=254), AfterValidator(normalize_email)] = None
     avatar_id: UUID | None = None
-    currency: Annotated[str, AfterValidator(_validate_currency)] = build_patch_field()
+    currency: CurrencyCode = build_patch_field()
     time_zone: Annotated[str, AfterValidator(_validate_time_zone)] = build_patch_field()
     language: Annotated[str, AfterValidator(_validate_language)] = build_patch_field()
 

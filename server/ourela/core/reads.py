@@ -1,9 +1,11 @@
 """Column selects whose rows become models. Each column is labelled with its field's name."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from typing import Any, TypeVar
+from uuid import UUID
 
 from pydantic import BaseModel
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -15,6 +17,12 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 def select_columns(*columns: Any) -> Select[Any]:
     """`select` for any number of columns; SQLModel's overloads type at most four."""
     return Select(*columns)
+
+
+def is_any_of(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """As `column.in_(ids)`, with one parameter: a statement takes at most 65,535."""
+    condition: ColumnElement[bool] = column == any_(literal(list(ids), ARRAY(Uuid)))
+    return condition
 
 
 def convert_rows(model: type[ModelT], rows: Sequence[Any]) -> list[ModelT]:

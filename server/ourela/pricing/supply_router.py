@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession
+from ourela.core.database import ReadSession, SnapshotSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.schemas import Money, Quantity
 from ourela.core.search import SearchQuery
@@ -21,7 +21,7 @@ from ourela.pricing.supplies.schemas import (
     SupplySort,
     SupplyUpdate,
 )
-from ourela.pricing.supplies.units import PurchaseUnit
+from ourela.pricing.supplies.units import Unit
 
 router = APIRouter(tags=["supplies"])
 
@@ -80,10 +80,10 @@ async def delete_supply(session: PricingSession, caller: PricingCaller, supply_i
 
 @router.get("/supplies/{supply_id}/products")
 async def list_supply_usage(
-    session: ReadSession,
+    session: SnapshotSession,
     caller: PricingCaller,
     supply_id: UUID,
-    unit: PurchaseUnit | None = None,
+    unit: Unit | None = None,
     purchase_qty: Annotated[Quantity | None, Query(alias="purchaseQty")] = None,
     purchase_price: Annotated[Money | None, Query(alias="purchasePrice")] = None,
     cursor: Cursor = None,
@@ -93,7 +93,7 @@ async def list_supply_usage(
     purchase = {"unit": unit, "purchase_qty": purchase_qty, "purchase_price": purchase_price}
     return await usage_queries.list_usage(
         session,
-        member_id=caller.id,
+        caller,
         supply_id=supply_id,
         purchase=SupplyUpdate.model_validate(
             {name: value for name, value in purchase.items() if value is not None}

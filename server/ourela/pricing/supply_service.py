@@ -3,53 +3,55 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from babel.lists import format_list
-from sqlmodel import col, insert, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core.clock import get_day_start
 from ourela.core.errors import RuleError
-from ourela.core.i18n import _, get_locale, ngettext
+from ourela.core.i18n import _
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.versions import check_version
+from ourela.members.models import Member
+from ourela.pricing.amounts import check_amounts
 from ourela.pricing.locking import lock_pricing
 from ourela.pricing.products.models import Product, ProductSupply
 from ourela.pricing.products.repricing import BATCH_SIZE, reprice_dependents
 from ourela.pricing.supplies.changes import (
-    PURCHASE_FIELDS,
     SupplyChange,
     apply_change,
     build_creation,
     resolve_values,
 )
-from ourela.pricing.supplies.models import Supply, SupplyPrice
-from ourela.pricing.supplies.names import build_name_key, index_spellings, resolve_spelling
+from ourela.pricing.supplies.history import record_purchases, remove_entries_since
+from ourela.pricing.supplies.models import Supply
+from ourela.pricing.supplies.names import (
+    build_name_key,
+    index_spellings,
+    reject_deletion_in_use,
+    resolve_spelling,
+)
 from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate, SupplyValues
-
-MAX_NAMED_PRODUCTS = 5
-
-
-async def _record_purchases(session: AsyncSession, supplies: Sequence[Supply]) -> None:
-    history = [
-        {"supply_id": supply.id, "created_at": supply.updated_at}
-        | {name: getattr(supply, name) for name in PURCHASE_FIELDS}
-        for supply in supplies
-    ]
-    if history:
-        await session.exec(insert(SupplyPrice), params=history)
 
 
 async def save_changes(session: AsyncSession, changes: Sequence[SupplyChange]) -> None:
-    """The caller holds `lock_pricing`."""
+    """`changes` belong to one member, whose `lock_pricing` the caller holds."""
+    if not changes:
+        return
+    member = await session.get_one(Member, changes[0].supply.member_id)
+    day_start = get_day_start(member.time_zone)
+    repriced_ids = []
     for start in range(0, len(changes), BATCH_SIZE):
         batch = changes[start : start + BATCH_SIZE]
+        purchases = [change for change in batch if change.is_new_purchase]
+        stored_ids = [change.supply.id for change in purchases if change.previous]
+        remaining_entries = await remove_entries_since(session, stored_ids, day_start)
         for change in batch:
             apply_change(change)
             session.add(change.supply)
-        await session.flush()
-        await _record_purchases(session, [item.supply for item in batch if item.is_new_purchase])
-    await reprice_dependents(
-        session, [item.supply.id for item in changes if item.previous and item.is_new_purchase]
-    )
+        await record_purchases(session, purchases, remaining_entries)
+        repriced_ids += stored_ids
+    if repriced_ids:
+        await reprice_dependents(session, member.id, repriced_ids)
 
 
 async def _save_form(session: AsyncSession, change: SupplyChange) -> None:
@@ -92,6 +94,7 @@ async def create_supply(session: AsyncSession, *, member_id: UUID, body: SupplyC
         session, Supply, member_id=member_id, record_id=body.id, request_digest=digest
     ):
         return
+    await check_amounts(session, member_id, body, ["purchase_price"])
     change = build_creation(member_id, body)
     change.supply.id, change.supply.request_digest = body.id, digest
     await _save_form(session, change)
@@ -102,6 +105,7 @@ async def update_supply(
 ) -> None:
     supply = await _lock_supply(session, member_id, supply_id)
     check_version(supply, body)
+    await check_amounts(session, member_id, body, ["purchase_price"])
     is_in_use = bool(await _list_product_names(session, supply_id))
     previous = SupplyValues.model_validate(supply)
     values = resolve_values(previous, body, is_in_use=is_in_use)
@@ -110,16 +114,7 @@ async def update_supply(
 
 async def delete_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> None:
     supply = await _lock_supply(session, member_id, supply_id)
-    if names := await _list_product_names(session, supply_id):
-        labels = names[:MAX_NAMED_PRODUCTS]
-        if len(names) > len(labels):
-            labels.append(_("{count} more", count=len(names) - len(labels)))
-        message = ngettext(
-            "{supply} is used in {products}. Remove it from that product first.",
-            "{supply} is used in {products}. Remove it from those products first.",
-            len(names),
-            supply=supply.name,
-            products=format_list(labels, locale=get_locale()),
-        )
-        raise RuleError("supply_in_use", message, supply_id=supply_id, product_count=len(names))
+    reject_deletion_in_use(
+        "supply_in_use", supply.name, await _list_product_names(session, supply_id)
+    )
     await session.delete(supply)

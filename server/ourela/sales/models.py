@@ -2,7 +2,6 @@
 
 from datetime import datetime
 from decimal import Decimal
-from fractions import Fraction
 from typing import Any
 from uuid import UUID
 
@@ -20,7 +19,6 @@ from ourela.core.columns import (
     build_timestamp_field,
     build_upload_field,
 )
-from ourela.core.money import round_decimal
 from ourela.core.versions import VersionedRecord
 from ourela.pricing.products.models import Product
 from ourela.uploads.urls import build_upload_url
@@ -88,7 +86,7 @@ class Line(SQLModel):
         """`has_cost` is False in a sale whose currency is not that of `product`."""
         self.product_id = product.id
         self.photo_id = product.photo_id
-        self.minutes = round_decimal(Fraction(product.labour_minutes) / product.batch_size, 4)
+        self.minutes = product.minutes
         if has_cost:
             self.unit_cost = product.cost
             self.fee_pct = product.fee_pct

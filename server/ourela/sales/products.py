@@ -11,6 +11,7 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _
 from ourela.plans.models import Module
 from ourela.pricing.products.models import Product
+from ourela.pricing.supplies.units import Unit
 from ourela.sales.schemas import LineInput
 
 ProductsById = dict[UUID | None, Product]
@@ -43,4 +44,8 @@ def get_line_product(caller: Caller, products: ProductsById, line: LineInput) ->
             field="items",
             product_id=line.product_id,
         )
-    return products[line.product_id]
+    product = products[line.product_id]
+    if product.batch_unit != Unit.PIECE:
+        message = _("{name} is not made in pieces, so it can’t be sold.", name=product.name)
+        raise RuleError("product_not_sellable", message, field="items", product_id=product.id)
+    return product

@@ -76,6 +76,7 @@ async def merge_lines(
             free_ids.remove(line.id)
         if not stored and (product := get_line_product(caller, products, line_input)):
             line.take_snapshot(product, has_cost=currency == caller.currency)
+            line.details = product.description
         line.position = position
         line.sqlmodel_update(
             line_input.model_dump(exclude={"id", "product_id"}, exclude_unset=True, by_alias=False)

@@ -16,7 +16,7 @@ from ourela.core.search import build_search_condition
 from ourela.members.conditions import build_module_access_condition
 from ourela.members.models import Member
 from ourela.plans.models import Module, Plan
-from ourela.pricing.products.models import Product
+from ourela.pricing.products.models import IS_SELLABLE, Product
 from ourela.showcase.models import (
     DEFAULT_PRODUCT_LIMIT,
     Showcase,
@@ -111,7 +111,7 @@ async def list_displayed_products(
     statement = (
         select_columns(Product.id, Product.name, Product.photo_id, price.label("price"))
         .join_from(ShowcaseProduct, Product)
-        .where(col(ShowcaseProduct.member_id) == showcase.member_id)
+        .where(col(ShowcaseProduct.member_id) == showcase.member_id, IS_SELLABLE)
         .order_by(col(ShowcaseProduct.sort_index))
         .limit(showcase.product_limit)
     )
@@ -132,7 +132,7 @@ async def list_product_choices(session: AsyncSession, caller: Caller) -> list[Pr
             ShowcaseProduct.shows_price,
         )
         .outerjoin_from(Product, ShowcaseProduct)
-        .where(col(Product.member_id) == caller.id)
+        .where(col(Product.member_id) == caller.id, IS_SELLABLE)
         .order_by(col(ShowcaseProduct.sort_index).nulls_last(), col(Product.search_text))
     )
     return await fetch_all(session, ProductChoice, statement)

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.pricing import create_product, create_supply, list_names
+from tests.support.pricing import build_component, create_older_supply, create_product, list_names
 
 
 @pytest.mark.parametrize(
@@ -39,7 +39,7 @@ def test_search_matches_words_in_any_order(member):
 
 @pytest.fixture
 def underpriced_apron(member):
-    linen = create_supply(member)
+    linen = create_older_supply(member)
     apron = create_product(member, linen, customPrice="70.13")
     create_product(member, linen, name="Tote at the suggested price")
     member.patch(f"/supplies/{linen['id']}", json={"purchasePrice": "36"})
@@ -53,6 +53,7 @@ def test_supply_price_increase_puts_product_with_own_price_below_margin(member, 
 def test_margin_alert_names_the_supply_whose_price_increased(member, underpriced_apron):
     assert member.get("/products/margin-alert").json() == {
         "productCount": 1,
+        "belowMarginCount": 1,
         "supplyName": "Linen",
         "priceChangePct": "20",
     }
@@ -67,4 +68,17 @@ def test_taking_suggested_price_clears_margin_alert(member, underpriced_apron):
 def test_margin_alert_omits_other_members(other_member, underpriced_apron):
     alert = other_member.get("/products/margin-alert").json()
 
-    assert alert == {"productCount": 0, "supplyName": None, "priceChangePct": None}
+    assert alert == {
+        "productCount": 0,
+        "belowMarginCount": 0,
+        "supplyName": None,
+        "priceChangePct": None,
+    }
+
+
+def test_margin_alert_counts_only_the_products_that_the_supply_affects(member, underpriced_apron):
+    create_product(member, name="Without linen", customPrice="1")
+    components = [build_component(underpriced_apron)]
+    create_product(member, name="Set of aprons", components=components, customPrice="1")
+
+    assert member.get("/products/margin-alert").json()["productCount"] == 2

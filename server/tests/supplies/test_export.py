@@ -31,9 +31,11 @@ def test_template_imports_without_refusal(member):
 
 
 def test_price_list_holds_figures_of_own_products(member, other_member):
-    create_product(member, create_supply(member), customPrice="69.90")
+    create_product(
+        member, create_supply(member), customPrice="69.90", feePct="10", wholesalePrice="55"
+    )
     create_product(other_member)
 
     _, *rows = open_worksheet(member.get("/products/export")).values
 
-    assert rows == [("Linen apron", 69.9, 70.13, 22.5, 20, 4.25, 46.75, 23.15)]
+    assert rows == [("Linen apron", 69.9, 77.92, 22.5, 20, 4.25, 46.75, 6.99, 16.16, 55)]

@@ -6,13 +6,13 @@ import pytest
 import time_machine
 
 from ourela.core.clock import get_now
-from tests.support.pricing import create_product, create_supply, get_pricing
+from tests.support.pricing import create_older_supply, create_product, create_supply, get_pricing
 from tests.support.sales import build_line, create_quote, get_quote
 
 
 @pytest.fixture
 def linen(member):
-    return create_supply(member)
+    return create_older_supply(member)
 
 
 def update_supply(member, supply, **fields):
@@ -119,3 +119,53 @@ def test_preview_does_not_change_the_stored_price(member, linen):
     member.get(f"/supplies/{linen['id']}/products?purchaseQty=3")
 
     assert get_pricing(member, apron)["price"] == "70.13"
+
+
+def test_correction_on_the_same_day_replaces_the_entry(member, linen):
+    update_supply(member, linen, purchasePrice="360")
+
+    history = update_supply(member, linen, purchasePrice="36").json()["history"]
+
+    assert [entry["purchasePrice"] for entry in history] == ["36.00", "30.00"]
+
+
+@pytest.mark.parametrize(("price", "expected_pct"), [("36", "20"), ("30", None)])
+def test_correction_is_compared_with_the_earlier_day(member, linen, price, expected_pct):
+    update_supply(member, linen, purchasePrice="360")
+
+    assert (
+        update_supply(member, linen, purchasePrice=price).json()["priceChangePct"] == expected_pct
+    )
+
+
+def test_correction_of_a_new_supply_shows_no_trend(member):
+    supply = create_supply(member, purchasePrice="3")
+
+    assert update_supply(member, supply, purchasePrice="30").json()["priceChangePct"] is None
+
+
+def test_undoing_a_typo_restores_the_earlier_trend(member, linen):
+    with time_machine.travel(get_now() - timedelta(days=3)):
+        update_supply(member, linen, purchasePrice="36")
+    update_supply(member, linen, purchasePrice="3")
+
+    assert update_supply(member, linen, purchasePrice="36").json()["priceChangePct"] == "20"
+
+
+@pytest.mark.parametrize(("price", "expected"), [("36", "70.13"), ("30", None)])
+def test_product_keeps_its_price_from_before_the_day(member, linen, price, expected):
+    create_product(member, linen)
+    update_supply(member, linen, purchasePrice="360")
+
+    update_supply(member, linen, purchasePrice=price)
+
+    assert member.get("/products").json()["items"][0]["previousPrice"] == expected
+
+
+def test_own_edit_clears_the_previous_price(member, linen):
+    apron = create_product(member, linen)
+    update_supply(member, linen, purchasePrice="36")
+
+    response = member.patch(f"/products/{apron['id']}", json={"marginPct": "60"})
+
+    assert response.json()["previousPrice"] is None

@@ -1,9 +1,13 @@
 """Factories for supplies, products and import files. The defaults are linen and an apron."""
 
+from datetime import timedelta
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
+import time_machine
 from openpyxl import Workbook, load_workbook
+
+from ourela.core.clock import get_now
 
 LINEN = {"name": "Linen", "unit": "m", "purchaseQty": "2", "purchasePrice": "30.00"}
 APRON = {
@@ -69,3 +73,13 @@ def build_xlsx_with_empty_cells(cell_count):
 
 def open_worksheet(response):
     return load_workbook(BytesIO(response.content)).active
+
+
+def build_component(product, qty="1", **fields):
+    return {"productId": product["id"], "qty": qty} | fields
+
+
+def create_older_supply(member, **fields):
+    """Create a supply whose price entry is not today's, so that a change is no correction."""
+    with time_machine.travel(get_now() - timedelta(days=40)):
+        return create_supply(member, **fields)

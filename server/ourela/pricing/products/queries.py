@@ -1,15 +1,23 @@
+from collections.abc import Collection
+from dataclasses import asdict
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import Bundle
-from sqlmodel import col, func, select
+from sqlmodel import case, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core.clock import get_now
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, select_columns
+from ourela.core.reads import fetch_all, fetch_one, select_columns
 from ourela.core.records import get_own_record
 from ourela.core.search import build_search_condition
-from ourela.pricing.products.models import PricingDefaults, Product, ProductSupply
+from ourela.pricing.products.formula import calculate_direct_costs
+from ourela.pricing.products.models import IS_SELLABLE, Product, ProductComponent, ProductSupply
+from ourela.pricing.products.recipes import load_recipes
 from ourela.pricing.products.schemas import (
+    ComponentProduct,
+    ComponentResponse,
     MarginAlert,
     PricingResponse,
     ProductLineResponse,
@@ -18,9 +26,13 @@ from ourela.pricing.products.schemas import (
     ProductSort,
 )
 from ourela.pricing.supplies.models import Supply
-from ourela.pricing.supplies.queries import build_recent_change_column, list_supply_columns
+from ourela.pricing.supplies.queries import (
+    RECENT_CHANGE_PERIOD,
+    build_recent_change_column,
+    list_supply_columns,
+)
 
-_IS_BELOW_MARGIN = col(Product.custom_price) < col(Product.price)
+_IS_BELOW_MARGIN = (col(Product.custom_price) < col(Product.price)) & IS_SELLABLE
 _PAGE_QUERIES = {
     ProductSort.NAME: PageQuery(ProductListItem, [Product.search_text, Product.id]),
     ProductSort.PRICE: PageQuery(
@@ -30,6 +42,21 @@ _PAGE_QUERIES = {
 }
 
 
+def build_previous_price_column() -> Any:
+    """`previous_price`, or null if the change is older than RECENT_CHANGE_PERIOD."""
+    is_recent = col(Product.price_changed_at) > get_now() - RECENT_CHANGE_PERIOD
+    return case((is_recent, Product.previous_price)).label("previous_price")
+
+
+def _list_product_columns(model: type[ProductListItem]) -> list[Any]:
+    derived_names = {"pricing", "previous_price", "supplies", "components"}
+    return [
+        *(getattr(Product, name) for name in model.model_fields if name not in derived_names),
+        build_previous_price_column(),
+        Bundle("pricing", *(getattr(Product, name) for name in PricingResponse.model_fields)),
+    ]
+
+
 async def list_products(
     session: AsyncSession,
     *,
@@ -37,26 +64,65 @@ async def list_products(
     query: str,
     sort: ProductSort,
     below_margin: bool,
+    is_sellable: bool,
     cursor: str | None,
     limit: int,
 ) -> Page[ProductListItem]:
-    statement = select_columns(
-        Product.id,
-        Product.name,
-        Product.photo_id,
-        Product.fee_pct,
-        Product.custom_price,
-        Bundle("pricing", *(getattr(Product, name) for name in PricingResponse.model_fields)),
-    ).where(col(Product.member_id) == member_id, build_search_condition(Product.search_text, query))
+    statement = select_columns(*_list_product_columns(ProductListItem)).where(
+        col(Product.member_id) == member_id, build_search_condition(Product.search_text, query)
+    )
     if below_margin:
         statement = statement.where(_IS_BELOW_MARGIN)
+    if is_sellable:
+        statement = statement.where(IS_SELLABLE)
     return await _PAGE_QUERIES[sort].fetch_page(session, statement, cursor=cursor, limit=limit)
+
+
+async def _load_component_products(
+    session: AsyncSession, product_ids: Collection[UUID]
+) -> dict[UUID, ComponentProduct]:
+    recipe_set = await load_recipes(session, product_ids)
+    costs = calculate_direct_costs(recipe_set)
+    return {
+        product_id: ComponentProduct(
+            id=product_id,
+            name=recipe_set.recipes[product_id].name,
+            batch_unit=recipe_set.recipes[product_id].settings.batch_unit,
+            **asdict(costs[product_id]),
+        )
+        for product_id in product_ids
+    }
+
+
+async def get_direct_cost(
+    session: AsyncSession, *, member_id: UUID, product_id: UUID
+) -> ComponentProduct:
+    await get_own_record(session, Product, member_id=member_id, record_id=product_id)
+    return (await _load_component_products(session, [product_id]))[product_id]
+
+
+async def _list_components(session: AsyncSession, product_id: UUID) -> list[ComponentResponse]:
+    statement = select(ProductComponent).filter_by(product_id=product_id)
+    lines = (await session.exec(statement.order_by(col(ProductComponent.position)))).all()
+    products = await _load_component_products(session, [line.component_id for line in lines])
+    return [
+        ComponentResponse(
+            product_id=line.component_id,
+            qty=line.qty,
+            unit=line.unit,
+            product=products[line.component_id],
+        )
+        for line in lines
+    ]
 
 
 async def get_product(
     session: AsyncSession, *, member_id: UUID, product_id: UUID
 ) -> ProductResponse:
-    product = await get_own_record(session, Product, member_id=member_id, record_id=product_id)
+    statement = select_columns(*_list_product_columns(ProductResponse)).where(
+        col(Product.member_id) == member_id, col(Product.id) == product_id
+    )
+    product = await fetch_one(session, ProductResponse, statement)
     lines = (
         select_columns(
             ProductSupply.supply_id,
@@ -68,27 +134,39 @@ async def get_product(
         .where(col(ProductSupply.product_id) == product_id)
         .order_by(col(ProductSupply.position))
     )
-    return ProductResponse(
-        **product.model_dump(),
-        pricing=PricingResponse.model_validate(product),
-        supplies=await fetch_all(session, ProductLineResponse, lines),
-    )
+    product.supplies = await fetch_all(session, ProductLineResponse, lines)
+    product.components = await _list_components(session, product_id)
+    return product
 
 
 async def get_margin_alert(session: AsyncSession, member_id: UUID) -> MarginAlert:
     conditions = (col(Product.member_id) == member_id, _IS_BELOW_MARGIN)
-    product_count = (await session.exec(select(func.count()).where(*conditions))).one()
+    below_margin_count = (await session.exec(select(func.count()).where(*conditions))).one()
+    # Each product below its margin, paired with itself and with every product inside it.
+    parts = (
+        select_columns(col(Product.id).label("product_id"), col(Product.id).label("part_id"))
+        .where(*conditions)
+        .cte("parts", recursive=True)
+    )
+    parts = parts.union(
+        select_columns(parts.c.product_id, ProductComponent.component_id).where(
+            col(ProductComponent.product_id) == parts.c.part_id
+        )
+    )
     latest_rise = (
-        select(Supply.name, col(Supply.price_change_pct))
+        select(Supply.name, col(Supply.price_change_pct), func.count(parts.c.product_id.distinct()))
         .join_from(Supply, ProductSupply)
-        .join(Product)
-        .where(*conditions, build_recent_change_column() > 0)
+        .join(parts, parts.c.part_id == ProductSupply.product_id)
+        .where(Supply.member_id == member_id, build_recent_change_column() > 0)
+        .group_by(col(Supply.id))
         .order_by(col(Supply.price_changed_at).desc(), col(Supply.price_change_pct).desc())
         .limit(1)
     )
-    name, change_pct = (await session.exec(latest_rise)).first() or (None, None)
-    return MarginAlert(product_count=product_count, supply_name=name, price_change_pct=change_pct)
-
-
-async def get_defaults(session: AsyncSession, member_id: UUID) -> PricingDefaults:
-    return await session.get(PricingDefaults, member_id) or PricingDefaults(member_id=member_id)
+    rise = (await session.exec(latest_rise)).first()
+    name, change_pct, product_count = rise or (None, None, below_margin_count)
+    return MarginAlert(
+        product_count=product_count,
+        below_margin_count=below_margin_count,
+        supply_name=name,
+        price_change_pct=change_pct,
+    )

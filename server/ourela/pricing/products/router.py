@@ -4,14 +4,13 @@ from uuid import UUID
 from fastapi import APIRouter, Body, Query
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession
+from ourela.core.database import ReadSession, SnapshotSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
 from ourela.pricing.locking import PricingSession
 from ourela.pricing.products import queries, service
 from ourela.pricing.products.schemas import (
-    DefaultsResponse,
-    DefaultsUpdate,
+    ComponentProduct,
     MarginAlert,
     ProductCreate,
     ProductDuplicate,
@@ -31,6 +30,7 @@ async def list_products(
     q: SearchQuery = "",
     sort: ProductSort = ProductSort.NAME,
     below_margin: Annotated[bool, Query(alias="belowMargin")] = False,
+    is_sellable: Annotated[bool, Query(alias="isSellable")] = False,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[ProductListItem]:
@@ -40,6 +40,7 @@ async def list_products(
         query=q,
         sort=sort,
         below_margin=below_margin,
+        is_sellable=is_sellable,
         cursor=cursor,
         limit=limit,
     )
@@ -60,9 +61,16 @@ async def create_product(
 
 @router.get("/products/{product_id}")
 async def get_product(
-    session: ReadSession, caller: PricingCaller, product_id: UUID
+    session: SnapshotSession, caller: PricingCaller, product_id: UUID
 ) -> ProductResponse:
     return await queries.get_product(session, member_id=caller.id, product_id=product_id)
+
+
+@router.get("/products/{product_id}/direct-cost")
+async def get_direct_cost(
+    session: SnapshotSession, caller: PricingCaller, product_id: UUID
+) -> ComponentProduct:
+    return await queries.get_direct_cost(session, member_id=caller.id, product_id=product_id)
 
 
 @router.patch("/products/{product_id}")
@@ -89,16 +97,3 @@ async def duplicate_product(
 @router.delete("/products/{product_id}", status_code=204)
 async def delete_product(session: PricingSession, caller: PricingCaller, product_id: UUID) -> None:
     await service.delete_product(session, member_id=caller.id, product_id=product_id)
-
-
-@router.get("/me/pricing-defaults")
-async def get_pricing_defaults(session: ReadSession, caller: PricingCaller) -> DefaultsResponse:
-    return DefaultsResponse.model_validate(await queries.get_defaults(session, caller.id))
-
-
-@router.patch("/me/pricing-defaults")
-async def update_pricing_defaults(
-    session: PricingSession, caller: PricingCaller, body: DefaultsUpdate
-) -> DefaultsResponse:
-    await service.update_defaults(session, caller.id, body)
-    return DefaultsResponse.model_validate(await queries.get_defaults(session, caller.id))

@@ -1,12 +1,14 @@
 from decimal import Decimal
 from enum import StrEnum
+from fractions import Fraction
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field, computed_field
+from pydantic import Field, PlainSerializer, WithJsonSchema, computed_field
 
 from ourela.core.schemas import (
     ApiModel,
+    BlankAsNone,
     DecimalText,
     Money,
     MoneyText,
@@ -22,9 +24,28 @@ from ourela.pricing.supplies.units import Unit
 from ourela.uploads.urls import build_upload_url
 
 MAX_SUPPLY_COUNT = 200
+MAX_COMPONENT_COUNT = 50
+MAX_DENOMINATOR = 10**40
 
+
+def _convert_to_number(value: Decimal) -> int | float:
+    return int(value) if value == int(value) else float(value)
+
+
+def _format_fraction(value: Fraction) -> str:
+    return str(value.limit_denominator(MAX_DENOMINATOR))
+
+
+_NUMBER = WithJsonSchema({"type": "number"})
+BatchSizeNumber = Annotated[Decimal, PlainSerializer(_convert_to_number, when_used="json"), _NUMBER]
+FractionText = Annotated[
+    Fraction,
+    PlainSerializer(_format_fraction, when_used="json"),
+    WithJsonSchema({"type": "string", "examples": ["45/7"]}),
+]
+Description = Annotated[str | None, Field(max_length=1000), BlankAsNone]
 LabourMinutes = Annotated[int, Field(ge=0, le=1_000_000)]
-BatchSize = Annotated[int, Field(ge=1, le=1_000_000)]
+BatchSize = Annotated[BatchSizeNumber, Field(gt=0, le=1_000_000, decimal_places=4)]
 OverheadPct = Annotated[Percentage, Field(le=100)]
 MarginPct = Annotated[Percentage, Field(le=500)]
 WastePct = Annotated[Percentage, Field(le=100)]
@@ -40,39 +61,56 @@ class ProductSort(StrEnum):
 class ProductLineInput(RequestModel):
     supply_id: UUID
     qty: Quantity
-    unit: Unit | None = Field(default=None, description="Defaults to the supply's unit.")
+    unit: Unit | None = Field(
+        default=None, description="Defaults to the supply's unit, unless that is kg or l."
+    )
+
+
+class ComponentInput(RequestModel):
+    product_id: UUID
+    qty: Quantity
+    unit: Unit | None = Field(default=None, description="Defaults to the product's `batchUnit`.")
 
 
 ProductLines = Annotated[list[ProductLineInput], Field(max_length=MAX_SUPPLY_COUNT)]
+Components = Annotated[list[ComponentInput], Field(max_length=MAX_COMPONENT_COUNT)]
 
 
 class ProductCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
     name: SingleLineName
+    description: Description = None
     photo_id: UUID | None = None
     supplies: ProductLines = Field(default_factory=list)
+    components: Components = Field(default_factory=list)
     labour_minutes: LabourMinutes = 0
     hourly_rate: Money = Decimal(0)
     overhead_pct: OverheadPct = Decimal(0)
     margin_pct: MarginPct = Decimal(0)
-    batch_size: BatchSize = 1
+    batch_size: BatchSize = Decimal(1)
+    batch_unit: Unit = Unit.PIECE
     waste_pct: WastePct = Decimal(0)
     fee_pct: FeePct = Decimal(0)
     custom_price: Money | None = None
+    wholesale_price: Money | None = None
 
 
 class ProductUpdate(VersionedUpdate):
     name: SingleLineName = build_patch_field()
+    description: Description = None
     photo_id: UUID | None = None
     supplies: ProductLines = build_patch_field()
+    components: Components = build_patch_field()
     labour_minutes: LabourMinutes = build_patch_field()
     hourly_rate: Money = build_patch_field()
     overhead_pct: OverheadPct = build_patch_field()
     margin_pct: MarginPct = build_patch_field()
     batch_size: BatchSize = build_patch_field()
+    batch_unit: Unit = build_patch_field()
     waste_pct: WastePct = build_patch_field()
     fee_pct: FeePct = build_patch_field()
     custom_price: Money | None = None
+    wholesale_price: Money | None = None
 
 
 class ProductDuplicate(RequestModel):
@@ -99,7 +137,21 @@ class ProductReference(ApiModel):
         return build_upload_url(self.photo_id)
 
 
+PreviousPrice = Annotated[
+    MoneyText | None,
+    Field(description="The suggested price before a supply changed it, in the last 30 days."),
+]
+
+
 class ProductListItem(ProductReference):
+    description: str | None
+    batch_size: BatchSizeNumber
+    batch_unit: Unit
+    batch_cost: MoneyText | None = Field(
+        description="The material and labour of a batch that is not measured in pieces."
+    )
+    wholesale_price: MoneyText | None
+    previous_price: PreviousPrice
     fee_pct: DecimalText
     custom_price: MoneyText | None
     pricing: PricingResponse
@@ -112,44 +164,51 @@ class ProductLineResponse(ApiModel):
     supply: SupplyResponse
 
 
+class ComponentProduct(ApiModel):
+    """What one `batchUnit` of a product adds to another, as exact fractions."""
+
+    id: UUID
+    name: str
+    batch_unit: Unit
+    material: FractionText
+    labour: FractionText
+    minutes: FractionText
+
+
+class ComponentResponse(ApiModel):
+    product_id: UUID
+    qty: DecimalText
+    unit: Unit
+    product: ComponentProduct
+
+
 class ProductResponse(ProductListItem):
     version: int
-    supplies: list[ProductLineResponse]
+    supplies: list[ProductLineResponse] = Field(default_factory=list)
+    components: list[ComponentResponse] = Field(default_factory=list)
     labour_minutes: int
     hourly_rate: MoneyText
     overhead_pct: DecimalText
     margin_pct: DecimalText
-    batch_size: int
     waste_pct: DecimalText
 
 
 class SupplyUsage(ProductReference):
     """A product that uses a supply. `new_price` is its suggested price at a previewed purchase."""
 
-    qty: DecimalText
-    unit: Unit
+    qty: DecimalText | None = Field(description="Null if only a component uses the supply.")
+    unit: Unit | None
+    batch_unit: Unit
+    previous_price: PreviousPrice
     custom_price: MoneyText | None
     price: MoneyText
     new_price: MoneyText | None = None
 
 
 class MarginAlert(ApiModel):
-    """How many products sell below their suggested price, and the latest rise that affects one."""
+    """The products that sell below their suggested price, and the latest rise that affects one."""
 
-    product_count: int
+    product_count: int = Field(description="With a `supplyName`, only those that use the supply.")
+    below_margin_count: int
     supply_name: str | None
     price_change_pct: DecimalText | None
-
-
-class DefaultsResponse(ApiModel):
-    hourly_rate: MoneyText
-    overhead_pct: DecimalText
-    margin_pct: DecimalText
-    fee_pct: DecimalText
-
-
-class DefaultsUpdate(RequestModel):
-    hourly_rate: Money = build_patch_field()
-    overhead_pct: OverheadPct = build_patch_field()
-    margin_pct: MarginPct = build_patch_field()
-    fee_pct: FeePct = build_patch_field()

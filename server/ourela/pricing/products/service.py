@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
@@ -11,78 +11,60 @@ from ourela.core.i18n import _
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
 from ourela.core.search import normalize_search_text
 from ourela.core.versions import advance_version
+from ourela.pricing.amounts import check_amounts
 from ourela.pricing.locking import lock_pricing
 from ourela.pricing.products import queries
-from ourela.pricing.products.models import Product, ProductSupply
+from ourela.pricing.products.defaults import adopt_first_rate
+from ourela.pricing.products.lines import replace_components, replace_supplies
+from ourela.pricing.products.models import Product
+from ourela.pricing.products.nesting import list_parent_names
 from ourela.pricing.products.repricing import reprice_products
-from ourela.pricing.products.schemas import (
-    DefaultsUpdate,
-    ProductCreate,
-    ProductLineInput,
-    ProductUpdate,
-)
-from ourela.pricing.supplies.models import Supply
-from ourela.pricing.supplies.names import MAX_NAME_LENGTH
-from ourela.pricing.supplies.units import is_convertible
+from ourela.pricing.products.schemas import ProductCreate, ProductUpdate
+from ourela.pricing.supplies.names import MAX_NAME_LENGTH, format_names, reject_deletion_in_use
+from ourela.pricing.supplies.units import Unit, is_convertible
 from ourela.uploads.service import get_own_upload
 
-COPY_SUFFIX = " (copy)"
+MONEY_FIELDS = ("hourly_rate", "custom_price", "wholesale_price")
 
 
-async def _replace_lines(
-    session: AsyncSession, product: Product, lines: list[ProductLineInput]
-) -> None:
-    statement = select(Supply).where(
-        Supply.member_id == product.member_id,
-        col(Supply.id).in_([line.supply_id for line in lines]),
-    )
-    supplies = {supply.id: supply for supply in await session.exec(statement)}
-    await session.exec(delete(ProductSupply).filter_by(product_id=product.id))
-    used_ids = set()
-    for position, line in enumerate(lines):
-        path = f"supplies.{position}"
-        supply = supplies.get(line.supply_id)
-        if supply is None:
-            message = _("This supply no longer exists. Please remove it.")
-            raise RuleError("supply_not_found", message, field=f"{path}.supplyId", line=line)
-        if supply.id in used_ids:
-            message = _("{name} is already in this product.", name=supply.name)
-            raise RuleError("supply_repeated", message, field=f"{path}.supplyId", line=line)
-        unit = line.unit or supply.unit
-        if not is_convertible(unit, supply.unit):
-            message = _(
-                "{name} is bought in {unit}, so it can’t be used in {other_unit}.",
-                name=supply.name,
-                unit=supply.unit,
-                other_unit=unit,
-            )
-            raise RuleError("unit_mismatch", message, field=f"{path}.unit", line=line)
-        used_ids.add(supply.id)
-        session.add(
-            ProductSupply(
-                product_id=product.id,
-                supply_id=supply.id,
-                position=position,
-                qty=line.qty,
-                unit=unit,
-            )
+async def _check_batch_unit(session: AsyncSession, product: Product, unit: Unit) -> None:
+    if is_convertible(product.batch_unit, unit):
+        return
+    if names := await list_parent_names(session, product.id):
+        message = _(
+            "{name} is measured in {unit} in {products}, so it can’t change to {other_unit}.",
+            name=product.name,
+            unit=product.batch_unit,
+            products=format_names(names),
+            other_unit=unit,
         )
+        raise RuleError("unit_in_use", message, field="batchUnit", unit=unit)
 
 
 async def _save_product(
     session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
 ) -> None:
+    await check_amounts(session, product.member_id, body, MONEY_FIELDS)
     if body.photo_id:
         await get_own_upload(
             session, member_id=product.member_id, upload_id=body.photo_id, require_image=True
         )
+    if body.batch_unit:
+        await _check_batch_unit(session, product, body.batch_unit)
     product.sqlmodel_update(body.get_changes())
+    if product.batch_unit == Unit.PIECE and product.batch_size % 1:
+        message = _("Enter a whole number of pieces.")
+        raise RuleError("invalid", message, field="batchSize", batch_size=product.batch_size)
     product.search_text = normalize_search_text(product.name)
     product.updated_at = get_now()
     session.add(product)
     if "supplies" in body.model_fields_set:
-        await _replace_lines(session, product, body.supplies)
-    await reprice_products(session, [product])
+        await replace_supplies(session, product, body.supplies)
+    if "components" in body.model_fields_set:
+        await replace_components(session, product, body.components)
+    if body.hourly_rate:
+        await adopt_first_rate(session, product.member_id, body.hourly_rate)
+    await reprice_products(session, product.member_id, col(Product.id) == product.id)
 
 
 async def create_product(session: AsyncSession, *, member_id: UUID, body: ProductCreate) -> Product:
@@ -117,16 +99,15 @@ async def duplicate_product(
 ) -> None:
     await lock_pricing(session, member_id)
     source = await queries.get_product(session, member_id=member_id, product_id=product_id)
-    name = source.name[: MAX_NAME_LENGTH - len(COPY_SUFFIX)] + COPY_SUFFIX
+    suffix = " " + _("(copy)")
+    name = source.name[: MAX_NAME_LENGTH - len(suffix)] + suffix
     body = ProductCreate.model_validate(dict(source) | {"id": copy_id, "name": name})
     await create_product(session, member_id=member_id, body=body)
 
 
 async def delete_product(session: AsyncSession, *, member_id: UUID, product_id: UUID) -> None:
-    await session.delete(await _lock_product(session, member_id, product_id))
-
-
-async def update_defaults(session: AsyncSession, member_id: UUID, body: DefaultsUpdate) -> None:
-    await lock_pricing(session, member_id)
-    defaults = await queries.get_defaults(session, member_id)
-    session.add(defaults.sqlmodel_update(body.get_changes()))
+    product = await _lock_product(session, member_id, product_id)
+    reject_deletion_in_use(
+        "product_in_use", product.name, await list_parent_names(session, product_id)
+    )
+    await session.delete(product)

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.reads import select_columns
-from ourela.pricing.products.models import Product
+from ourela.pricing.products.models import IS_SELLABLE, Product
 from ourela.pricing.spreadsheets.vocabulary import HEADINGS
 from ourela.pricing.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
 from ourela.pricing.supplies.models import Supply
@@ -27,8 +27,11 @@ _PRICE_HEADINGS = {
     "labour": lazy_gettext("Labour"),
     "overhead": lazy_gettext("Overhead"),
     "cost": lazy_gettext("Total cost"),
+    "fee": lazy_gettext("Selling fee"),
     "profit": lazy_gettext("Profit"),
+    "wholesale_price": lazy_gettext("Wholesale price"),
 }
+_CALCULATED_COLUMNS = {"fee": col(Product.selling_price) - Product.cost - Product.profit}
 
 
 async def _build_sheet(
@@ -39,10 +42,19 @@ async def _build_sheet(
     columns: list[Column],
 ) -> Sheet:
     statement = (
-        select_columns(*(getattr(model, column.key) for column in columns))
+        select_columns(
+            *(
+                _CALCULATED_COLUMNS[column.key]
+                if column.key in _CALCULATED_COLUMNS
+                else getattr(model, column.key)
+                for column in columns
+            )
+        )
         .filter_by(member_id=member_id)
         .order_by(col(model.search_text))
     )
+    if model is Product:
+        statement = statement.where(IS_SELLABLE)
     return Sheet(title, columns, (await session.exec(statement)).all())
 
 

@@ -2,15 +2,18 @@
 
 import re
 import unicodedata
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from typing import Annotated
 
+from babel.lists import format_list
 from pydantic import AfterValidator, Field
 
-from ourela.core.i18n import _
+from ourela.core.errors import RuleError
+from ourela.core.i18n import _, get_locale, ngettext
 from ourela.core.validation_messages import REQUIRED_MESSAGE
 
 MAX_NAME_LENGTH = 80
+MAX_LISTED_NAMES = 5
 
 # XML, and so an exported spreadsheet, cannot hold these.
 _ILLEGAL_CHARACTERS = re.compile("[\x00-\x1f\ufffe\uffff]")
@@ -33,6 +36,26 @@ def index_spellings(names: Iterable[str | None]) -> dict[str, str]:
 def resolve_spelling(name: str | None, spellings: dict[str, str]) -> str | None:
     """Return the spelling of `name` in `spellings`, to which a new name is added."""
     return name and spellings.setdefault(build_name_key(name), name)
+
+
+def format_names(names: Sequence[str]) -> str:
+    labels = list(names[:MAX_LISTED_NAMES])
+    if len(names) > len(labels):
+        labels.append(_("{count} more", count=len(names) - len(labels)))
+    return format_list(labels, locale=get_locale())
+
+
+def reject_deletion_in_use(code: str, name: str, product_names: Sequence[str]) -> None:
+    """Refuse to delete the supply or component `name`, unless `product_names` is empty."""
+    if product_names:
+        message = ngettext(
+            "{name} is used in {products}. Remove it from that product first.",
+            "{name} is used in {products}. Remove it from those products first.",
+            len(product_names),
+            name=name,
+            products=format_names(product_names),
+        )
+        raise RuleError(code, message, product_count=len(product_names))
 
 
 def _validate_optional_name(text: str | None) -> str | None:

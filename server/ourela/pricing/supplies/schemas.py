@@ -15,7 +15,7 @@ from ourela.core.schemas import (
 )
 from ourela.core.versions import VersionedUpdate
 from ourela.pricing.supplies.names import CategoryName, SingleLineName
-from ourela.pricing.supplies.units import PurchaseUnit, Unit
+from ourela.pricing.supplies.units import Unit
 
 
 class SupplySort(StrEnum):
@@ -27,7 +27,7 @@ class SupplyCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
     name: SingleLineName
     category: CategoryName = None
-    unit: PurchaseUnit
+    unit: Unit
     purchase_qty: Quantity
     purchase_price: Money
 
@@ -35,7 +35,7 @@ class SupplyCreate(RequestModel):
 class SupplyUpdate(VersionedUpdate):
     name: SingleLineName = build_patch_field()
     category: CategoryName = None
-    unit: PurchaseUnit = build_patch_field()
+    unit: Unit = build_patch_field()
     purchase_qty: Quantity = build_patch_field()
     purchase_price: Money = build_patch_field()
 

@@ -1,0 +1,87 @@
+"""A supply's price history, which has one entry a day, and the trend that follows from it."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from fractions import Fraction
+from itertools import pairwise
+from uuid import UUID
+
+from sqlmodel import col, delete, insert, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.core.money import round_decimal
+from ourela.pricing.supplies.changes import PURCHASE_FIELDS, SupplyChange, is_same_purchase
+from ourela.pricing.supplies.models import Supply, SupplyPrice
+from ourela.pricing.supplies.schemas import PurchaseResponse
+from ourela.pricing.supplies.units import Unit, convert_quantity, is_convertible
+
+Purchase = PurchaseResponse | SupplyPrice
+
+
+def calculate_unit_cost(purchase: Purchase, unit: Unit) -> Fraction:
+    quantity = convert_quantity(Fraction(purchase.purchase_qty), purchase.unit, unit)
+    return Fraction(purchase.purchase_price) / quantity
+
+
+def _update_trend(supply: Supply, earlier: Purchase, later: Purchase, changed_at: datetime) -> None:
+    percentage = None
+    if is_convertible(earlier.unit, later.unit):
+        old_cost = calculate_unit_cost(earlier, later.unit)
+        new_cost = calculate_unit_cost(later, later.unit)
+        if new_cost == old_cost:
+            return
+        if old_cost:
+            percentage = round_decimal((new_cost / old_cost - 1) * 100, 0) or None
+    supply.price_change_pct, supply.price_changed_at = percentage, changed_at
+
+
+def _recalculate_trend(supply: Supply, entries: Sequence[SupplyPrice]) -> None:
+    supply.price_change_pct = supply.price_changed_at = None
+    for earlier, later in pairwise(entries):
+        _update_trend(supply, earlier, later, later.created_at)
+
+
+async def remove_entries_since(
+    session: AsyncSession, supply_ids: Sequence[UUID], day_start: datetime
+) -> dict[UUID, list[SupplyPrice]]:
+    """Map each supply that had such an entry to its remaining ones, oldest first."""
+    if not supply_ids:
+        return {}
+    deletion = (
+        delete(SupplyPrice)
+        .where(col(SupplyPrice.supply_id).in_(supply_ids), col(SupplyPrice.created_at) >= day_start)
+        .returning(col(SupplyPrice.supply_id))
+    )
+    entries: dict[UUID, list[SupplyPrice]] = {
+        supply_id: [] for supply_id in (await session.exec(deletion)).scalars()
+    }
+    remaining = select(SupplyPrice).where(col(SupplyPrice.supply_id).in_(entries))
+    for entry in await session.exec(remaining.order_by(col(SupplyPrice.id))):
+        entries[entry.supply_id].append(entry)
+    return entries
+
+
+async def record_purchases(
+    session: AsyncSession,
+    changes: Sequence[SupplyChange],
+    remaining_entries: dict[UUID, list[SupplyPrice]],
+) -> None:
+    """Add an entry for each applied change. `remaining_entries` is from `remove_entries_since`."""
+    rows = []
+    for change in changes:
+        supply = change.supply
+        earlier: Purchase | None = change.previous
+        if supply.id in remaining_entries:
+            _recalculate_trend(supply, remaining_entries[supply.id])
+            earlier = next(reversed(remaining_entries[supply.id]), None)
+        if earlier and is_same_purchase(earlier, change.values):
+            continue
+        if earlier:
+            _update_trend(supply, earlier, change.values, supply.updated_at)
+        rows.append(
+            {"supply_id": supply.id, "created_at": supply.updated_at}
+            | {name: getattr(change.values, name) for name in PURCHASE_FIELDS}
+        )
+    await session.flush()
+    if rows:
+        await session.exec(insert(SupplyPrice), params=rows)
