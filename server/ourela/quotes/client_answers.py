@@ -1,5 +1,8 @@
 """What a client does through the link."""
 
+from collections.abc import Collection
+from uuid import UUID
+
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now, get_today
@@ -44,14 +47,19 @@ async def notify_quote_owner(
 
 
 async def record_client_answer(
-    session: AsyncSession, quote: Quote, member: Member, *, is_accepted: bool
+    session: AsyncSession,
+    quote: Quote,
+    member: Member,
+    *,
+    is_accepted: bool,
+    selected_ids: Collection[UUID] = (),
 ) -> None:
     """Answer the locked `quote`. One that is expired or already answered stays as it is."""
     today = get_today(member.time_zone)
     if get_status(quote, today) != QuoteStatus.SENT:
         return
     if is_accepted:
-        await accept_quote(session, quote, today)
+        await accept_quote(session, quote, today, selected_ids=selected_ids)
     else:
         reject_quote(quote, today)
     quote.is_answered_by_client = True

@@ -1,32 +1,33 @@
-"""The quote as a client sees it. One template gives the client's page and the PDF's HTML."""
+"""What the pages and the PDFs of quotes and orders have in common."""
 
 import re
 from base64 import b64encode
+from collections.abc import Sequence
 from functools import cache, partial
 from pathlib import Path
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from anyio import to_thread
 from fastapi.responses import HTMLResponse
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.ateliers.schemas import AtelierResponse
 from ourela.ateliers.service import get_atelier
-from ourela.core.clock import get_now, get_today
-from ourela.core.i18n import set_reader
+from ourela.contacts.links import find_public_links
+from ourela.contacts.regions import find_region
 from ourela.core.money import format_money
 from ourela.members.models import Member
-from ourela.quotes.models import Quote, QuoteItem
-from ourela.quotes.status import get_status
+from ourela.sales.models import Line, Sale
 from ourela.sales.schemas import LineResponse
-from ourela.sales.service import build_line_responses, format_quote_number, load_lines
+from ourela.sales.service import build_line_responses
+from ourela.uploads.photo_lists import PhotoResponse
 from ourela.uploads.previews import PREVIEW_MIME_TYPE
 from ourela.uploads.storage import get_thumbnail_path
+from ourela.uploads.urls import build_upload_url
 from ourela.web.rendering import STATIC_DIRECTORY, render_page
 from ourela.web.stylesheet import STYLES_DIRECTORY
 
-TEMPLATE = "client_quote/quote.html"
 DOCUMENT_STYLE_NAMES = ("1-tokens.css", "2-base.css", "5-quote-document.css")
 DOCUMENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:"
 
@@ -45,38 +46,66 @@ def _build_embedded_styles() -> str:
     )
 
 
-async def _load_logo(logo_id: UUID | None) -> str | None:
-    if logo_id is None:
-        return None
-    path = get_thumbnail_path(logo_id)
-    return await to_thread.run_sync(_read_as_data_uri, path, PREVIEW_MIME_TYPE)
-
-
-async def _build_context(session: AsyncSession, quote: Quote, member: Member) -> dict[str, Any]:
-    atelier = await get_atelier(session, member.id)
-    lines = await load_lines(session, QuoteItem, quote_id=quote.id)
+def _embed_thumbnails(upload_ids: set[UUID]) -> dict[UUID, str]:
+    paths = {upload_id: get_thumbnail_path(upload_id) for upload_id in upload_ids}
     return {
-        "quote": quote,
-        "number": format_quote_number(quote.number),
-        "status": get_status(quote, get_today(member.time_zone)),
-        "issued_on": (quote.sent_at or get_now()).astimezone(ZoneInfo(member.time_zone)).date(),
-        # LineResponse has no cost or fee, so the template cannot print one.
-        "lines": build_line_responses(LineResponse, lines, quote.currency),
-        "atelier": atelier,
-        "logo": await _load_logo(atelier.logo_id),
-        "format_money": partial(format_money, currency=quote.currency, locale=member.locale),
+        upload_id: _read_as_data_uri(path, PREVIEW_MIME_TYPE)
+        for upload_id, path in paths.items()
+        if path.exists()
     }
 
 
-async def render_client_page(session: AsyncSession, quote: Quote, member: Member) -> HTMLResponse:
-    set_reader(member)
-    context = await _build_context(session, quote, member)
-    return render_page(TEMPLATE, embedded_styles=None, **context)
+async def _build_image_sources(upload_ids: set[UUID], image_path: str | None) -> dict[str, str]:
+    """Return each image's `src`, by the upload's API path."""
+    if image_path:
+        sources = {upload_id: f"{image_path}/{upload_id}" for upload_id in upload_ids}
+    else:
+        sources = await to_thread.run_sync(_embed_thumbnails, upload_ids)
+    return {str(build_upload_url(upload_id)): source for upload_id, source in sources.items()}
 
 
-async def render_document(session: AsyncSession, quote: Quote, member: Member) -> HTMLResponse:
-    """Embed the styles, fonts and logo: the phone's print engine loads nothing."""
-    context = await _build_context(session, quote, member)
-    response = render_page(TEMPLATE, embedded_styles=_build_embedded_styles(), **context)
+def collect_image_ids(
+    atelier: AtelierResponse, lines: Sequence[Line], photos: Sequence[PhotoResponse] = ()
+) -> set[UUID]:
+    """The only uploads that a client may see."""
+    upload_ids = [
+        atelier.logo_id,
+        *(line.photo_id for line in lines),
+        *(photo.id for photo in photos),
+    ]
+    return set(filter(None, upload_ids))
+
+
+async def build_sale_context(
+    session: AsyncSession,
+    sale: Sale,
+    lines: Sequence[Line],
+    member: Member,
+    *,
+    photos: Sequence[PhotoResponse] = (),
+    image_path: str | None = None,
+) -> dict[str, Any]:
+    """The variables of `header.html`, `lines.html` and `totals.html`.
+
+    Images load from `{image_path}/{upload_id}`. Without `image_path` they are embedded.
+    """
+    atelier = await get_atelier(session, member.id)
+    region = find_region(time_zone=member.time_zone, locale=member.locale)
+    return {
+        "sale": sale,
+        "totals": sale,
+        # LineResponse has no cost or fee, so a template cannot print one.
+        "lines": build_line_responses(LineResponse, lines, sale.currency),
+        "photos": photos,
+        "images": await _build_image_sources(collect_image_ids(atelier, lines, photos), image_path),
+        "atelier": atelier,
+        "contact_link": next(iter(find_public_links(atelier.contact or "", region)), None),
+        "format_money": partial(format_money, currency=sale.currency, locale=member.locale),
+    }
+
+
+def render_printable(template: str, **context: Any) -> HTMLResponse:
+    """Embed the styles and fonts: the phone's print engine loads nothing."""
+    response = render_page(template, embedded_styles=_build_embedded_styles(), **context)
     response.headers["Content-Security-Policy"] = DOCUMENT_POLICY
     return response

@@ -11,7 +11,7 @@ from ourela.core.records import get_own_record
 from ourela.members.models import Member
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.quotes.transitions import check_draft_dates
-from ourela.web.client_quote.document import render_document
+from ourela.web.client_quote.proposal import render_document
 
 router = APIRouter(tags=["quotes"])
 

@@ -1,14 +1,19 @@
 """The client's page. A GET changes nothing, because messengers fetch links for previews."""
 
-from typing import Literal
+from typing import Annotated, Literal
+from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Form, Query, Response
 
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.errors import NotFoundError
 from ourela.core.i18n import _
+from ourela.core.records import get_record
 from ourela.quotes.client_answers import mark_opened, record_client_answer
 from ourela.quotes.links import find_linked_quote
-from ourela.web.client_quote.document import render_client_page
+from ourela.uploads.models import Upload
+from ourela.uploads.responses import build_file_response
+from ourela.web.client_quote.proposal import load_quote_image_ids, render_client_page
 from ourela.web.rendering import redirect_to, render_notice
 
 router = APIRouter(prefix="/q/{token}")
@@ -24,9 +29,23 @@ def _render_inactive_link() -> Response:
 
 
 @router.get("")
-async def show_quote(session: ReadSession, token: str) -> Response:
+async def show_quote(
+    session: ReadSession,
+    token: str,
+    selected_ids: Annotated[list[UUID], Query(alias="selectedItemIds", default_factory=list)],
+) -> Response:
     linked = await find_linked_quote(session, token)
-    return await render_client_page(session, *linked) if linked else _render_inactive_link()
+    if linked is None:
+        return _render_inactive_link()
+    return await render_client_page(session, *linked, selected_ids)
+
+
+@router.get("/images/{upload_id}")
+async def show_image(session: ReadSession, token: str, upload_id: UUID) -> Response:
+    linked = await find_linked_quote(session, token)
+    if linked is None or upload_id not in await load_quote_image_ids(session, linked[0]):
+        raise NotFoundError(upload_id=upload_id)
+    return build_file_response(await get_record(session, Upload, upload_id), thumbnail=True)
 
 
 @router.post("/opened", status_code=204)
@@ -38,10 +57,15 @@ async def mark_quote_opened(session: WriteSession, token: str) -> None:
 
 @router.post("/{answer}")
 async def answer_quote(
-    session: WriteSession, token: str, answer: Literal["accept", "decline"]
+    session: WriteSession,
+    token: str,
+    answer: Literal["accept", "decline"],
+    selected_ids: Annotated[list[UUID], Form(alias="selectedItemIds", default_factory=list)],
 ) -> Response:
     linked = await find_linked_quote(session, token, for_update=True)
     if linked is None:
         return _render_inactive_link()
-    await record_client_answer(session, *linked, is_accepted=answer == "accept")
+    await record_client_answer(
+        session, *linked, is_accepted=answer == "accept", selected_ids=selected_ids
+    )
     return redirect_to(f"/q/{token}")

@@ -94,8 +94,32 @@
   width: 100%;
   padding-left: 0;
   text-align: left;
+  white-space: normal;
+}
+.quote-description,
+.quote-details {
+  display: block;
+  overflow: hidden;
   white-space: pre-wrap;
 }
+.quote-description {
+  font-weight: 600;
+}
+.quote-details {
+  color: var(--secondary);
+  font-size: 0.9em;
+  font-weight: 400;
+}
+.quote-thumbnail {
+  float: left;
+  flex: none;
+  width: 72px;
+  height: 72px;
+  margin-right: 14px;
+  border-radius: 12px;
+  object-fit: cover;
+}
+.quote-amount,
 .quote-lines td + td,
 .quote-totals dd {
   font-variant-numeric: tabular-nums;
@@ -144,6 +168,47 @@
 }
 .quote-note p {
   white-space: pre-wrap;
+}
+
+.quote-option {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 9px 0;
+  border-bottom: 1px solid var(--muted);
+  break-inside: avoid;
+}
+.quote-option input {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  margin: 0;
+  accent-color: var(--foreground);
+}
+.quote-option .quote-thumbnail {
+  width: 44px;
+  height: 44px;
+  margin: 0;
+}
+.quote-option-text {
+  flex: 1;
+  min-width: 0;
+}
+
+.quote-references {
+  break-inside: avoid;
+}
+.quote-references div {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding-top: 4px;
+}
+.quote-references img {
+  max-width: 100%;
+  height: 150px;
+  border-radius: 12px;
+  object-fit: contain;
 }
 
 @media print {

@@ -30,6 +30,16 @@
     max-width: 108px;
     max-height: 44px;
   }
+  .quote-contact {
+    display: grid;
+    flex: none;
+    place-items: center;
+    width: 44px;
+    height: 44px;
+    border-radius: 50%;
+    background: var(--surface);
+    color: inherit;
+  }
   .quote-greeting {
     margin-bottom: 16px;
   }
@@ -44,11 +54,30 @@
     border-radius: 24px;
     background: var(--surface);
   }
-  /* A large amount wraps below the description. The quantity and unit price follow both. */
+  .quote-page .quote-sheet + .quote-sheet,
+  .quote-page .quote-note + .quote-sheet {
+    margin-top: 10px;
+  }
+  .quote-cover {
+    width: calc(100% + 32px);
+    max-width: none;
+    max-height: 340px;
+    margin: -12px -16px 14px;
+    border-radius: 24px 24px 0 0;
+    object-fit: cover;
+  }
+
+  /* The name and the amount share the first line. The details, then quantity × price, follow. */
   .quote-page .quote-lines tr {
+    position: relative;
     display: flex;
     flex-wrap: wrap;
+    align-content: center;
     padding: 6px 0;
+  }
+  .quote-page .quote-lines .has-photo {
+    min-height: 68px;
+    padding-left: 68px;
   }
   .quote-page .quote-lines tr::after {
     content: '';
@@ -58,34 +87,75 @@
     padding: 0;
     border: 0;
   }
-  .quote-page .quote-lines .quote-description {
-    flex: 1 1 60%;
+  .quote-page .quote-item {
+    display: contents;
+  }
+  .quote-page .has-photo .quote-thumbnail {
+    position: absolute;
+    top: 6px;
+    left: 0;
+    width: 56px;
+    height: 56px;
+  }
+  .quote-page .quote-description {
+    flex: 1 1 50%;
     font-size: 1rem;
-    font-weight: 600;
     letter-spacing: -0.3px;
+  }
+  .quote-page .quote-details {
+    order: 1;
+    width: 100%;
+    font-size: 0.875rem;
   }
   .quote-page .quote-quantity,
   .quote-page .quote-unit-price {
-    order: 1;
+    order: 2;
     color: var(--secondary);
     font-size: 0.8125rem;
   }
   .quote-page .quote-quantity::after {
     content: '\a0×\a0';
   }
-  .quote-page .quote-lines .quote-amount {
+  .quote-page .quote-sheet .quote-amount {
     margin-left: auto;
     padding-left: 12px;
     font-size: 1rem;
     font-weight: 600;
+    white-space: nowrap;
+  }
+  .quote-cover ~ .quote-lines tr:first-child :is(.quote-description, .quote-amount) {
+    font-size: 1.25rem;
+    font-weight: 700;
+  }
+
+  .quote-page .quote-options {
+    padding-block: 2px;
+  }
+  .quote-page .quote-option {
+    min-height: 60px;
+    cursor: pointer;
+  }
+  .quote-page .quote-option:last-child {
+    border: 0;
+  }
+  .quote-page .quote-option input {
+    width: 24px;
+    height: 24px;
+  }
+  .quote-options ~ :is(.notice, noscript) {
+    margin-top: 10px;
+  }
+  .quote-options ~ [hidden] {
+    display: none;
   }
 
   .quote-page .quote-totals {
     width: auto;
     min-width: 0;
-    margin: 6px 0 0;
-    padding-top: 8px;
-    border-top: 1.5px dashed var(--border);
+    margin: 0;
+  }
+  [aria-busy='true'] > .quote-totals {
+    opacity: 0.5;
   }
   .quote-page .quote-totals > div {
     flex-wrap: wrap;
@@ -94,10 +164,17 @@
     padding: 3px 0;
     background: none;
   }
+  .quote-page .quote-totals > div + .quote-total,
+  .quote-page .quote-lines + .quote-totals > .quote-total {
+    margin-top: 6px;
+    padding-top: 8px;
+    border-top: 1.5px dashed var(--border);
+    border-radius: 0;
+  }
   .quote-page .quote-totals dd {
     margin-left: auto;
   }
-  .quote-page .quote-facts {
+  .quote-page .quote-facts:not(.paper-only) {
     display: block;
     order: 1;
     margin: 0;
@@ -119,6 +196,19 @@
     border-radius: 24px;
     background: var(--surface);
     font-weight: 400;
+  }
+
+  .quote-page .quote-references div {
+    display: block;
+    padding: 0;
+    columns: 2;
+  }
+  .quote-page .quote-references img {
+    display: block;
+    width: 100%;
+    height: auto;
+    margin-bottom: 8px;
+    border-radius: 20px;
   }
 
   .quote-print {

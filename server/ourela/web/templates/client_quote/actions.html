@@ -1,10 +1,10 @@
 {% macro confirmation(answer, title, message, label) -%}
 <dialog id="{{ answer }}" class="quote-dialog screen-only" aria-labelledby="{{ answer }}-title">
-  <form class="stack" method="post" action="/q/{{ quote.link_token }}/{{ answer }}">
+  <form class="stack" method="dialog">
     <h2 id="{{ answer }}-title" class="heading">{{ title }}</h2>
-    <p class="secondary">{{ message }}</p>
-    <button class="button{{ ' danger' if answer == 'decline' }}">{{ label }}</button>
-    <button class="button secondary" formmethod="dialog" autofocus>{{ _("Not yet") }}</button>
+    <p id="{{ answer }}-message" class="secondary" data-follows-selection>{{ message }}</p>
+    <button class="button{{ ' danger' if answer == 'decline' }}" form="answer" formaction="/q/{{ sale.link_token }}/{{ answer }}">{{ label }}</button>
+    <button class="button secondary" autofocus>{{ _("Not yet") }}</button>
   </form>
 </dialog>
 {%- endmacro %}
@@ -13,10 +13,10 @@
 
 {% if status == "sent" %}
 {# The script asks for confirmation first. Without it, the buttons post directly. #}
-<form class="quote-answers screen-only" method="post">
-  <button class="button secondary" formaction="/q/{{ quote.link_token }}/decline" data-dialog="decline">{{ _("Decline") }}</button>
-  <button class="button" formaction="/q/{{ quote.link_token }}/accept" data-dialog="accept">{{ _("Accept quote") }}</button>
+<form id="answer" class="quote-answers screen-only" method="post" action="/q/{{ sale.link_token }}">
+  <button class="button secondary" formaction="/q/{{ sale.link_token }}/decline" data-dialog="decline">{{ _("Decline") }}</button>
+  <button class="button" formaction="/q/{{ sale.link_token }}/accept" data-dialog="accept">{{ _("Accept quote") }}</button>
 </form>
-{{ confirmation("accept", _("Accept this quote?"), _("This places your order with {atelier} for {total}.", atelier=atelier.name, total=format_money(quote.total)), _("Yes, accept")) }}
+{{ confirmation("accept", _("Accept this quote?"), _("This places your order with {atelier} for {total}.", atelier=atelier.name, total=format_money(totals.total)), _("Yes, accept")) }}
 {{ confirmation("decline", _("Decline this quote?"), _("{atelier} will be told. You can’t accept it afterwards.", atelier=atelier.name), _("Yes, decline")) }}
 {% endif %}

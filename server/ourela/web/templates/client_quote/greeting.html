@@ -5,7 +5,7 @@
   {{ headline(_("Thank you,\nyour order is placed")) }}
   <p class="notice success" role="status">
     {{ _("This quote was accepted.") }}
-    {% if quote.deposit %}{{ _("The deposit is {amount}.", amount=format_money(quote.deposit)) }}{% endif %}
+    {% if sale.deposit %}{{ _("The deposit is {amount}.", amount=format_money(sale.deposit)) }}{% endif %}
     {{ _("{atelier} will be in touch about the next steps.", atelier=atelier.name) }}
   </p>
   {% elif status == "rejected" %}
@@ -14,10 +14,10 @@
   {% elif status == "expired" %}
   {{ headline(_("This quote\nhas expired")) }}
   <p class="notice warning" role="status">
-    {{ _("It was valid until {date}. If you are still interested, ask {atelier} to extend it.", date=format_date(quote.valid_until), atelier=atelier.name) }}
+    {{ _("It was valid until {date}. If you are still interested, ask {atelier} to extend it.", date=format_date(sale.valid_until), atelier=atelier.name) }}
   </p>
   {% else %}
   {# A long name, such as an organization's, would fill the first screen. #}
-  {{ headline(_("Hello, {name}\nhere is your quote", name=quote.client_name if quote.client_name | length <= 30 else "")) }}
+  {{ headline(_("Hello, {name}\nhere is your quote", name=sale.client_name if sale.client_name | length <= 30 else "")) }}
   {% endif %}
 </div>
