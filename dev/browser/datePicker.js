@@ -1,17 +1,22 @@
-import { parseCalendarDate, toCalendarDate } from '../../src/lib/dates';
+import { parseCalendarDate, parseTime, toCalendarDate, toTime } from '../../src/lib/dates';
 
 const STYLE = { padding: 14, borderRadius: 14, font: '18px Inter_500Medium', width: '100%' };
+const MODES = {
+  date: { label: 'Date picker', format: toCalendarDate, parse: parseCalendarDate },
+  time: { label: 'Time picker', format: toTime, parse: parseTime },
+};
 
-function Picker({ value, minimumDate, maximumDate, onChange }) {
+function Picker({ mode = 'date', value, minimumDate, maximumDate, onChange }) {
+  const { label, format, parse } = MODES[mode];
   return (
     <input
-      type="date"
-      aria-label="Date picker"
+      type={mode}
+      aria-label={label}
       style={STYLE}
-      defaultValue={toCalendarDate(value)}
+      defaultValue={format(value)}
       min={minimumDate && toCalendarDate(minimumDate)}
       max={maximumDate && toCalendarDate(maximumDate)}
-      onChange={({ target }) => target.value && onChange(parseCalendarDate(target.value))}
+      onChange={({ target }) => target.value && onChange(parse(target.value))}
     />
   );
 }

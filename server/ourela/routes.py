@@ -26,6 +26,7 @@ from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
 from ourela.pricing.router import router as pricing_router
 from ourela.privacy.router import router as privacy_router
+from ourela.quotes.order_link_router import router as order_link_router
 from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
 from ourela.showcase.router import router as showcase_router
@@ -43,6 +44,7 @@ ROUTERS = (
     home_router,
     quotes_router,
     orders_router,
+    order_link_router,
     clients_router,
     uploads_router,
     catalog_router,

@@ -7,6 +7,7 @@ import pytest
 from ourela.main import app
 from tests.support.chat import create_chat_member, open_direct_chat, send_message
 from tests.support.notifications import send_notification
+from tests.support.orders import create_appointment
 from tests.support.pricing import create_product, create_supply
 from tests.support.sales import create_order, create_quote, get_date, post_payment
 from tests.support.showcase import list_quote_requests, save_showcase, send_quote_request
@@ -46,6 +47,8 @@ def record_ids(client, database):
     peer = create_chat_member(client, database, "bia")
     send_notification(owner)
     order = create_order(owner)
+    plan = {"count": 2, "firstDueOn": get_date()}
+    instalments = owner.put(f"/orders/{order['id']}/instalments", json=plan).json()["instalments"]
     channel_id = open_direct_chat(owner, peer)
     message_id = send_message(peer, channel_id)["id"]
     save_showcase(owner)
@@ -59,6 +62,8 @@ def record_ids(client, database):
         "client_id": order["clientId"],
         "set_id": uuid4(),
         "payment_id": post_payment(owner, order, "10").json()["payments"][0]["id"],
+        "instalment_id": instalments[0]["id"],
+        "appointment_id": create_appointment(owner, order)["id"],
         "upload_id": upload_photo(owner)["id"],
         "notification_id": owner.get("/notifications").json()["items"][0]["id"],
         "channel_id": channel_id,

@@ -36,6 +36,7 @@ export const queryKeys = {
     all: ['orders'],
     list: ['orders', 'list'],
     counts: (params) => ['orders', 'list', 'counts', params],
+    workload: ['orders', 'list', 'workload'],
     detail: (id) => ['orders', 'detail', id],
   },
   plans: ['plans'],
@@ -84,6 +85,7 @@ export const INVALIDATED_KEYS = {
   moderation: [members.all, reports.all],
   notification: [notifications, home],
   order: [orders.list, clients, home],
+  orderLink: [quotes.all],
   plan: [home, plans],
   product: [products.all, supplies.all, showcase.all, home],
   // The display name, the language, the currency and the time zone.

@@ -1,6 +1,7 @@
 // A calendar date is a `YYYY-MM-DD` string. It becomes a Date only at local midnight, for display
 // and arithmetic, and never passes through UTC.
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -23,6 +24,7 @@ const DATE_FORMATS = {
   dayMonth: { day: 'numeric', month: 'long' },
   dayMonthTime: { day: 'numeric', month: 'short', ...TIME_OPTIONS },
   longDate: { day: 'numeric', month: 'long', year: 'numeric' },
+  longWeekday: { weekday: 'long' },
   longWeekdayDate: { weekday: 'long', day: 'numeric', month: 'long' },
   month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
@@ -54,6 +56,25 @@ export function formatDate(dateOrTimestamp, formatName = 'date') {
 
 export function addCalendarDays(calendarDate, dayCount) {
   return toCalendarDate(addDays(parseISO(calendarDate), dayCount));
+}
+
+export function addCalendarMonths(calendarDate, monthCount) {
+  return toCalendarDate(addMonths(parseISO(calendarDate), monthCount));
+}
+
+// A time of day is an `HH:mm` string. Its Date falls on a day without a daylight saving change.
+const TIME_BASE_DATE = '2001-01-15';
+
+export function parseTime(time) {
+  return parseISO(`${TIME_BASE_DATE}T${time}`);
+}
+
+export function toTime(date) {
+  return format(date, 'HH:mm');
+}
+
+export function formatTime(time) {
+  return formatDate(`${TIME_BASE_DATE}T${time}`, 'time');
 }
 
 /** Days from `fromDate` to `toDate`; negative when `toDate` is earlier. */

@@ -13,7 +13,7 @@ from ourela.clients.schemas import ClientFields
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
 from ourela.core.search import build_search_condition
-from ourela.orders.models import IS_ACTIVE, Order, OrderItem, OrderStatus
+from ourela.orders.models import BALANCE, IS_ACTIVE, Order, OrderItem, OrderStatus
 from ourela.plans.models import Module
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
 from ourela.quotes.status import build_status_column
@@ -44,7 +44,7 @@ def _select_own_clients(caller: Caller) -> Select[Any]:
     return select_columns(
         *(getattr(Client, name) for name in ClientFields.model_fields),
         _build_order_sum(caller, Order.total, is_not_cancelled).label("ordered_amount"),
-        _build_order_sum(caller, Order.total - Order.paid, IS_ACTIVE).label("owed_amount"),
+        _build_order_sum(caller, BALANCE, IS_ACTIVE).label("owed_amount"),
     ).where(col(Client.member_id) == caller.id)
 
 
@@ -111,7 +111,7 @@ async def list_history(
         OrderItem,
         OrderItem.order_id,
         kind=literal("order"),
-        number=Order.quote_number,
+        number=Order.number,
         status=cast(Order.status, String),
     )
     if Module.ORDERS in caller.modules:

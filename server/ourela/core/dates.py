@@ -1,6 +1,6 @@
 """Dates and times in the reader's locale, by CLDR's named formats."""
 
-from datetime import date, datetime
+from datetime import date, datetime, time
 from typing import Literal
 from zoneinfo import ZoneInfo
 
@@ -13,7 +13,15 @@ def format_date(value: date, length: Literal["medium", "long"] = "medium") -> st
     return dates.format_date(value, length, locale=get_locale())
 
 
+def format_date_part(value: date, pattern: Literal["d", "MMM", "EEEE"]) -> str:
+    """The day of the month, the short month or the weekday."""
+    return dates.format_date(value, pattern, locale=get_locale())
+
+
+def format_time(value: time) -> str:
+    return dates.format_time(value, "short", locale=get_locale())
+
+
 def format_date_time(moment: datetime, time_zone: str) -> str:
     local_moment = moment.astimezone(ZoneInfo(time_zone))
-    time = dates.format_time(local_moment, "short", locale=get_locale())
-    return f"{format_date(local_moment.date())}, {time}"
+    return f"{format_date(local_moment.date())}, {format_time(local_moment.time())}"

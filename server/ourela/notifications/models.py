@@ -41,6 +41,10 @@ class Kind(StrEnum):
     QUOTE_EXPIRES_TOMORROW = "quote_expires_tomorrow"
     ORDER_DUE_TODAY = "order_due_today"
     ORDER_DUE_TOMORROW = "order_due_tomorrow"
+    APPOINTMENT_TODAY = "appointment_today"
+    APPOINTMENT_TOMORROW = "appointment_tomorrow"
+    INSTALMENT_DUE_TODAY = "instalment_due_today"
+    INSTALMENT_DUE_TOMORROW = "instalment_due_tomorrow"
 
 
 Parameters = dict[str, str | int | None]

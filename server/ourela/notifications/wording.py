@@ -32,6 +32,10 @@ _TITLE_BUILDERS: dict[Kind, Callable[..., str]] = {
     Kind.QUOTE_EXPIRES_TOMORROW: lambda: _("A quote expires tomorrow"),
     Kind.ORDER_DUE_TODAY: lambda: _("An order is due today"),
     Kind.ORDER_DUE_TOMORROW: lambda: _("An order is due tomorrow"),
+    Kind.APPOINTMENT_TODAY: lambda: _("You are meeting a client today"),
+    Kind.APPOINTMENT_TOMORROW: lambda: _("You are meeting a client tomorrow"),
+    Kind.INSTALMENT_DUE_TODAY: lambda: _("An instalment is due today"),
+    Kind.INSTALMENT_DUE_TOMORROW: lambda: _("An instalment is due tomorrow"),
 }
 # The body of a notification that quotes no text, by its `subject` parameter.
 _SUBJECT_BODIES = {

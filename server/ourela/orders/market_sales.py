@@ -26,7 +26,7 @@ async def convert_to_market_sale(
 
 
 async def is_paid_at_once(session: AsyncSession, order: Order) -> bool:
-    """False once a payment of the market sale was voided: the member then records them by hand."""
+    """False once a market sale has a void or a refund: the member then records them by hand."""
     if not order.is_market_sale:
         return False
     payments = await load_payments(session, order)
@@ -39,6 +39,7 @@ async def sync_payment(session: AsyncSession, caller: Caller, order: Order) -> N
     payment = next(iter(await load_payments(session, order)), None)
     if payment and order.total:
         payment.amount = order.paid = order.total
+        payment.tax_amount = order.tax
         if payment.paid_on != paid_on:
             payment.paid_on, payment.paid_at = paid_on, build_paid_at(caller, paid_on)
     elif payment:

@@ -10,9 +10,19 @@ from sqlmodel.sql.expression import Select
 from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
-from ourela.orders.models import IN_PROGRESS_STATUSES, IS_ACTIVE, Order, OrderItem, OrderStatus
+from ourela.orders.appointments import load_appointments
+from ourela.orders.instalments import load_instalments
+from ourela.orders.models import (
+    BALANCE,
+    IN_PROGRESS_STATUSES,
+    IS_ACTIVE,
+    Order,
+    OrderItem,
+    OrderStatus,
+)
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCounts, OrderListItem, OrderResponse
+from ourela.sales.links import build_client_url
 from ourela.sales.queries import build_sale_search_condition
 from ourela.sales.schemas import OwnerLineResponse
 from ourela.sales.service import build_line_responses, load_lines
@@ -33,8 +43,10 @@ class DueRange:
 
 
 def select_own_orders(caller: Caller) -> Select[Any]:
-    columns = (getattr(Order, name) for name in OrderListItem.model_fields)
-    return select_columns(*columns).where(col(Order.member_id) == caller.id)
+    columns = (getattr(Order, name) for name in OrderListItem.model_fields if name != "balance")
+    return select_columns(*columns, BALANCE.label("balance")).where(
+        col(Order.member_id) == caller.id
+    )
 
 
 async def list_orders(
@@ -60,7 +72,7 @@ async def list_orders(
 
 
 async def count_orders(session: AsyncSession, caller: Caller, due_range: DueRange) -> OrderCounts:
-    balance = func.sum(Order.total - Order.paid).filter(col(Order.currency) == caller.currency)
+    balance = func.sum(BALANCE).filter(col(Order.currency) == caller.currency)
     statement = select_columns(
         func.count().label("active"),
         *(
@@ -78,7 +90,11 @@ async def build_order_response(session: AsyncSession, order: Order) -> OrderResp
     return OrderResponse(
         **order.model_dump(),
         balance=order.balance,
+        unpaid_deposit=order.unpaid_deposit,
+        client_url=build_client_url(order.link_token),
         is_deletable=order.is_deletable(payments),
         items=build_line_responses(OwnerLineResponse, lines, order.currency),
         payments=payments,
+        instalments=await load_instalments(session, order),
+        appointments=await load_appointments(session, order),
     )

@@ -1,24 +1,29 @@
 from datetime import date
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
 from ourela.auth.dependencies import OrdersCaller
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from ourela.core.records import get_own_record
 from ourela.core.search import SearchQuery
 from ourela.core.versions import VersionedUpdate
-from ourela.orders import payments, queries, service
-from ourela.orders.models import Order
+from ourela.orders import (
+    appointment_router,
+    instalment_router,
+    payment_router,
+    queries,
+    service,
+    workload_queries,
+)
+from ourela.orders.dependencies import LockedOrder, OwnOrder
 from ourela.orders.schemas import (
     OrderCounts,
     OrderCreate,
     OrderListItem,
     OrderResponse,
     OrderUpdate,
-    PaymentCreate,
+    Workload,
 )
 from ourela.orders.status import undo_status
 
@@ -57,6 +62,12 @@ async def count_orders(
     return await queries.count_orders(session, caller, due_range)
 
 
+@router.get("/workload")
+async def get_workload(session: ReadSession, caller: OrdersCaller) -> Workload:
+    """The making time of the orders in progress, by due date."""
+    return await workload_queries.get_workload(session, caller)
+
+
 @router.post("", status_code=201)
 async def create_order(
     session: WriteSession, caller: OrdersCaller, body: OrderCreate
@@ -66,47 +77,30 @@ async def create_order(
 
 
 @router.get("/{order_id}")
-async def get_order(session: ReadSession, caller: OrdersCaller, order_id: UUID) -> OrderResponse:
-    order = await get_own_record(session, Order, member_id=caller.id, record_id=order_id)
+async def get_order(session: ReadSession, order: OwnOrder) -> OrderResponse:
     return await queries.build_order_response(session, order)
 
 
 @router.patch("/{order_id}")
 async def update_order(
-    session: WriteSession, caller: OrdersCaller, order_id: UUID, body: OrderUpdate
+    session: WriteSession, caller: OrdersCaller, order: LockedOrder, body: OrderUpdate
 ) -> OrderResponse:
-    order = await service.lock_order(session, caller, order_id)
     await service.update_order(session, caller, order, body)
     return await queries.build_order_response(session, order)
 
 
 @router.post("/{order_id}/undo-status")
 async def undo_order_status(
-    session: WriteSession, caller: OrdersCaller, order_id: UUID, body: VersionedUpdate | None = None
+    session: WriteSession, order: LockedOrder, body: VersionedUpdate | None = None
 ) -> OrderResponse:
-    order = await service.lock_order(session, caller, order_id)
     undo_status(order, body or VersionedUpdate())
     return await queries.build_order_response(session, order)
 
 
 @router.delete("/{order_id}", status_code=204)
-async def delete_order(session: WriteSession, caller: OrdersCaller, order_id: UUID) -> None:
-    await service.delete_order(session, await service.lock_order(session, caller, order_id))
+async def delete_order(session: WriteSession, order: LockedOrder) -> None:
+    await service.delete_order(session, order)
 
 
-@router.post("/{order_id}/payments", status_code=201)
-async def record_payment(
-    session: WriteSession, caller: OrdersCaller, order_id: UUID, body: PaymentCreate
-) -> OrderResponse:
-    order = await service.lock_order(session, caller, order_id)
-    await payments.record_payment(session, caller, order, body)
-    return await queries.build_order_response(session, order)
-
-
-@router.post("/{order_id}/payments/{payment_id}/void")
-async def void_payment(
-    session: WriteSession, caller: OrdersCaller, order_id: UUID, payment_id: UUID
-) -> OrderResponse:
-    order = await service.lock_order(session, caller, order_id)
-    await payments.void_payment(session, order, payment_id)
-    return await queries.build_order_response(session, order)
+for part in (payment_router, instalment_router, appointment_router):
+    router.include_router(part.router)

@@ -1,9 +1,10 @@
-from datetime import date, datetime
+from datetime import date, datetime, time
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field
+from pydantic import AfterValidator, Field
 
+from ourela.core.i18n import _
 from ourela.core.schemas import (
     ApiModel,
     BlankAsNone,
@@ -16,7 +17,7 @@ from ourela.core.schemas import (
     build_patch_field,
 )
 from ourela.core.versions import VersionedUpdate
-from ourela.orders.models import OrderStatus
+from ourela.orders.models import OrderStatus, PaymentMethod
 from ourela.sales.schemas import (
     MAX_LINE_COUNT,
     LineInput,
@@ -27,6 +28,16 @@ from ourela.sales.schemas import (
 )
 
 OrderLines = Annotated[list[LineInput], Field(min_length=1, max_length=MAX_LINE_COUNT)]
+PositiveMoney = Annotated[Money, Field(gt=0)]
+
+
+def _reject_time_zone(value: time) -> time:
+    if value.tzinfo:
+        raise ValueError(_("Enter the time without a time zone."))
+    return value
+
+
+LocalTime = Annotated[time, AfterValidator(_reject_time_zone)]
 
 
 class OrderCreate(SaleInput):
@@ -47,7 +58,8 @@ class OrderUpdate(SaleInput, VersionedUpdate):
 
 class PaymentCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
-    amount: Annotated[Money, Field(gt=0)]
+    amount: PositiveMoney
+    method: PaymentMethod | None = None
     paid_on: CalendarDate | None = Field(default=None, description="Defaults to today.")
     note: Annotated[str | None, Field(max_length=200), BlankAsNone] = None
 
@@ -55,29 +67,74 @@ class PaymentCreate(RequestModel):
 class PaymentResponse(ApiModel):
     id: UUID
     order_id: UUID
-    amount: MoneyText
+    amount: MoneyText = Field(description="Negative for a refund.")
+    is_refund: bool
+    method: PaymentMethod | None
     paid_on: date
     paid_at: datetime
     note: str | None
     voided_at: datetime | None
 
 
+class InstalmentPlan(RequestModel):
+    count: Annotated[int, Field(ge=2, le=24, description="An unpaid deposit adds one more.")]
+    first_due_on: CalendarDate
+
+
+class InstalmentUpdate(RequestModel):
+    amount: PositiveMoney = build_patch_field()
+    due_on: CalendarDate = build_patch_field()
+
+
+class InstalmentResponse(ApiModel):
+    id: UUID
+    due_on: date
+    amount: MoneyText
+    paid: MoneyText
+    unpaid: MoneyText
+    is_deposit: bool
+
+
+class AppointmentUpdate(RequestModel):
+    title: Name = build_patch_field()
+    starts_on: CalendarDate = build_patch_field()
+    start_time: LocalTime | None = None
+
+
+class AppointmentCreate(AppointmentUpdate):
+    id: UUID = Field(default_factory=uuid4)
+    title: Name
+    starts_on: CalendarDate
+
+
+class AppointmentResponse(ApiModel):
+    id: UUID
+    title: str
+    starts_on: date
+    start_time: time | None = Field(description="In the member's time zone.")
+
+
 class OrderListItem(SaleListItem):
+    number: int
     first_item_qty: DecimalText
     status: OrderStatus
     due_date: date
     paid: MoneyText
+    balance: MoneyText
 
 
 class OrderResponse(OrderListItem, SaleDetails):
     quote_id: UUID | None
     quote_number: int | None
     deposit: MoneyText | None
-    balance: MoneyText
+    unpaid_deposit: MoneyText
+    client_url: str | None
     is_market_sale: bool
     is_deletable: bool
     items: list[OwnerLineResponse]
     payments: list[PaymentResponse]
+    instalments: list[InstalmentResponse]
+    appointments: list[AppointmentResponse]
 
 
 class OrderCounts(ApiModel):
@@ -86,3 +143,13 @@ class OrderCounts(ApiModel):
     in_production: int
     ready: int
     amount_to_receive: MoneyText
+
+
+class WorkloadDay(ApiModel):
+    due_date: date
+    minutes: int
+
+
+class Workload(ApiModel):
+    days: list[WorkloadDay]
+    monthly_hours: DecimalText | None

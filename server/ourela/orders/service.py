@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -7,14 +8,22 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _
 from ourela.core.money import format_money
 from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
+from ourela.core.search import normalize_search_text
 from ourela.core.versions import advance_version
 from ourela.notifications.service import delete_subject_notifications
-from ourela.orders import market_sales
+from ourela.orders import instalments, market_sales
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem, OrderStatus
+from ourela.orders.numbers import allocate_order_number
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCreate, OrderUpdate
 from ourela.orders.status import STATUS_NAMES, check_transition
-from ourela.sales.service import apply_changes, merge_lines, refresh_sale, store_sale
+from ourela.sales.service import (
+    apply_changes,
+    format_quote_number,
+    merge_lines,
+    refresh_sale,
+    store_sale,
+)
 
 PRICED_FIELDS = {
     "items",
@@ -33,6 +42,18 @@ async def lock_order(session: AsyncSession, caller: Caller, order_id: UUID) -> O
     )
 
 
+def extend_search_text(order: Order) -> None:
+    """Add to the text that `refresh_sale` wrote what only an order is searched by."""
+    order.search_text = normalize_search_text(
+        order.search_text, format_quote_number(order.number), order.notes, order.private_note
+    )
+
+
+def _refresh_order(order: Order, lines: Sequence[OrderItem], locale: str) -> None:
+    refresh_sale(order, lines, number=order.quote_number, locale=locale)
+    extend_search_text(order)
+
+
 async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate) -> Order:
     digest = calculate_request_digest(body)
     if existing := await find_repeated_create(
@@ -41,6 +62,7 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         return existing
     order = Order(
         id=body.id,
+        number=await allocate_order_number(session, caller.id),
         client_name="",
         due_date=body.due_date,
         member_id=caller.id,
@@ -53,7 +75,7 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         session, caller, OrderItem, body.items, order.currency, order_id=order.id
     )
     await apply_changes(session, order, body)
-    refresh_sale(order, lines, number=None, locale=caller.locale)
+    _refresh_order(order, lines, caller.locale)
     await store_sale(session, order, lines)
     if order.is_market_sale:
         await market_sales.sync_payment(session, caller, order)
@@ -98,11 +120,15 @@ async def update_order(
         session, caller, OrderItem, body.items, order.currency, order_id=order.id
     )
     await apply_changes(session, order, body)
-    refresh_sale(order, lines, number=order.quote_number, locale=caller.locale)
+    _refresh_order(order, lines, caller.locale)
     if is_paid_at_once:
         order.paid = min(order.paid, order.total)
     _check_total_covers_payments(order, caller.locale)
     await store_sale(session, order, lines)
+    if is_paid_at_once or order.status == OrderStatus.CANCELLED:
+        await instalments.delete_instalments(session, order)
+    else:
+        await instalments.sync_with_total(session, order)
     if is_paid_at_once:
         await market_sales.sync_payment(session, caller, order)
 

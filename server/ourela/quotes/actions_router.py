@@ -88,5 +88,5 @@ async def create_client_link(
 async def revoke_client_link(
     session: WriteSession, caller: QuotesCaller, quote: LockedQuote
 ) -> QuoteResponse:
-    quote.link_token = None
+    await links.revoke_link(session, quote)
     return await build_quote_response(session, caller, quote)

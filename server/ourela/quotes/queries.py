@@ -6,10 +6,10 @@ from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
 from ourela.orders.models import Order
-from ourela.quotes.links import build_client_url
 from ourela.quotes.models import Quote, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.schemas import QuoteCounts, QuoteLineResponse, QuoteListItem, QuoteResponse
 from ourela.quotes.status import build_status_column, build_status_condition, get_status
+from ourela.sales.links import build_client_url
 from ourela.sales.queries import build_sale_search_condition
 from ourela.sales.service import build_line_responses, load_lines
 from ourela.uploads.photo_lists import list_photos
@@ -63,7 +63,7 @@ async def build_quote_response(
         **quote.model_dump(exclude={"status"}),
         status=get_status(quote, caller.today),
         deposit=quote.deposit,
-        client_url=build_client_url(quote),
+        client_url=build_client_url(quote.link_token),
         order_id=(await session.exec(select(Order.id).filter_by(quote_id=quote.id))).first(),
         items=build_line_responses(QuoteLineResponse, lines, quote.currency),
         photos=await list_photos(session, QuotePhoto, quote_id=quote.id),

@@ -11,6 +11,8 @@ from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
 from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem
+from ourela.orders.numbers import allocate_order_number
+from ourela.orders.service import extend_search_text
 from ourela.quotes.links import create_link
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
 from ourela.quotes.options import select_lines
@@ -70,6 +72,8 @@ async def _create_order(
 ) -> Order:
     order = Order(
         **quote.model_dump(include=ORDER_FIELDS),
+        number=await allocate_order_number(session, quote.member_id),
+        link_token=quote.link_token,
         quote_id=quote.id,
         quote_number=quote.number,
         deposit=quote.deposit,
@@ -79,6 +83,7 @@ async def _create_order(
         OrderItem(**line.model_dump(include=ORDER_LINE_FIELDS), order_id=order.id)
         for line in quote_lines
     ]
+    extend_search_text(order)
     await store_sale(session, order, lines)
     return order
 

@@ -5,15 +5,24 @@ import { getDateLocale } from '../../i18n/i18n';
 import { useStableCallback } from '../../lib/useStableCallback';
 
 const isInline = Platform.OS === 'ios';
+const INLINE_DISPLAYS = { date: 'inline', time: 'spinner' };
 
-function Picker({ value, minimumDate, maximumDate, accentColor, onChange, onDismiss }) {
+function Picker({
+  mode = 'date',
+  value,
+  minimumDate,
+  maximumDate,
+  accentColor,
+  onChange,
+  onDismiss,
+}) {
   // On Android, a change of either handler resets the open dialog's selection to `value`.
   const handleValueChange = useStableCallback((event, date) => onChange(date));
   const handleDismiss = useStableCallback(onDismiss);
   return (
     <DateTimePicker
-      mode="date"
-      display={isInline ? 'inline' : 'default'}
+      mode={mode}
+      display={isInline ? INLINE_DISPLAYS[mode] : 'default'}
       locale={getDateLocale()}
       value={value}
       minimumDate={minimumDate}
@@ -25,5 +34,5 @@ function Picker({ value, minimumDate, maximumDate, accentColor, onChange, onDism
   );
 }
 
-/** iOS draws a calendar in place; Android opens its own dialog. */
+/** iOS draws its picker in place; Android opens its own dialog. */
 export const datePicker = { Picker, isInline };

@@ -1,4 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { api, createRecord } from '../../api/client';
+import { invalidateAfter } from '../../api/queryClient';
+import { queryKeys } from '../../api/queryKeys';
 import { deleteSale, fetchSale, storeSale, useSale, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -6,6 +10,14 @@ import { deleteSale, fetchSale, storeSale, useSale, useSaleList } from '../sales
 /** @returns {{list: {data?: {items: Schemas['OrderListItem'][]}}, counts?: Schemas['OrderCounts']}} */
 export function useOrders(params, dueRange) {
   return useSaleList('orders', params, dueRange);
+}
+
+/** @returns {{data?: Schemas['Workload']}} */
+export function useWorkload() {
+  return useQuery({
+    queryKey: queryKeys.orders.workload,
+    queryFn: () => api.get('/orders/workload'),
+  });
 }
 
 /** @returns {{data?: Schemas['OrderResponse']}} */
@@ -44,4 +56,61 @@ export function recordPayment(orderId, body) {
 /** @param {Schemas['PaymentResponse']} payment */
 export function voidPayment({ id, orderId }) {
   return storeSale('orders', api.post(`/orders/${orderId}/payments/${id}/void`));
+}
+
+/** @param {Schemas['PaymentCreate']} body */
+export function recordRefund(orderId, body) {
+  return storeSale('orders', api.post(`/orders/${orderId}/refunds`, body));
+}
+
+/** @param {Schemas['InstalmentPlan']} plan */
+export function planInstalments(orderId, plan) {
+  return storeSale('orders', api.put(`/orders/${orderId}/instalments`, plan));
+}
+
+/** @param {Schemas['InstalmentUpdate']} changes */
+export function updateInstalment(orderId, id, changes) {
+  return storeSale('orders', api.patch(`/orders/${orderId}/instalments/${id}`, changes));
+}
+
+export function deleteInstalments(orderId) {
+  return storeSale('orders', api.delete(`/orders/${orderId}/instalments`));
+}
+
+/** @param {Schemas['AppointmentCreate']} body */
+export function createAppointment(orderId, body) {
+  return storeSale('orders', createRecord(`/orders/${orderId}/appointments`, body));
+}
+
+/** @param {Schemas['AppointmentUpdate']} changes */
+export function updateAppointment(orderId, id, changes) {
+  return storeSale('orders', api.patch(`/orders/${orderId}/appointments/${id}`, changes));
+}
+
+export function deleteAppointment(orderId, id) {
+  return storeSale('orders', api.delete(`/orders/${orderId}/appointments/${id}`));
+}
+
+async function storeLinkChange(request) {
+  const order = await storeSale('orders', request);
+  invalidateAfter('orderLink');
+  return order;
+}
+
+export function createOrderLink(id) {
+  return storeLinkChange(api.post(`/orders/${id}/link`));
+}
+
+export function revokeOrderLink(id) {
+  return storeLinkChange(api.delete(`/orders/${id}/link`));
+}
+
+/** @returns {Promise<string>} Self-contained HTML. */
+export function fetchOrderDocument(id) {
+  return api.get(`/orders/${id}/document`);
+}
+
+/** @returns {Promise<string>} Self-contained HTML. */
+export function fetchReceiptDocument({ id, orderId }) {
+  return api.get(`/orders/${orderId}/payments/${id}/document`);
 }

@@ -1,7 +1,6 @@
 import { getISODay } from 'date-fns/getISODay';
 
-import { addCalendarDays, parseCalendarDate } from '../../lib/dates';
-import { subtractAmounts } from '../../lib/totals';
+import { addCalendarDays, addCalendarMonths, parseCalendarDate } from '../../lib/dates';
 
 export const ORDER_STEPS = ['received', 'in_production', 'ready', 'delivered'];
 const DUE_GROUPS = ['overdue', 'thisWeek', 'later', 'unpaid', 'closed'];
@@ -36,11 +35,25 @@ export function getDueRanges(today) {
   };
 }
 
+export function isMonthFilter(filter) {
+  return /^\d{4}-\d{2}$/.test(filter);
+}
+
+/** `filter` is a key of `getDueRanges`, or a month as `YYYY-MM`. */
+export function getDueRange(filter, today) {
+  if (!isMonthFilter(filter)) return getDueRanges(today)[filter];
+  const dueFrom = `${filter}-01`;
+  return { dueFrom, dueTo: addCalendarDays(addCalendarMonths(dueFrom, 1), -1) };
+}
+
+export function getDateGroup(date, today) {
+  if (date < today) return 'overdue';
+  return date <= getDueRanges(today).thisWeek.dueTo ? 'thisWeek' : 'later';
+}
+
 export function getDueGroup(order, today) {
-  if (order.status === 'delivered' && order.paid !== order.total) return 'unpaid';
-  if (!isInProgress(order)) return 'closed';
-  if (order.dueDate < today) return 'overdue';
-  return order.dueDate <= getDueRanges(today).thisWeek.dueTo ? 'thisWeek' : 'later';
+  if (isInProgress(order)) return getDateGroup(order.dueDate, today);
+  return Number(order.balance) > 0 ? 'unpaid' : 'closed';
 }
 
 /** The sort is stable within a group. */
@@ -49,8 +62,6 @@ export function sortByDueGroup(orders, today) {
   return DUE_GROUPS.flatMap((group) => orders.filter((_, index) => groups[index] === group));
 }
 
-/** The unpaid part of `deposit`, or null if it is paid or equals `total`. */
-export function getUnpaidDeposit({ deposit, paid, total }) {
-  const isOwed = deposit && Number(paid) < Number(deposit) && Number(deposit) < Number(total);
-  return isOwed ? subtractAmounts(deposit, paid) : null;
+export function findNextInstalment(order) {
+  return order.instalments.find(({ unpaid }) => Number(unpaid) > 0);
 }

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 
 import { mergeClasses } from '../theme';
 
+const FILL_CLASSES = { accent: 'bg-accent', success: 'bg-success', danger: 'bg-danger' };
+
 /** `value` runs from 0 to 1. */
-export function ProgressBar({ value, label, isInverse = false, isComplete = false, className }) {
+export function ProgressBar({ value, label, isInverse = false, tone = 'accent', className }) {
   const percentage = Math.round(Math.min(Math.max(value, 0), 1) * 100);
   return (
     <View
@@ -20,7 +22,7 @@ export function ProgressBar({ value, label, isInverse = false, isComplete = fals
       )}
     >
       <View
-        className={mergeClasses('h-full', isComplete ? 'bg-success' : 'bg-accent')}
+        className={mergeClasses('h-full', FILL_CLASSES[tone])}
         style={{ width: `${percentage}%` }}
       />
     </View>

@@ -4,13 +4,14 @@ import { Text } from '../content/Text';
 import { mergeClasses } from '../theme';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, count, isSelected = false, ...props }) {
+export function Chip({ label, count, isSelected = false, className, ...props }) {
   return (
     <Touchable
       hitSlop={4}
       className={mergeClasses(
         'min-h-9 flex-row items-center gap-1.5 rounded-full px-3.5',
         isSelected ? 'bg-foreground' : 'bg-muted',
+        className,
       )}
       {...props}
     >

@@ -1,4 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +8,8 @@ import { IconButton } from '../controls/Button';
 import { Text } from '../content/Text';
 
 const LONG_TITLE_LENGTH = 18;
+// Between the back button and two actions.
+const NARROW_LONG_TITLE_LENGTH = 12;
 
 export function BackButton({ onPress = () => goBack() }) {
   const { t } = useTranslation();
@@ -15,7 +18,8 @@ export function BackButton({ onPress = () => goBack() }) {
 
 /** `children` are the circular actions at the right. */
 export function ScreenHeader({ overline, title = '', hasBack = false, onBack, children }) {
-  const isLong = title.length > LONG_TITLE_LENGTH;
+  const isNarrow = hasBack && Children.toArray(children).length > 1;
+  const isLong = title.length > (isNarrow ? NARROW_LONG_TITLE_LENGTH : LONG_TITLE_LENGTH);
   return (
     <View className="min-h-[76px] flex-row items-center gap-2 px-5 pb-3.5 pt-3">
       {hasBack ? <BackButton onPress={onBack} /> : null}

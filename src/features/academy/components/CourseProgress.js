@@ -21,7 +21,7 @@ export function CourseProgress({ course, className }) {
     <ProgressBar
       value={course.completedCount / course.lessonIds.length}
       label={t('progress.label', { title: course.title })}
-      isComplete={isCourseComplete(course)}
+      tone={isCourseComplete(course) ? 'success' : 'accent'}
       className={className}
     />
   );

@@ -16,7 +16,7 @@ export function OrdersOverview({ orders }) {
   const { t } = useTranslation('home');
   const { format } = useCurrency();
   const today = useToday();
-  const hasUpNext = orders.upNext.length > 0;
+  const hasUpNext = [orders.upNext, orders.appointments, orders.instalments].flat().length > 0;
   if (!hasUpNext && Number(orders.receivedThisMonth) === 0) return null;
   return (
     <>
@@ -28,7 +28,7 @@ export function OrdersOverview({ orders }) {
             </Text>
             <LinkButton title={t('allOrders')} onPress={() => router.navigate('/orders')} />
           </View>
-          <UpNextList orders={orders.upNext} />
+          <UpNextList summary={orders} />
         </View>
       ) : null}
       <RowGroup>

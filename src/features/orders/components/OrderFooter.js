@@ -14,7 +14,7 @@ export function OrderFooter({ order, currency }) {
   const { t } = useTranslation('orders');
   const [isPaying, setIsPaying] = useState(false);
   const nextStatus = getNextStatus(order);
-  const takesPayment = order.status !== 'cancelled' && Number(order.balance) > 0;
+  const takesPayment = Number(order.balance) > 0;
 
   function getConfirmation(status) {
     if (status !== 'delivered') return null;

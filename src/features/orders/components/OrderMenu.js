@@ -1,5 +1,7 @@
+import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -13,10 +15,12 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
 import { deleteOrder, undoOrderStatus, updateOrder } from '../api';
 import { getPreviousStatus, isInProgress } from '../orderRules';
+import { PaymentSheet } from './PaymentSheet';
 
-export function OrderMenu({ order, currency, onEdit }) {
+export function OrderMenu({ order, currency, onContact, onEdit }) {
   const { t } = useTranslation('orders');
   const [isOpen, setIsOpen] = useState(false);
+  const [isRefunding, setIsRefunding] = useState(false);
   const hasPayment = Number(order.paid) > 0;
 
   function getConfirmation(action) {
@@ -70,7 +74,14 @@ export function OrderMenu({ order, currency, onEdit }) {
         title={order.clientName}
         onClose={() => setIsOpen(false)}
         actions={[
+          { icon: MessageCircle, title: t('contact.open'), onPress: onContact },
           { icon: Pencil, title: t('edit'), onPress: onEdit },
+          hasPayment && {
+            icon: BanknoteArrowUp,
+            title: t('refunds.sheetTitle'),
+            isWrite: true,
+            onPress: () => setIsRefunding(true),
+          },
           previousStatus && {
             icon: Undo2,
             title: t('undo.action', { status: t(`status.${previousStatus}`) }),
@@ -90,6 +101,13 @@ export function OrderMenu({ order, currency, onEdit }) {
             onPress: deletion.run,
           },
         ]}
+      />
+      <PaymentSheet
+        order={order}
+        currency={currency}
+        isRefund
+        visible={isRefunding}
+        onClose={() => setIsRefunding(false)}
       />
     </>
   );

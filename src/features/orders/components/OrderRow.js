@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { subtractAmounts } from '../../../lib/totals';
 import { useCurrency, useToday } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
@@ -17,23 +16,28 @@ const STATUS_TONES = {
   cancelled: 'danger',
 };
 
+/** An active order shows what is owed, and a closed one its total. */
 export function OrderRow({ order }) {
   const { t } = useTranslation('orders');
   const currency = useCurrency(order);
   const group = getDueGroup(order, useToday());
-  const balance = currency.format(subtractAmounts(order.total, order.paid));
+
+  function getFigure() {
+    if (group === 'closed') return currency.format(order.total);
+    return Number(order.balance) > 0 ? currency.format(order.balance) : t('list.paid');
+  }
+
   return (
     <Row
       leading={<DueDateTile date={order.dueDate} group={group} />}
       title={order.clientName}
       subtitle={summarizeLines(order)}
       trailing={
-        <RowValue value={currency.format(order.total)}>
-          {group === 'unpaid' ? (
-            <Badge label={t('list.owes', { balance })} tone="warning" />
-          ) : (
-            <Badge label={t(`status.${order.status}`)} tone={STATUS_TONES[order.status]} />
-          )}
+        <RowValue value={getFigure()}>
+          <Badge
+            label={t(`status.${order.status}`)}
+            tone={group === 'unpaid' ? 'warning' : STATUS_TONES[order.status]}
+          />
         </RowValue>
       }
       onPress={() => router.push(`/orders/${order.id}`)}

@@ -11,38 +11,72 @@ import { FormField } from '../../../ui/forms/FormField';
 import { useIsLargeText } from '../../../ui/theme';
 import { showToast } from '../../../ui/overlays/Toast';
 import { FormSheet } from '../../sales/components/FormSheet';
-import { recordPayment } from '../api';
-import { getUnpaidDeposit } from '../orderRules';
+import { recordPayment, recordRefund } from '../api';
+import { findNextInstalment } from '../orderRules';
+import { PaymentMethodField } from './PaymentMethodField';
 
-export function PaymentSheet({ order, currency, visible, onClose }) {
+/** Chips that fill in the amounts most likely to be entered. */
+function AmountShortcuts({ form, order, isRefund }) {
   const { t } = useTranslation('orders');
-  const today = useToday();
-  const unpaidDeposit = getUnpaidDeposit(order);
-  // Unlike a FieldRow, these two also stack on a narrow phone, where a date would be cut.
-  const fieldClasses = useIsLargeText() ? 'w-full' : 'min-w-40 flex-1';
+  const instalment = findNextInstalment(order);
+  const deposit = instalment ? instalment.isDeposit && instalment.unpaid : order.unpaidDeposit;
 
-  async function savePayment(values) {
-    await recordPayment(order.id, { ...values, amount: parseMoneyInput(values.amount).value });
-    showToast(t('payments.recorded'));
-  }
-
-  function fillAmount(form, amount) {
+  function fillAmount(amount) {
     form.setValue('amount', formatMoneyInput(amount), { shouldValidate: true });
   }
 
-  function fillDeposit(form) {
-    fillAmount(form, unpaidDeposit);
+  function fillDeposit() {
+    fillAmount(deposit);
     if (!form.getValues('note')) form.setValue('note', t('payments.deposit'));
+  }
+
+  if (isRefund) return <Chip label={t('refunds.all')} onPress={() => fillAmount(order.paid)} />;
+  return (
+    <>
+      {Number(deposit) > 0 ? <Chip label={t('payments.deposit')} onPress={fillDeposit} /> : null}
+      {instalment && !instalment.isDeposit ? (
+        <Chip label={t('instalments.next')} onPress={() => fillAmount(instalment.unpaid)} />
+      ) : null}
+      <Chip label={t('payments.fullBalance')} onPress={() => fillAmount(order.balance)} />
+    </>
+  );
+}
+
+export function PaymentSheet({ order, currency, isRefund = false, visible, onClose }) {
+  const { t } = useTranslation('orders');
+  const today = useToday();
+  const textKey = isRefund ? 'refunds' : 'payments';
+  // Unlike a FieldRow, these two also stack on a narrow phone, where a date would be cut.
+  const fieldClasses = useIsLargeText() ? 'w-full' : 'min-w-40 flex-1';
+
+  function createValues() {
+    const method = order.payments.at(-1)?.method ?? null;
+    return { id: randomUUID(), amount: '', method, paidOn: today, note: '' };
+  }
+
+  async function savePayment(values) {
+    const body = { ...values, amount: parseMoneyInput(values.amount).value };
+    await (isRefund ? recordRefund : recordPayment)(order.id, body);
+    showToast(t(`${textKey}.recorded`));
+  }
+
+  function getHint() {
+    if (!isRefund || order.status === 'cancelled') return undefined;
+    return t(order.status === 'delivered' ? 'refunds.notOwed' : 'refunds.owedAgain');
   }
 
   return (
     <FormSheet
       visible={visible}
-      overline={t('payments.leftToPay', { balance: currency.format(order.balance) })}
-      title={t('payments.sheetTitle')}
-      submitLabel={t('payments.record')}
+      overline={
+        isRefund
+          ? t('refunds.paidSoFar', { paid: currency.format(order.paid) })
+          : t('payments.leftToPay', { balance: currency.format(order.balance) })
+      }
+      title={t(`${textKey}.sheetTitle`)}
+      submitLabel={t(`${textKey}.record`)}
       isWrite
-      createValues={() => ({ id: randomUUID(), amount: '', paidOn: today, note: '' })}
+      createValues={createValues}
       onSubmit={savePayment}
       onClose={onClose}
     >
@@ -53,18 +87,14 @@ export function PaymentSheet({ order, currency, visible, onClose }) {
             name="amount"
             rules={createDecimalRules({ ...currency.limits, isPositive: true })}
             label={t('payments.amount')}
+            hint={getHint()}
             prefix={currency.symbol}
             inputMode="decimal"
           />
           <View className="flex-row flex-wrap gap-2">
-            <Chip
-              label={t('payments.fullBalance')}
-              onPress={() => fillAmount(form, order.balance)}
-            />
-            {unpaidDeposit ? (
-              <Chip label={t('payments.deposit')} onPress={() => fillDeposit(form)} />
-            ) : null}
+            <AmountShortcuts form={form} order={order} isRefund={isRefund} />
           </View>
+          <PaymentMethodField control={form.control} currency={currency} />
           <View className="flex-row flex-wrap gap-2.5">
             <FormField
               as={DateField}

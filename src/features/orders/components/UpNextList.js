@@ -1,33 +1,60 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useToday } from '../../../session/store';
+import { formatTime } from '../../../lib/dates';
+import { useCurrency, useToday } from '../../../session/store';
 import { RowGroup } from '../../../ui/content/Card';
 import { Row } from '../../../ui/content/Row';
 import { summarizeLines } from '../../sales/labels';
-import { getDueGroup } from '../orderRules';
+import { getDateGroup } from '../orderRules';
 import { DueDateTile } from './DueDateTile';
 
-/** @param {{orders: import('../../../api/schema').components['schemas']['OrderListItem'][]}} props */
-export function UpNextList({ orders }) {
+function UpNextRow({ date, orderId, clientName, details }) {
   const { t } = useTranslation('orders');
-  const today = useToday();
+  const group = getDateGroup(date, useToday());
+  const parts = [group === 'overdue' && t('groups.overdue'), ...details];
+  return (
+    <Row
+      leading={<DueDateTile date={date} group={group} />}
+      title={clientName}
+      subtitle={parts.filter(Boolean).join(' · ')}
+      hasChevron
+      onPress={() => router.push(`/orders/${orderId}`)}
+    />
+  );
+}
+
+function DueOrderRow({ item, date }) {
+  const { t } = useTranslation('orders');
+  const isOverdue = date < useToday();
+  const details = [!isOverdue && t(`status.${item.status}`), summarizeLines(item)];
+  return <UpNextRow {...item} orderId={item.id} date={date} details={details} />;
+}
+
+function AppointmentRow({ item, date }) {
+  const details = [item.title, item.startTime && formatTime(item.startTime)];
+  return <UpNextRow {...item} date={date} details={details} />;
+}
+
+function InstalmentRow({ item, date }) {
+  const { t } = useTranslation('orders');
+  const amount = useCurrency(item).format(item.unpaid);
+  const text = t(item.isDeposit ? 'upNext.deposit' : 'upNext.instalment', { amount });
+  return <UpNextRow {...item} date={date} details={[text]} />;
+}
+
+/** @param {{summary: import('../../../api/schema').components['schemas']['OrdersSummary']}} props */
+export function UpNextList({ summary }) {
+  const entries = [
+    ...summary.appointments.map((item) => ({ item, date: item.startsOn, Entry: AppointmentRow })),
+    ...summary.upNext.map((item) => ({ item, date: item.dueDate, Entry: DueOrderRow })),
+    ...summary.instalments.map((item) => ({ item, date: item.dueOn, Entry: InstalmentRow })),
+  ].sort((first, second) => first.date.localeCompare(second.date));
   return (
     <RowGroup>
-      {orders.map((order) => {
-        const group = getDueGroup(order, today);
-        const state = t(group === 'overdue' ? 'groups.overdue' : `status.${order.status}`);
-        return (
-          <Row
-            key={order.id}
-            leading={<DueDateTile date={order.dueDate} group={group} />}
-            title={order.clientName}
-            subtitle={`${state} · ${summarizeLines(order)}`}
-            hasChevron
-            onPress={() => router.push(`/orders/${order.id}`)}
-          />
-        );
-      })}
+      {entries.map(({ Entry, item, date }) => (
+        <Entry key={item.id} item={item} date={date} />
+      ))}
     </RowGroup>
   );
 }

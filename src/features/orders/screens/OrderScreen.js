@@ -1,12 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleX from 'lucide-react-native/icons/circle-x';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
 import { useCurrency, useToday } from '../../../session/store';
-import { IconButton, LinkButton } from '../../../ui/controls/Button';
+import { LinkButton } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
 import { Notice } from '../../../ui/content/Notice';
 import { RefreshError } from '../../../ui/layout/QueryView';
@@ -16,12 +15,15 @@ import { Section } from '../../../ui/content/Section';
 import { LineRow } from '../../sales/components/LineRow';
 import { isQueryPending, PendingScreen } from '../../sales/components/PendingScreen';
 import { TotalsCard } from '../../sales/components/TotalsCard';
+import { formatQuoteNumber } from '../../sales/labels';
 import { useOrder } from '../api';
 import { BalanceCard } from '../components/BalanceCard';
 import { ContactSheet } from '../components/ContactSheet';
 import { OrderDetails } from '../components/OrderDetails';
 import { OrderFooter } from '../components/OrderFooter';
 import { OrderMenu } from '../components/OrderMenu';
+import { OrderSchedule } from '../components/OrderSchedule';
+import { OrderSharing } from '../components/OrderSharing';
 import { OrderStepper } from '../components/OrderStepper';
 import { PaymentList } from '../components/PaymentList';
 import { hasEditableItems, isInProgress } from '../orderRules';
@@ -35,20 +37,23 @@ export function OrderScreen() {
   const [isContacting, setIsContacting] = useState(false);
   if (isQueryPending(query)) return <PendingScreen title={t('detail.title')} query={query} />;
 
-  function getOverline() {
+  function getState() {
     if (!isInProgress(order)) return t(`status.${order.status}`);
-    if (order.dueDate < today)
-      return t('detail.overdue', { date: formatDate(order.dueDate, 'shortDayMonth') });
-    return t('detail.due', { date: formatDate(order.dueDate, 'weekdayDate') });
+    if (order.dueDate < today) return t('groups.overdue');
+    return t('detail.due', { date: formatDate(order.dueDate, 'shortDayMonth') });
   }
 
   const openEditor = () => router.push(`/orders/edit/${order.id}`);
   const openContacts = () => setIsContacting(true);
   return (
     <Screen>
-      <ScreenHeader overline={getOverline()} title={order.clientName} hasBack>
-        <IconButton icon={MessageCircle} label={t('contact.open')} onPress={openContacts} />
-        <OrderMenu order={order} currency={currency} onEdit={openEditor} />
+      <ScreenHeader
+        overline={`${formatQuoteNumber(order.number)} · ${getState()}`}
+        title={order.clientName}
+        hasBack
+      >
+        <OrderSharing order={order} />
+        <OrderMenu order={order} currency={currency} onContact={openContacts} onEdit={openEditor} />
       </ScreenHeader>
       <ScreenScroll onRefresh={query.refetch}>
         <RefreshError query={query} />
@@ -58,6 +63,7 @@ export function OrderScreen() {
           <OrderStepper status={order.status} />
         )}
         <BalanceCard order={order} currency={currency} />
+        <OrderSchedule order={order} currency={currency} />
         <Section
           title={t('sales:lines.title')}
           action={
@@ -73,9 +79,7 @@ export function OrderScreen() {
           </RowGroup>
           {Number(order.discount) > 0 ? <TotalsCard totals={order} currency={currency} /> : null}
         </Section>
-        {order.payments.length > 0 ? (
-          <PaymentList payments={order.payments} currency={currency} />
-        ) : null}
+        {order.payments.length > 0 ? <PaymentList order={order} currency={currency} /> : null}
         <OrderDetails order={order} onContact={openContacts} />
       </ScreenScroll>
       <OrderFooter order={order} currency={currency} />

@@ -4,6 +4,7 @@ import { buildRefusal, renderApp } from '../../../testing/renderApp';
 
 const ORDER = {
   id: 'order-1',
+  number: 32,
   status: 'ready',
   currency: 'EUR',
   clientName: 'Helena',
@@ -14,6 +15,8 @@ const ORDER = {
   balance: '50.00',
   items: [],
   payments: [],
+  instalments: [],
+  appointments: [],
 };
 
 function openOrder(responses) {
@@ -54,4 +57,54 @@ test('retries a payment with the same id', async () => {
   const [first, retry] = listPaymentRequests();
   expect(first.body.id).toEqual(expect.any(String));
   expect(retry.body).toEqual(first.body);
+});
+
+describe('with instalments', () => {
+  const instalments = [
+    { id: 'a', dueOn: '2099-01-10', amount: '100.00', paid: '100.00', unpaid: '0.00' },
+    { id: 'b', dueOn: '2099-02-10', amount: '80.00', paid: '50.00', unpaid: '30.00' },
+    { id: 'c', dueOn: '2099-03-10', amount: '20.00', paid: '0.00', unpaid: '20.00' },
+  ];
+  const order = { ...ORDER, instalments, clientUrl: 'https://ourela.test/q/token' };
+  const openPlannedOrder = (responses) => openOrder({ 'GET /orders/order-1': order, ...responses });
+
+  test('Remind opens a message with the unpaid amount, its date and the link', async () => {
+    await openPlannedOrder();
+
+    fireEvent.press(await screen.findByText('Remind'));
+
+    expect(
+      await screen.findByText(/€30\.00 for order #0032 is due on February 10\..*\/q\/token$/),
+    ).toBeOnTheScreen();
+  });
+
+  test('offers what is unpaid of the next instalment as a payment', async () => {
+    await openPlannedOrder();
+    fireEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Next instalment' }));
+
+    expect(await screen.findByDisplayValue(/^30(\.00)?$/)).toBeOnTheScreen();
+  });
+
+  test('an edit sends only the changed field', async () => {
+    const key = 'PATCH /orders/order-1/instalments/c';
+    const { requests } = await openPlannedOrder({ [key]: order });
+    fireEvent.press(await screen.findByText('3 of 3'));
+    fireEvent.changeText(await screen.findByLabelText('Amount'), '15');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await screen.findByText('Instalments saved');
+    expect(requests.find((request) => request.key === key).body).toEqual({ amount: '15' });
+  });
+});
+
+test('a voided payment shows when it was voided', async () => {
+  const payment = { id: 'a', amount: '10.00', paidOn: '2027-01-05', method: 'card' };
+  const payments = [{ ...payment, voidedAt: '2027-01-08T12:00:00Z' }];
+
+  await openOrder({ 'GET /orders/order-1': { ...ORDER, payments } });
+
+  expect(await screen.findByText('Jan 5 · Card · Voided Jan 8')).toBeOnTheScreen();
 });

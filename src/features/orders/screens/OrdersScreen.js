@@ -3,16 +3,18 @@ import Package from 'lucide-react-native/icons/package';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDate } from '../../../lib/dates';
 import { useSearch } from '../../../session/search';
 import { useCurrency, useToday } from '../../../session/store';
-import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton, LinkButton } from '../../../ui/controls/Button';
 import { Notice } from '../../../ui/content/Notice';
 import { Screen } from '../../../ui/layout/Screen';
 import { SaleList } from '../../sales/components/SaleList';
 import { useOrders } from '../api';
+import { DueFilterSheet } from '../components/DueFilterSheet';
 import { OrderRow } from '../components/OrderRow';
-import { getDueGroup, getDueRanges, ORDER_STEPS, sortByDueGroup } from '../orderRules';
+import { getDueRange, isMonthFilter, ORDER_STEPS, sortByDueGroup } from '../orderRules';
+import { useOrderSections } from '../useOrderSections';
 
 const TABS = ['active', ...ORDER_STEPS, 'cancelled'];
 
@@ -24,19 +26,17 @@ export function OrdersScreen() {
   const [status, setStatus] = useState('active');
   const [dueFilter, setDueFilter] = useState('any');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const dueRanges = getDueRanges(today);
+  const getSection = useOrderSections();
   const { list, counts = {} } = useOrders(
     search.query ? { q: search.query } : { status },
-    dueRanges[dueFilter],
+    getDueRange(dueFilter, today),
   );
   const tabCounts = { ...counts, in_production: counts.inProduction };
   const isFiltered = dueFilter !== 'any';
+  const filterLabel = isMonthFilter(dueFilter)
+    ? t('due.month', { month: formatDate(dueFilter, 'monthYear') })
+    : t(`due.${dueFilter}`);
   const emptyKey = isFiltered || status !== 'active' ? 'filtered' : 'active';
-
-  function getSection(order) {
-    const group = getDueGroup(order, today);
-    return { title: t(`groups.${group}`), className: group === 'overdue' && 'text-danger' };
-  }
 
   function getOverline() {
     if (!Number(counts.amountToReceive)) return t('list.overline');
@@ -62,12 +62,12 @@ export function OrdersScreen() {
         items={list.data && sortByDueGroup(list.data.items, today)}
         renderItem={(order) => <OrderRow order={order} />}
         getSection={getSection}
-        filterLabel={isFiltered ? t(`due.${dueFilter}`) : undefined}
+        filterLabel={isFiltered ? filterLabel : undefined}
         header={
           isFiltered && (
             <Notice
               icon={CalendarDays}
-              message={t(`due.${dueFilter}`)}
+              message={filterLabel}
               className="py-0"
               action={<LinkButton title={t('due.clear')} onPress={() => setDueFilter('any')} />}
             />
@@ -75,15 +75,11 @@ export function OrdersScreen() {
         }
         empty={{ icon: Package, textKey: emptyKey }}
       />
-      <ActionSheet
+      <DueFilterSheet
         visible={isFilterOpen}
-        title={t('due.title')}
+        value={dueFilter}
+        onChange={setDueFilter}
         onClose={() => setIsFilterOpen(false)}
-        actions={Object.keys(dueRanges).map((filter) => ({
-          title: t(`due.${filter}`),
-          isSelected: filter === dueFilter,
-          onPress: () => setDueFilter(filter),
-        }))}
       />
     </Screen>
   );

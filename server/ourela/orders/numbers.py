@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.orders.models import OrderCounter
+
+
+async def allocate_order_number(session: AsyncSession, member_id: UUID) -> int:
+    """The counter's row stays locked until the commit, so a rollback leaves no gap."""
+    statement = (
+        insert(OrderCounter)
+        .values(member_id=member_id, created_count=1)
+        .on_conflict_do_update(
+            index_elements=["member_id"], set_={"created_count": OrderCounter.created_count + 1}
+        )
+        .returning(col(OrderCounter.created_count))
+    )
+    number: int = (await session.exec(statement)).scalar_one()
+    return number

@@ -1,0 +1,23 @@
+"""The making time of the orders in progress."""
+
+from sqlalchemy import func
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from ourela.auth.caller import Caller
+from ourela.core.reads import fetch_all, select_columns
+from ourela.orders.models import IS_ACTIVE, Order, OrderItem, OrderStatus
+from ourela.orders.schemas import Workload, WorkloadDay
+
+
+async def get_workload(session: AsyncSession, caller: Caller) -> Workload:
+    minutes = func.round(func.sum(col(OrderItem.qty) * col(OrderItem.minutes)))
+    statement = (
+        select_columns(Order.due_date, minutes.label("minutes"))
+        .join_from(Order, OrderItem)
+        .where(col(Order.member_id) == caller.id, col(OrderItem.minutes) > 0)
+        .where(IS_ACTIVE, col(Order.status) != OrderStatus.DELIVERED)
+        .group_by(col(Order.due_date))
+        .order_by(col(Order.due_date))
+    )
+    return Workload(days=await fetch_all(session, WorkloadDay, statement), monthly_hours=None)

@@ -1,0 +1,100 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../../adapters/context';
+import { openDownload } from '../../../files/uploads';
+import { formatDate, formatTime } from '../../../lib/dates';
+import { useToday } from '../../../session/store';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
+import { LinkButton } from '../../../ui/controls/Button';
+import { useAction } from '../../../ui/controls/useAction';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
+import { showToast } from '../../../ui/overlays/Toast';
+import { deleteAppointment } from '../api';
+import { DueDateTile } from './DueDateTile';
+
+function formatStart({ startsOn, startTime }, dateFormat) {
+  const parts = [formatDate(startsOn, dateFormat), startTime && formatTime(startTime)];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** `onEdit` receives the appointment to edit, or null to add one. */
+export function AppointmentList({ order, onEdit }) {
+  const { t } = useTranslation('orders');
+  const { sharing } = useAdapters();
+  const today = useToday();
+  const [selected, setSelected] = useState(null);
+  const next = order.appointments.find(({ startsOn }) => startsOn >= today);
+
+  const calendarExport = useAction(({ id, title }) =>
+    openDownload(sharing, {
+      path: `/orders/${order.id}/appointments/${id}/calendar`,
+      name: `${title}.ics`,
+      mime: 'text/calendar',
+    }),
+  );
+
+  const deletion = useAction(
+    async ({ id }) => {
+      await deleteAppointment(order.id, id);
+      showToast(t('dates.deleted'));
+    },
+    {
+      getConfirmation: ({ title }) => ({
+        title: t('dates.deleteTitle'),
+        message: t('dates.deleteMessage', { title }),
+        confirmLabel: t('dates.delete'),
+        isDestructive: true,
+      }),
+    },
+  );
+
+  return (
+    <Section
+      title={t('dates.title')}
+      action={<LinkButton title={t('dates.add')} isWrite onPress={() => onEdit(null)} />}
+    >
+      <RowGroup>
+        {order.appointments.map((appointment) => (
+          <Row
+            key={appointment.id}
+            leading={
+              <DueDateTile date={appointment.startsOn} group={appointment === next && 'thisWeek'} />
+            }
+            title={appointment.title}
+            subtitle={formatStart(appointment, 'longWeekday')}
+            hasChevron
+            onPress={() => setSelected(appointment)}
+          />
+        ))}
+      </RowGroup>
+      <ActionSheet
+        visible={selected !== null}
+        overline={selected && formatStart(selected, 'weekdayDate')}
+        title={selected?.title}
+        onClose={() => setSelected(null)}
+        actions={[
+          {
+            icon: CalendarPlus,
+            title: t('dates.addToCalendar'),
+            isWrite: true,
+            onPress: () => calendarExport.run(selected),
+          },
+          { icon: Pencil, title: t('dates.edit'), isWrite: true, onPress: () => onEdit(selected) },
+          {
+            icon: Trash2,
+            title: t('dates.delete'),
+            isDestructive: true,
+            isWrite: true,
+            onPress: () => deletion.run(selected),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

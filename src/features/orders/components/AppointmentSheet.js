@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createTextRules } from '../../../lib/formRules';
+import { useToday } from '../../../session/store';
+import { Chip } from '../../../ui/controls/Chip';
+import { DateField } from '../../../ui/forms/DateField';
+import { FormField } from '../../../ui/forms/FormField';
+import { TimeField } from '../../../ui/forms/TimeField';
+import { showToast } from '../../../ui/overlays/Toast';
+import { FormSheet } from '../../sales/components/FormSheet';
+import { createAppointment, updateAppointment } from '../api';
+
+const SUGGESTED_TITLES = ['fitting', 'pickUp', 'meeting'];
+
+/** Edits `appointment`, or adds one if that is null. */
+export function AppointmentSheet({ order, appointment, visible, onClose }) {
+  const { t } = useTranslation('orders');
+  const today = useToday();
+
+  function createValues() {
+    return {
+      id: appointment?.id ?? randomUUID(),
+      title: appointment?.title ?? '',
+      startsOn: appointment?.startsOn ?? today,
+      startTime: appointment?.startTime ?? '',
+    };
+  }
+
+  async function saveAppointment({ id, ...values }) {
+    const body = { ...values, startTime: values.startTime || null };
+    if (appointment) await updateAppointment(order.id, id, body);
+    else await createAppointment(order.id, { id, ...body });
+    showToast(t('dates.saved'));
+  }
+
+  return (
+    <FormSheet
+      visible={visible}
+      overline={order.clientName}
+      title={t(appointment ? 'dates.edit' : 'dates.add')}
+      submitLabel={t('dates.save')}
+      isWrite
+      createValues={createValues}
+      onSubmit={saveAppointment}
+      onClose={onClose}
+    >
+      {({ control, setValue }) => (
+        <>
+          <FormField
+            control={control}
+            name="title"
+            rules={createTextRules({ maxLength: 80 })}
+            label={t('dates.name')}
+            hint={t('dates.nameHint')}
+          />
+          <View className="flex-row flex-wrap gap-2">
+            {SUGGESTED_TITLES.map((key) => t(`dates.${key}`)).map((title) => (
+              <Chip
+                key={title}
+                label={title}
+                onPress={() => setValue('title', title, { shouldValidate: true })}
+              />
+            ))}
+          </View>
+          <FormField as={DateField} control={control} name="startsOn" label={t('payments.date')} />
+          <FormField
+            as={TimeField}
+            control={control}
+            name="startTime"
+            label={t('dates.time')}
+            placeholder={t('sales:optional')}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}
