@@ -8,6 +8,7 @@ from ourela.auth.caller import Caller
 from ourela.core.reads import fetch_all, select_columns
 from ourela.orders.models import IS_ACTIVE, Order, OrderItem, OrderStatus
 from ourela.orders.schemas import Workload, WorkloadDay
+from ourela.pricing.products.models import PricingDefaults
 
 
 async def get_workload(session: AsyncSession, caller: Caller) -> Workload:
@@ -20,4 +21,8 @@ async def get_workload(session: AsyncSession, caller: Caller) -> Workload:
         .group_by(col(Order.due_date))
         .order_by(col(Order.due_date))
     )
-    return Workload(days=await fetch_all(session, WorkloadDay, statement), monthly_hours=None)
+    defaults = await session.get(PricingDefaults, caller.id)
+    return Workload(
+        days=await fetch_all(session, WorkloadDay, statement),
+        monthly_hours=defaults.monthly_hours if defaults else None,
+    )

@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from anyascii import anyascii
 
-revision = "0014"
-down_revision = "0013"
+revision = "0015"
+down_revision = "0014"
 
 MONEY = sa.Numeric(10, 2)
 TIMESTAMP = sa.DateTime(timezone=True)
