@@ -1,7 +1,7 @@
 const { execSync } = require('node:child_process');
 const os = require('node:os');
 
-const { defineConfig } = require('@playwright/test');
+const { defineConfig, devices } = require('@playwright/test');
 
 const { APP_URL } = require('./e2e/support/servers');
 
@@ -19,6 +19,8 @@ module.exports = defineConfig({
   use: {
     baseURL: APP_URL,
     viewport: { width: Number(process.env.SCREEN_WIDTH ?? 390), height: 844 },
+    // The default user agent names HeadlessChrome, which the showcase treats as a crawler.
+    userAgent: devices['Desktop Chrome'].userAgent,
     locale: 'en-US',
     timezoneId: 'UTC',
     actionTimeout: 15_000,

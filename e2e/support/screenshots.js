@@ -6,7 +6,9 @@ const { applyTextScale } = require('./textScale');
 
 const SCREEN_WIDTH = process.env.SCREEN_WIDTH ?? 390;
 const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
-const OUTPUT_DIRECTORY = `screenshots/${SCREEN_WIDTH}-wide-${TEXT_SCALE}x-text`;
+const SCREEN_LANGUAGE = process.env.SCREEN_LANGUAGE ?? 'en';
+const COLOR_SCHEMES = process.env.COLOR_SCHEME ? [process.env.COLOR_SCHEME] : ['dark', 'light'];
+const OUTPUT_DIRECTORY = `screenshots/${SCREEN_LANGUAGE}-${SCREEN_WIDTH}-wide-${TEXT_SCALE}x-text`;
 const PHONE_INSETS = { top: 47, bottom: 34 };
 
 /** Resolve once images have loaded and two frames in a row have the same layout. */
@@ -44,17 +46,29 @@ async function findSeriousViolations(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
 }
 
+/** Resolve to the previous language. The specs find elements by their English names. */
+function changeLanguage(page, language) {
+  return page.evaluate(async (newLanguage) => {
+    const previousLanguage = globalThis.i18n?.language;
+    if (previousLanguage !== newLanguage) await globalThis.i18n?.changeLanguage(newLanguage);
+    return previousLanguage;
+  }, language);
+}
+
 /** Save `<name>-light.png` and `<name>-dark.png`, and check each with axe. */
 async function capture(page, name, options = {}) {
+  const isTranslated = SCREEN_LANGUAGE !== 'en';
+  const previousLanguage = isTranslated && (await changeLanguage(page, SCREEN_LANGUAGE));
   // Chromium can drop the change event of a media query that a render is reading.
   await waitUntilSettled(page);
-  for (const colorScheme of ['dark', 'light']) {
+  for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(applyTextScale, TEXT_SCALE);
     await waitUntilSettled(page);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, ...options });
     expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
   }
+  if (isTranslated) await changeLanguage(page, previousLanguage);
 }
 
 function matchApiPath(path) {

@@ -101,7 +101,7 @@ test('reading a chat clears its unread count', async ({ page, ana, bia, room }) 
   await expect.poll(() => bia.api.get(`/channels/${room.id}`)).toMatchObject({ unread: 0 });
   await getButton(page, 'Back').click();
 
-  await expect(getButton(page, /^Quilters Ana: Two [\d:]+$/)).toBeVisible();
+  await expect(getButton(page, /^Quilters Ana: Two [\d:]+\s[AP]M$/)).toBeVisible();
 });
 
 test('a mention during a disconnection marks the bell', async ({ page, ana, bia, room }) => {

@@ -1,13 +1,8 @@
-const { devices } = require('@playwright/test');
-
 const { getButton, getField, getSystemCalls, getText, openTab } = require('../support/actions');
 const { followLink } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
 const { getChart, publishShowcase, sendQuoteRequest, visitPage } = require('../support/showcase');
 const { expect, test } = require('../support/test');
-
-// The default user agent names HeadlessChrome, which the showcase treats as a crawler.
-test.use({ userAgent: devices['Pixel 7'].userAgent });
 
 const CHART_NAMES = ['Views', 'Contact clicks', 'Quote requests'];
 
@@ -42,7 +37,7 @@ test('touching a chart shows the value of that day', async ({ page }) => {
 
   await getChart(page, 'Views').getByTestId('metric-chart').click();
 
-  await expect(getText(page, /^\w{3} \d+ \w{3} · 51$/)).toBeVisible();
+  await expect(getText(page, /^\w{3}, \w{3} \d+ · 51$/)).toBeVisible();
 });
 
 test('a visit and a contact click count once, and a reload does not', async ({

@@ -46,12 +46,10 @@ function SenderButton({ sender }) {
   const { t } = useTranslation('chat');
   const { openSheet } = useRoom();
   return (
-    <Touchable
-      aria-label={t('message.openSender', { name: sender.displayName })}
-      hitSlop={6}
-      onPress={() => openSheet({ type: 'member', member: sender })}
-    >
-      <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
+    <Touchable hitSlop={6} onPress={() => openSheet({ type: 'member', member: sender })}>
+      <View role="img" aria-label={t('message.openSender', { name: sender.displayName })}>
+        <Avatar name={sender.displayName} url={sender.avatarUrl} size={32} />
+      </View>
     </Touchable>
   );
 }
