@@ -1,9 +1,9 @@
 """Supply writes. Each records the price history and reprices the products that it affects."""
 
 from collections.abc import Sequence
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlmodel import col, select
+from sqlmodel import col, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_day_start
@@ -19,10 +19,14 @@ from ourela.pricing.products.repricing import BATCH_SIZE, reprice_dependents
 from ourela.pricing.supplies.changes import (
     SupplyChange,
     apply_change,
-    build_creation,
+    build_columns,
     resolve_values,
 )
-from ourela.pricing.supplies.history import record_purchases, remove_entries_since
+from ourela.pricing.supplies.history import (
+    record_first_purchases,
+    record_purchases,
+    remove_entries_since,
+)
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import (
     build_name_key,
@@ -52,6 +56,22 @@ async def save_changes(session: AsyncSession, changes: Sequence[SupplyChange]) -
         repriced_ids += stored_ids
     if repriced_ids:
         await reprice_dependents(session, member.id, repriced_ids)
+
+
+async def insert_supplies(
+    session: AsyncSession, member_id: UUID, supplies: Sequence[SupplyValues]
+) -> list[UUID]:
+    """Store many new supplies without building their table models, which is slow."""
+    supply_ids = [uuid4() for _values in supplies]
+    for start in range(0, len(supplies), BATCH_SIZE):
+        batch = slice(start, start + BATCH_SIZE)
+        rows = [
+            build_columns(values) | {"id": supply_id, "member_id": member_id}
+            for supply_id, values in zip(supply_ids[batch], supplies[batch], strict=True)
+        ]
+        await session.exec(insert(Supply).execution_options(render_nulls=True), params=rows)
+        await record_first_purchases(session, supply_ids[batch])
+    return supply_ids
 
 
 async def _save_form(session: AsyncSession, change: SupplyChange) -> None:
@@ -95,9 +115,9 @@ async def create_supply(session: AsyncSession, *, member_id: UUID, body: SupplyC
     ):
         return
     await check_amounts(session, member_id, body, ["purchase_price"])
-    change = build_creation(member_id, body)
-    change.supply.id, change.supply.request_digest = body.id, digest
-    await _save_form(session, change)
+    values = resolve_values(None, body)
+    supply = Supply(id=body.id, member_id=member_id, request_digest=digest, **build_columns(values))
+    await _save_form(session, SupplyChange(supply, None, values))
 
 
 async def update_supply(

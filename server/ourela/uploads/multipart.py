@@ -8,7 +8,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import Request
-from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.datastructures import UploadFile
 
 from ourela.core.errors import RuleError
@@ -38,9 +37,8 @@ MULTIPART_BODY = {
 
 
 @asynccontextmanager
-async def receive_file(request: Request, read_session: AsyncSession) -> AsyncIterator[UploadFile]:
-    """Yield the `file` part. `read_session` is closed first, as a slow client would hold it."""
-    await read_session.close()
+async def receive_file(request: Request) -> AsyncIterator[UploadFile]:
+    """Yield the `file` part. Hold no database connection meanwhile: a client can be slow."""
     async with request.form(max_files=1, max_fields=5) as form:
         file, name = form.get("file"), form.get("name")
         if not isinstance(file, UploadFile):

@@ -2,7 +2,7 @@ from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
 from ourela.auth.dependencies import CurrentCaller
-from ourela.core.database import ReadSession, WriteSession
+from ourela.core.database import WriteSession
 from ourela.uploads import service
 from ourela.uploads.access import ReadableUpload
 from ourela.uploads.models import Upload
@@ -20,11 +20,9 @@ router = APIRouter(prefix="/uploads", tags=["uploads"])
     openapi_extra=MULTIPART_BODY,
     max_body_size=service.MAX_UPLOAD_SIZE + service.MULTIPART_OVERHEAD,
 )
-async def create_upload(
-    request: Request, read_session: ReadSession, session: WriteSession, caller: CurrentCaller
-) -> Upload:
+async def create_upload(request: Request, session: WriteSession, caller: CurrentCaller) -> Upload:
     await service.UPLOAD_LIMIT.consume_attempt(caller.id)
-    async with receive_file(request, read_session) as file:
+    async with receive_file(request) as file:
         is_document = str((await request.form()).get("isDocument")).lower() in ("true", "1")
         return await service.store_upload(
             session, file, member_id=caller.id, is_document=is_document

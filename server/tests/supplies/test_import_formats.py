@@ -1,7 +1,8 @@
 import csv
-from io import StringIO
+from io import BytesIO, StringIO
 
 import pytest
+from openpyxl import load_workbook
 
 from tests.support.cases import CASES_DIRECTORY
 from tests.support.pricing import (
@@ -33,24 +34,42 @@ VARIANTS = {
     "separator hint": "sep=;\n" + PLAIN.replace(",", ";"),
     "quoted cells": "".join(f'"{line}"\n'.replace(",", '";"') for line in PLAIN.splitlines()),
     "decomposed accents": PLAIN.replace("ã", "a\u0303"),
-    "currency codes": PLAIN.replace("price", "Price (EUR)").replace("30.00", "30.00 EUR"),
+    "currency codes": PLAIN.replace("price", "Price (USD)").replace("30.00", "30.00 USD"),
 }
+
+
+def import_in_own_currency(member, content, *, is_euro):
+    member.patch("/me", json={"currency": "EUR" if is_euro else "USD"}).raise_for_status()
+    post_import(member, content)
+
+
+def list_supplies_in_grams(member):
+    return [
+        (name, "g", "1000", *rest)
+        if (unit, quantity) == ("kg", "1")
+        else (name, unit, quantity, *rest)
+        for name, unit, quantity, *rest in list_supply_values(member)
+    ]
 
 
 @pytest.mark.parametrize("file_name", [name for name, _, _ in CASE_FILES])
 def test_case_file_gives_expected_supplies(member, file_name):
-    post_import(member, (IMPORT_DIRECTORY / file_name).read_bytes())
+    import_in_own_currency(
+        member, (IMPORT_DIRECTORY / file_name).read_bytes(), is_euro="euro" in file_name
+    )
 
-    assert list_supply_values(member) == EXPECTED_SUPPLIES
+    assert list_supplies_in_grams(member) == EXPECTED_SUPPLIES
 
 
 @pytest.mark.parametrize(("file_name", "encoding", "delimiter"), CASE_FILES)
 def test_case_file_saved_as_xlsx_gives_expected_supplies(member, file_name, encoding, delimiter):
     text = (IMPORT_DIRECTORY / file_name).read_text(encoding)
 
-    post_import(member, build_xlsx(csv.reader(StringIO(text), delimiter=delimiter)))
+    content = build_xlsx(csv.reader(StringIO(text), delimiter=delimiter))
 
-    assert list_supply_values(member) == EXPECTED_SUPPLIES
+    import_in_own_currency(member, content, is_euro="€" in text)
+
+    assert list_supplies_in_grams(member) == EXPECTED_SUPPLIES
 
 
 @pytest.mark.parametrize("variant", VARIANTS)
@@ -87,10 +106,25 @@ def test_unusable_file_is_refused(member, content, expected_code):
     assert post_import(member, content).json()["code"] == expected_code
 
 
-def test_workbook_with_three_million_empty_cells_is_refused(member):
-    response = post_import(member, build_xlsx_with_empty_cells(3_000_000))
+def test_workbook_with_three_million_empty_cells_is_read(member):
+    report = post_import(member, build_xlsx_with_empty_cells(3_000_000)).json()
 
-    assert "too many cells" in response.json()["message"]
+    assert [row["name"] for row in report["rows"]] == ["Linen"]
+
+
+def test_workbook_with_a_value_in_its_last_cell_is_refused(member):
+    workbook = load_workbook(BytesIO(build_xlsx([["Name", "Price"], ["Linen", 30]])))
+    workbook.active["XFD1048576"] = "x"
+    content = BytesIO()
+    workbook.save(content)
+
+    assert "stray value" in post_import(member, content.getvalue()).json()["message"]
+
+
+def test_empty_rows_do_not_count_towards_the_limit(member):
+    content = "Name,Unit,Quantity,Price\n" + ",,,\n" * 150_000 + "Linen,m,2,30"
+
+    assert post_import(member, content).json()["newCount"] == 1
 
 
 def test_file_of_5_mb_is_imported(member):

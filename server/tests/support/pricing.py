@@ -1,5 +1,6 @@
 """Factories for supplies, products and import files. The defaults are linen and an apron."""
 
+import json
 from datetime import timedelta
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
@@ -47,9 +48,10 @@ def list_supply_values(member):
     return [tuple(supply[field] for field in fields) for supply in supplies]
 
 
-def post_import(member, content, **params):
+def post_import(member, content, *, mapping=None, path="/supplies/import", **params):
     content = content.encode() if isinstance(content, str) else content
-    return member.post("/supplies/import", params=params, files={"file": ("supplies", content)})
+    data = {"mapping": json.dumps(mapping)} if mapping else None
+    return member.post(path, params=params, data=data, files={"file": ("supplies", content)})
 
 
 def build_xlsx(rows):

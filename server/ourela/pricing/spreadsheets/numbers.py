@@ -24,7 +24,7 @@ def _strip_currency_sign(text: str) -> str:
     return _OUTER_CURRENCY_SIGN.sub("", text.strip()).strip()
 
 
-def _list_readings(text: str) -> dict[str, Decimal]:
+def list_readings(text: str) -> dict[str, Decimal]:
     """Map each decimal mark under which `text` is a number to its value."""
     readings = {}
     for decimal_mark, pattern in _PATTERNS_BY_DECIMAL_MARK.items():
@@ -37,7 +37,7 @@ def _list_readings(text: str) -> dict[str, Decimal]:
 
 def detect_decimal_mark(text: str) -> str | None:
     """Return the decimal mark that `text` proves: `,` for `30,00`, None for `1,500` or `30`."""
-    readings = _list_readings(text)
+    readings = list_readings(text)
     return next(iter(readings)) if len(readings) == 1 else None
 
 
@@ -50,9 +50,9 @@ def parse_decimal_input(text: str, decimal_mark: str | None) -> Decimal:
     text = text.strip()
     if not text:
         raise RuleError("required", _("This is empty."))
-    readings = _list_readings(text)
+    readings = list_readings(text)
     if not readings:
-        if _list_readings(re.sub(r"[-−]|^\((.*)\)$", r"\1", text, count=1)):
+        if list_readings(re.sub(r"[-−]|^\((.*)\)$", r"\1", text, count=1)):
             raise RuleError("negative", _("“{text}” is below zero.", text=text), text=text)
         raise RuleError("invalid", _("“{text}” isn’t a number.", text=text[:MAX_NUMBER_LENGTH]))
     decimal_reading, grouped_reading = min(readings.values()), max(readings.values())

@@ -1,93 +1,159 @@
-"""Validates the cells of one row with the same schema as the supply form."""
+"""Reads one row into the same schema as the supply form."""
 
-from decimal import Decimal
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from fractions import Fraction
 
 from pydantic import ValidationError
 
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.core.schemas import format_decimal
+from ourela.core.money import round_decimal, round_money
 from ourela.core.validation_messages import describe_error
-from ourela.pricing.spreadsheets.files import Cell
-from ourela.pricing.spreadsheets.numbers import detect_decimal_mark, parse_decimal_input
-from ourela.pricing.spreadsheets.table import Table
-from ourela.pricing.spreadsheets.vocabulary import CURRENCY_CODE, find_unit
-from ourela.pricing.supplies.names import MAX_NAME_LENGTH
+from ourela.pricing.spreadsheets.cells import (
+    NumberFormat,
+    detect_number_format,
+    parse_number,
+    parse_unit,
+    split_unit,
+    strip_price,
+)
+from ourela.pricing.spreadsheets.currencies import check_currency
+from ourela.pricing.spreadsheets.guessing import is_line_total
+from ourela.pricing.spreadsheets.mapping import MappedTable
+from ourela.pricing.spreadsheets.schemas import Meaning
+from ourela.pricing.spreadsheets.vocabulary import parse_heading
 from ourela.pricing.supplies.schemas import SupplyUpdate
+from ourela.pricing.supplies.units import Unit, convert_quantity, is_convertible
+from ourela.spreadsheets.files import format_cell
 
-NUMBER_FIELDS = ("purchase_qty", "purchase_price")
-
-
-def read_text(cell: Cell) -> str:
-    return format_decimal(cell) if isinstance(cell, Decimal) else cell
-
-
-def _remove_currency_code(field: str, text: str) -> str:
-    # Not for a quantity: the KGS of "2 KGS" is also a currency code.
-    has_code = field == "purchase_price" and any(map(str.isalpha, text))
-    return CURRENCY_CODE.sub("", text) if has_code else text
-
-
-def resolve_decimal_mark(table: Table, locale_mark: str) -> str | None:
-    """Return `locale_mark`, or None if a number in `table` proves that the file uses the other.
-
-    Otherwise `1.000` among prices such as `30,00` would be read as 1 for an English locale.
-    """
-    marks = {
-        detect_decimal_mark(_remove_currency_code(field, cell))
-        for field in NUMBER_FIELDS
-        if field in table.column_indexes
-        for row_number in table.rows
-        if isinstance(cell := table.get_cell(row_number, field), str)
-    }
-    return locale_mark if marks <= {locale_mark, None} else None
+QUANTITY_DECIMAL_PLACES = 4
+MEANINGS_BY_FIELD = {
+    "name": Meaning.NAME,
+    "unit": Meaning.UNIT,
+    "purchase_qty": Meaning.QUANTITY,
+    "purchase_price": Meaning.PRICE_PAID,
+    "category": Meaning.CATEGORY,
+}
 
 
-def _parse_cell(field: str, cell: Cell, decimal_mark: str | None) -> Cell:
-    if cell == "" and field != "category":
-        raise RuleError("required", _("This is empty."), field=field)
-    if field in NUMBER_FIELDS:
-        if isinstance(cell, Decimal):
-            return cell
-        try:
-            return parse_decimal_input(_remove_currency_code(field, cell), decimal_mark)
-        except RuleError as error:
-            error.field = field
-            raise
-    text = read_text(cell)
-    if field != "unit":
-        return text
-    if unit := find_unit(text):
-        return unit
-    message = _(
-        "“{text}” isn’t a unit we know. Use m, cm, kg, g, l, ml or unit.",
-        text=text[:MAX_NAME_LENGTH],
-    )
-    raise RuleError("unknown_unit", message, field=field)
-
-
-def _reject_shifted_cells(table: Table, row_number: int) -> None:
-    """An unquoted comma in a name or number adds a cell and moves the later ones to the right."""
-    last_cell, *extra_cells = table.rows[row_number][len(table.header) - 1 :] or [""]
-    is_last_numeric = table.column_indexes.get("category") == len(table.header) - 1 and (
-        read_text(last_cell).isdigit()
-    )
-    if any(extra_cells) or (extra_cells and is_last_numeric):
-        message = _(
-            "This row has more cells than headings. Put quotes around a value with a comma."
-        )
-        raise RuleError("extra_cells", message, row_number=row_number)
-
-
-def parse_row(table: Table, row_number: int, decimal_mark: str | None) -> SupplyUpdate:
-    """Return the values of the columns that `table` has. Raises RuleError with the cell's field."""
-    _reject_shifted_cells(table, row_number)
-    cells = {
-        field: _parse_cell(field, table.get_cell(row_number, field), decimal_mark)
-        for field in table.column_indexes
-    }
+@contextmanager
+def _attribute_errors(meaning: Meaning) -> Iterator[None]:
     try:
-        return SupplyUpdate.model_validate(cells)
-    except ValidationError as error:
-        detail = error.errors()[0]
-        raise RuleError("invalid", describe_error(detail), field=str(detail["loc"][0])) from error
+        yield
+    except RuleError as error:
+        error.field = meaning
+        raise
+
+
+def resolve_number_format(mapped: MappedTable, locale_mark: str) -> NumberFormat:
+    cells = {
+        strip_price(split_unit(mapped.get_cell(row_number, meaning))[0])
+        for meaning in (Meaning.QUANTITY, Meaning.PRICE_PAID, Meaning.UNIT_PRICE)
+        if meaning in mapped.indexes
+        for row_number in mapped.table.rows
+    }
+    return detect_number_format((cell for cell in cells if isinstance(cell, str)), locale_mark)
+
+
+@dataclass(frozen=True)
+class RowReader:
+    """Its methods raise RuleError with the Meaning of the refused cell as `field`."""
+
+    mapped: MappedTable
+    number_format: NumberFormat
+    currency: str
+    default_unit: Unit | None
+
+    def read_text(self, row_number: int, meaning: Meaning) -> str:
+        return format_cell(self.mapped.get_cell(row_number, meaning))
+
+    def _find_heading_unit(self, meaning: Meaning) -> Unit | None:
+        heading = parse_heading(self.mapped.get_heading(meaning))
+        return heading.unit if heading else None
+
+    def _read_quantity(self, row_number: int) -> tuple[Fraction | None, Unit | None]:
+        cell, quantity_unit = split_unit(self.mapped.get_cell(row_number, Meaning.QUANTITY))
+        with _attribute_errors(Meaning.QUANTITY):
+            quantity = None if cell == "" else parse_number(cell, self.number_format)
+        unit_text = self.read_text(row_number, Meaning.UNIT)
+        with _attribute_errors(Meaning.UNIT):
+            unit = parse_unit(unit_text) if unit_text else None
+            if unit and quantity_unit and unit != quantity_unit:
+                raise RuleError("invalid", _("The quantity names another unit."))
+        heading_unit = self._find_heading_unit(Meaning.QUANTITY)
+        return quantity, quantity_unit or heading_unit or unit or self.default_unit
+
+    def _read_price(self, row_number: int, meaning: Meaning) -> Fraction | None:
+        cell = self.mapped.get_cell(row_number, meaning)
+        if cell == "":
+            return None
+        with _attribute_errors(meaning):
+            check_currency(format_cell(cell), self.currency)
+            check_currency(self.mapped.get_heading(meaning), self.currency)
+            return parse_number(strip_price(cell), self.number_format)
+
+    def _read_unit_price(self, row_number: int, unit: Unit | None) -> Fraction | None:
+        """The price of one `unit`, also where the heading says "per kg" and the row is in g."""
+        price = self._read_price(row_number, Meaning.UNIT_PRICE)
+        price_unit = self._find_heading_unit(Meaning.UNIT_PRICE)
+        if price is None or price_unit is None or unit is None:
+            return price
+        if not is_convertible(unit, price_unit):
+            message = _("This price is for another kind of unit than the quantity.")
+            raise RuleError("invalid", message, field=Meaning.UNIT_PRICE)
+        return price * convert_quantity(Fraction(1), unit, price_unit)
+
+    def _find_exact_quantity(self, unit_price: Fraction) -> Fraction:
+        """For a row without a quantity: a price of 0.035 becomes 10 for 0.35."""
+        quantities = (Fraction(10**exponent) for exponent in range(4))
+        exact = (
+            n for n in quantities if round_money(n * unit_price, self.currency) == n * unit_price
+        )
+        return next(exact, Fraction(1000))
+
+    def _reject_shifted_cells(self, row_number: int) -> None:
+        """An unquoted comma in a name or number adds a cell, and moves the later ones right."""
+        last_index = self.mapped.table.column_count - 1
+        last_cell, *extra_cells = self.mapped.table.rows[row_number][last_index:] or [""]
+        is_last_category = self.mapped.indexes.get(Meaning.CATEGORY) == last_index
+        if any(extra_cells) or (extra_cells and is_last_category and str(last_cell).isdigit()):
+            message = _(
+                "This row has more cells than headings. Put quotes around a value with a comma."
+            )
+            raise RuleError("extra_cells", message, row_number=row_number)
+
+    def read_row(self, row_number: int) -> SupplyUpdate:
+        """Return only the values that the row has, so that an empty cell changes nothing."""
+        self._reject_shifted_cells(row_number)
+        quantity, unit = self._read_quantity(row_number)
+        price = self._read_price(row_number, Meaning.PRICE_PAID)
+        unit_price = self._read_unit_price(row_number, unit)
+        if unit_price is not None and price is None:
+            unit = unit or self._find_heading_unit(Meaning.UNIT_PRICE)
+            quantity = self._find_exact_quantity(unit_price) if quantity is None else quantity
+            price = quantity * unit_price
+        elif unit_price and price and quantity and not is_line_total(quantity, unit_price, price):
+            message = _("This isn’t the quantity times the price for one. Correct one of them.")
+            raise RuleError("invalid", message, field=Meaning.PRICE_PAID)
+        if price and not round_money(price, self.currency):
+            message = _("This rounds to zero. Give the price of a larger quantity.")
+            raise RuleError("invalid", message, field=Meaning.PRICE_PAID)
+        values = {
+            "name": self.read_text(row_number, Meaning.NAME),
+            "category": self.read_text(row_number, Meaning.CATEGORY) or None,
+            "unit": unit,
+            "purchase_qty": None
+            if quantity is None
+            else round_decimal(quantity, QUANTITY_DECIMAL_PLACES),
+            "purchase_price": None if price is None else round_money(price, self.currency),
+        }
+        try:
+            return SupplyUpdate.model_validate(
+                {name: value for name, value in values.items() if value is not None}
+            )
+        except ValidationError as error:
+            detail = error.errors()[0]
+            meaning = MEANINGS_BY_FIELD[str(detail["loc"][0])]
+            raise RuleError("invalid", describe_error(detail), field=meaning) from error

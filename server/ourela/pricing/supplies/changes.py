@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from typing import Any
-from uuid import UUID, uuid4
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
@@ -66,7 +65,7 @@ def resolve_values(
     return SupplyValues.model_validate((dict(previous) if previous else {}) | changes)
 
 
-def _build_columns(values: SupplyValues) -> dict[str, Any]:
+def build_columns(values: SupplyValues) -> dict[str, Any]:
     return dict(values) | {
         "name_key": build_name_key(values.name),
         "search_text": normalize_search_text(values.name),
@@ -75,18 +74,11 @@ def _build_columns(values: SupplyValues) -> dict[str, Any]:
     }
 
 
-def build_creation(member_id: UUID, body: SupplyCreate | SupplyUpdate) -> SupplyChange:
-    """`body` holds a name and a whole purchase."""
-    values = resolve_values(None, body)
-    supply = Supply(id=uuid4(), member_id=member_id, **_build_columns(values))
-    return SupplyChange(supply, None, values)
-
-
 def apply_change(change: SupplyChange) -> None:
     supply, previous, values = change.supply, change.previous, change.values
     if values == previous:
         return
-    for name, value in _build_columns(values).items():
+    for name, value in build_columns(values).items():
         # Assigning to a table model is slow enough to dominate an import.
         if getattr(supply, name) != value:
             setattr(supply, name, value)

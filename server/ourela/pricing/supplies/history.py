@@ -10,6 +10,7 @@ from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.money import round_decimal
+from ourela.core.reads import select_columns
 from ourela.pricing.supplies.changes import PURCHASE_FIELDS, SupplyChange, is_same_purchase
 from ourela.pricing.supplies.models import Supply, SupplyPrice
 from ourela.pricing.supplies.schemas import PurchaseResponse
@@ -85,3 +86,12 @@ async def record_purchases(
     await session.flush()
     if rows:
         await session.exec(insert(SupplyPrice), params=rows)
+
+
+async def record_first_purchases(session: AsyncSession, supply_ids: Sequence[UUID]) -> None:
+    """Start the history of supplies that were just inserted."""
+    purchases = select_columns(
+        Supply.id, Supply.updated_at, *(getattr(Supply, name) for name in PURCHASE_FIELDS)
+    ).where(col(Supply.id).in_(supply_ids))
+    names = ["supply_id", "created_at", *PURCHASE_FIELDS]
+    await session.exec(insert(SupplyPrice).from_select(names, purchases))

@@ -25,7 +25,7 @@ def normalize_name(text: str) -> str:
 
 def build_name_key(name: str) -> str:
     """Return the form in which two supply names are compared."""
-    return normalize_name(name).casefold()
+    return normalize_name(name).casefold().replace("’", "'").replace("‘", "'")
 
 
 def index_spellings(names: Iterable[str | None]) -> dict[str, str]:

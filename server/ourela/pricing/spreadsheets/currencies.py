@@ -1,0 +1,44 @@
+"""The currency that a cell or a heading names."""
+
+import re
+from contextlib import suppress
+from functools import cache
+
+from babel import Locale, UnknownLocaleError
+from babel.numbers import get_currency_symbol
+
+from ourela.core.errors import RuleError
+from ourela.core.i18n import _
+from ourela.members.regions import get_currency_names
+from ourela.pricing.spreadsheets.numbers import CURRENCY_SIGN
+
+_CURRENCY_PATTERN = re.compile(
+    rf"{CURRENCY_SIGN}|(?<![^\W\d])(?i:{'|'.join(get_currency_names())})(?![^\W\d])"
+)
+
+
+def remove_currency(text: str) -> str:
+    return _CURRENCY_PATTERN.sub("", text).strip()
+
+
+@cache
+def _list_signs(currency: str) -> set[str]:
+    """The code, the international sign, and the sign at home: `MXN`, `MX$` and `$`."""
+    signs = {currency, get_currency_symbol(currency, "en"), get_currency_symbol(currency, "en_001")}
+    # Some codes, such as XOF, start with no country.
+    with suppress(UnknownLocaleError, ValueError):
+        signs.add(get_currency_symbol(currency, Locale.parse(f"und_{currency[:2]}")))
+    return {sign.upper().rstrip(".") for sign in signs}
+
+
+def check_currency(text: str, currency: str) -> None:
+    """Refuse a `text` that names another currency than `currency`."""
+    match = _CURRENCY_PATTERN.search(text)
+    if match and match[0].upper().rstrip(".") not in _list_signs(currency):
+        message = _(
+            "This is in {sign}, and your currency is {currency}. Convert the prices, or change "
+            "your currency in Settings.",
+            sign=match[0],
+            currency=currency,
+        )
+        raise RuleError("other_currency", message, sign=match[0], currency=currency)
