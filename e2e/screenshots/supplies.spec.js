@@ -85,9 +85,25 @@ test('import', async ({ page }) => {
   await expect(getButton(page, 'Choose a file')).toBeVisible();
   await capture(page, 'supplies/import');
 
-  await pickFile(page, getButton(page, 'Choose a file'), buildCsvFile('Linen,2'));
+  await pickFile(page, getButton(page, 'Choose a file'), buildCsvFile('Name,"Price'));
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'supplies/import-refused');
+
+  await pickFile(
+    page,
+    getButton(page, 'Choose a file'),
+    'cases/import-layouts/sheet-per-category.xlsx',
+  );
+  await expect(getText(page, 'First row')).toBeVisible();
+  await capture(page, 'supplies/import-sheets');
+  await getButton(page, /Price paid$/).click();
+  await capture(page, 'supplies/import-meaning');
+  await getButton(page.getByRole('dialog'), 'Name').click();
+  await getButton(page, /Name$/).click();
+  await getButton(page.getByRole('dialog'), 'Leave out').click();
+  await expect(getText(page, 'Choose the column with the names.')).toBeVisible();
+  await capture(page, 'supplies/import-no-name');
+  await getButton(page, 'Back').click();
 
   const file = buildCsvFile(
     'Material,Unit,Qty,Price paid,Category,Shop',
@@ -95,9 +111,17 @@ test('import', async ({ page }) => {
     'Velvet ribbon,metres,10,$14.50,Trims,Market',
     'Beeswax,kg,1,$18.00,,Online',
     'Cotton tape,m,25,$20.00,Trims,Mill',
-    'Seed beads,g,"1,500",$22.00,Trims,Online',
+    'Seed beads,bag,3,$22.00,Trims,Online',
   );
   await pickFile(page, getButton(page, 'Choose a file'), file);
-  await expect(getText(page, '3 to save')).toBeVisible();
+  await expect(getText(page, 'First row')).toBeVisible();
+  await capture(page, 'supplies/import-columns');
+
+  await getButton(page, /^Preview/).click();
+  await expect(getText(page, /\d to save/)).toBeVisible();
   await capture(page, 'supplies/import-preview');
+
+  await stallRequests(page, '/supplies/import');
+  await getButton(page, 'Import').click();
+  await capture(page, 'supplies/import-progress');
 });

@@ -23,7 +23,10 @@ export const queryKeys = {
   },
   devicePermission: ['devicePermission'],
   home: ['home'],
-  importPreview: (uri) => ['importPreview', uri],
+  import: {
+    layout: (uri, mapping) => ['import', 'layout', uri, mapping],
+    preview: (uri, mapping) => ['import', 'preview', uri, mapping],
+  },
   members: {
     all: ['members'],
     search: ['members', 'search'],

@@ -25,8 +25,9 @@ export function checkFile(file) {
 }
 
 /** POST a picked file as multipart, with no timeout. `onProgress` gets 0 to 1. */
-export function postFile(path, file, { params, signal, onProgress } = {}) {
+export function postFile(path, file, { params, fields = {}, signal, onProgress } = {}) {
   const body = new FormData();
+  for (const [name, value] of Object.entries(fields)) body.append(name, value);
   // React Native corrupts non-ASCII file names in a part's header.
   body.append('name', file.name);
   if (file.isDocument) body.append('isDocument', 'true');

@@ -1,17 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { ApiError } from '../../api/ApiError';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
-import { postFile } from '../../files/uploads';
 import { usePagedQuery } from '../../api/usePagedQuery';
-import { i18n } from '../../i18n/i18n';
-import { DEVICE_LOCALE } from '../../lib/region';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
-
-const MAX_IMPORT_SIZE = 5 * 1024 * 1024;
 
 /** @param {{q?: string, category?: string, sort?: Schemas['SupplySort']}} params */
 export function useSupplies(params) {
@@ -75,30 +69,4 @@ export async function deleteSupply(supplyId) {
     queryClient.removeQueries({ queryKey: queryKeys.supplies[kind](supplyId) });
   }
   invalidateAfter('supply');
-}
-
-/** @returns {Promise<Schemas['ImportReport']>} */
-async function postImport(file, dryRun) {
-  if (file.size > MAX_IMPORT_SIZE) {
-    const message = i18n.t('supplies:import.tooLarge');
-    throw new ApiError({ code: 'too_large', message, status: 413 });
-  }
-  return postFile('/supplies/import', file, { params: { dryRun, locale: DEVICE_LOCALE } });
-}
-
-/** The dry-run report of `file`. Disabled while `file` is null. */
-export function useImportPreview(file) {
-  return useQuery({
-    queryKey: queryKeys.importPreview(file?.uri),
-    queryFn: () => postImport(file, true),
-    enabled: file !== null,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-}
-
-export async function importSupplies(file) {
-  const report = await postImport(file, false);
-  invalidateAfter('supply');
-  return report;
 }

@@ -1,10 +1,11 @@
 import { ScrollView } from 'react-native';
 
+import { Icon } from '../content/Icon';
 import { Text } from '../content/Text';
 import { mergeClasses } from '../theme';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, count, isSelected = false, className, ...props }) {
+export function Chip({ icon, label, count, isSelected = false, className, ...props }) {
   return (
     <Touchable
       hitSlop={4}
@@ -15,6 +16,9 @@ export function Chip({ label, count, isSelected = false, className, ...props }) 
       )}
       {...props}
     >
+      {icon ? (
+        <Icon icon={icon} size={16} color={isSelected ? 'background' : 'foreground'} />
+      ) : null}
       <Text variant="label" numberOfLines={1} className={isSelected && 'text-background'}>
         {label}
       </Text>

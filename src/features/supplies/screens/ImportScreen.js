@@ -1,74 +1,71 @@
-import { useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useNavigation } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
-import { getErrorMessage } from '../../../api/ApiError';
 import { goBack } from '../../../lib/navigation';
-import { Button } from '../../../ui/controls/Button';
-import { useAction } from '../../../ui/controls/useAction';
-import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
-import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { Screen } from '../../../ui/layout/Screen';
 import { showErrorToast, showToast } from '../../../ui/overlays/Toast';
-import { importSupplies, useImportPreview } from '../api';
-import { ImportGuide } from '../components/ImportGuide';
-import { ImportPreview } from '../components/ImportPreview';
 import { useSupplyFilters } from '../useSupplyFilters';
+import { useImportLayout } from '../import/api';
+import { ColumnsStep } from '../import/ColumnsStep';
+import { FileStep } from '../import/FileStep';
+import { PreviewStep } from '../import/PreviewStep';
+
+const NO_SOURCE = { file: null, mapping: {} };
 
 export function ImportScreen() {
-  const { t } = useTranslation('supplies');
+  const { t } = useTranslation('supplyImport');
+  const navigation = useNavigation();
   const { pickers } = useAdapters();
-  const [file, setFile] = useState(null);
-  const preview = useImportPreview(file);
   const { clearFilters } = useSupplyFilters();
-  const report = preview.data;
+  const [source, setSource] = useState(NO_SOURCE);
+  const [isPreviewing, setIsPreviewing] = useState(false);
+  const isDoneRef = useRef(false);
+  const layout = useImportLayout(source);
+  // A failed request for a changed mapping must not return her to the first step.
+  const [hasLayout, setHasLayout] = useState(false);
+  if (layout.data && !hasLayout) setHasLayout(true);
 
-  async function chooseFile() {
-    const pickedFile = await pickers.pickDocument().catch(showErrorToast);
-    if (pickedFile) setFile(pickedFile);
+  function clearFile() {
+    setSource(NO_SOURCE);
+    setHasLayout(false);
   }
 
-  const importing = useAction(async () => {
-    const { newCount, updatedCount } = await importSupplies(file);
-    clearFilters();
-    showToast(t('import.done', { count: newCount + updatedCount }));
-    goBack('/pricing?tab=supplies');
-  });
+  const showPreviousStep = () => (isPreviewing ? setIsPreviewing(false) : clearFile());
 
-  return (
-    <Screen>
-      <ScreenHeader
-        hasBack
-        overline={t('title')}
-        title={t(report ? 'import.previewTitle' : 'import.title')}
-      />
-      {report ? (
-        <ImportPreview key={file.uri} query={preview} fileName={file.name} />
-      ) : (
-        <ScreenScroll>
-          <ImportGuide />
-        </ScreenScroll>
-      )}
-      <Footer error={preview.error && getErrorMessage(preview.error)}>
-        <Button
-          title={t(report ? 'import.chooseOther' : 'import.choose')}
-          variant={report ? 'secondary' : 'primary'}
-          isWrite
-          disabled={importing.isRunning}
-          isLoading={preview.isLoading}
-          onPress={chooseFile}
-          className="flex-1"
-        />
-        {report ? (
-          <Button
-            title={t('import.confirm')}
-            isWrite
-            disabled={report.newCount + report.updatedCount === 0}
-            isLoading={importing.isRunning}
-            onPress={importing.run}
-            className="flex-1"
-          />
-        ) : null}
-      </Footer>
-    </Screen>
+  usePreventRemove(hasLayout, ({ data }) =>
+    isDoneRef.current ? navigation.dispatch(data.action) : showPreviousStep(),
   );
+
+  async function chooseFile() {
+    const file = await pickers.pickDocument().catch(showErrorToast);
+    if (file) setSource({ file, mapping: {} });
+  }
+
+  function finishImport({ newCount, updatedCount }) {
+    isDoneRef.current = true;
+    clearFilters();
+    showToast(t('done', { count: newCount + updatedCount }));
+    goBack('/pricing?tab=supplies');
+  }
+
+  function renderStep() {
+    if (!hasLayout) return <FileStep query={layout} onChoose={chooseFile} onCancel={clearFile} />;
+    if (isPreviewing) {
+      return <PreviewStep source={source} onBack={showPreviousStep} onImported={finishImport} />;
+    }
+    return (
+      <ColumnsStep
+        source={source}
+        query={layout}
+        onChange={(changes) => setSource({ ...source, mapping: { ...source.mapping, ...changes } })}
+        onBack={showPreviousStep}
+        onContinue={() => setIsPreviewing(true)}
+      />
+    );
+  }
+
+  return <Screen>{renderStep()}</Screen>;
 }

@@ -14,10 +14,10 @@ import { useIsLargeText } from '../../../ui/theme';
 const COLUMNS = ['name', 'unit', 'quantity', 'price', 'category'];
 
 export function ImportGuide() {
-  const { t } = useTranslation('supplies');
+  const { t } = useTranslation('supplyImport');
   const shareTemplate = useShareSpreadsheet({
     path: '/supplies/import-template',
-    title: t('import.templateName'),
+    title: t('templateName'),
   });
   const isLargeText = useIsLargeText();
   return (
@@ -25,24 +25,24 @@ export function ImportGuide() {
       <Card className={isLargeText ? 'gap-3.5' : 'flex-row items-center gap-3.5'}>
         <IconCircle icon={FileSpreadsheet} tone="accent" size={56} />
         <View className="shrink gap-0.5">
-          <Text variant="strong">{t('import.introTitle')}</Text>
-          <Text variant="small">{t('import.introMessage')}</Text>
+          <Text variant="strong">{t('introTitle')}</Text>
+          <Text variant="small">{t('introMessage')}</Text>
         </View>
       </Card>
-      <Section title={t('import.columnsTitle')}>
+      <Section title={t('columnsTitle')}>
         <RowGroup>
           {COLUMNS.map((column) => (
             <Row
               key={column}
-              title={t(`import.columns.${column}.title`)}
-              subtitle={t(`import.columns.${column}.hint`)}
+              title={t(`columns.${column}.title`)}
+              subtitle={t(`columns.${column}.hint`)}
               subtitleLines={3}
             />
           ))}
         </RowGroup>
       </Section>
       <Button
-        title={t('import.template')}
+        title={t('template')}
         variant="secondary"
         isWrite
         isLoading={shareTemplate.isRunning}
