@@ -31,6 +31,7 @@ from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
 from ourela.showcase.router import router as showcase_router
 from ourela.uploads.router import router as uploads_router
+from ourela.web.client_order.document_router import router as order_document_router
 from ourela.web.client_quote.document_router import router as quote_document_router
 from ourela.web.router import router as web_router
 
@@ -62,6 +63,7 @@ ROUTERS = (
     realtime_router,
     health_router,
     quote_document_router,
+    order_document_router,
     web_router,
 )
 

@@ -7,6 +7,7 @@ from ourela.web.account.information import router as information_router
 from ourela.web.account.passwords import router as passwords_router
 from ourela.web.account.session import router as session_router
 from ourela.web.back_office.router import router as back_office_router
+from ourela.web.client_order.router import router as client_order_router
 from ourela.web.client_quote.router import router as client_quote_router
 from ourela.web.csrf import verify_request_origin
 from ourela.web.forms import close_form_files
@@ -23,6 +24,7 @@ for page_router in (
     stylesheet_router,
     showcase_router,
     client_quote_router,
+    client_order_router,
     lessons_router,
     session_router,
     information_router,

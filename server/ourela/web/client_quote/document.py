@@ -28,7 +28,12 @@ from ourela.uploads.urls import build_upload_url
 from ourela.web.rendering import STATIC_DIRECTORY, render_page
 from ourela.web.stylesheet import STYLES_DIRECTORY
 
-DOCUMENT_STYLE_NAMES = ("1-tokens.css", "2-base.css", "5-quote-document.css")
+DOCUMENT_STYLE_NAMES = (
+    "1-tokens.css",
+    "2-base.css",
+    "5-quote-document.css",
+    "5-sale-order-document.css",
+)
 DOCUMENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:"
 
 
