@@ -21,6 +21,7 @@ export const queryKeys = {
     course: (id) => ['courses', 'course', id],
     lesson: (id) => ['courses', 'lesson', id],
   },
+  currencySample: ['products', 'currencySample'],
   devicePermission: ['devicePermission'],
   home: ['home'],
   import: {
@@ -48,6 +49,7 @@ export const queryKeys = {
     all: ['products'],
     list: ['products', 'list'],
     marginAlert: ['products', 'list', 'marginAlert'],
+    ratePreview: (params) => ['products', 'ratePreview', params],
     detail: (id) => ['products', 'detail', id],
   },
   quotes: {
@@ -82,6 +84,7 @@ const { showcase, supplies } = queryKeys;
 export const INVALIDATED_KEYS = {
   atelier: [showcase.all],
   block: [blocks],
+  currency: [products.all, supplies.all, queryKeys.pricingDefaults],
   favourite: [catalog.all],
   lessonProgress: [courses.all],
   messageRemoval: [messages.all, reports.all],
@@ -90,7 +93,8 @@ export const INVALIDATED_KEYS = {
   order: [orders.list, clients, home],
   orderLink: [quotes.all],
   plan: [home, plans],
-  product: [products.all, supplies.all, showcase.all, home],
+  pricingDefaults: [products.all, supplies.all, showcase.all, home],
+  product: [queryKeys.pricingDefaults, products.all, supplies.all, showcase.all, home],
   // The display name, the language, the currency and the time zone.
   profile: [
     atelier,

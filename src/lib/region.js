@@ -19,3 +19,6 @@ export const DEVICE_LOCALE = removeExtensions(getLocales()[0].languageTag);
 
 /** The separator on the keypad. It follows the device's region, which can differ from its language's. */
 export const DEVICE_DECIMAL_SEPARATOR = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+
+/** Whether yards, pounds and gallons are the everyday units of the device's region. */
+export const HAS_US_UNITS = ['US', 'LR', 'MM'].includes(getLocales()[0].regionCode);

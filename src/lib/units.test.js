@@ -1,5 +1,12 @@
+import cases from '../../cases/units.json';
 import { USD } from '../testing/currencies';
-import { calculateUnitCost, formatQuantity, formatUnitCost } from './units';
+import {
+  calculateUnitCost,
+  convertQuantity,
+  convertQuantityInput,
+  formatQuantity,
+  formatUnitCost,
+} from './units';
 
 test.each([
   ['30.00', '2', '$15.00'],
@@ -27,4 +34,22 @@ test.each([
   ['1000', 'g', '1,000 g'],
 ])('formatQuantity shows %s %s as %s', (quantity, unit, expected) => {
   expect(formatQuantity(quantity, unit)).toBe(expected);
+});
+
+test.each(cases)(
+  '$qty $unit is exactly $expected $targetUnit',
+  ({ qty, unit, targetUnit, expected }) => {
+    expect(convertQuantity(qty, unit, targetUnit).equals(expected)).toBe(true);
+  },
+);
+
+test.each([
+  ['1000', 'g', 'kg', '1'],
+  ['1.5', 'm', 'cm', '150'],
+  ['1', 'm', 'yd', '1.0936'],
+  ['0.01', 'g', 'kg', null],
+  ['999999', 'm', 'mm', null],
+  ['1', 'm', 'g', null],
+])('convertQuantityInput turns %s %s, in %s, into %s', (quantity, unit, targetUnit, expected) => {
+  expect(convertQuantityInput(quantity, unit, targetUnit)).toBe(expected);
 });

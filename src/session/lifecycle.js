@@ -37,6 +37,7 @@ export async function storeMember(member) {
   if (previous && String(previous.plan.modules) !== String(member.plan.modules)) {
     invalidateAfter('plan');
   }
+  if (previous && previous.currency !== member.currency) invalidateAfter('currency');
   if (member.plan.modules.includes(useUpgradeNoticeStore.getState().module)) closeUpgradeNotice();
   await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member));
 }

@@ -1,9 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
+import { pushForResult } from '../../lib/navigation';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -16,7 +17,7 @@ function cacheProduct(product) {
   return product;
 }
 
-/** @param {{q?: string, sort?: Schemas['ProductSort'], belowMargin?: boolean}} params */
+/** @param {{q?: string, sort?: Schemas['ProductSort'], belowMargin?: boolean, isSellable?: boolean}} params */
 export function useProducts(params) {
   return usePagedQuery({ queryKey: queryKeys.products.list, path: '/products', params });
 }
@@ -31,6 +32,16 @@ export function useProduct(productId) {
     queryFn: () => fetchProduct(productId),
     enabled: Boolean(productId),
   });
+}
+
+/** @returns {Promise<Schemas['ComponentProduct']>} */
+export function fetchDirectCost(productId) {
+  return api.get(`/products/${productId}/direct-cost`);
+}
+
+/** Open the editor of a new product. After its save, `onCreated` gets it and the editor closes. */
+export function openProductEditor(onCreated) {
+  pushForResult('/products/new', onCreated);
 }
 
 export function useMarginAlert() {
@@ -62,8 +73,18 @@ export function usePricingDefaults() {
 
 /** @param {Schemas['DefaultsUpdate']} changes */
 export async function updatePricingDefaults(changes) {
-  return queryClient.setQueryData(
-    queryKeys.pricingDefaults,
-    await api.patch(DEFAULTS_PATH, changes),
-  );
+  const defaults = await api.patch(DEFAULTS_PATH, changes);
+  queryClient.setQueryData(queryKeys.pricingDefaults, defaults);
+  invalidateAfter('pricingDefaults');
+  return defaults;
+}
+
+/** What `rates`, an `{hourlyRate, overheadPct}`, would do to her products. Disabled without them. */
+export function useRatePreview(rates) {
+  return useQuery({
+    queryKey: queryKeys.products.ratePreview(rates),
+    queryFn: () => api.get(`${DEFAULTS_PATH}/preview`, { params: rates }),
+    enabled: Boolean(rates),
+    placeholderData: keepPreviousData,
+  });
 }

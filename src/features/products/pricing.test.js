@@ -1,19 +1,28 @@
+import businessCases from '../../../cases/business.json';
 import cases from '../../../cases/pricing.json';
-import { USD } from '../../testing/currencies';
+import { JPY, USD } from '../../testing/currencies';
 import {
   calculateEarnings,
-  calculateHourlyRate,
+  calculateDirectCost,
+  calculateRates,
+  hasUnpaidTime,
+  roundUpPrice,
   calculatePricing,
   getPriceStatus,
 } from './pricing';
 
-function buildProduct({ supplies, ...settings }) {
+function buildProduct({ supplies, components = [], ...settings }) {
   const lines = supplies.map(({ qty, unit, supplyUnit, ...purchase }) => ({
     qty,
     unit,
     supply: { ...purchase, unit: supplyUnit },
   }));
-  return { ...settings, supplies: lines };
+  return { ...settings, supplies: lines, components: components.map(buildComponent) };
+}
+
+function buildComponent({ product, ...line }) {
+  const { batchUnit = 'unit' } = product;
+  return { ...line, product: { batchUnit, ...calculateDirectCost(buildProduct(product)) } };
 }
 
 const apron = buildProduct(cases.products[0].input);
@@ -54,6 +63,40 @@ test('calculateEarnings omits ratios whose divisor is zero', () => {
   });
 });
 
-test('calculateHourlyRate divides the monthly income by the hours', () => {
-  expect(calculateHourlyRate('2500', '120', USD)).toBe('20.83');
+test.each(businessCases.pricing)(
+  'calculatePricing passes the case: $name',
+  ({ product, currency, expected }) => {
+    const pricing = calculatePricing(buildProduct(product), currency === 'JPY' ? JPY : USD);
+
+    expect(pricing).toMatchObject(expected);
+  },
+);
+
+test.each([
+  ['600', '15.00'],
+  ['9000', '100.00'],
+  [null, '0.00'],
+])('calculateRates turns bills of %s into %s percent', (monthlyBills, overheadPct) => {
+  const month = { monthlyPay: '3000', monthlyHours: '140', monthlySupplySpending: '1000' };
+
+  expect(calculateRates({ ...month, monthlyBills }, USD)).toEqual({
+    hourlyRate: '21.43',
+    overheadPct,
+  });
+});
+
+test.each([
+  ['4.12', USD, '4.50'],
+  ['70.13', USD, '71.00'],
+  ['71.00', USD, '71.00'],
+  ['341.20', USD, '345.00'],
+  ['2714', JPY, '2750'],
+])('roundUpPrice rounds %s up', (price, currency, expected) => {
+  expect(roundUpPrice(price, currency)).toBe(expected);
+});
+
+test('hasUnpaidTime finds the unpaid time of a component', () => {
+  const components = [{ product: { minutes: '4/215', labour: '0' } }];
+
+  expect(hasUnpaidTime({ ...apron, components })).toBe(true);
 });

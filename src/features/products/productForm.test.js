@@ -3,7 +3,8 @@ import {
   buildProductBody,
   buildProductValues,
   parseProductValues,
-  switchLineUnit,
+  listUnitChoices,
+  scaleProductValues,
 } from './productForm';
 
 useSessionStore.setState({ member: { currency: 'USD', currencyDecimals: 2 } });
@@ -29,7 +30,11 @@ test.each([{ feePct: '100' }, { batchSize: '0' }, { hourlyRate: '1.505' }, { min
 test('a stored product is saved unchanged', () => {
   const settings = {
     name: 'Apron',
+    description: 'Washed linen',
     photoId: 'photo',
+    batchUnit: 'unit',
+    wholesalePrice: '40.5',
+    components: [],
     labourMinutes: 246,
     hourlyRate: '20.5',
     overheadPct: '0',
@@ -54,9 +59,24 @@ test.each([
   ['1.5', 'm', '150', 'cm'],
   ['35', 'cm', '0.35', 'm'],
   ['', 'm', '', 'cm'],
-])('switchLineUnit turns "%s" %s into "%s" %s', (qty, unit, expectedQty, expectedUnit) => {
-  expect(switchLineUnit({ supply: linen, qty, unit })).toMatchObject({
-    qty: expectedQty,
-    unit: expectedUnit,
-  });
+])('listUnitChoices turns "%s" %s into "%s" %s', (qty, unit, expectedQty, expectedUnit) => {
+  expect(listUnitChoices({ qty, unit })).toContainEqual({ qty: expectedQty, unit: expectedUnit });
+});
+
+test('listUnitChoices omits a unit in which the form would refuse the quantity', () => {
+  expect(listUnitChoices({ qty: '0.01', unit: 'g' }).map(({ unit }) => unit)).toEqual(['oz']);
+});
+
+test('a batch takes decimals unless it is in pieces', () => {
+  const values = { ...emptyValues, batchSize: '2.15', batchUnit: 'kg' };
+
+  expect(parseProductValues(values).batchSize).toBe('2.15');
+});
+
+test('scaleProductValues scales the quantities and drops the own price', () => {
+  const supplies = [{ supply: linen, qty: '1.5', unit: 'm' }];
+
+  const scaled = scaleProductValues({ ...emptyValues, supplies, customPrice: '70' }, '125');
+
+  expect(scaled).toMatchObject({ supplies: [{ qty: '1.875' }], customPrice: '' });
 });

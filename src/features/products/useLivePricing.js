@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { PIECE } from '../../lib/units';
 import { getMemberCurrency } from '../../session/store';
 import { calculatePricing, getPriceStatus } from './pricing';
 import { parseProductValues } from './productForm';
@@ -16,6 +17,12 @@ export function useLivePricing(control) {
   return calculateLivePricing(useWatch({ control }));
 }
 
+/** False for a product that is measured in another unit than pieces, and is only a component. */
+export function useIsSellable(control) {
+  return useWatch({ control, name: 'batchUnit' }) === PIECE;
+}
+
 export function useIsBatch(control) {
-  return Number(useWatch({ control, name: 'batchSize' })) > 1;
+  const isSellable = useIsSellable(control);
+  return Number(useWatch({ control, name: 'batchSize' })) > 1 || !isSellable;
 }

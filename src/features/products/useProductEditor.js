@@ -1,14 +1,23 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../../lib/navigation';
+import { ApiError } from '../../api/ApiError';
+import { goBack, useResultListener } from '../../lib/navigation';
+import { PIECE } from '../../lib/units';
 import { useRecordId } from '../../lib/useRecordId';
 import { useSearch } from '../../session/search';
 import { useAction } from '../../ui/controls/useAction';
 import { useEditor } from '../../ui/forms/useEditor';
 import { showToast } from '../../ui/overlays/Toast';
 import { createProduct, deleteProduct, fetchProduct, updateProduct } from './api';
-import { buildProductBody, buildProductValues, MAX_NAME_LENGTH } from './productForm';
+import {
+  buildProductBody,
+  buildProductValues,
+  getLineItem,
+  MAX_NAME_LENGTH,
+  parseProductValues,
+  scaleProductValues,
+} from './productForm';
 
 /** @type {import('../../ui/forms/useEditor').Resource} */
 const PRODUCT_RESOURCE = {
@@ -17,8 +26,9 @@ const PRODUCT_RESOURCE = {
   fieldGroups: [
     ['hours', 'minutes'],
     ['qty', 'unit'],
+    ['batchSize', 'batchUnit'],
   ],
-  getLineId: (line) => line.supply.id,
+  getLineId: (line) => getLineItem(line).id,
   create: createProduct,
   update: updateProduct,
   fetch: fetchProduct,
@@ -28,6 +38,7 @@ const PRODUCT_RESOURCE = {
 export function useProductEditor(source) {
   const { t } = useTranslation('products');
   const copyId = useRecordId();
+  const onCreated = useResultListener();
   const search = useSearch('products');
   const editor = useEditor(PRODUCT_RESOURCE, source, { mode: 'onTouched' });
   const { form, getSubmitProps } = editor;
@@ -45,8 +56,9 @@ export function useProductEditor(source) {
   }
 
   async function saveProduct(values) {
-    await storeProduct(values);
+    const product = await storeProduct(values);
     leaveWithToast(t('form.saved'));
+    if (product.batchUnit === PIECE) onCreated?.(product);
   }
 
   async function addToQuote(values) {
@@ -67,6 +79,14 @@ export function useProductEditor(source) {
     leaveWithToast(t('form.duplicated'), () => router.replace(`/products/${copyId}`));
   }
 
+  function duplicateScaled(values, percentage) {
+    const scaled = scaleProductValues(values, percentage);
+    if (!parseProductValues(scaled)) {
+      throw new ApiError({ code: 'invalid', message: t('scale.tooLarge') });
+    }
+    return duplicateProduct(scaled);
+  }
+
   const deletion = useAction(
     async () => {
       await deleteProduct(editor.storedId);
@@ -85,8 +105,11 @@ export function useProductEditor(source) {
   return {
     ...editor,
     deletion,
+    isForCaller: Boolean(onCreated),
     saveButton: getSubmitProps('save', saveProduct),
     addToQuoteButton: getSubmitProps('addToQuote', addToQuote),
     duplicateButton: getSubmitProps('duplicate', duplicateProduct),
+    duplicateInSize: (percentage) =>
+      getSubmitProps('duplicate', (values) => duplicateScaled(values, percentage)).onPress(),
   };
 }

@@ -4,7 +4,7 @@ import { api } from '../../api/client';
 import { invalidateAfter } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { shareDownload } from '../../files/uploads';
-import { clearSession, storeMember } from '../../session/lifecycle';
+import { clearSession, refreshMember, storeMember } from '../../session/lifecycle';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -20,6 +20,26 @@ export function useRegions() {
 /** @param {Schemas['ProfileUpdate']} changes */
 export async function updateProfile(changes) {
   await storeMember(await api.patch('/me', changes));
+  invalidateAfter('profile');
+}
+
+/** Its data is `{sample}`, which is null if she has no supplies or products. */
+export function useConversionSample() {
+  return useQuery({
+    queryKey: queryKeys.currencySample,
+    queryFn: async () => ({ sample: await api.get('/me/currency/sample') }),
+    gcTime: 0,
+  });
+}
+
+/** @param {Schemas['CurrencyChange']} body */
+export async function changeCurrency(body) {
+  try {
+    await storeMember(await api.post('/me/currency', body));
+  } catch (error) {
+    if (error.code === 'stale') await refreshMember();
+    throw error;
+  }
   invalidateAfter('profile');
 }
 

@@ -4,6 +4,7 @@ import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
+import { PIECE } from '../../lib/units';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -43,6 +44,12 @@ export function useSupplyUsage(supplyId, purchase) {
 export async function listProductNames(supplyId) {
   const { items } = await api.get(`/supplies/${supplyId}/products`, { params: { limit: 5 } });
   return items.map(({ name }) => name);
+}
+
+/** @returns {Promise<Schemas['SupplyUsage'][]>} The repriced ones among its first 100 products. */
+export async function listRepricedProducts(supplyId) {
+  const { items } = await api.get(`/supplies/${supplyId}/products`, { params: { limit: 100 } });
+  return items.filter(({ previousPrice, batchUnit }) => previousPrice && batchUnit === PIECE);
 }
 
 /**

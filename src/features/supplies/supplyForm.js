@@ -10,6 +10,7 @@ import {
   parseDecimalInput,
   parseMoneyInput,
 } from '../../lib/numberInput';
+import { COMMON_UNITS, convertQuantityInput } from '../../lib/units';
 import { getMemberCurrency } from '../../session/store';
 
 export const MAX_NAME_LENGTH = 80;
@@ -20,7 +21,13 @@ export const SUPPLY_RULES = {
 };
 
 /** The form's strings for a stored supply, or for the given start of a new one. */
-export function buildSupplyValues({ name = '', unit = 'm', category, purchaseQty, purchasePrice }) {
+export function buildSupplyValues({
+  name = '',
+  unit = COMMON_UNITS[0],
+  category,
+  purchaseQty,
+  purchasePrice,
+}) {
   return {
     name,
     unit,
@@ -52,4 +59,14 @@ export function isSamePurchase(first, second) {
     Number(first.purchaseQty) === Number(second.purchaseQty) &&
     Number(first.purchasePrice) === Number(second.purchasePrice)
   );
+}
+
+/**
+ * The quantity field's text in `newUnit`. The quantity of the stored `supply` is converted, and
+ * one that the member typed stays, since she may be choosing its unit.
+ */
+export function switchPurchaseUnit({ unit, purchaseQty }, newUnit, supply) {
+  if (!supply) return purchaseQty;
+  const convertStored = (target) => convertQuantityInput(supply.purchaseQty, supply.unit, target);
+  return (purchaseQty === convertStored(unit) && convertStored(newUnit)) || purchaseQty;
 }

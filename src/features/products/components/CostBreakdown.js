@@ -46,7 +46,9 @@ const PartLabel = memo(function PartLabel({ part }) {
 
 const CostLegend = memo(function CostLegend({ pricing }) {
   const { format } = useCurrency();
-  const parts = PARTS.filter((part) => part !== 'fee' || Number(pricing?.fee) > 0);
+  const parts = PARTS.filter((part) =>
+    part === 'fee' ? Number(pricing?.fee) > 0 : !pricing || part in pricing,
+  );
   return (
     <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-2 gap-y-1">
       {parts.map((part) => (

@@ -7,11 +7,12 @@ import { FieldError, FieldRow } from '../../../ui/forms/Field';
 import { NumberCell } from '../../../ui/forms/NumberCell';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
-import { useIsBatch } from '../useLivePricing';
+import { parseExactMinutes } from '../productForm';
+import { useIsBatch, useIsSellable } from '../useLivePricing';
 import { useSettingField } from '../useSettingField';
 
 /** `cells` are the props of the NumberCells under one label. */
-function CellGroup({ label, cells }) {
+function CellGroup({ label, hint, cells }) {
   return (
     <View className="gap-1">
       <Text variant="caption" className="px-1">
@@ -23,6 +24,11 @@ function CellGroup({ label, cells }) {
         ))}
       </View>
       <FieldError message={cells.find((cell) => cell.error)?.error} />
+      {hint ? (
+        <Text variant="caption" className="px-1">
+          {hint}
+        </Text>
+      ) : null}
     </View>
   );
 }
@@ -36,12 +42,23 @@ export function LabourSection({ control }) {
   const hourlyRate = useSettingField(control, 'hourlyRate');
   const overhead = useSettingField(control, 'overheadPct');
   const margin = useSettingField(control, 'marginPct');
+  const isSellable = useIsSellable(control);
+  const exactMinutes = parseExactMinutes({ hours: hours.value, minutes: minutes.value });
+
+  function describeRoundedTime() {
+    if (!exactMinutes || exactMinutes.equals(exactMinutes.round())) return undefined;
+    const total = exactMinutes.round().valueOf();
+    const context = total < 60 ? 'minutes' : undefined;
+    return t('labour.rounded', { context, hours: Math.floor(total / 60), minutes: total % 60 });
+  }
+
   return (
-    <Section title={t('labour.title')}>
+    <Section title={t('labour.title', { context: isSellable ? undefined : 'component' })}>
       <Card className="gap-2.5 py-3.5">
         <FieldRow>
           <CellGroup
             label={t('labour.time', { context: isBatch ? 'batch' : undefined })}
+            hint={describeRoundedTime()}
             cells={[
               { ...hours, label: t('labour.hours'), suffix: t('labour.hoursSuffix') },
               {
@@ -57,10 +74,12 @@ export function LabourSection({ control }) {
             cells={[{ ...hourlyRate, prefix: symbol, suffix: t('labour.rateSuffix') }]}
           />
         </FieldRow>
-        <FieldRow>
-          <CellGroup label={t('settings.overheadPct')} cells={[{ ...overhead, suffix: '%' }]} />
-          <CellGroup label={t('settings.marginPct')} cells={[{ ...margin, suffix: '%' }]} />
-        </FieldRow>
+        {isSellable || overhead.error || margin.error ? (
+          <FieldRow>
+            <CellGroup label={t('settings.overheadPct')} cells={[{ ...overhead, suffix: '%' }]} />
+            <CellGroup label={t('settings.marginPct')} cells={[{ ...margin, suffix: '%' }]} />
+          </FieldRow>
+        ) : null}
       </Card>
     </Section>
   );

@@ -1,18 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatUnitCost, PIECE } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
+import { calculateBatchCost } from '../pricing';
 import { useLivePricing } from '../useLivePricing';
 import { CostBreakdown } from './CostBreakdown';
 import { STATUS_TONES } from './ProductRow';
 
-/** The live price. It stays above the scrolling form. */
-export function PriceCard({ control }) {
+function BatchCostCard({ product }) {
+  const { t } = useTranslation('products');
+  const currency = useCurrency();
+  const { total, unitCost, ...parts } = calculateBatchCost(product, currency);
+  return (
+    <AmountCard
+      overline={t('card.batchCost')}
+      amount={currency.format(total)}
+      trailing={
+        <AmountCardFigure
+          label={t(`supplies:cost.per.${product.batchUnit}`)}
+          value={formatUnitCost(unitCost, currency)}
+        />
+      }
+    >
+      <CostBreakdown pricing={parts} />
+    </AmountCard>
+  );
+}
+
+function SellingPriceCard({ product, pricing, status }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
-  const { product, pricing, status } = useLivePricing(control) ?? {};
   const hasOwnPrice = Boolean(product?.customPrice);
   const context = product?.batchSize > 1 ? 'batch' : undefined;
 
@@ -28,20 +48,30 @@ export function PriceCard({ control }) {
   }
 
   return (
+    <AmountCard
+      overline={t(hasOwnPrice ? 'card.ownPrice' : 'card.suggestedPrice', { context })}
+      amount={pricing ? format(pricing.sellingPrice) : '—'}
+      badge={renderBadge()}
+      trailing={
+        <AmountCardFigure
+          label={t('card.cost', { context })}
+          value={pricing ? format(pricing.cost) : '—'}
+        />
+      }
+    >
+      <CostBreakdown pricing={pricing} />
+    </AmountCard>
+  );
+}
+
+/** The live price. It stays above the scrolling form. */
+export function PriceCard({ control }) {
+  const { t } = useTranslation('products');
+  const live = useLivePricing(control);
+  const Card = live && live.product.batchUnit !== PIECE ? BatchCostCard : SellingPriceCard;
+  return (
     <View role="region" aria-label={t('card.label')} className="px-4 pb-1.5">
-      <AmountCard
-        overline={t(hasOwnPrice ? 'card.ownPrice' : 'card.suggestedPrice', { context })}
-        amount={pricing ? format(pricing.sellingPrice) : '—'}
-        badge={renderBadge()}
-        trailing={
-          <AmountCardFigure
-            label={t('card.cost', { context })}
-            value={pricing ? format(pricing.cost) : '—'}
-          />
-        }
-      >
-        <CostBreakdown pricing={pricing} />
-      </AmountCard>
+      <Card {...live} />
     </View>
   );
 }

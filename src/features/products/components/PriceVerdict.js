@@ -1,22 +1,38 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { memo, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
+import { PIECE } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { Notice } from '../../../ui/content/Notice';
 import { Text } from '../../../ui/content/Text';
 import { TONES } from '../../../ui/theme';
-import { calculateEarnings } from '../pricing';
+import { calculateEarnings, hasUnpaidTime } from '../pricing';
 import { calculateLivePricing } from '../useLivePricing';
 import { STATUS_TONES } from './ProductRow';
 
-const VerdictNotice = memo(function VerdictNotice({ values }) {
+const VerdictNotice = memo(function VerdictNotice({ values, onSetRate }) {
   const { t } = useTranslation('products');
   const currency = useCurrency();
   const { format } = currency;
   const { product, pricing, status } = calculateLivePricing(values) ?? {};
-  if (!pricing || Number(pricing.price) === 0) return null;
+  if (!pricing) return null;
+  if (hasUnpaidTime(product)) {
+    const context =
+      product.labourMinutes > 0 && !Number(product.hourlyRate) ? undefined : 'component';
+    return (
+      <Notice
+        tone="warning"
+        icon={Clock}
+        title={t('verdict.unpaid')}
+        message={t('verdict.unpaidHint', { context })}
+        onPress={onSetRate}
+      />
+    );
+  }
+  if (Number(pricing.price) === 0 || product.batchUnit !== PIECE) return null;
 
   const { shortfall, profitSharePct, hourlyEarnings } = calculateEarnings(
     product,
@@ -54,6 +70,6 @@ const VerdictNotice = memo(function VerdictNotice({ values }) {
 });
 
 /** The profit at the selling price. Deferred, so that the price card renders first. */
-export function PriceVerdict({ control }) {
-  return <VerdictNotice values={useDeferredValue(useWatch({ control }))} />;
+export function PriceVerdict({ control, onSetRate }) {
+  return <VerdictNotice onSetRate={onSetRate} values={useDeferredValue(useWatch({ control }))} />;
 }

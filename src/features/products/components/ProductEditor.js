@@ -5,16 +5,25 @@ import { Button } from '../../../ui/controls/Button';
 import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
+import { SupplyPickerSheet } from '../../supplies/components/SupplyPickerSheet';
 import { PRODUCT_RULES } from '../productForm';
+import { useIsSellable } from '../useLivePricing';
 import { useProductEditor } from '../useProductEditor';
+import { ComponentPickerSheet } from './ComponentPickerSheet';
 import { ExtrasSection } from './ExtrasSection';
 import { LabourSection } from './LabourSection';
 import { PriceCard } from './PriceCard';
 import { ProductHeader } from './ProductHeader';
-import { SupplyLines } from './SupplyLines';
+import { RecipeLines } from './RecipeLines';
+
+function renderSupplyPicker({ onAdd, ...props }) {
+  return (
+    <SupplyPickerSheet {...props} onSelect={(supply) => onAdd({ supply, unit: supply.unit })} />
+  );
+}
 
 // Memoized, so that a change of the form's state does not render every line again.
-const ProductFields = memo(function ProductFields({ form, isNew }) {
+const ProductFields = memo(function ProductFields({ form, productId, isNew }) {
   const { t } = useTranslation('products');
   const nameField = (
     <FormField
@@ -30,10 +39,27 @@ const ProductFields = memo(function ProductFields({ form, isNew }) {
   return (
     <ScreenScroll>
       {isNew ? nameField : null}
-      <SupplyLines form={form} />
+      <RecipeLines form={form} listName="supplies" renderPicker={renderSupplyPicker} />
+      <RecipeLines
+        form={form}
+        listName="components"
+        renderPicker={({ selectedIds, ...props }) => (
+          <ComponentPickerSheet {...props} excludedIds={[productId, ...selectedIds]} />
+        )}
+      />
       <LabourSection control={form.control} />
-      <ExtrasSection control={form.control} />
+      <ExtrasSection form={form} />
       {isNew ? null : nameField}
+      <FormField
+        control={form.control}
+        name="description"
+        rules={PRODUCT_RULES.description}
+        label={t('form.description')}
+        placeholder={t('extras.optional')}
+        hint={t('form.descriptionHint')}
+        multiline
+        className="pt-1"
+      />
     </ScreenScroll>
   );
 });
@@ -43,6 +69,7 @@ export function ProductEditor({ query }) {
   const { t } = useTranslation('products');
   const editor = useProductEditor(query.data);
   const { form } = editor;
+  const isSellable = useIsSellable(form.control);
   const [isUploading, setIsUploading] = useState(false);
   const buttonProps = { disabled: isUploading, className: 'flex-1' };
   return (
@@ -50,14 +77,16 @@ export function ProductEditor({ query }) {
       <ProductHeader editor={editor} onUploadingChange={setIsUploading} />
       <EditorNotices editor={editor} query={query} />
       <PriceCard control={form.control} />
-      <ProductFields form={form} isNew={!query.data.id} />
+      <ProductFields form={form} productId={editor.storedId} isNew={!query.data.id} />
       <Footer error={editor.errors.root?.message}>
-        <Button
-          title={t('form.addToQuote')}
-          variant="secondary"
-          {...buttonProps}
-          {...editor.addToQuoteButton}
-        />
+        {isSellable && !editor.isForCaller ? (
+          <Button
+            title={t('form.addToQuote')}
+            variant="secondary"
+            {...buttonProps}
+            {...editor.addToQuoteButton}
+          />
+        ) : null}
         <Button title={t('actions.save')} {...buttonProps} {...editor.saveButton} />
       </Footer>
     </>

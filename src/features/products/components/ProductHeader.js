@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Scaling from 'lucide-react-native/icons/scaling';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -9,6 +10,7 @@ import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
 import { PhotoButton } from '../../../files/PhotoButton';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { ScaleSheet } from './ScaleSheet';
 
 export function ProductHeader({ editor, onUploadingChange }) {
   const { t } = useTranslation('products');
@@ -20,6 +22,7 @@ export function ProductHeader({ editor, onUploadingChange }) {
   const name = useWatch({ control, name: 'name' }).trim();
   const { field: photo } = useController({ control, name: 'photo' });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isScaling, setIsScaling] = useState(false);
   return (
     <ScreenHeader hasBack overline={t('form.overline')} title={name || t('form.newTitle')}>
       <PhotoButton
@@ -48,6 +51,12 @@ export function ProductHeader({ editor, onUploadingChange }) {
             onPress: duplicateButton.onPress,
           },
           {
+            icon: Scaling,
+            title: t('scale.title'),
+            isWrite: true,
+            onPress: () => setIsScaling(true),
+          },
+          {
             icon: Trash2,
             title: t('delete.label'),
             isWrite: true,
@@ -55,6 +64,11 @@ export function ProductHeader({ editor, onUploadingChange }) {
             onPress: deletion.run,
           },
         ]}
+      />
+      <ScaleSheet
+        visible={isScaling}
+        onSubmit={editor.duplicateInSize}
+        onClose={() => setIsScaling(false)}
       />
     </ScreenHeader>
   );

@@ -11,14 +11,15 @@ import { useProducts } from '../api';
 import { ProductRow } from './ProductRow';
 
 /**
- * A searchable list of products, for a Sheet with `hasList`.
+ * A searchable list of products, for a Sheet with `hasList`. With `isSellable` false it also
+ * has those that are only components.
  * @param {{onSelect: (product: import('../api').Schemas['ProductListItem']) => void}} props
  */
-export function ProductPicker({ onSelect }) {
+export function ProductPicker({ isSellable = true, disabledIds = [], onSelect }) {
   const { t } = useTranslation('products');
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  const products = useProducts({ q: query, sort: 'name' });
+  const products = useProducts({ q: query, sort: 'name', isSellable });
   return (
     <>
       <View className="px-5 pb-3">
@@ -35,7 +36,13 @@ export function ProductPicker({ onSelect }) {
             message={t('list.pickerEmptyMessage')}
           />
         }
-        renderItem={(product) => <ProductRow product={product} onPress={() => onSelect(product)} />}
+        renderItem={(product) => (
+          <ProductRow
+            product={product}
+            disabled={disabledIds.includes(product.id)}
+            onPress={() => onSelect(product)}
+          />
+        )}
       />
     </>
   );

@@ -1,6 +1,9 @@
 import Scissors from 'lucide-react-native/icons/scissors';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
 
+import { formatQuantity, PIECE } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
@@ -9,33 +12,70 @@ import { getPriceStatus } from '../pricing';
 
 export const STATUS_TONES = { healthy: 'success', belowMargin: 'warning', belowCost: 'danger' };
 
+function SellingPrice({ product }) {
+  const { t } = useTranslation('products');
+  const { format } = useCurrency();
+  const { price, profit } = product.pricing;
+  const status = getPriceStatus(product);
+  const isHealthy = status === 'healthy';
+  return (
+    <RowValue
+      value={format(product.customPrice ?? price)}
+      caption={isHealthy && t('list.profit', { amount: format(profit) })}
+    >
+      {isHealthy ? null : (
+        <Badge tone={STATUS_TONES[status]} label={t(`badge.${status}`, { price: format(price) })} />
+      )}
+    </RowValue>
+  );
+}
+
+/** Marks a product that a supply has repriced. Under an own price, only its cost has changed. */
+function PriceChangeBadge({ product: { previousPrice, customPrice, pricing } }) {
+  const { t } = useTranslation('products');
+  const { format } = useCurrency();
+  const isRise = Number(pricing.price) > Number(previousPrice);
+  return (
+    <Badge
+      icon={isRise ? TrendingUp : TrendingDown}
+      label={
+        customPrice
+          ? t(isRise ? 'list.costRose' : 'list.costFell')
+          : t('supplies:cost.was', { cost: format(previousPrice) })
+      }
+      className="mt-0.5 self-start"
+    />
+  );
+}
+
 export function ProductRow({ product, ...props }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
-  const { cost, price, profit } = product.pricing;
-  const status = getPriceStatus(product);
-  const isHealthy = status === 'healthy';
+  const isSellable = product.batchUnit === PIECE;
   return (
     <Row
       leading={<Picture url={product.photoUrl} size={54} icon={Scissors} />}
       title={product.name}
-      subtitle={t('list.costs', { amount: format(cost) })}
+      subtitle={
+        isSellable ? t('list.costs', { amount: format(product.pricing.cost) }) : t('list.component')
+      }
       subtitleLines={2}
       trailing={
-        <RowValue
-          value={format(product.customPrice ?? price)}
-          caption={isHealthy && t('list.profit', { amount: format(profit) })}
-        >
-          {isHealthy ? null : (
-            <Badge
-              tone={STATUS_TONES[status]}
-              label={t(`badge.${status}`, { price: format(price) })}
-            />
-          )}
-        </RowValue>
+        isSellable ? (
+          <SellingPrice product={product} />
+        ) : (
+          <RowValue
+            value={format(product.batchCost)}
+            caption={t('list.forBatch', {
+              quantity: formatQuantity(product.batchSize, product.batchUnit),
+            })}
+          />
+        )
       }
       className="py-[11px]"
       {...props}
-    />
+    >
+      {isSellable && product.previousPrice ? <PriceChangeBadge product={product} /> : null}
+    </Row>
   );
 }

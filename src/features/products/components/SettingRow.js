@@ -6,9 +6,9 @@ import { NumberCell } from '../../../ui/forms/NumberCell';
 import { Row } from '../../../ui/content/Row';
 
 /** The setting `name` with its one-sentence explanation. Other props go to its NumberCell. */
-export function SettingRow({ name, ...props }) {
+export function SettingRow({ name, context, ...props }) {
   const { t } = useTranslation('products');
-  const label = t(`settings.${name}`);
+  const label = t(`settings.${name}`, { context });
   return (
     <View>
       <Row

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { goBack } from '../../../lib/navigation';
 import { useCurrency } from '../../../session/store';
-import { Button } from '../../../ui/controls/Button';
+import { Button, LinkButton } from '../../../ui/controls/Button';
 import { useAction } from '../../../ui/controls/useAction';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Text } from '../../../ui/content/Text';
-import { showToast } from '../../../ui/overlays/Toast';
+import { Notice } from '../../../ui/content/Notice';
 import { updateProduct, useProducts } from '../api';
 import { ProductRow } from '../components/ProductRow';
 
@@ -20,10 +21,31 @@ export function BelowMarginScreen() {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
   const products = useProducts({ belowMargin: true, sort: 'name' });
-  const priceReset = useAction(async (productId) => {
-    const { name, pricing } = await updateProduct(productId, { customPrice: null });
-    showToast(t('review.taken', { name, price: format(pricing.price) }));
+  // Each is `{product, ownPrice}`: the product as saved, and the price that it had.
+  const [takenPrices, setTakenPrices] = useState([]);
+  const dropTakenPrice = (list, id) => list.filter(({ product }) => product.id !== id);
+  const priceReset = useAction(async ({ id, customPrice }) => {
+    const product = await updateProduct(id, { customPrice: null });
+    setTakenPrices((list) => [...dropTakenPrice(list, id), { product, ownPrice: customPrice }]);
   });
+  const undoing = useAction(async ({ product, ownPrice }) => {
+    await updateProduct(product.id, { customPrice: ownPrice });
+    setTakenPrices((list) => dropTakenPrice(list, product.id));
+  });
+
+  function renderTakenPrice(takenPrice) {
+    const { id, name, pricing } = takenPrice.product;
+    return (
+      <Notice
+        key={id}
+        tone="success"
+        message={t('review.taken', { name, price: format(pricing.price) })}
+        action={
+          <LinkButton title={t('review.undo')} isWrite onPress={() => undoing.run(takenPrice)} />
+        }
+      />
+    );
+  }
 
   function renderProduct(product) {
     return (
@@ -33,8 +55,8 @@ export function BelowMarginScreen() {
           title={t('review.take', { price: format(product.pricing.price) })}
           variant="secondary"
           isWrite
-          isLoading={priceReset.runningArgument === product.id}
-          onPress={() => priceReset.run(product.id)}
+          isLoading={priceReset.runningArgument?.id === product.id}
+          onPress={() => priceReset.run(product)}
           className="mx-4 mb-4 min-h-11"
         />
       </View>
@@ -48,9 +70,12 @@ export function BelowMarginScreen() {
         query={products}
         renderItem={renderProduct}
         header={
-          products.data?.items.length ? (
-            <Text className="px-1 text-secondary">{t('review.intro')}</Text>
-          ) : null
+          <View className="gap-2.5">
+            {products.data?.items.length ? (
+              <Text className="px-1 text-secondary">{t('review.intro')}</Text>
+            ) : null}
+            {takenPrices.map(renderTakenPrice)}
+          </View>
         }
         empty={
           <EmptyState

@@ -1,9 +1,8 @@
+import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '../../../lib/navigation';
-import { formatDecimalInput } from '../../../lib/numberInput';
 import { useCurrency } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
@@ -16,7 +15,6 @@ import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useEditor } from '../../../ui/forms/useEditor';
 import { updatePricingDefaults, usePricingDefaults } from '../api';
-import { RateCalculatorSheet } from '../components/RateCalculatorSheet';
 import { SettingRow } from '../components/SettingRow';
 import { buildSettingValues, DEFAULT_NAMES, parseSettings } from '../productForm';
 import { useSettingField } from '../useSettingField';
@@ -40,15 +38,6 @@ function DefaultsForm({ defaults }) {
     DEFAULTS_RESOURCE,
     defaults,
   );
-  const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
-
-  function applyRate(rate) {
-    form.setValue('hourlyRate', formatDecimalInput(rate), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
-    setIsCalculatorOpen(false);
-  }
 
   async function saveDefaults(values) {
     await save(values);
@@ -68,9 +57,9 @@ function DefaultsForm({ defaults }) {
         </RowGroup>
         <Notice
           icon={Calculator}
-          title={t('calculator.title')}
-          message={t('calculator.hint')}
-          onPress={() => setIsCalculatorOpen(true)}
+          title={t('hour.open')}
+          message={t('hour.openHint')}
+          onPress={() => router.push('/products/hourly-rate')}
         />
       </ScreenScroll>
       <Footer error={errors.root?.message}>
@@ -80,11 +69,6 @@ function DefaultsForm({ defaults }) {
           className="flex-1"
         />
       </Footer>
-      <RateCalculatorSheet
-        visible={isCalculatorOpen}
-        onApply={applyRate}
-        onClose={() => setIsCalculatorOpen(false)}
-      />
     </>
   );
 }

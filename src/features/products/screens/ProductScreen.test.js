@@ -119,3 +119,47 @@ test('Duplicate sends the edits to the copy only', async () => {
     expect(listWrites()).toMatchObject([{ key: 'POST /products', body: { name: 'Long apron' } }]),
   );
 });
+
+test('warns about time without a rate instead of praising the margin', async () => {
+  await openApron();
+
+  fireEvent.changeText(screen.getByLabelText('Hourly rate'), '');
+
+  expect(await screen.findByText('You aren’t paying yourself')).toBeOnTheScreen();
+  expect(screen.queryByText('Your margin is covered.')).toBeNull();
+});
+
+test('says what hours that are not whole minutes became', async () => {
+  await openApron();
+
+  fireEvent.changeText(screen.getByLabelText('Hours'), '0.33');
+
+  expect(await screen.findByText('Counted as 1 h 20 min')).toBeOnTheScreen();
+});
+
+test('rounds the suggested price up as the own price', async () => {
+  await openApron();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Round up to $71.00' }));
+
+  expect(await screen.findByText('$71.00')).toBeOnTheScreen();
+});
+
+test('reprices a typed quantity of a component without a request', async () => {
+  const product = {
+    id: 'strap',
+    name: 'Strap',
+    batchUnit: 'm',
+    material: '10/3',
+    labour: '0',
+    minutes: '0',
+  };
+  const components = [{ product, qty: '0', unit: 'cm' }];
+  const { requests } = await openApron({ 'GET /products/apron': { ...apron, components } });
+  const requestCount = requests.length;
+
+  fireEvent.changeText(screen.getByLabelText('Quantity of Strap'), '300');
+
+  expect(await screen.findByText('$86.63')).toBeOnTheScreen();
+  expect(requests).toHaveLength(requestCount);
+});

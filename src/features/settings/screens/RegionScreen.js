@@ -1,23 +1,54 @@
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useMember } from '../../../session/store';
-import { updateProfile, useRegions } from '../api';
+import { ApiError, getErrorMessage } from '../../../api/ApiError';
+import { getCurrency } from '../../../lib/money';
+import { parseDecimalInput } from '../../../lib/numberInput';
+import { useCurrency, useMember } from '../../../session/store';
+import { Notice } from '../../../ui/content/Notice';
+import { changeCurrency, updateProfile, useConversionSample, useRegions } from '../api';
+import { ConversionFields } from '../components/ConversionFields';
 import { OptionField } from '../components/OptionField';
 import { SettingsForm } from '../components/SettingsForm';
 
 export function RegionScreen() {
   const { t } = useTranslation('settings');
-  const { currency, timeZone } = useMember();
-  const form = useForm({ defaultValues: { currency, timeZone } });
+  const { timeZone } = useMember();
+  // The currency that her rate starts from, even if another device changes it meanwhile.
+  const [source] = useState(useCurrency());
+  const form = useForm({
+    defaultValues: { currency: source.code, timeZone, conversion: '', rate: '' },
+  });
   const regions = useRegions();
+  const sampleQuery = useConversionSample();
+  const sample = sampleQuery.data?.sample;
+  const code = useWatch({ control: form.control, name: 'currency' });
+  const isChanged = code !== source.code;
+  const decimals = regions.data?.currencies.find((currency) => currency.code === code)?.decimals;
+
+  async function saveRegion({ currency, conversion, rate, ...profile }) {
+    if (profile.timeZone) await updateProfile(profile);
+    if (!currency) return;
+    try {
+      await changeCurrency({
+        fromCurrency: source.code,
+        toCurrency: currency,
+        rate: conversion === 'convert' ? parseDecimalInput(rate).value : '1',
+      });
+    } catch (error) {
+      if (error.code !== 'stale') throw error;
+      throw new ApiError({ code: 'stale', message: t('conversion.stale') });
+    }
+  }
 
   return (
     <SettingsForm
       form={form}
       title={t('region.title')}
       savedMessage={t('region.saved')}
-      onSave={updateProfile}
+      isSaveDisabled={isChanged && !sampleQuery.data}
+      onSave={saveRegion}
     >
       <OptionField
         control={form.control}
@@ -30,6 +61,21 @@ export function RegionScreen() {
           label: `${code} · ${name}`,
         }))}
       />
+      {isChanged && sample ? (
+        <ConversionFields
+          control={form.control}
+          sample={sample}
+          source={source}
+          target={getCurrency({ currency: code, currencyDecimals: decimals })}
+        />
+      ) : null}
+      {isChanged && sampleQuery.error ? (
+        <Notice
+          tone="warning"
+          message={getErrorMessage(sampleQuery.error)}
+          onPress={() => sampleQuery.refetch()}
+        />
+      ) : null}
       <OptionField
         control={form.control}
         name="timeZone"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -5,13 +6,15 @@ import { goBack } from '../../../lib/navigation';
 import { Button } from '../../../ui/controls/Button';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
 import { showToast } from '../../../ui/overlays/Toast';
 import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { useEditor } from '../../../ui/forms/useEditor';
-import { createSupply, fetchSupply, updateSupply } from '../api';
-import { buildSupplyBody, buildSupplyValues } from '../supplyForm';
+import { createSupply, fetchSupply, listRepricedProducts, updateSupply } from '../api';
+import { buildSupplyBody, buildSupplyValues, isSamePurchase } from '../supplyForm';
 import { useSupplyFilters } from '../useSupplyFilters';
 import { DeleteSupplyButton } from './DeleteSupplyButton';
+import { PriceChangesSheet } from './PriceChangesSheet';
 import { PriceHistory } from './PriceHistory';
 import { SupplyFields } from './SupplyFields';
 import { UnitCostCard } from './UnitCostCard';
@@ -34,6 +37,7 @@ export function SupplyEditor({ query }) {
   const editor = useEditor(SUPPLY_RESOURCE, supply ?? {});
   const { form, errors, allowLeaving } = editor;
   const { clearFilters } = useSupplyFilters();
+  const [repricedProducts, setRepricedProducts] = useState([]);
 
   function leaveWithToast(message) {
     allowLeaving();
@@ -42,8 +46,18 @@ export function SupplyEditor({ query }) {
   }
 
   async function saveSupply(values) {
-    await editor.save(values);
+    const saved = await editor.save(values);
     if (!supply) clearFilters();
+    const isRepriced = supply?.productCount > 0 && !isSamePurchase(supply, saved);
+    // The supply is saved even if this read fails, and the product list marks the same changes.
+    const products = isRepriced ? await listRepricedProducts(saved.id).catch(() => []) : [];
+    if (products.length > 0) setRepricedProducts(products);
+    else leaveWithToast(t('form.saved'));
+  }
+
+  async function closeChanges() {
+    setRepricedProducts([]);
+    await waitUntilModalsClosed();
     leaveWithToast(t('form.saved'));
   }
 
@@ -61,7 +75,7 @@ export function SupplyEditor({ query }) {
       <EditorNotices editor={editor} query={query} />
       <ScreenScroll>
         <UnitCostCard control={form.control} history={supply?.history} />
-        <SupplyFields form={form} />
+        <SupplyFields form={form} supply={supply} />
         {supply ? (
           <View className="gap-2.5">
             {supply.productCount > 0 ? (
@@ -78,6 +92,7 @@ export function SupplyEditor({ query }) {
           className="flex-1"
         />
       </Footer>
+      <PriceChangesSheet products={repricedProducts} onClose={closeChanges} />
     </>
   );
 }

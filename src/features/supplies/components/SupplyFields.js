@@ -3,19 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createDecimalRules } from '../../../lib/formRules';
-import { formatUnit, PURCHASE_UNITS } from '../../../lib/units';
+import { formatUnit } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
-import { Field, FieldRow } from '../../../ui/forms/Field';
+import { FieldRow } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
-import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
-import { SUPPLY_RULES } from '../supplyForm';
+import { SUPPLY_RULES, switchPurchaseUnit } from '../supplyForm';
 import { CategoryField } from './CategoryField';
+import { UnitField } from './UnitField';
 
-export function SupplyFields({ form }) {
+/** `supply` is the stored one, if any. */
+export function SupplyFields({ form, supply }) {
   const { t } = useTranslation('supplies');
   const { symbol, limits } = useCurrency();
   const { control } = form;
   const unit = useController({ control, name: 'unit' });
+
+  function switchUnit(newUnit) {
+    const quantity = switchPurchaseUnit(form.getValues(), newUnit, supply);
+    form.setValue('purchaseQty', quantity, { shouldDirty: true });
+    unit.field.onChange(newUnit);
+  }
+
   return (
     <View className="gap-3.5 pt-1">
       <FormField
@@ -28,14 +36,12 @@ export function SupplyFields({ form }) {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('purchaseQty')}
       />
-      <Field label={t('form.unit')} error={unit.fieldState.error?.message}>
-        <SegmentedControl
-          label={t('form.unit')}
-          options={PURCHASE_UNITS.map((value) => ({ value, label: formatUnit(value) }))}
-          value={unit.field.value}
-          onChange={unit.field.onChange}
-        />
-      </Field>
+      <UnitField
+        label={t('form.unit')}
+        error={unit.fieldState.error?.message}
+        value={unit.field.value}
+        onChange={switchUnit}
+      />
       <FieldRow>
         <FormField
           control={control}

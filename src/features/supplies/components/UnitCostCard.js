@@ -2,8 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
-import { calculateUnitCost, formatUnitCost, STORED_UNITS } from '../../../lib/units';
-import { useCurrency } from '../../../session/store';
 import { AmountCard } from '../../../ui/content/Card';
 import { Text } from '../../../ui/content/Text';
 import { isSamePurchase, parsePurchase } from '../supplyForm';
@@ -12,7 +10,6 @@ import { usePurchaseText } from '../usePurchaseText';
 /** The cost per unit as the member types. `history` is that of the stored supply, if any. */
 export function UnitCostCard({ control, history = [] }) {
   const { t } = useTranslation('supplies');
-  const currency = useCurrency();
   const describePurchase = usePurchaseText();
   const values = useWatch({ control });
   const purchase = parsePurchase(values);
@@ -25,11 +22,6 @@ export function UnitCostCard({ control, history = [] }) {
 
   function getCaption() {
     if (!purchase) return t('cost.incomplete');
-    const storedUnit = STORED_UNITS[purchase.unit];
-    if (storedUnit) {
-      const cost = formatUnitCost(calculateUnitCost(purchase, storedUnit), currency);
-      return t('cost.savedAs', { cost, unit: storedUnit });
-    }
     if (stored && !isSamePurchase(stored, purchase))
       return t('cost.was', { cost: describeCost(stored) });
     if (!previous) return describePurchase(purchase).summary;

@@ -12,12 +12,12 @@ import { FormField } from '../../../ui/forms/FormField';
 import { NumberCell } from '../../../ui/forms/NumberCell';
 import { Row } from '../../../ui/content/Row';
 import { calculateLineCost } from '../pricing';
-import { parseLineQuantity, PRODUCT_RULES } from '../productForm';
+import { getLineItem, parseLineQuantity, PRODUCT_RULES } from '../productForm';
 
-function LineCost({ control, name, supply, unit }) {
+function LineCost({ control, name, line }) {
   const { format, round } = useCurrency();
   const qty = parseLineQuantity(useWatch({ control, name, exact: true }));
-  return qty ? format(round(calculateLineCost({ supply, qty, unit }))) : '—';
+  return qty ? format(round(calculateLineCost({ ...line, qty }))) : '—';
 }
 
 function QuantityCell({ unit, ...props }) {
@@ -26,15 +26,17 @@ function QuantityCell({ unit, ...props }) {
 }
 
 /** The row does not watch its quantity, so a keystroke renders only the cell and the cost. */
-export const SupplyLine = memo(function SupplyLine({ control, index, supply, unit, onOpenMenu }) {
+export const RecipeLine = memo(function RecipeLine({ control, listName, index, line, onOpenMenu }) {
   const { t } = useTranslation('products');
-  const name = `supplies.${index}.qty`;
+  const name = `${listName}.${index}.qty`;
+  const item = getLineItem(line);
   const { errors } = useFormState({ control, name, exact: true });
   return (
     <View>
       <Row
-        title={supply.name}
-        subtitle={<LineCost control={control} name={name} supply={supply} unit={unit} />}
+        title={item.name}
+        titleLines={0}
+        subtitle={<LineCost control={control} name={name} line={line} />}
         className="py-2 pr-0"
         trailing={
           <View className="max-w-full flex-row items-center">
@@ -43,12 +45,12 @@ export const SupplyLine = memo(function SupplyLine({ control, index, supply, uni
               control={control}
               name={name}
               rules={PRODUCT_RULES.qty}
-              label={t('lines.quantity', { name: supply.name })}
-              unit={unit}
+              label={t('lines.quantity', { name: item.name })}
+              unit={line.unit}
             />
             <IconButton
               icon={EllipsisVertical}
-              label={t('lines.menu', { name: supply.name })}
+              label={t('lines.menu', { name: item.name })}
               variant="plain"
               onPress={() => onOpenMenu(index)}
             />

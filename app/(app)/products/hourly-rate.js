@@ -1,0 +1,1 @@
+export { HourlyRateScreen as default } from '../../../src/features/products/screens/HourlyRateScreen';

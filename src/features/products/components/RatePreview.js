@@ -1,0 +1,76 @@
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../../../api/ApiError';
+import { formatNumber } from '../../../lib/money';
+import { useCurrency } from '../../../session/store';
+import { RowGroup } from '../../../ui/content/Card';
+import { Notice } from '../../../ui/content/Notice';
+import { Picture } from '../../../ui/content/Picture';
+import { Row, RowValue } from '../../../ui/content/Row';
+import { Section } from '../../../ui/content/Section';
+import { Switch } from '../../../ui/controls/Switch';
+
+function describeChanges({ riseCount, fallCount, averageChangePct }, t) {
+  const count = riseCount + fallCount;
+  if (count === 0) return t('hour.noChange');
+  if (averageChangePct === null || (riseCount && fallCount)) return t('hour.change', { count });
+  const amount = formatNumber(Math.abs(averageChangePct));
+  return t(riseCount ? 'hour.rise' : 'hour.fall', { count, amount });
+}
+
+function PriceChangeRow({ product }) {
+  const { t } = useTranslation('supplies');
+  const { format } = useCurrency();
+  return (
+    <Row
+      leading={<Picture url={product.photoUrl} size={40} icon={Scissors} />}
+      title={product.name}
+      subtitle={product.customPrice && t('usage.youCharge', { price: format(product.customPrice) })}
+      trailing={
+        <RowValue
+          value={format(product.newPrice)}
+          caption={t('cost.was', { cost: format(product.price) })}
+        />
+      }
+    />
+  );
+}
+
+/** The switch that gives her products the new rates, with the prices that `query` previews. */
+export function RatePreview({ query, isApplied, onChange }) {
+  const { t } = useTranslation('products');
+  if (query.error) {
+    return (
+      <Notice
+        tone="warning"
+        message={getErrorMessage(query.error)}
+        onPress={() => query.refetch()}
+      />
+    );
+  }
+  const preview = query.data;
+  if (!preview?.productCount) return null;
+  const title = t('hour.apply', { count: preview.productCount });
+  return (
+    <>
+      <RowGroup>
+        <Row
+          title={title}
+          subtitle={describeChanges(preview, t)}
+          subtitleLines={2}
+          trailing={<Switch label={title} value={isApplied} onChange={onChange} />}
+        />
+      </RowGroup>
+      {isApplied && preview.items.length > 0 ? (
+        <Section title={t('hour.newPrices')}>
+          <RowGroup>
+            {preview.items.map((product) => (
+              <PriceChangeRow key={product.id} product={product} />
+            ))}
+          </RowGroup>
+        </Section>
+      ) : null}
+    </>
+  );
+}
