@@ -85,7 +85,7 @@ test('import', async ({ page }) => {
   await expect(getButton(page, 'Choose a file')).toBeVisible();
   await capture(page, 'supplies/import');
 
-  await pickFile(page, getButton(page, 'Choose a file'), buildCsvFile('Name,"Price'));
+  await pickFile(page, getButton(page, 'Choose a file'), buildCsvFile(''));
   await expect(page.getByRole('alert')).toBeVisible();
   await capture(page, 'supplies/import-refused');
 
@@ -98,8 +98,8 @@ test('import', async ({ page }) => {
   await capture(page, 'supplies/import-sheets');
   await getButton(page, /Price paid$/).click();
   await capture(page, 'supplies/import-meaning');
-  await getButton(page.getByRole('dialog'), 'Name').click();
-  await getButton(page, /Name$/).click();
+  await getButton(page.getByRole('dialog'), /^Price paid/).click();
+  await getButton(page, /^Name .+ Name$/).click();
   await getButton(page.getByRole('dialog'), 'Leave out').click();
   await expect(getText(page, 'Choose the column with the names.')).toBeVisible();
   await capture(page, 'supplies/import-no-name');

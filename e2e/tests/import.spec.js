@@ -14,7 +14,8 @@ test.beforeEach(async () => {
 });
 
 async function chooseFile(page, file) {
-  await openApp(page, member, '/supplies/import');
+  await openApp(page, member, '/pricing?tab=supplies');
+  await getButton(page, 'Import from a spreadsheet').click();
   await pickFile(page, getButton(page, 'Choose a file'), file);
 }
 
@@ -65,6 +66,15 @@ test('a changed meaning changes the first row’s cost', async ({ page }) => {
   await chooseOption(page, /^Price 12/, /^Price for one/);
 
   await expect(getText(page, '3 m for $36.00')).toBeVisible();
+});
+
+test('an uncertain guess is confirmed by opening the preview', async ({ page }) => {
+  await chooseFile(page, buildCsvFile('Stuff,Unit,Qty,Price', 'Linen,m,3,12.50'));
+  await expect(getText(page, /We weren’t sure/)).toBeVisible();
+
+  await openPreview(page);
+
+  await expect(getText(page, '1 to save')).toBeVisible();
 });
 
 test('one unit applies to the rows that have none', async ({ page }) => {

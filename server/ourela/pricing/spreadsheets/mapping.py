@@ -87,27 +87,39 @@ def _build_header_error() -> RuleError:
     return RuleError("header_not_found", message, field="file")
 
 
-def check_tables(tables: list[MappedTable]) -> None:
-    """Refuse the included `tables` if their columns are not known well enough to import."""
-    if not tables:
-        raise RuleError("no_sheet", _("Choose at least one sheet."), field="mapping")
+def describe_doubt(tables: list[MappedTable]) -> str | None:
+    """Why the guess for the included `tables` needs the member's confirmation."""
     for mapped in tables:
         if mapped.ambiguous_indexes:
             headings = [
                 f"“{mapped.table.get_heading(index)}”" for index in mapped.ambiguous_indexes
             ]
-            message = _(
+            return _(
                 "The columns {headings} could mean the same thing. Choose which one to use.",
                 headings=format_list(headings, locale=get_locale()),
             )
-            raise RuleError("ambiguous_column", message, field="file")
         if not mapped.is_confident:
-            raise _build_header_error()
-        if Meaning.NAME not in mapped.indexes:
-            raise RuleError(
-                "no_name_column", _("Choose the column with the names."), field="mapping"
-            )
+            return _("We weren’t sure what these columns are. Check each one.")
+    return None
+
+
+def check_guess(tables: list[MappedTable]) -> None:
+    if doubt := describe_doubt(tables):
+        if any(mapped.ambiguous_indexes for mapped in tables):
+            raise RuleError("ambiguous_column", doubt, field="file")
+        raise _build_header_error()
+
+
+def check_tables(tables: list[MappedTable]) -> None:
+    if not tables:
+        raise RuleError("no_sheet", _("Choose at least one sheet."), field="mapping")
+    if any(Meaning.NAME not in mapped.indexes for mapped in tables):
+        raise RuleError("no_name_column", _("Choose the column with the names."), field="mapping")
     check_row_count(mapped.table for mapped in tables)
+
+
+def filter_included(tables: list[MappedTable]) -> list[MappedTable]:
+    return [mapped for mapped in tables if mapped.is_included]
 
 
 def describe_sheet(index: int, mapped: MappedTable) -> SheetLayout:

@@ -10,7 +10,7 @@ from pydantic.alias_generators import to_snake
 
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.pricing.spreadsheets.mapping import MappedTable
+from ourela.pricing.spreadsheets.mapping import MappedTable, filter_included
 from ourela.pricing.spreadsheets.rows import MEANINGS_BY_FIELD, RowReader
 from ourela.pricing.spreadsheets.schemas import ImportReport, ImportRow, Meaning, RowStatus
 from ourela.pricing.spreadsheets.vocabulary import HEADINGS
@@ -169,7 +169,7 @@ def plan_rows(source_rows: list[SourceRow], existing: ExistingSupplies) -> Impor
 
 
 def build_report(tables: list[MappedTable], rows: list[ImportRow]) -> ImportReport:
-    included = [mapped for mapped in tables if mapped.is_included]
+    included = filter_included(tables)
     counts = Counter(row.status for row in rows)
     ignored_columns = [
         heading

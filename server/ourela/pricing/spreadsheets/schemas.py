@@ -77,3 +77,4 @@ class ImportLayout(ApiModel):
     sheets: list[SheetLayout]
     first_row: ImportRow | None
     problem: str | None = Field(description="Why these columns cannot be imported.")
+    warning: str | None = Field(description="Why the guess must be confirmed with a `mapping`.")

@@ -18,8 +18,11 @@ from ourela.pricing.locking import get_process_lock, lock_pricing
 from ourela.pricing.products.models import ProductSupply
 from ourela.pricing.spreadsheets.mapping import (
     MappedTable,
+    check_guess,
     check_tables,
+    describe_doubt,
     describe_sheet,
+    filter_included,
     read_tables,
 )
 from ourela.pricing.spreadsheets.planning import (
@@ -79,7 +82,7 @@ async def _load_existing_supplies(
 
 
 def _list_rows(tables: list[MappedTable], request: ImportRequest) -> list[SourceRow]:
-    included = [mapped for mapped in tables if mapped.is_included]
+    included = filter_included(tables)
     check_tables(included)
     return list_source_rows(
         [
@@ -110,6 +113,7 @@ async def describe_layout(request: ImportRequest) -> ImportLayout:
         sheets=[describe_sheet(index, mapped) for index, mapped in enumerate(tables)],
         first_row=next(iter(plan_rows(first_rows, existing).rows), None),
         problem=problem,
+        warning=describe_doubt(filter_included(tables)),
     )
 
 
@@ -119,6 +123,7 @@ async def import_supplies(
     """Save the rows of the file that are not refused, or with `dry_run` only report on them."""
     async with get_process_lock(request.member_id), _import_limiter:
         tables = await to_thread.run_sync(read_tables, request.content, request.mapping)
+        check_guess(filter_included(tables))
         source_rows = await to_thread.run_sync(_list_rows, tables, request)
         async with open_transaction() as session:
             await lock_pricing(session, request.member_id)

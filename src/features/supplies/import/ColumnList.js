@@ -16,10 +16,10 @@ export function ColumnList({ columns, onChange }) {
   return (
     <RowGroup>
       {columns.map(({ heading, samples, meaning }, index) =>
-        heading || samples.length > 0 ? (
+        meaning || samples.length > 0 ? (
           <ChoiceRow
             key={index}
-            title={heading || t('unnamedColumn', { number: index + 1 })}
+            title={heading}
             subtitle={samples.join(' · ')}
             options={options}
             value={meaning}

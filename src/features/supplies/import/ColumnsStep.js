@@ -41,10 +41,13 @@ function SheetChips({ sheets, onToggle }) {
   );
 }
 
-/** `query` holds the `ImportLayout`. `onChange` receives the changed fields of the mapping. */
+/**
+ * `query` holds the `ImportLayout`. `onChange` receives the changed fields of the mapping, and
+ * `onContinue` the whole mapping as shown.
+ */
 export function ColumnsStep({ source: { file, mapping }, query, onChange, onBack, onContinue }) {
   const { t } = useTranslation('supplyImport');
-  const { isText, firstRow, problem, sheets: layoutSheets = [] } = query.data ?? {};
+  const { isText, firstRow, problem, warning, sheets: layoutSheets = [] } = query.data ?? {};
   const sheets = applyMapping(layoutSheets, mapping);
   const groups = groupSheets(sheets);
   const rowCount = groups.flat().reduce((total, sheet) => total + sheet.rowCount, 0);
@@ -55,7 +58,7 @@ export function ColumnsStep({ source: { file, mapping }, query, onChange, onBack
       <ScreenHeader hasBack onBack={onBack} overline={file.name} title={t('checkTitle')} />
       <ScreenScroll>
         <QueryErrorNotice query={query} />
-        {problem ? <Notice tone="warning" message={problem} /> : null}
+        {problem || warning ? <Notice tone="warning" message={problem ?? warning} /> : null}
         {sheets.length > 1 ? (
           <SheetChips
             sheets={sheets}
@@ -92,7 +95,7 @@ export function ColumnsStep({ source: { file, mapping }, query, onChange, onBack
           isWrite
           disabled={Boolean(problem) || rowCount === 0}
           isLoading={query.isFetching}
-          onPress={onContinue}
+          onPress={() => onContinue({ ...mapping, sheets: buildSheetMappings(sheets) })}
           className="flex-1"
         />
       </Footer>

@@ -21,7 +21,7 @@ export function ImportScreen() {
   const { pickers } = useAdapters();
   const { clearFilters } = useSupplyFilters();
   const [source, setSource] = useState(NO_SOURCE);
-  const [isPreviewing, setIsPreviewing] = useState(false);
+  const [confirmedMapping, setConfirmedMapping] = useState(null);
   const isDoneRef = useRef(false);
   const layout = useImportLayout(source);
   // A failed request for a changed mapping must not return her to the first step.
@@ -33,7 +33,7 @@ export function ImportScreen() {
     setHasLayout(false);
   }
 
-  const showPreviousStep = () => (isPreviewing ? setIsPreviewing(false) : clearFile());
+  const showPreviousStep = () => (confirmedMapping ? setConfirmedMapping(null) : clearFile());
 
   usePreventRemove(hasLayout, ({ data }) =>
     isDoneRef.current ? navigation.dispatch(data.action) : showPreviousStep(),
@@ -53,8 +53,14 @@ export function ImportScreen() {
 
   function renderStep() {
     if (!hasLayout) return <FileStep query={layout} onChoose={chooseFile} onCancel={clearFile} />;
-    if (isPreviewing) {
-      return <PreviewStep source={source} onBack={showPreviousStep} onImported={finishImport} />;
+    if (confirmedMapping) {
+      return (
+        <PreviewStep
+          source={{ ...source, mapping: confirmedMapping }}
+          onBack={showPreviousStep}
+          onImported={finishImport}
+        />
+      );
     }
     return (
       <ColumnsStep
@@ -62,7 +68,7 @@ export function ImportScreen() {
         query={layout}
         onChange={(changes) => setSource({ ...source, mapping: { ...source.mapping, ...changes } })}
         onBack={showPreviousStep}
-        onContinue={() => setIsPreviewing(true)}
+        onContinue={setConfirmedMapping}
       />
     );
   }
