@@ -1,7 +1,7 @@
 """Ateliers with quotes in every status, and the orders and payments that follow from them."""
 
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date, time, timedelta
 from decimal import Decimal
 from typing import Any
 
@@ -13,9 +13,11 @@ from ourela.ateliers.schemas import AtelierUpdate
 from ourela.ateliers.service import update_atelier
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
+from ourela.orders.appointments import create_appointment
+from ourela.orders.instalments import plan_instalments
 from ourela.orders.models import Order, OrderStatus
 from ourela.orders.payments import record_payment
-from ourela.orders.schemas import OrderCreate, PaymentCreate
+from ourela.orders.schemas import AppointmentCreate, InstalmentPlan, OrderCreate, PaymentCreate
 from ourela.orders.service import create_order
 from ourela.pricing.products.models import Product
 from ourela.quotes.models import Quote
@@ -69,7 +71,9 @@ class Workspace:
         return order
 
     async def add_payment(self, order: Order, amount: Decimal, days: int, note: str) -> None:
-        body = PaymentCreate(amount=amount, paid_on=self.get_date(days), note=note)
+        body = PaymentCreate(
+            amount=amount, paid_on=self.get_date(days), note=note, method="transfer"
+        )
         await record_payment(self.session, self.caller, order, body)
 
 
@@ -115,9 +119,15 @@ async def _load_active_orders(workspace: Workspace) -> None:
     )
     await workspace.add_payment(cafe, Decimal("226.80"), -5, "Deposit")
     await workspace.add_order("Loja Trama", "received", 10, ("Zip pouch", 12, "17.64"))
-    await workspace.add_order(
+    clara = await workspace.add_order(
         "Clara Dias", "received", 17, ("Market tote", 4, "42"), deposit_pct=30
     )
+    plan = InstalmentPlan(count=2, first_due_on=workspace.get_date(17))
+    await plan_instalments(workspace.session, workspace.caller, clara, plan)
+    meeting = AppointmentCreate(
+        title="Choose the fabric", starts_on=workspace.get_date(4), start_time=time(10)
+    )
+    await create_appointment(workspace.session, clara, meeting)
 
 
 async def _load_open_quotes(workspace: Workspace) -> None:
@@ -154,6 +164,7 @@ async def load(demo: DemoContext) -> None:
         logo_id=await demo.upload_image("thread-spools", marina.caller),
         contact="marina@atelie.example",
         payment_instructions="Bank transfer, or by card when you collect.",
+        payment_url="https://pay.example/marina",
     )
     await update_atelier(demo.session, member_id=marina.caller.id, body=atelier)
     await _load_history(marina)

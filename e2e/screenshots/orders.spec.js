@@ -45,7 +45,7 @@ test('order detail', async ({ page }) => {
   await capture(page, 'orders/detail');
   await getButton(page, /^Quote #/).scrollIntoViewIfNeeded();
   await capture(page, 'orders/detail-end');
-  await getButton(page, 'Contact the client').click();
+  await chooseMenuAction(page, 'Contact the client');
   await capture(page, 'orders/contact');
   await page.keyboard.press('Escape');
   await chooseMenuAction(page, 'Cancel order');

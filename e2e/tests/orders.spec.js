@@ -1,5 +1,6 @@
 const { getButton, getField, getSystemCalls, getText, pickDate } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
+const { recordShortcutPayment } = require('../support/orders');
 const {
   addFreeTextLine,
   chooseMenuAction,
@@ -20,13 +21,6 @@ async function openOrder(page, { paid, ...fields } = {}) {
   if (paid) await member.api.post(`/orders/${order.id}/payments`, { amount: paid });
   await openApp(page, member, `/orders/${order.id}`);
   return order;
-}
-
-async function recordShortcutPayment(page, shortcut) {
-  await getButton(page, 'Record payment').click();
-  await getModalButton(page, shortcut).click();
-  await getModalButton(page, 'Record payment').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test('acceptance check 7: a payment above the balance is refused', async ({ page }) => {
@@ -104,13 +98,13 @@ test('the due date changes from the detail screen', async ({ page }) => {
   await getButton(page, /^Due date/).click();
   await pickDate(page, '2099-03-10');
 
-  await expect(getText(page, 'Due Tue, Mar 10')).toBeVisible();
+  await expect(getText(page, '#0001 · Due Mar 10')).toBeVisible();
 });
 
 test('tapping Call opens the client’s tel: URL', async ({ page }) => {
   await openOrder(page, { clientContact: '+1 202 555 0142' });
 
-  await getButton(page, 'Contact the client').click();
+  await chooseMenuAction(page, 'Contact the client');
   await getButton(page, /^Call/).click();
 
   await expect
@@ -193,7 +187,7 @@ test('a mobile number opens WhatsApp with a ready message', async ({ page }) => 
     items: [{ description: 'Veil', qty: '1', unitPrice: '200' }],
   });
   await openApp(page, member, `/orders/${order.id}`);
-  await getButton(page, 'Contact the client').click();
+  await chooseMenuAction(page, 'Contact the client');
 
   await getButton(page, /^WhatsApp/).click();
 
