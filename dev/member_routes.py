@@ -24,6 +24,7 @@ router = APIRouter(prefix="/dev/members", include_in_schema=False)
 class MemberOptions(RequestModel):
     display_name: str = "Marina Costa"
     email: str | None = None
+    locale: str = "en-US"
     modules: list[str] = [module.value for module in Module]  # noqa: RUF012
     role: Role = Role.MEMBER
     account_status: AccountStatus = AccountStatus.ACTIVE

@@ -80,11 +80,11 @@ test('workload and Up next', async ({ page }) => {
 
 for (const [language, profile] of Object.entries({
   en: {},
-  'pt-BR': { language: 'pt-BR', locale: 'pt-BR', currency: 'BRL' },
+  'pt-BR': { language: 'pt-BR', currency: 'BRL' },
 })) {
   test(`the client’s page and the documents, in ${language}`, async ({ page }) => {
     test.slow();
-    const member = await createMember();
+    const member = await createMember({ locale: language === 'en' ? 'en-US' : language });
     await member.api.patch('/me', profile);
     await member.api.patch('/me/atelier', ATELIER);
     const order = await createScheduledOrder(member);

@@ -28,7 +28,7 @@ async function startSession(username) {
   return { ...member, password, token, profile: member, api: Object.fromEntries(methods) };
 }
 
-/** A new member with no data. Options: displayName, email, modules, role, rulesAcceptedAt. */
+/** A new member with no data. Options: displayName, email, locale, modules, role, rulesAcceptedAt. */
 async function createMember(options = {}) {
   const { username } = await sendRequest('POST', '/dev/members', options);
   return startSession(username);

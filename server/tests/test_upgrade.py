@@ -19,6 +19,7 @@ from ourela.core.database import dispose_engines
 from ourela.core.settings import get_settings
 from tests.support.databases import empty_tables, migrate_database
 from tests.support.demo import sign_in_demo_member
+from tests.support.sales import create_order
 
 RELEASE_DIRECTORY = Path(__file__).parent / "releases" / "1.1.0"
 RECORDED_AT = datetime(2027, 1, 10, 15, tzinfo=UTC)
@@ -143,3 +144,24 @@ def test_upgrade_fills_order_lines_from_their_quotes(released_tables):
     )
 
     assert order_costs == quote_costs != {None}
+
+
+def test_upgrade_numbers_each_members_orders_by_creation(released_tables):
+    orders = sorted(read_tables()["orders"], key=lambda order: (order["created_at"], order["id"]))
+
+    for member_id in {order["member_id"] for order in orders}:
+        numbers = [order["number"] for order in orders if order["member_id"] == member_id]
+        assert numbers == list(range(1, len(numbers) + 1))
+
+
+def test_new_order_continues_the_upgraded_numbers(application_client, released_tables):
+    member = sign_in_demo_member(application_client, "marina")
+    order_count = len(member.get("/orders").json()["items"])
+
+    assert create_order(member)["number"] == order_count + 1
+
+
+def test_link_of_an_upgraded_quote_shows_its_order(application_client, released_tables):
+    quote = next(quote for quote in released_tables["quotes"] if quote["status"] == "accepted")
+
+    assert "order-steps" in application_client.get(f"/q/{quote['link_token']}").text

@@ -18,6 +18,13 @@ def format_date_part(value: date, pattern: Literal["d", "MMM", "EEEE"]) -> str:
     return dates.format_date(value, pattern, locale=get_locale())
 
 
+def format_near_date(value: date, today: date) -> str:
+    """Leave the year out if it is that of `today`."""
+    if value.year != today.year:
+        return format_date(value)
+    return dates.format_skeleton("MMMMd", datetime.combine(value, time.min), locale=get_locale())
+
+
 def format_time(value: time) -> str:
     return dates.format_time(value, "short", locale=get_locale())
 

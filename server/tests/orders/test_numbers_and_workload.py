@@ -44,6 +44,12 @@ def test_search_covers_the_number_and_notes(member, query):
     assert list_client_names(member, "/orders", q=query) == ["Helena"]
 
 
+def test_workload_has_her_monthly_hours(member):
+    member.patch("/me/pricing-defaults", json={"monthlyHours": "140"})
+
+    assert member.get("/orders/workload").json()["monthlyHours"] == "140"
+
+
 def test_workload_sums_the_minutes_of_the_orders_in_progress(member):
     product = create_product(member, labourMinutes=90)
     items = [build_line(qty="2", productId=product["id"]), build_line()]

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
 from ourela.core.clock import get_today
-from ourela.core.dates import format_date_part, format_time
+from ourela.core.dates import format_date_part, format_near_date, format_time
 from ourela.core.i18n import lazy_gettext, set_reader
 from ourela.members.models import Member
 from ourela.orders.appointments import load_appointments
@@ -68,6 +68,7 @@ async def _build_order_context(
         "due": due,
         "pix": due and build_pix_code(context["atelier"], due.amount, order.currency),
         "format_date_part": format_date_part,
+        "format_near_date": format_near_date,
         "format_time": format_time,
     }
 

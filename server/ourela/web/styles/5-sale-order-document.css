@@ -39,6 +39,7 @@
   height: 140px;
 }
 .order-pix-code {
+  word-break: break-all;
   user-select: all;
   -webkit-user-select: all;
 }
@@ -54,5 +55,6 @@
   background: var(--success-soft);
 }
 .order-disclaimer {
+  break-before: avoid;
   margin-top: 22px;
 }

@@ -4,7 +4,8 @@
     <h2 class="overline">{{ due.label }}</h2>
     <p class="order-due-amount">{{ format_money(due.amount) }}</p>
     {% if due.due_on %}
-    <p class="small">{{ _("Was due on {date}", date=format_date(due.due_on)) if due.due_on < today else _("Due on {date}", date=format_date(due.due_on)) }}</p>
+    {% set due_date = format_near_date(due.due_on, today) %}
+    <p class="small">{{ _("Was due on {date}", date=due_date) if due.due_on < today else _("Due on {date}", date=due_date) }}</p>
     {% endif %}
     {% if pix %}
     {{ copy_button(_("Copy Pix"), pix.text) }}

@@ -3,7 +3,7 @@
 {% set recipient_label = _("Prepared for") %}
 {% set is_in_progress = sale.status not in ("delivered", "cancelled") %}
 {% set step_names = {"received": _("Received"), "in_production": _("In production"), "ready": _("Ready"), "delivered": _("Delivered")} %}
-{% set closing_rows = [(_("Paid"), sale.paid), (_("Left to pay"), sale.balance)] %}
+{% set closing_rows = [(_("Paid, after refunds") if sale.waived else _("Paid"), sale.paid), (_("Left to pay"), sale.balance)] %}
 
 {% block head %}
 <meta property="og:title" content="{{ _("Your order from {atelier}", atelier=atelier.name) }}">
