@@ -93,7 +93,7 @@ export const INVALIDATED_KEYS = {
   order: [orders.list, clients, home],
   orderLink: [quotes.all],
   plan: [home, plans],
-  pricingDefaults: [products.all, supplies.all, showcase.all, home],
+  pricingDefaults: [products.all, supplies.all, showcase.all, orders.workload, home],
   product: [queryKeys.pricingDefaults, products.all, supplies.all, showcase.all, home],
   // The display name, the language, the currency and the time zone.
   profile: [
