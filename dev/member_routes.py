@@ -1,10 +1,11 @@
 """Routes that let end-to-end tests create members and change their accounts."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from secrets import token_hex
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from dev.demo.accounts import LOGINS
@@ -17,6 +18,7 @@ from ourela.members.models import AccountStatus, Member, Role
 from ourela.members.service import create_member
 from ourela.plans.models import Module, Plan
 from ourela.plans.queries import list_plans
+from ourela.pricing.supplies.models import Supply, SupplyPrice
 
 router = APIRouter(prefix="/dev/members", include_in_schema=False)
 
@@ -66,3 +68,14 @@ async def update_test_member(
         member.plan_id = await _get_plan_id(session, changes.pop("modules"))
     member.sqlmodel_update(changes)
     queue_reauthentication(session, [member_id])
+
+
+@router.post("/{member_id}/backdate-prices", status_code=204)
+async def backdate_prices(session: WriteSession, member_id: UUID) -> None:
+    """Move her price history back a week, so that the next change is not a correction."""
+    supply_ids = select(Supply.id).filter_by(member_id=member_id)
+    await session.exec(
+        update(SupplyPrice)
+        .where(col(SupplyPrice.supply_id).in_(supply_ids))
+        .values(created_at=SupplyPrice.created_at - timedelta(days=7))
+    )

@@ -1,6 +1,6 @@
 const { getButton, getField, getText } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
-const { createProduct, createSupply } = require('../support/pricing');
+const { createProduct, createSupply, fillMonth } = require('../support/pricing');
 const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 
 test('product list and pricing', async ({ page, context }) => {
@@ -87,7 +87,85 @@ test('pricing defaults', async ({ page }) => {
   await capture(page, 'products/defaults');
 
   await getButton(page, /^Work out your rate/).click();
-  await getField(page, 'Income you want each month').fill('2800');
-  await getField(page, 'Hours of making each month').fill('112');
-  await capture(page, 'products/rate-calculator');
+  await fillMonth(page, ['3000', '140', '600', '1000']);
+  await expect(getText(page, /would (go|change)/)).toBeVisible();
+  await capture(page, 'products/hour');
+
+  await page.getByRole('switch').click();
+  await getText(page, 'Linen apron').scrollIntoViewIfNeeded();
+  await capture(page, 'products/hour-preview');
+});
+
+test('components', async ({ page }) => {
+  await openApp(page, await startSession('marina'), '/pricing');
+  await getButton(page, /^Workroom candle/).scrollIntoViewIfNeeded();
+  await capture(page, 'products/list-components');
+
+  await getButton(page, /^Workroom candle/).click();
+  await expect(getField(page, 'Quantity of Wax blend')).toBeVisible();
+  await capture(page, 'products/with-component');
+
+  await getButton(page, 'Options for Wax blend').click();
+  await capture(page, 'products/line-units');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, '+ Add component').click();
+  await expect(getButton(page.getByRole('dialog'), /^Cathedral veil/)).toBeVisible();
+  await capture(page, 'products/component-picker');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, /^Batch, waste and fees/).click();
+  await getField(page, 'Wholesale price').scrollIntoViewIfNeeded();
+  await capture(page, 'products/wholesale');
+  await getButton(page, 'Done').click();
+
+  await getButton(page, 'More').click();
+  await getButton(page, 'Duplicate in another size').click();
+  await expect(getButton(page, 'Make the copy')).toBeVisible();
+  await capture(page, 'products/another-size');
+  await page.keyboard.press('Escape');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Wax blend/).click();
+  await expect(getText(page, 'Cost of the batch')).toBeVisible();
+  await capture(page, 'products/measured');
+  await getButton(page, /^Batch, waste and fees/).click();
+  await capture(page, 'products/measured-batch');
+});
+
+test('unpaid time, a changed supply and a changed currency', async ({ page }) => {
+  const member = await createMember();
+  const linen = await createSupply(member);
+  const apron = await createProduct(member, linen, { hourlyRate: '0' });
+  await createProduct(member, linen, { name: 'Market tote', hourlyRate: '0', customPrice: '40' });
+  await openApp(page, member, `/products/${apron.id}`);
+  await getField(page, 'Hours').fill('0.33');
+  await getField(page, 'Description').scrollIntoViewIfNeeded();
+  await capture(page, 'products/unpaid');
+
+  await getButton(page, /^You aren’t paying/).click();
+  await expect(getField(page, 'I want to earn')).toBeVisible();
+  await capture(page, 'products/hour-empty');
+
+  await page.goto(`/supplies/${linen.id}`);
+  await getButton(page, 'Other').click();
+  await capture(page, 'supplies/units');
+  await page.keyboard.press('Escape');
+  await getField(page, 'Price paid').fill('36');
+  await getButton(page, 'Save supply').click();
+  await expect(getText(page, 'These prices changed')).toBeVisible();
+  await capture(page, 'supplies/price-changes');
+
+  await page.goto('/products/below-margin');
+  await getButton(page, /^Charge/).click();
+  await expect(getText(page, 'All prices look good')).toBeVisible();
+  await capture(page, 'products/undo');
+
+  await page.goto('/settings/region');
+  await getButton(page, /^Currency,/).click();
+  await page.getByRole('searchbox').fill('JPY');
+  await getButton(page, /^JPY/).click();
+  await page.getByRole('radio', { name: /^Convert them/ }).click();
+  await getField(page, '1 USD is worth').fill('150');
+  await capture(page, 'settings/conversion');
 });

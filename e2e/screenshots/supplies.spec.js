@@ -1,6 +1,6 @@
 const { getButton, getField, getText, pickFile } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
-const { buildCsvFile, createProduct, createSupply } = require('../support/pricing');
+const { buildCsvFile, backdatePrices, createProduct, createSupply } = require('../support/pricing');
 const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 
 const LIST_PATH = '/pricing?tab=supplies';
@@ -68,6 +68,7 @@ test('long names and amounts', async ({ page }) => {
   const name = 'Hand-embroidered silk organza with freshwater pearls and antique Chantilly edges';
   const supply = await createSupply(member, { name, category: name, purchaseQty: '1' });
   await createProduct(member, supply, { name });
+  await backdatePrices(member);
   await member.api.patch(`/supplies/${supply.id}`, { purchasePrice: '9999999.99' });
   await openApp(page, member, LIST_PATH);
   await expect(getButton(page, /^Hand-embroidered/)).toBeVisible();

@@ -1,4 +1,4 @@
-const { getText } = require('./actions');
+const { getField, getText } = require('./actions');
 
 /** Linen, 2 m for 30.00, unless `fields` say otherwise. */
 function createSupply(member, fields = {}) {
@@ -19,6 +19,18 @@ function createProduct(member, supply, fields = {}) {
   });
 }
 
+/** A change of a supply's price on the day of its last one is a correction, which shows no rise. */
+function backdatePrices(member) {
+  return member.api.post(`/dev/members/${member.id}/backdate-prices`);
+}
+
+async function fillMonth(page, [pay, hours, bills, supplySpending]) {
+  await getField(page, 'I want to earn').fill(pay);
+  await getField(page, 'I spend making').fill(hours);
+  await getField(page, 'My bills come to').fill(bills);
+  await getField(page, 'I buy supplies for').fill(supplySpending);
+}
+
 function getPriceCardText(page, text) {
   return getText(page.getByRole('region', { name: 'Price' }), text);
 }
@@ -27,4 +39,11 @@ function buildCsvFile(...lines) {
   return { name: 'supplies.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
-module.exports = { buildCsvFile, createProduct, createSupply, getPriceCardText };
+module.exports = {
+  backdatePrices,
+  fillMonth,
+  buildCsvFile,
+  createProduct,
+  createSupply,
+  getPriceCardText,
+};

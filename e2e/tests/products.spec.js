@@ -1,6 +1,12 @@
 const { getButton, getField, getText, openTab, pickFile } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
-const { createProduct, createSupply, getPriceCardText } = require('../support/pricing');
+const {
+  backdatePrices,
+  fillMonth,
+  createProduct,
+  createSupply,
+  getPriceCardText,
+} = require('../support/pricing');
 const { expect, test } = require('../support/test');
 
 let member;
@@ -65,7 +71,7 @@ test('a supply bought in metres is saved in centimetres', async ({ page }) => {
   await openApron(page);
 
   await getButton(page, 'Options for Linen').click();
-  await getButton(page, 'Measure in centimetres').click();
+  await getButton(page, /^Measure in centimetres/).click();
   await expect(getField(page, 'Quantity of Linen')).toHaveValue('150');
   await getField(page, 'Quantity of Linen').fill('100');
   await getButton(page, 'Save').click();
@@ -113,10 +119,13 @@ test('an invalid fee is reported after its sheet is closed', async ({ page }) =>
 
 test('after a supply’s price increases, one tap applies the suggested price', async ({ page }) => {
   await createProduct(member, linen, { customPrice: '70.13' });
+  await backdatePrices(member);
   await openApp(page, member, '/pricing?tab=supplies');
   await getButton(page, /^Linen/).click();
   await getField(page, 'Price paid').fill('36');
   await getButton(page, 'Save supply').click();
+  await expect(page.getByRole('dialog')).toContainText(/\$77\.55\s*Was \$70\.13/);
+  await getButton(page, 'Done').click();
 
   await openTab(page, 'Products');
   await getButton(page, /^Linen went up 20%/).click();
@@ -126,6 +135,16 @@ test('after a supply’s price increases, one tap applies the suggested price', 
   await expect(getButton(page, /^Linen apron/)).toContainText('$77.55');
 });
 
+test('taking the suggested price can be undone', async ({ page }) => {
+  await createProduct(member, linen, { customPrice: '60' });
+  await openApp(page, member, '/products/below-margin');
+  await getButton(page, 'Charge $70.13').click();
+
+  await getButton(page, 'Undo').click();
+
+  await expect(getButton(page, /^Linen apron/)).toContainText('$60.00');
+});
+
 test('a product that was opened before shows the new price of its supply', async ({ page }) => {
   await openApron(page);
   await getButton(page, 'Back').click();
@@ -133,6 +152,7 @@ test('a product that was opened before shows the new price of its supply', async
   await getButton(page, /^Linen/).click();
   await getField(page, 'Quantity bought').fill('3');
   await getButton(page, 'Save supply').click();
+  await getButton(page, 'Done').click();
 
   await openTab(page, 'Products');
   await getButton(page, /^Linen apron/).click();
@@ -144,11 +164,9 @@ test('a calculated hourly rate becomes the default of a new product', async ({ p
   await openApp(page, member, '/settings/pricing');
 
   await getButton(page, /^Work out your rate/).click();
-  await getField(page, 'Income you want each month').fill('3000');
-  await getField(page, 'Hours of making each month').fill('120');
-  await getButton(page, 'Use this rate').click();
-  await getButton(page, 'Save defaults').click();
-  await expect(getText(page, 'Defaults saved')).toBeVisible();
+  await fillMonth(page, ['3000', '120', '', '']);
+  await getButton(page, 'Save').click();
+  await expect(getText(page, 'Your hour is saved')).toBeVisible();
   await page.goto('/products/new');
 
   await expect(getField(page, 'Hourly rate')).toHaveValue('25');

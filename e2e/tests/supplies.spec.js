@@ -21,6 +21,7 @@ test('acceptance check 2: linen, 2 m for 30.00, is listed at 15.00 per m', async
 
   await getButton(page, 'Add a supply').click();
   await fillSupply(page, { name: 'Linen', quantity: '2', price: '30.00' });
+  await page.getByRole('radio', { name: 'm', exact: true }).click();
   await getButton(page, 'Save supply').click();
 
   await expect(getButton(page, /^Linen/)).toContainText(/\$15\.00\s*per m/);
