@@ -15,7 +15,7 @@ const REGIONS = [
     price: '30.00',
     qty: '1.5',
     rate: '20',
-    profit: '$46.76',
+    profit: 'Your profit: $46.76',
     total: '$140.26',
     accept: 'Accept',
   },
@@ -26,7 +26,7 @@ const REGIONS = [
     price: '300,00',
     qty: '1,5',
     rate: '200',
-    profit: 'R$\u00a0467,50',
+    profit: 'Seu lucro: R$\u00a0467,50',
     total: 'R$\u00a01.402,50',
     accept: 'Aceitar',
   },
@@ -37,7 +37,7 @@ const REGIONS = [
     price: '2,970',
     qty: '1.5',
     rate: '1,500',
-    profit: '¥4,100',
+    profit: 'Your profit: ¥4,100',
     total: '¥12,300',
     accept: 'Accept',
   },
@@ -103,7 +103,7 @@ for (const region of REGIONS) {
         await getButton(page.getByRole('dialog'), /^Linen apron/).click();
         await fillField('Quantity', '2');
         await pressButton('Add item');
-        await expect(page.getByText(region.profit)).toBeVisible();
+        await expect(getText(page, region.profit)).toBeVisible();
       });
 
       await test.step('share the PDF and mark the quote sent', async () => {

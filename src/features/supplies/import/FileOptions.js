@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatUnit, PURCHASE_UNITS } from '../../../lib/units';
+import { formatUnit, listUnits } from '../../../lib/units';
 import { RowGroup } from '../../../ui/content/Card';
 import { ChoiceRow } from './ChoiceRow';
 
@@ -26,7 +26,7 @@ export function FileOptions({ mapping, isText, onChange }) {
         subtitle={t('unit.hint')}
         options={[
           { value: null, label: t('unit.none') },
-          ...PURCHASE_UNITS.map((value) => ({ value, label: formatUnit(value) })),
+          ...listUnits().map((value) => ({ value, label: formatUnit(value) })),
         ]}
         value={mapping.unit ?? null}
         onChange={(unit) => onChange({ unit })}
