@@ -144,6 +144,9 @@ class Instalment(SQLModel, table=True):
     __table_args__ = (
         CheckConstraint("amount > 0 AND paid BETWEEN 0 AND amount", name="amount"),
         Index(None, "member_id", "due_on"),
+        Index(
+            "ix_instalments_unpaid", "member_id", "due_on", postgresql_where=text("paid < amount")
+        ),
     )
 
     id: UUID = build_id_field()
