@@ -9,15 +9,16 @@ const FEATURE_DEPENDENCIES = {
   academy: ['web'],
   chat: ['catalog', 'moderation', 'notifications'],
   home: ['chat', 'orders'],
+  orders: ['clients'],
   products: ['supplies'],
   quotes: ['atelier', 'products'],
-  sales: ['products'],
+  sales: ['atelier', 'products'],
   settings: ['notifications'],
   shell: ['chat', 'notifications', 'plans'],
 };
 
 // `sales` is the common part of these features, which may use all of it.
-const SALES_FEATURES = ['quotes', 'orders'];
+const SALES_FEATURES = ['quotes', 'orders', 'clients'];
 
 const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
   target: `./src/features/${feature}`,

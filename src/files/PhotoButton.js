@@ -1,18 +1,14 @@
 import Camera from 'lucide-react-native/icons/camera';
-import ImageIcon from 'lucide-react-native/icons/image';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '../api/ApiError';
-import { uploadFile } from './uploads';
 import { ActionSheet } from '../ui/overlays/ActionSheet';
-import { confirmAction } from '../ui/overlays/Dialog';
 import { Picture } from '../ui/content/Picture';
 import { ProgressBar } from '../ui/content/ProgressBar';
 import { Touchable } from '../ui/controls/Touchable';
-import { usePickPhoto } from './usePickPhoto';
+import { usePhotoUpload } from './usePhotoUpload';
 
 /**
  * A round photo that can be replaced from the camera or the library, with progress and retry.
@@ -21,35 +17,8 @@ import { usePickPhoto } from './usePickPhoto';
  */
 export function PhotoButton({ label, url, size = 44, onChange, onUploadingChange }) {
   const { t } = useTranslation();
-  const pickPhoto = usePickPhoto((file) => uploadPhoto(file));
+  const { progress, sourceActions } = usePhotoUpload({ onUploaded: onChange, onUploadingChange });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [progress, setProgress] = useState(null);
-
-  function endUpload() {
-    setProgress(null);
-    onUploadingChange?.(false);
-  }
-
-  async function uploadPhoto(file) {
-    setProgress(0);
-    onUploadingChange?.(true);
-    try {
-      onChange(await uploadFile(file, { onProgress: setProgress }).finally(endUpload));
-    } catch (error) {
-      const isConfirmed = await confirmAction({
-        title: t('photo.failedTitle'),
-        message: getErrorMessage(error),
-        confirmLabel: t(error.isRetryable ? 'actions.retry' : 'actions.close'),
-        cancelLabel: error.isRetryable ? undefined : null,
-      });
-      if (isConfirmed && error.isRetryable) await uploadPhoto(file);
-    }
-  }
-
-  async function choosePhoto(source) {
-    const file = await pickPhoto(source);
-    if (file) await uploadPhoto(file);
-  }
 
   return (
     <>
@@ -70,8 +39,7 @@ export function PhotoButton({ label, url, size = 44, onChange, onUploadingChange
         title={t('photo.title')}
         onClose={() => setIsMenuOpen(false)}
         actions={[
-          { icon: Camera, title: t('photo.camera'), onPress: () => choosePhoto('camera') },
-          { icon: ImageIcon, title: t('photo.library'), onPress: () => choosePhoto('library') },
+          ...sourceActions,
           url && {
             icon: Trash2,
             title: t('photo.remove'),

@@ -5,6 +5,7 @@ import { formatDecimalInput, parseDecimalInput, parseMoneyInput } from './number
 
 export const QUANTITY_LIMITS = { decimalPlaces: 4, max: 99_999_999, isPositive: true };
 export const PERCENTAGE_LIMITS = { decimalPlaces: 2, max: 100 };
+export const TAX_RATE_LIMITS = { decimalPlaces: 3, max: 100 };
 
 /** Parse a number field's `text` by the rule of its `limits`: as an amount or as a quantity. */
 export function parseNumberInput(text, { isMoney = false }) {

@@ -22,3 +22,36 @@ export function calculatePercentage(amount, percentage, currency) {
 export function subtractAmounts(minuend, subtrahend) {
   return roundDecimal(new Fraction(minuend).sub(subtrahend), 2);
 }
+
+/**
+ * `lines` holds only those that count. The tax is rounded once, not for each line.
+ * A `discount` above the subtotal gives a negative `total`.
+ */
+export function calculateTotals(lines, terms, currency) {
+  const {
+    discountPct,
+    shipping = '0',
+    taxPct = '0',
+    isTaxIncluded,
+    isShippingTaxed = true,
+  } = terms;
+  const subtotal = calculateSubtotal(lines, currency);
+  const discount = discountPct
+    ? calculatePercentage(subtotal, discountPct, currency)
+    : currency.round(new Fraction(terms.discount ?? 0));
+  const goods = new Fraction(subtotal).sub(discount);
+  const divisor = new Fraction(100).add(isTaxIncluded ? taxPct : 0);
+  const tax = currency.round(
+    goods
+      .add(isShippingTaxed ? shipping : 0)
+      .mul(taxPct)
+      .div(divisor),
+  );
+  const total = currency.round(goods.add(shipping).add(isTaxIncluded ? 0 : tax));
+  return { subtotal, discount, tax, total };
+}
+
+/** An optional line counts once it is selected. */
+export function isLineIncluded({ isOptional, isSelected }) {
+  return !isOptional || Boolean(isSelected);
+}

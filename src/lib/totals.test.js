@@ -1,9 +1,22 @@
+import businessCases from '../../cases/business.json';
 import cases from '../../cases/pricing.json';
 import { JPY, USD } from '../testing/currencies';
-import { calculatePercentage, calculateSubtotal, subtractAmounts } from './totals';
+import {
+  calculatePercentage,
+  calculateSubtotal,
+  calculateTotals,
+  isLineIncluded,
+  subtractAmounts,
+} from './totals';
 
 test.each(cases.quotes)('subtotal: $name', ({ items, expectedSubtotal }) => {
   expect(calculateSubtotal(items, USD)).toBe(expectedSubtotal);
+});
+
+test.each(businessCases.totals)('totals: $name', ({ quote, currency, expected }) => {
+  const lines = quote.items.filter(isLineIncluded);
+
+  expect(calculateTotals(lines, quote, currency === 'JPY' ? JPY : USD)).toEqual(expected);
 });
 
 test('rounds a percentage half up', () => {

@@ -9,8 +9,8 @@ import { create } from 'zustand';
 /** The modules of a plan. Every route under one of `routeSegments` is gated by its module. */
 export const MODULES = {
   pricing: { icon: Scissors, routeSegments: ['pricing', 'supplies', 'products'] },
-  quotes: { icon: FileText, routeSegments: ['quotes'] },
-  orders: { icon: Package, routeSegments: ['orders'] },
+  quotes: { icon: FileText, routeSegments: ['quotes', 'clients'] },
+  orders: { icon: Package, routeSegments: ['orders', 'clients'] },
   community: {
     icon: MessagesSquare,
     routeSegments: ['community', 'chat', 'catalog', 'moderation'],
@@ -19,11 +19,11 @@ export const MODULES = {
   network: { icon: Store, routeSegments: ['network'] },
 };
 
-/** The module that gates a route name such as `quotes/[id]`, if any. */
-export function findRouteModule(routeName) {
-  if (routeName === 'settings/pricing') return 'pricing';
+/** The modules that open a route name such as `quotes/[id]`. Any one of them is enough. */
+export function findRouteModules(routeName) {
+  if (routeName === 'settings/pricing') return ['pricing'];
   const [segment] = routeName.split('/');
-  return Object.keys(MODULES).find((module) => MODULES[module].routeSegments.includes(segment));
+  return Object.keys(MODULES).filter((module) => MODULES[module].routeSegments.includes(segment));
 }
 
 export const useUpgradeNoticeStore = create(() => ({ module: null }));

@@ -1,1 +1,1 @@
-export { OrdersScreen as default } from '../../../src/features/orders/screens/OrdersScreen';
+export { OrdersTabScreen as default } from '../../../src/features/orders/screens/OrdersTabScreen';

@@ -20,6 +20,7 @@ from ourela.quotes.status import build_status_column
 from ourela.sales.models import Line, Sale
 from ourela.sales.schemas import SaleListItem
 from ourela.uploads.photo_lists import list_photos
+from ourela.uploads.urls import build_url_column
 
 ClientSort = Literal["recent", "name"]
 
@@ -78,8 +79,8 @@ async def build_client_response(
 def _select_entries(
     client: Client, model: type[Sale], line_model: type[Line], line_key: Any, **columns: Any
 ) -> Select[Any]:
-    photo_id = (
-        select(line_model.photo_id)
+    photo_url = (
+        select(build_url_column(line_model.photo_id))
         .where(line_key == model.id, col(line_model.photo_id).is_not(None))
         .order_by(col(line_model.position))
         .limit(1)
@@ -88,7 +89,7 @@ def _select_entries(
     return select_columns(
         *(column.label(name) for name, column in columns.items()),
         *(getattr(model, name) for name in names),
-        photo_id.scalar_subquery().label("photo_id"),
+        photo_url.scalar_subquery().label("photo_url"),
     ).where(col(model.client_id) == client.id)
 
 

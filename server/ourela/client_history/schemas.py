@@ -1,6 +1,5 @@
 from datetime import datetime
 from typing import Literal
-from uuid import UUID
 
 from pydantic import Field
 
@@ -24,7 +23,7 @@ class HistoryEntry(SaleListItem):
     number: int | None
     status: QuoteStatus | OrderStatus
     first_item_qty: DecimalText | None
-    photo_id: UUID | None = Field(description="The photo of the first line that has one.")
+    photo_url: str | None = Field(description="The photo of the first line that has one.")
     created_at: datetime
 
 

@@ -6,13 +6,16 @@ import { queryKeys } from '../../api/queryKeys';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
+const ATELIER_QUERY = { queryKey: queryKeys.atelier, queryFn: () => api.get('/me/atelier') };
+
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['AtelierResponse']>} */
 export function useAtelier(options) {
-  return useQuery({
-    queryKey: queryKeys.atelier,
-    queryFn: () => api.get('/me/atelier'),
-    ...options,
-  });
+  return useQuery({ ...ATELIER_QUERY, ...options });
+}
+
+/** The cached atelier, or else the server's. */
+export function loadAtelier() {
+  return queryClient.ensureQueryData(ATELIER_QUERY);
 }
 
 /** @param {Schemas['AtelierUpdate']} changes */

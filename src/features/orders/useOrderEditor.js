@@ -1,5 +1,5 @@
 import { useEditor } from '../../ui/forms/useEditor';
-import { buildSaleBody, buildSaleValues, DISCOUNT_FIELDS } from '../sales/saleForm';
+import { buildSaleBody, buildSaleValues, SALE_FIELD_GROUPS } from '../sales/saleForm';
 import { createOrder, fetchOrder, updateOrder } from './api';
 
 /** @type {import('../../ui/forms/useEditor').Resource} */
@@ -14,7 +14,7 @@ const ORDER_RESOURCE = {
     dueDate: values.dueDate,
     isDeliveredAndPaid: values.isDeliveredAndPaid,
   }),
-  fieldGroups: [DISCOUNT_FIELDS],
+  fieldGroups: SALE_FIELD_GROUPS,
   create: createOrder,
   update: updateOrder,
   fetch: fetchOrder,

@@ -14,6 +14,11 @@ export function useQuote(id, options) {
   return useSale('quotes', id, options);
 }
 
+/** @returns {Promise<Schemas['QuoteCounts']>} */
+export function fetchQuoteCounts() {
+  return api.get('/quotes/counts');
+}
+
 export function fetchQuote(id) {
   return fetchSale('quotes', id);
 }
@@ -42,8 +47,8 @@ export function revokeClientLink(id) {
 }
 
 /** @returns {Promise<Schemas['OrderResponse']>} */
-export function acceptQuote(id, dueDate) {
-  const request = api.post(`/quotes/${id}/accept`, { dueDate });
+export function acceptQuote(id, body) {
+  const request = api.post(`/quotes/${id}/accept`, body);
   return storeSale('orders', request).finally(() => invalidateAfter('quoteAcceptance'));
 }
 

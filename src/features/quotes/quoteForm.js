@@ -1,10 +1,12 @@
 import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
-import { buildSaleBody, buildSaleValues, DISCOUNT_FIELDS } from '../sales/saleForm';
+import { isLineIncluded } from '../../lib/totals';
+import { buildSaleBody, buildSaleValues, SALE_FIELD_GROUPS } from '../sales/saleForm';
 import { createQuote, fetchQuote, updateQuote } from './api';
 
 function buildQuoteValues(quote) {
   return {
     ...buildSaleValues(quote),
+    photos: quote.photos ?? [],
     depositPct: formatDecimalInput(quote.depositPct),
     deliveryDate: quote.deliveryDate ?? '',
     validUntil: quote.validUntil,
@@ -14,6 +16,7 @@ function buildQuoteValues(quote) {
 function buildQuoteBody(values) {
   return {
     ...buildSaleBody(values),
+    photoIds: values.photos.map((photo) => photo.id),
     depositPct: parseDecimalInput(values.depositPct).value ?? null,
     deliveryDate: values.deliveryDate || null,
     validUntil: values.validUntil,
@@ -24,7 +27,7 @@ function buildQuoteBody(values) {
 export const QUOTE_RESOURCE = {
   buildValues: buildQuoteValues,
   buildBody: buildQuoteBody,
-  fieldGroups: [DISCOUNT_FIELDS],
+  fieldGroups: SALE_FIELD_GROUPS,
   create: createQuote,
   update: updateQuote,
   fetch: fetchQuote,
@@ -32,7 +35,8 @@ export const QUOTE_RESOURCE = {
 
 /** @returns {string | undefined} The name of an empty field that a sent quote needs. */
 export function findMissingContent(values) {
-  return ['clientName', 'items'].find((name) => values[name].length === 0);
+  if (!values.clientName) return 'clientName';
+  return values.items.some(isLineIncluded) ? undefined : 'items';
 }
 
 /** @returns {string | undefined} The name of a date field that is before `today`. */

@@ -11,21 +11,24 @@ import { showToast } from '../../ui/overlays/Toast';
 import { buildProductLine } from '../sales/saleForm';
 import { postQuoteAction } from './api';
 import { findMissingContent, findPastDate, QUOTE_RESOURCE } from './quoteForm';
+import { useDetailsRequest } from './useDetailsRequest';
 import { useSharePdf } from './useSharePdf';
 
 /** The editor of a draft, with its buttons. `quote` has no `id` until it is first saved. */
-export function useQuoteEditor(quote, product) {
+export function useQuoteEditor(quote, { product, onSent }) {
   const { t } = useTranslation('quotes');
   const navigation = useNavigation();
   const today = useToday();
   const search = useSearch('quotes');
   const sharePdf = useSharePdf();
+  const { request: detailsRequest, requestDetails } = useDetailsRequest();
   const editor = useEditor(QUOTE_RESOURCE, quote, { mode: 'onChange' });
   const { form, getSubmitProps } = editor;
 
   const addProduct = useEffectEvent(() => {
-    const items = [...form.getValues('items'), buildProductLine(product, true)];
-    form.setValue('items', items, { shouldDirty: true });
+    const { items, isWholesale } = form.getValues();
+    const line = buildProductLine(product, { isOwnCurrency: true, isWholesale });
+    form.setValue('items', [...items, line], { shouldDirty: true });
   });
   const productId = product?.id;
   useEffect(() => {
@@ -45,24 +48,24 @@ export function useQuoteEditor(quote, product) {
     return saved;
   }
 
-  async function markSent({ id }) {
-    await postQuoteAction(id, 'send');
-    showToast(t('editor.sent'));
-  }
-
   async function saveQuote(values) {
     await saveDraft(values);
     showToast(t('editor.saved'));
   }
 
   async function sendQuote(values) {
-    await markSent(
-      await saveDraft(values, findMissingContent(values) ?? findPastDate(values, today)),
+    const saved = await saveDraft(
+      values,
+      findMissingContent(values) ?? findPastDate(values, today),
     );
+    if (!(await requestDetails())) return;
+    await postQuoteAction(saved.id, 'send');
+    onSent();
   }
 
   async function shareQuote(values) {
     const saved = await saveDraft(values, findPastDate(values, today));
+    if (!(await requestDetails())) return;
     await sharePdf(saved);
     const isSent = await confirmAction({
       title: t('editor.sharedTitle'),
@@ -70,11 +73,14 @@ export function useQuoteEditor(quote, product) {
       confirmLabel: t('editor.sharedConfirm'),
       cancelLabel: t('editor.keepDraft'),
     });
-    if (isSent) await markSent(saved);
+    if (!isSent) return;
+    await postQuoteAction(saved.id, 'send');
+    showToast(t('editor.sent'));
   }
 
   return {
     ...editor,
+    detailsRequest,
     saveButton: getSubmitProps('save', saveQuote),
     sendButton: getSubmitProps('send', sendQuote),
     shareButton: getSubmitProps('share', shareQuote),

@@ -6,9 +6,32 @@ import { invalidateAfter, invalidateQueries, queryClient } from '../../api/query
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
-/** @returns {{data?: {items: import('../../api/schema').components['schemas']['ClientSuggestion'][]}}} */
-export function useClientSuggestions(query) {
-  return usePagedQuery({ queryKey: queryKeys.clients, path: '/clients', params: { q: query } });
+/** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+/** @returns {{data?: {items: Schemas['ClientListItem'][]}}} */
+export function useClients(params) {
+  return usePagedQuery({ queryKey: queryKeys.clients.list, path: '/clients', params });
+}
+
+export function fetchClient(id) {
+  return api.get(`/clients/${id}`);
+}
+
+/** @returns {{data?: Schemas['ClientResponse']}} */
+export function useClient(id) {
+  return useQuery({
+    queryKey: queryKeys.clients.detail(id),
+    queryFn: () => fetchClient(id),
+    enabled: Boolean(id),
+  });
+}
+
+export function useSaleCounts(resource, filters) {
+  return useQuery({
+    queryKey: queryKeys[resource].counts(filters),
+    queryFn: () => api.get(`/${resource}/counts`, { params: filters }),
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** A list and the counts of its tabs. `filters` apply to both, and `list.refetch` refreshes both. */
@@ -18,11 +41,7 @@ export function useSaleList(resource, params, filters) {
     path: `/${resource}`,
     params: { ...params, ...filters },
   });
-  const { data: counts, refetch: refetchCounts } = useQuery({
-    queryKey: queryKeys[resource].counts(filters),
-    queryFn: () => api.get(`/${resource}/counts`, { params: filters }),
-    placeholderData: keepPreviousData,
-  });
+  const { data: counts, refetch: refetchCounts } = useSaleCounts(resource, filters);
   const refetch = () => Promise.all([list.refetch(), refetchCounts()]);
   return { list: { ...list, refetch }, counts };
 }

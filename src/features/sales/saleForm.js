@@ -1,16 +1,24 @@
-// What the forms of quotes and orders have in common: a client, lines, a discount and notes.
+// What the forms of quotes and orders have in common: a client, lines, a price and notes.
 import { randomUUID } from 'expo-crypto';
 
 import { addCalendarDays } from '../../lib/dates';
-import { formatMoneyInput, parseDecimalInput, parseMoneyInput } from '../../lib/numberInput';
-import { calculatePercentage, calculateSubtotal, subtractAmounts } from '../../lib/totals';
+import {
+  formatDecimalInput,
+  formatMoneyInput,
+  parseDecimalInput,
+  parseMoneyInput,
+} from '../../lib/numberInput';
+import { calculateTotals, isLineIncluded } from '../../lib/totals';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 const DEFAULT_LEAD_DAYS = 14;
 
-/** A field group: the form's two fields and the request's two. */
-export const DISCOUNT_FIELDS = ['discount', 'discountUnit', 'discountPct'];
+/** The fields, of the form and of the request, that are sent and merged together. */
+export const SALE_FIELD_GROUPS = [
+  ['discount', 'discountUnit', 'discountPct'],
+  ['clientId', 'clientName'],
+];
 
 export function getDefaultDueDate(today) {
   return addCalendarDays(today, DEFAULT_LEAD_DAYS);
@@ -20,46 +28,59 @@ export function getDefaultDueDate(today) {
 export function buildSaleValues(sale) {
   const discount = sale.discountPct ?? sale.discount;
   return {
+    clientId: sale.clientId ?? null,
     clientName: sale.clientName ?? '',
     clientContact: sale.clientContact ?? '',
     items: sale.items ?? [],
     discount: Number(discount) ? formatMoneyInput(discount) : '',
     discountUnit: sale.discountPct ? 'percent' : 'amount',
+    shipping: Number(sale.shipping) ? formatMoneyInput(sale.shipping) : '',
+    taxPct: Number(sale.taxPct) ? formatDecimalInput(sale.taxPct) : '',
+    taxLabel: sale.taxLabel ?? '',
+    isTaxIncluded: sale.isTaxIncluded ?? false,
+    isShippingTaxed: sale.isShippingTaxed ?? true,
+    isWholesale: sale.isWholesale ?? false,
     notes: sale.notes ?? '',
+    privateNote: sale.privateNote ?? '',
   };
 }
 
-/** A discount that is empty or not yet a number counts as none. */
-function parseDiscount({ discount, discountUnit }) {
-  const parse = discountUnit === 'percent' ? parseDecimalInput : parseMoneyInput;
-  return parse(discount).value ?? '0';
+/** A number that is empty or not yet valid counts as zero. */
+function parseTerms(values) {
+  const isPercent = values.discountUnit === 'percent';
+  const discount = (isPercent ? parseDecimalInput : parseMoneyInput)(values.discount).value ?? '0';
+  return {
+    discount: isPercent ? '0' : discount,
+    discountPct: isPercent ? discount : null,
+    shipping: parseMoneyInput(values.shipping).value ?? '0',
+    taxPct: parseDecimalInput(values.taxPct).value ?? '0',
+    taxLabel: values.taxLabel,
+    isTaxIncluded: values.isTaxIncluded,
+    isShippingTaxed: values.isShippingTaxed,
+    isWholesale: values.isWholesale,
+  };
 }
 
-/** `total` may be negative. */
+/** The items, terms and totals of the form's `values`, named as in a stored sale. */
 export function calculateSaleTotals(values, currency) {
-  const subtotal = calculateSubtotal(values.items, currency);
-  const value = parseDiscount(values);
-  const discount =
-    values.discountUnit === 'percent' ? calculatePercentage(subtotal, value, currency) : value;
-  return { subtotal, discount, total: subtractAmounts(subtotal, discount) };
+  const terms = parseTerms(values);
+  const totals = calculateTotals(values.items.filter(isLineIncluded), terms, currency);
+  return { items: values.items, ...terms, ...totals };
+}
+
+function buildLineBody({ id, productId, description, details, qty, unitPrice, isOptional }) {
+  return { id, productId, description, details, qty, unitPrice, isOptional };
 }
 
 export function buildSaleBody(values) {
-  const discount = parseDiscount(values);
-  const isPercent = values.discountUnit === 'percent';
   return {
+    clientId: values.clientId,
     clientName: values.clientName,
     clientContact: values.clientContact,
-    items: values.items.map(({ id, productId, description, qty, unitPrice }) => ({
-      id,
-      productId,
-      description,
-      qty,
-      unitPrice,
-    })),
-    discount: isPercent ? '0' : discount,
-    discountPct: isPercent ? discount : null,
+    items: values.items.map(buildLineBody),
+    ...parseTerms(values),
     notes: values.notes,
+    privateNote: values.privateNote,
   };
 }
 
@@ -68,18 +89,24 @@ export function buildBlankLine() {
   return { id: randomUUID(), description: '', qty: '1', unitPrice: '' };
 }
 
+export function getProductPrice(product, isWholesale) {
+  const wholesalePrice = isWholesale ? product.wholesalePrice : null;
+  return wholesalePrice ?? product.customPrice ?? product.pricing.price;
+}
+
 /**
  * In a sale of another currency than the member's, the line has no price or cost.
  * @param {Schemas['ProductListItem']} product
  */
-export function buildProductLine(product, isOwnCurrency) {
+export function buildProductLine(product, { isOwnCurrency, isWholesale }) {
   return {
     ...buildBlankLine(),
     productId: product.id,
     description: product.name,
+    details: product.description,
     photoUrl: product.photoUrl,
     ...(isOwnCurrency && {
-      unitPrice: product.customPrice ?? product.pricing.price,
+      unitPrice: getProductPrice(product, isWholesale),
       unitCost: product.pricing.cost,
       feePct: product.feePct,
     }),

@@ -3,6 +3,7 @@ export { default as atelier } from './atelier.json';
 export { default as auth } from './auth.json';
 export { default as catalog } from './catalog.json';
 export { default as chat } from './chat.json';
+export { default as clients } from './clients.json';
 export { default as common } from './common.json';
 export { default as home } from './home.json';
 export { default as moderation } from './moderation.json';

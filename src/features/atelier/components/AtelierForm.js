@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createDecimalRules, createTextRules } from '../../../lib/formRules';
 import { goBack } from '../../../lib/navigation';
-import { parseDecimalInput } from '../../../lib/numberInput';
+import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput';
 import { Button } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
 import { FormField } from '../../../ui/forms/FormField';
@@ -15,25 +15,34 @@ import { Section } from '../../../ui/content/Section';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useEditor } from '../../../ui/forms/useEditor';
 import { updateAtelier } from '../api';
-import { buildPaymentValues, PaymentFields } from './PaymentFields';
+import { buildContactValues, ContactFields } from './ContactFields';
+import { TaxFields } from './TaxFields';
 
-const LONG_TEXT_RULES = createTextRules({ maxLength: 4000, isOptional: true });
+const TAX_FIELD_NAMES = {
+  pct: 'defaultTaxPct',
+  label: 'defaultTaxLabel',
+  isIncluded: 'defaultIsTaxIncluded',
+  isShippingTaxed: 'defaultIsShippingTaxed',
+};
 
 function buildValues(atelier) {
   return {
     logo: atelier.logoId && { id: atelier.logoId, url: atelier.logoUrl },
     name: atelier.name,
-    contact: atelier.contact ?? '',
-    paymentInstructions: atelier.paymentInstructions ?? '',
-    ...buildPaymentValues(atelier),
+    ...buildContactValues(atelier),
     defaultNotes: atelier.defaultNotes ?? '',
     defaultValidityDays: String(atelier.defaultValidityDays),
+    defaultTaxPct: Number(atelier.defaultTaxPct) ? formatDecimalInput(atelier.defaultTaxPct) : '',
+    defaultTaxLabel: atelier.defaultTaxLabel ?? '',
+    defaultIsTaxIncluded: atelier.defaultIsTaxIncluded,
+    defaultIsShippingTaxed: atelier.defaultIsShippingTaxed,
   };
 }
 
-function buildBody({ logo, defaultValidityDays, ...texts }) {
+function buildBody({ logo, defaultValidityDays, defaultTaxPct, ...fields }) {
   return {
-    ...texts,
+    ...fields,
+    defaultTaxPct: parseDecimalInput(defaultTaxPct).value ?? '0',
     logoId: logo?.id ?? null,
     defaultValidityDays: Number(parseDecimalInput(defaultValidityDays).value),
   };
@@ -83,24 +92,7 @@ export function AtelierForm({ atelier }) {
           autoCapitalize="words"
           autoComplete="organization"
         />
-        <FormField
-          control={control}
-          name="contact"
-          rules={createTextRules({ maxLength: 200, isOptional: true })}
-          label={t('contact')}
-          placeholder={t('contactPlaceholder')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
-        <FormField
-          control={control}
-          name="paymentInstructions"
-          rules={LONG_TEXT_RULES}
-          label={t('paymentInstructions')}
-          placeholder={t('paymentPlaceholder')}
-          multiline
-        />
-        <PaymentFields control={control} />
+        <ContactFields control={control} />
         <Section title={t('defaults')}>
           <FormField
             control={control}
@@ -113,11 +105,14 @@ export function AtelierForm({ atelier }) {
           <FormField
             control={control}
             name="defaultNotes"
-            rules={LONG_TEXT_RULES}
+            rules={createTextRules({ maxLength: 4000, isOptional: true })}
             label={t('notes')}
             placeholder={t('notesPlaceholder')}
             multiline
           />
+        </Section>
+        <Section title={t('tax.defaults')}>
+          <TaxFields control={control} names={TAX_FIELD_NAMES} />
         </Section>
       </ScreenScroll>
       <Footer error={errors.root?.message}>

@@ -11,9 +11,9 @@ import { Section } from '../../../ui/content/Section';
 import { calculateSaleTotals } from '../../sales/saleForm';
 import { ClientField } from '../../sales/components/ClientField';
 import { DateRow } from '../../sales/components/DateRow';
-import { DiscountField } from '../../sales/components/DiscountField';
 import { LinesField } from '../../sales/components/LinesField';
 import { NotesRow } from '../../sales/components/NotesRow';
+import { PriceFields } from '../../sales/components/PriceFields';
 import { TotalsCard } from '../../sales/components/TotalsCard';
 
 function OrderTotals({ control, currency }) {
@@ -66,14 +66,23 @@ export function OrderForm({
               label={t(isSold ? 'form.soldOn' : 'dueDate')}
               maximumDate={isSold ? today : undefined}
             />
-            {canEditItems ? <DiscountField control={control} currency={currency} /> : null}
             <FormField
               as={NotesRow}
               control={control}
               name="notes"
-              placeholder={t('notesPlaceholder')}
+              placeholder={t('sales:notesHint')}
+            />
+            <FormField
+              as={NotesRow}
+              control={control}
+              name="privateNote"
+              label={t('sales:privateNote')}
+              placeholder={t('sales:privateNoteHint')}
             />
           </RowGroup>
+        </Section>
+        <Section title={t('sales:price')}>
+          {canEditItems ? <PriceFields form={editor.form} currency={currency} /> : null}
           <OrderTotals control={control} currency={currency} />
         </Section>
       </ScreenScroll>

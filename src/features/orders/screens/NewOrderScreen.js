@@ -10,16 +10,18 @@ import { Switch } from '../../../ui/controls/Switch';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { showToast } from '../../../ui/overlays/Toast';
+import { PendingScreen } from '../../sales/components/PendingScreen';
 import { getDefaultDueDate } from '../../sales/saleForm';
+import { useSaleDefaults } from '../../sales/useSaleDefaults';
 import { OrderForm } from '../components/OrderForm';
 import { useOrderEditor } from '../useOrderEditor';
 
-export function NewOrderScreen() {
+function NewOrderEditor({ defaults }) {
   const { t } = useTranslation('orders');
   const currency = useCurrency();
   const today = useToday();
   const search = useSearch('orders');
-  const editor = useOrderEditor({ dueDate: getDefaultDueDate(today) });
+  const editor = useOrderEditor({ ...defaults, dueDate: getDefaultDueDate(today) });
   const { form } = editor;
   const { field: soldField } = useController({ control: form.control, name: 'isDeliveredAndPaid' });
   // A sale cannot be in the future, so today replaces such a date until the switch is off again.
@@ -62,4 +64,11 @@ export function NewOrderScreen() {
       </OrderForm>
     </Screen>
   );
+}
+
+export function NewOrderScreen() {
+  const { t } = useTranslation('orders');
+  const { pendingQuery, defaults } = useSaleDefaults();
+  if (pendingQuery) return <PendingScreen title={t('new')} query={pendingQuery} />;
+  return <NewOrderEditor defaults={defaults} />;
 }

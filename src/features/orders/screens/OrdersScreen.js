@@ -18,7 +18,7 @@ import { useOrderSections } from '../useOrderSections';
 
 const TABS = ['active', ...ORDER_STEPS, 'cancelled'];
 
-export function OrdersScreen() {
+export function OrdersScreen({ segments }) {
   const { t } = useTranslation('orders');
   const currency = useCurrency();
   const today = useToday();
@@ -49,6 +49,7 @@ export function OrdersScreen() {
         resource="orders"
         overline={getOverline()}
         search={search}
+        segments={segments}
         tabs={{ statuses: TABS, counts: tabCounts, value: status, onChange: setStatus }}
         headerAction={
           <IconButton

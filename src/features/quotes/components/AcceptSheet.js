@@ -4,19 +4,19 @@ import { useToday } from '../../../session/store';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
-import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
 import { getDefaultDueDate } from '../../sales/saleForm';
 import { FormSheet } from '../../sales/components/FormSheet';
 import { acceptQuote } from '../api';
+import { OptionsField } from './OptionsField';
 
 export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
   const { t } = useTranslation('quotes');
   const today = useToday();
   const hasDeliveryDate = Boolean(quote.deliveryDate) && quote.deliveryDate >= today;
 
-  async function createOrder({ dueDate }) {
-    const order = await acceptQuote(quote.id, dueDate);
+  async function createOrder(values) {
+    const order = await acceptQuote(quote.id, values);
     onClose();
     await waitUntilModalsClosed();
     showToast(t('accept.done'));
@@ -32,15 +32,14 @@ export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
       isWrite
       createValues={() => ({
         dueDate: hasDeliveryDate ? quote.deliveryDate : getDefaultDueDate(today),
+        selectedItemIds: [],
       })}
       onSubmit={createOrder}
       onClose={onClose}
     >
       {({ control }) => (
         <>
-          <Text className="text-secondary">
-            {t('accept.message', { total: currency.format(quote.total) })}
-          </Text>
+          <OptionsField control={control} quote={quote} currency={currency} />
           <FormField
             as={DateField}
             control={control}

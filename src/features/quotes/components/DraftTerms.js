@@ -62,6 +62,13 @@ export function DraftTerms({ control }) {
           name="notes"
           placeholder={t('terms.notesPlaceholder')}
         />
+        <FormField
+          as={NotesRow}
+          control={control}
+          name="privateNote"
+          label={t('sales:privateNote')}
+          placeholder={t('sales:privateNoteHint')}
+        />
       </RowGroup>
     </Section>
   );

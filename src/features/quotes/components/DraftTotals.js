@@ -9,7 +9,7 @@ import { calculatePercentage } from '../../../lib/totals';
 import { Notice } from '../../../ui/content/Notice';
 import { calculateSaleTotals } from '../../sales/saleForm';
 import { TotalsCard } from '../../sales/components/TotalsCard';
-import { calculateProfit, isProductLine } from '../profit';
+import { calculateProfit, isProductLine } from '../../sales/profit';
 
 function ProfitNotice({ profit, hasFreeText, currency }) {
   const { t } = useTranslation('quotes');
@@ -29,7 +29,7 @@ export function DraftTotals({ control, currency }) {
   const { t } = useTranslation('quotes');
   const values = useWatch({ control });
   const totals = calculateSaleTotals(values, currency);
-  const profit = calculateProfit({ ...totals, items: values.items }, currency);
+  const profit = calculateProfit(totals, currency);
   const { value: depositPct = '0' } = parseDecimalInput(values.depositPct);
   const deposit = calculatePercentage(totals.total, depositPct, currency);
   const depositCaption = t('terms.depositCaption', {

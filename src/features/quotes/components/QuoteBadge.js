@@ -3,14 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countDaysBetween, formatDate } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
-import { formatQuoteNumber } from '../../sales/labels';
-
-const STATUS_TONES = {
-  draft: 'neutral',
-  accepted: 'success',
-  rejected: 'danger',
-  expired: 'warning',
-};
+import { formatQuoteNumber, STATUS_TONES } from '../../sales/labels';
 
 /** The status, or for a sent quote its nearest deadline or whether the client opened it. */
 export function QuoteBadge({ quote: { status, validUntil, openedAt, replacedByNumber } }) {

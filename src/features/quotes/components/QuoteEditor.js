@@ -1,5 +1,6 @@
 import Coins from 'lucide-react-native/icons/coins';
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency } from '../../../session/store';
@@ -12,16 +13,19 @@ import { formatQuoteNumber } from '../../sales/labels';
 import { ClientField } from '../../sales/components/ClientField';
 import { LinesField } from '../../sales/components/LinesField';
 import { useQuoteEditor } from '../useQuoteEditor';
+import { DetailsSheet } from './DetailsSheet';
+import { DraftPhotos } from './DraftPhotos';
 import { DraftPrice } from './DraftPrice';
 import { DraftTerms } from './DraftTerms';
 import { QuoteMenu } from './QuoteMenu';
 
-export function QuoteEditor({ quote, query, product }) {
+export function QuoteEditor({ quote, query, product, onSent }) {
   const { t } = useTranslation('quotes');
   const currency = useCurrency(quote);
   const ownCurrency = useCurrency();
   const isOwnCurrency = currency === ownCurrency;
-  const editor = useQuoteEditor(quote, isOwnCurrency ? product : undefined);
+  const editor = useQuoteEditor(quote, { product: isOwnCurrency ? product : undefined, onSent });
+  const [isUploading, setIsUploading] = useState(false);
   const { errors, isDirty, allowLeaving, saveButton, sendButton, shareButton } = editor;
   const { control } = editor.form;
   // These fields cannot take the focus, so their messages would stay out of view.
@@ -34,7 +38,7 @@ export function QuoteEditor({ quote, query, product }) {
         title={quote.id ? t('title', { number: formatQuoteNumber(quote.number) }) : t('new')}
         hasBack
       >
-        <IconButton icon={Share} label={t('sharePdf')} {...shareButton} />
+        <IconButton icon={Share} label={t('sharePdf')} disabled={isUploading} {...shareButton} />
         {quote.id ? <QuoteMenu quote={quote} isDirty={isDirty} onDeleted={allowLeaving} /> : null}
       </ScreenHeader>
       <EditorNotices editor={editor} query={query} />
@@ -50,15 +54,29 @@ export function QuoteEditor({ quote, query, product }) {
         <LinesField
           control={control}
           currency={currency}
+          canBeOptional
           unpricedProduct={isOwnCurrency ? undefined : product}
         />
-        <DraftPrice control={control} currency={currency} />
+        <DraftPrice form={editor.form} currency={currency} />
         <DraftTerms control={control} />
+        <DraftPhotos control={control} onUploadingChange={setIsUploading} />
       </ScreenScroll>
       <Footer error={footerError?.message}>
-        <Button title={t('editor.save')} variant="secondary" className="flex-1" {...saveButton} />
-        <Button title={t('editor.send')} className="flex-1" {...sendButton} />
+        <Button
+          title={t('editor.save')}
+          variant="secondary"
+          className="flex-1"
+          disabled={isUploading}
+          {...saveButton}
+        />
+        <Button
+          title={t('editor.send')}
+          className="flex-1"
+          disabled={isUploading}
+          {...sendButton}
+        />
       </Footer>
+      <DetailsSheet request={editor.detailsRequest} />
     </Screen>
   );
 }

@@ -16,8 +16,8 @@ export function SentTerms({ quote, currency }) {
     [`detail.${quote.status}${answerer}`, quote.answeredAt],
   ].filter(([, date]) => date);
   const texts = [
-    ['sales:client.title', [quote.clientName, quote.clientContact].filter(Boolean).join('\n')],
     ['sales:notes', quote.notes],
+    ['sales:privateNote', quote.privateNote],
   ].filter(([, text]) => text);
 
   return (

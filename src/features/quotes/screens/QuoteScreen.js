@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { addCalendarDays } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
-import { useAtelier } from '../../atelier/api';
 import { useProduct } from '../../products/api';
 import { isQueryPending, PendingScreen } from '../../sales/components/PendingScreen';
+import { useSaleDefaults } from '../../sales/useSaleDefaults';
 import { useQuote } from '../api';
 import { QuoteDetail } from '../components/QuoteDetail';
 import { QuoteEditor } from '../components/QuoteEditor';
@@ -17,18 +18,31 @@ export function QuoteScreen() {
   const isNew = id === 'new';
   const today = useToday();
   const quoteQuery = useQuote(id, { enabled: !isNew });
-  const atelierQuery = useAtelier({ enabled: isNew });
+  const newSale = useSaleDefaults({ enabled: isNew });
   const productQuery = useProduct(productId);
+  const [linkSheet, setLinkSheet] = useState(null);
 
-  const requiredQueries = [isNew ? atelierQuery : quoteQuery, ...(productId ? [productQuery] : [])];
-  const pendingQuery = requiredQueries.find(isQueryPending);
+  const requiredQueries = [!isNew && quoteQuery, productId && productQuery].filter(Boolean);
+  const pendingQuery = newSale.pendingQuery ?? requiredQueries.find(isQueryPending);
   if (pendingQuery)
     return <PendingScreen title={t(isNew ? 'new' : 'quote')} query={pendingQuery} />;
-  if (!isNew && quoteQuery.data.status !== 'draft') return <QuoteDetail query={quoteQuery} />;
+  if (!isNew && quoteQuery.data.status !== 'draft') {
+    return (
+      <QuoteDetail query={quoteQuery} linkSheet={linkSheet} onLinkSheetChange={setLinkSheet} />
+    );
+  }
 
   const quote = quoteQuery.data ?? {
-    notes: atelierQuery.data.defaultNotes,
-    validUntil: addCalendarDays(today, atelierQuery.data.defaultValidityDays),
+    ...newSale.defaults,
+    notes: newSale.atelier.defaultNotes,
+    validUntil: addCalendarDays(today, newSale.atelier.defaultValidityDays),
   };
-  return <QuoteEditor quote={quote} query={quoteQuery} product={productQuery.data} />;
+  return (
+    <QuoteEditor
+      quote={quote}
+      query={quoteQuery}
+      product={productQuery.data}
+      onSent={() => setLinkSheet('send')}
+    />
+  );
 }

@@ -1,11 +1,14 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
 import { useCurrency } from '../../../session/store';
+import { IconButton } from '../../../ui/controls/Button';
 import { Screen } from '../../../ui/layout/Screen';
+import { useSaleCounts } from '../../sales/api';
 import { SaleList } from '../../sales/components/SaleList';
 import { useQuotes } from '../api';
 import { QuoteRow } from '../components/QuoteRow';
@@ -17,7 +20,9 @@ export function QuotesScreen() {
   const { t } = useTranslation('quotes');
   const currency = useCurrency();
   const search = useSearch('quotes');
-  const [status, setStatus] = useState('draft');
+  const [chosenStatus, setStatus] = useState(null);
+  const { data: tabCounts } = useSaleCounts('quotes');
+  const status = chosenStatus ?? TABS.find((tab) => tabCounts?.[tab] > 0) ?? 'draft';
   const { list, counts } = useQuotes(search.query ? { q: search.query } : { status });
   const hasWaitingCard = status === 'sent' && !search.query && counts?.sent > 0;
 
@@ -35,6 +40,13 @@ export function QuotesScreen() {
         overline={getOverline()}
         search={search}
         tabs={{ statuses: TABS, counts, value: status, onChange: setStatus }}
+        headerAction={
+          <IconButton
+            icon={UsersRound}
+            label={t('clients:title')}
+            onPress={() => router.push('/clients')}
+          />
+        }
         query={list}
         renderItem={(quote) => (
           <QuoteRow quote={quote} onPress={() => router.push(`/quotes/${quote.id}`)} />

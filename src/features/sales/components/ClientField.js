@@ -3,23 +3,24 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createTextRules } from '../../../lib/formRules';
 import { Avatar } from '../../../ui/content/Avatar';
 import { RowGroup } from '../../../ui/content/Card';
-import { FormField } from '../../../ui/forms/FormField';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
+import { ClientNameFields } from './ClientNameFields';
 import { ClientSuggestions } from './ClientSuggestions';
 import { FormSheet } from './FormSheet';
 
-/** The card that edits `clientName` and `clientContact`. `rules` apply to the name. */
+/** The card that edits `clientId`, `clientName` and `clientContact`. `rules` apply to the name. */
 export function ClientField({ control, rules }) {
   const { t } = useTranslation('sales');
   const [isOpen, setIsOpen] = useState(false);
   const { field: name, fieldState } = useController({ control, name: 'clientName', rules });
   const { field: contact } = useController({ control, name: 'clientContact' });
+  const { field: clientId } = useController({ control, name: 'clientId' });
 
-  function saveClient({ clientName, clientContact }) {
+  function saveClient({ clientName, clientContact, linkedClient }) {
+    clientId.onChange(linkedClient?.clientName === clientName.trim() ? linkedClient.id : null);
     name.onChange(clientName.trim());
     contact.onChange(clientContact.trim());
   }
@@ -45,34 +46,17 @@ export function ClientField({ control, rules }) {
         visible={isOpen}
         title={t('client.title')}
         submitLabel={t('actions.done')}
-        createValues={() => ({ clientName: name.value, clientContact: contact.value })}
+        createValues={() => ({
+          clientName: name.value,
+          clientContact: contact.value,
+          linkedClient: clientId.value && { id: clientId.value, clientName: name.value },
+        })}
         onSubmit={saveClient}
         onClose={() => setIsOpen(false)}
       >
         {(form) => (
           <>
-            <FormField
-              control={form.control}
-              name="clientName"
-              rules={createTextRules({ maxLength: 80 })}
-              label={t('client.name')}
-              autoFocus={!name.value}
-              autoCapitalize="words"
-              autoCorrect={false}
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('clientContact')}
-            />
-            <FormField
-              control={form.control}
-              name="clientContact"
-              rules={createTextRules({ maxLength: 200, isOptional: true })}
-              label={t('client.contact')}
-              placeholder={t('optional')}
-              inputMode="email"
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
+            <ClientNameFields form={form} autoFocus={!name.value} />
             <ClientSuggestions form={form} />
           </>
         )}

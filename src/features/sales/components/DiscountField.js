@@ -17,8 +17,11 @@ export function DiscountField({ control, currency }) {
     const limits = values.discountUnit === 'percent' ? PERCENTAGE_LIMITS : currency.limits;
     const numberError = findDecimalError(text, { ...limits, isOptional: true });
     if (numberError) return numberError;
-    const { subtotal, total } = calculateSaleTotals(values, currency);
-    return Number(total) >= 0 || t('discount.tooLarge', { subtotal: currency.format(subtotal) });
+    const { subtotal, discount } = calculateSaleTotals(values, currency);
+    return (
+      Number(discount) <= Number(subtotal) ||
+      t('discount.tooLarge', { subtotal: currency.format(subtotal) })
+    );
   }
 
   const { field: unit } = useController({

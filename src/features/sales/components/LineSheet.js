@@ -8,13 +8,15 @@ import {
   parseDecimalInput,
   parseMoneyInput,
 } from '../../../lib/numberInput';
+import { RowGroup } from '../../../ui/content/Card';
 import { Button } from '../../../ui/controls/Button';
 import { FieldRow } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
+import { SwitchRow } from '../../../ui/forms/SwitchRow';
 import { FormSheet } from './FormSheet';
 
 /** Edits `line`, and is closed without one. A line that is not on the list has no `onRemove`. */
-export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
+export function LineSheet({ line, currency, canBeOptional, onSave, onRemove, onClose }) {
   const { t } = useTranslation('sales');
   return (
     <FormSheet
@@ -26,13 +28,17 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
         description: line.description,
         qty: formatDecimalInput(line.qty),
         unitPrice: formatMoneyInput(line.unitPrice),
+        details: line.details ?? '',
+        isOptional: line.isOptional ?? false,
       })}
-      onSubmit={({ description, qty, unitPrice }) =>
+      onSubmit={({ description, qty, unitPrice, details, isOptional }) =>
         onSave({
           ...line,
           description: description.trim(),
           qty: parseDecimalInput(qty).value,
           unitPrice: parseMoneyInput(unitPrice).value,
+          details: details.trim() || null,
+          ...(canBeOptional && { isOptional }),
         })
       }
       onClose={onClose}
@@ -73,6 +79,25 @@ export function LineSheet({ line, currency, onSave, onRemove, onClose }) {
               selectTextOnFocus
             />
           </FieldRow>
+          <FormField
+            control={control}
+            name="details"
+            rules={createTextRules({ maxLength: 4000, isOptional: true })}
+            label={t('lines.details')}
+            placeholder={t('lines.detailsPlaceholder')}
+            multiline
+          />
+          {canBeOptional ? (
+            <RowGroup>
+              <FormField
+                as={SwitchRow}
+                control={control}
+                name="isOptional"
+                label={t('lines.isOptional')}
+                hint={t('lines.isOptionalHint')}
+              />
+            </RowGroup>
+          ) : null}
           {onRemove ? (
             <Button title={t('lines.remove')} icon={Trash2} variant="danger" onPress={onRemove} />
           ) : null}

@@ -1,7 +1,7 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency, useHasModule } from '../../../session/store';
@@ -19,10 +19,11 @@ import { LineSheet } from './LineSheet';
 const MAX_LINE_COUNT = 200;
 
 /** The section that edits `items`. It starts by asking for the price of `unpricedProduct`. */
-export function LinesField({ control, rules, currency, unpricedProduct }) {
+export function LinesField({ control, rules, currency, canBeOptional, unpricedProduct }) {
   const { t } = useTranslation('sales');
   const hasPricing = useHasModule('pricing');
-  const ownCurrency = useCurrency();
+  const isOwnCurrency = currency === useCurrency();
+  const isWholesale = useWatch({ control, name: 'isWholesale' });
   const { field, fieldState } = useController({
     control,
     name: 'items',
@@ -31,7 +32,7 @@ export function LinesField({ control, rules, currency, unpricedProduct }) {
   const lines = field.value;
   const [isPicking, setIsPicking] = useState(false);
   const [editedLine, setEditedLine] = useState(
-    () => unpricedProduct && buildProductLine(unpricedProduct, false),
+    () => unpricedProduct && buildProductLine(unpricedProduct, { isOwnCurrency: false }),
   );
   const isEditedLine = ({ id }) => id === editedLine?.id;
   const isListed = lines.some(isEditedLine);
@@ -39,6 +40,10 @@ export function LinesField({ control, rules, currency, unpricedProduct }) {
   function openNewLine(line) {
     setIsPicking(false);
     setEditedLine(line);
+  }
+
+  function openProductLine(product) {
+    openNewLine(buildProductLine(product, { isOwnCurrency, isWholesale }));
   }
 
   function startAdding() {
@@ -99,13 +104,12 @@ export function LinesField({ control, rules, currency, unpricedProduct }) {
             onPress={() => openNewLine(buildBlankLine())}
           />
         </RowGroup>
-        <ProductPicker
-          onSelect={(product) => openNewLine(buildProductLine(product, currency === ownCurrency))}
-        />
+        <ProductPicker onSelect={openProductLine} />
       </Sheet>
       <LineSheet
         line={editedLine}
         currency={currency}
+        canBeOptional={canBeOptional}
         onSave={replaceEditedLine}
         onRemove={isListed ? () => replaceEditedLine() : undefined}
         onClose={() => setEditedLine(null)}

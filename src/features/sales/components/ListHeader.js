@@ -9,8 +9,19 @@ import { ChipTabs } from '../../../ui/controls/Chip';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { SearchField } from '../../../ui/controls/SearchField';
 
-/** A list's title and `tabs`. A search covers every tab, so its field takes their place. */
-export function ListHeader({ overline, title, search, searchPlaceholder, tabs, children }) {
+/**
+ * A list's title, the `segments` control of its screen, and `tabs`. A search covers every tab, so
+ * its field takes their place.
+ */
+export function ListHeader({
+  overline,
+  title,
+  search,
+  searchPlaceholder,
+  segments,
+  tabs,
+  children,
+}) {
   const { t } = useTranslation('sales');
   const [isOpened, setIsOpened] = useState(false);
   const isSearching = isOpened || search.text !== '';
@@ -30,7 +41,8 @@ export function ListHeader({ overline, title, search, searchPlaceholder, tabs, c
         />
         {children}
       </ScreenHeader>
-      <View className="px-4 pb-3">
+      <View className="gap-3 px-4 pb-3">
+        {segments}
         {isSearching ? (
           <SearchField
             value={search.text}

@@ -7,13 +7,14 @@ import { Row } from '../../../ui/content/Row';
 import { FormSheet } from './FormSheet';
 
 /** With `isWrite`, `onChangeText` saves to the server and may reject. */
-export function NotesRow({ value, placeholder, isWrite, onChangeText }) {
+export function NotesRow({ label, value, placeholder, isWrite, onChangeText }) {
   const { t } = useTranslation('sales');
+  const title = label ?? t('notes');
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Row
-        title={t('notes')}
+        title={title}
         subtitle={value || placeholder}
         subtitleLines={4}
         hasChevron
@@ -21,7 +22,7 @@ export function NotesRow({ value, placeholder, isWrite, onChangeText }) {
       />
       <FormSheet
         visible={isOpen}
-        title={t('notes')}
+        title={title}
         submitLabel={t(isWrite ? 'actions.save' : 'actions.done')}
         isWrite={isWrite}
         createValues={() => ({ notes: value ?? '' })}
@@ -33,7 +34,7 @@ export function NotesRow({ value, placeholder, isWrite, onChangeText }) {
             control={control}
             name="notes"
             rules={createTextRules({ maxLength: 8000, isOptional: true })}
-            aria-label={t('notes')}
+            aria-label={title}
             hint={placeholder}
             multiline
             autoFocus

@@ -12,7 +12,16 @@ import { ListHeader } from './ListHeader';
  * `tabs` is `{statuses, counts, value, onChange}`, and `empty` is `{icon, textKey}`.
  * Other props go to the PagedList.
  */
-export function SaleList({ resource, overline, search, tabs, headerAction, empty, ...props }) {
+export function SaleList({
+  resource,
+  overline,
+  search,
+  segments,
+  tabs,
+  headerAction,
+  empty,
+  ...props
+}) {
   const { t } = useTranslation(resource);
   const openNewSale = () => router.push(`/${resource}/new`);
   const options = tabs.statuses.map((value) => ({
@@ -27,6 +36,7 @@ export function SaleList({ resource, overline, search, tabs, headerAction, empty
         title={t(`modules.${resource}`)}
         search={search}
         searchPlaceholder={t('list.search')}
+        segments={segments}
         tabs={{ options, value: tabs.value, onChange: tabs.onChange }}
       >
         {headerAction}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../../ui/content/Card';
 import { DashedLine } from '../../../ui/content/DashedLine';
 import { Text } from '../../../ui/content/Text';
+import { formatTaxName } from '../labels';
 
 function Figure({ label, value }) {
   return (
@@ -16,14 +17,32 @@ function Figure({ label, value }) {
   );
 }
 
-export function TotalsCard({ totals: { subtotal, discount, total }, caption, currency }) {
+/** The signed amounts that lead from the subtotal to the total, as `[label, amount]`. */
+function listAdjustments(totals, t) {
+  return [
+    [t('discount.label'), `-${totals.discount}`],
+    [t('shipping'), totals.shipping],
+    !totals.isTaxIncluded && Number(totals.taxPct) && [formatTaxName(totals), totals.tax],
+  ].filter((row) => row && Number(row[1]));
+}
+
+export function hasBreakdown({ discount, shipping, tax }) {
+  return [discount, shipping, tax].some(Number);
+}
+
+/** `totals` is a stored sale, or the result of `calculateSaleTotals`. */
+export function TotalsCard({ totals, caption, currency }) {
   const { t } = useTranslation('sales');
+  const { subtotal, total, tax } = totals;
+  const adjustments = listAdjustments(totals, t);
   return (
     <Card className="gap-1">
-      {Number(discount) > 0 ? (
+      {adjustments.length > 0 ? (
         <>
           <Figure label={t('subtotal')} value={currency.format(subtotal)} />
-          <Figure label={t('discount.label')} value={currency.format(`-${discount}`)} />
+          {adjustments.map(([label, amount]) => (
+            <Figure key={label} label={label} value={currency.format(amount)} />
+          ))}
           <DashedLine className="my-1.5" />
         </>
       ) : null}
@@ -36,6 +55,12 @@ export function TotalsCard({ totals: { subtotal, discount, total }, caption, cur
           {currency.format(Number(total) < 0 ? '0' : total)}
         </Text>
       </View>
+      {totals.isTaxIncluded && Number(tax) > 0 ? (
+        <Figure
+          label={t('tax.includes', { name: formatTaxName(totals) })}
+          value={currency.format(tax)}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -1,0 +1,1 @@
+export { ClientScreen as default } from '../../../src/features/clients/screens/ClientScreen';

@@ -1,0 +1,1 @@
+export { EditClientScreen as default } from '../../../../src/features/clients/screens/EditClientScreen';

@@ -1,0 +1,1 @@
+export { ClientDirectory as default } from '../../../src/features/clients/components/ClientDirectory';

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { useCurrency } from '../../../session/store';
+import { Avatar } from '../../../ui/content/Avatar';
+import { Row, RowValue } from '../../../ui/content/Row';
+import { describeClient } from '../../sales/labels';
+
+export function ClientRow({ client, onPress }) {
+  const { t } = useTranslation('clients');
+  const currency = useCurrency();
+  return (
+    <Row
+      leading={<Avatar name={client.clientName} />}
+      title={client.clientName}
+      subtitle={describeClient(client)}
+      trailing={
+        Number(client.owedAmount) > 0 && (
+          <RowValue value={currency.format(client.owedAmount)} caption={t('owes')} />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { RowGroup } from '../../../ui/content/Card';
+import { Icon } from '../../../ui/content/Icon';
+import { Row, RowValue } from '../../../ui/content/Row';
+import { Text } from '../../../ui/content/Text';
+import { calculateLineAmount, calculateTotals, isLineIncluded } from '../../../lib/totals';
+import { Field } from '../../../ui/forms/Field';
+
+/** The optional items that `selectedItemIds` chooses among, and the total that follows. */
+export function OptionsField({ control, quote, currency }) {
+  const { t } = useTranslation('quotes');
+  const { field } = useController({ control, name: 'selectedItemIds' });
+  const lines = quote.items.map((line) => ({ ...line, isSelected: field.value.includes(line.id) }));
+  const options = lines.filter((line) => line.isOptional);
+  const { total } = calculateTotals(lines.filter(isLineIncluded), quote, currency);
+
+  function toggleOption({ id, isSelected }) {
+    field.onChange(isSelected ? field.value.filter((other) => other !== id) : [...field.value, id]);
+  }
+
+  return (
+    <>
+      {options.length > 0 ? (
+        <Field label={t('accept.options')}>
+          <RowGroup>
+            {options.map((line) => (
+              <Row
+                key={line.id}
+                role="checkbox"
+                aria-checked={line.isSelected}
+                leading={
+                  <Icon
+                    icon={line.isSelected ? SquareCheckBig : Square}
+                    size={24}
+                    color={line.isSelected ? 'accent-text' : 'secondary'}
+                  />
+                }
+                title={line.description}
+                trailing={<RowValue value={currency.format(calculateLineAmount(line, currency))} />}
+                onPress={() => toggleOption(line)}
+              />
+            ))}
+          </RowGroup>
+        </Field>
+      ) : null}
+      <Text className="text-secondary">
+        {t('accept.message', { total: currency.format(total) })}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { createDecimalRules } from '../../../lib/formRules';
+import { useHasModule } from '../../../session/store';
+import { RowGroup } from '../../../ui/content/Card';
+import { FormField } from '../../../ui/forms/FormField';
+import { NumberRow } from '../../../ui/forms/NumberRow';
+import { DiscountField } from './DiscountField';
+import { TaxRow } from './TaxRow';
+import { WholesaleRow } from './WholesaleRow';
+
+/** The card of everything that changes a sale's total besides its lines. `children` are more rows. */
+export function PriceFields({ form, currency, children }) {
+  const { t } = useTranslation('sales');
+  const hasPricing = useHasModule('pricing');
+  return (
+    <RowGroup>
+      <DiscountField control={form.control} currency={currency} />
+      <FormField
+        as={NumberRow}
+        control={form.control}
+        name="shipping"
+        rules={createDecimalRules({ ...currency.limits, isOptional: true })}
+        label={t('shipping')}
+        prefix={currency.symbol}
+      />
+      <TaxRow form={form} />
+      {children}
+      {hasPricing ? <WholesaleRow form={form} currency={currency} /> : null}
+    </RowGroup>
+  );
+}

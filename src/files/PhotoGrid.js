@@ -1,0 +1,86 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '../ui/content/Icon';
+import { Picture } from '../ui/content/Picture';
+import { ProgressBar } from '../ui/content/ProgressBar';
+import { Touchable } from '../ui/controls/Touchable';
+import { ActionSheet } from '../ui/overlays/ActionSheet';
+import { ImageViewer } from '../ui/overlays/ImageViewer';
+import { useStableCallback } from '../lib/useStableCallback';
+import { usePhotoUpload } from './usePhotoUpload';
+
+const TILE_SIZE = 72;
+
+function AddPhotoTile(props) {
+  const { t } = useTranslation();
+  const { progress, sourceActions } = usePhotoUpload(props);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('photo.add')}
+        isWrite
+        className="items-center justify-center rounded-picture border-2 border-dashed border-stitch px-2"
+        style={{ width: TILE_SIZE, height: TILE_SIZE }}
+        onPress={() => progress === null && setIsMenuOpen(true)}
+      >
+        {progress === null ? (
+          <Icon icon={ImagePlus} size={24} color="accent-text" />
+        ) : (
+          <View className="self-stretch">
+            <ProgressBar value={progress} label={t('photo.uploading')} />
+          </View>
+        )}
+      </Touchable>
+      <ActionSheet
+        visible={isMenuOpen}
+        title={t('photo.add')}
+        actions={sourceActions}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </>
+  );
+}
+
+/** Thumbnails of `photos` (`{id, url}`) that open in full screen. `onChange` makes them editable. */
+export function PhotoGrid({ photos, maxCount, onChange, onUploadingChange }) {
+  const { t } = useTranslation();
+  const [viewer, setViewer] = useState({ visible: false });
+  // An upload takes long enough for another photo to be removed meanwhile.
+  const addPhoto = useStableCallback(({ id, url }) => onChange([...photos, { id, url }]));
+  return (
+    <View className="flex-row flex-wrap gap-2.5">
+      {photos.map((photo, index) => {
+        const label = t('photo.numbered', { number: index + 1 });
+        return (
+          <View key={photo.id}>
+            <Touchable
+              aria-label={label}
+              onPress={() => setViewer({ visible: true, url: photo.url, label })}
+            >
+              <Picture url={photo.url} size={TILE_SIZE} />
+            </Touchable>
+            {onChange ? (
+              <Touchable
+                aria-label={t('photo.removeNumbered', { number: index + 1 })}
+                hitSlop={8}
+                className="absolute right-0.5 top-0.5 h-7 w-7 items-center justify-center rounded-full bg-surface"
+                onPress={() => onChange(photos.filter(({ id }) => id !== photo.id))}
+              >
+                <Icon icon={X} size={16} />
+              </Touchable>
+            ) : null}
+          </View>
+        );
+      })}
+      {onChange && photos.length < maxCount ? (
+        <AddPhotoTile onUploaded={addPhoto} onUploadingChange={onUploadingChange} />
+      ) : null}
+      <ImageViewer {...viewer} onClose={() => setViewer({ ...viewer, visible: false })} />
+    </View>
+  );
+}
