@@ -80,6 +80,10 @@ class Order(Sale, table=True):
         unpaid = (self.deposit or 0) - self.paid - self.waived
         return unpaid if 0 < unpaid < self.balance else Decimal(0)
 
+    @property
+    def is_anonymous(self) -> bool:
+        return self.is_market_sale and not self.client_contact
+
     def is_deletable(self, payments: Sequence["Payment"]) -> bool:
         """`payments` includes the voided ones, whose history a deletion would erase."""
         return self.quote_id is None and (self.is_market_sale or not payments)

@@ -51,7 +51,6 @@ async def _link_new_client(session: AsyncSession, sale: Sale) -> Client:
     client = Client(member_id=sale.member_id, client_name=sale.client_name, source_sale_id=sale.id)
     session.add(client)
     await session.flush()
-    sale.client_id = client.id
     return client
 
 
@@ -74,9 +73,10 @@ async def link_client(session: AsyncSession, sale: Sale, body: SaleInput) -> Non
     if body.client_id and body.client_id != sale.client_id:
         client = await _link_picked_client(session, sale, body.client_id, body)
     elif not sale.client_name:
-        client = sale.client_id = None
+        client = None
     elif (is_retyped or is_unlinked) and not is_source:
-        client = await _link_new_client(session, sale)
+        client = None if sale.is_anonymous else await _link_new_client(session, sale)
+    sale.client_id = client.id if client else None
     if client:
         _update_client(client, sale)
     if is_source and client is not previous:

@@ -56,6 +56,11 @@ class Sale(VersionedRecord):
     item_count: int = 0
     search_text: str = build_search_text_field()
 
+    @property
+    def is_anonymous(self) -> bool:
+        """Whether `client_name` is only a label, for which no client is created."""
+        return False
+
 
 class Line(SQLModel):
     id: UUID = build_id_field()

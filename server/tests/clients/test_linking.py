@@ -6,6 +6,7 @@ from tests.support.clients import create_client, get_client, put_measurements
 from tests.support.sales import (
     create_order,
     create_quote,
+    get_date,
     list_client_names,
     patch_order,
     post_order,
@@ -117,3 +118,9 @@ def test_edit_does_not_recreate_a_deleted_client(member):
     patch_quote(member, quote, clientId=None, notes="Ivory")
 
     assert list_client_names(member, "/clients") == []
+
+
+def test_market_sale_without_a_contact_creates_no_client(member):
+    body = {"clientName": "Market sale", "dueDate": get_date(), "isDeliveredAndPaid": True}
+
+    assert read_json(post_order(member, **body))["clientId"] is None

@@ -1,4 +1,6 @@
-from uuid import uuid4
+from io import BytesIO
+from uuid import UUID, uuid4
+from zipfile import ZipFile
 
 import pytest
 from sqlmodel import select
@@ -16,6 +18,7 @@ from tests.support.sales import (
     list_client_names,
     post_payment,
     read_json,
+    store_product,
 )
 from tests.support.uploads import upload_photo
 
@@ -168,3 +171,19 @@ def test_merge_with_the_client_of_another_member_is_refused(member, other_member
     client_ids = [create_client(member)["id"], create_client(other_member)["id"]]
 
     assert merge_clients(member, *order_ids(client_ids)).status_code == 404
+
+
+def test_history_shows_the_photo_of_a_line(member, database):
+    photo = upload_photo(member)
+    product = store_product(database, member, photo_id=UUID(photo["id"]))
+    order = create_order(member, items=[build_line(), build_line(productId=str(product.id))])
+
+    assert list_history(member, order["clientId"])[0]["photoUrl"] == photo["url"]
+
+
+def test_export_holds_her_measurements(member):
+    put_measurements(member, create_client(member)["id"], {"Waist": "70"})
+
+    archive = ZipFile(BytesIO(member.get("/me/export").content))
+
+    assert b"Waist" in archive.read("measurement_sets.json")

@@ -4,17 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useCurrency, useToday } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
-import { summarizeLines } from '../../sales/labels';
+import { STATUS_TONES, summarizeLines } from '../../sales/labels';
 import { getDueGroup } from '../orderRules';
 import { DueDateTile } from './DueDateTile';
-
-const STATUS_TONES = {
-  received: 'neutral',
-  in_production: 'info',
-  ready: 'success',
-  delivered: 'neutral',
-  cancelled: 'danger',
-};
 
 /** An active order shows what is owed, and a closed one its total. */
 export function OrderRow({ order }) {

@@ -14,7 +14,7 @@ import { Sheet } from '../../../ui/overlays/Sheet';
 import { showToast } from '../../../ui/overlays/Toast';
 import { formatQuoteNumber } from '../../sales/labels';
 import { createOrderLink, fetchOrderDocument, revokeOrderLink } from '../api';
-import { useMessageActions } from '../useMessageActions';
+import { useMessageActions } from '../../sales/useMessageActions';
 
 /** The header's share button, with the client's link and the summary PDF. */
 export function OrderSharing({ order }) {
@@ -23,7 +23,7 @@ export function OrderSharing({ order }) {
   const [isOpen, setIsOpen] = useState(false);
   const { clientName: name, clientUrl: url } = order;
   const message = t('share.linkMessage', { name, url, number: formatQuoteNumber(order.number) });
-  const messageActions = useMessageActions(order, message, t('share.link'));
+  const messageActions = useMessageActions(order.clientContact, message, t('share.link'));
   const linkCreation = useAction(() => createOrderLink(order.id));
 
   const pdfSharing = useAction(async () => {

@@ -8,7 +8,7 @@ import { Text } from '../../../ui/content/Text';
 import { ActionList } from '../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { formatQuoteNumber } from '../../sales/labels';
-import { useMessageActions } from '../useMessageActions';
+import { useMessageActions } from '../../sales/useMessageActions';
 
 /** A ready message about the unpaid `instalment`, and the ways to send it. */
 export function ReminderSheet({ order, instalment, currency, visible, onEdit, onClose }) {
@@ -24,7 +24,7 @@ export function ReminderSheet({ order, instalment, currency, visible, onEdit, on
     order.clientUrl && t('reminder.link', { url: order.clientUrl }),
   ];
   const message = sentences.filter(Boolean).join(' ');
-  const messageActions = useMessageActions(order, message);
+  const messageActions = useMessageActions(order.clientContact, message, t('share.message'));
   return (
     <Sheet
       visible={visible}

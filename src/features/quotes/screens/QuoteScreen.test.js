@@ -13,11 +13,49 @@ const DRAFT = {
   validUntil: '2099-03-10',
   items: [{ id: 'line-1', description: 'Linen apron', qty: '2', unitPrice: '75.60' }],
 };
+const OPTION = {
+  id: 'line-2',
+  description: 'Pocket',
+  qty: '1',
+  unitPrice: '10.00',
+  isOptional: true,
+};
+const SENT = {
+  ...DRAFT,
+  status: 'sent',
+  sentAt: '2027-01-10T12:00:00Z',
+  clientContact: '+1 202 555 0142',
+  clientUrl: 'https://ourela.example/q/token',
+  items: [...DRAFT.items, OPTION],
+  photos: [],
+  total: '151.20',
+};
+const ATELIER = { contact: 'marina@atelie.example', paymentInstructions: 'Bank transfer' };
+const CONTACT_LINKS = {
+  items: [
+    { kind: 'whatsapp', address: '(202) 555-0142', url: 'https://wa.me/12025550142' },
+    { kind: 'call', address: '(202) 555-0142', url: 'tel:+12025550142' },
+  ],
+};
 
 function openDraft(responses) {
   return renderApp('/quotes/quote-1', {
-    responses: { 'GET /quotes/quote-1': DRAFT, ...responses },
+    responses: {
+      'GET /quotes/quote-1': DRAFT,
+      'GET /me/atelier': ATELIER,
+      'POST /contact-links': CONTACT_LINKS,
+      ...responses,
+    },
   });
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => void fireEvent.press(button));
+}
+
+function findBody(requests, requestKey) {
+  return requests.find(({ key }) => key === requestKey)?.body;
 }
 
 /** Press Save draft. Its request stays pending until `resolveSave(quote)`. */
@@ -120,4 +158,102 @@ test('Mark sent on an empty form creates no draft', async () => {
 
   await screen.findByText('Add the client’s name first.');
   expect(requests.filter(({ key }) => key === 'POST /quotes')).toEqual([]);
+});
+
+test('leaves an optional item out of the total, and adds shipping and tax', async () => {
+  await openDraft({ 'GET /quotes/quote-1': { ...DRAFT, items: SENT.items, taxPct: '10' } });
+
+  fireEvent.changeText(await screen.findByLabelText('Shipping'), '8.80');
+
+  expect(await screen.findByText('$176.00')).toBeOnTheScreen();
+});
+
+test('switching to wholesale offers the wholesale prices', async () => {
+  await openDraft({
+    'GET /quotes/quote-1': { ...DRAFT, items: [{ ...DRAFT.items[0], productId: 'product-1' }] },
+    'GET /products/product-1': { id: 'product-1', wholesalePrice: '60.00' },
+  });
+  fireEvent.press(await screen.findByRole('switch', { name: 'Wholesale' }));
+
+  await pressButton('Change prices');
+
+  expect(await screen.findByText('2 × $60.00')).toBeOnTheScreen();
+});
+
+test('a new quote starts with the route’s client and the default tax', async () => {
+  const { requests } = await renderApp('/quotes/new?clientId=client-1', {
+    responses: {
+      'GET /me/atelier': { defaultValidityDays: 14, defaultTaxPct: '8.875' },
+      'GET /clients/client-1': { id: 'client-1', clientName: 'Helena' },
+    },
+  });
+
+  await pressButton('Save draft');
+
+  await waitFor(() =>
+    expect(findBody(requests, 'POST /quotes')).toMatchObject({
+      clientId: 'client-1',
+      taxPct: '8.875',
+    }),
+  );
+});
+
+test('retyping the name unlinks the client', async () => {
+  const { requests } = await openDraft({
+    'GET /quotes/quote-1': { ...DRAFT, clientId: 'client-1' },
+  });
+  await pressButton(/Estúdio Sol/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Helena');
+  await pressButton('Done');
+
+  await pressButton('Save draft');
+
+  await waitFor(() =>
+    expect(findBody(requests, 'PATCH /quotes/quote-1')).toEqual({
+      clientId: null,
+      clientName: 'Helena',
+    }),
+  );
+});
+
+test('asks for her contact before her first quote is sent', async () => {
+  const { requests } = await openDraft({
+    'GET /me/atelier': {},
+    'GET /quotes/counts': { sent: 0, accepted: 0, rejected: 0, expired: 0 },
+    'PATCH /quotes/quote-1': DRAFT,
+  });
+
+  await pressButton('Mark sent');
+
+  await screen.findByText('Before your first quote');
+  expect(requests.map(({ key }) => key)).not.toContain('POST /quotes/quote-1/send');
+});
+
+test('offers to send the quote once it is marked sent', async () => {
+  await openDraft({ 'PATCH /quotes/quote-1': DRAFT, 'POST /quotes/quote-1/send': SENT });
+
+  await pressButton('Mark sent');
+
+  expect(await screen.findByText(/^Hello, Estúdio Sol!.*q\/token$/)).toBeOnTheScreen();
+});
+
+test('a sent quote offers to call the client', async () => {
+  const { adapters } = await openDraft({ 'GET /quotes/quote-1': SENT });
+
+  await pressButton('Call');
+
+  expect(adapters.system.openUrl).toHaveBeenCalledWith('tel:+12025550142');
+});
+
+test('accepts with the options that she ticks', async () => {
+  const { requests } = await openDraft({ 'GET /quotes/quote-1': SENT });
+  await pressButton('Accept');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /Pocket/ }));
+  await screen.findByText(/an order for \$161\.20/);
+
+  await pressButton('Create order');
+
+  await waitFor(() =>
+    expect(findBody(requests, 'POST /quotes/quote-1/accept')?.selectedItemIds).toEqual(['line-2']),
+  );
 });
