@@ -136,15 +136,6 @@ async def _load_open_quotes(workspace: Workspace) -> None:
         "Padaria Vila", -6, ("Linen apron", 6, "75.60"), ("Delivery", 1, "20")
     )
     bakery.opened_at = get_now() - timedelta(days=5)
-    bride = await workspace.add_sent(
-        "Beatriz Lima",
-        -13,
-        ("Cathedral veil", 1, "350"),
-        client_contact="beatriz@lima.example",
-        deposit_pct=50,
-        delivery_date=workspace.get_date(67),
-    )
-    bride.opened_at = get_now() - timedelta(days=10)
     await workspace.add_draft("Ana Ribeiro", ("Market tote", 1, "42"), ("Monogram", 1, "29"))
     await workspace.add_draft(
         "Estúdio Sol",

@@ -57,7 +57,7 @@ test('quote editor', async ({ page }) => {
   await captureSheet(page, '+ Add item', 'quotes/editor-picker');
   await captureSheet(page, /^Linen apron/, 'quotes/editor-line');
   await captureSheet(page, 'More', 'quotes/editor-menu');
-  await getButton(page, /^Notes/).scrollIntoViewIfNeeded();
+  await getText(page, /^Up to 6/).scrollIntoViewIfNeeded();
   await capture(page, 'quotes/editor-end');
   await getField(page, 'Discount').fill('200');
   await getButton(page, 'Save draft').click();

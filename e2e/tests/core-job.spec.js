@@ -107,9 +107,10 @@ for (const region of REGIONS) {
       });
 
       await test.step('share the PDF and mark the quote sent', async () => {
+        await pressButton('Share PDF');
         const [download] = await Promise.all([
           page.waitForEvent('download'),
-          pressButton('Share PDF'),
+          pressButton('Continue'),
         ]);
         expect(download.suggestedFilename()).toMatch(/-0001\.pdf/);
         expect(await readFile(await download.path(), 'utf8')).toContain(`${region.total}<`);

@@ -118,8 +118,9 @@ test('sending without a client shows an error until a client is added', async ({
   await enterClient(page, 'Joana');
   await expect(page.getByRole('alert')).toBeHidden();
   await getButton(page, 'Mark sent').click();
+  await getButton(page, 'Continue').click();
 
-  await expect(getButton(page, 'Accept')).toBeVisible();
+  await expect(getText(page, 'Send it to Joana')).toBeVisible();
 });
 
 test('leaving a draft with a changed line asks for confirmation', async ({ page }) => {

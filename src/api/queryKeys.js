@@ -101,9 +101,9 @@ export const INVALIDATED_KEYS = {
   notification: [notifications, home],
   order: [orders.list, clients.all, home],
   orderLink: [quotes.all],
+  plan: [clients.all, home, plans],
   pricingDefaults: [products.all, supplies.all, showcase.all, orders.workload, home],
   product: [queryKeys.pricingDefaults, products.all, supplies.all, showcase.all, home],
-  plan: [clients.all, home, plans],
   // The display name, the language, the currency and the time zone.
   profile: [
     atelier,

@@ -1,16 +1,20 @@
+import Calculator from 'lucide-react-native/icons/calculator';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useStableCallback } from '../../../lib/useStableCallback';
 import { useCurrency, useHasModule } from '../../../session/store';
 import { LinkButton } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
+import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
 import { Sheet } from '../../../ui/overlays/Sheet';
+import { openProductEditor } from '../../products/api';
 import { ProductPicker } from '../../products/components/ProductPicker';
 import { buildBlankLine, buildProductLine } from '../saleForm';
 import { LineRow } from './LineRow';
@@ -42,8 +46,19 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
     setEditedLine(line);
   }
 
+  const addCreatedProduct = useStableCallback((product) => {
+    const line = buildProductLine(product, { isOwnCurrency, isWholesale });
+    field.onChange([...lines, line]);
+  });
+
   function openProductLine(product) {
     openNewLine(buildProductLine(product, { isOwnCurrency, isWholesale }));
+  }
+
+  async function createProductLine() {
+    setIsPicking(false);
+    await waitUntilModalsClosed();
+    openProductEditor(addCreatedProduct);
   }
 
   function startAdding() {
@@ -103,6 +118,17 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
             hasChevron
             onPress={() => openNewLine(buildBlankLine())}
           />
+          {isOwnCurrency ? (
+            <Row
+              leading={<IconCircle icon={Calculator} tone="accent" />}
+              title={t('lines.newProduct')}
+              subtitle={t('lines.newProductHint')}
+              subtitleLines={2}
+              hasChevron
+              isWrite
+              onPress={createProductLine}
+            />
+          ) : null}
         </RowGroup>
         <ProductPicker onSelect={openProductLine} />
       </Sheet>
