@@ -120,6 +120,7 @@ export const INVALIDATED_KEYS = {
   quote: [quotes.list, clients.all, home],
   quoteAcceptance: [quotes.all, orders.list, clients.all, home],
   quoteDeletion: [quotes.list, clients.all, showcase.all, home],
+  quoteLink: [orders.all],
   quoteRequest: [showcase.all, notifications, home],
   quoteRequestConversion: [showcase.all, quotes.list, clients.all, notifications, home],
   quoteRequestDeletion: [showcase.details, showcase.requests, notifications, home],

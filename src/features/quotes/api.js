@@ -43,7 +43,8 @@ export function postQuoteAction(id, action, body) {
 }
 
 export function revokeClientLink(id) {
-  return storeSale('quotes', api.delete(`/quotes/${id}/link`));
+  const request = api.delete(`/quotes/${id}/link`);
+  return storeSale('quotes', request).finally(() => invalidateAfter('quoteLink'));
 }
 
 /** @returns {Promise<Schemas['OrderResponse']>} */

@@ -1,24 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
-import { AmountCard } from '../../../ui/content/Card';
+import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
 import { ProgressBar } from '../../../ui/content/ProgressBar';
 import { Text } from '../../../ui/content/Text';
+import { calculateProfit } from '../../sales/profit';
 
 export function BalanceCard({ order, currency }) {
   const { t } = useTranslation('orders');
   const [paid, total] = [currency.format(order.paid), currency.format(order.total)];
-  const isSettled = Number(order.balance) === 0;
+  const isCancelled = order.status === 'cancelled';
+  const isPaidInFull = order.paid === order.total;
+  const profit = isCancelled ? null : calculateProfit(order, currency);
 
   function getHeadline() {
-    if (order.status === 'cancelled') return { overline: t('balance.cancelled'), amount: paid };
-    if (isSettled) return { overline: t('balance.settled'), amount: total };
+    if (isCancelled) return { overline: t('balance.cancelled'), amount: paid };
+    if (isPaidInFull) return { overline: t('balance.settled'), amount: total };
+    if (Number(order.balance) === 0) return { overline: t('balance.refunded'), amount: paid };
     return { overline: t('balance.left'), amount: currency.format(order.balance) };
   }
 
   return (
-    <AmountCard {...getHeadline()}>
+    <AmountCard
+      {...getHeadline()}
+      trailing={
+        profit && <AmountCardFigure label={t('balance.profit')} value={currency.format(profit)} />
+      }
+    >
       <ProgressBar
-        value={isSettled ? 1 : Number(order.paid) / Number(order.total)}
+        value={isPaidInFull ? 1 : Number(order.paid) / Number(order.total)}
         label={t('balance.progress')}
         isInverse
         className="my-1.5"

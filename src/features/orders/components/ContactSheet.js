@@ -1,4 +1,6 @@
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
@@ -18,6 +20,11 @@ export function ContactSheet({ order, visible, onEdit, onClose }) {
       onClose={onClose}
       actions={[
         ...contactActions,
+        order.clientId && {
+          icon: UserRound,
+          title: t('contact.history'),
+          onPress: () => router.push(`/clients/${order.clientId}`),
+        },
         {
           icon: Pencil,
           title: t(contactActions.length ? 'contact.edit' : 'contact.add'),

@@ -42,9 +42,16 @@ export function OrderDetails({ order, onContact }) {
         />
         <NotesRow
           value={order.notes}
-          placeholder={t('notesPlaceholder')}
+          placeholder={t('sales:notesHint')}
           isWrite
           onChangeText={(notes) => saveChanges({ notes, version: order.version })}
+        />
+        <NotesRow
+          label={t('sales:privateNote')}
+          value={order.privateNote}
+          placeholder={t('sales:privateNoteHint')}
+          isWrite
+          onChangeText={(privateNote) => saveChanges({ privateNote, version: order.version })}
         />
         {order.quoteId ? (
           <Row

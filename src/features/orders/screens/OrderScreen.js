@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Section } from '../../../ui/content/Section';
 import { LineRow } from '../../sales/components/LineRow';
 import { isQueryPending, PendingScreen } from '../../sales/components/PendingScreen';
-import { TotalsCard } from '../../sales/components/TotalsCard';
+import { hasBreakdown, TotalsCard } from '../../sales/components/TotalsCard';
 import { formatQuoteNumber } from '../../sales/labels';
 import { useOrder } from '../api';
 import { BalanceCard } from '../components/BalanceCard';
@@ -77,7 +77,7 @@ export function OrderScreen() {
               <LineRow key={line.id} line={line} currency={currency} />
             ))}
           </RowGroup>
-          {Number(order.discount) > 0 ? <TotalsCard totals={order} currency={currency} /> : null}
+          {hasBreakdown(order) ? <TotalsCard totals={order} currency={currency} /> : null}
         </Section>
         {order.payments.length > 0 ? <PaymentList order={order} currency={currency} /> : null}
         <OrderDetails order={order} onContact={openContacts} />

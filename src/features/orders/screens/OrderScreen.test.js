@@ -31,6 +31,21 @@ test('shows amounts in the order’s currency, not the member’s', async () => 
   expect(await screen.findByText('€150.00 of €200.00 paid')).toBeOnTheScreen();
 });
 
+test('shows her profit on the product lines', async () => {
+  const line = { id: 'a', description: 'Veil', qty: '1', unitPrice: '200.00' };
+  const items = [{ ...line, unitCost: '120.00', feePct: '5' }];
+
+  await openOrder({ 'GET /orders/order-1': { ...ORDER, subtotal: '200.00', items } });
+
+  expect(await screen.findByText('€70.00')).toBeOnTheScreen();
+});
+
+test('a refunded delivered order is not called paid in full', async () => {
+  await openOrder({ 'GET /orders/order-1': { ...ORDER, status: 'delivered', balance: '0.00' } });
+
+  expect(await screen.findByText('Paid, after refunds')).toBeOnTheScreen();
+});
+
 test('names the unpaid balance before marking the order delivered', async () => {
   await openOrder();
 
