@@ -92,7 +92,7 @@ test('pricing defaults', async ({ page }) => {
   await capture(page, 'products/hour');
 
   await page.getByRole('switch').click();
-  await getText(page, 'Linen apron').scrollIntoViewIfNeeded();
+  await expect(getText(page, 'Linen apron')).toBeVisible();
   await capture(page, 'products/hour-preview');
 });
 
@@ -140,7 +140,7 @@ test('unpaid time, a changed supply and a changed currency', async ({ page }) =>
   await createProduct(member, linen, { name: 'Market tote', hourlyRate: '0', customPrice: '40' });
   await openApp(page, member, `/products/${apron.id}`);
   await getField(page, 'Hours').fill('0.33');
-  await getField(page, 'Description').scrollIntoViewIfNeeded();
+  await getButton(page, /^You aren’t paying/).scrollIntoViewIfNeeded();
   await capture(page, 'products/unpaid');
 
   await getButton(page, /^You aren’t paying/).click();

@@ -109,6 +109,7 @@ export const INVALIDATED_KEYS = {
     atelier,
     clients.all,
     queryKeys.contactLinks.all,
+    queryKeys.regions,
     home,
     members.all,
     messages.all,

@@ -13,7 +13,7 @@ from ourela.core.i18n import find_language
 from ourela.mail.models import MailKind
 from ourela.mail.service import cancel_member_mail
 from ourela.members.models import Member
-from ourela.members.regions import find_locale, get_currency_names, get_time_zones
+from ourela.members.regions import find_locale, get_currency_codes, get_time_zones
 from ourela.members.service import rename_member
 from ourela.uploads.service import get_own_upload
 
@@ -35,7 +35,7 @@ async def adopt_device_region(session: AsyncSession, member_id: UUID, region: De
         return
     member.first_signed_in_at = get_now()
     member.language = find_language(region.language or "") or member.language
-    if region.currency and region.currency in get_currency_names():
+    if region.currency and region.currency in get_currency_codes():
         member.currency = region.currency
     if region.time_zone and region.time_zone in get_time_zones():
         member.time_zone = region.time_zone

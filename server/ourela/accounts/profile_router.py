@@ -1,11 +1,13 @@
+from babel.numbers import get_currency_name
 from fastapi import APIRouter, Request
 
 from ourela.accounts import profile, queries
 from ourela.accounts.schemas import CurrencyResponse, MemberResponse, ProfileUpdate, RegionsResponse
 from ourela.auth.dependencies import CurrentCaller
 from ourela.core.database import ReadSession, WriteSession
+from ourela.core.i18n import get_locale
 from ourela.core.money import get_decimal_places
-from ourela.members.regions import get_currency_names, get_time_zones
+from ourela.members.regions import get_currency_codes, get_time_zones
 
 router = APIRouter(tags=["members"])
 
@@ -35,8 +37,12 @@ async def accept_rules(session: WriteSession, caller: CurrentCaller) -> MemberRe
 async def list_regions(caller: CurrentCaller) -> RegionsResponse:
     return RegionsResponse(
         currencies=[
-            CurrencyResponse(code=code, name=name, decimals=get_decimal_places(code))
-            for code, name in get_currency_names().items()
+            CurrencyResponse(
+                code=code,
+                name=get_currency_name(code, locale=get_locale()),
+                decimals=get_decimal_places(code),
+            )
+            for code in sorted(get_currency_codes())
         ],
         time_zones=sorted(get_time_zones()),
     )

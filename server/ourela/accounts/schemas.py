@@ -11,7 +11,7 @@ from ourela.core.schemas import ApiModel, Name, RequestModel, build_patch_field
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
 from ourela.members.models import AccountStatus, Role
-from ourela.members.regions import get_currency_names, get_time_zones
+from ourela.members.regions import get_currency_codes, get_time_zones
 from ourela.plans.schemas import PlanResponse
 
 Password = Annotated[str, StringConstraints(strip_whitespace=False, max_length=MAX_PASSWORD_LENGTH)]
@@ -19,7 +19,7 @@ ShortText = Annotated[str, Field(max_length=100)]
 
 
 def _validate_currency(code: str) -> str:
-    if code not in get_currency_names():
+    if code not in get_currency_codes():
         raise ValueError(_("Choose a currency from the list."))
     return code
 

@@ -7,18 +7,15 @@ from zoneinfo import available_timezones
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_territory_currencies
 
-DISPLAY_LOCALE = Locale("en")
-
 
 @cache
-def get_currency_names() -> dict[str, str]:
-    """Map the code of each current currency to its English name."""
-    codes = {
+def get_currency_codes() -> frozenset[str]:
+    """The currencies that some territory uses today."""
+    return frozenset(
         code
-        for territory in DISPLAY_LOCALE.territories
+        for territory in Locale("en").territories
         for code in get_territory_currencies(str(territory))
-    }
-    return {code: DISPLAY_LOCALE.currencies.get(code, code) for code in sorted(codes)}
+    )
 
 
 @cache

@@ -50,3 +50,11 @@ def test_avatar_must_be_a_photo(member):
     document = post_upload(member, "notes.txt", b"notes").json()
 
     assert member.patch("/me", json={"avatarId": document["id"]}).json()["code"] == "not_an_image"
+
+
+def test_currency_names_are_in_the_language_of_the_member(member):
+    member.patch("/me", json={"language": "pt-BR"})
+
+    currencies = member.get("/regions").json()["currencies"]
+
+    assert {"code": "JPY", "name": "Iene japonês", "decimals": 0} in currencies

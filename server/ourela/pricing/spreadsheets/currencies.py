@@ -9,11 +9,11 @@ from babel.numbers import get_currency_symbol
 
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.members.regions import get_currency_names
+from ourela.members.regions import get_currency_codes
 from ourela.pricing.spreadsheets.numbers import CURRENCY_SIGN
 
 _CURRENCY_PATTERN = re.compile(
-    rf"{CURRENCY_SIGN}|(?<![^\W\d])(?i:{'|'.join(get_currency_names())})(?![^\W\d])"
+    rf"{CURRENCY_SIGN}|(?<![^\W\d])(?i:{'|'.join(get_currency_codes())})(?![^\W\d])"
 )
 
 

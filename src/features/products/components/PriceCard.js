@@ -5,7 +5,7 @@ import { formatUnitCost, PIECE } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
-import { calculateBatchCost } from '../pricing';
+import { calculateBatchCost, hasUnpaidTime } from '../pricing';
 import { useLivePricing } from '../useLivePricing';
 import { CostBreakdown } from './CostBreakdown';
 import { STATUS_TONES } from './ProductRow';
@@ -38,6 +38,7 @@ function SellingPriceCard({ product, pricing, status }) {
 
   function renderBadge() {
     if (!pricing) return <Badge tone="danger" label={t('card.invalid')} />;
+    if (hasUnpaidTime(product)) return <Badge tone="warning" label={t('card.unpaid')} />;
     if (!hasOwnPrice) return null;
     return (
       <Badge

@@ -14,7 +14,8 @@ import { Switch } from '../../../ui/controls/Switch';
 function describeChanges({ riseCount, fallCount, averageChangePct }, t) {
   const count = riseCount + fallCount;
   if (count === 0) return t('hour.noChange');
-  if (averageChangePct === null || (riseCount && fallCount)) return t('hour.change', { count });
+  if (riseCount && fallCount) return t('hour.mixed', { riseCount, fallCount });
+  if (averageChangePct === null) return t('hour.change', { count });
   const amount = formatNumber(Math.abs(averageChangePct));
   return t(riseCount ? 'hour.rise' : 'hour.fall', { count, amount });
 }

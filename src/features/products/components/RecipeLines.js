@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -49,19 +49,23 @@ export function RecipeLines({ form, listName, renderPicker }) {
   const isBatch = useIsBatch(control);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [menuIndex, setMenuIndex] = useState(null);
+  const [addedLine, setAddedLine] = useState(null);
   const selectedIds = fields.map((line) => getLineItem(line).id);
   const limit = MAX_LINE_COUNTS[listName];
   const isFull = fields.length >= limit;
   const openPicker = () => setIsPickerOpen(true);
 
-  async function addLine(line) {
+  // In an effect, because a line that is added after a request is not committed at once.
+  useEffect(() => {
+    if (addedLine) waitUntilModalsClosed().then(() => form.setFocus(addedLine.fieldName));
+  }, [addedLine, form]);
+
+  function addLine(line) {
     const lines = form.getValues(listName);
     if (lines.some((other) => getLineItem(other).id === getLineItem(line).id)) return;
-    const index = lines.length;
+    setAddedLine({ fieldName: `${listName}.${lines.length}.qty` });
     append({ ...line, qty: '' }, { shouldFocus: false });
     setIsPickerOpen(false);
-    await waitUntilModalsClosed();
-    form.setFocus(`${listName}.${index}.qty`);
   }
 
   return (

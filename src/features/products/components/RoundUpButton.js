@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { formatMoneyInput } from '../../../lib/numberInput';
 import { useCurrency } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
-import { roundUpPrice } from '../pricing';
+import { hasUnpaidTime, roundUpPrice } from '../pricing';
 import { calculateLivePricing } from '../useLivePricing';
 
 const RoundUpOffer = memo(function RoundUpOffer({ values, onApply }) {
   const { t } = useTranslation('products');
   const currency = useCurrency();
   const { product, pricing } = calculateLivePricing(values) ?? {};
-  if (!pricing || Number(product.customPrice) >= Number(pricing.price)) return null;
+  if (!pricing || hasUnpaidTime(product)) return null;
+  if (Number(product.customPrice) >= Number(pricing.price)) return null;
   const price = roundUpPrice(pricing.price, currency);
   if (price === pricing.price) return null;
   return (

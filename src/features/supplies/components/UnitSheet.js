@@ -16,6 +16,7 @@ export function UnitChips({ units, value, onSelect, children }) {
           aria-checked={unit === value}
           label={formatUnit(unit)}
           isSelected={unit === value}
+          className="min-w-11 justify-center"
           onPress={() => onSelect(unit)}
         />
       ))}
