@@ -22,6 +22,8 @@ from ourela.currencies.service import relabel_currency
 from ourela.health.router import router as health_router
 from ourela.home.router import router as home_router
 from ourela.memberships.session_router import router as auth_router
+from ourela.news import upload_access as news_access
+from ourela.news.router import router as news_router
 from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
 from ourela.pricing.router import router as pricing_router
@@ -31,6 +33,7 @@ from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
 from ourela.showcase.router import router as showcase_router
 from ourela.uploads.router import router as uploads_router
+from ourela.web.account.unsubscribe import router as unsubscribe_router
 from ourela.web.client_order.document_router import router as order_document_router
 from ourela.web.client_quote.document_router import router as quote_document_router
 from ourela.web.router import router as web_router
@@ -52,6 +55,7 @@ ROUTERS = (
     academy_router,
     showcase_router,
     notifications_router,
+    news_router,
     members_router,
     currencies_router,
     ateliers_router,
@@ -64,6 +68,7 @@ ROUTERS = (
     health_router,
     quote_document_router,
     order_document_router,
+    unsubscribe_router,
     web_router,
 )
 
@@ -72,6 +77,7 @@ UPLOAD_ACCESS_RULES = (
     chat_access.build_upload_condition,
     catalog_access.build_upload_condition,
     academy_access.build_upload_condition,
+    news_access.build_upload_condition,
 )
 
 

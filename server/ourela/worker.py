@@ -21,6 +21,13 @@ from ourela.mail.content import BuildContent
 from ourela.mail.models import MailKind
 from ourela.mail.tasks import delete_undelivered_mail, deliver_pending_mail
 from ourela.mail.transport import SendMail, create_smtp_sender, set_sender
+from ourela.memberships.importing.tasks import apply_queued_imports, delete_old_imports
+from ourela.memberships.renewals import (
+    build_lapse_mail,
+    build_reminder_mail,
+    process_paid_until_dates,
+)
+from ourela.news.notices import send_post_notices
 from ourela.notifications.mail import build_unread_mail, queue_unread_mail
 from ourela.notifications.tasks import delete_old_notifications
 from ourela.orders.tasks import remind_of_due_orders
@@ -39,11 +46,15 @@ async def delete_expired_rows() -> None:
         await delete_expired_counters(session)
         await delete_old_notifications(session)
         await delete_undelivered_mail(session)
+        await delete_old_imports(session)
 
 
 # Every job finds its work in PostgreSQL and is idempotent, so a missed run loses nothing.
 SCHEDULE: dict[Job, timedelta] = {
+    apply_queued_imports: timedelta(seconds=5),
     queue_unread_mail: timedelta(minutes=1),
+    send_post_notices: timedelta(minutes=1),
+    process_paid_until_dates: timedelta(hours=1),
     remind_of_due_orders: timedelta(hours=1),
     remind_of_expiring_quotes: timedelta(hours=1),
     delete_expired_rows: timedelta(hours=1),
@@ -56,6 +67,8 @@ MAIL_BUILDERS: dict[MailKind, BuildContent] = {
     MailKind.PASSWORD_RESET: build_reset_mail,
     MailKind.DELETION_NOTICE: build_deletion_mail,
     MailKind.INVITATION: build_invitation_mail,
+    MailKind.LAPSE_NOTICE: build_lapse_mail,
+    MailKind.RENEWAL_REMINDER: build_reminder_mail,
     MailKind.UNREAD_NOTIFICATIONS: build_unread_mail,
 }
 

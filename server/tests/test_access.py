@@ -16,6 +16,7 @@ ACCOUNT_TAGS = {
     "contacts",
     "home",
     "members",
+    "news",
     "notifications",
     "plans",
     "privacy",

@@ -16,6 +16,7 @@ from ourela.mail.models import MailKind, OutgoingMail
 from ourela.mail.service import queue_mail
 from ourela.members.models import Member
 from ourela.members.usernames import normalize_username
+from ourela.operator.queries import get_operator_profile
 
 INVITATION_LIFETIME = timedelta(days=7)
 RESET_LIFETIME = timedelta(hours=1)
@@ -65,5 +66,6 @@ async def build_invitation_mail(
     code = create_code(
         session, CodePurpose.SET_PASSWORD, member_id=member.id, lifetime=INVITATION_LIFETIME
     )
-    body = render_body(mail, member, link=build_password_link(code))
+    store_links = (await get_operator_profile(session)).list_store_links()
+    body = render_body(mail, member, link=build_password_link(code), store_links=store_links)
     return MailContent(_("Welcome to Ourela"), body)

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -48,6 +48,7 @@ class MemberResponse(CurrencyModel):
     plan_id: UUID
     plan: PlanResponse
     account_status: AccountStatus
+    paid_until: date | None
     role: Role
     time_zone: str
     language: str

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, HttpUrl
+from pydantic import AfterValidator, Field
 
 from ourela.ateliers.pix import MAX_KEY_LENGTH, normalize_pix_key
 from ourela.core.i18n import _
@@ -13,6 +13,7 @@ from ourela.core.schemas import (
     TaxRate,
     build_patch_field,
 )
+from ourela.core.urls import normalize_url
 
 Contact = Annotated[str | None, Field(max_length=200), BlankAsNone]
 Notes = Annotated[str | None, Field(max_length=4000), BlankAsNone]
@@ -22,16 +23,8 @@ TaxLabel = Annotated[str | None, Field(max_length=30), BlankAsNone]
 
 
 def _normalize_url(text: str | None) -> str | None:
-    if not text:
-        return None
     message = _("Enter a web address, such as paypal.me/yourname.")
-    try:
-        url = HttpUrl(text if "://" in text else f"https://{text}")
-    except ValueError as error:
-        raise ValueError(message) from error
-    if "." not in (url.host or "") or url.username:
-        raise ValueError(message)
-    return str(url)
+    return normalize_url(text, message) if text else None
 
 
 PaymentUrl = Annotated[str | None, Field(max_length=500), AfterValidator(_normalize_url)]

@@ -33,6 +33,7 @@ class Caller:
     time_zone: str
     locale: str
     language: str
+    last_seen_on: date | None = None
 
     @property
     def today(self) -> date:
@@ -63,6 +64,7 @@ _CALLERS = (
         Member.time_zone,
         Member.locale,
         Member.language,
+        Member.last_seen_on,
     )
     .join_from(LoginSession, Member)
     .join(Plan)

@@ -5,16 +5,32 @@ only a batch whose query has not started.
 """
 
 import asyncio
+from collections import defaultdict
+from collections.abc import Iterable
 from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller, check_caller, load_callers
 from ourela.core.database import open_read_session
 from ourela.core.i18n import set_reader
+from ourela.members.last_seen import record_last_seen
+from ourela.members.models import AccountStatus
 
 # Bounds the wait for a previous query whose connection has stalled.
 MAX_WAIT_SECONDS = 0.1
 
 BatchTask = asyncio.Task[dict[UUID, Caller]]
+
+
+async def _record_first_requests(session: AsyncSession, callers: Iterable[Caller]) -> None:
+    """Only a member's first request of a day causes a write."""
+    member_ids_by_day = defaultdict(list)
+    for caller in callers:
+        if caller.last_seen_on != caller.today and caller.account_status == AccountStatus.ACTIVE:
+            member_ids_by_day[caller.today].append(caller.id)
+    for day, member_ids in member_ids_by_day.items():
+        await record_last_seen(session, member_ids, day)
 
 
 class CallerBatcher:
@@ -38,7 +54,9 @@ class CallerBatcher:
         self._running_task, self._open_task = self._open_task, None
         session_ids, self._session_ids = self._session_ids, set()
         async with open_read_session() as session:
-            return await load_callers(session, session_ids)
+            callers = await load_callers(session, session_ids)
+            await _record_first_requests(session, callers.values())
+        return callers
 
 
 caller_batcher = CallerBatcher()

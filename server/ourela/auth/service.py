@@ -80,5 +80,5 @@ async def set_account_status(session: AsyncSession, member: Member, status: Acco
     """Sessions outlast a deactivation so that they can report `inactive`, but never resume."""
     if status == AccountStatus.ACTIVE and member.account_status != AccountStatus.ACTIVE:
         await end_member_sessions(session, member.id)
-    member.account_status = status
+    member.account_status, member.lapsed_at = status, None
     queue_reauthentication(session, [member.id])

@@ -1,6 +1,6 @@
 """The current time. Rules read it here instead of from SQL, so tests can control it."""
 
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
 
@@ -20,3 +20,8 @@ def get_day_start(time_zone: str) -> datetime:
 
 def get_local_date(moment: datetime, time_zone: str) -> date:
     return moment.astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_week_start(day: date) -> date:
+    """Return the Monday on or before `day`."""
+    return day - timedelta(days=day.weekday())

@@ -5,6 +5,7 @@ from ourela.auth.dependencies import CurrentCaller
 from ourela.community.chat import summary as chat_summary
 from ourela.core.database import ReadSession
 from ourela.home.schemas import HomeResponse
+from ourela.news import queries as news_queries
 from ourela.notifications.queries import has_unread_notifications
 from ourela.orders import summary as orders_summary
 from ourela.plans.models import Module
@@ -32,4 +33,5 @@ async def get_home(session: ReadSession, caller: CurrentCaller) -> HomeResponse:
         if module in caller.modules
     }
     has_unread = await has_unread_notifications(session, caller.id)
-    return HomeResponse(has_unread_notifications=has_unread, **summaries)
+    news = await news_queries.get_summary(session, caller)
+    return HomeResponse(has_unread_notifications=has_unread, news=news, **summaries)

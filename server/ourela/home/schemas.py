@@ -1,6 +1,7 @@
 from ourela.academy.summary import AcademySummary
 from ourela.community.chat.summary import CommunitySummary
 from ourela.core.schemas import ApiModel
+from ourela.news.schemas import NewsSummary
 from ourela.orders.summary import OrdersSummary
 from ourela.pricing.summary import PricingSummary
 from ourela.quotes.summary import QuotesSummary
@@ -11,6 +12,7 @@ class HomeResponse(ApiModel):
     """A module that the plan lacks is null."""
 
     has_unread_notifications: bool
+    news: NewsSummary
     pricing: PricingSummary | None = None
     quotes: QuotesSummary | None = None
     orders: OrdersSummary | None = None

@@ -21,6 +21,8 @@ _templates.globals.update(_=_, ngettext=ngettext)
 class MailContent:
     subject: str
     body: str
+    # Accepts a POST without credentials, as RFC 8058 requires.
+    unsubscribe_url: str | None = None
     # Runs in the transaction that deletes the delivered mail.
     record_delivery: Callable[[AsyncSession], Awaitable[None]] | None = None
 

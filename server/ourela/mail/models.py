@@ -19,6 +19,8 @@ class MailKind(StrEnum):
     PASSWORD_RESET = "password_reset"
     DELETION_NOTICE = "deletion_notice"
     INVITATION = "invitation"
+    LAPSE_NOTICE = "lapse_notice"
+    RENEWAL_REMINDER = "renewal_reminder"
     UNREAD_NOTIFICATIONS = "unread_notifications"
 
 

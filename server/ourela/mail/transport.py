@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 from email.message import EmailMessage
+from email.policy import Policy
 from email.utils import formataddr, formatdate, make_msgid
 
 from email_validator import validate_email
@@ -29,6 +30,15 @@ def has_sender() -> bool:
     return _sender is not None
 
 
+class _UnsubscribeHeader(str):
+    """Stays on one line. `email` would turn a long URL into encoded words, which break the link."""
+
+    name = "List-Unsubscribe"  # untranslated
+
+    def fold(self, *, policy: Policy) -> str:
+        return f"{self.name}: {self}{policy.linesep}"
+
+
 def _build_message(sender: str, recipient: str, content: MailContent) -> EmailMessage:
     """fastapi-mail's own MessageSchema garbles an address whose local part is not ASCII."""
     address = validate_email(recipient, check_deliverability=False)
@@ -39,6 +49,9 @@ def _build_message(sender: str, recipient: str, content: MailContent) -> EmailMe
     message["Subject"] = content.subject
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=sender.rpartition("@")[2])
+    if content.unsubscribe_url:
+        message["List-Unsubscribe"] = _UnsubscribeHeader(f"<{content.unsubscribe_url}>")
+        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     message.set_content(content.body, cte="quoted-printable")
     return message
 

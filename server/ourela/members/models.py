@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -8,6 +8,7 @@ from sqlmodel import Field, SQLModel
 from ourela.core.columns import (
     build_enum_field,
     build_id_field,
+    build_owner_field,
     build_search_text_field,
     build_timestamp_field,
 )
@@ -50,6 +51,8 @@ class Member(SQLModel, table=True):
     display_name: str
     search_text: str = build_search_text_field()
     email: str | None = None
+    # The address that an administrator gave. It differs from `email` once the member changes hers.
+    operator_email: str | None = None
     password_hash: str | None = None
     avatar_id: UUID | None = Field(default=None, index=True)
     plan_id: UUID = Field(foreign_key="plans.id", index=True)
@@ -61,5 +64,21 @@ class Member(SQLModel, table=True):
     language: str = SOURCE_LANGUAGE
     created_at: datetime = build_timestamp_field()
     first_signed_in_at: datetime | None = None
+    # In the member's time zone, as `paid_until` is.
+    last_seen_on: date | None = None
+    paid_until: date | None = None
+    # The `paid_until` of the latest renewal reminder.
+    reminded_paid_until: date | None = None
+    # Set while the member is inactive only because `paid_until` has passed.
+    lapsed_at: datetime | None = None
     rules_accepted_at: datetime | None = None
     erased_at: datetime | None = None
+
+
+class ActiveWeek(SQLModel, table=True):
+    """A week, named by its Monday, in which a member made a request."""
+
+    __tablename__ = "active_weeks"
+
+    week_start: date = Field(primary_key=True)
+    member_id: UUID = build_owner_field(primary_key=True, index=True)

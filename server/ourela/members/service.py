@@ -41,6 +41,7 @@ async def create_member(
         display_name=display_name or username,
         search_text=normalize_search_text(display_name, username),
         email=email,
+        operator_email=email,
         plan_id=plan_id,
         role=role,
         password_hash=password_hash,

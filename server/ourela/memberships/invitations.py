@@ -71,7 +71,7 @@ async def invite_member(
     if member := await session.get(Member, member_id):
         rename_member(member, invitee.display_name or member.username)
         await change_email(session, member, invitee.email)
-        member.plan_id = plan.id
+        member.operator_email, member.plan_id = invitee.email, plan.id
     else:
         member = await create_member(
             session, **invitee.model_dump(), plan_id=plan.id, member_id=member_id

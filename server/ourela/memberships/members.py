@@ -7,13 +7,17 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.accounts.profile import change_email
 from ourela.audit.models import AuditEntry
 from ourela.auth.service import set_account_status
+from ourela.core.clock import get_today
 from ourela.core.errors import RuleError
+from ourela.core.events import queue_reauthentication
 from ourela.core.i18n import _
 from ourela.core.records import get_record
 from ourela.members.administrators import check_not_last_administrator
 from ourela.members.models import AccountStatus, Member, Role
 from ourela.members.service import rename_member
+from ourela.memberships.renewals import is_past_grace, set_paid_until
 from ourela.memberships.schemas import MemberChanges
+from ourela.operator.queries import get_operator_profile
 from ourela.plans.models import Plan
 from ourela.privacy.queries import find_deletion_request
 
@@ -45,6 +49,14 @@ async def _check_access_change(
         )
 
 
+async def _check_activation(session: AsyncSession, member: Member, changes: MemberChanges) -> None:
+    grace_days = (await get_operator_profile(session)).grace_days
+    would_lapse = is_past_grace(changes.paid_until, get_today(member.time_zone), grace_days)
+    if would_lapse and changes.status == AccountStatus.ACTIVE and changes.role != Role.ADMIN:
+        message = _("This date has passed. Change or clear it to make the member active.")
+        raise RuleError("lapsed", message, field="paid_until", paid_until=changes.paid_until)
+
+
 async def update_member(
     session: AsyncSession, member: Member, changes: MemberChanges, *, actor_id: UUID
 ) -> None:
@@ -55,14 +67,21 @@ async def update_member(
         ("member.plan_changed", old_plan.name, new_plan.name),
         ("member.status_changed", member.account_status, changes.status),
         ("member.role_changed", member.role, changes.role),
+        ("member.paid_until_changed", member.paid_until or "-", changes.paid_until or "-"),
     ):
         if old_value != new_value:
             record_action(session, actor_id, member, action, f"{old_value} → {new_value}")
     if (changes.display_name, changes.email) != (member.display_name, member.email):
         record_action(session, actor_id, member, "member.profile_changed")
     rename_member(member, changes.display_name)
-    await change_email(session, member, changes.email)
-    await set_account_status(session, member, changes.status)
+    if changes.email != member.email:
+        await change_email(session, member, changes.email)
+        member.operator_email = changes.email
+    if changes.status != member.account_status:
+        await _check_activation(session, member, changes)
+        await set_account_status(session, member, changes.status)
+    await set_paid_until(session, member, changes.paid_until)
+    queue_reauthentication(session, [member.id])
     member.plan_id = changes.plan_id
     member.role = changes.role
     member.language = changes.language

@@ -13,8 +13,9 @@ from ourela.mail.content import MailContent, render_body
 from ourela.mail.models import MailKind, OutgoingMail
 from ourela.mail.service import queue_mail
 from ourela.members.models import AccountStatus, Member
-from ourela.notifications.models import Notification
+from ourela.notifications.models import Category, Notification
 from ourela.notifications.preferences import get_preferences
+from ourela.notifications.unsubscribing import build_unsubscribe_url
 from ourela.notifications.wording import format_notification
 
 MAIL_DELAY = timedelta(minutes=15)
@@ -26,6 +27,8 @@ def _build_due_condition() -> ColumnElement[bool]:
     return and_(
         col(Notification.read_at).is_(None),
         ~col(Notification.is_mailed),
+        # It has a mail of its own.
+        col(Notification.category) != Category.MEMBERSHIP,
         col(Notification.created_at).between(now - MAX_MAILED_AGE, now - MAIL_DELAY),
     )
 
@@ -56,7 +59,7 @@ async def build_unread_mail(
     listed_notifications = [
         format_notification(notification)
         for notification in notifications
-        if getattr(preferences, notification.category, True)
+        if preferences.mail and getattr(preferences, notification.category, True)
     ]
 
     async def mark_mailed(session: AsyncSession) -> None:
@@ -71,5 +74,8 @@ async def build_unread_mail(
     if not listed_notifications or member.account_status != AccountStatus.ACTIVE:
         await mark_mailed(session)
         return None
-    body = render_body(mail, member, notifications=listed_notifications)
-    return MailContent(_("What you missed on Ourela"), body, record_delivery=mark_mailed)
+    url = build_unsubscribe_url(member.id)
+    body = render_body(mail, member, notifications=listed_notifications, unsubscribe_url=url)
+    return MailContent(
+        _("What you missed on Ourela"), body, unsubscribe_url=url, record_delivery=mark_mailed
+    )

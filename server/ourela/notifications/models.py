@@ -15,13 +15,15 @@ from ourela.core.columns import (
 
 
 class Category(StrEnum):
-    """Each category but MODERATION has a column of the same name in NotificationPreferences."""
+    """A category that can be turned off has a column of its name in NotificationPreferences."""
 
     CHAT = "chat"
     MENTIONS = "mentions"
     ORDERS = "orders"
     ACADEMY = "academy"
+    NEWS = "news"
     MODERATION = "moderation"
+    MEMBERSHIP = "membership"
 
 
 class Kind(StrEnum):
@@ -32,6 +34,10 @@ class Kind(StrEnum):
     MENTION = "mention"
     REPLY = "reply"
     REPORT = "report"
+    MEMBERSHIP_ENDS = "membership_ends"
+    EVENT_STARTS = "event_starts"
+    EVENT_MOVED = "event_moved"
+    EVENT_CANCELLED = "event_cancelled"
     NEW_LESSON = "new_lesson"
     NEW_LESSONS = "new_lessons"
     QUOTE_REQUEST = "quote_request"
@@ -60,6 +66,9 @@ class NotificationPreferences(SQLModel, table=True):
     mentions: bool = True
     orders: bool = True
     academy: bool = True
+    news: bool = True
+    # Whether unread notifications are mailed.
+    mail: bool = True
     push_token: str | None = None
 
 

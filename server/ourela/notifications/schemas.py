@@ -14,6 +14,8 @@ class PreferencesResponse(ApiModel):
     mentions: bool
     orders: bool
     academy: bool
+    news: bool
+    mail: bool
     push_token: str | None
 
 
@@ -22,6 +24,8 @@ class PreferencesUpdate(RequestModel):
     mentions: bool = build_patch_field()
     orders: bool = build_patch_field()
     academy: bool = build_patch_field()
+    news: bool = build_patch_field()
+    mail: bool = build_patch_field()
     push_token: Annotated[str | None, Field(max_length=200)] = None
 
 

@@ -10,8 +10,8 @@ from sqlmodel.sql.expression import Select
 
 from ourela.core.clock import get_now
 from ourela.core.events import queue_frame
-from ourela.core.reads import select_columns
-from ourela.members.conditions import build_module_access_condition
+from ourela.core.reads import is_any_of, select_columns
+from ourela.members.conditions import IS_ACTIVE, build_module_access_condition
 from ourela.members.models import Member
 from ourela.notifications.models import (
     Category,
@@ -34,16 +34,16 @@ def truncate_body(body: str) -> str:
 
 
 def _select_recipient_ids(
-    member_ids: Collection[UUID] | None, category: Category, module: Module
+    member_ids: Collection[UUID] | None, category: Category, module: Module | None
 ) -> Select[Any]:
     statement = (
         select_columns(Member.id)
         .outerjoin(NotificationPreferences)
-        .where(build_module_access_condition(module))
+        .where(build_module_access_condition(module) if module else IS_ACTIVE)
     )
     if member_ids is not None:
-        statement = statement.where(col(Member.id).in_(member_ids))
-    if category != Category.MODERATION:
+        statement = statement.where(is_any_of(Member.id, member_ids))
+    if category in NotificationPreferences.model_fields:
         statement = statement.where(getattr(NotificationPreferences, category).is_not(False))
     return statement
 
@@ -53,7 +53,7 @@ async def notify_members(
     member_ids: Collection[UUID] | None,
     *,
     category: Category,
-    module: Module,
+    module: Module | None,
     kind: Kind,
     parameters: Parameters | None = None,
     body: str = "",
@@ -65,10 +65,10 @@ async def notify_members(
 ) -> set[UUID]:
     """Store and send a notification, and return the ids of the members who got it.
 
-    It goes to those of `member_ids` (everyone for None) who are active, have `module` and have
-    `category` on. `subject_id` is the record it is about, and `actor_id` the member whose words
-    it quotes. A member gets at most one notification for each `deduplication_key`. A socket
-    that is viewing `channel_id` gets no frame.
+    It goes to those of `member_ids` (everyone for None) who are active, have `module`, if
+    any, and have `category` on. `subject_id` is the record it is about, and `actor_id` the member
+    whose words it quotes. A member gets at most one notification for each `deduplication_key`.
+    A socket that is viewing `channel_id` gets no frame.
     """
     notification = Notification(
         category=category,

@@ -1,7 +1,9 @@
 """A stored notification as text in the reader's language."""
 
 from collections.abc import Callable
+from datetime import date
 
+from ourela.core.dates import format_date
 from ourela.core.i18n import LANGUAGES, LanguageChoice, _, lazy_gettext, ngettext, use_reader
 from ourela.notifications.models import Kind, Notification
 from ourela.notifications.schemas import NotificationResponse
@@ -23,6 +25,12 @@ _TITLE_BUILDERS: dict[Kind, Callable[..., str]] = {
         else _("{sender} replied to you", sender=sender)
     ),
     Kind.REPORT: lambda: _("New report"),
+    Kind.MEMBERSHIP_ENDS: lambda paid_until: _(
+        "Your membership runs until {date}", date=format_date(date.fromisoformat(paid_until))
+    ),
+    Kind.EVENT_STARTS: lambda: _("An event starts soon"),
+    Kind.EVENT_MOVED: lambda: _("An event has a new time"),
+    Kind.EVENT_CANCELLED: lambda: _("An event is cancelled"),
     Kind.NEW_LESSON: lambda course: _("New lesson in {course}", course=course),
     Kind.NEW_LESSONS: lambda count: ngettext("{count} new lesson", "{count} new lessons", count),
     Kind.QUOTE_REQUEST: lambda client: _("{client} asked for a quote", client=client),

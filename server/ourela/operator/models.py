@@ -16,5 +16,17 @@ class OperatorProfile(SQLModel, table=True):
     language: str = SOURCE_LANGUAGE
     contact_email: str | None = None
     contact_phone: str | None = None
+    app_store_url: str = ""
+    play_store_url: str = ""
+    # How long a member stays active after her `paid_until`.
+    grace_days: int = 3
     # Markdown. While it is empty, the rules page shows the default rules.
     rules: str = ""
+
+    def format_contact(self) -> str:
+        return ", ".join(filter(None, [self.name, self.contact_email, self.contact_phone]))
+
+    def list_store_links(self) -> list[tuple[str, str]]:
+        """The name and the URL of each store that has one."""
+        links = [("App Store", self.app_store_url), ("Google Play", self.play_store_url)]
+        return [(name, url) for name, url in links if url]

@@ -16,15 +16,12 @@ from ourela.privacy.queries import find_deletion_request
 
 async def describe_erasure(session: AsyncSession, member: Member, request: DeletionRequest) -> str:
     operator = await get_operator_profile(session)
-    contact = ", ".join(
-        filter(None, [operator.name, operator.contact_email, operator.contact_phone])
-    )
     erases_on = get_local_date(request.erases_at, member.time_zone)
     return _(
         "Your account is closed, and your data will be erased on {date}. "
         "To keep it, get in touch before then: {contact}",
         date=format_date(erases_on, "long"),
-        contact=contact,
+        contact=operator.format_contact(),
     )
 
 

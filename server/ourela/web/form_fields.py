@@ -3,10 +3,19 @@
 from collections.abc import Callable
 from typing import Any
 
-from wtforms import Form, SelectChoice, SelectField, StringField, TextAreaField, ValidationError
+from wtforms import (
+    Field,
+    Form,
+    SelectChoice,
+    SelectField,
+    StringField,
+    TextAreaField,
+    ValidationError,
+)
 from wtforms.validators import DataRequired, Length
 
-from ourela.core.i18n import LANGUAGES, SOURCE_LANGUAGE, get_language_name, lazy_gettext
+from ourela.core.i18n import LANGUAGES, SOURCE_LANGUAGE, _, get_language_name, lazy_gettext
+from ourela.core.urls import normalize_url
 from ourela.core.validation_messages import REQUIRED_MESSAGE
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
@@ -68,3 +77,20 @@ def build_display_name_field(label: str) -> Any:
 def build_language_field(label: str, **options: Any) -> Any:
     choices = [SelectChoice(language, get_language_name(language)) for language in LANGUAGES]
     return SelectField(label, choices=choices, default=SOURCE_LANGUAGE, **options)
+
+
+def _normalize_url(text: str) -> str:
+    return text and normalize_url(text, _("Enter a link like https://example.com."))
+
+
+def build_url_field(label: str, **options: Any) -> Any:
+    """An optional HTTP or HTTPS link."""
+    attributes = {"inputmode": "url", "autocapitalize": "none"}
+    validators = [limit_length(1000), _build_normalizer(_normalize_url)]
+    return StringField(label, validators, [clean_text], render_kw=attributes, **options)
+
+
+def check_year(form: Form, field: Field) -> None:
+    """A validator for a date or a date and time."""
+    if field.data and field.data.year not in range(2000, 2101):
+        raise ValidationError(_("Check the year."))

@@ -10,8 +10,8 @@ from ourela.core.i18n import _, lazy_gettext
 from ourela.core.reads import select_columns
 from ourela.pricing.products.models import IS_SELLABLE, Product
 from ourela.pricing.spreadsheets.vocabulary import HEADINGS
-from ourela.pricing.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
 from ourela.pricing.supplies.models import Supply
+from ourela.spreadsheets.writing import MONEY_FORMAT, Column, Sheet
 
 _SUPPLY_COLUMNS = [
     Column("name", HEADINGS["name"], width=40),

@@ -12,8 +12,8 @@ from ourela.core.middleware import MEBIBYTE
 from ourela.core.validation_messages import describe_error
 from ourela.pricing.spreadsheets import export_queries, service
 from ourela.pricing.spreadsheets.schemas import ImportLayout, ImportMapping, ImportReport
-from ourela.pricing.spreadsheets.writing import XlsxResponse, build_xlsx_response
 from ourela.spreadsheets.files import MAX_FILE_SIZE
+from ourela.spreadsheets.writing import XlsxResponse, build_xlsx_response
 from ourela.uploads.multipart import MULTIPART_BODY, receive_file
 from ourela.uploads.service import MULTIPART_OVERHEAD
 

@@ -104,8 +104,5 @@ async def set_password(request: Request, session: WriteSession, code: str = "") 
     if member is None:
         return _render_expired_link()
     set_reader(member)
-    return render_notice(
-        icon="check",
-        title=_("Your password is set"),
-        message=_("Open the Ourela app and sign in as {username}.", username=member.username),
-    )
+    store_links = (await get_operator_profile(session)).list_store_links()
+    return render_page("account/password_set.html", member=member, store_links=store_links)

@@ -1,5 +1,6 @@
 """Form parts of the back office."""
 
+from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
@@ -72,7 +73,11 @@ async def store_image(session: WriteSession, field: FileField) -> UUID | None:
 
 
 async def lock_form_record(
-    session: WriteSession, form: PageForm, model: type[RecordT], record_id: UUID | None
+    session: WriteSession,
+    form: PageForm,
+    model: type[RecordT],
+    record_id: UUID | None,
+    build_stored_form: Callable[[RecordT], PageForm] | None = None,
 ) -> RecordT:
     """Return the record that `form` edits, with its newer values merged into `form`.
 
@@ -82,5 +87,6 @@ async def lock_form_record(
         await acquire_lock(session, str(form.submission_id))
         return await session.get(model, form.submission_id) or model(id=form.submission_id)
     record = await get_record(session, model, record_id, for_update=True)
-    form.merge_stored_values(type(form)(obj=record))
+    stored_form = build_stored_form(record) if build_stored_form else type(form)(obj=record)
+    form.merge_stored_values(stored_form)
     return record

@@ -1,20 +1,24 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from wtforms import SelectChoice, SelectField
+from wtforms import DateField, SelectChoice, SelectField
+from wtforms.validators import Optional
 
 from ourela.audit.queries import list_activity
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.i18n import lazy_gettext
-from ourela.core.pagination import Cursor
-from ourela.core.search import SearchQuery
 from ourela.members.models import ROLE_NAMES, STATUS_NAMES, AccountStatus, Member, Role
 from ourela.memberships import members, queries
 from ourela.memberships.schemas import MemberChanges
 from ourela.plans.queries import list_plans
 from ourela.privacy.queries import find_deletion_request
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.form_fields import build_display_name_field, build_email_field, build_language_field
+from ourela.web.form_fields import (
+    build_display_name_field,
+    build_email_field,
+    build_language_field,
+    check_year,
+)
 from ourela.web.forms import PageForm, roll_back_on_refusal
 
 router = APIRouter(prefix="/members")
@@ -38,6 +42,13 @@ class MemberForm(PlanChoiceForm):
             "An inactive or suspended member is signed out, and keeps their data."
         ),
     )
+    paid_until = DateField(
+        lazy_gettext("Paid until"),
+        [Optional(), check_year],
+        description=lazy_gettext(
+            "Optional. She is reminded 7 days before, and becomes inactive after the grace period."
+        ),
+    )
     role = SelectField(
         lazy_gettext("Role"),
         choices=[SelectChoice(*pair) for pair in ROLE_NAMES.items()],
@@ -50,23 +61,6 @@ class MemberForm(PlanChoiceForm):
 
 def _build_member_form(member: Member) -> MemberForm:
     return MemberForm(obj=member, status=member.account_status)
-
-
-@router.get("")
-async def show_members(
-    page: BackOfficePage,
-    q: SearchQuery = "",
-    status: AccountStatus | None = None,
-    cursor: Cursor = None,
-) -> Response:
-    return await page.render(
-        "members.html",
-        members=await queries.list_members(
-            page.session, query=q, status=status, cursor=cursor, limit=PAGE_SIZE
-        ),
-        counts=await queries.count_members_by_status(page.session),
-        status=status,
-    )
 
 
 async def _render_member(page: BackOfficePage, form: MemberForm, member_id: UUID) -> Response:

@@ -1,10 +1,17 @@
 from fastapi import APIRouter, Response
+from wtforms import IntegerField
+from wtforms.validators import NumberRange
 
 from ourela.core.database import WriteSession
 from ourela.core.i18n import _, lazy_gettext
 from ourela.operator.queries import get_operator_profile
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
-from ourela.web.form_fields import build_email_field, build_language_field, build_text_field
+from ourela.web.form_fields import (
+    build_email_field,
+    build_language_field,
+    build_text_field,
+    build_url_field,
+)
 from ourela.web.forms import PageForm
 
 router = APIRouter(prefix="/settings")
@@ -22,6 +29,17 @@ class OperatorForm(PageForm):
     )
     contact_phone = build_text_field(
         lazy_gettext("Contact phone"), 30, required=False, render_kw={"inputmode": "tel"}
+    )
+    app_store_url = build_url_field(lazy_gettext("App Store link"))
+    play_store_url = build_url_field(
+        lazy_gettext("Google Play link"),
+        description=lazy_gettext("The invitation and the password page lead to these two."),
+    )
+    grace_days = IntegerField(
+        lazy_gettext("Grace period, in days"),
+        [NumberRange(0, 90)],
+        default=3,
+        description=lazy_gettext("A member stays active this long after her paid-until date."),
     )
     rules = build_text_field(
         lazy_gettext("Community rules"),

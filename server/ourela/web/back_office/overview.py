@@ -5,7 +5,9 @@ from ourela.core.database import WriteSession
 from ourela.mail import service as mail_service
 from ourela.mail.queries import list_failed_mail
 from ourela.mail.transport import has_sender
-from ourela.memberships.queries import count_members_by_status
+from ourela.memberships import activity
+from ourela.memberships.queries import count_segments
+from ourela.memberships.schemas import MemberFilter
 from ourela.operator.queries import get_operator_profile
 from ourela.plans.queries import list_plans
 from ourela.privacy.queries import count_pending_deletions
@@ -16,14 +18,17 @@ router = APIRouter()
 
 @router.get("")
 async def show_overview(page: BackOfficePage) -> Response:
-    session = page.session
+    session, today = page.session, page.administrator.today
     return await page.render(
         "overview.html",
         operator=await get_operator_profile(session),
         has_plan=bool(await list_plans(session)),
         has_channel=bool(await list_group_channels(session)),
         can_send_mail=has_sender(),
-        member_counts=await count_members_by_status(session),
+        member_counts=await count_segments(session, MemberFilter(today=today)),
+        active_weeks=await activity.count_active_members(session, today),
+        message_weeks=await activity.count_messages(session, today),
+        lesson_weeks=await activity.count_finished_lessons(session, today),
         deletion_count=await count_pending_deletions(session),
         failed_mail=await list_failed_mail(session, limit=PAGE_SIZE),
     )

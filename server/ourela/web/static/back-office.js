@@ -15,3 +15,7 @@ document.addEventListener('click', async ({ target }) => {
   await navigator.clipboard.writeText(field.value);
   button.textContent = button.dataset.copiedLabel;
 });
+
+const RELOAD_DELAY_MS = 2000;
+
+if (document.querySelector('[data-reload]')) setTimeout(() => location.reload(), RELOAD_DELAY_MS);

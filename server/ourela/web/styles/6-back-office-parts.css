@@ -166,13 +166,6 @@ a.row:hover strong {
   font-weight: 700;
   letter-spacing: -1.6px;
 }
-.figures .inverse {
-  background: var(--inverse);
-  color: var(--on-inverse);
-}
-.figures .inverse .overline {
-  color: var(--accent);
-}
 
 fieldset.field {
   padding: 0;

@@ -3,6 +3,7 @@
 {% set sections = [
   ("/admin", "layout-dashboard", _("Overview")),
   ("/admin/members", "users", _("Members")),
+  ("/admin/news", "megaphone", _("News and events")),
   ("/admin/plans", "layers", _("Plans")),
   ("/admin/channels", "messages-square", _("Channels")),
   ("/admin/reports", "flag", _("Reports")),
@@ -15,6 +16,7 @@
 ] %}
 {% set notices = {
   "saved": _("Saved."),
+  "applied": _("Done. Each change is in the activity log."),
   "deleted": _("Deleted."),
   "resolved": _("The report is resolved."),
   "cancelled": _("The deletion is cancelled, and the account is back as it was."),

@@ -4,11 +4,29 @@
 <a class="button compact" href="{{ path }}">{{ icon("plus") }}{{ label }}</a>
 {%- endmacro %}
 
-{% macro search_form(page, label, status=none) -%}
+{# Carries these parameters of the current address through a GET form. #}
+{% macro kept_parameters(page, names) -%}
+{% for name in names if page.request.query_params.get(name) %}
+<input type="hidden" name="{{ name }}" value="{{ page.request.query_params[name] }}">
+{% endfor %}
+{%- endmacro %}
+
+{# A link that sets the parameter `name` of the current address, or removes it for no `value`. #}
+{% macro filter_chip(page, name, value, label, count=none) -%}
+{% set url = page.request.url.remove_query_params(["cursor", "notice", name]) %}
+{% set is_current = page.request.query_params.get(name, "") == (value or "") | string %}
+<a href="?{{ (url.include_query_params(**{name: value}) if value else url).query }}"{% if is_current %} aria-current="true"{% endif %}>{{ label }}{% if count is not none %} <span>{{ format_number(count) }}</span>{% endif %}</a>
+{%- endmacro %}
+
+{% macro statistic(label, value, note) -%}
+<div class="card statistic"><span class="small secondary">{{ label }}</span><span class="amount">{{ format_number(value) }}</span><span class="small secondary">{{ note }}</span></div>
+{%- endmacro %}
+
+{% macro search_form(page, label, kept_names=[]) -%}
 <form class="search" role="search">
   {{ icon("search") }}
   <input type="search" name="q" value="{{ page.request.query_params.get('q', '') }}" placeholder="{{ label }}" aria-label="{{ label }}" maxlength="200">
-  {% if status %}<input type="hidden" name="status" value="{{ status }}">{% endif %}
+  {{ kept_parameters(page, kept_names) }}
 </form>
 {%- endmacro %}
 
