@@ -8,7 +8,7 @@ const globals = require('globals');
 const FEATURE_DEPENDENCIES = {
   academy: ['web'],
   chat: ['catalog', 'moderation', 'notifications'],
-  home: ['chat', 'orders'],
+  home: ['chat', 'news', 'orders'],
   orders: ['clients'],
   products: ['supplies'],
   quotes: ['atelier', 'products'],

@@ -13,7 +13,7 @@ from alembic.config import Config
 from psycopg import sql
 from sqlmodel import select
 
-from dev.demo import academy, catalog, clients, community, pricing, quotes, showcase
+from dev.demo import academy, catalog, clients, community, memberships, pricing, quotes, showcase
 from dev.demo.accounts import load_accounts
 from dev.demo.context import DemoContext
 from ourela.core.database import dispose_engines, open_transaction
@@ -40,7 +40,16 @@ async def load_demo_data() -> None:
     async with open_transaction() as session:
         if not (await session.exec(select(Member.id))).first():
             demo = DemoContext(session, await load_accounts(session))
-            for part in (pricing, quotes, clients, community, catalog, academy, showcase):
+            for part in (
+                pricing,
+                quotes,
+                clients,
+                community,
+                catalog,
+                academy,
+                showcase,
+                memberships,
+            ):
                 await part.load(demo)
     await close_redis()
     await dispose_engines()

@@ -8,7 +8,7 @@ import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import chat_routes, member_routes
+from dev import chat_routes, job_routes, member_routes
 from dev.mail import write_mail_file
 from dev.web_view_bridge import add_web_view_bridge
 from ourela.core.server_options import UVICORN_OPTIONS
@@ -51,6 +51,7 @@ def serve_test_api(port: int) -> None:
     app = create_development_app()
     app.include_router(member_routes.router)
     app.include_router(chat_routes.router)
+    app.include_router(job_routes.router)
     uvicorn.run(app, port=port, **UVICORN_OPTIONS)
 
 

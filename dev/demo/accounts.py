@@ -51,6 +51,7 @@ async def load_accounts(session: AsyncSession) -> dict[str, Caller]:
         )
         if member.username != NEW_MEMBER_USERNAME:
             member.created_at = member.first_signed_in_at = member.rules_accepted_at = joined_at
+            member.last_seen_on = get_now().date()
         login_session_ids.append((await start_session(session, member)).id)
         member.account_status = AccountStatus(login.get("status", "active"))
     callers = await load_callers(session, login_session_ids)

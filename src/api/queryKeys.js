@@ -40,6 +40,7 @@ export const queryKeys = {
     card: (id) => ['members', 'card', id],
   },
   messages: { all: ['messages'], search: ['messages', 'search'], saved: ['messages', 'saved'] },
+  news: { all: ['news'], list: ['news', 'list'], detail: (id) => ['news', 'detail', id] },
   notificationPreferences: ['notificationPreferences'],
   notifications: ['notifications'],
   orders: {
@@ -103,6 +104,7 @@ export const INVALIDATED_KEYS = {
   orderLink: [quotes.all],
   plan: [clients.all, home, plans],
   pricingDefaults: [products.all, supplies.all, showcase.all, orders.workload, home],
+  postReceipt: [queryKeys.news.list, notifications, home],
   product: [queryKeys.pricingDefaults, products.all, supplies.all, showcase.all, home],
   // The display name, the language, the currency and the time zone.
   profile: [
@@ -113,6 +115,7 @@ export const INVALIDATED_KEYS = {
     home,
     members.all,
     messages.all,
+    queryKeys.news.all,
     notifications,
     orders.all,
     quotes.all,
@@ -136,6 +139,7 @@ export const INVALIDATED_KEYS = {
     courses.all,
     home,
     members.all,
+    queryKeys.news.all,
     plans,
     reports.all,
     showcase.all,

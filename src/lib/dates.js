@@ -33,6 +33,7 @@ const DATE_FORMATS = {
   time: TIME_OPTIONS,
   weekday: { weekday: 'short' },
   weekdayDate: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayTime: { weekday: 'long', ...TIME_OPTIONS },
   year: { year: 'numeric' },
 };
 

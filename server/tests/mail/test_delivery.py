@@ -12,6 +12,7 @@ from sqlmodel import select
 
 from ourela.core.clock import get_now
 from ourela.core.settings import Settings
+from ourela.mail.content import MailContent
 from ourela.mail.models import OutgoingMail
 from ourela.mail.tasks import deliver_pending_mail
 from ourela.mail.transport import create_smtp_sender
@@ -87,6 +88,15 @@ def test_worker_delivers_mail_that_was_queued_while_it_was_stopped(inbox, start_
     wait_until(lambda: inbox.messages)
 
     assert "/set-password?code=" in inbox.messages[0].get_body().get_content()
+
+
+def test_long_unsubscribe_link_stays_on_one_header_line(inbox, run_async):
+    url = f"https://makers.example/unsubscribe/{'a' * 90}"
+
+    content = MailContent("Subject", "Body", unsubscribe_url=url)
+    run_async(create_smtp_sender(Settings()), "marina@atelie.example", content)
+
+    assert dict(inbox.messages[0].raw_items())["List-Unsubscribe"] == f"<{url}>"
 
 
 def test_refused_mail_is_kept_with_its_error(database, inbox, run_async):

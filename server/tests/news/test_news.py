@@ -52,7 +52,7 @@ def test_post_notifies_a_member_without_community_once(client, database):
 
 
 def test_news_preference_stops_the_notification(client, member):
-    member.patch("/notifications/preferences", json={"news": False}).raise_for_status()
+    member.patch("/me/prefs", json={"news": False}).raise_for_status()
 
     publish_post(client)
 

@@ -1,5 +1,8 @@
 import AtSign from 'lucide-react-native/icons/at-sign';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Mail from 'lucide-react-native/icons/mail';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import { MODULES } from '../../session/modules';
 
@@ -8,7 +11,11 @@ export const CATEGORY_ICONS = {
   mentions: AtSign,
   orders: MODULES.orders.icon,
   academy: MODULES.academy.icon,
+  news: Megaphone,
   moderation: Flag,
+  membership: CalendarClock,
+  mail: Mail,
 };
 
-export const SWITCHABLE_CATEGORIES = ['chat', 'mentions', 'orders', 'academy'];
+// `mail` is not a category of notifications: it says whether the unread ones are mailed.
+export const SWITCHABLE_CATEGORIES = ['chat', 'mentions', 'orders', 'academy', 'news', 'mail'];

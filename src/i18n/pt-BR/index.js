@@ -8,6 +8,7 @@ export { default as common } from './common.json';
 export { default as home } from './home.json';
 export { default as moderation } from './moderation.json';
 export { default as network } from './network.json';
+export { default as news } from './news.json';
 export { default as notifications } from './notifications.json';
 export { default as orders } from './orders.json';
 export { default as plans } from './plans.json';

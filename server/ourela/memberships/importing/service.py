@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from anyio import to_thread
+from anyio import CapacityLimiter, to_thread
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,9 +24,12 @@ from ourela.memberships.importing.schemas import (
 from ourela.plans.queries import list_plans
 from ourela.spreadsheets.tables import check_row_count
 
+# Bounds the memory of the child processes that read workbooks.
+_reading_limiter = CapacityLimiter(1)
+
 
 async def load_layout(content: bytes, options: ImportOptions) -> Layout:
-    return await to_thread.run_sync(read_layout, content, options)
+    return await to_thread.run_sync(read_layout, content, options, limiter=_reading_limiter)
 
 
 async def store_draft(session: AsyncSession, draft: MemberImport) -> None:

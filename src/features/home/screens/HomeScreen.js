@@ -17,7 +17,9 @@ import { useHome } from '../api';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';
 import { ModuleGrid } from '../components/ModuleGrid';
-import { OrdersOverview } from '../components/OrdersOverview';
+import { PaymentsReceived } from '../components/PaymentsReceived';
+import { UnreadNews } from '../components/UnreadNews';
+import { UpNext } from '../components/UpNext';
 import { isStarting } from '../firstSteps';
 
 function refetchIfStale() {
@@ -55,7 +57,9 @@ export function HomeScreen() {
         <QueryErrorNotice query={query} />
         {home && isStarting(home) ? <FirstSteps home={home} /> : null}
         <ModuleGrid home={home} />
-        {home?.orders ? <OrdersOverview orders={home.orders} /> : null}
+        {home ? <UnreadNews news={home.news} /> : null}
+        {home ? <UpNext home={home} /> : null}
+        {home?.orders ? <PaymentsReceived orders={home.orders} /> : null}
       </ScreenScroll>
     </Screen>
   );

@@ -46,7 +46,7 @@ export function NotificationSwitches() {
     return (
       <QueryPlaceholder
         query={preferences}
-        skeleton={<ListSkeleton rowCount={4} hasPicture={false} />}
+        skeleton={<ListSkeleton rowCount={SWITCHABLE_CATEGORIES.length} hasPicture={false} />}
       />
     );
   }
@@ -72,7 +72,7 @@ export function NotificationSwitches() {
                 label={t(`categories.${category}`)}
                 value={pendingChanges[category] ?? preferences.data[category]}
                 isWrite
-                disabled={permission !== 'granted'}
+                disabled={permission !== 'granted' && category !== 'mail'}
                 onChange={(value) => updatePreferences({ [category]: value })}
               />
             }

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../ui/controls/Button';
@@ -24,6 +26,11 @@ export function NotificationsScreen() {
         overline={unreadCount === undefined ? t('inbox') : t('unread', { count: unreadCount })}
         title={t('title')}
       >
+        <IconButton
+          icon={Megaphone}
+          label={t('news:newsAndEvents')}
+          onPress={() => router.push('/news')}
+        />
         {unreadCount > 0 ? (
           <IconButton
             icon={CheckCheck}

@@ -1,30 +1,7 @@
-import { View } from 'react-native';
+import { DateTile } from '../../../ui/content/DateTile';
 
-import { formatDate } from '../../../lib/dates';
-import { Text } from '../../../ui/content/Text';
-import { mergeClasses, TONES } from '../../../ui/theme';
-
-const TONES_BY_GROUP = { overdue: TONES.danger, thisWeek: TONES.accent };
+const TONES_BY_GROUP = { overdue: 'danger', thisWeek: 'accent' };
 
 export function DueDateTile({ date, group }) {
-  const tone = TONES_BY_GROUP[group];
-  return (
-    <View
-      className={mergeClasses(
-        'h-12 w-12 items-center justify-center rounded-field',
-        tone?.background ?? 'bg-muted',
-      )}
-    >
-      <Text variant="heading" maxFontSizeMultiplier={1} className={tone?.text}>
-        {formatDate(date, 'day')}
-      </Text>
-      <Text
-        variant="overline"
-        maxFontSizeMultiplier={1}
-        className={mergeClasses('-mt-0.5', tone?.text ?? 'text-foreground')}
-      >
-        {formatDate(date, 'shortMonth')}
-      </Text>
-    </View>
-  );
+  return <DateTile date={date} tone={TONES_BY_GROUP[group]} />;
 }

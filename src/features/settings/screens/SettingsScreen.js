@@ -9,6 +9,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 
+import { formatDate } from '../../../lib/dates';
 import { openWebPage } from '../../../lib/navigation';
 import { useHasModule, useMember } from '../../../session/store';
 import { Avatar } from '../../../ui/content/Avatar';
@@ -25,7 +26,7 @@ import { SettingsRow } from '../components/SettingsRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation('settings');
-  const { displayName, username, avatarUrl, plan, role } = useMember();
+  const { displayName, username, avatarUrl, plan, paidUntil, role } = useMember();
   const hasPricing = useHasModule('pricing');
 
   return (
@@ -39,7 +40,11 @@ export function SettingsScreen() {
             subtitle={t('identity', { username, plan: plan.name })}
             hasChevron
             onPress={() => router.push('/settings/profile')}
-          />
+          >
+            {paidUntil ? (
+              <Text variant="small">{t('paidUntil', { date: formatDate(paidUntil) })}</Text>
+            ) : null}
+          </Row>
         </RowGroup>
         <Section title={t('sections.notifications')}>
           <NotificationSwitches />

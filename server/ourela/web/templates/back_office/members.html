@@ -26,9 +26,11 @@
 {% block title %}{{ _("Members") }}{% endblock %}
 {% block overline %}{{ ngettext("{count} member", "{count} members", totals[none]) }}{% endblock %}
 {% block actions %}
+<nav class="button-row" aria-label="{{ _("Members") }}">
 <a class="button compact secondary" href="/admin/members/export?{{ page.request.url.query }}" download>{{ _("Export") }}</a>
 <a class="button compact secondary" href="/admin/members/import">{{ _("Import") }}</a>
 {{ create_button("/admin/members/invite", _("Invite member")) }}
+</nav>
 {% endblock %}
 {% block content %}
 <div class="figures wide-only">
@@ -65,7 +67,7 @@
       <span class="wide-only">{{ avatar(member.display_name) }}</span>
       <a class="row-text" href="/admin/members/{{ member.id }}">
         <strong>{{ member.display_name }}</strong>
-        <span class="small secondary">{{ [member.email or "@" ~ member.username, member.role != "member" and role_names[member.role]] | select | join(" · ") }}</span>
+        <span class="small secondary one-line">{{ [member.email or "@" ~ member.username, member.role != "member" and role_names[member.role]] | select | join(" · ") }}</span>
       </a>
       <span class="row-cell wide-only">{{ member.plan_name }}</span>
       <span class="row-cell wide-only">{{ format_date(member.paid_until) if member.paid_until else "–" }}</span>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { formatTime } from '../../../lib/dates';
 import { useCurrency, useToday } from '../../../session/store';
-import { RowGroup } from '../../../ui/content/Card';
 import { Row } from '../../../ui/content/Row';
 import { summarizeLines } from '../../sales/labels';
 import { getDateGroup } from '../orderRules';
@@ -43,18 +42,14 @@ function InstalmentRow({ item, date }) {
   return <UpNextRow {...item} date={date} details={[text]} />;
 }
 
-/** @param {{summary: import('../../../api/schema').components['schemas']['OrdersSummary']}} props */
-export function UpNextList({ summary }) {
-  const entries = [
+/**
+ * @param {import('../../../api/schema').components['schemas']['OrdersSummary']} summary
+ * @returns {{item: object, date: string, Entry: Function}[]} `Entry` renders `item` and `date`.
+ */
+export function listUpNextEntries(summary) {
+  return [
     ...summary.appointments.map((item) => ({ item, date: item.startsOn, Entry: AppointmentRow })),
     ...summary.upNext.map((item) => ({ item, date: item.dueDate, Entry: DueOrderRow })),
     ...summary.instalments.map((item) => ({ item, date: item.dueOn, Entry: InstalmentRow })),
-  ].sort((first, second) => first.date.localeCompare(second.date));
-  return (
-    <RowGroup>
-      {entries.map(({ Entry, item, date }) => (
-        <Entry key={item.id} item={item} date={date} />
-      ))}
-    </RowGroup>
-  );
+  ];
 }

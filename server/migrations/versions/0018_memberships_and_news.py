@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import JSONB
 
-revision = "0099"
+revision = "0018"
 down_revision = "0017"
 
 TIMESTAMP = sa.DateTime(timezone=True)

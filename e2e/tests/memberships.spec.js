@@ -1,0 +1,96 @@
+const { password } = require('../../dev/logins.json');
+const { getButton, getField, getText } = require('../support/actions');
+const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
+const { createMember, openApp } = require('../support/members');
+const memberships = require('../support/memberships');
+const { buildCsvFile } = require('../support/pricing');
+const { API_URL } = require('../support/servers');
+const { expect, test } = require('../support/test');
+
+const { formatDateAfter, publishEvent, readLatestMail, runJob, uploadMembers } = memberships;
+const EMAIL = 'olga.prado@example.com';
+
+async function signIn(page) {
+  await getField(page, 'Username').fill('olga.prado');
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await getButton(page, 'Sign in').click();
+}
+
+async function importMember(office) {
+  const file = buildCsvFile(
+    'Nome;E-mail;Plano;Vencimento',
+    `Olga Prado;${EMAIL};Starter;${formatDateAfter(30)}`,
+  );
+  await uploadMembers(office, file);
+  await getButton(office, 'Preview 1 person').click();
+  await getButton(office, 'Import').click();
+  await office.getByRole('heading', { name: 'Importing' }).waitFor();
+  await runJob('apply_queued_imports');
+  await expect(getText(office, 'Invited: 1. Updated: 0.')).toBeVisible();
+}
+
+test('an imported member signs in, sees an event, lapses and is renewed', async ({
+  browser,
+  deployment,
+  page,
+}) => {
+  test.slow();
+  const office = await browser.newPage({ viewport: { width: 1100, height: 760 } });
+  await signInToBackOffice(office);
+  await importMember(office);
+
+  await page.goto(readLatestMail(deployment, EMAIL).match(/http\S+set-password\S+/)[0]);
+  await page.getByLabel('New password').fill(password);
+  await page.getByLabel('Repeat the password').fill(password);
+  await getButton(page, 'Save password').click();
+  await expect(getText(page, 'Your password is set')).toBeVisible();
+  await page.goto('/');
+  await signIn(page);
+
+  await publishEvent(office, { title: 'Open studio', planName: 'Starter' });
+  await getButton(page, /Open studio/).click();
+  await page.getByRole('checkbox', { name: 'I’ll go' }).click();
+  await expect(getText(page, '1 is going')).toBeVisible();
+
+  await office.goto(`${API_URL}/admin/members?q=${EMAIL}`);
+  await followLink(office, 'Olga Prado');
+  await office.getByLabel('Paid until').fill(formatDateAfter(-5));
+  await saveForm(office);
+  await runJob('process_paid_until_dates');
+  await expect(getText(page, /membership is not active/)).toBeVisible();
+  expect(readLatestMail(deployment, EMAIL)).toContain('All your work is kept');
+
+  await office.goto(`${API_URL}/admin/members?q=${EMAIL}`);
+  await office.getByLabel('Select Olga Prado').check();
+  await getButton(office, 'Extend').click();
+  await expect(getText(office, 'Extend 1 member?')).toBeVisible();
+  await saveForm(office, 'Confirm');
+  await page.reload();
+  await signIn(page);
+  await expect(getButton(page, /Open studio.*Going/)).toBeVisible();
+});
+
+test('selecting a whole filter counts the members beyond the selection', async ({ page }) => {
+  for (const displayName of ['Zuleica One', 'Zuleica Two']) await createMember({ displayName });
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/members?q=zuleica`);
+
+  await page.getByLabel('Select Zuleica One').check();
+  await page.getByLabel('Select all 2').check();
+  await getButton(page, 'Deactivate').click();
+
+  await expect(getText(page, 'Deactivate 2 members?')).toBeVisible();
+});
+
+test('a double tap on Going leaves her going', async ({ browser, page }) => {
+  const member = await createMember({ modules: ['academy'] });
+  const office = await browser.newPage();
+  await signInToBackOffice(office);
+  await publishEvent(office, { title: 'Hem clinic', planName: member.plan.name });
+  await openApp(page, member, '/news');
+  await getButton(page, /Hem clinic/).click();
+
+  await page.getByRole('checkbox', { name: 'I’ll go' }).dblclick();
+
+  await expect(page.getByRole('checkbox', { name: 'Going' })).toBeChecked();
+});

@@ -1,0 +1,42 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../../../adapters/context';
+import { Button } from '../../../ui/controls/Button';
+import { useAction } from '../../../ui/controls/useAction';
+import { Footer } from '../../../ui/layout/Screen';
+import { showErrorToast } from '../../../ui/overlays/Toast';
+import { updateAttendance } from '../api';
+
+export function PostFooter({ post: { id, startsAt, isUpcoming, isGoing, joinUrl } }) {
+  const { t } = useTranslation('news');
+  const { system } = useAdapters();
+  const attendance = useAction(() => updateAttendance(id, !isGoing));
+  const hasLink = Boolean(joinUrl) && (isUpcoming || !startsAt);
+  if (!isUpcoming && !hasLink) return null;
+  return (
+    <Footer>
+      {isUpcoming ? (
+        <Button
+          title={t(isGoing ? 'going' : 'attend')}
+          role="checkbox"
+          aria-checked={isGoing}
+          icon={isGoing && Check}
+          variant={isGoing ? 'secondary' : 'primary'}
+          isWrite
+          isLoading={attendance.isRunning}
+          onPress={() => attendance.run()}
+          className="flex-1"
+        />
+      ) : null}
+      {hasLink ? (
+        <Button
+          title={t(startsAt ? 'join' : 'openLink')}
+          variant={isUpcoming && !isGoing ? 'secondary' : 'primary'}
+          onPress={() => system.openUrl(joinUrl).catch(showErrorToast)}
+          className="flex-1"
+        />
+      ) : null}
+    </Footer>
+  );
+}
