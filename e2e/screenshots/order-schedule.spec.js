@@ -1,5 +1,5 @@
 const { getButton, getField, getText } = require('../support/actions');
-const { createMember, openApp } = require('../support/members');
+const { createMember, openApp, startSession } = require('../support/members');
 const { createScheduledOrder } = require('../support/orders');
 const { captureBothSizes } = require('../support/pageScreenshots');
 const { buildLine, chooseMenuAction, createOrder, getDate } = require('../support/sales');
@@ -76,6 +76,17 @@ test('workload and Up next', async ({ page }) => {
   await openApp(page, member);
   await getButton(page, /First fitting/).scrollIntoViewIfNeeded();
   await capture(page, 'orders/up-next');
+});
+
+test('the payment link and Pix key', async ({ page }) => {
+  const member = await createMember();
+  await member.api.patch('/me', { currency: 'BRL' });
+  await openApp(page, await startSession(member.username), '/settings/atelier');
+  await getField(page, 'Payment link').fill('pay.example/marina');
+  await getField(page, 'Pix key').fill('11987654374');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture(page, 'orders/pix-key-refused');
 });
 
 for (const [language, profile] of Object.entries({

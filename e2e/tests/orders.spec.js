@@ -115,7 +115,7 @@ test('tapping Call opens the client’s tel: URL', async ({ page }) => {
 test('a market sale is entered as delivered and paid', async ({ page }) => {
   await openApp(page, member, '/orders/new');
   await addFreeTextLine(page, 'Zip pouch', '18');
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Already delivered and paid' }).click();
 
   await getButton(page, 'Record sale').click();
 
@@ -160,7 +160,7 @@ test('a past date is kept when the order becomes a market sale', async ({ page }
   await addFreeTextLine(page, 'Zip pouch', '18');
   await getButton(page, /^Due date/).click();
   await pickDate(page, getDate(-1));
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Already delivered and paid' }).click();
 
   await getButton(page, 'Record sale').click();
 
