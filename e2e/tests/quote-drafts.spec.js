@@ -152,7 +152,7 @@ for (const timezoneId of ['America/Sao_Paulo', 'Pacific/Tongatapu']) {
         await page.reload();
       }
 
-      await expect(getButton(page, 'Valid until, Mar 10, 2099')).toBeVisible();
+      await expect(getButton(page, 'Valid until, Mar 10 2099')).toBeVisible();
       expect((await member.api.get(`/quotes/${id}`)).validUntil).toBe('2099-03-10');
     });
   });

@@ -27,11 +27,13 @@ export function DateField({
   const [isOpen, setIsOpen] = useState(false);
   const emptyText = placeholder ?? t('chooseDate');
   const text = value && formatDate(value);
+  // The accessible name repeats the cell's own words, so that voice control can name it.
+  const cellText = value && `${formatDate(value, 'shortDayMonth')} ${formatDate(value, 'year')}`;
   return (
     <>
       {isCompact ? (
         <Touchable
-          aria-label={`${label}, ${text || emptyText}`}
+          aria-label={`${label}, ${cellText || emptyText}`}
           isWrite={isWrite}
           hitSlop={4}
           onPress={() => setIsOpen(true)}

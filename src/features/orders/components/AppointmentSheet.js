@@ -30,8 +30,13 @@ export function AppointmentSheet({ order, appointment, visible, onClose }) {
 
   async function saveAppointment({ id, ...values }) {
     const body = { ...values, startTime: values.startTime || null };
-    if (appointment) await updateAppointment(order.id, id, body);
-    else await createAppointment(order.id, { id, ...body });
+    if (appointment) {
+      // Only changed fields are sent, so that another device's edit of the others stays.
+      const changes = Object.entries(body).filter(([name, value]) => value !== appointment[name]);
+      await updateAppointment(order.id, id, Object.fromEntries(changes));
+    } else {
+      await createAppointment(order.id, { id, ...body });
+    }
     showToast(t('dates.saved'));
   }
 

@@ -123,3 +123,18 @@ test('a voided payment shows when it was voided', async () => {
 
   expect(await screen.findByText('Jan 5 · Card · Voided Jan 8')).toBeOnTheScreen();
 });
+
+test('clearing a date’s time sends no other field', async () => {
+  const key = 'PATCH /orders/order-1/appointments/a';
+  const appointments = [{ id: 'a', title: 'Hem', startsOn: '2099-01-30', startTime: '10:00:00' }];
+  const order = { ...ORDER, appointments };
+  const { requests } = await openOrder({ 'GET /orders/order-1': order, [key]: order });
+  fireEvent.press(await screen.findByText('Hem'));
+  fireEvent.press(await screen.findByText('Edit date'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Clear' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save date' }));
+
+  await screen.findByText('Date saved');
+  expect(requests.find((request) => request.key === key).body).toEqual({ startTime: null });
+});
