@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from sqlmodel import select
+from sqlmodel import func, select, update
 
 from dev.demo.context import DemoContext
 from dev.demo.quotes import Workspace
@@ -12,7 +12,7 @@ from ourela.clients.models import Client
 from ourela.clients.schemas import ClientUpdate, MeasurementSetInput
 from ourela.clients.service import update_client
 from ourela.core.clock import get_now
-from ourela.quotes.models import QuoteItem
+from ourela.quotes.models import Quote, QuoteItem
 from ourela.sales.service import load_lines, refresh_sale
 
 # By days from today, in centimetres.
@@ -67,7 +67,14 @@ async def _load_proposal(demo: DemoContext, workspace: Workspace) -> None:
     refresh_sale(quote, [gown, *options], number=quote.number, locale=caller.locale)
 
 
+async def _backdate_clients(demo: DemoContext) -> None:
+    quoted_at = select(func.min(Quote.created_at)).where(Quote.client_id == Client.id)
+    date = func.coalesce(quoted_at.scalar_subquery(), Client.created_at)
+    await demo.session.exec(update(Client).values(created_at=date, last_sale_at=date))
+
+
 async def load(demo: DemoContext) -> None:
     marina = Workspace(demo.session, demo.callers["marina"])
     await _load_client(demo, marina)
     await _load_proposal(demo, marina)
+    await _backdate_clients(demo)

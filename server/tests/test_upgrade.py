@@ -53,12 +53,19 @@ def read_tables():
 
 
 @pytest.fixture
-def released_tables(application_client, engine):
+def released_changes():
+    """SQL that a test runs on the dump before the upgrade."""
+    return ""
+
+
+@pytest.fixture
+def released_tables(application_client, engine, released_changes):
     """Replace the test database with the dump, upgrade it, and return the rows from before."""
     url = get_settings().database_url
     with psycopg.connect(url) as connection:
         connection.execute("DROP SCHEMA public CASCADE; CREATE SCHEMA public")
         connection.execute((RELEASE_DIRECTORY / "database.sql").read_bytes())
+        connection.execute(f"SET search_path TO public; {released_changes}")
     tables = read_tables()
     migrate_database(url)
     # Pooled connections hold prepared statements for the dropped schema.
@@ -165,3 +172,21 @@ def test_link_of_an_upgraded_quote_shows_its_order(application_client, released_
     quote = next(quote for quote in released_tables["quotes"] if quote["status"] == "accepted")
 
     assert "order-steps" in application_client.get(f"/q/{quote['link_token']}").text
+
+
+@pytest.mark.parametrize(
+    ("released_changes", "expected_count"),
+    [
+        (
+            "UPDATE quotes SET client_name = 'ESTÚDIO SOL',"
+            " client_contact = 'HELLO@estudiosol.example' WHERE client_name = 'Ana Ribeiro'",
+            1,
+        ),
+        ("UPDATE quotes SET client_name = 'Estúdio Sol' WHERE client_name = 'Ana Ribeiro'", 2),
+    ],
+    ids=["other case", "other contact"],
+)
+def test_upgrade_builds_clients_by_name_and_contact(released_tables, expected_count):
+    names = [client["client_name"].casefold() for client in read_tables()["clients"]]
+
+    assert names.count("estúdio sol") == expected_count

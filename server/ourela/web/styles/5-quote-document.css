@@ -39,7 +39,7 @@
   display: flex;
   align-items: center;
   gap: 16px;
-  padding-bottom: 32px;
+  padding-bottom: 24px;
   border-bottom: 2px dashed var(--accent);
 }
 .quote-logo {
@@ -66,7 +66,7 @@
   display: flex;
   justify-content: flex-end;
   gap: 32px;
-  margin: 32px 0;
+  margin: 24px 0 16px;
 }
 .quote-facts > div {
   flex: none;
@@ -128,7 +128,7 @@
 .quote-totals {
   width: 46%;
   min-width: 280px;
-  margin: 14px 0 32px auto;
+  margin: 14px 0 16px auto;
   break-inside: avoid;
 }
 .quote-totals > div {

@@ -61,7 +61,7 @@
   .quote-cover {
     width: calc(100% + 32px);
     max-width: none;
-    max-height: 340px;
+    max-height: 300px;
     margin: -12px -16px 14px;
     border-radius: 24px 24px 0 0;
     object-fit: cover;
@@ -139,8 +139,25 @@
     border: 0;
   }
   .quote-page .quote-option input {
+    display: grid;
+    place-content: center;
     width: 24px;
     height: 24px;
+    border: 2px solid var(--border);
+    border-radius: 8px;
+    appearance: none;
+  }
+  .quote-page .quote-option input:checked {
+    border-color: var(--foreground);
+    background: var(--foreground);
+  }
+  .quote-page .quote-option input:checked::before {
+    content: '';
+    width: 6px;
+    height: 11px;
+    border: solid var(--surface);
+    border-width: 0 2px 2px 0;
+    transform: translateY(-1px) rotate(45deg);
   }
   .quote-options ~ :is(.notice, noscript) {
     margin-top: 10px;
@@ -226,11 +243,23 @@
     position: sticky;
     bottom: 0;
     display: flex;
+    flex-wrap: wrap;
     gap: 10px;
     margin: auto -16px 0;
     padding: 12px 16px calc(16px + env(safe-area-inset-bottom));
     border-top: 1px solid var(--muted);
     background: var(--background);
+  }
+  .quote-answers p {
+    display: flex;
+    justify-content: space-between;
+    width: 100%;
+    padding: 0 4px;
+    font-size: 1.0625rem;
+    font-weight: 700;
+  }
+  .quote-answers .secondary:not(.button) {
+    font-weight: 500;
   }
   .quote-answers .button {
     white-space: nowrap;

@@ -18,7 +18,7 @@ export function HistoryRow({ entry }) {
     <Row
       leading={<Picture url={entry.photoUrl} icon={MODULES[resource].icon} size={44} />}
       title={entry.itemCount > 0 ? summarizeLines(entry) : t('quotes:list.noItems')}
-      subtitle={`${name} · ${formatDate(entry.createdAt)}`}
+      subtitle={`${name}\n${formatDate(entry.createdAt)}`}
       subtitleLines={2}
       trailing={
         <RowValue value={currency.format(entry.total)}>

@@ -8,6 +8,7 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { getDefaultDueDate } from '../../sales/saleForm';
 import { FormSheet } from '../../sales/components/FormSheet';
 import { acceptQuote } from '../api';
+import { calculateSelectionTotal } from '../options';
 import { OptionsField } from './OptionsField';
 
 export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
@@ -19,7 +20,10 @@ export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
     const order = await acceptQuote(quote.id, values);
     onClose();
     await waitUntilModalsClosed();
-    showToast(t('accept.done'));
+    // The first answer's selection stands, and the client may have answered meanwhile.
+    const expectedTotal = calculateSelectionTotal(quote, values.selectedItemIds, currency);
+    const isExpected = Number(order.total) === Number(expectedTotal);
+    showToast(t(isExpected ? 'accept.done' : 'accept.otherOptions'));
     onAccepted(order.id);
   }
 

@@ -7,16 +7,18 @@ import { RowGroup } from '../../../ui/content/Card';
 import { Icon } from '../../../ui/content/Icon';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
-import { calculateLineAmount, calculateTotals, isLineIncluded } from '../../../lib/totals';
+import { calculateLineAmount } from '../../../lib/totals';
 import { Field } from '../../../ui/forms/Field';
+import { calculateSelectionTotal } from '../options';
 
 /** The optional items that `selectedItemIds` chooses among, and the total that follows. */
 export function OptionsField({ control, quote, currency }) {
   const { t } = useTranslation('quotes');
   const { field } = useController({ control, name: 'selectedItemIds' });
-  const lines = quote.items.map((line) => ({ ...line, isSelected: field.value.includes(line.id) }));
-  const options = lines.filter((line) => line.isOptional);
-  const { total } = calculateTotals(lines.filter(isLineIncluded), quote, currency);
+  const options = quote.items
+    .filter((line) => line.isOptional)
+    .map((line) => ({ ...line, isSelected: field.value.includes(line.id) }));
+  const total = calculateSelectionTotal(quote, field.value, currency);
 
   function toggleOption({ id, isSelected }) {
     field.onChange(isSelected ? field.value.filter((other) => other !== id) : [...field.value, id]);

@@ -14,6 +14,8 @@
 {% if status == "sent" %}
 {# The script asks for confirmation first. Without it, the buttons post directly. #}
 <form id="answer" class="quote-answers screen-only" method="post" action="/q/{{ sale.link_token }}">
+  {# The totals can be out of view while the client ticks an option. #}
+  {% if options %}<p id="answer-total" data-follows-selection aria-hidden="true"><span class="secondary">{{ _("Your total") }}</span> {{ format_money(totals.total) }}</p>{% endif %}
   <button class="button secondary" formaction="/q/{{ sale.link_token }}/decline" data-dialog="decline">{{ _("Decline") }}</button>
   <button class="button" formaction="/q/{{ sale.link_token }}/accept" data-dialog="accept">{{ _("Accept quote") }}</button>
 </form>
