@@ -48,7 +48,7 @@ export function InstalmentSheet({ order, instalment, currency, onClose }) {
             inputMode="decimal"
             selectTextOnFocus
           />
-          <FormField as={DateField} control={control} name="dueOn" label={t('dueDate')} />
+          <FormField as={DateField} control={control} name="dueOn" label={t('instalments.dueOn')} />
         </>
       )}
     </FormSheet>

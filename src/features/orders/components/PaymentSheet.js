@@ -47,7 +47,7 @@ export function PaymentSheet({ order, currency, isRefund = false, visible, onClo
   const today = useToday();
   const textKey = isRefund ? 'refunds' : 'payments';
   // Unlike a FieldRow, these two also stack on a narrow phone, where a date would be cut.
-  const fieldClasses = useIsLargeText() ? 'w-full' : 'min-w-40 flex-1';
+  const isLargeText = useIsLargeText();
 
   function createValues() {
     const method = order.payments.at(-1)?.method ?? null;
@@ -102,7 +102,7 @@ export function PaymentSheet({ order, currency, isRefund = false, visible, onClo
               name="paidOn"
               label={t('payments.date')}
               maximumDate={today}
-              className={fieldClasses}
+              className={isLargeText ? 'w-full' : 'min-w-52 flex-1'}
             />
             <FormField
               control={form.control}
@@ -110,7 +110,7 @@ export function PaymentSheet({ order, currency, isRefund = false, visible, onClo
               rules={createTextRules({ maxLength: 200, isOptional: true })}
               label={t('payments.note')}
               placeholder={t('sales:optional')}
-              className={fieldClasses}
+              className={isLargeText ? 'w-full' : 'min-w-32 flex-1'}
             />
           </View>
         </>
