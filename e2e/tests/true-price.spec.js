@@ -17,14 +17,14 @@ test.beforeEach(async () => {
   member = await createMember();
 });
 
-async function addLine(page, { list, name, qty, unitName }) {
+async function addLine(page, { list, name, qty, unit, unitName }) {
   await getButton(page, `+ Add ${list}`).click();
   await getModalButton(page, new RegExp(`^${name}`)).click();
   await expect(getField(page, `Quantity of ${name}`)).toBeFocused();
   if (unitName) {
     await getButton(page, `Options for ${name}`).click();
     await getButton(page, `Measure in ${unitName}`).click();
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(getText(page, unit)).toBeVisible();
   }
   await getField(page, `Quantity of ${name}`).fill(qty);
 }
@@ -69,7 +69,13 @@ test('journey: her hour, a messy sheet, and a product with a component', async (
     await openTab(page, 'Products');
     await getButton(page, 'Add product').click();
     await getField(page, 'Name').fill('Wax blend');
-    await addLine(page, { list: 'supply', name: 'Soy wax', qty: '2', unitName: 'kilograms' });
+    await addLine(page, {
+      list: 'supply',
+      name: 'Soy wax',
+      qty: '2',
+      unit: 'kg',
+      unitName: 'kilograms',
+    });
     await getField(page, 'Minutes').fill('40');
     await getButton(page, /^Batch, waste and fees/).click();
     await page.getByRole('radio', { name: 'oz', exact: true }).click();
@@ -83,7 +89,13 @@ test('journey: her hour, a messy sheet, and a product with a component', async (
   await getButton(page, 'Add product').click();
   await getField(page, 'Name').fill('Candle');
   await addLine(page, { list: 'supply', name: 'Jars', qty: '1' });
-  await addLine(page, { list: 'component', name: 'Wax blend', qty: '200', unitName: 'grams' });
+  await addLine(page, {
+    list: 'component',
+    name: 'Wax blend',
+    qty: '200',
+    unit: 'g',
+    unitName: 'grams',
+  });
   await expect(getPriceCardText(page, '$7.10')).toBeVisible();
   await getButton(page, 'Save').click();
 

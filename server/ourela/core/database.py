@@ -101,9 +101,16 @@ async def _provide_read_session() -> AsyncIterator[AsyncSession]:
         yield session
 
 
-async def _provide_snapshot() -> AsyncIterator[AsyncSession]:
+@asynccontextmanager
+async def open_snapshot() -> AsyncIterator[AsyncSession]:
+    """A session for a read whose statements must agree with each other."""
     async with AsyncSession(get_write_engine()) as session:
         await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        yield session
+
+
+async def _provide_snapshot() -> AsyncIterator[AsyncSession]:
+    async with open_snapshot() as session:
         yield session
 
 
@@ -114,6 +121,5 @@ async def _provide_transaction() -> AsyncIterator[AsyncSession]:
 
 # scope="function" commits and releases the connection before the response is sent.
 ReadSession = Annotated[AsyncSession, Depends(_provide_read_session, scope="function")]
-# For a read whose statements must agree with each other.
 SnapshotSession = Annotated[AsyncSession, Depends(_provide_snapshot, scope="function")]
 WriteSession = Annotated[AsyncSession, Depends(_provide_transaction, scope="function")]

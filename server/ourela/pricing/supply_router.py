@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from ourela.auth.dependencies import PricingCaller
-from ourela.core.database import ReadSession, SnapshotSession
+from ourela.core.database import ReadSession, open_read_session, open_snapshot
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.schemas import Money, Quantity
 from ourela.core.search import SearchQuery
@@ -80,7 +80,6 @@ async def delete_supply(session: PricingSession, caller: PricingCaller, supply_i
 
 @router.get("/supplies/{supply_id}/products")
 async def list_supply_usage(
-    session: SnapshotSession,
     caller: PricingCaller,
     supply_id: UUID,
     unit: Unit | None = None,
@@ -90,14 +89,13 @@ async def list_supply_usage(
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[SupplyUsage]:
     """With `unit`, `purchaseQty` or `purchasePrice`, each product also has its `newPrice`."""
-    purchase = {"unit": unit, "purchase_qty": purchase_qty, "purchase_price": purchase_price}
-    return await usage_queries.list_usage(
-        session,
-        caller,
-        supply_id=supply_id,
-        purchase=SupplyUpdate.model_validate(
-            {name: value for name, value in purchase.items() if value is not None}
-        ),
-        cursor=cursor,
-        limit=limit,
+    fields = {"unit": unit, "purchase_qty": purchase_qty, "purchase_price": purchase_price}
+    purchase = SupplyUpdate.model_validate(
+        {name: value for name, value in fields.items() if value is not None}
     )
+    # Only a preview loads recipes.
+    open_session = open_snapshot if purchase.get_changes() else open_read_session
+    async with open_session() as session:
+        return await usage_queries.list_usage(
+            session, caller, supply_id=supply_id, purchase=purchase, cursor=cursor, limit=limit
+        )
