@@ -1,6 +1,6 @@
 const { getButton, getField, getText } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
-const { createDraft, listRecords } = require('../support/sales');
+const { buildLine, createDraft, createSentQuote, listRecords } = require('../support/sales');
 const { capture, expect, test } = require('../support/screenshots');
 const { API_URL } = require('../support/servers');
 
@@ -38,4 +38,21 @@ test('tax, and sending a first quote', async ({ page }) => {
   await getButton(page, 'Continue').click();
   await expect(getText(page, 'Send it to Beatriz Lima')).toBeVisible();
   await capture(page, 'proposals/send');
+});
+
+test('a proposal in Portuguese, with included tax', async ({ page }) => {
+  const member = await createMember({ locale: 'pt-BR' });
+  await member.api.patch('/me', { language: 'pt-BR', currency: 'BRL' });
+  const { clientUrl } = await createSentQuote(member, {
+    items: [
+      buildLine('8400', { description: 'Vestido evasê', details: 'Crepe de seda e tule.' }),
+      buildLine('90', { description: 'Tiara de daminha', qty: '2', isOptional: true }),
+    ],
+    discountPct: '5',
+    taxPct: '5',
+    taxLabel: 'ISS',
+    isTaxIncluded: true,
+  });
+  await page.goto(clientUrl);
+  await capture(page, 'proposals/page-portuguese');
 });

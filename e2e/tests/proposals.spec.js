@@ -87,3 +87,20 @@ test('"Work out a price" returns with the new product as a line', async ({ page 
   await expect(getButton(page, /^Christening gown/)).toBeVisible();
   await expect(getButton(page, 'Save draft')).toBeVisible();
 });
+
+test('a reference photo is saved with the draft', async ({ page }) => {
+  const { id } = await createDraft(member);
+  await openApp(page, member, `/quotes/${id}`);
+  await getButton(page, 'Add a photo').click();
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose from library').click(),
+  ]);
+  await chooser.setFiles('dev/demo/images/bridal-dress.png');
+  await getButton(page, 'Remove photo 1').waitFor();
+
+  await getButton(page, 'Save draft').click();
+
+  await getText(page, 'Draft saved').waitFor();
+  expect((await member.api.get(`/quotes/${id}`)).photos).toHaveLength(1);
+});

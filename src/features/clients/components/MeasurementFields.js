@@ -5,12 +5,13 @@ import { View } from 'react-native';
 
 import { createDecimalRules, createTextRules, QUANTITY_LIMITS } from '../../../lib/formRules';
 import { useToday } from '../../../session/store';
+import { RowGroup } from '../../../ui/content/Card';
+import { Row } from '../../../ui/content/Row';
 import { LinkButton } from '../../../ui/controls/Button';
 import { Chip } from '../../../ui/controls/Chip';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
-import { DateField } from '../../../ui/forms/DateField';
-import { Field, FieldRow } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
+import { DateRow } from '../../sales/components/DateRow';
 import { buildMeasurementRow, LENGTH_UNITS, MAX_MEASUREMENT_COUNT } from '../measurementForm';
 
 const foldLabel = (label) => label.trim().toLowerCase();
@@ -66,27 +67,30 @@ export function MeasurementFields({ control, knownLabels }) {
   const addRow = (label) => append(buildMeasurementRow(label), { shouldFocus: false });
   return (
     <>
-      <FieldRow>
+      <RowGroup>
         <FormField
-          as={DateField}
+          as={DateRow}
           control={control}
           name="measuredOn"
           label={t('measurements.date')}
           maximumDate={today}
         />
-        <Field label={t('measurements.unit')}>
-          <SegmentedControl
-            label={t('measurements.unit')}
-            options={LENGTH_UNITS.map((value) => ({
-              value,
-              label: t(`measurements.units.${value}`),
-            }))}
-            value={unit.value}
-            className="min-h-[50px]"
-            onChange={unit.onChange}
-          />
-        </Field>
-      </FieldRow>
+        <Row
+          title={t('measurements.unit')}
+          trailing={
+            <SegmentedControl
+              label={t('measurements.unit')}
+              options={LENGTH_UNITS.map((value) => ({
+                value,
+                label: t(`measurements.units.${value}`),
+              }))}
+              value={unit.value}
+              className="w-40 p-0.5"
+              onChange={unit.onChange}
+            />
+          }
+        />
+      </RowGroup>
       {fields.map(({ id }, index) => (
         <MeasurementRow
           key={id}
