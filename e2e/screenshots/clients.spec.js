@@ -8,6 +8,7 @@ test('the demo’s clients', async ({ page }) => {
   await expect(getText(page, 'Estúdio Sol')).toBeVisible();
   await capture(page, 'clients/list');
   await page.getByRole('searchbox').fill('helena');
+  await expect(getText(page, 'Estúdio Sol')).toBeHidden();
   await getButton(page, /^Helena Prado/).click();
   await expect(getButton(page, 'WhatsApp')).toBeVisible();
   await capture(page, 'clients/client');

@@ -1,4 +1,4 @@
-const { getButton, getField, getText } = require('../support/actions');
+const { getButton, getField, getText, pickFile } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const {
   buildLine,
@@ -92,11 +92,7 @@ test('a reference photo is saved with the draft', async ({ page }) => {
   const { id } = await createDraft(member);
   await openApp(page, member, `/quotes/${id}`);
   await getButton(page, 'Add a photo').click();
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    getButton(page, 'Choose from library').click(),
-  ]);
-  await chooser.setFiles('dev/demo/images/bridal-dress.png');
+  await pickFile(page, getButton(page, 'Choose from library'), 'dev/demo/images/bridal-dress.png');
   await getButton(page, 'Remove photo 1').waitFor();
 
   await getButton(page, 'Save draft').click();
