@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlmodel import col, insert, select
+from sqlmodel import col, insert, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_day_start
@@ -17,9 +17,11 @@ from ourela.pricing.locking import lock_pricing
 from ourela.pricing.products.models import Product, ProductSupply
 from ourela.pricing.products.repricing import BATCH_SIZE, reprice_dependents
 from ourela.pricing.supplies.changes import (
+    StoredSupply,
     SupplyChange,
-    apply_change,
+    build_change,
     build_columns,
+    is_same_purchase,
     resolve_values,
 )
 from ourela.pricing.supplies.history import (
@@ -37,25 +39,33 @@ from ourela.pricing.supplies.names import (
 from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate, SupplyValues
 
 
-async def save_changes(session: AsyncSession, changes: Sequence[SupplyChange]) -> None:
-    """`changes` belong to one member, whose `lock_pricing` the caller holds."""
-    if not changes:
-        return
-    member = await session.get_one(Member, changes[0].supply.member_id)
-    day_start = get_day_start(member.time_zone)
+def _build_update(change: SupplyChange) -> dict[str, object]:
+    supply = change.supply
+    return build_columns(change.values) | {
+        "id": supply.id,
+        "version": supply.version + 1,
+        "price_change_pct": supply.price_change_pct,
+        "price_changed_at": supply.price_changed_at,
+    }
+
+
+async def save_changes(
+    session: AsyncSession, member_id: UUID, changes: Sequence[SupplyChange]
+) -> None:
+    """The caller holds the member's `lock_pricing`."""
+    changes = [change for change in changes if change.values != change.previous]
+    day_start = get_day_start((await session.get_one(Member, member_id)).time_zone)
     repriced_ids = []
     for start in range(0, len(changes), BATCH_SIZE):
         batch = changes[start : start + BATCH_SIZE]
-        purchases = [change for change in batch if change.is_new_purchase]
-        stored_ids = [change.supply.id for change in purchases if change.previous]
-        remaining_entries = await remove_entries_since(session, stored_ids, day_start)
-        for change in batch:
-            apply_change(change)
-            session.add(change.supply)
+        purchases = [item for item in batch if not is_same_purchase(item.previous, item.values)]
+        supply_ids = [change.supply.id for change in purchases]
+        remaining_entries = await remove_entries_since(session, supply_ids, day_start)
         await record_purchases(session, purchases, remaining_entries)
-        repriced_ids += stored_ids
+        await session.exec(update(Supply), params=[_build_update(change) for change in batch])
+        repriced_ids += supply_ids
     if repriced_ids:
-        await reprice_dependents(session, member.id, repriced_ids)
+        await reprice_dependents(session, member_id, repriced_ids)
 
 
 async def insert_supplies(
@@ -74,9 +84,11 @@ async def insert_supplies(
     return supply_ids
 
 
-async def _save_form(session: AsyncSession, change: SupplyChange) -> None:
-    supply, values = change.supply, change.values
-    is_sibling = (Supply.member_id == supply.member_id, Supply.id != supply.id)
+async def _resolve_names(
+    session: AsyncSession, member_id: UUID, supply_id: UUID, values: SupplyValues
+) -> None:
+    """Refuse a name that is taken, and give the category its existing spelling."""
+    is_sibling = (Supply.member_id == member_id, Supply.id != supply_id)
     same_name = select(Supply.name).where(
         *is_sibling, Supply.name_key == build_name_key(values.name)
     )
@@ -84,10 +96,9 @@ async def _save_form(session: AsyncSession, change: SupplyChange) -> None:
         message = _(
             "You already have a supply called {existing_name}.", existing_name=existing_name
         )
-        raise RuleError("name_taken", message, field="name", supply_id=supply.id)
+        raise RuleError("name_taken", message, field="name", supply_id=supply_id)
     categories = await session.exec(select(Supply.category).where(*is_sibling).distinct())
     values.category = resolve_spelling(values.category, index_spellings(categories))
-    await save_changes(session, [change])
 
 
 async def _list_product_names(session: AsyncSession, supply_id: UUID) -> list[str]:
@@ -116,8 +127,12 @@ async def create_supply(session: AsyncSession, *, member_id: UUID, body: SupplyC
         return
     await check_amounts(session, member_id, body, ["purchase_price"])
     values = resolve_values(None, body)
-    supply = Supply(id=body.id, member_id=member_id, request_digest=digest, **build_columns(values))
-    await _save_form(session, SupplyChange(supply, None, values))
+    await _resolve_names(session, member_id, body.id, values)
+    session.add(
+        Supply(id=body.id, member_id=member_id, request_digest=digest, **build_columns(values))
+    )
+    await session.flush()
+    await record_first_purchases(session, [body.id])
 
 
 async def update_supply(
@@ -127,9 +142,9 @@ async def update_supply(
     check_version(supply, body)
     await check_amounts(session, member_id, body, ["purchase_price"])
     is_in_use = bool(await _list_product_names(session, supply_id))
-    previous = SupplyValues.model_validate(supply)
-    values = resolve_values(previous, body, is_in_use=is_in_use)
-    await _save_form(session, SupplyChange(supply, previous, values))
+    change = build_change(StoredSupply.model_validate(supply), body, is_in_use=is_in_use)
+    await _resolve_names(session, member_id, supply_id, change.values)
+    await save_changes(session, member_id, [change])
 
 
 async def delete_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> None:

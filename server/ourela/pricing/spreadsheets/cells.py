@@ -6,6 +6,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
 from fractions import Fraction
+from functools import lru_cache
 
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
@@ -53,6 +54,7 @@ def strip_price(cell: Cell) -> Cell:
     return remove_currency(cell) if isinstance(cell, str) else cell
 
 
+@lru_cache(maxsize=4096)
 def parse_number(cell: Cell, number_format: NumberFormat) -> Fraction:
     """Read a typed number, a decimal or a fraction. Raises RuleError."""
     if isinstance(cell, Decimal):

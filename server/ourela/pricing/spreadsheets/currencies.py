@@ -2,7 +2,7 @@
 
 import re
 from contextlib import suppress
-from functools import cache
+from functools import cache, lru_cache
 
 from babel import Locale, UnknownLocaleError
 from babel.numbers import get_currency_symbol
@@ -17,8 +17,14 @@ _CURRENCY_PATTERN = re.compile(
 )
 
 
+@lru_cache(maxsize=1024)
+def _find_sign(text: str) -> str | None:
+    match = _CURRENCY_PATTERN.search(text)
+    return match[0] if match else None
+
+
 def remove_currency(text: str) -> str:
-    return _CURRENCY_PATTERN.sub("", text).strip()
+    return (_CURRENCY_PATTERN.sub("", text) if _find_sign(text) else text).strip()
 
 
 @cache
@@ -33,12 +39,12 @@ def _list_signs(currency: str) -> set[str]:
 
 def check_currency(text: str, currency: str) -> None:
     """Refuse a `text` that names another currency than `currency`."""
-    match = _CURRENCY_PATTERN.search(text)
-    if match and match[0].upper().rstrip(".") not in _list_signs(currency):
+    sign = _find_sign(text)
+    if sign and sign.upper().rstrip(".") not in _list_signs(currency):
         message = _(
             "This is in {sign}, and your currency is {currency}. Convert the prices, or change "
             "your currency in Settings.",
-            sign=match[0],
+            sign=sign,
             currency=currency,
         )
-        raise RuleError("other_currency", message, sign=match[0], currency=currency)
+        raise RuleError("other_currency", message, sign=sign, currency=currency)

@@ -16,10 +16,11 @@ from ourela.pricing.spreadsheets.schemas import ImportReport, ImportRow, Meaning
 from ourela.pricing.spreadsheets.vocabulary import HEADINGS
 from ourela.pricing.supplies.changes import (
     PURCHASE_FIELDS,
+    StoredSupply,
     SupplyChange,
+    build_change,
     resolve_values,
 )
-from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import MAX_NAME_LENGTH, build_name_key, resolve_spelling
 from ourela.pricing.supplies.schemas import SupplyUpdate, SupplyValues
 
@@ -29,7 +30,7 @@ DEFAULT_SHEET_NAME_PATTERN = re.compile(r"\D+\d+")
 
 @dataclass(frozen=True)
 class ExistingSupplies:
-    by_name_key: dict[str, Supply]
+    by_name_key: dict[str, StoredSupply]
     used_ids: set[UUID]
     category_spellings: dict[str, str]
 
@@ -87,9 +88,7 @@ def _resolve_row(row: SourceRow, existing: ExistingSupplies) -> SupplyValues | S
         return resolve_values(None, body)
     # The name only identifies the supply, so the member's own spelling stays.
     body.name = supply.name
-    previous = SupplyValues.model_validate(supply)
-    values = resolve_values(previous, body, is_in_use=supply.id in existing.used_ids)
-    return SupplyChange(supply, previous, values)
+    return build_change(supply, body, is_in_use=supply.id in existing.used_ids)
 
 
 def _reject_repeated_name(row: SourceRow, same_name_rows: list[SourceRow]) -> None:

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
 from babel.numbers import get_decimal_symbol
+from sqlalchemy import ARRAY, String, any_, literal
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from starlette.requests import ClientDisconnect
@@ -13,6 +14,7 @@ from starlette.requests import ClientDisconnect
 from ourela.core.database import open_read_session, open_transaction
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
+from ourela.core.reads import fetch_all, select_columns
 from ourela.members.regions import find_locale
 from ourela.pricing.locking import get_process_lock, lock_pricing
 from ourela.pricing.products.models import ProductSupply
@@ -34,6 +36,7 @@ from ourela.pricing.spreadsheets.planning import (
 )
 from ourela.pricing.spreadsheets.rows import RowReader, resolve_number_format
 from ourela.pricing.spreadsheets.schemas import ImportLayout, ImportMapping, ImportReport
+from ourela.pricing.supplies.changes import StoredSupply
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import build_name_key, index_spellings
 from ourela.pricing.supply_service import insert_supplies, save_changes
@@ -65,9 +68,11 @@ async def _load_existing_supplies(
     """Load the supplies that `rows` name."""
     name_keys = list({build_name_key(row.name.replace("\x00", "")) for row in rows})
     statement = (
-        select(Supply).filter_by(member_id=member_id).where(col(Supply.name_key).in_(name_keys))
+        select_columns(*(getattr(Supply, name) for name in StoredSupply.model_fields))
+        .filter_by(member_id=member_id)
+        .where(col(Supply.name_key) == any_(literal(name_keys, ARRAY(String))))
     )
-    supplies = (await session.exec(statement)).all()
+    supplies = await fetch_all(session, StoredSupply, statement)
     categories = await session.exec(
         select(Supply.category).filter_by(member_id=member_id).distinct()
     )
@@ -75,7 +80,7 @@ async def _load_existing_supplies(
         select(ProductSupply.supply_id).join(Supply).filter_by(member_id=member_id).distinct()
     )
     return ExistingSupplies(
-        by_name_key={supply.name_key: supply for supply in supplies},
+        by_name_key={build_name_key(supply.name): supply for supply in supplies},
         used_ids=set(used_ids),
         category_spellings=index_spellings(categories),
     )
@@ -131,7 +136,7 @@ async def import_supplies(
             plan = await to_thread.run_sync(plan_rows, source_rows, existing)
             if not dry_run:
                 await insert_supplies(session, request.member_id, plan.new_supplies)
-                await save_changes(session, plan.changes)
+                await save_changes(session, request.member_id, plan.changes)
             if await is_cancelled():
                 raise ClientDisconnect
     return build_report(tables, plan.rows)

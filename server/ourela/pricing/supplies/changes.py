@@ -1,13 +1,15 @@
 """The rules of a change to a supply, shared by the form and the import."""
 
 from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
 from typing import Any
+from uuid import UUID
 
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
 from ourela.core.search import normalize_search_text
-from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import build_name_key
 from ourela.pricing.supplies.schemas import (
     PurchaseResponse,
@@ -24,17 +26,22 @@ def is_same_purchase(first: object, second: object) -> bool:
     return all(getattr(first, name) == getattr(second, name) for name in PURCHASE_FIELDS)
 
 
+class StoredSupply(SupplyValues):
+    """A supply's row as a plain model, which is many times cheaper than its table model."""
+
+    id: UUID
+    version: int
+    price_change_pct: Decimal | None
+    price_changed_at: datetime | None
+
+
 @dataclass(frozen=True, slots=True)
 class SupplyChange:
-    """`values` are to be written to `supply`. `previous` is None for a new supply."""
+    """`values` replace `previous` in `supply`."""
 
-    supply: Supply
-    previous: SupplyValues | None
+    supply: StoredSupply
+    previous: SupplyValues
     values: SupplyValues
-
-    @property
-    def is_new_purchase(self) -> bool:
-        return self.previous is None or not is_same_purchase(self.previous, self.values)
 
 
 def _reject_other_dimension(supply: SupplyValues, unit: Unit) -> None:
@@ -74,13 +81,6 @@ def build_columns(values: SupplyValues) -> dict[str, Any]:
     }
 
 
-def apply_change(change: SupplyChange) -> None:
-    supply, previous, values = change.supply, change.previous, change.values
-    if values == previous:
-        return
-    for name, value in build_columns(values).items():
-        # Assigning to a table model is slow enough to dominate an import.
-        if getattr(supply, name) != value:
-            setattr(supply, name, value)
-    if previous:
-        supply.version += 1
+def build_change(supply: StoredSupply, body: SupplyUpdate, *, is_in_use: bool) -> SupplyChange:
+    previous = SupplyValues(**{name: getattr(supply, name) for name in SupplyValues.model_fields})
+    return SupplyChange(supply, previous, resolve_values(previous, body, is_in_use=is_in_use))

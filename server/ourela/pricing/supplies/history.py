@@ -9,9 +9,15 @@ from uuid import UUID
 from sqlmodel import col, delete, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.core.clock import get_now
 from ourela.core.money import round_decimal
-from ourela.core.reads import select_columns
-from ourela.pricing.supplies.changes import PURCHASE_FIELDS, SupplyChange, is_same_purchase
+from ourela.core.reads import is_any_of, select_columns
+from ourela.pricing.supplies.changes import (
+    PURCHASE_FIELDS,
+    StoredSupply,
+    SupplyChange,
+    is_same_purchase,
+)
 from ourela.pricing.supplies.models import Supply, SupplyPrice
 from ourela.pricing.supplies.schemas import PurchaseResponse
 from ourela.pricing.supplies.units import Unit, convert_quantity, is_convertible
@@ -24,7 +30,9 @@ def calculate_unit_cost(purchase: Purchase, unit: Unit) -> Fraction:
     return Fraction(purchase.purchase_price) / quantity
 
 
-def _update_trend(supply: Supply, earlier: Purchase, later: Purchase, changed_at: datetime) -> None:
+def _update_trend(
+    supply: StoredSupply, earlier: Purchase, later: Purchase, changed_at: datetime
+) -> None:
     percentage = None
     if is_convertible(earlier.unit, later.unit):
         old_cost = calculate_unit_cost(earlier, later.unit)
@@ -36,7 +44,7 @@ def _update_trend(supply: Supply, earlier: Purchase, later: Purchase, changed_at
     supply.price_change_pct, supply.price_changed_at = percentage, changed_at
 
 
-def _recalculate_trend(supply: Supply, entries: Sequence[SupplyPrice]) -> None:
+def _recalculate_trend(supply: StoredSupply, entries: Sequence[SupplyPrice]) -> None:
     supply.price_change_pct = supply.price_changed_at = None
     for earlier, later in pairwise(entries):
         _update_trend(supply, earlier, later, later.created_at)
@@ -50,13 +58,15 @@ async def remove_entries_since(
         return {}
     deletion = (
         delete(SupplyPrice)
-        .where(col(SupplyPrice.supply_id).in_(supply_ids), col(SupplyPrice.created_at) >= day_start)
+        .where(
+            is_any_of(SupplyPrice.supply_id, supply_ids), col(SupplyPrice.created_at) >= day_start
+        )
         .returning(col(SupplyPrice.supply_id))
     )
     entries: dict[UUID, list[SupplyPrice]] = {
         supply_id: [] for supply_id in (await session.exec(deletion)).scalars()
     }
-    remaining = select(SupplyPrice).where(col(SupplyPrice.supply_id).in_(entries))
+    remaining = select(SupplyPrice).where(is_any_of(SupplyPrice.supply_id, entries))
     for entry in await session.exec(remaining.order_by(col(SupplyPrice.id))):
         entries[entry.supply_id].append(entry)
     return entries
@@ -67,8 +77,11 @@ async def record_purchases(
     changes: Sequence[SupplyChange],
     remaining_entries: dict[UUID, list[SupplyPrice]],
 ) -> None:
-    """Add an entry for each applied change. `remaining_entries` is from `remove_entries_since`."""
-    rows = []
+    """Add an entry for each change, and set the trend in its `supply`.
+
+    `remaining_entries` is from `remove_entries_since`.
+    """
+    now, rows = get_now(), []
     for change in changes:
         supply = change.supply
         earlier: Purchase | None = change.previous
@@ -78,12 +91,11 @@ async def record_purchases(
         if earlier and is_same_purchase(earlier, change.values):
             continue
         if earlier:
-            _update_trend(supply, earlier, change.values, supply.updated_at)
+            _update_trend(supply, earlier, change.values, now)
         rows.append(
-            {"supply_id": supply.id, "created_at": supply.updated_at}
+            {"supply_id": supply.id, "created_at": now}
             | {name: getattr(change.values, name) for name in PURCHASE_FIELDS}
         )
-    await session.flush()
     if rows:
         await session.exec(insert(SupplyPrice), params=rows)
 
@@ -92,6 +104,6 @@ async def record_first_purchases(session: AsyncSession, supply_ids: Sequence[UUI
     """Start the history of supplies that were just inserted."""
     purchases = select_columns(
         Supply.id, Supply.updated_at, *(getattr(Supply, name) for name in PURCHASE_FIELDS)
-    ).where(col(Supply.id).in_(supply_ids))
+    ).where(is_any_of(Supply.id, supply_ids))
     names = ["supply_id", "created_at", *PURCHASE_FIELDS]
     await session.exec(insert(SupplyPrice).from_select(names, purchases))
