@@ -13,7 +13,17 @@ from alembic.config import Config
 from psycopg import sql
 from sqlmodel import select
 
-from dev.demo import academy, catalog, clients, community, memberships, pricing, quotes, showcase
+from dev.demo import (
+    academy,
+    catalog,
+    clients,
+    community,
+    memberships,
+    money,
+    pricing,
+    quotes,
+    showcase,
+)
 from dev.demo.accounts import load_accounts
 from dev.demo.context import DemoContext
 from ourela.core.database import dispose_engines, open_transaction
@@ -43,6 +53,7 @@ async def load_demo_data() -> None:
             for part in (
                 pricing,
                 quotes,
+                money,
                 clients,
                 community,
                 catalog,

@@ -3,11 +3,11 @@
 from datetime import timedelta
 
 from dev.demo.context import DemoContext
+from ourela.announcements.models import Post, PostReceipt
 from ourela.core.clock import get_now, get_today, get_week_start
 from ourela.members.models import ActiveWeek
 from ourela.members.service import create_member
 from ourela.members.usernames import generate_username
-from ourela.news.models import Post, PostReceipt
 
 # The name, the days to the paid-until date, and the days since the last request.
 MEMBERS = [

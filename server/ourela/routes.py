@@ -7,6 +7,8 @@ from ourela.academy.router import router as academy_router
 from ourela.accounts import upload_access as avatar_access
 from ourela.accounts.plan_router import router as plans_router
 from ourela.accounts.profile_router import router as members_router
+from ourela.announcements import upload_access as announcement_access
+from ourela.announcements.router import router as announcements_router
 from ourela.ateliers.router import router as ateliers_router
 from ourela.catalog import upload_access as catalog_access
 from ourela.catalog.router import router as catalog_router
@@ -19,11 +21,11 @@ from ourela.core.middleware import MEBIBYTE
 from ourela.core.schemas import ErrorResponse
 from ourela.currencies.router import router as currencies_router
 from ourela.currencies.service import relabel_currency
+from ourela.expenses.router import router as expenses_router
+from ourela.finances.router import router as finances_router
 from ourela.health.router import router as health_router
 from ourela.home.router import router as home_router
 from ourela.memberships.session_router import router as auth_router
-from ourela.news import upload_access as news_access
-from ourela.news.router import router as news_router
 from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
 from ourela.pricing.router import router as pricing_router
@@ -50,12 +52,14 @@ ROUTERS = (
     orders_router,
     order_link_router,
     clients_router,
+    finances_router,
+    expenses_router,
     uploads_router,
     catalog_router,
     academy_router,
     showcase_router,
     notifications_router,
-    news_router,
+    announcements_router,
     members_router,
     currencies_router,
     ateliers_router,
@@ -77,7 +81,7 @@ UPLOAD_ACCESS_RULES = (
     chat_access.build_upload_condition,
     catalog_access.build_upload_condition,
     academy_access.build_upload_condition,
-    news_access.build_upload_condition,
+    announcement_access.build_upload_condition,
 )
 
 

@@ -10,6 +10,7 @@ from starlette.datastructures import URL
 
 import ourela.tables  # noqa: F401
 from ourela.accounts.password_links import build_invitation_mail, build_reset_mail
+from ourela.announcements.notices import send_post_notices
 from ourela.auth.codes import delete_expired_codes
 from ourela.auth.service import delete_expired_sessions
 from ourela.core.database import dispose_engines, open_transaction
@@ -17,6 +18,7 @@ from ourela.core.events import close_redis
 from ourela.core.logging import configure_logging
 from ourela.core.rate_limits import delete_expired_counters
 from ourela.core.settings import get_settings
+from ourela.expenses.service import repeat_monthly_expenses
 from ourela.mail.content import BuildContent
 from ourela.mail.models import MailKind
 from ourela.mail.tasks import delete_undelivered_mail, deliver_pending_mail
@@ -27,7 +29,6 @@ from ourela.memberships.renewals import (
     build_reminder_mail,
     process_paid_until_dates,
 )
-from ourela.news.notices import send_post_notices
 from ourela.notifications.mail import build_unread_mail, queue_unread_mail
 from ourela.notifications.tasks import delete_old_notifications
 from ourela.orders.tasks import remind_of_due_orders
@@ -55,6 +56,7 @@ SCHEDULE: dict[Job, timedelta] = {
     queue_unread_mail: timedelta(minutes=1),
     send_post_notices: timedelta(minutes=1),
     process_paid_until_dates: timedelta(hours=1),
+    repeat_monthly_expenses: timedelta(minutes=10),
     remind_of_due_orders: timedelta(hours=1),
     remind_of_expiring_quotes: timedelta(hours=1),
     delete_expired_rows: timedelta(hours=1),

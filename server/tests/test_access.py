@@ -11,12 +11,12 @@ from tests.support.members import create_member
 
 PUBLIC_OPERATIONS = {("POST", "/auth/login"), ("GET", "/health"), ("HEAD", "/ping")}
 ACCOUNT_TAGS = {
+    "announcements",
     "ateliers",
     "auth",
     "contacts",
     "home",
     "members",
-    "news",
     "notifications",
     "plans",
     "privacy",
@@ -27,6 +27,8 @@ MODULES_BY_TAG = {
     "products": Module.PRICING,
     "quotes": Module.QUOTES,
     "orders": Module.ORDERS,
+    "expenses": Module.ORDERS,
+    "finances": Module.ORDERS,
     "chat": Module.COMMUNITY,
     "moderation": Module.COMMUNITY,
     "catalog": Module.COMMUNITY,

@@ -1,12 +1,12 @@
 """Service resumes after each fault without a restart, and nothing confirmed is lost or doubled."""
 
 import errno
+import shutil
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
 from dataclasses import replace
 from uuid import uuid4
 
-import aiofiles
 import httpx2
 import psycopg
 import pytest
@@ -186,11 +186,11 @@ def test_health_recovers_after_a_redis_restart(remote_member, redis_server):
 
 
 def test_full_upload_directory_gives_a_retryable_error(member, monkeypatch):
-    def fail_to_open(*arguments):
+    def fail_to_write(*arguments):
         raise OSError(errno.ENOSPC, "No space left on device")
 
     with monkeypatch.context() as patch:
-        patch.setattr(aiofiles, "open", fail_to_open)
+        patch.setattr(shutil, "copyfileobj", fail_to_write)
         status_while_full = post_upload(member, "notes.txt", b"notes").status_code
 
     assert (status_while_full, post_upload(member, "notes.txt", b"notes").status_code) == (503, 201)

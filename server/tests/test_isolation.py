@@ -7,14 +7,14 @@ import pytest
 from ourela.main import app
 from tests.support.chat import create_chat_member, open_direct_chat, send_message
 from tests.support.notifications import send_notification
-from tests.support.orders import create_appointment
+from tests.support.orders import create_appointment, create_expense
 from tests.support.pricing import create_product, create_supply
 from tests.support.sales import create_order, create_quote, get_date, post_payment
 from tests.support.showcase import list_quote_requests, save_showcase, send_quote_request
 from tests.support.uploads import upload_photo
 
 # These name content that every member shares, or a member.
-SHARED_PARAMETERS = ("{item_id}", "{member_id}", "{course_id}", "{lesson_id}")
+SHARED_PARAMETERS = ("{item_id}", "{member_id}", "{course_id}", "{lesson_id}", "{post_id}")
 # The least that passes validation, so that the route gets as far as the record.
 REQUEST_BODIES = {
     "/messages/{message_id}": {"text": "Edited"},
@@ -64,6 +64,7 @@ def record_ids(client, database):
         "payment_id": post_payment(owner, order, "10").json()["payments"][0]["id"],
         "instalment_id": instalments[0]["id"],
         "appointment_id": create_appointment(owner, order)["id"],
+        "expense_id": create_expense(owner)["id"],
         "upload_id": upload_photo(owner)["id"],
         "notification_id": owner.get("/notifications").json()["items"][0]["id"],
         "channel_id": channel_id,

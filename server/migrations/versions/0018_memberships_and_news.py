@@ -19,7 +19,7 @@ REQUIRED_COLUMNS = [
     ("operator_profile", "app_store_url", sa.String(), ""),
     ("operator_profile", "play_store_url", sa.String(), ""),
     ("operator_profile", "grace_days", sa.Integer(), "3"),
-    ("notification_preferences", "news", sa.Boolean(), "true"),
+    ("notification_preferences", "announcements", sa.Boolean(), "true"),
     ("notification_preferences", "mail", sa.Boolean(), "true"),
 ]
 
@@ -96,7 +96,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.execute("DELETE FROM notifications WHERE category IN ('news', 'membership')")
+    op.execute("DELETE FROM notifications WHERE category IN ('announcements', 'membership')")
     op.execute("DELETE FROM outgoing_mail WHERE kind IN ('lapse_notice', 'renewal_reminder')")
     for table in ("post_receipts", "posts", "member_imports", "active_weeks"):
         op.drop_table(table)

@@ -1,11 +1,12 @@
 from fastapi import APIRouter
 
 from ourela.academy import summary as academy_summary
+from ourela.announcements import queries as news_queries
 from ourela.auth.dependencies import CurrentCaller
 from ourela.community.chat import summary as chat_summary
 from ourela.core.database import ReadSession
+from ourela.finances import queries as money_queries
 from ourela.home.schemas import HomeResponse
-from ourela.news import queries as news_queries
 from ourela.notifications.queries import has_unread_notifications
 from ourela.orders import summary as orders_summary
 from ourela.plans.models import Module
@@ -32,6 +33,8 @@ async def get_home(session: ReadSession, caller: CurrentCaller) -> HomeResponse:
         for module, source in SUMMARY_SOURCES.items()
         if module in caller.modules
     }
+    if Module.ORDERS in caller.modules:
+        summaries["money"] = await money_queries.get_summary(session, caller)
     has_unread = await has_unread_notifications(session, caller.id)
     news = await news_queries.get_summary(session, caller)
     return HomeResponse(has_unread_notifications=has_unread, news=news, **summaries)

@@ -1,7 +1,8 @@
 from ourela.academy.summary import AcademySummary
+from ourela.announcements.schemas import NewsSummary
 from ourela.community.chat.summary import CommunitySummary
 from ourela.core.schemas import ApiModel
-from ourela.news.schemas import NewsSummary
+from ourela.finances.schemas import MoneySummary
 from ourela.orders.summary import OrdersSummary
 from ourela.pricing.summary import PricingSummary
 from ourela.quotes.summary import QuotesSummary
@@ -16,6 +17,7 @@ class HomeResponse(ApiModel):
     pricing: PricingSummary | None = None
     quotes: QuotesSummary | None = None
     orders: OrdersSummary | None = None
+    money: MoneySummary | None = None
     community: CommunitySummary | None = None
     academy: AcademySummary | None = None
     network: NetworkSummary | None = None

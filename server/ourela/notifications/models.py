@@ -21,7 +21,7 @@ class Category(StrEnum):
     MENTIONS = "mentions"
     ORDERS = "orders"
     ACADEMY = "academy"
-    NEWS = "news"
+    ANNOUNCEMENTS = "announcements"
     MODERATION = "moderation"
     MEMBERSHIP = "membership"
 
@@ -66,7 +66,7 @@ class NotificationPreferences(SQLModel, table=True):
     mentions: bool = True
     orders: bool = True
     academy: bool = True
-    news: bool = True
+    announcements: bool = True
     # Whether unread notifications are mailed.
     mail: bool = True
     push_token: str | None = None

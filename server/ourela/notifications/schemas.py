@@ -14,7 +14,7 @@ class PreferencesResponse(ApiModel):
     mentions: bool
     orders: bool
     academy: bool
-    news: bool
+    announcements: bool
     mail: bool
     push_token: str | None
 
@@ -24,7 +24,7 @@ class PreferencesUpdate(RequestModel):
     mentions: bool = build_patch_field()
     orders: bool = build_patch_field()
     academy: bool = build_patch_field()
-    news: bool = build_patch_field()
+    announcements: bool = build_patch_field()
     mail: bool = build_patch_field()
     push_token: Annotated[str | None, Field(max_length=200)] = None
 

@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.orders.models import Order, OrderStatus
+from ourela.orders.models import Order, OrderStatus, PaymentMethod
 from ourela.orders.payments import build_paid_at, load_payments, record_payment
 from ourela.orders.schemas import PaymentCreate
 
@@ -33,17 +33,20 @@ async def is_paid_at_once(session: AsyncSession, order: Order) -> bool:
     return len(payments) <= 1 and not any(payment.voided_at for payment in payments)
 
 
-async def sync_payment(session: AsyncSession, caller: Caller, order: Order) -> None:
+async def sync_payment(
+    session: AsyncSession, caller: Caller, order: Order, method: PaymentMethod | None
+) -> None:
     """Give the payment the total and the date of `order`. A total of zero has no payment."""
     paid_on = min(order.due_date, caller.today)
     payment = next(iter(await load_payments(session, order)), None)
     if payment and order.total:
         payment.amount = order.paid = order.total
         payment.tax_amount = order.tax
+        payment.method = method or payment.method
         if payment.paid_on != paid_on:
             payment.paid_on, payment.paid_at = paid_on, build_paid_at(caller, paid_on)
     elif payment:
         await session.delete(payment)
     elif order.total:
-        body = PaymentCreate(amount=order.total, paid_on=paid_on)
+        body = PaymentCreate(amount=order.total, paid_on=paid_on, method=method)
         await record_payment(session, caller, order, body)

@@ -14,6 +14,7 @@ from ourela.core.columns import (
     build_owner_field,
     build_timestamp_field,
 )
+from ourela.core.i18n import lazy_gettext
 from ourela.sales.models import Line, Sale, build_line_constraint, build_sale_constraints
 
 
@@ -33,6 +34,13 @@ class PaymentMethod(StrEnum):
     OTHER = "other"
 
 
+# OTHER has no name to show.
+METHOD_NAMES = {
+    PaymentMethod.CASH: lazy_gettext("Cash"),
+    PaymentMethod.CARD: lazy_gettext("Card"),
+    PaymentMethod.TRANSFER: lazy_gettext("Transfer"),
+    PaymentMethod.PIX: lazy_gettext("Pix"),
+}
 IN_PROGRESS_STATUSES = (OrderStatus.RECEIVED, OrderStatus.IN_PRODUCTION, OrderStatus.READY)
 # In progress, or delivered and not fully paid. Literal SQL, because a prepared statement uses
 # the partial index only when its condition holds no parameter.

@@ -13,6 +13,7 @@ from ourela.orders import (
     instalment_router,
     payment_router,
     queries,
+    quick_sale_queries,
     service,
     workload_queries,
 )
@@ -66,6 +67,14 @@ async def count_orders(
 async def get_workload(session: ReadSession, caller: OrdersCaller) -> Workload:
     """The making time of the orders in progress, by due date."""
     return await workload_queries.get_workload(session, caller)
+
+
+@router.get("/quick-sale")
+async def get_quick_sale(
+    session: ReadSession, caller: OrdersCaller, q: SearchQuery = ""
+) -> quick_sale_queries.QuickSale:
+    """The products to offer, and today's market sales. A sale is an ordinary `POST /orders`."""
+    return await quick_sale_queries.get_quick_sale(session, caller, q)
 
 
 @router.post("", status_code=201)

@@ -10,9 +10,9 @@ from ourela.core.schemas import (
     BlankAsNone,
     CalendarDate,
     DecimalText,
-    Money,
     MoneyText,
     Name,
+    PositiveMoney,
     RequestModel,
     build_patch_field,
 )
@@ -28,7 +28,6 @@ from ourela.sales.schemas import (
 )
 
 OrderLines = Annotated[list[LineInput], Field(min_length=1, max_length=MAX_LINE_COUNT)]
-PositiveMoney = Annotated[Money, Field(gt=0)]
 
 
 def _reject_time_zone(value: time) -> time:
@@ -46,6 +45,7 @@ class OrderCreate(SaleInput):
     items: OrderLines
     due_date: CalendarDate
     is_delivered_and_paid: bool = False
+    payment_method: PaymentMethod | None = Field(None, description="With `isDeliveredAndPaid`.")
 
 
 class OrderUpdate(SaleInput, VersionedUpdate):
@@ -54,6 +54,7 @@ class OrderUpdate(SaleInput, VersionedUpdate):
     due_date: CalendarDate = build_patch_field()
     status: OrderStatus = build_patch_field()
     is_delivered_and_paid: bool = build_patch_field()
+    payment_method: PaymentMethod | None = Field(None, description="Of a market sale.")
 
 
 class PaymentCreate(RequestModel):

@@ -78,7 +78,7 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
     _refresh_order(order, lines, caller.locale)
     await store_sale(session, order, lines)
     if order.is_market_sale:
-        await market_sales.sync_payment(session, caller, order)
+        await market_sales.sync_payment(session, caller, order, body.payment_method)
     return order
 
 
@@ -130,7 +130,7 @@ async def update_order(
     else:
         await instalments.sync_with_total(session, order)
     if is_paid_at_once:
-        await market_sales.sync_payment(session, caller, order)
+        await market_sales.sync_payment(session, caller, order, body.payment_method)
 
 
 async def delete_order(session: AsyncSession, order: Order) -> None:

@@ -10,6 +10,7 @@ from anyio import to_thread
 from fastapi import Response
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
 from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
 
@@ -37,6 +38,8 @@ class Sheet:
 
 
 def _build_cell(worksheet: Any, value: Any, number_format: str | None = None) -> Cell:
+    if isinstance(value, str):
+        value = ILLEGAL_CHARACTERS_RE.sub(" ", value)
     cell = WriteOnlyCell(worksheet, value)
     if isinstance(value, str):
         # openpyxl would store text that starts with "=" as a formula.
@@ -46,8 +49,7 @@ def _build_cell(worksheet: Any, value: Any, number_format: str | None = None) ->
     return cell
 
 
-def _write_workbook(sheet: Sheet) -> bytes:
-    workbook = Workbook(write_only=True)
+def _write_sheet(workbook: Workbook, sheet: Sheet) -> None:
     worksheet = workbook.create_sheet(str(sheet.title))
     worksheet.freeze_panes = "A2"
     header = []
@@ -61,11 +63,18 @@ def _write_workbook(sheet: Sheet) -> bytes:
             _build_cell(worksheet, value, column.number_format)
             for value, column in zip(row, sheet.columns, strict=True)
         )
+
+
+def _write_workbook(sheets: Sequence[Sheet]) -> bytes:
+    workbook = Workbook(write_only=True)
+    for sheet in sheets:
+        _write_sheet(workbook, sheet)
     content = BytesIO()
     workbook.save(content)
     return content.getvalue()
 
 
-async def build_xlsx_response(sheet: Sheet) -> XlsxResponse:
-    headers = {"Content-Disposition": f'attachment; filename="{anyascii(str(sheet.title))}.xlsx"'}
-    return XlsxResponse(await to_thread.run_sync(_write_workbook, sheet), headers=headers)
+async def build_xlsx_response(*sheets: Sheet) -> XlsxResponse:
+    file_name = anyascii(str(sheets[0].title))
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}.xlsx"'}
+    return XlsxResponse(await to_thread.run_sync(_write_workbook, sheets), headers=headers)

@@ -37,3 +37,12 @@ def create_link(member, order):
 
 def get_quote_order(member, quote):
     return get_order(member, {"id": quote["orderId"]})
+
+
+def post_expense(member, **fields):
+    body = {"spentOn": get_date(), "amount": "450", "description": "Rent", "category": "bills"}
+    return member.post("/expenses", json=body | fields)
+
+
+def create_expense(member, **fields):
+    return read_json(post_expense(member, **fields))

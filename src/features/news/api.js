@@ -6,18 +6,18 @@ import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 export function usePosts() {
-  return usePagedQuery({ queryKey: queryKeys.news.list, path: '/news' });
+  return usePagedQuery({ queryKey: queryKeys.news.list, path: '/announcements' });
 }
 
 export function usePost(postId) {
   return useQuery({
     queryKey: queryKeys.news.detail(postId),
-    queryFn: () => api.get(`/news/${postId}`),
+    queryFn: () => api.get(`/announcements/${postId}`),
   });
 }
 
 export async function markPostRead(postId) {
-  await api.put(`/news/${postId}/receipt`, {});
+  await api.put(`/announcements/${postId}/receipt`, {});
   // The response may be older than that of a later tap on Going.
   queryClient.setQueryData(
     queryKeys.news.detail(postId),
@@ -27,7 +27,7 @@ export async function markPostRead(postId) {
 }
 
 export async function updateAttendance(postId, isGoing) {
-  const post = await api.put(`/news/${postId}/receipt`, { isGoing });
+  const post = await api.put(`/announcements/${postId}/receipt`, { isGoing });
   queryClient.setQueryData(queryKeys.news.detail(postId), post);
   invalidateAfter('postReceipt');
 }

@@ -11,11 +11,18 @@ export const CATEGORY_ICONS = {
   mentions: AtSign,
   orders: MODULES.orders.icon,
   academy: MODULES.academy.icon,
-  news: Megaphone,
+  announcements: Megaphone,
   moderation: Flag,
   membership: CalendarClock,
   mail: Mail,
 };
 
 // `mail` is not a category of notifications: it says whether the unread ones are mailed.
-export const SWITCHABLE_CATEGORIES = ['chat', 'mentions', 'orders', 'academy', 'news', 'mail'];
+export const SWITCHABLE_CATEGORIES = [
+  'chat',
+  'mentions',
+  'orders',
+  'academy',
+  'announcements',
+  'mail',
+];

@@ -6,15 +6,15 @@ from fastapi import APIRouter, Response
 from wtforms import DateTimeLocalField, IntegerField, SelectChoice, SelectMultipleField
 from wtforms.validators import NumberRange, Optional
 
+from ourela.announcements import reports, service
+from ourela.announcements.models import DEFAULT_DURATION_MINUTES, Post
+from ourela.announcements.notices import is_upcoming
+from ourela.announcements.schemas import PostValues
 from ourela.core.database import WriteSession
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
-from ourela.news import reports, service
-from ourela.news.models import DEFAULT_DURATION_MINUTES, Post
-from ourela.news.notices import is_upcoming
-from ourela.news.schemas import PostValues
 from ourela.plans.queries import list_plans
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms

@@ -9,11 +9,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.ateliers.service import get_atelier
 from ourela.core.clock import get_today
 from ourela.core.dates import format_date_part, format_near_date, format_time
-from ourela.core.i18n import lazy_gettext, set_reader
+from ourela.core.i18n import set_reader
 from ourela.members.models import Member
 from ourela.orders.appointments import load_appointments
 from ourela.orders.instalments import load_instalments
-from ourela.orders.models import Order, OrderItem, OrderStatus, Payment, PaymentMethod
+from ourela.orders.models import METHOD_NAMES, Order, OrderItem, OrderStatus, Payment
 from ourela.orders.payments import load_payments
 from ourela.sales.service import format_quote_number, load_lines
 from ourela.web.client_order.next_payment import (
@@ -25,12 +25,6 @@ from ourela.web.client_quote.document import build_sale_context, collect_image_i
 from ourela.web.rendering import render_page
 
 ORDER_TEMPLATE = "client_order/order.html"
-METHOD_NAMES = {
-    PaymentMethod.CASH: lazy_gettext("Cash"),
-    PaymentMethod.CARD: lazy_gettext("Card"),
-    PaymentMethod.TRANSFER: lazy_gettext("Transfer"),
-    PaymentMethod.PIX: lazy_gettext("Pix"),
-}
 
 
 async def load_order_image_ids(session: AsyncSession, order: Order) -> set[UUID]:

@@ -169,7 +169,7 @@ def test_list_is_searched_without_case_or_accents(client, database, member, quer
 
     page = client.get("/admin/members", params={"q": query}).text
 
-    assert re.findall("Inês Faria|Marina Costa", page) == ["Inês Faria"]
+    assert re.findall("<strong>(Inês Faria|Marina Costa)", page) == ["Inês Faria"]
 
 
 def test_search_form_keeps_the_status_filter(client):

@@ -33,7 +33,7 @@ export function EventDetails({ post }) {
   const { localStart, durationMinutes, goingCount, isUpcoming } = post;
   const calendarExport = useAction(() =>
     openDownload(sharing, {
-      path: `/news/${post.id}/calendar`,
+      path: `/announcements/${post.id}/calendar`,
       name: `${post.title}.ics`,
       mime: 'text/calendar',
     }),

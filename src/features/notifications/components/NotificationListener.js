@@ -13,7 +13,7 @@ import { openNotification } from '../openNotification';
 const QUERY_KEYS_BY_CATEGORY = {
   orders: [queryKeys.quotes.all, queryKeys.orders.all, queryKeys.showcase.all],
   academy: [queryKeys.courses.all],
-  news: [queryKeys.news.all],
+  announcements: [queryKeys.news.all],
   moderation: [queryKeys.reports.all],
 };
 const MESSAGE_CATEGORIES = ['chat', 'mentions'];

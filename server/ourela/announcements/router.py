@@ -4,15 +4,15 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from icalendar import STATUS, Calendar, Event
 
+from ourela.announcements import queries, service
+from ourela.announcements.schemas import PostDetail, PostListItem, ReceiptUpdate
 from ourela.auth.dependencies import CurrentCaller
 from ourela.core.clock import get_now
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.errors import NotFoundError
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
-from ourela.news import queries, service
-from ourela.news.schemas import PostDetail, PostListItem, ReceiptUpdate
 
-router = APIRouter(prefix="/news", tags=["news"])
+router = APIRouter(prefix="/announcements", tags=["announcements"])
 
 
 @router.get("")

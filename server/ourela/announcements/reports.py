@@ -5,13 +5,13 @@ from uuid import UUID
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.announcements.models import Post, PostReceipt
+from ourela.announcements.schemas import PostReportItem, Reader
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
 from ourela.core.search import build_scan_condition
 from ourela.members.conditions import IS_ACTIVE
 from ourela.members.models import Member
-from ourela.news.models import Post, PostReceipt
-from ourela.news.schemas import PostReportItem, Reader
 
 _NEWEST_FIRST = PageQuery(PostReportItem, [Post.publishes_at, Post.id], descending=True)
 _BY_NAME = PageQuery(Reader, [Member.search_text, Member.id])

@@ -9,6 +9,8 @@ from sqlalchemy import ColumnElement, DateTime, any_, bindparam, literal
 from sqlmodel import and_, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.announcements.models import Post, PostReceipt
+from ourela.announcements.schemas import Attendee, NewsSummary, PostDetail, PostListItem
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError
@@ -16,8 +18,6 @@ from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import fetch_all, fetch_one, select_columns
 from ourela.members.conditions import IS_ACTIVE
 from ourela.members.models import Member
-from ourela.news.models import Post, PostReceipt
-from ourela.news.schemas import Attendee, NewsSummary, PostDetail, PostListItem
 from ourela.plans.models import Module
 from ourela.uploads.urls import build_upload_url
 

@@ -5,11 +5,11 @@ from datetime import timedelta
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.announcements.models import Post, PostReceipt
+from ourela.announcements.queries import build_visibility_condition
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.members.models import Member
-from ourela.news.models import Post, PostReceipt
-from ourela.news.queries import build_visibility_condition
 from ourela.notifications.models import Category, Kind
 from ourela.notifications.service import notify_members
 
@@ -32,7 +32,7 @@ async def announce_post(session: AsyncSession, post: Post) -> None:
     await notify_members(
         session,
         (await session.exec(audience)).all() if post.plan_ids else None,
-        category=Category.NEWS,
+        category=Category.ANNOUNCEMENTS,
         module=None,
         kind=Kind.LITERAL,
         parameters={"title": post.title},
@@ -56,7 +56,7 @@ async def notify_attendees(
     await notify_members(
         session,
         (await session.exec(attendees)).all(),
-        category=Category.NEWS,
+        category=Category.ANNOUNCEMENTS,
         module=None,
         kind=kind,
         body=post.title,

@@ -4,14 +4,14 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.announcements.models import Post, PostReceipt
+from ourela.announcements.notices import announce_post, is_upcoming, notify_attendees
+from ourela.announcements.queries import get_visible_post
+from ourela.announcements.schemas import PostValues, ReceiptUpdate
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.news.models import Post, PostReceipt
-from ourela.news.notices import announce_post, is_upcoming, notify_attendees
-from ourela.news.queries import get_visible_post
-from ourela.news.schemas import PostValues, ReceiptUpdate
 from ourela.notifications.models import Kind, Notification
 from ourela.notifications.service import delete_subject_notifications, mark_notifications_read
 

@@ -3,11 +3,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, literal
 from sqlmodel import col, exists
 
+from ourela.announcements.models import Post
+from ourela.announcements.queries import build_visibility_condition
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.members.models import Role
-from ourela.news.models import Post
-from ourela.news.queries import build_visibility_condition
 
 
 def build_upload_condition(caller: Caller, upload_id: UUID) -> ColumnElement[bool]:

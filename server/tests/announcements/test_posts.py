@@ -4,8 +4,8 @@ import pytest
 import time_machine
 from icalendar import Calendar
 
+from ourela.announcements.notices import send_post_notices
 from ourela.core.clock import get_now
-from ourela.news.notices import send_post_notices
 from tests.support.back_office import create_administrator, read_form, submit_form
 from tests.support.members import create_member, update_member
 from tests.support.memberships import format_form_time, load_member, publish_post
@@ -24,7 +24,7 @@ def administrator(client, database):
 def event_id(client, member):
     """An event in two days, to which `member` is going."""
     post_id = publish_post(client, starts_at=format_form_time(days=2))
-    member.put(f"/news/{post_id}/receipt", json={"isGoing": True})
+    member.put(f"/announcements/{post_id}/receipt", json={"isGoing": True})
     return post_id
 
 
@@ -52,7 +52,7 @@ def test_post_notifies_a_member_without_community_once(client, database):
 
 
 def test_news_preference_stops_the_notification(client, member):
-    member.patch("/me/prefs", json={"news": False}).raise_for_status()
+    member.patch("/me/prefs", json={"announcements": False}).raise_for_status()
 
     publish_post(client)
 
@@ -63,7 +63,7 @@ def test_post_is_on_home_until_it_is_read(client, member):
     post_id = publish_post(client)
     unread_titles = list_home_titles(member, "unread")
 
-    member.put(f"/news/{post_id}/receipt", json={})
+    member.put(f"/announcements/{post_id}/receipt", json={})
 
     assert (unread_titles, list_home_titles(member, "unread")) == ([TITLE], [])
 
@@ -83,17 +83,17 @@ def test_hidden_post_is_unreachable(client, database, member, other_member, rest
     files = {"image": ("post.png", build_image())}
     post_id = publish_post(client, files, starts_at=format_form_time(days=2), **fields)
     with time_machine.travel(get_now() + timedelta(hours=2)):
-        image_url = other_member.get(f"/news/{post_id}").json()["imageUrl"]
+        image_url = other_member.get(f"/announcements/{post_id}").json()["imageUrl"]
 
     responses = [
-        member.get(f"/news/{post_id}"),
-        member.get(f"/news/{post_id}/calendar"),
-        member.put(f"/news/{post_id}/receipt", json={}),
+        member.get(f"/announcements/{post_id}"),
+        member.get(f"/announcements/{post_id}/calendar"),
+        member.put(f"/announcements/{post_id}/receipt", json={}),
         member.get(image_url),
     ]
 
     assert {response.status_code for response in responses} == {404}
-    assert member.get("/news").json()["items"] == list_notification_titles(member) == []
+    assert member.get("/announcements").json()["items"] == list_notification_titles(member) == []
 
 
 def test_scheduled_post_is_announced_after_a_day_of_worker_outage(client, member):
@@ -162,20 +162,20 @@ def test_repeated_cancellation_is_announced_once(client, member, event_id, actio
 def test_cancelled_event_takes_no_attendee(client, other_member, event_id):
     submit_form(client, f"/admin/news/{event_id}/cancel")
 
-    response = other_member.put(f"/news/{event_id}/receipt", json={"isGoing": True})
+    response = other_member.put(f"/announcements/{event_id}/receipt", json={"isGoing": True})
 
     assert response.status_code == 422
 
 
 def test_reading_again_keeps_her_going(member, event_id):
-    assert member.put(f"/news/{event_id}/receipt", json={}).json()["isGoing"] is True
+    assert member.put(f"/announcements/{event_id}/receipt", json={}).json()["isGoing"] is True
 
 
 @pytest.mark.parametrize("has_community", [True, False])
 def test_attendees_are_named_only_with_community(client, database, event_id, has_community):
     reader = create_member(client, database, **{} if has_community else {"modules": []})
 
-    post = reader.get(f"/news/{event_id}").json()
+    post = reader.get(f"/announcements/{event_id}").json()
 
     assert (post["goingCount"], len(post["attendees"])) == (1, int(has_community))
 
@@ -187,7 +187,7 @@ def test_operator_sees_who_is_going(client, event_id):
 def test_calendar_file_has_the_time_and_the_length(client, member):
     post_id = publish_post(client, starts_at="2040-01-13T19:00", duration_minutes="90")
 
-    [event] = Calendar.from_ical(member.get(f"/news/{post_id}/calendar").content).events
+    [event] = Calendar.from_ical(member.get(f"/announcements/{post_id}/calendar").content).events
 
     assert f"{event.start:%d %H:%M} {event.end:%H:%M %Z}" == "13 19:00 20:30 UTC"
 
