@@ -9,7 +9,7 @@ const FEATURE_DEPENDENCIES = {
   academy: ['web'],
   chat: ['catalog', 'moderation', 'notifications'],
   home: ['chat', 'news', 'orders'],
-  orders: ['clients'],
+  orders: ['clients', 'money'],
   products: ['supplies'],
   quotes: ['atelier', 'products'],
   sales: ['atelier', 'products'],

@@ -7,7 +7,9 @@ test('Home states', async ({ page, context }) => {
   await openApp(page, marina);
   await expect(getText(page, 'Up next')).toBeVisible();
   await capture(page, 'home/content');
-  await getText(page, 'Payments received').scrollIntoViewIfNeeded();
+  await getButton(page, /Left after costs/).click();
+  await capture(page, 'home/hidden-amounts');
+  await getButton(page, /Left after costs/).click();
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 2000);
   await capture(page, 'home/scrolled');

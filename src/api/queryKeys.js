@@ -29,6 +29,7 @@ export const queryKeys = {
   },
   currencySample: ['products', 'currencySample'],
   devicePermission: ['devicePermission'],
+  expense: (id) => ['expense', id],
   home: ['home'],
   import: {
     layout: (uri, mapping) => ['import', 'layout', uri, mapping],
@@ -40,6 +41,13 @@ export const queryKeys = {
     card: (id) => ['members', 'card', id],
   },
   messages: { all: ['messages'], search: ['messages', 'search'], saved: ['messages', 'saved'] },
+  money: {
+    all: ['money'],
+    report: (params) => ['money', 'report', params],
+    entries: ['money', 'entries'],
+    products: (params) => ['money', 'products', params],
+    quickSale: (query) => ['money', 'quickSale', query],
+  },
   news: { all: ['news'], list: ['news', 'list'], detail: (id) => ['news', 'detail', id] },
   notificationPreferences: ['notificationPreferences'],
   notifications: ['notifications'],
@@ -85,27 +93,28 @@ export const queryKeys = {
 
 const { atelier, blocks, catalog, channels, clients, courses, home, members } = queryKeys;
 const { messages, notifications, orders, plans, products, quotes, reports } = queryKeys;
-const { showcase, supplies } = queryKeys;
+const { money, showcase, supplies } = queryKeys;
 
 /** For each kind of write, the prefixes of the queries whose data it can change. */
 export const INVALIDATED_KEYS = {
   atelier: [showcase.all],
   block: [blocks],
-  currency: [products.all, supplies.all, queryKeys.pricingDefaults],
+  currency: [money.all, products.all, supplies.all, queryKeys.pricingDefaults],
   client: [clients.list],
   // A deletion or a merge.
   clientRemoval: [clients.list, orders.all, quotes.all],
+  expense: [money.all, home],
   favourite: [catalog.all],
   lessonProgress: [courses.all],
   messageRemoval: [messages.all, reports.all],
   moderation: [members.all, reports.all],
   notification: [notifications, home],
-  order: [orders.list, clients.all, home],
+  order: [orders.list, clients.all, money.all, home],
   orderLink: [quotes.all],
   plan: [clients.all, home, plans],
-  pricingDefaults: [products.all, supplies.all, showcase.all, orders.workload, home],
+  pricingDefaults: [products.all, supplies.all, showcase.all, orders.workload, money.all, home],
   postReceipt: [queryKeys.news.list, notifications, home],
-  product: [queryKeys.pricingDefaults, products.all, supplies.all, showcase.all, home],
+  product: [queryKeys.pricingDefaults, products.all, supplies.all, showcase.all, money.all, home],
   // The display name, the language, the currency and the time zone.
   profile: [
     atelier,
@@ -115,6 +124,7 @@ export const INVALIDATED_KEYS = {
     home,
     members.all,
     messages.all,
+    money.all,
     queryKeys.news.all,
     notifications,
     orders.all,
@@ -122,7 +132,7 @@ export const INVALIDATED_KEYS = {
     showcase.all,
   ],
   quote: [quotes.list, clients.all, home],
-  quoteAcceptance: [quotes.all, orders.list, clients.all, home],
+  quoteAcceptance: [quotes.all, orders.list, clients.all, money.all, home],
   quoteDeletion: [quotes.list, clients.all, showcase.all, home],
   quoteLink: [orders.all],
   quoteRequest: [showcase.all, notifications, home],
@@ -130,7 +140,7 @@ export const INVALIDATED_KEYS = {
   quoteRequestDeletion: [showcase.details, showcase.requests, notifications, home],
   report: [reports.all],
   savedMessage: [messages.all],
-  supply: [supplies.all, products.all, home],
+  supply: [supplies.all, products.all, money.all, home],
   // The showcase editor and the back office, which open in the web view.
   webPage: [
     atelier,

@@ -28,6 +28,7 @@ const DATE_FORMATS = {
   longWeekdayDate: { weekday: 'long', day: 'numeric', month: 'long' },
   month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
+  narrowMonth: { month: 'narrow' },
   shortDayMonth: { day: 'numeric', month: 'short' },
   shortMonth: { month: 'short' },
   time: TIME_OPTIONS,

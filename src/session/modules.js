@@ -10,7 +10,7 @@ import { create } from 'zustand';
 export const MODULES = {
   pricing: { icon: Scissors, routeSegments: ['pricing', 'supplies', 'products'] },
   quotes: { icon: FileText, routeSegments: ['quotes', 'clients'] },
-  orders: { icon: Package, routeSegments: ['orders', 'clients'] },
+  orders: { icon: Package, routeSegments: ['orders', 'money', 'clients'] },
   community: {
     icon: MessagesSquare,
     routeSegments: ['community', 'chat', 'catalog', 'moderation'],

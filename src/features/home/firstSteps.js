@@ -13,3 +13,11 @@ export function isStarting(home) {
   const steps = listFirstSteps(home);
   return steps.length > 0 && !steps[steps.length - 1].isDone;
 }
+
+/** What Home's dark card offers until she has a sale. Absent if her plan has nothing to sell with. */
+export function findNextStep(home) {
+  if (home.money?.hasSales) return undefined;
+  if (isStarting(home)) return listFirstSteps(home).find(({ isDone }) => !isDone);
+  if (home.money) return { name: 'sale', href: '/orders/quick-sale' };
+  return listFirstSteps(home).at(-1);
+}

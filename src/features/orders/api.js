@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter } from '../../api/queryClient';
@@ -17,6 +17,15 @@ export function useWorkload() {
   return useQuery({
     queryKey: queryKeys.orders.workload,
     queryFn: () => api.get('/orders/workload'),
+  });
+}
+
+/** @returns {{data?: Schemas['QuickSale']}} */
+export function useQuickSale(query) {
+  return useQuery({
+    queryKey: queryKeys.money.quickSale(query),
+    queryFn: () => api.get('/orders/quick-sale', { params: { q: query } }),
+    placeholderData: keepPreviousData,
   });
 }
 

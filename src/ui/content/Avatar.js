@@ -1,16 +1,11 @@
 import { View } from 'react-native';
 
+import { getInitials } from '../../lib/initials';
 import { Picture } from './Picture';
 import { Text } from './Text';
 import { mergeClasses, TONES } from '../theme';
 
 const AVATAR_TONES = ['accent', 'info', 'success', 'warning'];
-
-export function getInitials(name) {
-  const words = name.trim().split(/\s+/);
-  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
-  return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');
-}
 
 /** The same name always gets the same tone. */
 function pickTone(name) {

@@ -4,18 +4,36 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildMediaSource } from '../../api/client';
+import { getInitials } from '../../lib/initials';
 import { Icon } from './Icon';
+import { Text } from './Text';
 import { mergeClasses } from '../theme';
+
+function Placeholder({ name, icon, size }) {
+  if (!name) return <Icon icon={icon} size={size > 80 ? 32 : 20} color="secondary" />;
+  return (
+    <Text
+      aria-hidden
+      variant={size < 60 ? 'strong' : 'title'}
+      maxFontSizeMultiplier={1}
+      className="text-secondary"
+    >
+      {getInitials(name)}
+    </Text>
+  );
+}
 
 /**
  * An image with a fixed frame. `url` is an upload's API path and loads its thumbnail, or its
- * preview with `isFullSize`; `source` is a bundled or local image. Without either, `icon` shows.
+ * preview with `isFullSize`; `source` is a bundled or local image. Without either, the initials
+ * of `name` show, or else `icon`.
  */
 export function Picture({
   url,
   source,
   size,
   label = '',
+  name,
   icon = ImageIcon,
   isFullSize = false,
   contentFit = 'cover',
@@ -44,7 +62,7 @@ export function Picture({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon icon={icon} size={size > 80 ? 32 : 20} color="secondary" />
+        <Placeholder name={name} icon={icon} size={size} />
       )}
     </View>
   );

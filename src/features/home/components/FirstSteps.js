@@ -7,7 +7,7 @@ import { RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
-import { listFirstSteps } from '../firstSteps';
+import { findNextStep, listFirstSteps } from '../firstSteps';
 
 function StepNumber({ number }) {
   return (
@@ -19,15 +19,19 @@ function StepNumber({ number }) {
   );
 }
 
+/** The steps other than the one in the dark card. */
 export function FirstSteps({ home }) {
   const { t } = useTranslation('home');
+  const steps = listFirstSteps(home)
+    .map((step, index) => ({ ...step, number: index + 1 }))
+    .filter(({ name }) => name !== findNextStep(home)?.name);
   return (
     <RowGroup>
-      {listFirstSteps(home).map(({ name, href, isDone }, index) => (
+      {steps.map(({ name, href, isDone, number }) => (
         <Row
           key={name}
           leading={
-            isDone ? <IconCircle icon={Check} tone="success" /> : <StepNumber number={index + 1} />
+            isDone ? <IconCircle icon={Check} tone="success" /> : <StepNumber number={number} />
           }
           title={t(`steps.${name}.title`)}
           subtitle={t(isDone ? 'actions.done' : `steps.${name}.subtitle`)}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MODULES, openUpgradeNotice } from '../../../session/modules';
-import { useCurrency, useMember } from '../../../session/store';
+import { useMember } from '../../../session/store';
 import { useUnreadChatCount } from '../../chat/api';
 import { ModuleTile } from './ModuleTile';
 
@@ -18,16 +18,10 @@ function getNetworkCaption(t, { isPublished, newRequestCount, weekViewCount }) {
 /** Each module's `count` and `caption`. Before Home has loaded, only the fixed captions show. */
 function useTileDetails({ pricing, quotes, orders, academy, network } = {}) {
   const { t } = useTranslation('home');
-  const { format } = useCurrency();
   const unreadChatCount = useUnreadChatCount();
   return {
     pricing: { caption: pricing && t('tiles.products', { count: pricing.productCount }) },
-    quotes: {
-      count: quotes?.openCount,
-      caption:
-        quotes &&
-        t(quotes.openCount ? 'tiles.openTotal' : 'tiles.open', { total: format(quotes.openTotal) }),
-    },
+    quotes: { count: quotes?.openCount, caption: t('tiles.open') },
     orders: { count: orders?.dueThisWeekCount, caption: t('tiles.dueThisWeek') },
     community: { count: unreadChatCount, caption: t('tiles.unreadChats') },
     academy: { caption: academy && t('tiles.courses', { count: academy.courseCount }) },
@@ -47,11 +41,10 @@ export function ModuleGrid({ home }) {
   const lockedModules = allModules.filter((module) => !modules.includes(module));
 
   return (
-    <View className="flex-row flex-wrap gap-2.5">
-      {openModules.map((module, index) => (
+    <View className="flex-row flex-wrap gap-2">
+      {openModules.map((module) => (
         <ModuleTile
           key={module}
-          variant={index === 0 ? 'featured' : 'plain'}
           icon={MODULES[module].icon}
           title={t(`modules.${module}`)}
           {...details[module]}
@@ -61,7 +54,7 @@ export function ModuleGrid({ home }) {
       {lockedModules.map((module) => (
         <ModuleTile
           key={module}
-          variant="locked"
+          isLocked
           icon={MODULES[module].icon}
           title={t(`modules.${module}`)}
           caption={t('tiles.upgrade')}

@@ -1,73 +1,54 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '../../../lib/money';
-import { Icon, IconCircle } from '../../../ui/content/Icon';
+import { Icon } from '../../../ui/content/Icon';
 import { SkeletonBlock } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
-import { mergeClasses, useIsLargeText } from '../../../ui/theme';
 import { Touchable } from '../../../ui/controls/Touchable';
+import { mergeClasses, useIsLargeText } from '../../../ui/theme';
 
-const VARIANTS = {
-  featured: {
-    container: 'border-transparent bg-inverse',
-    title: 'text-on-inverse',
-    caption: 'text-on-inverse-secondary',
-    markColor: 'on-inverse-secondary',
-  },
-  plain: { container: 'border-transparent bg-surface', markColor: 'foreground' },
-  locked: {
-    container: 'border-dashed border-stitch',
-    title: 'text-secondary',
-    markColor: 'secondary',
-  },
-};
+// Below this width, a third of it would break a module's name.
+const THREE_COLUMN_MIN_WIDTH = 375;
 
-export function ModuleTile({ variant, icon, title, caption, count, onPress }) {
-  const classes = VARIANTS[variant];
-  const isLocked = variant === 'locked';
-  const isLargeText = useIsLargeText();
+function useBasisClass() {
+  const { width, fontScale } = useWindowDimensions();
+  if (useIsLargeText()) return 'basis-full';
+  return width / fontScale < THREE_COLUMN_MIN_WIDTH ? 'basis-[45%]' : 'basis-[30%]';
+}
+
+export function ModuleTile({ isLocked = false, icon, title, caption, count, onPress }) {
   return (
     <Touchable
       aria-label={[title, caption, count].filter((part) => part !== undefined).join(', ')}
       onPress={onPress}
       className={mergeClasses(
-        'min-h-28 grow flex-col-reverse justify-between gap-2 rounded-card border-[1.5px] p-3',
-        isLargeText ? 'basis-full' : 'basis-[45%]',
-        classes.container,
+        'min-h-24 grow flex-col-reverse justify-end gap-2 rounded-bubble border-[1.5px] p-2.5',
+        useBasisClass(),
+        isLocked ? 'border-dashed border-stitch' : 'border-transparent bg-surface',
       )}
     >
       <View>
-        <Text variant="strong" className={classes.title}>
+        <Text
+          variant="strong"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className={isLocked && 'text-secondary'}
+        >
           {title}
         </Text>
         {caption ? (
-          <Text variant="small" numberOfLines={2} className={classes.caption}>
+          <Text variant="caption" numberOfLines={2}>
             {caption}
           </Text>
         ) : (
-          <SkeletonBlock
-            className={mergeClasses(
-              'my-1 h-2.5 w-2/3',
-              variant === 'featured' && 'bg-inverse-muted',
-            )}
-          />
+          <SkeletonBlock className="my-1 h-2.5 w-2/3" />
         )}
       </View>
-      <View className="flex-row justify-between">
-        <IconCircle
-          icon={icon}
-          tone={variant === 'featured' ? 'solid' : 'neutral'}
-          className={isLocked && 'opacity-50'}
-        />
-        {count === undefined ? (
-          <Icon icon={isLocked ? Lock : ArrowUpRight} color={classes.markColor} />
-        ) : (
-          <Text variant="title" className={classes.title}>
-            {formatNumber(count)}
-          </Text>
-        )}
+      <View className="min-h-[25px] flex-row items-center justify-between">
+        <Icon icon={icon} color={isLocked ? 'secondary' : 'foreground'} />
+        {isLocked ? <Icon icon={Lock} size={16} color="secondary" /> : null}
+        {count === undefined ? null : <Text variant="heading">{formatNumber(count)}</Text>}
       </View>
     </Touchable>
   );

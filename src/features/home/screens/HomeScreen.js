@@ -1,13 +1,15 @@
 import { router, useFocusEffect } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
-import { useMember } from '../../../session/store';
-import { Avatar, getInitials } from '../../../ui/content/Avatar';
+import { getInitials } from '../../../lib/initials';
+import { useHasModule, useMember } from '../../../session/store';
+import { Avatar } from '../../../ui/content/Avatar';
 import { Logo } from '../../../ui/content/Brand';
 import { IconButton } from '../../../ui/controls/Button';
 import { QueryErrorNotice } from '../../../ui/layout/QueryView';
@@ -17,10 +19,11 @@ import { useHome } from '../api';
 import { FirstSteps } from '../components/FirstSteps';
 import { Greeting } from '../components/Greeting';
 import { ModuleGrid } from '../components/ModuleGrid';
-import { PaymentsReceived } from '../components/PaymentsReceived';
+import { MonthCard } from '../components/MonthCard';
+import { NextStepCard } from '../components/NextStepCard';
 import { UnreadNews } from '../components/UnreadNews';
 import { UpNext } from '../components/UpNext';
-import { isStarting } from '../firstSteps';
+import { findNextStep, isStarting } from '../firstSteps';
 
 function refetchIfStale() {
   queryClient.refetchQueries({ queryKey: queryKeys.home, stale: true }, { cancelRefetch: false });
@@ -31,6 +34,8 @@ export function HomeScreen() {
   const member = useMember();
   const query = useHome();
   const home = query.data;
+  const nextStep = home && findNextStep(home);
+  const hasOrders = useHasModule('orders');
   useFocusEffect(useCallback(() => refetchIfStale(), []));
 
   return (
@@ -39,6 +44,13 @@ export function HomeScreen() {
         <View className="flex-1">
           <Logo />
         </View>
+        {hasOrders ? (
+          <IconButton
+            icon={ShoppingBag}
+            label={t('quickSale:title')}
+            onPress={() => router.push('/orders/quick-sale')}
+          />
+        ) : null}
         <IconButton
           icon={Bell}
           label={t(home?.hasUnreadNotifications ? 'unreadNotifications' : 'notifications')}
@@ -55,11 +67,12 @@ export function HomeScreen() {
       <ScreenScroll onRefresh={query.refetch}>
         <Greeting home={home} />
         <QueryErrorNotice query={query} />
+        {home?.money?.hasSales ? <MonthCard money={home.money} /> : null}
+        {nextStep ? <NextStepCard step={nextStep} /> : null}
         {home && isStarting(home) ? <FirstSteps home={home} /> : null}
         <ModuleGrid home={home} />
-        {home ? <UnreadNews news={home.news} /> : null}
         {home ? <UpNext home={home} /> : null}
-        {home?.orders ? <PaymentsReceived orders={home.orders} /> : null}
+        {home ? <UnreadNews news={home.news} /> : null}
       </ScreenScroll>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatTime } from '../../../lib/dates';
+import { useHiddenAmounts } from '../../../session/hiddenAmounts';
 import { useCurrency, useToday } from '../../../session/store';
 import { Row } from '../../../ui/content/Row';
 import { summarizeLines } from '../../sales/labels';
@@ -37,7 +38,7 @@ function AppointmentRow({ item, date }) {
 
 function InstalmentRow({ item, date }) {
   const { t } = useTranslation('orders');
-  const amount = useCurrency(item).format(item.unpaid);
+  const amount = useHiddenAmounts().maskAmount(useCurrency(item).format(item.unpaid));
   const text = t(item.isDeposit ? 'upNext.deposit' : 'upNext.instalment', { amount });
   return <UpNextRow {...item} date={date} details={[text]} />;
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSegment } from '../../../session/search';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { ClientDirectory } from '../../clients/components/ClientDirectory';
+import { MoneySegment } from '../../money/components/MoneySegment';
 import { OrdersScreen } from './OrdersScreen';
 
-const SEGMENTS = { orders: OrdersScreen, clients: ClientDirectory };
+const SEGMENTS = { orders: OrdersScreen, clients: ClientDirectory, money: MoneySegment };
 const SEGMENT_NAMES = Object.keys(SEGMENTS);
 
 export function OrdersTabScreen() {

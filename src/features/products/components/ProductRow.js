@@ -1,4 +1,3 @@
-import Scissors from 'lucide-react-native/icons/scissors';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useTranslation } from 'react-i18next';
@@ -54,7 +53,7 @@ export function ProductRow({ product, ...props }) {
   const isSellable = product.batchUnit === PIECE;
   return (
     <Row
-      leading={<Picture url={product.photoUrl} size={54} icon={Scissors} />}
+      leading={<Picture url={product.photoUrl} size={54} name={product.name} />}
       title={product.name}
       subtitle={
         isSellable ? t('list.costs', { amount: format(product.pricing.cost) }) : t('list.component')

@@ -1,4 +1,3 @@
-import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../api/ApiError';
@@ -25,7 +24,7 @@ function PriceChangeRow({ product }) {
   const { format } = useCurrency();
   return (
     <Row
-      leading={<Picture url={product.photoUrl} size={40} icon={Scissors} />}
+      leading={<Picture url={product.photoUrl} size={40} name={product.name} />}
       title={product.name}
       subtitle={product.customPrice && t('usage.youCharge', { price: format(product.customPrice) })}
       trailing={

@@ -1,5 +1,4 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
-import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 
 import { formatNumber } from '../../../lib/money';
@@ -14,7 +13,14 @@ export function LineRow({ line, currency, onPress }) {
   const optionLabel = t(line.isSelected ? 'lines.chosen' : 'optional');
   return (
     <Row
-      leading={<Picture url={line.photoUrl} icon={line.unitCost ? Scissors : PenLine} size={44} />}
+      leading={
+        <Picture
+          url={line.photoUrl}
+          name={line.unitCost && line.description}
+          icon={PenLine}
+          size={44}
+        />
+      }
       title={line.description}
       titleLines={onPress ? 2 : 0}
       subtitle={`${formatNumber(line.qty)} × ${currency.format(line.unitPrice)}`}

@@ -1,4 +1,3 @@
-import Scissors from 'lucide-react-native/icons/scissors';
 import { useTranslation } from 'react-i18next';
 
 import { formatQuantity, PIECE } from '../../../lib/units';
@@ -30,7 +29,7 @@ export function UsageRow({ product, ...props }) {
   const { t } = useTranslation('supplies');
   return (
     <Row
-      leading={<Picture url={product.photoUrl} size={40} icon={Scissors} />}
+      leading={<Picture url={product.photoUrl} size={40} name={product.name} />}
       title={product.name}
       subtitle={product.qty ? formatQuantity(product.qty, product.unit) : t('usage.inComponent')}
       subtitleLines={2}

@@ -1,0 +1,1 @@
+export { ProductEarningsScreen as default } from '../../../src/features/money/screens/ProductEarningsScreen';

@@ -1,0 +1,1 @@
+export { QuickSaleScreen as default } from '../../../src/features/orders/screens/QuickSaleScreen';

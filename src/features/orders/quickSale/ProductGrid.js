@@ -1,0 +1,65 @@
+import PenLine from 'lucide-react-native/icons/pen-line';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../../ui/content/Badge';
+import { Icon } from '../../../ui/content/Icon';
+import { Picture } from '../../../ui/content/Picture';
+import { Text } from '../../../ui/content/Text';
+import { Touchable } from '../../../ui/controls/Touchable';
+import { mergeClasses, useIsLargeText } from '../../../ui/theme';
+
+function GridCell({ className, ...props }) {
+  return (
+    <View className={useIsLargeText() ? 'w-1/2 p-1' : 'w-1/3 p-1'}>
+      <Touchable
+        className={mergeClasses('grow overflow-hidden rounded-bubble border-2', className)}
+        {...props}
+      />
+    </View>
+  );
+}
+
+/** `getCount(product)` is its quantity in the sale. */
+export function ProductGrid({ products, currency, getCount, onAdd, onAddOther }) {
+  const { t } = useTranslation('quickSale');
+  return (
+    <View className="-m-1 flex-row flex-wrap">
+      {products.map((product) => (
+        <GridCell
+          key={product.id}
+          className={
+            getCount(product) ? 'border-foreground bg-surface' : 'border-surface bg-surface'
+          }
+          onPress={() => onAdd(product)}
+        >
+          <Picture
+            url={product.photoUrl}
+            name={product.name}
+            className="aspect-[5/4] rounded-none"
+          />
+          <View className="p-2">
+            <Text variant="label" numberOfLines={2}>
+              {product.name}
+            </Text>
+            <Text variant="caption">{currency.format(product.sellingPrice)}</Text>
+          </View>
+          {getCount(product) ? (
+            <Badge
+              label={String(getCount(product))}
+              tone="solid"
+              className="absolute right-1.5 top-1.5"
+            />
+          ) : null}
+        </GridCell>
+      ))}
+      <GridCell
+        className="min-h-28 items-center justify-center gap-1 border-dashed border-border"
+        onPress={onAddOther}
+      >
+        <Icon icon={PenLine} />
+        <Text variant="label">{t('other')}</Text>
+      </GridCell>
+    </View>
+  );
+}

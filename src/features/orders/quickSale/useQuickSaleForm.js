@@ -1,0 +1,62 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useStoredChoice } from '../../../session/search';
+import { useCurrency, useToday } from '../../../session/store';
+import { useAction } from '../../../ui/controls/useAction';
+import { useUnsavedChangesGuard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { showToast } from '../../../ui/overlays/Toast';
+import { buildSaleBody, buildSaleValues, calculateSaleTotals } from '../../sales/saleForm';
+import { createOrder, deleteOrder } from '../api';
+import { changeQuantity } from './cart';
+
+/** One sale after another. `defaults` has her tax, which the prices include. */
+export function useQuickSaleForm(defaults) {
+  const { t } = useTranslation('quickSale');
+  const [currency, today] = [useCurrency(), useToday()];
+  const [lastMethod, setLastMethod] = useStoredChoice('quickSale:method', 'cash');
+  const blankValues = buildSaleValues({ ...defaults, isTaxIncluded: true });
+  const form = useForm({ defaultValues: { ...blankValues, method: lastMethod } });
+  const values = useWatch({ control: form.control });
+  // It changes only after a success, so that a retry stores one sale.
+  const saleIdRef = useRef(null);
+  const [lastSale, setLastSale] = useState(null);
+  useUnsavedChangesGuard(values.items.length > 0);
+
+  const selling = useAction(
+    async () => {
+      if (!(await form.trigger())) return;
+      const { method, ...saleValues } = form.getValues();
+      saleIdRef.current ??= randomUUID();
+      const sale = await createOrder({
+        ...buildSaleBody(saleValues),
+        id: saleIdRef.current,
+        clientName: t('orders:form.walkInClient'),
+        dueDate: today,
+        isDeliveredAndPaid: true,
+        paymentMethod: method,
+      });
+      saleIdRef.current = null;
+      setLastSale(sale);
+      setLastMethod(method);
+      form.reset({ ...blankValues, method });
+    },
+    { onError: null },
+  );
+
+  const undoing = useAction(async () => {
+    await deleteOrder(lastSale.id);
+    setLastSale(null);
+    showToast(t('undone'));
+  });
+
+  function changeItem(item, difference) {
+    if (selling.isRunning) return;
+    form.setValue('items', changeQuantity(form.getValues('items'), item, difference));
+  }
+
+  const { total } = calculateSaleTotals(values, currency);
+  return { form, lines: values.items, total, lastSale, selling, undoing, changeItem };
+}
