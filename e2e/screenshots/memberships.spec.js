@@ -85,3 +85,28 @@ test('no news, and a cancelled event', async ({ browser, page }) => {
   await expect(getText(page, 'This event is cancelled.')).toBeVisible();
   await capture(page, 'news/cancelled');
 });
+
+test('the membership pages in Portuguese', async ({ page }) => {
+  const administrator = await createMember({ role: 'admin' });
+  await administrator.api.patch('/me', { language: 'pt-BR' });
+  await signInToBackOffice(page, { username: administrator.username });
+  for (const [name, path] of [
+    ['overview', ''],
+    ['members', '/members'],
+    ['deactivate', '/members/actions/deactivate?all=true'],
+    ['news', '/news'],
+    ['new-post', '/news/new'],
+    ['import', '/members/import'],
+  ]) {
+    await page.goto(`${API_URL}/admin${path}`);
+    await captureBothSizes(page, `memberships/portuguese-${name}`);
+  }
+
+  const file = buildCsvFile('Nome;E-mail;Vencimento', 'Lia Campos;lia@example.com;2040-03-31');
+  await page.getByLabel('Planilha').setInputFiles(file);
+  await getButton(page, 'Continuar').click();
+  await page.getByRole('heading', { name: 'Confira as colunas' }).waitFor();
+  await captureBothSizes(page, 'memberships/portuguese-columns');
+  await getButton(page, /^Ver prévia/).click();
+  await captureBothSizes(page, 'memberships/portuguese-preview');
+});

@@ -40,7 +40,7 @@ test('Quick sale', async ({ page }) => {
   await getButton(page, /^Zip pouch/).dblclick();
   await getButton(page, /^Market tote/).click();
   await capture(page, 'quick-sale/products');
-  await getText(page, 'Method').scrollIntoViewIfNeeded();
+  await getText(page, 'Discount').scrollIntoViewIfNeeded();
   await page.getByRole('radio', { name: 'Card' }).click();
   await capture(page, 'quick-sale/sale');
   await getButton(page, /^Sold for/).click();

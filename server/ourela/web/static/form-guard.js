@@ -6,8 +6,9 @@ const REPEAT_DELAY_MS = 10_000;
 let blockedUntil = 0;
 
 function showConnectionState() {
-  document.getElementById('offline-notice').hidden = navigator.onLine;
-  for (const button of document.querySelectorAll(SUBMIT_BUTTON_SELECTOR)) {
+  const buttons = document.querySelectorAll(SUBMIT_BUTTON_SELECTOR);
+  document.getElementById('offline-notice').hidden = navigator.onLine || buttons.length === 0;
+  for (const button of buttons) {
     button.ariaDisabled = navigator.onLine ? null : 'true';
   }
 }

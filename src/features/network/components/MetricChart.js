@@ -37,7 +37,7 @@ function Marker({ x, y, color, fillColor }) {
 /** A label above the chart. Its spacers align it with the point, within the card's bounds. */
 function Tooltip({ point, ratio }) {
   const { t } = useTranslation('network');
-  const values = { day: formatDate(point.day, 'weekdayDate'), value: formatNumber(point.value) };
+  const values = { day: formatDate(point.day, 'shortDayMonth'), value: formatNumber(point.value) };
   return (
     <View
       className="absolute bottom-full left-0 right-0 flex-row"

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/ApiError';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
@@ -100,10 +101,14 @@ function QuickSaleForm({ defaults, query, search }) {
               ))}
               <DiscountField control={form.control} currency={currency} />
             </RowGroup>
-            <PaymentMethodField control={form.control} currency={currency} />
           </Section>
         ) : null}
       </ScreenScroll>
+      {lines.length > 0 ? (
+        <View className="px-4 py-2.5">
+          <PaymentMethodField control={form.control} currency={currency} />
+        </View>
+      ) : null}
       {lastSale && lines.length === 0 ? <LastSaleNotice sale={lastSale} undoing={undoing} /> : null}
       <Footer error={selling.error && getErrorMessage(selling.error)}>
         <Button
