@@ -15,10 +15,11 @@ const FEATURE_DEPENDENCIES = {
   sales: ['atelier', 'products'],
   settings: ['notifications'],
   shell: ['chat', 'notifications', 'plans'],
+  stock: ['products', 'supplies'],
 };
 
 // `sales` is the common part of these features, which may use all of it.
-const SALES_FEATURES = ['quotes', 'orders', 'clients'];
+const SALES_FEATURES = ['quotes', 'orders', 'clients', 'stock'];
 
 const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
   target: `./src/features/${feature}`,

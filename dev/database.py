@@ -23,6 +23,7 @@ from dev.demo import (
     pricing,
     quotes,
     showcase,
+    stock,
 )
 from dev.demo.accounts import load_accounts
 from dev.demo.context import DemoContext
@@ -54,6 +55,7 @@ async def load_demo_data() -> None:
                 pricing,
                 quotes,
                 money,
+                stock,
                 clients,
                 community,
                 catalog,

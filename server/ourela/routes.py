@@ -30,10 +30,12 @@ from ourela.notifications.router import router as notifications_router
 from ourela.orders.router import router as orders_router
 from ourela.pricing.router import router as pricing_router
 from ourela.privacy.router import router as privacy_router
+from ourela.purchasing.router import router as purchasing_router
 from ourela.quotes.order_link_router import router as order_link_router
 from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
 from ourela.showcase.router import router as showcase_router
+from ourela.stock.router import router as stock_router
 from ourela.uploads.router import router as uploads_router
 from ourela.web.account.unsubscribe import router as unsubscribe_router
 from ourela.web.client_order.document_router import router as order_document_router
@@ -52,6 +54,8 @@ ROUTERS = (
     orders_router,
     order_link_router,
     clients_router,
+    stock_router,
+    purchasing_router,
     finances_router,
     expenses_router,
     uploads_router,

@@ -11,6 +11,7 @@ from tests.support.orders import create_appointment, create_expense
 from tests.support.pricing import create_product, create_supply
 from tests.support.sales import create_order, create_quote, get_date, post_payment
 from tests.support.showcase import list_quote_requests, save_showcase, send_quote_request
+from tests.support.stock import record_purchase
 from tests.support.uploads import upload_photo
 
 # These name content that every member shares, or a member.
@@ -26,6 +27,10 @@ REQUEST_BODIES = {
         "measurements": [{"label": "Waist", "value": "70"}]
     },
     "/orders/{order_id}/payments": {"amount": "1"},
+    "/supplies/{supply_id}/stock-counts": {"qty": "1"},
+    "/supplies/{supply_id}/purchases": {"qty": "1", "price": "1"},
+    "/products/{product_id}/stock-counts": {"qty": "1"},
+    "/products/{product_id}/batches": {"qty": "1"},
     "/reports/{report_id}/resolve": {"action": "dismiss"},
 }
 EXPECTED_STATUSES = {
@@ -52,10 +57,12 @@ def record_ids(client, database):
     channel_id = open_direct_chat(owner, peer)
     message_id = send_message(peer, channel_id)["id"]
     save_showcase(owner)
+    supply = create_supply(owner)
     send_quote_request(client)
     return {
         "request_id": list_quote_requests(owner)[0]["id"],
-        "supply_id": create_supply(owner)["id"],
+        "supply_id": supply["id"],
+        "purchase_id": record_purchase(owner, supply),
         "product_id": create_product(owner)["id"],
         "quote_id": create_quote(owner, "sent")["id"],
         "order_id": order["id"],

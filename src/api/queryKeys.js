@@ -66,6 +66,7 @@ export const queryKeys = {
     marginAlert: ['products', 'list', 'marginAlert'],
     ratePreview: (params) => ['products', 'ratePreview', params],
     detail: (id) => ['products', 'detail', id],
+    movements: (id) => ['products', 'movements', id],
   },
   quotes: {
     all: ['quotes'],
@@ -88,6 +89,10 @@ export const queryKeys = {
     categories: ['supplies', 'categories'],
     detail: (id) => ['supplies', 'detail', id],
     usage: (id) => ['supplies', 'usage', id],
+    demand: (id) => ['supplies', 'demand', id],
+    movements: (id) => ['supplies', 'movements', id],
+    purchases: (id) => ['supplies', 'purchases', id],
+    shoppingList: ['supplies', 'shoppingList'],
   },
 };
 
@@ -109,7 +114,7 @@ export const INVALIDATED_KEYS = {
   messageRemoval: [messages.all, reports.all],
   moderation: [members.all, reports.all],
   notification: [notifications, home],
-  order: [orders.list, clients.all, money.all, home],
+  order: [orders.list, supplies.all, products.all, clients.all, money.all, home],
   orderLink: [quotes.all],
   plan: [clients.all, home, plans],
   pricingDefaults: [products.all, supplies.all, showcase.all, orders.workload, money.all, home],
@@ -131,8 +136,9 @@ export const INVALIDATED_KEYS = {
     quotes.all,
     showcase.all,
   ],
+  purchase: [supplies.all, products.all, money.all, home],
   quote: [quotes.list, clients.all, home],
-  quoteAcceptance: [quotes.all, orders.list, clients.all, money.all, home],
+  quoteAcceptance: [quotes.all, orders.list, supplies.all, clients.all, money.all, home],
   quoteDeletion: [quotes.list, clients.all, showcase.all, home],
   quoteLink: [orders.all],
   quoteRequest: [showcase.all, notifications, home],
@@ -140,6 +146,7 @@ export const INVALIDATED_KEYS = {
   quoteRequestDeletion: [showcase.details, showcase.requests, notifications, home],
   report: [reports.all],
   savedMessage: [messages.all],
+  stock: [supplies.all, products.all],
   supply: [supplies.all, products.all, money.all, home],
   // The showcase editor and the back office, which open in the web view.
   webPage: [

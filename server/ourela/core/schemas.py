@@ -94,6 +94,7 @@ DecimalText = Annotated[Decimal, PlainSerializer(format_decimal, when_used="json
 Money = Annotated[Decimal, Field(ge=0, lt=MONEY_LIMIT, decimal_places=2), _DECIMAL_STRING]
 PositiveMoney = Annotated[Money, Field(gt=0)]
 Quantity = Annotated[Decimal, Field(gt=0, lt=MONEY_LIMIT, decimal_places=4), _DECIMAL_STRING]
+StockQuantity = Annotated[Decimal, Field(ge=0, lt=MONEY_LIMIT, decimal_places=4), _DECIMAL_STRING]
 ExchangeRate = Annotated[Decimal, Field(gt=0, lt=MONEY_LIMIT, decimal_places=8), _DECIMAL_STRING]
 Percentage = Annotated[Decimal, Field(ge=0, lt=1000, decimal_places=2), _DECIMAL_STRING]
 TaxRate = Annotated[Decimal, Field(ge=0, le=100, decimal_places=3), _DECIMAL_STRING]

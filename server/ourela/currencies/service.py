@@ -20,12 +20,14 @@ from ourela.pricing.locking import lock_pricing
 from ourela.pricing.products.models import PricingDefaults, Product
 from ourela.pricing.products.repricing import reprice_products
 from ourela.pricing.supplies.models import Supply, SupplyPrice
+from ourela.purchasing.models import Purchase
 
 # Every typed amount that is in the member's current currency. A table has a `member_id`, or else a
 # `supply_id`.
 CONVERTED_COLUMNS: dict[type[SQLModel], tuple[str, ...]] = {
     Supply: ("purchase_price",),
     SupplyPrice: ("purchase_price",),
+    Purchase: ("price", "pack_price", "previous_price"),
     Product: ("hourly_rate", "custom_price", "wholesale_price"),
     PricingDefaults: ("hourly_rate", "monthly_pay", "monthly_bills", "monthly_supply_spending"),
 }

@@ -68,6 +68,8 @@ class Order(Sale, table=True):
     deposit: Decimal | None = Field(default=None, sa_type=MONEY)
     # Entered as already delivered and paid.
     is_market_sale: bool = False
+    # Its stock usages follow its lines. False for an order that was started before stock existed.
+    is_stock_taken: bool = False
     # Equals the quote's, if there is one: `quotes/links.py` writes both.
     link_token: str | None = Field(default=None, unique=True)
     # Payments less refunds, without the voided ones.

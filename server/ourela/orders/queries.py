@@ -26,6 +26,7 @@ from ourela.sales.links import build_client_url
 from ourela.sales.queries import build_sale_search_condition
 from ourela.sales.schemas import OwnerLineResponse
 from ourela.sales.service import build_line_responses, load_lines
+from ourela.stock.usages import has_returnable_stock
 
 StatusFilter = OrderStatus | Literal["active"] | None
 
@@ -92,6 +93,9 @@ async def build_order_response(session: AsyncSession, order: Order) -> OrderResp
         balance=order.balance,
         unpaid_deposit=order.unpaid_deposit,
         client_url=build_client_url(order.link_token),
+        has_returnable_stock=order.is_stock_taken
+        and order.status != OrderStatus.DELIVERED
+        and await has_returnable_stock(session, order.id),
         is_deletable=order.is_deletable(payments),
         items=build_line_responses(OwnerLineResponse, lines, order.currency),
         payments=payments,

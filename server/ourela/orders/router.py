@@ -102,7 +102,7 @@ async def update_order(
 async def undo_order_status(
     session: WriteSession, order: LockedOrder, body: VersionedUpdate | None = None
 ) -> OrderResponse:
-    undo_status(order, body or VersionedUpdate())
+    await undo_status(session, order, body or VersionedUpdate())
     return await queries.build_order_response(session, order)
 
 

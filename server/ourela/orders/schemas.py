@@ -54,6 +54,9 @@ class OrderUpdate(SaleInput, VersionedUpdate):
     due_date: CalendarDate = build_patch_field()
     status: OrderStatus = build_patch_field()
     is_delivered_and_paid: bool = build_patch_field()
+    should_return_stock: bool = Field(
+        default=False, description="With the status `cancelled`: put back what the order took."
+    )
     payment_method: PaymentMethod | None = Field(None, description="Of a market sale.")
 
 
@@ -132,6 +135,7 @@ class OrderResponse(OrderListItem, SaleDetails):
     client_url: str | None
     is_market_sale: bool
     is_deletable: bool
+    has_returnable_stock: bool = Field(description="Cancelling it can put stock back.")
     items: list[OwnerLineResponse]
     payments: list[PaymentResponse]
     instalments: list[InstalmentResponse]

@@ -17,6 +17,8 @@ from ourela.orders.numbers import allocate_order_number
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCreate, OrderUpdate
 from ourela.orders.status import STATUS_NAMES, check_transition
+from ourela.orders.stock import return_stock, sync_stock
+from ourela.pricing.locking import lock_pricing
 from ourela.sales.service import (
     apply_changes,
     format_quote_number,
@@ -60,6 +62,8 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         session, Order, member_id=caller.id, record_id=body.id, request_digest=digest
     ):
         return existing
+    if body.is_delivered_and_paid:
+        await lock_pricing(session, caller.id)
     order = Order(
         id=body.id,
         number=await allocate_order_number(session, caller.id),
@@ -77,6 +81,7 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
     await apply_changes(session, order, body)
     _refresh_order(order, lines, caller.locale)
     await store_sale(session, order, lines)
+    await sync_stock(session, order, lines, previous_status=OrderStatus.RECEIVED)
     if order.is_market_sale:
         await market_sales.sync_payment(session, caller, order, body.payment_method)
     return order
@@ -107,6 +112,9 @@ async def update_order(
 ) -> None:
     """Apply `body` to the locked `order`."""
     advance_version(order, body)
+    previous_status = order.status
+    if order.is_stock_taken or body.status or body.is_delivered_and_paid:
+        await lock_pricing(session, caller.id)
     if body.is_delivered_and_paid not in (None, order.is_market_sale):
         await market_sales.convert_to_market_sale(
             session, order, is_market_sale=body.is_delivered_and_paid
@@ -125,6 +133,13 @@ async def update_order(
         order.paid = min(order.paid, order.total)
     _check_total_covers_payments(order, caller.locale)
     await store_sale(session, order, lines)
+    await sync_stock(
+        session,
+        order,
+        lines,
+        previous_status=previous_status,
+        should_return_stock=body.should_return_stock,
+    )
     if is_paid_at_once or order.status == OrderStatus.CANCELLED:
         await instalments.delete_instalments(session, order)
     else:
@@ -137,5 +152,6 @@ async def delete_order(session: AsyncSession, order: Order) -> None:
     if not order.is_deletable(await load_payments(session, order)):
         message = _("An order with a quote or a payment can be cancelled, but not deleted.")
         raise RuleError("order_not_deletable", message, order_id=order.id, quote_id=order.quote_id)
+    await return_stock(session, order)
     await delete_subject_notifications(session, order.id)
     await session.delete(order)

@@ -1,9 +1,12 @@
 """The order's state machine."""
 
+from sqlmodel.ext.asyncio.session import AsyncSession
+
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.versions import VersionedUpdate, check_version
 from ourela.orders.models import Order, OrderStatus
+from ourela.orders.stock import return_stock
 
 STATUS_NAMES = {
     OrderStatus.RECEIVED: lazy_gettext("received"),
@@ -41,7 +44,7 @@ def check_transition(order: Order, status: OrderStatus) -> None:
         )
 
 
-def undo_status(order: Order, body: VersionedUpdate) -> None:
+async def undo_status(session: AsyncSession, order: Order, body: VersionedUpdate) -> None:
     """Move `order` one step back. With `body.version`, a repeat cannot undo a second step."""
     check_version(order, body)
     if order.status not in PREVIOUS_STATUSES:
@@ -51,3 +54,5 @@ def undo_status(order: Order, body: VersionedUpdate) -> None:
         raise RuleError("invalid_status", message, order_id=order.id, status=order.status)
     order.status = PREVIOUS_STATUSES[order.status]
     order.version += 1
+    if order.status == OrderStatus.RECEIVED:
+        await return_stock(session, order)

@@ -14,6 +14,7 @@ from ourela.core.versions import check_version
 from ourela.members.models import Member
 from ourela.pricing.amounts import check_amounts
 from ourela.pricing.locking import lock_pricing
+from ourela.pricing.movements.supply_changes import insert_counts, record_stock_changes
 from ourela.pricing.products.models import Product, ProductSupply
 from ourela.pricing.products.repricing import BATCH_SIZE, reprice_dependents
 from ourela.pricing.supplies.changes import (
@@ -62,6 +63,7 @@ async def save_changes(
         supply_ids = [change.supply.id for change in purchases]
         remaining_entries = await remove_entries_since(session, supply_ids, day_start)
         await record_purchases(session, purchases, remaining_entries)
+        await record_stock_changes(session, member_id, batch)
         await session.exec(update(Supply), params=[_build_update(change) for change in batch])
         repriced_ids += supply_ids
     if repriced_ids:
@@ -81,6 +83,12 @@ async def insert_supplies(
         ]
         await session.exec(insert(Supply).execution_options(render_nulls=True), params=rows)
         await record_first_purchases(session, supply_ids[batch])
+    counts = {
+        supply_id: values.on_hand
+        for supply_id, values in zip(supply_ids, supplies, strict=True)
+        if values.on_hand is not None
+    }
+    await insert_counts(session, member_id, counts)
     return supply_ids
 
 

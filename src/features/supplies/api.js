@@ -20,6 +20,14 @@ export function useCategories() {
   });
 }
 
+/** @returns {{data?: Schemas['ShoppingList']}} */
+export function useShoppingList() {
+  return useQuery({
+    queryKey: queryKeys.supplies.shoppingList,
+    queryFn: () => api.get('/shopping-list'),
+  });
+}
+
 export function fetchSupply(supplyId) {
   return api.get(`/supplies/${supplyId}`);
 }

@@ -18,5 +18,6 @@ export { default as quickSale } from './quickSale.json';
 export { default as quotes } from './quotes.json';
 export { default as sales } from './sales.json';
 export { default as settings } from './settings.json';
+export { default as stock } from './stock.json';
 export { default as supplies } from './supplies.json';
 export { default as supplyImport } from './supplyImport.json';

@@ -67,6 +67,8 @@ class Product(VersionedRecord, table=True):
     fee_pct: Decimal = _build_percentage_field()
     custom_price: Decimal | None = Field(default=None, sa_type=MONEY)
     wholesale_price: Decimal | None = Field(default=None, sa_type=MONEY)
+    # The sum of its stock movements, in `batch_unit`. None until it is counted.
+    on_hand: Decimal | None = None
     # Results of `calculate_pricing`, refreshed whenever the product or anything in it changes.
     material: Decimal = _build_money_field()
     labour: Decimal = _build_money_field()

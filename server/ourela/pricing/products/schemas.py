@@ -151,6 +151,7 @@ class ProductListItem(ProductReference):
         description="The material and labour of a batch that is not measured in pieces."
     )
     wholesale_price: MoneyText | None
+    on_hand: DecimalText | None = Field(description="In `batchUnit`. Null until it is counted.")
     previous_price: PreviousPrice
     fee_pct: DecimalText
     custom_price: MoneyText | None

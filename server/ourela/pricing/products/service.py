@@ -13,6 +13,8 @@ from ourela.core.search import normalize_search_text
 from ourela.core.versions import advance_version
 from ourela.pricing.amounts import check_amounts
 from ourela.pricing.locking import lock_pricing
+from ourela.pricing.movements.conversion import convert_movements
+from ourela.pricing.movements.models import StockMovement
 from ourela.pricing.products import queries
 from ourela.pricing.products.defaults import adopt_first_rate
 from ourela.pricing.products.lines import replace_components, replace_supplies
@@ -21,6 +23,7 @@ from ourela.pricing.products.nesting import list_parent_names
 from ourela.pricing.products.repricing import reprice_products
 from ourela.pricing.products.schemas import ProductCreate, ProductUpdate
 from ourela.pricing.supplies.names import MAX_NAME_LENGTH, format_names, reject_deletion_in_use
+from ourela.pricing.supplies.stock_units import check_counted_unit, convert_stock
 from ourela.pricing.supplies.units import Unit, is_convertible
 from ourela.uploads.service import get_own_upload
 
@@ -41,6 +44,15 @@ async def _check_batch_unit(session: AsyncSession, product: Product, unit: Unit)
         raise RuleError("unit_in_use", message, field="batchUnit", unit=unit)
 
 
+async def _convert_product_stock(session: AsyncSession, product: Product, unit: Unit) -> None:
+    if product.on_hand is None or unit == product.batch_unit:
+        return
+    check_counted_unit(product.name, product.batch_unit, unit, field="batchUnit")
+    units = product.batch_unit, unit
+    await convert_movements(session, StockMovement.product_id, {product.id: units})
+    product.on_hand = convert_stock(product.on_hand, *units)
+
+
 async def _save_product(
     session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
 ) -> None:
@@ -51,6 +63,7 @@ async def _save_product(
         )
     if body.batch_unit:
         await _check_batch_unit(session, product, body.batch_unit)
+        await _convert_product_stock(session, product, body.batch_unit)
     product.sqlmodel_update(body.get_changes())
     if product.batch_unit == Unit.PIECE and product.batch_size % 1:
         message = _("Enter a whole number of pieces.")

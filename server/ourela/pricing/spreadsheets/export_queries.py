@@ -67,7 +67,8 @@ def build_template_sheet() -> Sheet:
 
 
 async def build_supplies_sheet(session: AsyncSession, member_id: UUID) -> Sheet:
-    return await _build_sheet(session, Supply, member_id, _("Supplies"), _SUPPLY_COLUMNS)
+    columns = [*_SUPPLY_COLUMNS, Column("on_hand", _("On hand"), width=14)]
+    return await _build_sheet(session, Supply, member_id, _("Supplies"), columns)
 
 
 async def build_price_list(session: AsyncSession, *, member_id: UUID, currency: str) -> Sheet:

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from decimal import Decimal
 from fractions import Fraction
 
 from pydantic import ValidationError
@@ -22,9 +23,8 @@ from ourela.pricing.spreadsheets.cells import (
 from ourela.pricing.spreadsheets.currencies import check_currency
 from ourela.pricing.spreadsheets.guessing import is_line_total
 from ourela.pricing.spreadsheets.mapping import MappedTable
-from ourela.pricing.spreadsheets.schemas import Meaning
+from ourela.pricing.spreadsheets.schemas import ImportedSupply, Meaning
 from ourela.pricing.spreadsheets.vocabulary import parse_heading
-from ourela.pricing.supplies.schemas import SupplyUpdate
 from ourela.pricing.supplies.units import Unit, convert_quantity, is_convertible
 from ourela.spreadsheets.files import format_cell
 
@@ -35,6 +35,7 @@ MEANINGS_BY_FIELD = {
     "purchase_qty": Meaning.QUANTITY,
     "purchase_price": Meaning.PRICE_PAID,
     "category": Meaning.CATEGORY,
+    "on_hand": Meaning.ON_HAND,
 }
 
 
@@ -50,7 +51,7 @@ def _attribute_errors(meaning: Meaning) -> Iterator[None]:
 def resolve_number_format(mapped: MappedTable, locale_mark: str) -> NumberFormat:
     cells = {
         strip_price(split_unit(mapped.get_cell(row_number, meaning))[0])
-        for meaning in (Meaning.QUANTITY, Meaning.PRICE_PAID, Meaning.UNIT_PRICE)
+        for meaning in (Meaning.QUANTITY, Meaning.PRICE_PAID, Meaning.UNIT_PRICE, Meaning.ON_HAND)
         if meaning in mapped.indexes
         for row_number in mapped.table.rows
     }
@@ -84,6 +85,19 @@ class RowReader:
                 raise RuleError("invalid", _("The quantity names another unit."))
         heading_unit = self._find_heading_unit(Meaning.QUANTITY)
         return quantity, quantity_unit or heading_unit or unit or self.default_unit
+
+    def _read_on_hand(self, row_number: int, unit: Unit | None) -> Decimal | None:
+        """The count in the row's `unit`, also where its cell names another one."""
+        cell, cell_unit = split_unit(self.mapped.get_cell(row_number, Meaning.ON_HAND))
+        if cell == "":
+            return None
+        with _attribute_errors(Meaning.ON_HAND):
+            quantity = parse_number(cell, self.number_format)
+            if cell_unit:
+                if unit is None or not is_convertible(cell_unit, unit):
+                    raise RuleError("invalid", _("The quantity names another unit."))
+                quantity = convert_quantity(quantity, cell_unit, unit)
+        return round_decimal(quantity, QUANTITY_DECIMAL_PLACES)
 
     def _read_price(self, row_number: int, meaning: Meaning) -> Fraction | None:
         cell = self.mapped.get_cell(row_number, meaning)
@@ -124,7 +138,7 @@ class RowReader:
             )
             raise RuleError("extra_cells", message, row_number=row_number)
 
-    def read_row(self, row_number: int) -> SupplyUpdate:
+    def read_row(self, row_number: int) -> ImportedSupply:
         """Return only the values that the row has, so that an empty cell changes nothing."""
         self._reject_shifted_cells(row_number)
         quantity, unit = self._read_quantity(row_number)
@@ -144,13 +158,14 @@ class RowReader:
             "name": self.read_text(row_number, Meaning.NAME),
             "category": self.read_text(row_number, Meaning.CATEGORY) or None,
             "unit": unit,
+            "on_hand": self._read_on_hand(row_number, unit),
             "purchase_qty": None
             if quantity is None
             else round_decimal(quantity, QUANTITY_DECIMAL_PLACES),
             "purchase_price": None if price is None else round_money(price, self.currency),
         }
         try:
-            return SupplyUpdate.model_validate(
+            return ImportedSupply.model_validate(
                 {name: value for name, value in values.items() if value is not None}
             )
         except ValidationError as error:

@@ -3,8 +3,8 @@ from typing import Annotated
 
 from pydantic import Field
 
-from ourela.core.schemas import ApiModel, RequestModel
-from ourela.pricing.supplies.schemas import SupplyValues
+from ourela.core.schemas import ApiModel, RequestModel, StockQuantity
+from ourela.pricing.supplies.schemas import SupplyUpdate, SupplyValues
 from ourela.pricing.supplies.units import Unit
 from ourela.spreadsheets.schemas import TextEncoding
 from ourela.spreadsheets.workbook_process import MAX_COLUMN_COUNT
@@ -17,6 +17,12 @@ class Meaning(StrEnum):
     PRICE_PAID = "pricePaid"
     UNIT_PRICE = "unitPrice"
     CATEGORY = "category"
+    # Never guessed, so that an old file does not reset stock.
+    ON_HAND = "onHand"
+
+
+class ImportedSupply(SupplyUpdate):
+    on_hand: StockQuantity | None = None
 
 
 class SheetMapping(RequestModel):

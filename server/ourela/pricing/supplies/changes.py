@@ -17,6 +17,7 @@ from ourela.pricing.supplies.schemas import (
     SupplyUpdate,
     SupplyValues,
 )
+from ourela.pricing.supplies.stock_units import check_counted_unit, convert_stock
 from ourela.pricing.supplies.units import Unit, is_convertible
 
 PURCHASE_FIELDS = tuple(PurchaseResponse.model_fields)
@@ -56,6 +57,18 @@ def _reject_other_dimension(supply: SupplyValues, unit: Unit) -> None:
         raise RuleError("unit_in_use", message, field="unit", unit=unit)
 
 
+def _convert_stock_fields(supply: SupplyValues, unit: Unit) -> dict[str, Decimal | None]:
+    if supply.on_hand is not None:
+        check_counted_unit(supply.name, supply.unit, unit, field="unit")
+    if not is_convertible(supply.unit, unit):
+        return {"minimum_qty": None}
+    return {
+        name: convert_stock(quantity, supply.unit, unit)
+        for name in ("on_hand", "minimum_qty")
+        if (quantity := getattr(supply, name)) is not None
+    }
+
+
 def resolve_values(
     previous: SupplyValues | None, body: SupplyCreate | SupplyUpdate, *, is_in_use: bool = False
 ) -> SupplyValues:
@@ -69,6 +82,7 @@ def resolve_values(
                 "The unit changes to {unit}, so the quantity is needed too.", unit=body.unit
             )
             raise RuleError("quantity_required", message, field="purchaseQty", unit=body.unit)
+        changes = _convert_stock_fields(previous, body.unit) | changes
     return SupplyValues.model_validate((dict(previous) if previous else {}) | changes)
 
 

@@ -39,6 +39,9 @@ class Supply(VersionedRecord, table=True):
     unit: Unit = build_enum_field(Unit)
     purchase_qty: Decimal = Field(sa_type=QUANTITY)
     purchase_price: Decimal = Field(sa_type=MONEY)
+    # The sum of its stock movements. None until it is counted.
+    on_hand: Decimal | None = None
+    minimum_qty: Decimal | None = None
     # The latest change of the cost per unit, in whole percent. None if it has no percentage.
     price_change_pct: Decimal | None = None
     price_changed_at: datetime | None = None

@@ -11,6 +11,7 @@ from ourela.core.schemas import (
     MoneyText,
     Quantity,
     RequestModel,
+    StockQuantity,
     build_patch_field,
 )
 from ourela.core.versions import VersionedUpdate
@@ -30,6 +31,7 @@ class SupplyCreate(RequestModel):
     unit: Unit
     purchase_qty: Quantity
     purchase_price: Money
+    minimum_qty: StockQuantity | None = None
 
 
 class SupplyUpdate(VersionedUpdate):
@@ -38,6 +40,7 @@ class SupplyUpdate(VersionedUpdate):
     unit: Unit = build_patch_field()
     purchase_qty: Quantity = build_patch_field()
     purchase_price: Money = build_patch_field()
+    minimum_qty: StockQuantity | None = None
 
 
 class PurchaseResponse(ApiModel):
@@ -51,6 +54,8 @@ class SupplyValues(PurchaseResponse):
 
     name: str
     category: str | None = None
+    on_hand: DecimalText | None = Field(default=None, description="Null until it is counted.")
+    minimum_qty: DecimalText | None = None
 
 
 class SupplyResponse(SupplyValues):

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '../../../lib/navigation';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
+import { confirmAction } from '../../../ui/overlays/Dialog';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
 import { deleteOrder, undoOrderStatus, updateOrder } from '../api';
@@ -38,7 +39,18 @@ export function OrderMenu({ order, currency, onContact, onEdit }) {
 
   const cancellation = useAction(
     async () => {
-      await updateOrder(order.id, { status: 'cancelled' });
+      const shouldReturnStock =
+        order.hasReturnableStock &&
+        (await confirmAction({
+          title: t('stock:return.title'),
+          message: t('stock:return.message'),
+          confirmLabel: t('stock:return.confirm'),
+          cancelLabel: t('stock:return.decline'),
+        }));
+      await updateOrder(order.id, {
+        status: 'cancelled',
+        ...(shouldReturnStock && { shouldReturnStock }),
+      });
       showToast(t('cancel.done'));
     },
     { getConfirmation: () => getConfirmation('cancel') },

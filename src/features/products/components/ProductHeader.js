@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Scaling from 'lucide-react-native/icons/scaling';
@@ -44,6 +46,11 @@ export function ProductHeader({ editor, onUploadingChange }) {
         title={name}
         onClose={() => setIsMenuOpen(false)}
         actions={[
+          {
+            icon: Boxes,
+            title: t('supplies:stock.title'),
+            onPress: () => router.push(`/products/stock/${editor.storedId}`),
+          },
           {
             icon: Copy,
             title: t('form.duplicate'),

@@ -7,6 +7,7 @@ import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
+import { OnHandText } from '../../supplies/components/StockLink';
 import { getPriceStatus } from '../pricing';
 
 export const STATUS_TONES = { healthy: 'success', belowMargin: 'warning', belowCost: 'danger' };
@@ -74,6 +75,7 @@ export function ProductRow({ product, ...props }) {
       className="py-[11px]"
       {...props}
     >
+      <OnHandText onHand={product.onHand} unit={product.batchUnit} />
       {isSellable && product.previousPrice ? <PriceChangeBadge product={product} /> : null}
     </Row>
   );

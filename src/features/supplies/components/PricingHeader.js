@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,7 @@ import { SearchField } from '../../../ui/controls/SearchField';
 import { Section } from '../../../ui/content/Section';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { Sheet } from '../../../ui/overlays/Sheet';
+import { ToBuyNotice } from './ToBuyNotice';
 
 const RESOURCES = ['products', 'supplies'];
 
@@ -31,6 +33,11 @@ export function PricingHeader({ resource, search, sort, menuAction, children }) 
   });
   const menuActions = [
     menuAction,
+    {
+      icon: ShoppingBag,
+      title: t('supplies:stock.toBuy'),
+      onPress: () => router.push('/supplies/to-buy'),
+    },
     { icon: FileDown, title: t('list.export'), isWrite: true, onPress: exporting.run },
   ];
   const sortActions = Object.entries(sort.icons).map(([value, icon]) => ({
@@ -70,6 +77,7 @@ export function PricingHeader({ resource, search, sort, menuAction, children }) 
           placeholder={t('list.search')}
         />
         {children}
+        <ToBuyNotice />
       </View>
       <Sheet visible={isMenuOpen} title={t('title')} onClose={closeMenu}>
         <ActionList actions={menuActions} onClose={closeMenu} />

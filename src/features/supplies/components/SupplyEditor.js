@@ -16,6 +16,7 @@ import { useSupplyFilters } from '../useSupplyFilters';
 import { DeleteSupplyButton } from './DeleteSupplyButton';
 import { PriceChangesSheet } from './PriceChangesSheet';
 import { PriceHistory } from './PriceHistory';
+import { StockLink } from './StockLink';
 import { SupplyFields } from './SupplyFields';
 import { UnitCostCard } from './UnitCostCard';
 import { UsageSection } from './UsageSection';
@@ -75,6 +76,7 @@ export function SupplyEditor({ query }) {
       <EditorNotices editor={editor} query={query} />
       <ScreenScroll>
         <UnitCostCard control={form.control} history={supply?.history} />
+        {supply ? <StockLink supply={supply} /> : null}
         <SupplyFields form={form} supply={supply} />
         {supply ? (
           <View className="gap-2.5">

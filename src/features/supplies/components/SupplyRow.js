@@ -7,6 +7,7 @@ import { formatNumber } from '../../../lib/money';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { usePurchaseText } from '../usePurchaseText';
+import { OnHandText } from './StockLink';
 
 const MAX_BADGE_PERCENTAGE = 999;
 
@@ -42,6 +43,8 @@ export function SupplyRow({ supply, ...props }) {
       subtitle={[summary, supply.category].filter(Boolean).join(' · ')}
       trailing={<RowValue value={unitCost} caption={perUnit} />}
       {...props}
-    />
+    >
+      <OnHandText onHand={supply.onHand} unit={supply.unit} />
+    </Row>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../ui/content/Card';
 import { ChoiceRow } from './ChoiceRow';
 
-const MEANINGS = ['name', 'unit', 'quantity', 'pricePaid', 'unitPrice', 'category', null];
+const MEANINGS = ['name', 'unit', 'quantity', 'pricePaid', 'unitPrice', 'category', 'onHand', null];
 
 /** A sheet's `columns`, each with its samples and its meaning. Empty columns are hidden. */
 export function ColumnList({ columns, onChange }) {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
+import { OnHandText } from '../components/StockLink';
 import { isSamePurchase } from '../supplyForm';
 import { usePurchaseText } from '../usePurchaseText';
 
@@ -50,6 +51,7 @@ export function ImportRow({ row: { name, status, reason, current, previous }, ha
       subtitleLines={0}
       trailing={<RowValue value={unitCost} caption={perUnit} />}
     >
+      <OnHandText onHand={current.onHand} unit={current.unit} />
       {previous ? <PreviousValues previous={previous} current={current} /> : null}
     </Row>
   );

@@ -1,0 +1,1 @@
+export { ProductStockScreen as default } from '../../../../src/features/stock/screens/ProductStockScreen';

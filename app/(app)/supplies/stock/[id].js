@@ -1,0 +1,1 @@
+export { SupplyStockScreen as default } from '../../../../src/features/stock/screens/SupplyStockScreen';

@@ -1,0 +1,1 @@
+export { ToBuyScreen as default } from '../../../src/features/stock/screens/ToBuyScreen';

@@ -1,0 +1,1 @@
+"""Purchases, and the stock reads that need orders."""

@@ -1,0 +1,102 @@
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createDecimalRules, QUANTITY_LIMITS } from '../../../lib/formRules';
+import { formatMoneyInput, parseDecimalInput, parseMoneyInput } from '../../../lib/numberInput';
+import { formatQuantityInput, formatUnit } from '../../../lib/units';
+import { useCurrency, useToday } from '../../../session/store';
+import { Text } from '../../../ui/content/Text';
+import { DateField } from '../../../ui/forms/DateField';
+import { FormField } from '../../../ui/forms/FormField';
+import { showToast } from '../../../ui/overlays/Toast';
+import { FormSheet } from '../../sales/components/FormSheet';
+import { recordPurchases } from '../api';
+
+function PurchaseFields({ control, index, line }) {
+  const { t } = useTranslation('stock');
+  const currency = useCurrency();
+  const fieldProps = { control, inputMode: 'decimal', selectTextOnFocus: true };
+  return (
+    <View className="gap-2">
+      <Text variant="strong">{line.name}</Text>
+      <View className="flex-row gap-2.5">
+        <FormField
+          {...fieldProps}
+          name={`lines.${index}.qty`}
+          rules={createDecimalRules(QUANTITY_LIMITS)}
+          label={t('purchase.qty')}
+          suffix={formatUnit(line.unit, 2)}
+          className="flex-1"
+        />
+        <FormField
+          {...fieldProps}
+          name={`lines.${index}.price`}
+          rules={createDecimalRules({ ...currency.limits, isPositive: true })}
+          label={t('purchase.price')}
+          prefix={currency.symbol}
+          className="flex-1"
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Open while `lines`, each `{supplyId, name, unit, qty, price}`, is not empty. */
+export function PurchaseSheet({ lines, onRecorded, onClose }) {
+  const { t } = useTranslation('stock');
+  const today = useToday();
+
+  function createValues() {
+    return {
+      purchasedOn: today,
+      lines: lines.map(({ supplyId, qty, price }) => ({
+        id: randomUUID(),
+        supplyId,
+        qty: formatQuantityInput(qty),
+        price: formatMoneyInput(price),
+      })),
+    };
+  }
+
+  async function savePurchases(values) {
+    await recordPurchases(
+      values.lines.map((line) => ({
+        ...line,
+        qty: parseDecimalInput(line.qty).value,
+        price: parseMoneyInput(line.price).value,
+        purchasedOn: values.purchasedOn,
+      })),
+    );
+    showToast(t('purchase.done', { count: lines.length }));
+    onRecorded?.();
+  }
+
+  return (
+    <FormSheet
+      visible={lines.length > 0}
+      title={t('purchase.title')}
+      submitLabel={t('actions.save')}
+      isWrite
+      createValues={createValues}
+      onSubmit={savePurchases}
+      onClose={onClose}
+    >
+      {({ control }) => (
+        <>
+          {lines.map((line, index) => (
+            <PurchaseFields key={line.supplyId} control={control} index={index} line={line} />
+          ))}
+          <FormField
+            as={DateField}
+            control={control}
+            name="purchasedOn"
+            label={t('purchase.date')}
+            hint={t('purchase.hint')}
+            maximumDate={today}
+          />
+        </>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
+import { useTranslation } from 'react-i18next';
+
+import { formatDate } from '../../../lib/dates';
+import { formatNumber } from '../../../lib/money';
+import { formatQuantity } from '../../../lib/units';
+import { useCurrency } from '../../../session/store';
+import { Icon } from '../../../ui/content/Icon';
+import { Row, RowValue } from '../../../ui/content/Row';
+import { LinkButton } from '../../../ui/controls/Button';
+
+export function formatPacks({ packCount, purchaseQty, unit }) {
+  return `${formatNumber(packCount)} × ${formatQuantity(purchaseQty, unit)}`;
+}
+
+export function ShoppingRow({ item, isSelected, onPress }) {
+  const { t } = useTranslation('stock');
+  const currency = useCurrency();
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={
+        <Icon
+          icon={isSelected ? SquareCheckBig : Square}
+          size={24}
+          color={isSelected ? 'accent-text' : 'secondary'}
+        />
+      }
+      title={item.name}
+      subtitle={
+        item.dueDate
+          ? t('toBuy.short', {
+              quantity: formatQuantity(item.shortQty, item.unit),
+              date: formatDate(item.dueDate, 'shortDayMonth'),
+            })
+          : t('toBuy.left', { quantity: formatQuantity(item.onHand, item.unit) })
+      }
+      subtitleLines={2}
+      trailing={
+        <RowValue value={formatPacks(item)} caption={currency.format(item.estimatedCost)} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function UncountedRow({ item, onCount }) {
+  const { t } = useTranslation('stock');
+  return (
+    <Row
+      title={item.name}
+      subtitle={t('needed', { quantity: formatQuantity(item.neededQty, item.unit) })}
+      subtitleLines={2}
+      trailing={<LinkButton title={t('count.title')} isWrite onPress={onCount} />}
+    />
+  );
+}

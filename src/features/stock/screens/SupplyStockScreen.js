@@ -1,0 +1,121 @@
+import { useLocalSearchParams } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Ruler from 'lucide-react-native/icons/ruler';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { calculateUnitCost, formatUnitCost } from '../../../lib/units';
+import { useCurrency } from '../../../session/store';
+import { AmountCardFigure } from '../../../ui/content/Card';
+import { QueryView } from '../../../ui/layout/QueryView';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { ShortcutTile } from '../../sales/components/ShortcutTile';
+import { updateSupply, useSupply } from '../../supplies/api';
+import { recordCount, useMovements, usePurchases, useSupplyDemand } from '../api';
+import { MovementList } from '../components/MovementList';
+import { PurchaseList } from '../components/PurchaseList';
+import { PurchaseSheet } from '../components/PurchaseSheet';
+import { QuantitySheet } from '../components/QuantitySheet';
+import { StockCard } from '../components/StockCard';
+
+const TILE_ICONS = { purchase: ShoppingBag, count: Ruler, minimum: Bell };
+
+function SupplyOverview({ supply, neededQty, onOpenSheet }) {
+  const { t } = useTranslation('stock');
+  const unitCost = formatUnitCost(calculateUnitCost(supply), useCurrency());
+  const kinds = supply.onHand === null ? ['purchase', 'count'] : Object.keys(TILE_ICONS);
+  return (
+    <>
+      <StockCard
+        onHand={supply.onHand}
+        unit={supply.unit}
+        neededQty={neededQty}
+        minimumQty={supply.minimumQty}
+        trailing={
+          <AmountCardFigure label={t(`supplies:cost.per.${supply.unit}`)} value={unitCost} />
+        }
+      />
+      <View className="flex-row gap-2.5">
+        {kinds.map((kind) => (
+          <ShortcutTile
+            key={kind}
+            icon={TILE_ICONS[kind]}
+            label={t(`${kind}.title`)}
+            isWrite
+            onPress={() => onOpenSheet(kind)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function SupplySheets({ supply, openKind, onClose }) {
+  const { id, name, unit, purchaseQty, purchasePrice } = supply;
+  const onePack = { supplyId: id, name, unit, qty: purchaseQty, price: purchasePrice };
+  return (
+    <>
+      <PurchaseSheet lines={openKind === 'purchase' ? [onePack] : []} onClose={onClose} />
+      <QuantitySheet
+        kind="count"
+        visible={openKind === 'count'}
+        name={name}
+        unit={unit}
+        onSubmit={(body) => recordCount('supplies', id, body)}
+        onClose={onClose}
+      />
+      <QuantitySheet
+        kind="minimum"
+        visible={openKind === 'minimum'}
+        name={name}
+        unit={unit}
+        initialQty={supply.minimumQty}
+        onSubmit={({ qty }) => updateSupply(id, { minimumQty: qty })}
+        onClose={onClose}
+      />
+    </>
+  );
+}
+
+export function SupplyStockScreen() {
+  const { t } = useTranslation('stock');
+  const { id } = useLocalSearchParams();
+  const query = useSupply(id);
+  const demand = useSupplyDemand(id);
+  const purchases = usePurchases(id);
+  const movements = useMovements('supplies', id);
+  const [openKind, setOpenKind] = useState(null);
+  const refetch = () =>
+    Promise.all([query, demand, purchases, movements].map((part) => part.refetch()));
+
+  return (
+    <Screen>
+      <ScreenHeader hasBack overline={t('supplies:stock.title')} title={query.data?.name ?? ''} />
+      <QueryView query={query}>
+        {(supply) => (
+          <>
+            <MovementList
+              query={{ ...movements, refetch }}
+              unit={supply.unit}
+              emptyMessage={t('uncountedSupply')}
+              header={
+                <>
+                  <SupplyOverview
+                    supply={supply}
+                    neededQty={demand.data?.neededQty}
+                    onOpenSheet={setOpenKind}
+                  />
+                  <PurchaseList supplyId={id} query={purchases} />
+                </>
+              }
+            />
+            <SupplySheets supply={supply} openKind={openKind} onClose={() => setOpenKind(null)} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
