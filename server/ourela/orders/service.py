@@ -21,7 +21,7 @@ from ourela.orders.stock import return_stock, sync_stock
 from ourela.pricing.locking import lock_pricing
 from ourela.sales.service import (
     apply_changes,
-    format_quote_number,
+    format_sale_number,
     merge_lines,
     refresh_sale,
     store_sale,
@@ -47,7 +47,7 @@ async def lock_order(session: AsyncSession, caller: Caller, order_id: UUID) -> O
 def extend_search_text(order: Order) -> None:
     """Add to the text that `refresh_sale` wrote what only an order is searched by."""
     order.search_text = normalize_search_text(
-        order.search_text, format_quote_number(order.number), order.notes, order.private_note
+        order.search_text, format_sale_number(order.number), order.notes, order.private_note
     )
 
 

@@ -14,7 +14,7 @@ from ourela.plans.models import Module
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.quotes.status import get_status
 from ourela.quotes.transitions import accept_quote, reject_quote
-from ourela.sales.service import format_quote_number
+from ourela.sales.service import format_sale_number
 
 
 def mark_opened(quote: Quote) -> None:
@@ -39,7 +39,7 @@ async def notify_quote_owner(
         module=Module.QUOTES,
         kind=kind,
         parameters=parameters,
-        body=f"{format_quote_number(quote.number)} · {quote.client_name} · {total}",
+        body=f"{format_sale_number(quote.number)} · {quote.client_name} · {total}",
         path=f"/quotes/{quote.id}",
         subject_id=quote.id,
         deduplication_key=f"quote:{quote.id}:{key}",

@@ -8,7 +8,7 @@ from sqlmodel import col
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.quotes.models import Quote, QuoteStatus
-from ourela.sales.service import format_quote_number
+from ourela.sales.service import format_sale_number
 
 REFUSAL_MESSAGES = {
     QuoteStatus.DRAFT: lazy_gettext("This quote is still a draft. Mark it sent first."),
@@ -46,7 +46,7 @@ def check_status(quote: Quote, today: date, *allowed_statuses: QuoteStatus) -> N
     if quote.replaced_by_number:
         message = _(
             "This quote was replaced by {number}.",
-            number=format_quote_number(quote.replaced_by_number),
+            number=format_sale_number(quote.replaced_by_number),
         )
         raise RuleError("quote_replaced", message, quote_id=quote.id)
     status = get_status(quote, today)

@@ -4,11 +4,11 @@ from sqlalchemy import ColumnElement, and_, or_, true
 
 from ourela.core.search import build_search_condition
 from ourela.sales.models import Sale
-from ourela.sales.service import format_quote_number
+from ourela.sales.service import format_sale_number
 
 
 def _pad_quote_number(word: str) -> str:
-    return re.sub(r"^#([1-9][0-9]*)$", lambda match: format_quote_number(int(match[1])), word)
+    return re.sub(r"^#([1-9][0-9]*)$", lambda match: format_sale_number(int(match[1])), word)
 
 
 def build_sale_search_condition(model: type[Sale], query: str) -> ColumnElement[bool]:

@@ -23,7 +23,7 @@ LineT = TypeVar("LineT", bound=Line)
 ResponseT = TypeVar("ResponseT", bound=LineResponse)
 
 
-def format_quote_number(number: int) -> str:
+def format_sale_number(number: int) -> str:
     return f"#{number:04}"
 
 
@@ -134,7 +134,7 @@ def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, local
     sale.search_text = normalize_search_text(
         sale.client_name,
         sale.client_contact,
-        format_quote_number(number) if number else None,
+        format_sale_number(number) if number else None,
         *(line.description for line in lines),
     )
 

@@ -2,7 +2,7 @@ import { i18n } from '../../i18n/i18n';
 import { formatDate } from '../../lib/dates';
 import { formatNumber } from '../../lib/money';
 
-export function formatQuoteNumber(number, prefix = '#') {
+export function formatSaleNumber(number, prefix = '#') {
   return prefix + String(number).padStart(4, '0');
 }
 

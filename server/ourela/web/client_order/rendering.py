@@ -15,7 +15,7 @@ from ourela.orders.appointments import load_appointments
 from ourela.orders.instalments import load_instalments
 from ourela.orders.models import METHOD_NAMES, Order, OrderItem, OrderStatus, Payment
 from ourela.orders.payments import load_payments
-from ourela.sales.service import format_quote_number, load_lines
+from ourela.sales.service import format_sale_number, load_lines
 from ourela.web.client_order.next_payment import (
     build_pix_code,
     find_next_payment,
@@ -40,7 +40,7 @@ async def _build_base_context(
     lines = await load_lines(session, OrderItem, order_id=order.id)
     context = await build_sale_context(session, order, lines, member, image_path=image_path)
     return context | {
-        "number": format_quote_number(order.number),
+        "number": format_sale_number(order.number),
         "today": get_today(member.time_zone),
         "method_names": METHOD_NAMES,
     }

@@ -15,7 +15,7 @@ from ourela.members.models import Member
 from ourela.quotes.models import Quote, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.options import select_lines
 from ourela.quotes.status import get_status
-from ourela.sales.service import format_quote_number, load_lines
+from ourela.sales.service import format_sale_number, load_lines
 from ourela.sales.totals import calculate_totals
 from ourela.uploads.photo_lists import list_photos
 from ourela.web.client_quote.document import build_sale_context, collect_image_ids, render_printable
@@ -58,7 +58,7 @@ async def _build_context(
         "selected_ids": selected_ids,
         "totals": totals,
         "deposit": quote.calculate_deposit(totals.total),
-        "number": format_quote_number(quote.number),
+        "number": format_sale_number(quote.number),
         "status": status,
         "issued_on": (quote.sent_at or get_now()).astimezone(ZoneInfo(member.time_zone)).date(),
     }

@@ -7,7 +7,7 @@ import { useCurrency } from '../../../session/store';
 import { AmountCard, AmountCardFigure, RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
-import { ShortcutTile } from '../../sales/components/ShortcutTile';
+import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 
 const CONTACT_KINDS = ['whatsapp', 'call', 'mail', 'website'];
 

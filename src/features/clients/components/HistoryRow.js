@@ -7,13 +7,13 @@ import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { MODULES } from '../../../session/modules';
-import { formatQuoteNumber, STATUS_TONES, summarizeLines } from '../../sales/labels';
+import { formatSaleNumber, STATUS_TONES, summarizeLines } from '../../sales/labels';
 
 export function HistoryRow({ entry }) {
   const { t } = useTranslation('clients');
   const currency = useCurrency(entry);
   const resource = `${entry.kind}s`;
-  const name = t(`history.${entry.kind}`, { number: formatQuoteNumber(entry.number) });
+  const name = t(`history.${entry.kind}`, { number: formatSaleNumber(entry.number) });
   return (
     <Row
       leading={<Picture url={entry.photoUrl} icon={MODULES[resource].icon} size={44} />}

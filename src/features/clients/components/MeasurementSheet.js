@@ -6,7 +6,7 @@ import { useToday } from '../../../session/store';
 import { Button } from '../../../ui/controls/Button';
 import { useAction } from '../../../ui/controls/useAction';
 import { ApiError } from '../../../api/ApiError';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { deleteMeasurementSet, saveMeasurementSet, useMeasurementDefaults } from '../api';
 import { buildNewSetValues, buildSetBody, buildSetValues } from '../measurementForm';
 import { MeasurementFields } from './MeasurementFields';

@@ -9,7 +9,7 @@ import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { TimeField } from '../../../ui/forms/TimeField';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { createAppointment, updateAppointment } from '../api';
 
 const SUGGESTED_TITLES = ['fitting', 'pickUp', 'meeting'];

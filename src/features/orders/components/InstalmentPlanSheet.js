@@ -10,7 +10,7 @@ import { useAction } from '../../../ui/controls/useAction';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { deleteInstalments, planInstalments } from '../api';
 
 const DEFAULT_COUNT = 3;

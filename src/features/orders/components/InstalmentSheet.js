@@ -5,7 +5,7 @@ import { formatMoneyInput, parseMoneyInput } from '../../../lib/numberInput';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { updateInstalment } from '../api';
 
 /** Edits `instalment`, and is open while that is not null. */

@@ -7,7 +7,7 @@ import { RowGroup } from '../../../ui/content/Card';
 import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { showToast } from '../../../ui/overlays/Toast';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { DateRow } from '../../sales/components/DateRow';
 import { NotesRow } from '../../sales/components/NotesRow';
 import { useAction } from '../../../ui/controls/useAction';
@@ -55,7 +55,7 @@ export function OrderDetails({ order, onContact }) {
         />
         {order.quoteId ? (
           <Row
-            title={t('detail.quote', { number: formatQuoteNumber(order.quoteNumber) })}
+            title={t('detail.quote', { number: formatSaleNumber(order.quoteNumber) })}
             hasChevron
             onPress={() => router.push(`/quotes/${order.quoteId}`)}
           />

@@ -12,7 +12,7 @@ import { useAction } from '../../../ui/controls/useAction';
 import { ActionList } from '../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { showToast } from '../../../ui/overlays/Toast';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { createOrderLink, fetchOrderDocument, revokeOrderLink } from '../api';
 import { useMessageActions } from '../../sales/useMessageActions';
 
@@ -22,12 +22,12 @@ export function OrderSharing({ order }) {
   const { sharing } = useAdapters();
   const [isOpen, setIsOpen] = useState(false);
   const { clientName: name, clientUrl: url } = order;
-  const message = t('share.linkMessage', { name, url, number: formatQuoteNumber(order.number) });
+  const message = t('share.linkMessage', { name, url, number: formatSaleNumber(order.number) });
   const messageActions = useMessageActions(order.clientContact, message, t('share.link'));
   const linkCreation = useAction(() => createOrderLink(order.id));
 
   const pdfSharing = useAction(async () => {
-    const fileName = t('share.fileName', { number: formatQuoteNumber(order.number, '') });
+    const fileName = t('share.fileName', { number: formatSaleNumber(order.number, '') });
     await sharing.sharePdf({ html: await fetchOrderDocument(order.id), name: fileName });
   });
 

@@ -15,7 +15,7 @@ import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { fetchReceiptDocument, voidPayment } from '../api';
 
 function getTextKey(payment) {
@@ -75,7 +75,7 @@ export function PaymentList({ order, currency }) {
   );
 
   const receiptSharing = useAction(async (payment) => {
-    const number = formatQuoteNumber(order.number, '');
+    const number = formatSaleNumber(order.number, '');
     const name = t('payments.receiptFileName', { number, date: payment.paidOn });
     await sharing.sharePdf({ html: await fetchReceiptDocument(payment), name });
   });

@@ -10,7 +10,7 @@ import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { useIsLargeText } from '../../../ui/theme';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { recordPayment, recordRefund } from '../api';
 import { findNextInstalment } from '../orderRules';
 import { PaymentMethodField } from './PaymentMethodField';

@@ -7,7 +7,7 @@ import { Card } from '../../../ui/content/Card';
 import { Text } from '../../../ui/content/Text';
 import { ActionList } from '../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../ui/overlays/Sheet';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { useMessageActions } from '../../sales/useMessageActions';
 
 /** A ready message about the unpaid `instalment`, and the ways to send it. */
@@ -17,7 +17,7 @@ export function ReminderSheet({ order, instalment, currency, visible, onEdit, on
   const sentences = [
     t(isOverdue ? 'reminder.overdueMessage' : 'reminder.message', {
       name: order.clientName,
-      number: formatQuoteNumber(order.number),
+      number: formatSaleNumber(order.number),
       amount: currency.format(instalment.unpaid),
       date: formatDate(instalment.dueOn, 'dayMonth'),
     }),

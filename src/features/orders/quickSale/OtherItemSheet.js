@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createDecimalRules, createTextRules } from '../../../lib/formRules';
 import { parseMoneyInput } from '../../../lib/numberInput';
 import { FormField } from '../../../ui/forms/FormField';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 export function OtherItemSheet({ visible, currency, onAdd, onClose }) {
   const { t } = useTranslation('quickSale');

@@ -15,7 +15,7 @@ import { Section } from '../../../ui/content/Section';
 import { LineRow } from '../../sales/components/LineRow';
 import { isQueryPending, PendingScreen } from '../../sales/components/PendingScreen';
 import { hasBreakdown, TotalsCard } from '../../sales/components/TotalsCard';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { useOrder } from '../api';
 import { BalanceCard } from '../components/BalanceCard';
 import { ContactSheet } from '../components/ContactSheet';
@@ -48,7 +48,7 @@ export function OrderScreen() {
   return (
     <Screen>
       <ScreenHeader
-        overline={`${formatQuoteNumber(order.number)} · ${getState()}`}
+        overline={`${formatSaleNumber(order.number)} · ${getState()}`}
         title={order.clientName}
         hasBack
       >

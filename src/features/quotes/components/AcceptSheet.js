@@ -6,7 +6,7 @@ import { FormField } from '../../../ui/forms/FormField';
 import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
 import { showToast } from '../../../ui/overlays/Toast';
 import { getDefaultDueDate } from '../../sales/saleForm';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { acceptQuote } from '../api';
 import { calculateSelectionTotal } from '../options';
 import { OptionsField } from './OptionsField';

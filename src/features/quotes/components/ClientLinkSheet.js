@@ -11,7 +11,7 @@ import { ActionList } from '../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { showToast } from '../../../ui/overlays/Toast';
 import { DoubleTapGuard } from '../../../ui/controls/DoubleTapGuard';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { useMessageActions } from '../../sales/useMessageActions';
 import { postQuoteAction, revokeClientLink } from '../api';
 import { useSharePdf } from '../useSharePdf';
@@ -22,7 +22,7 @@ export function ClientLinkSheet({ quote, visible, isJustSent, onClose }) {
   const { sharing } = useAdapters();
   const hasLink = quote.clientUrl !== null;
   const buildMessage = ({ clientName: name, number, clientUrl: url }) =>
-    t('link.message', { name, number: formatQuoteNumber(number), url });
+    t('link.message', { name, number: formatSaleNumber(number), url });
   const messageActions = useMessageActions(
     quote.clientContact,
     buildMessage(quote),

@@ -4,7 +4,7 @@ import { Text } from '../../../ui/content/Text';
 import { pickChanges } from '../../../lib/mergeEdits';
 import { updateAtelier } from '../../atelier/api';
 import { buildContactValues, ContactFields } from '../../atelier/components/ContactFields';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 /** Open while there is a `request` of `useDetailsRequest`. */
 export function DetailsSheet({ request }) {

@@ -7,7 +7,7 @@ import { Chip } from '../../../ui/controls/Chip';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { postQuoteAction } from '../api';
 
 const DAY_COUNTS = [7, 14, 30];

@@ -9,7 +9,7 @@ import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { ClientCard } from '../../sales/components/ClientCard';
 import { LineRow } from '../../sales/components/LineRow';
 import { hasBreakdown, TotalsCard } from '../../sales/components/TotalsCard';
@@ -31,7 +31,7 @@ export function QuoteDetail({ query, linkSheet, onLinkSheetChange }) {
     <Screen>
       <ScreenHeader
         overline={t('detail.sentOn', { date: formatDate(quote.sentAt, 'dayMonth') })}
-        title={t('title', { number: formatQuoteNumber(quote.number) })}
+        title={t('title', { number: formatSaleNumber(quote.number) })}
         hasBack
       >
         <QuoteMenu quote={quote} />

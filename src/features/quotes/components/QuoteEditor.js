@@ -9,7 +9,7 @@ import { Button, IconButton } from '../../../ui/controls/Button';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { EditorNotices } from '../../../ui/forms/EditorNotices';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { ClientField } from '../../sales/components/ClientField';
 import { LinesField } from '../../sales/components/LinesField';
 import { useQuoteEditor } from '../useQuoteEditor';
@@ -35,7 +35,7 @@ export function QuoteEditor({ quote, query, product, onSent }) {
     <Screen>
       <ScreenHeader
         overline={t(quote.id && isDirty ? 'editor.unsaved' : 'status.draft')}
-        title={quote.id ? t('title', { number: formatQuoteNumber(quote.number) }) : t('new')}
+        title={quote.id ? t('title', { number: formatSaleNumber(quote.number) }) : t('new')}
         hasBack
       >
         <IconButton icon={Share} label={t('sharePdf')} disabled={isUploading} {...shareButton} />

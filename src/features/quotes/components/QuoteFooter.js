@@ -9,7 +9,7 @@ import { DoubleTapGuard } from '../../../ui/controls/DoubleTapGuard';
 import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { postQuoteAction } from '../api';
 import { useCopyQuote } from '../useCopyQuote';
 import { AcceptSheet } from './AcceptSheet';
@@ -66,7 +66,7 @@ export function QuoteFooter({ quote, currency }) {
     ],
     replaced: quote.replacedById && [
       {
-        title: t('detail.openReplacement', { number: formatQuoteNumber(quote.replacedByNumber) }),
+        title: t('detail.openReplacement', { number: formatSaleNumber(quote.replacedByNumber) }),
         isWrite: false,
         onPress: () => router.push(`/quotes/${quote.replacedById}`),
       },

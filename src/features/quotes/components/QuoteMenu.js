@@ -11,7 +11,7 @@ import { goBack } from '../../../lib/navigation';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
 import { showToast } from '../../../ui/overlays/Toast';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 import { useAction } from '../../../ui/controls/useAction';
 import { deleteQuote } from '../api';
 import { useCopyQuote } from '../useCopyQuote';
@@ -20,7 +20,7 @@ export function QuoteMenu({ quote, isDirty = false, onDeleted }) {
   const { t } = useTranslation('quotes');
   const [isOpen, setIsOpen] = useState(false);
   const copying = useCopyQuote(quote);
-  const number = formatQuoteNumber(quote.number);
+  const number = formatSaleNumber(quote.number);
 
   const deletion = useAction(
     async () => {

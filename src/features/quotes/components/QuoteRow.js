@@ -5,7 +5,7 @@ import { useCurrency } from '../../../session/store';
 import { Avatar } from '../../../ui/content/Avatar';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row, RowValue } from '../../../ui/content/Row';
-import { formatQuoteNumber, summarizeLines } from '../../sales/labels';
+import { formatSaleNumber, summarizeLines } from '../../sales/labels';
 import { QuoteBadge } from './QuoteBadge';
 
 export function QuoteRow({ quote, onPress }) {
@@ -16,7 +16,7 @@ export function QuoteRow({ quote, onPress }) {
     <Row
       leading={clientName ? <Avatar name={clientName} /> : <IconCircle icon={FileText} size={44} />}
       title={clientName || t('list.noClient')}
-      subtitle={`${formatQuoteNumber(quote.number)} · ${summarizeLines(quote) ?? t('list.noItems')}`}
+      subtitle={`${formatSaleNumber(quote.number)} · ${summarizeLines(quote) ?? t('list.noItems')}`}
       trailing={
         <RowValue value={currency.format(quote.total)}>
           <QuoteBadge quote={quote} />

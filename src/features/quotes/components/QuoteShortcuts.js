@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAction } from '../../../ui/controls/useAction';
-import { ShortcutTile } from '../../sales/components/ShortcutTile';
+import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 import { useCopyQuote } from '../useCopyQuote';
 import { useSharePdf } from '../useSharePdf';
 import { ExtendSheet } from './ExtendSheet';

@@ -9,7 +9,7 @@ import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { ClientNameFields } from './ClientNameFields';
 import { ClientSuggestions } from './ClientSuggestions';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 /** The card that edits `clientId`, `clientName` and `clientContact`. `rules` apply to the name. */
 export function ClientField({ control, rules }) {

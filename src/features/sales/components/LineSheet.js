@@ -13,7 +13,7 @@ import { Button } from '../../../ui/controls/Button';
 import { FieldRow } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
 import { SwitchRow } from '../../../ui/forms/SwitchRow';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 /** Edits `line`, and is closed without one. A line that is not on the list has no `onRemove`. */
 export function LineSheet({ line, currency, canBeOptional, onSave, onRemove, onClose }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { createTextRules } from '../../../lib/formRules';
 import { FormField } from '../../../ui/forms/FormField';
 import { Row } from '../../../ui/content/Row';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 /** With `isWrite`, `onChangeText` saves to the server and may reject. */
 export function NotesRow({ label, value, placeholder, isWrite, onChangeText }) {

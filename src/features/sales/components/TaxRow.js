@@ -7,7 +7,7 @@ import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { TaxFields } from '../../atelier/components/TaxFields';
 import { formatTaxName } from '../labels';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 const FIELD_NAMES = ['taxPct', 'taxLabel', 'isTaxIncluded', 'isShippingTaxed'];
 

@@ -11,7 +11,7 @@ import { IconCircle } from '../../../ui/content/Icon';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { PagedList } from '../../../ui/layout/PagedList';
-import { formatQuoteNumber } from '../../sales/labels';
+import { formatSaleNumber } from '../../sales/labels';
 
 const ICONS = {
   count: Ruler,
@@ -30,7 +30,7 @@ function MovementRow({ movement: { kind, qty, orderNumber, clientName, createdAt
       leading={<IconCircle icon={ICONS[kind]} tone={isIncrease ? 'success' : 'neutral'} />}
       title={
         orderNumber
-          ? t(`orderMovements.${kind}`, { number: formatQuoteNumber(orderNumber) })
+          ? t(`orderMovements.${kind}`, { number: formatSaleNumber(orderNumber) })
           : t(`movements.${kind}`)
       }
       subtitle={[clientName, formatDate(createdAt)].filter(Boolean).join(' · ')}

@@ -10,7 +10,7 @@ import { Text } from '../../../ui/content/Text';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 import { recordPurchases } from '../api';
 
 function PurchaseFields({ control, index, line }) {

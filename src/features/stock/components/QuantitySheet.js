@@ -6,7 +6,7 @@ import { formatDecimalInput, parseDecimalInput } from '../../../lib/numberInput'
 import { formatUnit } from '../../../lib/units';
 import { FormField } from '../../../ui/forms/FormField';
 import { showToast } from '../../../ui/overlays/Toast';
-import { FormSheet } from '../../sales/components/FormSheet';
+import { FormSheet } from '../../../ui/forms/FormSheet';
 
 const LIMITS_BY_KIND = {
   count: { ...QUANTITY_LIMITS, isPositive: false },

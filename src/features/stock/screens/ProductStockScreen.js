@@ -9,7 +9,7 @@ import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useProduct } from '../../products/api';
-import { ShortcutTile } from '../../sales/components/ShortcutTile';
+import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 import { recordBatch, recordCount, useMovements } from '../api';
 import { MovementList } from '../components/MovementList';
 import { QuantitySheet } from '../components/QuantitySheet';

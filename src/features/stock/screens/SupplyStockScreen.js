@@ -12,7 +12,7 @@ import { AmountCardFigure } from '../../../ui/content/Card';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { ShortcutTile } from '../../sales/components/ShortcutTile';
+import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 import { updateSupply, useSupply } from '../../supplies/api';
 import { recordCount, useMovements, usePurchases, useSupplyDemand } from '../api';
 import { MovementList } from '../components/MovementList';

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { createSubmitHandler } from '../../../lib/formRules';
-import { Button } from '../../../ui/controls/Button';
-import { FieldError } from '../../../ui/forms/Field';
-import { Sheet } from '../../../ui/overlays/Sheet';
-import { confirmDiscard } from '../../../ui/forms/useUnsavedChangesGuard';
+import { createSubmitHandler } from '../../lib/formRules';
+import { Button } from '../controls/Button';
+import { FieldError } from './Field';
+import { Sheet } from '../overlays/Sheet';
+import { confirmDiscard } from './useUnsavedChangesGuard';
 
 /**
  * A sheet with a form of its own, which starts from `createValues()` each time it opens.

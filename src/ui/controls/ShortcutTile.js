@@ -1,9 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
 
-import { Icon } from '../../../ui/content/Icon';
-import { Text } from '../../../ui/content/Text';
-import { Touchable } from '../../../ui/controls/Touchable';
-import { useColors } from '../../../ui/theme';
+import { Icon } from '../content/Icon';
+import { Text } from '../content/Text';
+import { Touchable } from './Touchable';
+import { useColors } from '../theme';
 
 /** One of a row of equal tiles under a screen's AmountCard. */
 export function ShortcutTile({ icon, label, isLoading, onPress, ...props }) {
