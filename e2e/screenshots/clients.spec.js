@@ -1,7 +1,7 @@
 const { getButton, getField, getText } = require('../support/actions');
 const { createMember, openApp, startSession } = require('../support/members');
 const { chooseMenuAction, createDraft, createOrder, buildLine } = require('../support/sales');
-const { capture, expect, test } = require('../support/screenshots');
+const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 
 test('the demo’s clients', async ({ page }) => {
   await openApp(page, await startSession('marina'), '/orders?tab=clients');
@@ -46,4 +46,20 @@ test('empty states and long names', async ({ page }) => {
   await page.goto(`/clients/${clientId}`);
   await expect(getButton(page, /Quote #0001/)).toBeVisible();
   await capture(page, 'clients/client-long');
+});
+
+test('the clients while they load, after a failure and offline', async ({ context, page }) => {
+  await openApp(page, await startSession('marina'), '/clients');
+  await expect(getText(page, 'Estúdio Sol')).toBeVisible();
+  await context.setOffline(true);
+  await capture(page, 'clients/list-offline');
+  await context.setOffline(false);
+  await stallRequests(page, '/clients');
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'clients/list-loading');
+  await failRequests(page, '/clients');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'clients/list-error');
 });

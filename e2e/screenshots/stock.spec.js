@@ -1,8 +1,8 @@
 const { getButton, getText } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
-const { buildLine, createOrder } = require('../support/sales');
-const { capture, expect, test } = require('../support/screenshots');
+const { buildLine, chooseMenuAction, createOrder, getModalButton } = require('../support/sales');
+const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 const { createShortage } = require('../support/stock');
 
 test('what to buy', async ({ page }) => {
@@ -44,4 +44,43 @@ test('nothing to buy', async ({ page }) => {
   await openApp(page, await createMember(), '/supplies/to-buy');
   await expect(getText(page, 'Nothing to buy')).toBeVisible();
   await capture(page, 'stock/to-buy-empty');
+});
+
+test('stock sheets and questions', async ({ page }) => {
+  const member = await createMember();
+  const { supply, product, order } = await createShortage(member);
+  await member.api.post(`/supplies/${supply.id}/purchases`, { qty: '5', price: '100' });
+  await member.api.post(`/products/${product.id}/stock-counts`, { qty: '3' });
+  await member.api.patch(`/orders/${order.id}`, { status: 'in_production' });
+
+  await openApp(page, member, `/products/stock/${product.id}`);
+  await expect(getText(page, 'Order #0001')).toBeVisible();
+  await capture(page, 'stock/product');
+  await getButton(page, 'Made a batch').click();
+  await capture(page, 'stock/batch');
+  for (const [name, label] of [
+    ['reserve', 'Warn below'],
+    ['undo', 'Undo'],
+  ]) {
+    await page.goto(`/supplies/stock/${supply.id}`);
+    await getButton(page, label).click();
+    await capture(page, `stock/${name}`);
+  }
+  await page.goto(`/orders/${order.id}`);
+  await chooseMenuAction(page, 'Cancel order');
+  await expect(getText(page, 'Cancel this order?')).toBeVisible();
+  await getModalButton(page, 'Cancel order').click();
+  await expect(getButton(page, 'Put them back')).toBeVisible();
+  await capture(page, 'stock/return');
+});
+
+test('To buy while it loads and after a failure', async ({ page }) => {
+  await stallRequests(page, '/shopping-list');
+  await openApp(page, await createMember(), '/supplies/to-buy');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture(page, 'stock/to-buy-loading');
+  await failRequests(page, '/shopping-list');
+  await page.reload();
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await capture(page, 'stock/to-buy-error');
 });
