@@ -144,7 +144,7 @@ test('a create that is retried as a sale is stored once, delivered and paid', as
   await dropNextResponse(page, 'POST');
   await getButton(page, 'Create order').click();
   await getText(page, /We couldn’t reach Ourela/).waitFor();
-  await page.getByRole('switch').click();
+  await page.getByRole('switch', { name: 'Already delivered and paid' }).click();
 
   await getButton(page, 'Record sale').click();
 
