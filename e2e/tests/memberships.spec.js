@@ -83,7 +83,7 @@ test('selecting a whole filter counts the members beyond the selection', async (
 });
 
 test('a double tap on Going leaves her going', async ({ browser, page }) => {
-  const member = await createMember({ modules: ['academy'] });
+  const member = await createMember({ modules: ['network', 'orders'] });
   const office = await browser.newPage();
   await signInToBackOffice(office);
   await publishEvent(office, { title: 'Hem clinic', planName: member.plan.name });
