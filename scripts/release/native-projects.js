@@ -9,6 +9,7 @@ const PROJECT_INPUTS = [
   'app.config.js',
   'assets',
   'package.json',
+  'src/i18n',
   'react-native.config.js',
   'src/ui/tokens.js',
 ];
