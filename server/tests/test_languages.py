@@ -139,4 +139,5 @@ def test_spreadsheet_headings_are_in_the_members_language(member):
 
     workbook = load_workbook(BytesIO(member.get("/supplies/export").content))
 
-    assert next(workbook.active.values) == ("Nome", "Unidade", "Quantidade", "Preço", "Categoria")
+    expected_headings = ("Nome", "Unidade", "Quantidade", "Preço", "Categoria", "Em estoque")
+    assert next(workbook.active.values) == expected_headings

@@ -1,24 +1,24 @@
 from uuid import UUID
 
-from sqlalchemy.orm import class_mapper
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.pagination import PageQuery
 from ourela.core.reads import select_columns
 from ourela.notifications.models import Notification
-from ourela.notifications.schemas import NotificationPage
+from ourela.notifications.schemas import NotificationPage, StoredNotification
 from ourela.notifications.wording import format_notification
 
 _NOTIFICATION_PAGES = PageQuery(
-    Notification, [Notification.created_at, Notification.id], descending=True
+    StoredNotification, [Notification.created_at, Notification.id], descending=True
 )
 
 
 async def list_notifications(
     session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
 ) -> NotificationPage:
-    statement = select_columns(*class_mapper(Notification).columns).filter_by(member_id=member_id)
+    columns = (getattr(Notification, name) for name in StoredNotification.model_fields)
+    statement = select_columns(*columns).filter_by(member_id=member_id)
     page = await _NOTIFICATION_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
     count_statement = select(func.count(col(Notification.id))).filter_by(
         member_id=member_id, read_at=None

@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 
 from ourela.core.pagination import Page
 from ourela.core.schemas import ApiModel, RequestModel, SocketFrame, build_patch_field
-from ourela.notifications.models import Category
+from ourela.notifications.models import Category, Kind, Parameters
 
 
 class PreferencesResponse(ApiModel):
@@ -27,6 +27,19 @@ class PreferencesUpdate(RequestModel):
     announcements: bool = build_patch_field()
     mail: bool = build_patch_field()
     push_token: Annotated[str | None, Field(max_length=200)] = None
+
+
+class StoredNotification(BaseModel):
+    """The columns that a list words. The table model is many times slower to build."""
+
+    id: UUID
+    category: Category
+    kind: Kind
+    parameters: Parameters
+    body: str
+    path: str
+    created_at: datetime
+    read_at: datetime | None
 
 
 class NotificationResponse(ApiModel):

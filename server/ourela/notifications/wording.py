@@ -6,7 +6,7 @@ from datetime import date
 from ourela.core.dates import format_date
 from ourela.core.i18n import LANGUAGES, LanguageChoice, _, lazy_gettext, ngettext, use_reader
 from ourela.notifications.models import Kind, Notification
-from ourela.notifications.schemas import NotificationResponse
+from ourela.notifications.schemas import NotificationResponse, StoredNotification
 
 # Each function takes the notification's parameters.
 _TITLE_BUILDERS: dict[Kind, Callable[..., str]] = {
@@ -53,7 +53,7 @@ _SUBJECT_BODIES = {
 }
 
 
-def format_notification(notification: Notification) -> NotificationResponse:
+def format_notification(notification: Notification | StoredNotification) -> NotificationResponse:
     parameters = dict(notification.parameters)
     subject_body = _SUBJECT_BODIES.get(str(parameters.pop("subject", None)), "")
     return NotificationResponse(

@@ -16,7 +16,7 @@ from ourela.pricing.amounts import check_amounts
 from ourela.pricing.locking import lock_pricing
 from ourela.pricing.movements.supply_changes import insert_counts, record_stock_changes
 from ourela.pricing.products.models import Product, ProductSupply
-from ourela.pricing.products.repricing import BATCH_SIZE, reprice_dependents
+from ourela.pricing.products.repricing import reprice_dependents
 from ourela.pricing.supplies.changes import (
     StoredSupply,
     SupplyChange,
@@ -26,9 +26,9 @@ from ourela.pricing.supplies.changes import (
     resolve_values,
 )
 from ourela.pricing.supplies.history import (
-    record_first_purchases,
     record_purchases,
     remove_entries_since,
+    update_trends,
 )
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.names import (
@@ -38,6 +38,8 @@ from ourela.pricing.supplies.names import (
     resolve_spelling,
 )
 from ourela.pricing.supplies.schemas import SupplyCreate, SupplyUpdate, SupplyValues
+
+BATCH_SIZE = 500
 
 
 def _build_update(change: SupplyChange) -> dict[str, object]:
@@ -62,9 +64,10 @@ async def save_changes(
         purchases = [item for item in batch if not is_same_purchase(item.previous, item.values)]
         supply_ids = [change.supply.id for change in purchases]
         remaining_entries = await remove_entries_since(session, supply_ids, day_start)
-        await record_purchases(session, purchases, remaining_entries)
+        recorded_ids = update_trends(purchases, remaining_entries)
         await record_stock_changes(session, member_id, batch)
         await session.exec(update(Supply), params=[_build_update(change) for change in batch])
+        await record_purchases(session, recorded_ids)
         repriced_ids += supply_ids
     if repriced_ids:
         await reprice_dependents(session, member_id, repriced_ids)
@@ -82,7 +85,7 @@ async def insert_supplies(
             for supply_id, values in zip(supply_ids[batch], supplies[batch], strict=True)
         ]
         await session.exec(insert(Supply).execution_options(render_nulls=True), params=rows)
-        await record_first_purchases(session, supply_ids[batch])
+        await record_purchases(session, supply_ids[batch])
     counts = {
         supply_id: values.on_hand
         for supply_id, values in zip(supply_ids, supplies, strict=True)
@@ -140,7 +143,7 @@ async def create_supply(session: AsyncSession, *, member_id: UUID, body: SupplyC
         Supply(id=body.id, member_id=member_id, request_digest=digest, **build_columns(values))
     )
     await session.flush()
-    await record_first_purchases(session, [body.id])
+    await record_purchases(session, [body.id])
 
 
 async def update_supply(

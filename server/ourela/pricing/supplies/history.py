@@ -72,16 +72,14 @@ async def remove_entries_since(
     return entries
 
 
-async def record_purchases(
-    session: AsyncSession,
-    changes: Sequence[SupplyChange],
-    remaining_entries: dict[UUID, list[SupplyPrice]],
-) -> None:
-    """Add an entry for each change, and set the trend in its `supply`.
+def update_trends(
+    changes: Sequence[SupplyChange], remaining_entries: dict[UUID, list[SupplyPrice]]
+) -> list[UUID]:
+    """Set the trend in each change's `supply`, and return the ids that need a new entry.
 
     `remaining_entries` is from `remove_entries_since`.
     """
-    now, rows = get_now(), []
+    now, supply_ids = get_now(), []
     for change in changes:
         supply = change.supply
         earlier: Purchase | None = change.previous
@@ -92,16 +90,12 @@ async def record_purchases(
             continue
         if earlier:
             _update_trend(supply, earlier, change.values, now)
-        rows.append(
-            {"supply_id": supply.id, "created_at": now}
-            | {name: getattr(change.values, name) for name in PURCHASE_FIELDS}
-        )
-    if rows:
-        await session.exec(insert(SupplyPrice), params=rows)
+        supply_ids.append(supply.id)
+    return supply_ids
 
 
-async def record_first_purchases(session: AsyncSession, supply_ids: Sequence[UUID]) -> None:
-    """Start the history of supplies that were just inserted."""
+async def record_purchases(session: AsyncSession, supply_ids: Sequence[UUID]) -> None:
+    """Add an entry with the stored purchase of each supply."""
     purchases = select_columns(
         Supply.id, Supply.updated_at, *(getattr(Supply, name) for name in PURCHASE_FIELDS)
     ).where(is_any_of(Supply.id, supply_ids))

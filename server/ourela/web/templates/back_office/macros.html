@@ -19,7 +19,7 @@
 {%- endmacro %}
 
 {% macro statistic(label, value, note) -%}
-<div class="card statistic"><span class="small secondary">{{ label }}</span><span class="amount">{{ format_number(value) }}</span><span class="small secondary">{{ note }}</span></div>
+<div class="card statistic"><span class="small secondary">{{ label }}</span><span class="amount">{{ format_number(value) }}</span><span class="small secondary wide-only">{{ note }}</span></div>
 {%- endmacro %}
 
 {% macro search_form(page, label, kept_names=[]) -%}
