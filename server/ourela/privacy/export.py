@@ -1,6 +1,7 @@
 """A streamed ZIP of a member's records, as JSON, and files."""
 
 from collections.abc import AsyncIterable, AsyncIterator
+from contextlib import suppress
 from pathlib import Path, PurePosixPath
 from stat import S_IFREG
 from typing import Any
@@ -18,9 +19,11 @@ from ourela.community.moderation.models import Report
 from ourela.community.privacy import export_messages
 from ourela.core.clock import get_now
 from ourela.core.database import open_read_session
+from ourela.core.errors import RuleError
 from ourela.core.reads import select_columns
 from ourela.uploads import storage
 from ourela.uploads.models import Upload
+from ourela.uploads.service import sanitize_earlier_upload
 
 # Credentials, and bookkeeping that says nothing about the member.
 EXCLUDED_TABLES = {"login_sessions", "one_time_codes", "outgoing_mail"}
@@ -107,6 +110,9 @@ async def _generate_entries(member_id: UUID) -> AsyncIterator[AsyncMemberFile]:
         if rows:
             yield _build_json_entry(name, [row._asdict() for row in rows])
     for upload in uploads:
+        # A file that cannot be cleaned is still hers, so it is exported as stored.
+        with suppress(RuleError):
+            await sanitize_earlier_upload(upload)
         path = storage.get_file_path(upload.id)
         if path.exists():
             name = f"files/{upload.id}/{shorten_file_name(upload.name)}"

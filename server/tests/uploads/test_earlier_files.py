@@ -1,5 +1,8 @@
 """Release 1.0.0 stored everything but photos as it was sent."""
 
+from io import BytesIO
+from zipfile import ZipFile
+
 import pytest
 
 from ourela.uploads.models import Upload
@@ -40,6 +43,14 @@ def test_image_is_served_without_its_position(member, store_earlier_file, image_
 
     assert response.status_code == 200
     assert b"GPS" not in response.content
+
+
+def test_video_is_exported_without_its_position(member, store_earlier_file):
+    upload_id = store_earlier_file("hem.mov", build_video("mov")).rpartition("/")[2]
+
+    archive = ZipFile(BytesIO(member.get("/me/export").content))
+
+    assert find_position(archive.read(f"files/{upload_id}/hem.mov")) is None
 
 
 def test_size_is_that_of_the_served_file(member, store_earlier_file):
