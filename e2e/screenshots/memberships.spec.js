@@ -1,7 +1,9 @@
+const { createHmac } = require('node:crypto');
+
 const { getButton, getText } = require('../support/actions');
 const { followLink, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
-const { publishEvent, runJob, uploadMembers } = require('../support/memberships');
+const { publishEvent, readLatestMail, runJob, uploadMembers } = require('../support/memberships');
 const { captureBothSizes } = require('../support/pageScreenshots');
 const { buildCsvFile } = require('../support/pricing');
 const { capture, expect, test } = require('../support/screenshots');
@@ -110,3 +112,27 @@ test('the membership pages in Portuguese', async ({ page }) => {
   await getButton(page, /^Ver prévia/).click();
   await captureBothSizes(page, 'memberships/portuguese-preview');
 });
+
+for (const language of ['en', 'pt-BR']) {
+  test(`the pages that a mail leads to, in ${language}`, async ({ deployment, page }) => {
+    const email = `${language}@pages.example`;
+    const member = await createMember({ email });
+    await member.api.patch('/me', { language });
+    const signature = createHmac('sha256', deployment.SECRET_KEY)
+      .update(`unsubscribe:${member.id}`)
+      .digest('hex');
+    await page.goto(`${API_URL}/unsubscribe/${member.id}/${signature.slice(0, 32)}`);
+    await captureBothSizes(page, `memberships/unsubscribe-${language}`);
+    await page.getByRole('button').click();
+    await captureBothSizes(page, `memberships/unsubscribed-${language}`);
+
+    await page.goto(`${API_URL}/forgot-password`);
+    await page.getByRole('textbox').fill(member.username);
+    await Promise.all([page.waitForEvent('load'), page.getByRole('button').click()]);
+    await runJob('apply_queued_imports');
+    await page.goto(readLatestMail(deployment, email).match(/http\S+set-password\S+/)[0]);
+    for (const name of ['password', 'confirmation']) await page.fill(`#${name}`, member.password);
+    await page.getByRole('button').click();
+    await captureBothSizes(page, `memberships/password-set-${language}`);
+  });
+}

@@ -44,6 +44,7 @@ strong {
   gap: 14px;
 }
 .centered {
+  align-content: center;
   display: grid;
   place-items: center;
   min-height: 75vh;
