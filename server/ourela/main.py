@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
 from ourela.community.chat.socket_handlers import FRAME_HANDLERS, SIGNAL_HANDLERS
 from ourela.core.database import dispose_engines
@@ -25,6 +26,9 @@ from ourela.web.rendering import STATIC_DIRECTORY, render_error_page
 SUBSCRIBE_TIMEOUT_SECONDS = 2
 # At the default of 700, the collector runs during every list request.
 GARBAGE_COLLECTION_THRESHOLD = 50_000
+COMPRESSION_LEVEL = 4
+# A download keeps its Content-Length, and its ETag stays valid for range requests.
+UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/octet-stream", "image/*")
 
 
 def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
@@ -61,6 +65,9 @@ def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY), name="static")
     add_error_handlers(app, render_error_page)
     app.add_middleware(BodyLimitErrorMiddleware)
+    app.add_middleware(
+        GZipMiddleware, compresslevel=COMPRESSION_LEVEL, exclude_content_types=UNCOMPRESSED_TYPES
+    )
     app.add_middleware(RequestContextMiddleware)
     return app
 
