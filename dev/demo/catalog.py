@@ -1,6 +1,9 @@
 from datetime import timedelta
+from io import BytesIO
 
-from dev.demo.context import DemoContext
+from PIL import Image
+
+from dev.demo.context import IMAGE_DIRECTORY, DemoContext
 from ourela.catalog.models import CatalogItem
 from ourela.catalog.service import save_item
 from ourela.core.clock import get_now
@@ -18,6 +21,28 @@ ITEMS = [
     ("Four-patch cushion", "Patterns", "patchwork-cushion", "Uses up offcuts. For a 45 cm insert, with an envelope back."),
     ("Merino shade card", "Fabrics", "yarn-balls", "Plum, mustard and ten more shades that sit well together."),
 ]  # fmt: skip
+MORE_IMAGES = {
+    "Two-tier veil": ["sewing-pattern", "bridal-dress"],
+    "A-line gown": ["sewing-pattern"],
+    "Cross-back apron": ["fabric-stack"],
+}
+# The name of each PDF, and the image on its page.
+DOWNLOADS = {
+    "Two-tier veil": {
+        "Veil pattern, A4.pdf": "sewing-pattern",
+        "Veil sewing guide.pdf": "bridal-veil",
+    },
+    "Bride’s bouquet": {"Bouquet chart.pdf": "embroidery-hoop"},
+    "Price tags": {"Price tags.pdf": "price-tags"},
+}
+LINKS = {"Two-tier veil": "https://makers.example/rolled-hem"}
+
+
+def _build_pdf(stem: str) -> bytes:
+    content = BytesIO()
+    with Image.open(IMAGE_DIRECTORY / f"{stem}.png") as image:
+        image.convert("RGB").save(content, "PDF")
+    return content.getvalue()
 
 
 async def load(demo: DemoContext) -> None:
@@ -26,7 +51,14 @@ async def load(demo: DemoContext) -> None:
             title=title,
             category=category,
             description=description,
-            image_id=await demo.upload_image(image, None),
+            link_url=LINKS.get(title),
             created_at=get_now() - timedelta(days=age_in_days),
         )
-        await save_item(demo.session, item)
+        image_ids = [
+            await demo.upload_image(stem, None) for stem in (image, *MORE_IMAGES.get(title, []))
+        ]
+        download_ids = [
+            await demo.upload_file(name, _build_pdf(stem), None)
+            for name, stem in DOWNLOADS.get(title, {}).items()
+        ]
+        await save_item(demo.session, item, image_ids=image_ids, download_ids=download_ids)

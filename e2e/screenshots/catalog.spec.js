@@ -28,7 +28,11 @@ test('catalog states', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'All' }).click();
   await getButton(page, /^Two-tier veil/).click();
+  await expect(page.getByRole('tab', { name: 'Image 2 of 3' })).toBeVisible();
   await capture(page, 'catalog/item');
+  await page.getByRole('tab', { name: 'Image 2 of 3' }).click();
+  await getButton(page, /^Veil sewing guide/).scrollIntoViewIfNeeded();
+  await capture(page, 'catalog/item-downloads');
   await getButton(page, 'Add to favourites').click();
   await getButton(page, 'Enlarge the image').click();
   await capture(page, 'catalog/zoom');

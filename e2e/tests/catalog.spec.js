@@ -1,5 +1,7 @@
-const { getButton, getText, openTab } = require('../support/actions');
+const { getButton, getField, getSystemCalls, getText, openTab } = require('../support/actions');
+const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp } = require('../support/members');
+const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
 test.beforeEach(async ({ page }) => {
@@ -42,4 +44,59 @@ test('a favourite appears under Favourites', async ({ page }) => {
 
   await expect(getButton(page, /^Two-tier veil/)).toBeHidden();
   await expect(getButton(page, /^A-line gown.*A favourite$/)).toBeVisible();
+});
+
+test('a thumbnail shows its image', async ({ page }) => {
+  await getButton(page, /^Two-tier veil/).click();
+
+  await page.getByRole('tab', { name: 'Image 3 of 3' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Image 3 of 3', selected: true })).toBeVisible();
+  await expect(getButton(page, 'Enlarge the image')).toBeInViewport();
+});
+
+test('the link of an item opens in the browser', async ({ page }) => {
+  await getButton(page, /^Two-tier veil/).click();
+
+  await page.getByRole('link', { name: /Open the link/ }).click();
+
+  expect(await getSystemCalls(page)).toEqual([
+    { name: 'openUrl', argument: 'https://makers.example/rolled-hem' },
+  ]);
+});
+
+test('a member downloads a file that an administrator published', async ({ page, context }) => {
+  const office = await context.newPage();
+  await signInToBackOffice(office);
+  await office.goto(`${API_URL}/admin/catalog/new`);
+  await getField(office, 'Title').fill('Log cabin quilt');
+  await getField(office, 'Category').fill('Patterns');
+  await getField(office, 'Description').fill('Twelve blocks.');
+  await office.getByLabel('Add images').setInputFiles('dev/demo/images/fabric-stack.png');
+  const pattern = { name: 'quilt.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1') };
+  await office.getByLabel('Add files to download').setInputFiles(pattern);
+  await saveForm(office, 'Publish');
+  await page.getByRole('searchbox').fill('log cabin');
+  await getButton(page, /^Log cabin quilt/).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, /^quilt\.pdf/).click(),
+  ]);
+
+  expect(download.suggestedFilename()).toBe('quilt.pdf');
+});
+
+test('an image that is moved to the top becomes the cover', async ({ page }) => {
+  const member = await createMember();
+  const [{ id }] = (await member.api.get('/catalog?q=cross-back')).items;
+  const { images } = await member.api.get(`/catalog/${id}`);
+  await signInToBackOffice(page);
+  await page.goto(`${API_URL}/admin/catalog?q=cross-back`);
+  await followLink(page, 'Cross-back apron');
+
+  await getButton(page, `Move ${images[1].name} up`).click();
+  await saveForm(page);
+
+  expect((await member.api.get(`/catalog/${id}`)).imageUrl).toBe(images[1].url);
 });

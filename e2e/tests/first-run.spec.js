@@ -58,7 +58,7 @@ async function publishCatalogItem(office) {
   await getField(office, 'Title').fill('Short veil');
   await getField(office, 'Category').fill('Patterns');
   await getField(office, 'Description').fill('A first veil.');
-  await office.getByLabel('Image').setInputFiles(IMAGE_PATH);
+  await office.getByLabel('Add images').setInputFiles(IMAGE_PATH);
   await saveForm(office, 'Publish');
 }
 

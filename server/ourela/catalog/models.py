@@ -12,6 +12,9 @@ from ourela.core.columns import (
     build_upload_field,
 )
 
+MAX_IMAGE_COUNT = 10
+MAX_DOWNLOAD_COUNT = 10
+
 
 class CatalogItem(SQLModel, table=True):
     __tablename__ = "catalog_items"
@@ -30,9 +33,24 @@ class CatalogItem(SQLModel, table=True):
     title: str
     description: str
     category: str
+    link_url: str | None = None
+    # A copy of the first image's id, so that lists need no join.
     image_id: UUID | None = build_upload_field()
     search_text: str = build_search_text_field()
     created_at: datetime = build_timestamp_field()
+
+
+class CatalogFile(SQLModel, table=True):
+    """An image of an item, or a file to download."""
+
+    __tablename__ = "catalog_files"
+
+    item_id: UUID = Field(foreign_key="catalog_items.id", ondelete="CASCADE", primary_key=True)
+    upload_id: UUID = Field(
+        foreign_key="uploads.id", ondelete="CASCADE", primary_key=True, index=True
+    )
+    is_image: bool
+    position: int
 
 
 class CatalogFavourite(SQLModel, table=True):

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from ourela.auth.dependencies import CommunityCaller
 from ourela.catalog import queries, service
-from ourela.catalog.schemas import CatalogCategories, CatalogItemResponse
+from ourela.catalog.schemas import CatalogCategories, CatalogItemDetails, CatalogItemResponse
 from ourela.core.database import ReadSession, WriteSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
@@ -44,7 +44,7 @@ async def list_catalog_categories(
 @router.get("/{item_id}")
 async def get_catalog_item(
     session: ReadSession, caller: CommunityCaller, item_id: UUID
-) -> CatalogItemResponse:
+) -> CatalogItemDetails:
     return await queries.get_item(session, member_id=caller.id, item_id=item_id)
 
 

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, false
 from sqlmodel import col, exists
 
 from ourela.auth.caller import Caller
-from ourela.catalog.models import CatalogItem
+from ourela.catalog.models import CatalogFile
 from ourela.members.models import Role
 from ourela.plans.models import Module
 
@@ -12,4 +12,4 @@ from ourela.plans.models import Module
 def build_upload_condition(caller: Caller, upload_id: UUID) -> ColumnElement[bool]:
     if Module.COMMUNITY not in caller.modules and caller.role != Role.ADMIN:
         return false()
-    return exists().where(col(CatalogItem.image_id) == upload_id)
+    return exists().where(col(CatalogFile.upload_id) == upload_id)

@@ -37,14 +37,16 @@ async def fetch_all(
 
 
 async def fetch_first(
-    session: AsyncSession, model: type[ModelT], statement: Select[Any]
+    session: AsyncSession, model: type[ModelT], statement: Select[Any], **parameters: Any
 ) -> ModelT | None:
-    return next(iter(await fetch_all(session, model, statement)), None)
+    return next(iter(await fetch_all(session, model, statement, **parameters)), None)
 
 
-async def fetch_one(session: AsyncSession, model: type[ModelT], statement: Select[Any]) -> ModelT:
+async def fetch_one(
+    session: AsyncSession, model: type[ModelT], statement: Select[Any], **parameters: Any
+) -> ModelT:
     """Raise NotFoundError if `statement` returns no row."""
-    item = await fetch_first(session, model, statement)
+    item = await fetch_first(session, model, statement, **parameters)
     if item is None:
         raise NotFoundError(model=model.__name__)
     return item

@@ -35,5 +35,5 @@ def read_form(client, path):
 
 def publish_catalog_item(client, image=None, **fields):
     fields = {"title": "Veil", "description": "A pattern", "category": "Patterns", **fields}
-    files = {"image": ("item.png", image or build_image())}
+    files = {"images": ("item.png", image or build_image())}
     return submit_form(client, "/admin/catalog/new", files, **fields)

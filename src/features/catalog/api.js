@@ -27,7 +27,7 @@ function findListedItem(itemId) {
     .find((item) => item.id === itemId);
 }
 
-/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CatalogItemResponse']>} */
+/** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CatalogItemDetails']>} */
 export function useCatalogItem(itemId) {
   return useQuery({
     queryKey: queryKeys.catalog.item(itemId),

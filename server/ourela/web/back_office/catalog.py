@@ -2,60 +2,49 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from ourela.catalog import queries, service
+from ourela.catalog import queries
 from ourela.catalog.models import CatalogItem
 from ourela.core.database import WriteSession
-from ourela.core.errors import RuleError
-from ourela.core.i18n import _, lazy_gettext
+from ourela.core.i18n import _
 from ourela.core.pagination import Cursor
 from ourela.core.records import delete_record, get_record
 from ourela.core.search import SearchQuery
-from ourela.uploads.urls import build_upload_url
-from ourela.web.back_office import forms
+from ourela.web.back_office.catalog_item_form import ITEM_FORM_SIZE, MAX_POSTED_FILE_COUNT, ItemForm
+from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
-from ourela.web.form_fields import build_text_field
-from ourela.web.forms import PageForm, roll_back_on_refusal
+from ourela.web.forms import roll_back_on_refusal
 
 router = APIRouter(prefix="/catalog")
 
 LIST_PATH = "/admin/catalog"
 
 
-class ItemForm(PageForm):
-    title = build_text_field(lazy_gettext("Title"), 80)
-    category = build_text_field(
-        lazy_gettext("Category"), 40, description=lazy_gettext("Members filter the catalog by it.")
-    )
-    description = build_text_field(
-        lazy_gettext("Description"), 2000, multiline=True, render_kw={"rows": 5}
-    )
-    image = forms.build_image_field(lazy_gettext("Image"))
-
-
 async def _render_item_form(page: BackOfficePage, form: ItemForm, item_id: UUID | None) -> Response:
-    if item_id is None:
-        return await page.render_form(
-            form, title=_("New item"), back_path=LIST_PATH, submit_label=_("Publish")
-        )
-    item = await get_record(page.session, CatalogItem, item_id)
     return await page.render_form(
         form,
-        title=_("Edit item"),
+        template="catalog_item.html",
+        title=_("Edit item") if item_id else _("New item"),
         back_path=LIST_PATH,
-        delete_path=f"{LIST_PATH}/{item_id}/delete",
-        image_url=build_upload_url(item.image_id),
+        submit_label=_("Save") if item_id else _("Publish"),
+        delete_path=item_id and f"{LIST_PATH}/{item_id}/delete",
+        files=form.sort_files(await queries.list_files(page.session, item_id)) if item_id else [],
     )
 
 
 async def _save_item(page: BackOfficePage, session: WriteSession, item_id: UUID | None) -> Response:
-    form = await ItemForm.read_request(page.request, max_files=1)
-    item = await forms.lock_form_record(session, form, CatalogItem, item_id)
+    # The files can take minutes to arrive, and must not hold a database connection meanwhile.
+    await page.session.close()
+    form = await ItemForm.read_request(page.request, max_files=MAX_POSTED_FILE_COUNT)
+    if item_id is None:
+        item = await lock_form_record(session, form, CatalogItem, None)
+    else:
+        item = await get_record(session, CatalogItem, item_id, for_update=True)
+    files = await queries.list_files(session, item.id)
+    if item_id:
+        form.merge_stored_values(ItemForm.build_stored(item, files))
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            item.image_id = await forms.store_image(session, form.image) or item.image_id
-            if item.image_id is None:
-                raise RuleError("invalid", _("Choose an image."), field="image")
-            await service.save_item(session, item.sqlmodel_update(form.data))
+            await form.save_item(session, item, files)
             return redirect_with_notice(LIST_PATH)
     return await _render_item_form(page, form, item_id)
 
@@ -73,7 +62,7 @@ async def show_new_item(page: BackOfficePage) -> Response:
     return await _render_item_form(page, ItemForm(), None)
 
 
-@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/new", max_body_size=ITEM_FORM_SIZE)
 async def create_item(page: BackOfficePage, session: WriteSession) -> Response:
     return await _save_item(page, session, None)
 
@@ -81,10 +70,11 @@ async def create_item(page: BackOfficePage, session: WriteSession) -> Response:
 @router.get("/{item_id}")
 async def show_item(page: BackOfficePage, item_id: UUID) -> Response:
     item = await get_record(page.session, CatalogItem, item_id)
-    return await _render_item_form(page, ItemForm(obj=item), item_id)
+    form = ItemForm.build_stored(item, await queries.list_files(page.session, item_id))
+    return await _render_item_form(page, form, item_id)
 
 
-@router.post("/{item_id}", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/{item_id}", max_body_size=ITEM_FORM_SIZE)
 async def update_item(page: BackOfficePage, session: WriteSession, item_id: UUID) -> Response:
     return await _save_item(page, session, item_id)
 

@@ -61,15 +61,17 @@ async def store_file(
         raise
 
 
+async def store_image_file(session: WriteSession, file: UploadFile, field_name: str) -> Upload:
+    upload = await store_file(session, file, field_name)
+    if upload.width is None:
+        raise RuleError("not_an_image", _("Choose a JPEG, PNG or WebP image."), field=field_name)
+    return upload
+
+
 async def store_image(session: WriteSession, field: FileField) -> UUID | None:
     """Store the field's file as the operator's, or return None if none was chosen."""
     file = get_chosen_file(field)
-    if file is None:
-        return None
-    upload = await store_file(session, file, field.name)
-    if upload.width is None:
-        raise RuleError("not_an_image", _("Choose a JPEG, PNG or WebP image."), field=field.name)
-    return upload.id
+    return (await store_image_file(session, file, field.name)).id if file else None
 
 
 async def lock_form_record(

@@ -1,5 +1,6 @@
 // Posts a `form[data-editor]` without leaving the page, so that a failure loses none of its input.
 import './file-inputs.js';
+import './sortable-rows.js';
 import { setDirty } from './unsaved-changes.js';
 
 const TIMEOUT_MS = 20_000;

@@ -43,6 +43,12 @@
 </div>
 {%- endmacro %}
 
+{# Inside a `[data-sortable]` row of a `form[data-editor]`, which posts its rows in their order. #}
+{% macro move_buttons(name) -%}
+<button type="button" class="move-button" data-move="up" aria-label="{{ _("Move {title} up", title=name) }}">{{ icon("arrow-up") }}</button>
+<button type="button" class="move-button" data-move="down" aria-label="{{ _("Move {title} down", title=name) }}">{{ icon("arrow-down") }}</button>
+{%- endmacro %}
+
 {# The hidden values of a PageForm. #}
 {% macro form_state(form) -%}
 <input type="hidden" name="submission_id" value="{{ form.submission_id }}">

@@ -78,7 +78,7 @@ def test_repeated_channel_create_stores_one_channel(client, member):
 
 
 def test_repeated_catalog_create_stores_one_item(client, member):
-    files = {"image": ("item.png", build_image())}
+    files = {"images": ("item.png", build_image())}
 
     submit_twice(
         client, "/admin/catalog/new", files, title="Veil", description="A", category="Kits"

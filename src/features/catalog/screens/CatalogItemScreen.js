@@ -1,29 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../../../ui/controls/Button';
 import { Card } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { ImageViewer } from '../../../ui/overlays/ImageViewer';
-import { Picture } from '../../../ui/content/Picture';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
-import { Touchable } from '../../../ui/controls/Touchable';
 import { useAction } from '../../../ui/controls/useAction';
 import { setFavourite, useCatalogItem } from '../api';
+import { ItemGallery } from '../components/ItemGallery';
+import { ItemDownloads, ItemLink } from '../components/ItemResources';
 
 function ItemDetails({ item }) {
   const { t } = useTranslation('catalog');
-  const [isViewerOpen, setIsViewerOpen] = useState(false);
+  // Until its details arrive, `item` is the list's entry, which has only the first image.
+  const imageUrls = item.images?.length ? item.images.map(({ url }) => url) : [item.imageUrl];
   const favouriteToggle = useAction(async () => {
     await setFavourite(item.id, !item.isFavourite);
     showToast(t(item.isFavourite ? 'removed' : 'added'));
@@ -32,12 +28,7 @@ function ItemDetails({ item }) {
   return (
     <>
       <ScreenScroll>
-        <Touchable aria-label={t('enlarge')} onPress={() => setIsViewerOpen(true)}>
-          <Picture url={item.imageUrl} isFullSize className="aspect-square w-full rounded-card" />
-          <View className="absolute bottom-3 right-3">
-            <IconCircle icon={Maximize2} className="bg-surface" />
-          </View>
-        </Touchable>
+        <ItemGallery urls={imageUrls} label={item.title} />
         <Card className="gap-1.5">
           <Text variant="overline">{item.category}</Text>
           <Text variant="heading" role="heading">
@@ -45,6 +36,8 @@ function ItemDetails({ item }) {
           </Text>
           <Text selectable>{item.description}</Text>
         </Card>
+        {item.linkUrl ? <ItemLink url={item.linkUrl} /> : null}
+        {item.files?.length ? <ItemDownloads files={item.files} /> : null}
       </ScreenScroll>
       <Footer>
         <Button
@@ -57,12 +50,6 @@ function ItemDetails({ item }) {
           onPress={() => favouriteToggle.run()}
         />
       </Footer>
-      <ImageViewer
-        visible={isViewerOpen}
-        url={item.imageUrl}
-        label={item.title}
-        onClose={() => setIsViewerOpen(false)}
-      />
     </>
   );
 }

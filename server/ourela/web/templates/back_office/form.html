@@ -3,11 +3,12 @@
 {% block title %}{{ title }}{% endblock %}
 {% block content %}
 {% block before_form %}{% endblock %}
-{% set has_file = form | selectattr("type", "eq", "FileField") | list %}
+{% set has_file = form | selectattr("type", "in", ("FileField", "MultipleFileField")) | list %}
 <form method="post" class="card stack office-form" data-editor{% if has_file %} enctype="multipart/form-data"{% endif %}>
   {{ form_state(form) }}
   {{ form_errors(form) }}
   {% if image_url | default(none) %}<img class="form-image" src="{{ image_url }}/thumbnail" alt="{{ _("The current image") }}">{% endif %}
+  {% block fields %}
   {% for form_field in form %}
   {% if form_field.type == "SelectMultipleField" %}
   <fieldset class="field">
@@ -25,6 +26,7 @@
   {{ field(form_field) }}
   {% endif %}
   {% endfor %}
+  {% endblock %}
   {{ newer_values(form) }}
   {{ editor_status() }}
   <div class="button-row">
