@@ -36,6 +36,7 @@ import { createContext, use } from 'react';
  * @property {{recordError: (error: Error) => void}} crashReporter
  * @property {object} pickers
  * @property {(source: 'camera' | 'library') => Promise<PickedFile | null>} pickers.pickPhoto
+ * @property {(maxCount: number) => Promise<PickedFile[]>} pickers.pickPhotos From the library.
  * @property {() => Promise<PickedFile | null>} pickers.recoverPhoto The photo of a picker that outlived the app.
  * @property {() => Promise<PickedFile | null>} pickers.pickDocument
  * @property {object} sharing

@@ -1,5 +1,7 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileText from 'lucide-react-native/icons/file-text';
+import Mic from 'lucide-react-native/icons/mic';
+import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -12,6 +14,7 @@ import { Picture } from '../ui/content/Picture';
 import { Text } from '../ui/content/Text';
 import { mergeClasses, useColors } from '../ui/theme';
 import { openDownload, shareDownload } from './uploads';
+import { VideoViewer } from './VideoViewer';
 
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * KILOBYTE;
@@ -19,6 +22,21 @@ const MEGABYTE = KILOBYTE * KILOBYTE;
 /** An upload is a photo if it has dimensions; a picked file, if its MIME type is an image's. */
 export function isPhoto({ url, width, mime }) {
   return url ? Boolean(width) : /^image\/(jpeg|png|webp)$/.test(mime);
+}
+
+export function isVideo({ mime }) {
+  return mime.startsWith('video/');
+}
+
+/** A recording, or an upload in which the server found only sound. */
+export function isAudio({ waveform }) {
+  return Boolean(waveform);
+}
+
+function selectFileIcon(attachment) {
+  if (isVideo(attachment)) return Play;
+  if (isAudio(attachment)) return Mic;
+  return /\.zip$/i.test(attachment.name) ? FileArchive : FileText;
 }
 
 /** Format the extension and size, such as `PDF · 1.2 MB`. */
@@ -43,13 +61,7 @@ export function AttachmentThumbnail({ attachment, size = 40, isLoading }) {
   }
   if (isPhoto(attachment))
     return <Picture url={attachment.url} source={{ uri: attachment.uri }} size={size} />;
-  return (
-    <IconCircle
-      icon={/\.zip$/i.test(attachment.name) ? FileArchive : FileText}
-      tone="accent"
-      size={size}
-    />
-  );
+  return <IconCircle icon={selectFileIcon(attachment)} tone="accent" size={size} />;
 }
 
 export function AttachmentSummary({ attachment, thumbnailSize, isLoading, isInverse, className }) {
@@ -78,29 +90,40 @@ export function useShareAttachment() {
 }
 
 /**
- * `openAttachment(upload)` shows a photo in full screen, and opens any other file in another app.
- * Render `viewer` once.
+ * `openAttachment(upload, photos)` shows a photo or video in full screen, and opens any other file
+ * in another app. A photo can be swiped to the other `photos`. Render `viewer` once.
  */
 export function useAttachmentViewer() {
   const { sharing } = useAdapters();
-  const [photo, setPhoto] = useState(null);
+  const [gallery, setGallery] = useState(null);
+  const [video, setVideo] = useState(null);
   const shareAction = useShareAttachment();
   const openAction = useAction(({ url, name, mime }) =>
     openDownload(sharing, { path: url, name, mime }),
   );
-  const openAttachment = useStableCallback((upload) =>
-    isPhoto(upload) ? setPhoto(upload) : openAction.run(upload),
-  );
-
+  const openAttachment = useStableCallback((upload, photos = [upload]) => {
+    if (isPhoto(upload)) setGallery({ photos, initialIndex: photos.indexOf(upload) });
+    else if (isVideo(upload)) setVideo(upload);
+    else openAction.run(upload);
+  });
   const viewer = (
-    <ImageViewer
-      visible={photo !== null}
-      url={photo?.url}
-      label={photo?.name}
-      isSharing={shareAction.isRunning}
-      onShare={() => shareAction.run(photo)}
-      onClose={() => setPhoto(null)}
-    />
+    <>
+      <ImageViewer
+        visible={gallery !== null}
+        images={gallery?.photos.map(({ url, name }) => ({ url, label: name }))}
+        initialIndex={gallery?.initialIndex}
+        isSharing={shareAction.isRunning}
+        onShare={(index) => shareAction.run(gallery.photos[index])}
+        onClose={() => setGallery(null)}
+      />
+      <VideoViewer
+        video={video}
+        isSharing={shareAction.isRunning}
+        onShare={() => shareAction.run(video)}
+        onOpenElsewhere={openAction.run}
+        onClose={() => setVideo(null)}
+      />
+    </>
   );
   return { openAttachment, viewer, downloadingId: openAction.runningArgument?.id ?? null };
 }

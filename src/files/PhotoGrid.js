@@ -52,15 +52,18 @@ export function PhotoGrid({ photos, maxCount, onChange, onUploadingChange }) {
   const [viewer, setViewer] = useState({ visible: false });
   // An upload takes long enough for another photo to be removed meanwhile.
   const addPhoto = useStableCallback(({ id, url }) => onChange([...photos, { id, url }]));
+  const images = photos.map((photo, index) => ({
+    ...photo,
+    label: t('photo.numbered', { number: index + 1 }),
+  }));
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {photos.map((photo, index) => {
-        const label = t('photo.numbered', { number: index + 1 });
+      {images.map((photo, index) => {
         return (
           <View key={photo.id}>
             <Touchable
-              aria-label={label}
-              onPress={() => setViewer({ visible: true, url: photo.url, label })}
+              aria-label={photo.label}
+              onPress={() => setViewer({ visible: true, initialIndex: index })}
             >
               <Picture url={photo.url} size={TILE_SIZE} />
             </Touchable>
@@ -80,7 +83,11 @@ export function PhotoGrid({ photos, maxCount, onChange, onUploadingChange }) {
       {onChange && photos.length < maxCount ? (
         <AddPhotoTile onUploaded={addPhoto} onUploadingChange={onUploadingChange} />
       ) : null}
-      <ImageViewer {...viewer} onClose={() => setViewer({ ...viewer, visible: false })} />
+      <ImageViewer
+        {...viewer}
+        images={images}
+        onClose={() => setViewer({ ...viewer, visible: false })}
+      />
     </View>
   );
 }

@@ -21,11 +21,14 @@ function describeFile(uri, { name, mime }) {
 }
 
 /** Android reports the name and type of a HEIC original for its JPEG copy. */
-function describePhoto(result) {
-  const asset = result?.assets?.[0];
-  if (!asset) return null;
+function describeAsset(asset) {
   const name = asset.fileName?.replace(/\.\w+$/, new File(asset.uri).extension);
   return describeFile(asset.uri, { name });
+}
+
+function describePhoto(result) {
+  const asset = result?.assets?.[0];
+  return asset ? describeAsset(asset) : null;
 }
 
 export const pickers = {
@@ -36,6 +39,16 @@ export const pickers = {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new PermissionDeniedError('camera');
     return describePhoto(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+  },
+
+  async pickPhotos(maxCount) {
+    const { assets } = await ImagePicker.launchImageLibraryAsync({
+      ...PHOTO_OPTIONS,
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit: maxCount,
+    });
+    return (assets ?? []).map(describeAsset);
   },
 
   async recoverPhoto() {

@@ -93,3 +93,16 @@ test('a picked file is marked as a document', async () => {
 
   expect(await pickers.pickDocument()).toMatchObject({ isDocument: true });
 });
+
+test('several photos are picked in the order chosen, up to the limit', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///a' }, { uri: 'file:///b' }],
+  });
+
+  const photos = await pickers.pickPhotos(10);
+
+  expect(photos.map(({ uri }) => uri)).toEqual(['file:///a', 'file:///b']);
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 10 }),
+  );
+});
