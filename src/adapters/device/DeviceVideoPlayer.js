@@ -21,6 +21,8 @@ export function DeviceVideoPlayer({
 }) {
   const player = useVideoPlayer(source, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
+    // Android's default is false, which raises the voice at a higher speed.
+    newPlayer.preservesPitch = true;
     newPlayer.currentTime = startSeconds;
     newPlayer.play();
   });

@@ -46,6 +46,10 @@ test('seeks to startSeconds', () => {
   expect(renderPlayer().player.currentTime).toBe(95);
 });
 
+test('preserves the pitch at other speeds', () => {
+  expect(renderPlayer().player.preservesPitch).toBe(true);
+});
+
 test('plays on mount', () => {
   expect(renderPlayer().player.play).toHaveBeenCalledTimes(1);
 });

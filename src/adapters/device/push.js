@@ -7,8 +7,9 @@ import { i18n } from '../../i18n/i18n';
 const INSTALLATION_ID_KEY = 'installationId';
 const CHANNEL_ID = 'default';
 
-function convertPermission({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+function convertPermission({ granted, status, canAskAgain }) {
+  // On Android 13 and later, `granted` ignores a block in the system settings; `status` does not.
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   // Android reports `denied` before it has ever asked.
   return canAskAgain ? 'undetermined' : 'denied';
 }

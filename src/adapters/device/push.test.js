@@ -21,7 +21,8 @@ const socket = { subscribe: jest.fn() };
 const push = createPushService(socket);
 
 test.each([
-  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'granted', canAskAgain: true }, 'granted'],
+  [{ granted: true, status: 'denied', canAskAgain: true }, 'denied'],
   [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
   [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
 ])('reads the permission %j as %s', async (response, expected) => {

@@ -7,6 +7,8 @@ import { Platform, Share } from 'react-native';
 
 // In points. The default is US Letter, and `margins` applies on iOS only.
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+// In percent. Without it, Android's WebView applies the phone's font size to the PDF.
+const TEXT_ZOOM = 100;
 const VIEW_ACTION = 'android.intent.action.VIEW';
 const GRANT_READ_URI_PERMISSION_FLAG = 1;
 // A file name holds 255 bytes, and a character takes up to 4.
@@ -58,7 +60,7 @@ export const sharing = {
   },
 
   async sharePdf({ html, name }) {
-    const { uri } = await Print.printToFileAsync({ html, ...A4_PAGE });
+    const { uri } = await Print.printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM });
     const file = createCacheFile(name);
     await new File(uri).move(file);
     await Sharing.shareAsync(file.uri, {

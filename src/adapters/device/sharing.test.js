@@ -28,6 +28,12 @@ test('a PDF is shared under its own name', async () => {
   expect(Sharing.shareAsync.mock.lastCall[0]).toBe('Quote-0019.pdf');
 });
 
+test('a PDF ignores the font size of the phone', async () => {
+  await sharing.sharePdf({ html: '<p>Quote</p>', name: 'Quote.pdf' });
+
+  expect(Print.printToFileAsync.mock.lastCall[0].textZoom).toBe(100);
+});
+
 test('a PDF is printed on A4', async () => {
   await sharing.sharePdf({ html: '<p>Quote</p>', name: 'Quote-0019.pdf' });
 
