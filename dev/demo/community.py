@@ -77,7 +77,7 @@ def build_pdf() -> bytes:
 async def create_channel(demo: DemoContext, name: str, about: str, image: str) -> Conversation:
     image_id = await demo.upload_image(image, None)
     channel = Channel(type=ChannelType.GROUP, name=name, description=about, image_id=image_id)
-    save_group_channel(demo.session, channel)
+    await save_group_channel(demo.session, channel)
     return Conversation(demo, channel.id)
 
 

@@ -12,13 +12,14 @@ from ourela.plans.models import Module
 
 def build_upload_condition(caller: Caller, upload_id: UUID) -> ColumnElement[bool]:
     """A channel's members see its files, and moderators see the file of an open report."""
-    is_channel_image = exists().where(col(Channel.image_id) == upload_id)
+    is_member = build_membership_condition(caller.id)
+    is_channel_image = exists().where(col(Channel.image_id) == upload_id, is_member)
     conditions: list[ColumnElement[bool]] = [false()]
     if Module.COMMUNITY in caller.modules:
         is_attachment = exists().where(
             col(Message.attachment_id) == upload_id,
             col(Channel.id) == Message.channel_id,
-            build_membership_condition(caller.id),
+            is_member,
         )
         conditions += [is_channel_image, is_attachment]
     if caller.is_moderator:

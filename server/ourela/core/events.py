@@ -28,6 +28,8 @@ class Event(BaseModel):
     member_ids: set[UUID] | None
     excluded_member_ids: set[UUID] = set()
     excluded_channel_id: UUID | None = None
+    viewed_channel_id: UUID | None = None
+    plan_ids: set[UUID] = set()
     module: str | None = None
     language: str | None = None
 
@@ -60,6 +62,8 @@ def queue_frame(
     member_ids: Iterable[UUID] | None,
     excluded_member_ids: Iterable[UUID] = (),
     excluded_channel_id: UUID | None = None,
+    viewed_channel_id: UUID | None = None,
+    plan_ids: Iterable[UUID] = (),
     module: str | None = None,
     language: str | None = None,
 ) -> None:
@@ -67,13 +71,16 @@ def queue_frame(
 
     The audience is `member_ids`, or every connected member for None, less `excluded_member_ids`,
     the sockets that are viewing `excluded_channel_id` and the members whose plan lacks `module`.
-    With a `language`, only the members who use it get the frame.
+    `viewed_channel_id` narrows it to the sockets that are viewing that channel, `plan_ids` to the
+    members whom those plans admit, and `language` to the members who use it.
     """
     event = Event(
         frame=frame.model_dump_json(),
         member_ids=None if member_ids is None else set(member_ids),
         excluded_member_ids=set(excluded_member_ids),
         excluded_channel_id=excluded_channel_id,
+        viewed_channel_id=viewed_channel_id,
+        plan_ids=set(plan_ids),
         module=module,
         language=language,
     )

@@ -58,7 +58,13 @@ class PageQuery(Generic[ItemT]):
         self._cursor_adapter: TypeAdapter[Any] = TypeAdapter(tuple[cursor_types])  # type: ignore[valid-type]
 
     async def fetch_page(
-        self, session: AsyncSession, statement: Select[Any], *, cursor: str | None, limit: int
+        self,
+        session: AsyncSession,
+        statement: Select[Any],
+        *,
+        cursor: str | None,
+        limit: int,
+        **parameters: Any,
     ) -> Page[ItemT]:
         """Return the `limit` rows of the column select `statement` that follow `cursor`."""
         if cursor:
@@ -67,8 +73,8 @@ class PageQuery(Generic[ItemT]):
                 self._sort_key < last_key if self._descending else self._sort_key > last_key
             )
         page_statement: Any = statement.add_columns(*self._cursor_columns)
-        result = await session.exec(page_statement.order_by(*self._ordering).limit(limit + 1))
-        rows = result.all()
+        page_statement = page_statement.order_by(*self._ordering).limit(limit + 1)
+        rows = (await session.exec(page_statement, params=parameters)).all()
         return self._page_model(
             items=convert_rows(self._item_model, rows[:limit]),
             next_cursor=self._encode_cursor(rows[limit - 1]) if len(rows) > limit else None,

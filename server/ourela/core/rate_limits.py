@@ -5,8 +5,7 @@ from datetime import datetime, timedelta
 from math import ceil
 
 from babel.dates import format_timedelta
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlmodel import Field, SQLModel, col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -25,6 +24,18 @@ class RateLimitCounter(SQLModel, table=True):
     expires_at: datetime
 
 
+# As text, because SQLAlchemy compiles an ON CONFLICT construct again for every execution.
+_COUNT_EVENT = text("""
+    INSERT INTO rate_limit_counters AS counter (key, event_count, expires_at)
+    VALUES (:key, 1, :window_end)
+    ON CONFLICT (key) DO UPDATE SET
+        event_count = CASE WHEN counter.expires_at > :now THEN counter.event_count + 1 ELSE 1 END,
+        expires_at = CASE WHEN counter.expires_at > :now THEN counter.expires_at
+            ELSE :window_end END
+    RETURNING event_count, expires_at
+""")
+
+
 @dataclass(frozen=True)
 class RateLimit:
     """At most `max_events` for one subject in a `window` that opens at the first event."""
@@ -37,21 +48,9 @@ class RateLimit:
     async def consume(self, session: AsyncSession, subject: object) -> None:
         """Count one event for `subject`, or raise RateLimitError. A rollback uncounts it."""
         now = get_now()
-        is_expired = col(RateLimitCounter.expires_at) <= now
-        window_end = now + self.window
-        statement = (
-            insert(RateLimitCounter)
-            .values(key=self._build_key(subject), event_count=1, expires_at=window_end)
-            .on_conflict_do_update(
-                index_elements=["key"],
-                set_={
-                    "event_count": case((is_expired, 1), else_=RateLimitCounter.event_count + 1),
-                    "expires_at": case((is_expired, window_end), else_=RateLimitCounter.expires_at),
-                },
-            )
-            .returning(col(RateLimitCounter.event_count), col(RateLimitCounter.expires_at))
-        )
-        event_count, expires_at = (await session.exec(statement)).one()
+        parameters = {"key": self._build_key(subject), "now": now, "window_end": now + self.window}
+        connection = await session.connection()
+        event_count, expires_at = (await connection.execute(_COUNT_EVENT, parameters)).one()
         if event_count > self.max_events:
             raise self._build_error(expires_at)
 

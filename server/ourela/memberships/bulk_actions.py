@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.audit.models import AuditEntry
 from ourela.auth.service import set_account_status
+from ourela.community.chat.notifications import delete_inaccessible_notifications
 from ourela.core.clock import get_today
 from ourela.core.database import open_transaction
 from ourela.core.events import queue_reauthentication
@@ -119,6 +120,7 @@ async def _apply_to_batch(
                     detail=detail,
                 )
             )
+    await delete_inaccessible_notifications(session, member_ids)
     queue_reauthentication(session, member_ids)
 
 

@@ -7,6 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.accounts.profile import change_email
 from ourela.audit.models import AuditEntry
 from ourela.auth.service import set_account_status
+from ourela.community.chat.notifications import delete_inaccessible_notifications
 from ourela.core.clock import get_today
 from ourela.core.errors import RuleError
 from ourela.core.events import queue_reauthentication
@@ -85,3 +86,4 @@ async def update_member(
     member.plan_id = changes.plan_id
     member.role = changes.role
     member.language = changes.language
+    await delete_inaccessible_notifications(session, [member.id])

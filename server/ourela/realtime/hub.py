@@ -3,6 +3,7 @@
 import asyncio
 from collections import defaultdict
 from collections.abc import Awaitable, Callable, Iterable
+from itertools import chain
 from uuid import UUID
 
 import structlog
@@ -10,6 +11,7 @@ import structlog
 from ourela.auth.caller import Caller, load_caller, load_callers
 from ourela.core.database import open_read_session
 from ourela.core.events import Event, get_event_channel, get_redis
+from ourela.members.plan_limits import is_admitted
 from ourela.realtime.connection import CloseCode, Connection
 
 logger = structlog.get_logger()
@@ -32,17 +34,25 @@ async def reauthenticate_connections(connections: list[Connection]) -> None:
         connection.replace_caller(callers.get(connection.caller.login_session_id))
 
 
-def _is_in_audience(connection: Connection, event: Event) -> bool:
-    caller = connection.caller
-    return (
-        (event.module is None or event.module in caller.modules)
-        and event.language in (None, caller.language)
-        and caller.id not in event.excluded_member_ids
-        and (
-            event.excluded_channel_id is None
-            or event.excluded_channel_id != connection.viewed_channel_id
-        )
-    )
+def _filter_audience(connections: list[Connection], event: Event) -> list[Connection]:
+    """One pass for each condition that `event` has, since most events have few."""
+    if language := event.language:
+        connections = [item for item in connections if item.caller.language == language]
+    if channel_id := event.viewed_channel_id:
+        connections = [item for item in connections if item.viewed_channel_id == channel_id]
+    if channel_id := event.excluded_channel_id:
+        connections = [item for item in connections if item.viewed_channel_id != channel_id]
+    if module := event.module:
+        connections = [item for item in connections if module in item.caller.modules]
+    if excluded_ids := event.excluded_member_ids:
+        connections = [item for item in connections if item.caller.id not in excluded_ids]
+    if plan_ids := event.plan_ids:
+        connections = [
+            item
+            for item in connections
+            if is_admitted(plan_ids, plan_id=item.caller.plan_id, role=item.caller.role)
+        ]
+    return connections
 
 
 class Hub:
@@ -105,11 +115,7 @@ class Hub:
                 is_ping_unanswered = message is None
 
     async def _dispatch_event(self, event: Event) -> None:
-        connections = [
-            connection
-            for connection in self._get_connections(event.member_ids)
-            if _is_in_audience(connection, event)
-        ]
+        connections = _filter_audience(self._get_connections(event.member_ids), event)
         if event.frame:
             for start in range(0, len(connections), DISPATCH_BATCH_SIZE):
                 for connection in connections[start : start + DISPATCH_BATCH_SIZE]:
@@ -136,8 +142,10 @@ class Hub:
             logger.exception("signal_failed", name=name, subject_id=subject_id)
 
     def _get_connections(self, member_ids: Iterable[UUID] | None) -> list[Connection]:
+        if member_ids is None:
+            return list(chain.from_iterable(self._connections.values()))
         return [
             connection
-            for member_id in (self._connections if member_ids is None else member_ids)
+            for member_id in member_ids
             for connection in self._connections.get(member_id, ())
         ]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, false
+from sqlalchemy import ARRAY, BigInteger, SmallInteger, false
 from sqlmodel import Field, SQLModel
 
 from ourela.core.columns import build_id_field, build_timestamp_field
@@ -20,6 +20,9 @@ class Upload(SQLModel, table=True):
     # Set for photos, which are the only uploads with a thumbnail.
     width: int | None = None
     height: int | None = None
+    duration_seconds: float | None = None
+    # Set for voice messages: the loudness of equal parts, from 0 to 100.
+    waveform: list[int] | None = Field(default=None, sa_type=ARRAY(SmallInteger))
     # False for a file of an earlier release, until its first download removes any position.
     is_sanitized: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     # When a lesson last dropped its link to the file, which another lesson may then take.

@@ -6,7 +6,7 @@ from typing import BinaryIO
 
 from anyio import CapacityLimiter, to_thread
 
-from ourela.uploads import file_types, photos, storage, videos
+from ourela.uploads import audio, file_types, photos, storage, videos
 from ourela.uploads.metadata.tiff import METADATA_TAGS, POSITION_TAGS
 from ourela.uploads.models import Upload
 
@@ -54,6 +54,10 @@ async def write_files(upload: Upload, source: BinaryIO, *, is_document: bool) ->
             upload.mime = await to_thread.run_sync(write, limiter=_file_limiter)
         else:
             await to_thread.run_sync(storage.copy_file, source, path, limiter=_file_limiter)
+        if upload.mime in audio.MEASURED_FORMATS:
+            measure = partial(audio.measure_media, path, upload.mime, is_document=is_document)
+            measurement = await to_thread.run_sync(measure, limiter=_file_limiter)
+            upload.duration_seconds, upload.waveform = measurement
         upload.size = path.stat().st_size
     upload.is_sanitized = True
 

@@ -20,7 +20,8 @@ def build_file_response(upload: Upload, *, thumbnail: bool = False) -> FileRespo
         raise NotFoundError(upload_id=upload.id, thumbnail=thumbnail)
     if thumbnail:
         return FileResponse(path, media_type=PREVIEW_MIME_TYPE, headers=FILE_HEADERS)
-    is_inline = upload.mime in PHOTO_MIME_TYPES or upload.mime in VIDEO_MIME_TYPES
+    # iOS plays a voice message only with its real type, since the address has no extension.
+    is_inline = upload.mime in PHOTO_MIME_TYPES | VIDEO_MIME_TYPES or bool(upload.waveform)
     return FileResponse(
         path,
         media_type=upload.mime if is_inline else "application/octet-stream",

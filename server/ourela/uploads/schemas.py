@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from pydantic import computed_field
+from pydantic import Field, computed_field
 
 from ourela.core.schemas import ApiModel
 
@@ -12,6 +12,10 @@ class UploadResponse(ApiModel):
     size: int
     width: int | None
     height: int | None
+    duration_seconds: float | None = Field(default=None, description="Of a sound or a video.")
+    waveform: list[int] | None = Field(
+        default=None, description="Of a voice message: the loudness of equal parts, from 0 to 100."
+    )
 
     @computed_field  # type: ignore[prop-decorator]
     @property

@@ -19,8 +19,8 @@ def create_chat_member(client, database, username, **columns):
     )
 
 
-def create_channel(database, name="Bridal makers"):
-    channel = Channel(type=ChannelType.GROUP, name=name)
+def create_channel(database, name="Bridal makers", **columns):
+    channel = Channel(type=ChannelType.GROUP, name=name, **columns)
     database.add(channel)
     database.commit()
     return str(channel.id)
@@ -70,6 +70,10 @@ def read_channel(member, channel_id, **fields):
 
 def react_to_message(member, message, reaction):
     return member.put(f"/messages/{message['id']}/reaction", json={"reaction": reaction})
+
+
+def pin_message(member, message):
+    return member.put(f"/messages/{message['id']}/pin")
 
 
 def list_history(member, channel_id, **parameters):

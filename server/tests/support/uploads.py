@@ -3,6 +3,8 @@ from pathlib import Path
 
 from PIL import ExifTags, Image
 
+from tests.support.videos import build_voice_recording
+
 CASE_DIRECTORY = Path(__file__).parents[3] / "cases" / "uploads"
 ROTATE_90_DEGREES = 6
 
@@ -17,6 +19,10 @@ def post_upload(member, name, content, **fields):
 
 def upload_photo(member):
     return post_upload(member, "photo.png", build_image()).json()
+
+
+def upload_voice_message(member):
+    return post_upload(member, "voice.m4a", build_voice_recording()).json()
 
 
 def upload_document(member, content, name="artwork"):

@@ -1,4 +1,6 @@
+from array import array
 from io import BytesIO
+from math import sin
 
 import av
 
@@ -32,3 +34,20 @@ def build_video(
 def find_position(content):
     with av.open(BytesIO(content)) as container:
         return next((value for value in container.metadata.values() if "38.72" in value), None)
+
+
+def build_voice_recording(seconds=2, container_format="mp4", codec="aac"):
+    """A recording whose first half is silent, and whose second half is a tone."""
+    sample_rate, content = 8000, BytesIO()
+    tone = array("h", (round(9000 * sin(index / 3)) for index in range(sample_rate)))
+    with av.open(content, "w", container_format) as container:
+        stream = container.add_stream(codec, rate=sample_rate, layout="mono")
+        for second in range(seconds):
+            frame = av.AudioFrame("s16", "mono", sample_rate)
+            frame.sample_rate = sample_rate
+            frame.planes[0].update(
+                tone.tobytes() if second >= seconds / 2 else bytes(2 * len(tone))
+            )
+            container.mux(stream.encode(frame))
+        container.mux(stream.encode(None))
+    return content.getvalue()

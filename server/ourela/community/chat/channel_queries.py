@@ -3,13 +3,16 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, literal_column
+from sqlalchemy import ColumnElement, any_, literal_column
 from sqlalchemy.orm import aliased
 from sqlmodel import case, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from ourela.community.chat.access import (
+    CHANNEL_ID,
     IS_COMMUNITY_MEMBER,
+    MEMBER_ID,
     build_membership_condition,
     build_mute_end_column,
     build_unblocked_condition,
@@ -25,6 +28,7 @@ from ourela.community.chat.unread_queries import UNREAD_COLUMNS, select_membersh
 from ourela.core.pagination import Page
 from ourela.core.reads import fetch_all, fetch_one
 from ourela.members.models import Member
+from ourela.plans.models import Plan
 from ourela.uploads.urls import build_url_column
 
 PEER = aliased(Member, name="peer")
@@ -54,6 +58,8 @@ _CHANNELS = join_message_relations(
         Channel.description,
         build_url_column(func.coalesce(PEER.avatar_id, Channel.image_id)).label("image_url"),
         col(PEER.id).label("peer_id"),
+        (func.cardinality(Channel.plan_ids) > literal_column("0")).label("is_limited"),
+        Channel.is_read_only,
         col(ChannelState.silenced).is_(True).label("silenced"),
         *UNREAD_COLUMNS,
         NestedColumn("last_message", **MESSAGE_COLUMNS),
@@ -61,13 +67,34 @@ _CHANNELS = join_message_relations(
     .outerjoin(PEER, build_peer_condition(Member.id))
     .outerjoin(Message, col(Message.id) == _LAST_MESSAGE_ID)
 )
-_MEMBER_ID = bindparam("member_id", type_=Uuid)
-# Built once: SQLAlchemy takes longer to hash this statement than PostgreSQL takes to run it.
 _LISTED_CHANNELS = (
-    _CHANNELS.where(col(Member.id) == _MEMBER_ID, build_membership_condition(_MEMBER_ID))
+    _CHANNELS.where(col(Member.id) == MEMBER_ID, build_membership_condition(MEMBER_ID))
     .where(or_(col(Channel.first_member_id).is_(None), col(Channel.revision) > 0))
     .order_by(col(Channel.created_at))
 )
+
+
+def _select_channel_detail() -> Select[Any]:
+    member_count = select(func.count()).select_from(Member)
+    member_count = member_count.where(IS_COMMUNITY_MEMBER, build_membership_condition(Member.id))
+    plan_names = select(Plan.name).where(Plan.id == any_(col(Channel.plan_ids))).order_by(Plan.name)
+    saved_ids = (
+        select(SavedMessage.message_id)
+        .filter_by(member_id=MEMBER_ID)
+        .join(Message)
+        .filter_by(channel_id=CHANNEL_ID)
+    )
+    columns: list[Any] = [
+        member_count.correlate(Channel).label("member_count"),
+        func.array(plan_names.correlate(Channel).scalar_subquery()).label("plan_names"),
+        build_mute_end_column(MEMBER_ID).label("muted_until"),
+        func.array(saved_ids.correlate(None).scalar_subquery()).label("saved_message_ids"),
+    ]
+    statement: Select[Any] = _CHANNELS.add_columns(*columns)  # type: ignore[assignment]
+    return statement.where(col(Member.id) == MEMBER_ID, col(Channel.id) == CHANNEL_ID)
+
+
+_CHANNEL_DETAIL = _select_channel_detail()
 
 
 async def list_channels(session: AsyncSession, member_id: UUID) -> Page[ChannelResponse]:
@@ -79,19 +106,6 @@ async def list_channels(session: AsyncSession, member_id: UUID) -> Page[ChannelR
 async def get_channel_detail(
     session: AsyncSession, *, member_id: UUID, channel_id: UUID
 ) -> ChannelDetail:
-    is_counted = or_(col(PEER.id).is_(None), col(Member.id).in_([col(PEER.id), member_id]))
-    member_count = select(func.count()).select_from(Member).where(IS_COMMUNITY_MEMBER, is_counted)
-    saved_ids = (
-        select(SavedMessage.message_id)
-        .filter_by(member_id=member_id)
-        .join(Message)
-        .filter_by(channel_id=channel_id)
+    return await fetch_one(
+        session, ChannelDetail, _CHANNEL_DETAIL, member_id=member_id, channel_id=channel_id
     )
-    columns: list[Any] = [
-        member_count.correlate(PEER).label("member_count"),
-        build_mute_end_column(member_id).label("muted_until"),
-        func.array(saved_ids.correlate(None).scalar_subquery()).label("saved_message_ids"),
-    ]
-    statement: Any = _CHANNELS.add_columns(*columns)
-    statement = statement.where(Member.id == member_id, Channel.id == channel_id)
-    return await fetch_one(session, ChannelDetail, statement)

@@ -21,6 +21,9 @@ class MessageSendFrame(SocketFrame, RequestModel):
     text: MessageText = None
     mentions: list[UUID] = Field(default=[], max_length=MAX_MENTION_COUNT)
     attachment_id: UUID | None = None
+    catalog_item_id: UUID | None = Field(
+        default=None, description="Without `text`, the item's title becomes the text."
+    )
     reply_to_id: UUID | None = None
 
 
@@ -40,6 +43,20 @@ class ChannelViewFrame(SocketFrame, RequestModel):
 
     type: Literal["channel.view"]
     channel_id: UUID | None
+
+
+class TypingSendFrame(SocketFrame, RequestModel):
+    """The member is writing in the channel. A report that is throttled or refused is dropped."""
+
+    type: Literal["typing.send"]
+    channel_id: UUID
+
+
+class TypingUpdateFrame(SocketFrame):
+    type: Literal["typing.update"] = "typing.update"
+    channel_id: UUID
+    member_id: UUID
+    display_name: str
 
 
 class MessageNewFrame(SocketFrame):

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.community.chat.frames import ChannelsChangedFrame
 from ourela.community.chat.models import Channel, ChannelType, Message
+from ourela.community.chat.notifications import delete_inaccessible_notifications
 from ourela.core.errors import NotFoundError
 from ourela.core.events import queue_frame
 from ourela.notifications.models import Notification
@@ -32,12 +33,14 @@ async def get_group_channel(session: AsyncSession, channel_id: UUID) -> Channel:
     return channel
 
 
-def save_group_channel(session: AsyncSession, channel: Channel) -> None:
+async def save_group_channel(session: AsyncSession, channel: Channel) -> None:
     """Store a new or changed `channel`."""
     if channel.type == ChannelType.DIRECT:
         raise NotFoundError(channel_id=channel.id)
     channel.type = ChannelType.GROUP
     session.add(channel)
+    if channel.plan_ids:
+        await delete_inaccessible_notifications(session, None)
     queue_channels_changed(session)
 
 

@@ -5,14 +5,18 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Text, Uuid, bindparam, literal_column
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy import BigInteger, Text, bindparam, literal_column
 from sqlmodel import case, cast, col, func
 from sqlmodel.sql.expression import Select
 
-from ourela.community.chat.access import build_membership_condition, build_unblocked_condition
+from ourela.community.chat.access import (
+    CHANNEL_ID,
+    MEMBER_ID,
+    build_membership_condition,
+    build_unblocked_condition,
+)
 from ourela.community.chat.models import Channel, Message
-from ourela.community.chat.sql_json import MESSAGE_JSON, build_json
+from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_json_list
 from ourela.core.database import read_scalar
 from ourela.core.errors import NotFoundError
 from ourela.core.reads import select_columns
@@ -29,7 +33,6 @@ class Direction(Enum):
 @cache
 def _build_page_statement(direction: Direction, limit: int) -> Select[Any]:
     """Cached, because building the statement takes longer than running it."""
-    member_id = bindparam("member_id", type_=Uuid)
     # With a literal limit, PostgreSQL reuses the prepared plan instead of planning each request.
     row_limit = literal_column(str(limit), BigInteger)
     key = col(Message.revision if direction is Direction.CHANGED else Message.sequence)
@@ -37,9 +40,7 @@ def _build_page_statement(direction: Direction, limit: int) -> Select[Any]:
     is_descending = direction is Direction.OLDER
     rows = (
         select_columns(MESSAGE_JSON.label("message"), key.label("key"))
-        .where(
-            col(Message.channel_id) == bindparam("channel_id"), build_unblocked_condition(member_id)
-        )
+        .where(col(Message.channel_id) == CHANNEL_ID, build_unblocked_condition(MEMBER_ID))
         .where(key < start if is_descending else key > start)
         .order_by(key.desc() if is_descending else key)
         .limit(row_limit)
@@ -48,15 +49,13 @@ def _build_page_statement(direction: Direction, limit: int) -> Select[Any]:
     ordering = rows.c.key.desc() if is_descending else rows.c.key
     last_key = func.min(rows.c.key) if is_descending else func.max(rows.c.key)
     page = build_json(
-        items=func.coalesce(
-            func.json_agg(aggregate_order_by(rows.c.message, ordering)), func.json_build_array()
-        ),
+        items=build_json_list(rows.c.message, ordering),
         next_cursor=case((func.count() == row_limit, cast(last_key, Text))),
         revision=Channel.revision,
     )
     page_text = select_columns(cast(page, Text)).select_from(rows).correlate(Channel)
     return select_columns(page_text.scalar_subquery().label("page")).where(
-        col(Channel.id) == bindparam("channel_id"), build_membership_condition(member_id)
+        col(Channel.id) == CHANNEL_ID, build_membership_condition(MEMBER_ID)
     )
 
 

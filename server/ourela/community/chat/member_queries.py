@@ -1,14 +1,18 @@
 """The members of the community, as other members see them."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, literal
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.community.chat.access import IS_COMMUNITY_MEMBER, build_mute_end_column
+from ourela.community.chat.access import (
+    IS_COMMUNITY_MEMBER,
+    build_mute_end_column,
+    build_participant_condition,
+    get_channel,
+)
 from ourela.community.chat.models import Block
 from ourela.community.chat.schemas import DirectoryMember, MemberCard
 from ourela.core.pagination import Page, PageQuery
@@ -34,11 +38,20 @@ def build_name_condition(word: str) -> ColumnElement[bool]:
 
 
 async def search_members(
-    session: AsyncSession, *, member_id: UUID, query: str, cursor: str | None, limit: int
+    session: AsyncSession,
+    *,
+    member_id: UUID,
+    query: str,
+    cursor: str | None,
+    limit: int,
+    channel_id: UUID | None,
 ) -> Page[DirectoryMember]:
     statement = select_columns(*_MEMBER_COLUMNS).where(
         IS_COMMUNITY_MEMBER, col(Member.id) != member_id, *map(build_name_condition, query.split())
     )
+    if channel_id:
+        await get_channel(session, member_id=member_id, channel_id=channel_id)
+        statement = statement.where(build_participant_condition(channel_id))
     return await _MEMBER_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
 
 
@@ -61,8 +74,3 @@ async def list_blocked_members(session: AsyncSession, member_id: UUID) -> Page[D
         .order_by(col(Member.search_text))
     )
     return Page(items=await fetch_all(session, DirectoryMember, statement), next_cursor=None)
-
-
-async def list_blocker_ids(session: AsyncSession, blocked_member_id: UUID) -> Sequence[UUID]:
-    statement = select(Block.member_id).filter_by(blocked_member_id=blocked_member_id)
-    return (await session.exec(statement)).all()

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.community.chat.access import IS_COMMUNITY_MEMBER
+from ourela.community.chat.access import build_participant_condition
 from ourela.community.chat.frames import MAX_MENTION_COUNT
 from ourela.community.chat.models import Channel
 from ourela.core.errors import RuleError
@@ -35,11 +35,9 @@ async def resolve_mentions(
     candidate_lists = [_list_candidates(token) for token in tokens]
     usernames = [username for candidates in candidate_lists for username in candidates]
     statement = select(Member.username, Member.id).where(
-        IS_COMMUNITY_MEMBER,
+        build_participant_condition(channel.id),
         or_(col(Member.username).in_(usernames), col(Member.id).in_(member_ids)),
     )
-    if channel.participant_ids:
-        statement = statement.where(col(Member.id).in_(channel.participant_ids))
     id_by_username = dict((await session.exec(statement)).all())
 
     mentioned_ids = set(member_ids) & set(id_by_username.values())

@@ -1,20 +1,20 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query
+from fastapi import APIRouter, Path, Query, Response
 
 from ourela.auth.dependencies import CommunityCaller
-from ourela.community.chat import message_queries, messages, saved_messages
+from ourela.community.chat import message_queries, messages, pins, saved_messages, search_queries
 from ourela.community.chat.access import get_message
-from ourela.community.chat.message_queries import AttachmentKind, get_message_response
+from ourela.community.chat.message_queries import get_message_response
 from ourela.community.chat.schemas import (
     MessageResponse,
     MessageResult,
     MessageUpdate,
     ReactionUpdate,
 )
+from ourela.community.chat.search_queries import AttachmentKind
 from ourela.core.database import ReadSession, WriteSession
-from ourela.core.errors import NotFoundError
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
 
@@ -23,7 +23,7 @@ router = APIRouter()
 ChannelFilter = Annotated[UUID | None, Query(alias="channelId")]
 
 
-@router.get("/messages")
+@router.get("/messages", response_model=Page[MessageResult])
 async def search_messages(
     session: ReadSession,
     caller: CommunityCaller,
@@ -32,9 +32,9 @@ async def search_messages(
     channel_id: ChannelFilter = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[MessageResult]:
+) -> Response:
     """Search text, file, sender and channel names, newest first. With `has`, list the files."""
-    return await message_queries.search_messages(
+    page = await search_queries.search_messages(
         session,
         member_id=caller.id,
         query=q,
@@ -43,6 +43,7 @@ async def search_messages(
         cursor=cursor,
         limit=limit,
     )
+    return Response(page, media_type="application/json")
 
 
 @router.get("/sent-messages/{client_message_id}")
@@ -52,12 +53,9 @@ async def read_sent_message(
     client_message_id: Annotated[str, Path(pattern=r"^[^\x00]+$")],
 ) -> MessageResponse:
     """Tell whether a send whose confirmation was lost has been stored."""
-    message = await message_queries.find_sent_message(
+    return await message_queries.get_sent_message(
         session, sender_id=caller.id, client_message_id=client_message_id
     )
-    if message is None:
-        raise NotFoundError(member_id=caller.id, client_message_id=client_message_id)
-    return message
 
 
 @router.get("/messages/{message_id}")
@@ -65,14 +63,15 @@ async def read_message(
     session: ReadSession, caller: CommunityCaller, message_id: UUID
 ) -> MessageResponse:
     await get_message(session, member_id=caller.id, message_id=message_id)
-    return await get_message_response(session, message_id)
+    return await get_message_response(session, message_id, member_id=caller.id)
 
 
 @router.patch("/messages/{message_id}")
 async def edit_message(
     session: WriteSession, caller: CommunityCaller, message_id: UUID, body: MessageUpdate
 ) -> MessageResponse:
-    return await messages.edit_message(session, caller, message_id=message_id, text=body.text)
+    await messages.edit_message(session, caller, message_id=message_id, text=body.text)
+    return await get_message_response(session, message_id, member_id=caller.id)
 
 
 @router.put("/messages/{message_id}/reaction")
@@ -82,19 +81,44 @@ async def set_reaction(
     await messages.set_reaction(
         session, member_id=caller.id, message_id=message_id, reaction=body.reaction
     )
-    return await get_message_response(session, message_id)
+    return await get_message_response(session, message_id, member_id=caller.id)
 
 
-@router.get("/saved-messages")
+@router.put("/messages/{message_id}/pin")
+async def pin_message(
+    session: WriteSession, caller: CommunityCaller, message_id: UUID
+) -> MessageResponse:
+    await pins.set_pinned(session, caller, message_id=message_id, is_pinned=True)
+    return await get_message_response(session, message_id, member_id=caller.id)
+
+
+@router.delete("/messages/{message_id}/pin")
+async def unpin_message(
+    session: WriteSession, caller: CommunityCaller, message_id: UUID
+) -> MessageResponse:
+    await pins.set_pinned(session, caller, message_id=message_id, is_pinned=False)
+    return await get_message_response(session, message_id, member_id=caller.id)
+
+
+@router.get("/channels/{channel_id}/pins")
+async def list_pins(
+    session: ReadSession, caller: CommunityCaller, channel_id: UUID
+) -> Page[MessageResponse]:
+    """List the pinned messages, newest first."""
+    return await message_queries.list_pins(session, member_id=caller.id, channel_id=channel_id)
+
+
+@router.get("/saved-messages", response_model=Page[MessageResult])
 async def list_saved_messages(
     session: ReadSession,
     caller: CommunityCaller,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
-) -> Page[MessageResult]:
-    return await message_queries.list_saved_messages(
+) -> Response:
+    page = await search_queries.list_saved_messages(
         session, member_id=caller.id, cursor=cursor, limit=limit
     )
+    return Response(page, media_type="application/json")
 
 
 @router.put("/saved-messages/{message_id}", status_code=204)

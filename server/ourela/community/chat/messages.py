@@ -24,11 +24,10 @@ from ourela.community.chat.posting_rules import (
     check_not_removed,
 )
 from ourela.community.chat.publishing import publish_message, queue_channel_frame
-from ourela.community.chat.schemas import MessageResponse
+from ourela.community.chat.sender_queries import get_sender_state
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError
 from ourela.core.events import queue_signal
-from ourela.core.search import normalize_search_text
 from ourela.notifications.service import delete_subject_notifications
 from ourela.plans.models import Module
 from ourela.uploads.models import Upload
@@ -38,24 +37,23 @@ RECOUNT_SIGNAL = "unread.recount"
 
 async def edit_message(
     session: AsyncSession, caller: Caller, *, message_id: UUID, text: str | None
-) -> MessageResponse:
+) -> None:
     message = await get_message(session, member_id=caller.id, message_id=message_id)
     if message.sender_id != caller.id:
         raise ForbiddenError(member_id=caller.id, message_id=message_id)
     channel = await lock_message(session, message)
     check_not_removed(message)
     check_has_content(text, message.attachment_id)
-    await check_can_post(session, caller, channel)
+    sender = await get_sender_state(session, caller.id)
+    await check_can_post(session, caller, sender, channel)
     await MESSAGE_LIMIT.consume(session, caller.id)
     upload = await session.get(Upload, message.attachment_id) if message.attachment_id else None
     message.mentions = await resolve_mentions(session, channel, text)
-    message.text = text
-    message.search_text = normalize_search_text(text, upload.name if upload else None)
+    message.set_text(text, file_name=upload.name if upload else None)
     message.edited_at = get_now()
     message.revision = channel.increment_revision()
-    response = await publish_message(session, channel, message, MessageUpdatedFrame)
-    await notify_of_message(session, channel, response)
-    return response
+    response = await publish_message(session, channel, message, MessageUpdatedFrame, sender)
+    await notify_of_message(session, channel, response, sender.blocker_ids)
 
 
 async def set_reaction(
@@ -78,7 +76,8 @@ async def set_reaction(
         member_id=member_id,
         reaction=reaction,
     )
-    queue_channel_frame(session, channel, frame)
+    blocker_ids = (await get_sender_state(session, member_id)).blocker_ids
+    queue_channel_frame(session, channel, frame, blocker_ids)
 
 
 async def remove_message(session: AsyncSession, message: Message) -> None:

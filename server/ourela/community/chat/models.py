@@ -2,7 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, CheckConstraint, Index, UniqueConstraint, Uuid
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    CheckConstraint,
+    Column,
+    Index,
+    UniqueConstraint,
+    Uuid,
+    false,
+)
 from sqlalchemy import text as sql_text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
@@ -15,6 +24,7 @@ from ourela.core.columns import (
     build_timestamp_field,
     build_upload_field,
 )
+from ourela.core.search import normalize_search_text
 
 
 class ChannelType(StrEnum):
@@ -32,7 +42,7 @@ class Reaction(StrEnum):
 
 
 class Channel(SQLModel, table=True):
-    """A group channel, which has every Community member, or a direct chat between two."""
+    """A group channel of Community members, or a direct chat between two."""
 
     __tablename__ = "channels"
     __table_args__ = (
@@ -49,6 +59,12 @@ class Channel(SQLModel, table=True):
     image_id: UUID | None = build_upload_field()
     first_member_id: UUID | None = Field(default=None, foreign_key="members.id")
     second_member_id: UUID | None = Field(default=None, foreign_key="members.id", index=True)
+    # Empty for a channel that is open to every plan. A deleted plan's id stays, and admits nobody.
+    plan_ids: list[UUID] = Field(
+        default_factory=list, sa_type=ARRAY(Uuid), sa_column_kwargs={"server_default": "{}"}
+    )
+    # Only staff can post.
+    is_read_only: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     # Counts the changes to the channel's messages, without gaps.
     revision: int = Field(default=0, sa_type=BigInteger)
     created_at: datetime = build_timestamp_field()
@@ -82,6 +98,7 @@ class Message(SQLModel, table=True):
             "id",
             postgresql_where=sql_text("attachment_id IS NOT NULL"),
         ),
+        Index("ix_messages_pins", "channel_id", "sequence", postgresql_where=sql_text("is_pinned")),
         Index(
             "ix_messages_mentions",
             "channel_id",
@@ -108,6 +125,11 @@ class Message(SQLModel, table=True):
     mentions: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
     attachment_id: UUID | None = build_upload_field()
     reply_to_id: UUID | None = Field(default=None, foreign_key="messages.id", ondelete="SET NULL")
+    # A SharedCatalogItem. It is a copy, so that the message outlives the item.
+    catalog_item: dict[str, str] | None = Field(
+        default=None, sa_column=Column(JSONB(none_as_null=True))
+    )
+    is_pinned: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     # Maps a member id to that member's Reaction.
     reactions: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
     created_at: datetime = build_timestamp_field()
@@ -118,9 +140,16 @@ class Message(SQLModel, table=True):
         others = {key: value for key, value in self.reactions.items() if key != str(member_id)}
         self.reactions = others | {str(member_id): reaction} if reaction else others
 
+    def set_text(self, text: str | None, *, file_name: str | None) -> None:
+        self.text = text
+        item_title = self.catalog_item["title"] if self.catalog_item else None
+        self.search_text = normalize_search_text(text, file_name, item_title)
+
     def clear_content(self) -> None:
         self.removed = True
         self.text = self.attachment_id = self.reply_to_id = self.edited_at = None
+        self.catalog_item = None
+        self.is_pinned = False
         self.search_text = ""
         self.mentions = []
         self.reactions = {}

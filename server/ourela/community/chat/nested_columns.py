@@ -3,12 +3,14 @@
 from collections.abc import Callable
 from typing import Any
 
-from sqlalchemy import ColumnElement, any_, literal_column
+from sqlalchemy import ColumnElement, Text, any_, cast, literal_column
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Bundle, aliased
 from sqlmodel import case, col, func, select
 from sqlmodel.sql.expression import Select
 
-from ourela.community.chat.models import Message
+from ourela.community.chat.access import MEMBER_ID
+from ourela.community.chat.models import Block, Message
 from ourela.community.chat.schemas import MessageResponse
 from ourela.members.models import Member
 from ourela.uploads.models import Upload
@@ -58,12 +60,20 @@ def build_mentioned_usernames_column() -> ColumnElement[Any]:
     )
 
 
+def _build_reactions_column() -> ColumnElement[Any]:
+    """The reactions of those whom MEMBER_ID has not blocked."""
+    blocked_ids = select(cast(Block.blocked_member_id, Text)).where(Block.member_id == MEMBER_ID)
+    blocked_keys = func.array(blocked_ids.correlate(None).scalar_subquery())
+    return col(Message.reactions).op("-", return_type=JSONB)(blocked_keys)
+
+
 _SENDER = aliased(Member)
 _ORIGINAL, _ORIGINAL_SENDER, _ORIGINAL_UPLOAD = aliased(Message), aliased(Member), aliased(Upload)
 _JOINED_COLUMNS = {
     "sender": build_member_column("sender", _SENDER),
     "mentioned_usernames": build_mentioned_usernames_column().label("mentioned_usernames"),
     "attachment": build_upload_column("attachment", Upload),
+    "reactions": _build_reactions_column().label("reactions"),
     "reply_to": NestedColumn(
         "reply_to",
         id=_ORIGINAL.id,
@@ -75,7 +85,7 @@ _JOINED_COLUMNS = {
         removed=_ORIGINAL.removed,
     ),
 }
-# MessageResponse, by field name. A statement that selects these needs `join_message_relations`.
+# MessageResponse, by field name, as MEMBER_ID sees it. These need `join_message_relations`.
 MESSAGE_COLUMNS = {
     name: _JOINED_COLUMNS[name] if name in _JOINED_COLUMNS else getattr(Message, name)
     for name in MessageResponse.model_fields

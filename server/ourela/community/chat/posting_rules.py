@@ -7,8 +7,9 @@ from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.community.chat.access import IS_COMMUNITY_MEMBER, build_mute_end_column
+from ourela.community.chat.access import IS_COMMUNITY_MEMBER
 from ourela.community.chat.models import Block, Channel, Message
+from ourela.community.chat.sender_queries import SenderState
 from ourela.core.dates import format_date_time
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
@@ -42,15 +43,16 @@ async def check_direct_chat_open(session: AsyncSession, channel: Channel, member
         )
 
 
-async def check_can_post(session: AsyncSession, caller: Caller, channel: Channel) -> None:
-    statement = select(Member.rules_accepted_at, build_mute_end_column(caller.id)).where(
-        Member.id == caller.id
-    )
-    rules_accepted_at, muted_until = (await session.exec(statement)).one()
-    if rules_accepted_at is None:
+async def check_can_post(
+    session: AsyncSession, caller: Caller, sender: SenderState, channel: Channel
+) -> None:
+    if channel.is_read_only and not caller.is_moderator:
+        message = _("Only the team can post in this channel.")
+        raise RuleError("read_only", message, member_id=caller.id, channel_id=channel.id)
+    if sender.rules_accepted_at is None:
         message = _("Accept the community rules before you post.")
         raise RuleError("rules_not_accepted", message, member_id=caller.id)
-    if muted_until:
+    if muted_until := sender.muted_until:
         end = format_date_time(muted_until, caller.time_zone)
         raise RuleError("muted", _("You are muted until {end}.", end=end), muted_until=muted_until)
     await check_direct_chat_open(session, channel, caller.id)

@@ -21,6 +21,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.community.chat.access import filter_participant_ids
 from ourela.community.chat.models import (
     Channel,
     ChannelState,
@@ -101,11 +102,9 @@ async def mark_channel_read(
     )
     if channel is None:
         return set()
-    participant_ids = channel.participant_ids
-    reports = [
-        report for report in reports if not participant_ids or report.member_id in participant_ids
-    ]
-    member_ids = {report.member_id for report in reports}
+    reader_ids = {report.member_id for report in reports}
+    member_ids = await filter_participant_ids(session, channel, reader_ids)
+    reports = [report for report in reports if report.member_id in member_ids]
     seen = _build_seen_table(channel, reports)
     await _advance_markers(session, channel_id, seen)
     await _mark_notifications_read(session, channel_id, seen)

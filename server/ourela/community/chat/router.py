@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query, Response
 from ourela.auth.dependencies import CommunityCaller
 from ourela.community.chat import blocks, channel_queries, channels, history_queries, member_queries
 from ourela.community.chat.history_queries import MAX_SEQUENCE, Direction
+from ourela.community.chat.message_router import ChannelFilter
 from ourela.community.chat.message_router import router as message_router
 from ourela.community.chat.schemas import (
     ChannelDetail,
@@ -99,11 +100,12 @@ async def search_members(
     session: ReadSession,
     caller: CommunityCaller,
     q: SearchQuery = "",
+    channel_id: ChannelFilter = None,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[DirectoryMember]:
     return await member_queries.search_members(
-        session, member_id=caller.id, query=q, cursor=cursor, limit=limit
+        session, member_id=caller.id, query=q, channel_id=channel_id, cursor=cursor, limit=limit
     )
 
 

@@ -43,6 +43,13 @@ class ReplyPreview(ApiModel):
     removed: bool
 
 
+class SharedCatalogItem(ApiModel):
+    """The item as it was shared. `GET /catalog/{id}` has its current state, or answers 404."""
+
+    id: UUID
+    title: str
+
+
 class MessageResponse(ApiModel):
     id: UUID
     channel_id: UUID
@@ -55,11 +62,13 @@ class MessageResponse(ApiModel):
     mentions: list[UUID]
     mentioned_usernames: list[str]
     attachment: UploadResponse | None
+    catalog_item: SharedCatalogItem | None
     reply_to_id: UUID | None
     reply_to: ReplyPreview | None
     reactions: dict[UUID, Reaction] = Field(description="Keyed by member id.")
     created_at: datetime
     edited_at: datetime | None
+    is_pinned: bool
     removed: bool
 
 
@@ -90,12 +99,15 @@ class ChannelResponse(UnreadState):
     description: str
     image_url: str | None
     peer_id: UUID | None = Field(description="The other member of a direct chat.")
+    is_limited: bool = Field(description="Only for some plans, and for staff.")
+    is_read_only: bool = Field(description="Only staff can post.")
     silenced: bool
     last_message: MessageResponse | None
 
 
 class ChannelDetail(ChannelResponse):
     member_count: int = Field(description="Members who are active and have Community.")
+    plan_names: list[str] = Field(description="The plans of a limited channel.")
     muted_until: datetime | None = Field(description="The end of the caller's mute.")
     saved_message_ids: list[UUID]
 

@@ -4,18 +4,20 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
+from ourela.catalog.models import CatalogItem
 from ourela.community.chat.access import get_channel
 from ourela.community.chat.frames import MessageNewFrame, MessageSendFrame
 from ourela.community.chat.mentions import resolve_mentions
-from ourela.community.chat.message_queries import find_sent_message
+from ourela.community.chat.message_queries import get_sent_message
 from ourela.community.chat.models import Channel, Message
 from ourela.community.chat.notifications import notify_of_message
 from ourela.community.chat.posting_rules import MESSAGE_LIMIT, check_can_post, check_has_content
 from ourela.community.chat.publishing import publish_message
 from ourela.community.chat.schemas import MessageResponse
+from ourela.community.chat.sender_queries import get_sender_state
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.i18n import _
-from ourela.core.search import normalize_search_text
+from ourela.core.records import get_record
 from ourela.plans.models import Module
 from ourela.uploads.models import Upload
 from ourela.uploads.service import get_own_upload
@@ -41,6 +43,11 @@ async def _add_message(
     file_name = None
     if frame.attachment_id:
         file_name = (await _get_unattached_upload(session, sender_id, frame.attachment_id)).name
+    item = None
+    if frame.catalog_item_id:
+        item = await get_record(session, CatalogItem, frame.catalog_item_id)
+    text = frame.text or (item.title if item else None)
+    check_has_content(text, frame.attachment_id)
     mentions = await resolve_mentions(session, channel, frame.text, frame.mentions)
     revision = channel.increment_revision()
     message = Message(
@@ -49,12 +56,12 @@ async def _add_message(
         client_message_id=frame.client_message_id,
         sequence=revision,
         revision=revision,
-        text=frame.text,
-        search_text=normalize_search_text(frame.text, file_name),
         mentions=mentions,
         attachment_id=frame.attachment_id,
+        catalog_item={"id": str(item.id), "title": item.title} if item else None,
         reply_to_id=frame.reply_to_id,
     )
+    message.set_text(text, file_name=file_name)
     session.add(message)
     return message
 
@@ -67,19 +74,18 @@ async def send_message(
     channel = await get_channel(
         session, member_id=caller.id, channel_id=frame.channel_id, for_update=True
     )
-    stored_message = await find_sent_message(
-        session, sender_id=caller.id, client_message_id=frame.client_message_id
-    )
-    if stored_message:
+    sender = await get_sender_state(session, caller.id, frame.client_message_id)
+    if sender.is_repeat:
+        stored_message = await get_sent_message(
+            session, sender_id=caller.id, client_message_id=frame.client_message_id
+        )
         return stored_message, False
-
-    check_has_content(frame.text, frame.attachment_id)
-    await check_can_post(session, caller, channel)
+    await check_can_post(session, caller, sender, channel)
     if frame.reply_to_id:
         await _check_reply(session, channel.id, frame.reply_to_id)
     await MESSAGE_LIMIT.consume(session, caller.id)
 
     message = await _add_message(session, caller.id, channel, frame)
-    response = await publish_message(session, channel, message, MessageNewFrame)
-    await notify_of_message(session, channel, response)
+    response = await publish_message(session, channel, message, MessageNewFrame, sender)
+    await notify_of_message(session, channel, response, sender.blocker_ids)
     return response, True

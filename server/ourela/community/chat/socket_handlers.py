@@ -6,11 +6,13 @@ from ourela.community.chat.frames import (
     ChannelViewFrame,
     MessageNewFrame,
     MessageSendFrame,
+    TypingSendFrame,
 )
 from ourela.community.chat.messages import RECOUNT_SIGNAL
 from ourela.community.chat.models import Message
 from ourela.community.chat.read_markers import ReadReport, read_batcher
 from ourela.community.chat.sending import send_message
+from ourela.community.chat.typing_reports import relay_typing
 from ourela.community.chat.unread_queries import list_unread_frames
 from ourela.core.database import open_read_session, open_transaction
 from ourela.plans.models import Module
@@ -40,6 +42,10 @@ async def handle_channel_view(connection: Connection, frame: ChannelViewFrame) -
     connection.viewed_channel_id = frame.channel_id
 
 
+async def handle_typing_send(connection: Connection, frame: TypingSendFrame) -> None:
+    await relay_typing(connection.caller, frame.channel_id)
+
+
 async def send_unread_counts(connections: list[Connection], removed_message_id: UUID) -> None:
     """Recount for the connected members who had not read the message. No lock is held."""
     for start in range(0, len(connections), RECOUNT_BATCH_SIZE):
@@ -61,5 +67,6 @@ FRAME_HANDLERS: FrameHandlers = {
     "message.send": (MessageSendFrame, handle_message_send),
     "channel.read": (ChannelReadFrame, handle_channel_read),
     "channel.view": (ChannelViewFrame, handle_channel_view),
+    "typing.send": (TypingSendFrame, handle_typing_send),
 }
 SIGNAL_HANDLERS: SignalHandlers = {RECOUNT_SIGNAL: send_unread_counts}

@@ -1,6 +1,6 @@
-"""MessageResponse as JSON that PostgreSQL builds, for the history only.
+"""MessageResponse as JSON that PostgreSQL builds, for the lists of messages.
 
-History is the most requested list, and PostgreSQL serializes it several times faster than Python.
+These are the most requested lists, and PostgreSQL serializes them several times faster than Python.
 A test compares the result with the schema.
 """
 
@@ -8,6 +8,7 @@ from typing import Any
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import JSON, ColumnElement, literal_column
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 from sqlmodel import case, func
 
@@ -25,6 +26,10 @@ def build_json(**fields: Any) -> ColumnElement[Any]:
     for name, value in fields.items():
         arguments += [literal_column(f"'{to_camel(name)}'"), value]
     return func.json_build_object(*arguments, type_=JSON)
+
+
+def build_json_list(item: Any, ordering: Any) -> ColumnElement[Any]:
+    return func.coalesce(func.json_agg(aggregate_order_by(item, ordering)), func.json_build_array())
 
 
 def _format_timestamp(timestamp: Any) -> ColumnElement[Any]:

@@ -34,7 +34,7 @@ async def remove_message(
         await messages.remove_message(session, message)
     else:
         await reports.remove_message_as_moderator(session, caller, message)
-    return await get_message_response(session, message_id)
+    return await get_message_response(session, message_id, member_id=caller.id)
 
 
 @router.post("/reports", status_code=201, response_model=ReportReceipt)

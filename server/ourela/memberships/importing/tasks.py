@@ -6,6 +6,7 @@ from time import monotonic
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.community.chat.notifications import delete_inaccessible_notifications
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
 from ourela.core.events import queue_reauthentication
@@ -83,7 +84,9 @@ async def _update_members(session: AsyncSession, job: MemberImport, people: list
             member.plan_id = person.plan_id
         await set_paid_until(session, member, person.paid_until or member.paid_until)
         record_action(session, job.actor_id, member, "member.imported")
-    queue_reauthentication(session, [member.id for member in members])
+    member_ids = [member.id for member in members]
+    await delete_inaccessible_notifications(session, member_ids)
+    queue_reauthentication(session, member_ids)
     job.updated_count += len(members)
 
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
+from wtforms import BooleanField
 
 from ourela.community.chat import group_channels
 from ourela.community.chat.models import Channel
@@ -23,11 +24,19 @@ class ChannelForm(PageForm):
     name = build_text_field(lazy_gettext("Name"), 80)
     description = build_text_field(lazy_gettext("Description"), 200, required=False)
     image = forms.build_image_field(lazy_gettext("Image"))
+    plan_ids = forms.build_plans_field(
+        lazy_gettext(
+            "With none chosen, it is for everyone. "
+            "Moderators and administrators are in every channel."
+        )
+    )
+    is_read_only = BooleanField(lazy_gettext("Only moderators and administrators can post"))
 
 
 async def _render_channel_form(
     page: BackOfficePage, form: ChannelForm, channel_id: UUID | None
 ) -> Response:
+    await forms.load_plan_choices(page, form.plan_ids)
     if channel_id is None:
         return await page.render_form(form, title=_("New channel"), back_path=LIST_PATH)
     channel = await group_channels.get_group_channel(page.session, channel_id)
@@ -45,10 +54,12 @@ async def _save_channel(
 ) -> Response:
     form = await ChannelForm.read_request(page.request, max_files=1)
     channel = await forms.lock_form_record(session, form, Channel, channel_id)
+    await forms.load_plan_choices(page, form.plan_ids)
     if form.validate():
         async with roll_back_on_refusal(session, form):
             channel.image_id = await forms.store_image(session, form.image) or channel.image_id
-            group_channels.save_group_channel(session, channel.sqlmodel_update(form.data))
+            channel.sqlmodel_update(form.data | {"plan_ids": form.plan_ids.data or []})
+            await group_channels.save_group_channel(session, channel)
             return redirect_with_notice(LIST_PATH)
     return await _render_channel_form(page, form, channel_id)
 

@@ -5,15 +5,17 @@ from typing import Any
 from uuid import UUID
 
 from starlette.datastructures import UploadFile
-from wtforms import FileField
+from wtforms import FileField, SelectChoice, SelectMultipleField
 
 from ourela.core.database import WriteSession
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.core.records import RecordT, acquire_lock, get_record
+from ourela.plans.queries import list_plans
 from ourela.uploads.models import Upload
 from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
+from ourela.web.back_office.page import BackOfficePage
 from ourela.web.forms import PageForm
 
 MAX_UPLOAD_MEGABYTES = MAX_UPLOAD_SIZE // MEBIBYTE
@@ -32,6 +34,22 @@ def build_image_field(label: str) -> Any:
             "data-max-megabytes": MAX_UPLOAD_MEGABYTES,
         },
     )
+
+
+def build_plans_field(description: str) -> Any:
+    """Its choices come from `load_plan_choices`."""
+    return SelectMultipleField(
+        lazy_gettext("For these plans"),
+        coerce=lambda value: UUID(str(value)),
+        description=description,
+    )
+
+
+async def load_plan_choices(page: BackOfficePage, field: SelectMultipleField) -> None:
+    """A deleted plan stays chosen. Dropping the only one would open the record to everyone."""
+    names = {plan.id: plan.name for plan in await list_plans(page.session)}
+    names |= {plan_id: _("A deleted plan") for plan_id in field.data or [] if plan_id not in names}
+    field.choices = [SelectChoice(str(plan_id), name) for plan_id, name in names.items()]
 
 
 def is_chosen_file(value: object) -> bool:

@@ -3,7 +3,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Response
-from wtforms import DateTimeLocalField, IntegerField, SelectChoice, SelectMultipleField
+from wtforms import DateTimeLocalField, IntegerField
 from wtforms.validators import NumberRange, Optional
 
 from ourela.announcements import reports, service
@@ -15,7 +15,6 @@ from ourela.core.i18n import _, lazy_gettext
 from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
-from ourela.plans.queries import list_plans
 from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office import forms
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
@@ -35,11 +34,7 @@ class PostForm(PageForm):
     title = build_text_field(lazy_gettext("Title"), 80)
     text = build_text_field(lazy_gettext("Text"), 5000, multiline=True, render_kw={"rows": 6})
     image = forms.build_image_field(lazy_gettext("Image"))
-    plan_ids = SelectMultipleField(
-        lazy_gettext("For these plans"),
-        coerce=lambda value: UUID(str(value)),
-        description=lazy_gettext("With none chosen, it is for everyone."),
-    )
+    plan_ids = forms.build_plans_field(lazy_gettext("With none chosen, it is for everyone."))
     publishes_at = DateTimeLocalField(
         lazy_gettext("Publish at"),
         [Optional(), check_year],
@@ -78,13 +73,8 @@ def _read_values(form: PostForm, zone: ZoneInfo) -> PostValues:
     return PostValues.model_validate(form.data | times | {"plan_ids": form.plan_ids.data or []})
 
 
-async def _load_plans(page: BackOfficePage, form: PostForm) -> None:
-    plans = await list_plans(page.session)
-    form.plan_ids.choices = [SelectChoice(str(plan.id), plan.name) for plan in plans]
-
-
 async def _render_form(page: BackOfficePage, form: PostForm, post_id: UUID | None) -> Response:
-    await _load_plans(page, form)
+    await forms.load_plan_choices(page, form.plan_ids)
     options = {"template": "post.html", "back_path": LIST_PATH}
     if post_id is None:
         return await page.render_form(
@@ -107,10 +97,10 @@ async def _render_form(page: BackOfficePage, form: PostForm, post_id: UUID | Non
 async def _save_post(page: BackOfficePage, session: WriteSession, post_id: UUID | None) -> Response:
     zone = ZoneInfo(page.administrator.time_zone)
     form = await PostForm.read_request(page.request, max_files=1)
-    await _load_plans(page, form)
     post = await forms.lock_form_record(
         session, form, Post, post_id, lambda record: _build_stored_form(record, zone)
     )
+    await forms.load_plan_choices(page, form.plan_ids)
     if form.validate():
         async with roll_back_on_refusal(session, form):
             post.image_id = await forms.store_image(session, form.image) or post.image_id

@@ -7,11 +7,12 @@
 {% if channels["items"] %}
 <div class="rows">
   {% for channel in channels["items"] %}
-  {{ row(channel.name, channel.description, thumbnail(channel.image_id | upload_url, "messages-square"), "/admin/channels/" ~ channel.id) }}
+  {% set details = [channel.plan_ids and _("Limited by plan"), channel.is_read_only and _("Read-only"), channel.description] %}
+  {{ row(channel.name, details | select | join(" · "), thumbnail(channel.image_id | upload_url, "messages-square"), "/admin/channels/" ~ channel.id) }}
   {% endfor %}
 </div>
 {% else %}
-{{ empty_list(page, "messages-square", _("No channels yet"), _("Every member with Community joins each channel you open.")) }}
+{{ empty_list(page, "messages-square", _("No channels yet"), _("A channel is for every member with Community, or for the plans you choose.")) }}
 {% endif %}
 {{ page_links(page, channels) }}
 {% endblock %}
