@@ -15,6 +15,7 @@ from sqlmodel import select
 
 from dev.demo import (
     academy,
+    cards,
     catalog,
     clients,
     community,
@@ -58,6 +59,7 @@ async def load_demo_data() -> None:
                 stock,
                 clients,
                 community,
+                cards,
                 catalog,
                 academy,
                 showcase,

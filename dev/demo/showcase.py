@@ -9,14 +9,31 @@ import time_machine
 from dev.demo.context import DemoContext
 from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
+from ourela.pricing.products.schemas import ProductUpdate
+from ourela.pricing.products.service import update_product
 from ourela.showcase import quote_requests
 from ourela.showcase.models import ShowcaseSettings, ShowcaseStat
-from ourela.showcase.queries import find_own_showcase, list_product_choices
+from ourela.showcase.page_queries import find_own_showcase
+from ourela.showcase.queries import list_product_choices
 from ourela.showcase.schemas import QuoteRequestCreate, ShowcaseUpdate
 from ourela.showcase.service import save_showcase
 from ourela.showcase.visits import Visitor
 
 PRICED_PRODUCTS = ("Cathedral veil", "Linen apron", "Market tote", "Zip pouch", "Wildflower hoop")
+# Name: description, and the images after its first.
+PRODUCT_PAGES = {
+    "Cathedral veil": (
+        "Three metres of silk tulle with a hand-rolled edge, on a silver comb. "
+        "Your initials can be embroidered at the hem.",
+        ["bridal-dress", "embroidery-hoop"],
+    ),
+    "Linen apron": ("Washed linen that softens with use, with a riveted pocket.", ["fabric-stack"]),
+    "Market tote": ("A gingham tote with leather handles, made for the Saturday market.", []),
+    "Wedding dress": (
+        "Silk crepe and French lace, cut for you in three fittings.",
+        ["bridal-veil"],
+    ),
+}
 DAY_COUNT = 180
 # Views and contact clicks of the last 7 days, oldest first.
 LAST_WEEK = ((31, 2), (37, 3), (34, 1), (51, 5), (61, 6), (45, 3), (53, 4))
@@ -55,15 +72,33 @@ def _build_stats(caller: Caller) -> list[ShowcaseStat]:
     ]
 
 
+async def _fill_product_pages(demo: DemoContext, caller: Caller) -> None:
+    for product in await list_product_choices(demo.session, caller):
+        if product.name in PRODUCT_PAGES:
+            description, stems = PRODUCT_PAGES[product.name]
+            photo_ids = [
+                product.photo_id,
+                *[await demo.upload_image(stem, caller) for stem in stems],
+            ]
+            body = ProductUpdate(description=description, photo_ids=photo_ids)
+            await update_product(
+                demo.session, member_id=caller.id, product_id=product.id, body=body
+            )
+
+
 async def load(demo: DemoContext) -> None:
     session, marina = demo.session, demo.callers["marina"]
+    await _fill_product_pages(demo, marina)
     product_ids = {choice.name: choice.id for choice in await list_product_choices(session, marina)}
     priced_ids = [product_ids[name] for name in PRICED_PRODUCTS]
     body = ShowcaseUpdate(
         name="Ateliê Marina Costa",
-        contact="marina@atelie.example",
+        contact="marina@atelie.example, WhatsApp +1 202 555 0142",
         headline="Veils and linen goods",
         introduction="Cut and sewn by hand, one order at a time.",
+        city="Curitiba",
+        lead_time="3 weeks",
+        cover_id=await demo.upload_image("atelier-cover", marina),
         product_ids=[*priced_ids, product_ids["Wedding dress"]],
         priced_product_ids=priced_ids,
         is_published=True,

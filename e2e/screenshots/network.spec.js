@@ -88,6 +88,7 @@ test('showcase pages', async ({ page }) => {
   await page.goto(url);
   await captureBothSizes(page, 'showcase/page');
   await followLink(page, 'Cathedral veil');
+  await followLink(page, 'Ask about this');
   await getField(page, 'What would you like made?').fill('In ivory, 3 m long.');
   await getField(page, 'Your name').fill('Beatriz Alves');
   await capture(page, 'showcase/request');
@@ -97,7 +98,7 @@ test('showcase pages', async ({ page }) => {
   await capture(page, 'showcase/request-refused');
   await followLink(page, 'Back to the showcase');
   await getButton(page, 'Discard').click();
-  await followLink(page, /^Contact$/);
+  await followLink(page, 'More ways to get in touch');
   await captureBothSizes(page, 'showcase/contact');
   await page.goto(`${API_URL}/s/unknown`);
   await capture(page, 'showcase/not-found');

@@ -3,14 +3,49 @@ const { API_URL } = require('./servers');
 
 /** Publish `member`'s showcase through its editor's form, and return the public address. */
 async function publishShowcase(playwright, member, fields = {}) {
+  const defaults = { name: 'Ateliê Rosa', contact: 'rosa@atelie.example', is_published: 'true' };
+  const multipart = new FormData();
+  for (const [name, values] of Object.entries({ ...defaults, ...fields })) {
+    for (const value of [values].flat()) multipart.append(name, value);
+  }
   const client = await playwright.request.newContext({ baseURL: API_URL });
   await client.get((await member.api.post('/auth/web-session', {})).url);
   await client.post('/showcase/edit', {
     headers: { 'Sec-Fetch-Site': 'same-origin' },
-    form: { name: 'Ateliê Rosa', contact: 'rosa@atelie.example', is_published: 'true', ...fields },
+    multipart,
   });
   await client.dispose();
   return (await member.api.get('/showcase')).url;
+}
+
+/** Upload an image file for `member`, and resolve to its id. */
+async function uploadPhoto(member, file) {
+  const body = new FormData();
+  body.append('file', file);
+  return (await member.api.post('/uploads', body)).id;
+}
+
+/** A JPEG with detail at every scale, which compresses as badly as a photograph of fabric. */
+async function createPhotograph(page, width, height) {
+  const dataUrl = await page.evaluate(
+    (size) => {
+      const canvas = Object.assign(document.createElement('canvas'), size);
+      const context = canvas.getContext('2d');
+      for (let octave = 0; octave < 9; octave += 1) {
+        const side = 4 * 2 ** octave;
+        const layer = new OffscreenCanvas(side, side);
+        const pixels = Uint8ClampedArray.from({ length: side * side * 4 }, (_, index) =>
+          index % 4 === 3 ? 255 : Math.random() * 255,
+        );
+        layer.getContext('2d').putImageData(new ImageData(pixels, side), 0, 0);
+        context.globalAlpha = 1 / Math.sqrt(1 + 2 * octave);
+        context.drawImage(layer, 0, 0, size.width, size.height);
+      }
+      return canvas.toDataURL('image/jpeg', 0.92);
+    },
+    { width, height },
+  );
+  return new File([Buffer.from(dataUrl.split(',')[1], 'base64')], 'photo.jpg');
 }
 
 /** Open a public page, and resolve once the server has answered its beacon. */
@@ -34,4 +69,11 @@ function getChart(page, name) {
   return page.getByRole('img', { name: new RegExp(`^${name}:`) });
 }
 
-module.exports = { getChart, publishShowcase, sendQuoteRequest, visitPage };
+module.exports = {
+  createPhotograph,
+  getChart,
+  publishShowcase,
+  sendQuoteRequest,
+  uploadPhoto,
+  visitPage,
+};

@@ -22,7 +22,7 @@ test('a direct chat starts from a member search and reaches the other list', asy
   await openApp(page, ana, '/community');
 
   await getButton(page, 'New chat').click();
-  await page.getByRole('searchbox', { name: 'Search members' }).fill(bia.username);
+  await page.getByRole('searchbox', { name: 'Name, craft or city' }).fill(bia.username);
   await getButton(page, new RegExp(bia.username)).click();
   await sendText(page, 'Hello Bia');
 

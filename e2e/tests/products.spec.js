@@ -175,9 +175,10 @@ test('a calculated hourly rate becomes the default of a new product', async ({ p
 test('a photo is saved with the product', async ({ page }) => {
   const apron = await openApron(page);
 
-  await getButton(page, 'Product photo').click();
+  await getButton(page, 'Photos').click();
+  await getButton(page, 'Add a photo').click();
   await pickFile(page, getButton(page, 'Choose from library'), 'dev/demo/images/linen-apron.png');
-  await expect(getButton(page, 'Product photo').locator('img')).toBeVisible();
+  await expect(getButton(page, 'Photos').locator('img')).toBeVisible();
   await getButton(page, 'Save').click();
 
   await expect(getText(page, 'Product saved')).toBeVisible();

@@ -34,6 +34,7 @@ from ourela.purchasing.router import router as purchasing_router
 from ourela.quotes.order_link_router import router as order_link_router
 from ourela.quotes.router import router as quotes_router
 from ourela.realtime.router import router as realtime_router
+from ourela.showcase.page_queries import select_public_showcases
 from ourela.showcase.router import router as showcase_router
 from ourela.stock.router import router as stock_router
 from ourela.uploads.router import router as uploads_router
@@ -41,6 +42,7 @@ from ourela.web.account.unsubscribe import router as unsubscribe_router
 from ourela.web.client_order.document_router import router as order_document_router
 from ourela.web.client_quote.document_router import router as quote_document_router
 from ourela.web.router import router as web_router
+from ourela.web.showcase.qr_card import router as qr_card_router
 
 MAX_BODY_SIZE = MEBIBYTE
 ERROR_RESPONSE = {"model": ErrorResponse, "description": "The request was refused."}
@@ -76,6 +78,7 @@ ROUTERS = (
     health_router,
     quote_document_router,
     order_document_router,
+    qr_card_router,
     unsubscribe_router,
     web_router,
 )
@@ -91,6 +94,7 @@ UPLOAD_ACCESS_RULES = (
 
 def add_routes(app: FastAPI) -> None:
     app.state.upload_access_rules = UPLOAD_ACCESS_RULES
+    app.state.select_public_showcases = select_public_showcases
     app.state.relabel_currency = relabel_currency
     for router in ROUTERS:
         app.include_router(router, max_body_size=MAX_BODY_SIZE, responses={"4XX": ERROR_RESPONSE})

@@ -125,6 +125,21 @@ def test_upgraded_clients_start_with_the_released_suggestions(application_client
     assert find_differences(RECORDED_RESPONSES["/clients"]["items"], clients) == []
 
 
+@pytest.mark.parametrize(
+    ("table", "column", "list_table", "key"),
+    [
+        ("products", "photo_id", "product_photos", "product_id"),
+        ("catalog_items", "image_id", "catalog_files", "item_id"),
+    ],
+)
+def test_upgrade_lists_each_single_image(released_tables, table, column, list_table, key):
+    expected_pairs = {(row["id"], row[column]) for row in released_tables[table] if row[column]}
+
+    pairs = {(row[key], row["upload_id"]) for row in read_tables()[list_table]}
+
+    assert pairs == expected_pairs != set()
+
+
 def test_upgrade_makes_order_notes_private(released_tables):
     expected_notes = {order["id"]: (None, order["notes"]) for order in released_tables["orders"]}
 

@@ -1,4 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +15,10 @@ import { useStableCallback } from '../lib/useStableCallback';
 import { usePhotoUpload } from './usePhotoUpload';
 
 const TILE_SIZE = 72;
+// Leaves room to tap the photo between its two buttons.
+const COVER_TILE_SIZE = 96;
 
-function AddPhotoTile(props) {
+function AddPhotoTile({ size, ...props }) {
   const { t } = useTranslation();
   const { progress, sourceActions } = usePhotoUpload(props);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -25,7 +28,7 @@ function AddPhotoTile(props) {
         aria-label={t('photo.add')}
         isWrite
         className="items-center justify-center rounded-picture border-2 border-dashed border-stitch px-2"
-        style={{ width: TILE_SIZE, height: TILE_SIZE }}
+        style={{ width: size, height: size }}
         onPress={() => progress === null && setIsMenuOpen(true)}
       >
         {progress === null ? (
@@ -46,12 +49,36 @@ function AddPhotoTile(props) {
   );
 }
 
-/** Thumbnails of `photos` (`{id, url}`) that open in full screen. `onChange` makes them editable. */
-export function PhotoGrid({ photos, maxCount, onChange, onUploadingChange }) {
+function CoverButton({ index, onPress }) {
+  const { t } = useTranslation();
+  const isCover = index === 0;
+  return (
+    <Touchable
+      aria-label={t(isCover ? 'photo.isCover' : 'photo.makeCover', { number: index + 1 })}
+      hitSlop={8}
+      className="absolute bottom-0.5 left-0.5 h-7 w-7 items-center justify-center rounded-full bg-surface"
+      onPress={onPress}
+    >
+      <Icon
+        icon={Star}
+        size={15}
+        color={isCover ? 'accent-text' : 'foreground'}
+        isFilled={isCover}
+      />
+    </Touchable>
+  );
+}
+
+/**
+ * Thumbnails of `photos` (`{id, url}`) that open in full screen. `onChange` makes them editable.
+ * With `hasCover`, a star marks the first photo and moves any other to the front.
+ */
+export function PhotoGrid({ photos, maxCount, hasCover, onChange, onUploadingChange }) {
   const { t } = useTranslation();
   const [viewer, setViewer] = useState({ visible: false });
   // An upload takes long enough for another photo to be removed meanwhile.
   const addPhoto = useStableCallback(({ id, url }) => onChange([...photos, { id, url }]));
+  const size = hasCover ? COVER_TILE_SIZE : TILE_SIZE;
   const images = photos.map((photo, index) => ({
     ...photo,
     label: t('photo.numbered', { number: index + 1 }),
@@ -65,8 +92,16 @@ export function PhotoGrid({ photos, maxCount, onChange, onUploadingChange }) {
               aria-label={photo.label}
               onPress={() => setViewer({ visible: true, initialIndex: index })}
             >
-              <Picture url={photo.url} size={TILE_SIZE} />
+              <Picture url={photo.url} size={size} />
             </Touchable>
+            {hasCover ? (
+              <CoverButton
+                index={index}
+                onPress={() =>
+                  onChange([photos[index], ...photos.filter(({ id }) => id !== photo.id)])
+                }
+              />
+            ) : null}
             {onChange ? (
               <Touchable
                 aria-label={t('photo.removeNumbered', { number: index + 1 })}
@@ -81,7 +116,7 @@ export function PhotoGrid({ photos, maxCount, onChange, onUploadingChange }) {
         );
       })}
       {onChange && photos.length < maxCount ? (
-        <AddPhotoTile onUploaded={addPhoto} onUploadingChange={onUploadingChange} />
+        <AddPhotoTile size={size} onUploaded={addPhoto} onUploadingChange={onUploadingChange} />
       ) : null}
       <ImageViewer
         {...viewer}

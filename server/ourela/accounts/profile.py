@@ -10,6 +10,8 @@ from ourela.auth.models import CodePurpose
 from ourela.core.clock import get_now
 from ourela.core.events import queue_reauthentication
 from ourela.core.i18n import find_language
+from ourela.core.records import get_record
+from ourela.core.search import build_word_list
 from ourela.mail.models import MailKind
 from ourela.mail.service import cancel_member_mail
 from ourela.members.models import Member
@@ -42,7 +44,7 @@ async def adopt_device_region(session: AsyncSession, member_id: UUID, region: De
 
 
 async def update_profile(session: AsyncSession, *, member_id: UUID, body: ProfileUpdate) -> None:
-    member = await session.get_one(Member, member_id)
+    member = await get_record(session, Member, member_id, for_update=True)
     if body.avatar_id and body.avatar_id != member.avatar_id:
         await get_own_upload(
             session, member_id=member_id, upload_id=body.avatar_id, require_image=True
@@ -51,6 +53,7 @@ async def update_profile(session: AsyncSession, *, member_id: UUID, body: Profil
         await change_email(session, member, body.email)
     member.sqlmodel_update(body.get_changes())
     rename_member(member, member.display_name)
+    member.card_words = build_word_list(member.craft, member.city, member.about)
     queue_reauthentication(session, [member_id])
 
 

@@ -7,7 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from ourela.auth.hashing import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from ourela.core.i18n import LANGUAGES, _
 from ourela.core.money import CurrencyModel
-from ourela.core.schemas import ApiModel, Name, RequestModel, build_patch_field
+from ourela.core.schemas import ApiModel, BlankAsNone, Name, RequestModel, build_patch_field
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
 from ourela.members.models import AccountStatus, Role
@@ -45,6 +45,9 @@ class MemberResponse(CurrencyModel):
     display_name: str
     email: str | None
     avatar_url: str | None
+    craft: str | None
+    city: str | None
+    about: str | None
     plan_id: UUID
     plan: PlanResponse
     account_status: AccountStatus
@@ -60,6 +63,9 @@ class ProfileUpdate(RequestModel):
     display_name: Annotated[Name, AfterValidator(normalize_display_name)] = build_patch_field()
     email: Annotated[str | None, Field(max_length=254), AfterValidator(normalize_email)] = None
     avatar_id: UUID | None = None
+    craft: Annotated[str | None, Field(max_length=60), BlankAsNone] = None
+    city: Annotated[str | None, Field(max_length=60), BlankAsNone] = None
+    about: Annotated[str | None, Field(max_length=300), BlankAsNone] = None
     currency: CurrencyCode = build_patch_field()
     time_zone: Annotated[str, AfterValidator(_validate_time_zone)] = build_patch_field()
     language: Annotated[str, AfterValidator(_validate_language)] = build_patch_field()

@@ -1,5 +1,6 @@
 """Substring search that ignores case, accents and word order."""
 
+import re
 from typing import Annotated, Any
 
 from anyascii import anyascii
@@ -36,3 +37,17 @@ def build_scan_condition(columns: list[Any], query: str) -> ColumnElement[bool]:
     text = func.unaccent(func.concat_ws(" ", *columns))
     words = query.replace("\x00", "").split()
     return and_(true(), *(text.ilike(func.unaccent(_build_like_pattern(word))) for word in words))
+
+
+def build_word_list(*parts: str | None) -> str:
+    """Fold `parts` into letters and digits, with a space before each word.
+
+    `LIKE '% prefix%'` then finds the words that start with a prefix.
+    """
+    return "".join(f" {word}" for word in re.findall("[a-z0-9]+", normalize_search_text(*parts)))
+
+
+def build_word_list_column(*columns: Any) -> ColumnElement[str]:
+    """`build_word_list` as a SQL expression, for a table small enough to scan."""
+    text = func.lower(func.unaccent(func.concat_ws(" ", "", *columns)))
+    return func.regexp_replace(text, "[^a-z0-9]+", " ", "g")

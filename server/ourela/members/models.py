@@ -50,6 +50,12 @@ class Member(SQLModel, table=True):
     username: str = Field(unique=True)
     display_name: str
     search_text: str = build_search_text_field()
+    # Her card, which other members of the community see.
+    craft: str | None = None
+    city: str | None = None
+    about: str | None = None
+    # `build_word_list` of the three.
+    card_words: str = Field(default="", sa_column_kwargs={"server_default": ""})
     email: str | None = None
     # The address that an administrator gave. It differs from `email` once the member changes hers.
     operator_email: str | None = None

@@ -5,7 +5,12 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field, SQLModel
 
-from ourela.core.columns import build_id_field, build_owner_field, build_timestamp_field
+from ourela.core.columns import (
+    build_id_field,
+    build_owner_field,
+    build_timestamp_field,
+    build_upload_field,
+)
 
 DEFAULT_PRODUCT_LIMIT = 12
 MAX_PRODUCT_LIMIT = 100
@@ -29,6 +34,10 @@ class Showcase(SQLModel, table=True):
     slug: str = Field(unique=True)
     headline: str = ""
     introduction: str = ""
+    city: str = ""
+    # Free text, such as "3 weeks".
+    lead_time: str = ""
+    cover_id: UUID | None = build_upload_field()
     is_published: bool = False
     # Set by an administrator. The member cannot publish until it is cleared.
     is_blocked: bool = False

@@ -1,80 +1,35 @@
-"""Reads of showcases and their products. No statement here selects a cost."""
+"""Reads of showcases, for their owners and for administrators."""
 
-from typing import Any
-from uuid import UUID
-
-from sqlalchemy import case, func
-from sqlmodel import and_, col, select
+from sqlalchemy import func
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from ourela.ateliers.service import get_atelier
 from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, fetch_first, select_columns
+from ourela.core.reads import fetch_all, select_columns
 from ourela.core.search import build_search_condition
-from ourela.members.conditions import build_module_access_condition
 from ourela.members.models import Member
-from ourela.plans.models import Module, Plan
+from ourela.plans.models import Module
 from ourela.pricing.products.models import IS_SELLABLE, Product
 from ourela.showcase.models import (
-    DEFAULT_PRODUCT_LIMIT,
     Showcase,
     ShowcaseProduct,
     ShowcaseSettings,
 )
+from ourela.showcase.page_queries import IS_PUBLIC, find_own_showcase, list_displayed_products
 from ourela.showcase.schemas import (
-    DisplayedProduct,
     ProductChoice,
     ShowcaseListItem,
     ShowcaseResponse,
-    ShowcaseView,
 )
-from ourela.showcase.slugs import SLUG_PATTERN, build_showcase_url, calculate_owner_key
+from ourela.showcase.slugs import build_showcase_url, calculate_owner_key
 from ourela.showcase.summary import get_summary
 from ourela.uploads.urls import build_upload_url
 
 PREVIEW_PHOTO_COUNT = 3
 
-# For a statement that joins Showcase and Member.
-_IS_PUBLIC = and_(col(Showcase.is_published), build_module_access_condition(Module.NETWORK))
 _SHOWCASES = PageQuery(ShowcaseListItem, [Member.search_text, Showcase.member_id])
-
-
-def _select_views() -> Select[Any]:
-    product_limit = select(ShowcaseSettings.product_limit).scalar_subquery()
-    return (
-        select_columns(
-            Showcase.member_id,
-            Showcase.slug,
-            Showcase.headline,
-            Showcase.introduction,
-            Showcase.is_published,
-            Showcase.is_blocked,
-            Plan.modules,
-            Member.currency,
-            Member.locale,
-            Member.language,
-            Member.time_zone,
-            func.coalesce(product_limit, DEFAULT_PRODUCT_LIMIT).label("product_limit"),
-            select(ShowcaseSettings.footer_text).label("footer_text"),
-        )
-        .join_from(Showcase, Member)
-        .join(Plan)
-    )
-
-
-async def find_public_showcase(session: AsyncSession, slug: str) -> ShowcaseView | None:
-    """Return the showcase while it is published, and its owner is active and has Network."""
-    if not SLUG_PATTERN.fullmatch(slug.lower()):
-        return None
-    statement = _select_views().where(col(Showcase.slug) == slug.lower(), _IS_PUBLIC)
-    return await fetch_first(session, ShowcaseView, statement)
-
-
-async def find_own_showcase(session: AsyncSession, member_id: UUID) -> ShowcaseView | None:
-    statement = _select_views().where(col(Showcase.member_id) == member_id)
-    return await fetch_first(session, ShowcaseView, statement)
 
 
 async def list_showcases(
@@ -87,7 +42,7 @@ async def list_showcases(
             Showcase.slug,
             Showcase.is_published,
             Showcase.is_blocked,
-            _IS_PUBLIC.label("is_public"),
+            IS_PUBLIC.label("is_public"),
         )
         .join_from(Showcase, Member)
         .where(
@@ -100,22 +55,6 @@ async def list_showcases(
 async def get_showcase_settings(session: AsyncSession) -> ShowcaseSettings:
     """Return the stored settings, or unsaved ones with the defaults."""
     return await session.get(ShowcaseSettings, 1) or ShowcaseSettings()
-
-
-async def list_displayed_products(
-    session: AsyncSession, showcase: ShowcaseView
-) -> list[DisplayedProduct]:
-    if Module.PRICING not in showcase.modules:
-        return []
-    price = case((col(ShowcaseProduct.shows_price), Product.selling_price))
-    statement = (
-        select_columns(Product.id, Product.name, Product.photo_id, price.label("price"))
-        .join_from(ShowcaseProduct, Product)
-        .where(col(ShowcaseProduct.member_id) == showcase.member_id, IS_SELLABLE)
-        .order_by(col(ShowcaseProduct.sort_index))
-        .limit(showcase.product_limit)
-    )
-    return await fetch_all(session, DisplayedProduct, statement)
 
 
 async def list_product_choices(session: AsyncSession, caller: Caller) -> list[ProductChoice]:

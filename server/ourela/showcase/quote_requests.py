@@ -23,7 +23,7 @@ from ourela.quotes.schemas import QuoteCreate, QuoteLineInput
 from ourela.quotes.service import create_quote
 from ourela.sales.products import load_products
 from ourela.showcase.models import Metric, QuoteRequest
-from ourela.showcase.queries import list_displayed_products
+from ourela.showcase.page_queries import list_displayed_products
 from ourela.showcase.schemas import QuoteRequestCreate, ShowcaseView
 from ourela.showcase.stats import increment_metric
 from ourela.showcase.visits import Visitor
@@ -55,16 +55,19 @@ async def create_request(
         return existing
     await REQUEST_LIMIT.consume(session, f"{showcase.member_id}:{visitor.address}")
     displayed_ids = [product.id for product in await list_displayed_products(session, showcase)]
-    # The product can leave the showcase while the visitor writes.
+    # The product can leave the showcase, or be deleted, while the visitor writes.
     product_names = await session.exec(
-        select(Product.name).filter_by(id=body.product_id, member_id=showcase.member_id)
+        select(Product.name)
+        .filter_by(id=body.product_id, member_id=showcase.member_id)
+        .with_for_update(read=True, key_share=True)
     )
+    stored_name = product_names.first()
     request = QuoteRequest(
-        **body.model_dump(by_alias=False, exclude={"product_id"}),
+        **body.model_dump(by_alias=False, exclude={"product_id", "product_name"}),
         id=request_id,
         member_id=showcase.member_id,
-        product_id=body.product_id if body.product_id in displayed_ids else None,
-        product_name=product_names.first(),
+        product_id=body.product_id if stored_name and body.product_id in displayed_ids else None,
+        product_name=stored_name or body.product_name,
         request_digest=digest,
     )
     session.add(request)

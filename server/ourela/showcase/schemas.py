@@ -62,6 +62,8 @@ class QuoteRequestCreate(RequestModel):
     client_contact: str
     message: str
     product_id: UUID | None = None
+    # As the form showed it. Used only if the product has been deleted since.
+    product_name: str | None = None
 
 
 class ShowcaseUpdate(RequestModel):
@@ -71,6 +73,10 @@ class ShowcaseUpdate(RequestModel):
     contact: str
     headline: str
     introduction: str
+    city: str
+    lead_time: str
+    # Unset keeps the stored cover.
+    cover_id: UUID | None = None
     product_ids: list[UUID]
     priced_product_ids: list[UUID]
     is_published: bool
@@ -81,8 +87,14 @@ class ShowcaseView(ApiModel):
 
     member_id: UUID
     slug: str
+    name: str
+    logo_id: UUID | None
+    contact: str | None
     headline: str
     introduction: str
+    city: str
+    lead_time: str
+    cover_id: UUID | None
     is_published: bool
     is_blocked: bool
     modules: list[str]
@@ -98,8 +110,16 @@ class DisplayedProduct(ApiModel):
     id: UUID
     name: str
     photo_id: UUID | None
-    # None when the member hides it.
+    # None when the member hides it, or when it is zero.
     price: Decimal | None
+
+
+class DisplayedProductDetails(DisplayedProduct):
+    description: str | None
+    photo_ids: list[UUID]
+    # Of the first photo, which sets the shape of the gallery.
+    width: int | None
+    height: int | None
 
 
 class ProductChoice(ApiModel):

@@ -70,10 +70,7 @@ async def save_showcase(session: AsyncSession, caller: Caller, body: ShowcaseUpd
         raise RuleError("showcase_blocked", BLOCKED_MESSAGE, member_id=caller.id)
     if body.is_published and not body.contact:
         raise RuleError("invalid", _("Add a way to reach you before you publish."), field="contact")
-    showcase.headline = body.headline
-    showcase.introduction = body.introduction
-    showcase.is_published = body.is_published
-    session.add(showcase)
+    session.add(showcase.sqlmodel_update(body.get_changes()))
     atelier = AtelierUpdate(name=body.name, contact=body.contact)
     await update_atelier(session, member_id=caller.id, body=atelier)
     # Without Pricing the editor has no products, and the stored choice is kept.

@@ -51,8 +51,8 @@ def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Ima
     return image.convert(mode)
 
 
-def write_reduced_copy(image: Image.Image, path: Path, max_size: int) -> None:
-    """Write `image` upright, with no side above `max_size`. A JPEG is decoded at a reduced size."""
+def reduce_image(image: Image.Image, max_size: int) -> Image.Image:
+    """Copy `image` upright, with no side above `max_size`. A JPEG is decoded at a reduced size."""
     scale = min(1, max_size / max(image.size))
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     image.draft(None, size)
@@ -60,4 +60,8 @@ def write_reduced_copy(image: Image.Image, path: Path, max_size: int) -> None:
     copy = _reduce_in_bands(image, factor).resize(size, Image.Resampling.LANCZOS)
     copy = _convert_to_srgb(copy, image.info.get("icc_profile"))
     copy.getexif()[Base.Orientation] = image.getexif().get(Base.Orientation, 1)
-    ImageOps.exif_transpose(copy).save(path, "WEBP", quality=82, icc_profile=None)
+    return ImageOps.exif_transpose(copy)
+
+
+def write_reduced_copy(image: Image.Image, path: Path, max_size: int) -> None:
+    reduce_image(image, max_size).save(path, "WEBP", quality=82, icc_profile=None)

@@ -1,5 +1,6 @@
 """Writing an upload's files, in threads whose number bounds the memory of a process."""
 
+from collections.abc import Callable
 from functools import partial
 from pathlib import Path, PurePosixPath
 from typing import BinaryIO
@@ -62,14 +63,17 @@ async def write_files(upload: Upload, source: BinaryIO, *, is_document: bool) ->
     upload.is_sanitized = True
 
 
-def _write_missing_preview(upload: Upload) -> None:
-    preview_path = storage.get_preview_path(upload.id)
-    # Another request may have written it while this one waited for the limiter.
-    if not preview_path.exists():
-        with storage.replace_atomically(preview_path) as path:
-            photos.write_preview(storage.get_file_path(upload.id), path)
+async def write_missing_copy(
+    upload: Upload, path: Path, write_copy: Callable[[Path, Path], None]
+) -> None:
+    """Create `path` with `write_copy(source_path, destination_path)`, unless it exists."""
 
+    def write_once() -> None:
+        # Another request may have written it while this one waited for the limiter.
+        if not path.exists():
+            with storage.replace_atomically(path) as temporary_path:
+                write_copy(storage.get_file_path(upload.id), temporary_path)
 
-async def write_preview(upload: Upload) -> None:
-    limiter = _select_image_limiter((upload.width or 0) * (upload.height or 0))
-    await to_thread.run_sync(_write_missing_preview, upload, limiter=limiter)
+    if not await to_thread.run_sync(path.exists):
+        limiter = _select_image_limiter((upload.width or 0) * (upload.height or 0))
+        await to_thread.run_sync(write_once, limiter=limiter)

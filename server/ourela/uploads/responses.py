@@ -1,10 +1,13 @@
+from functools import partial
+
 from fastapi.responses import FileResponse
 
 from ourela.core.errors import NotFoundError
-from ourela.uploads import processing, storage
+from ourela.uploads import photos, processing, storage
 from ourela.uploads.file_types import PHOTO_MIME_TYPES, VIDEO_MIME_TYPES
 from ourela.uploads.models import Upload
 from ourela.uploads.previews import PREVIEW_MIME_TYPE, PREVIEW_SIZE
+from ourela.uploads.variants import Variant, write_variant
 
 FILE_HEADERS = {
     "Cache-Control": "private, max-age=3600",
@@ -31,13 +34,25 @@ def build_file_response(upload: Upload, *, thumbnail: bool = False) -> FileRespo
     )
 
 
-async def build_preview_response(upload: Upload) -> FileResponse:
-    """Serve a photo with no side above PREVIEW_SIZE. A copy is written on the first request."""
+def _get_photo_size(upload: Upload) -> tuple[int, int]:
+    """Raise NotFoundError unless `upload` is a photo whose file exists."""
     if not (upload.width and upload.height and storage.get_file_path(upload.id).exists()):
         raise NotFoundError(upload_id=upload.id)
-    if upload.mime in PHOTO_MIME_TYPES and max(upload.width, upload.height) <= PREVIEW_SIZE:
+    return upload.width, upload.height
+
+
+async def build_preview_response(upload: Upload) -> FileResponse:
+    """Serve a photo with no side above PREVIEW_SIZE. A copy is written on the first request."""
+    if max(_get_photo_size(upload)) <= PREVIEW_SIZE and upload.mime in PHOTO_MIME_TYPES:
         return build_file_response(upload)
     path = storage.get_preview_path(upload.id)
-    if not path.exists():
-        await processing.write_preview(upload)
+    await processing.write_missing_copy(upload, path, photos.write_preview)
     return FileResponse(path, media_type=PREVIEW_MIME_TYPE, headers=FILE_HEADERS)
+
+
+async def build_variant_response(upload: Upload, variant: Variant) -> FileResponse:
+    """Serve a photo as `variant`, which is written on the first request."""
+    path = storage.get_variant_path(upload.id, variant.name)
+    write_copy = partial(write_variant, size=_get_photo_size(upload), variant=variant)
+    await processing.write_missing_copy(upload, path, write_copy)
+    return FileResponse(path, media_type=f"image/{variant.image_format}", headers=FILE_HEADERS)

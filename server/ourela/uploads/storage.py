@@ -12,6 +12,7 @@ from typing import BinaryIO
 from uuid import UUID, uuid4
 
 from ourela.core.settings import get_settings
+from ourela.uploads.variants import VARIANTS
 
 PENDING_SUFFIX = ".pending"
 
@@ -26,6 +27,10 @@ def get_thumbnail_path(upload_id: UUID) -> Path:
 
 def get_preview_path(upload_id: UUID) -> Path:
     return get_file_path(upload_id).with_suffix(".preview")
+
+
+def get_variant_path(upload_id: UUID, variant_name: str) -> Path:
+    return get_file_path(upload_id).with_suffix(f".{variant_name}")
 
 
 def mark_pending(upload_id: UUID) -> None:
@@ -63,4 +68,6 @@ def copy_file(source: BinaryIO, path: Path) -> None:
 def delete_files(upload_id: UUID) -> None:
     for get_path in (get_file_path, get_thumbnail_path, get_preview_path):
         get_path(upload_id).unlink(missing_ok=True)
+    for variant_name in VARIANTS:
+        get_variant_path(upload_id, variant_name).unlink(missing_ok=True)
     clear_pending(upload_id)

@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.support.members import create_member, update_member
@@ -39,12 +41,34 @@ def test_page_hides_a_price_that_was_not_chosen(client, member, product):
     assert "70.13" not in page
 
 
+def test_price_of_zero_reads_price_on_request(client, member):
+    product_id = create_product(member, customPrice="0")["id"]
+
+    save_showcase(member, product_ids=product_id, priced_product_ids=product_id)
+
+    assert "Price on request" in client.get(PAGE_PATH).text
+
+
+def test_page_shows_the_city_and_lead_time(client, member):
+    save_showcase(member, city="Curitiba", lead_time="3 weeks")
+
+    assert "Curitiba · Made to order in 3 weeks" in client.get(PAGE_PATH).text
+
+
+def test_products_are_in_the_chosen_order(client, member):
+    product_ids = [create_product(member, name=name)["id"] for name in ("Veil", "Apron", "Tote")]
+
+    save_showcase(member, product_ids=product_ids)
+
+    assert re.findall(r"/products/([\w-]+)", client.get(PAGE_PATH).text) == product_ids
+
+
 def test_link_preview_image_is_public(client, member, product):
     save_showcase(member, product_ids=product["id"])
-    image_url = f"http://testserver{PAGE_PATH}/images/{product['photoId']}"
+    image_url = f"http://testserver{PAGE_PATH}/images/{product['photoId']}?size=link-preview"
 
     assert f'property="og:image" content="{image_url}"' in client.get(PAGE_PATH).text
-    assert client.get(image_url).headers["content-type"] == "image/webp"
+    assert client.get(image_url).headers["content-type"] == "image/jpeg"
 
 
 def test_photo_of_an_unchosen_product_is_private(client, member, product):
@@ -68,8 +92,8 @@ def test_hidden_showcase_serves_no_page_or_image(client, database, member, produ
 
     hide_showcase(database, member)
 
-    responses = (client.get(PAGE_PATH), get_image(client, product["photoId"]))
-    assert [response.status_code for response in responses] == [404, 404]
+    paths = ("", f"/products/{product['id']}", f"/images/{product['photoId']}")
+    assert [client.get(PAGE_PATH + path).status_code for path in paths] == [404, 404, 404]
 
 
 def test_page_has_no_products_without_pricing(client, database, member, product):
@@ -83,17 +107,27 @@ def test_page_has_no_products_without_pricing(client, database, member, product)
 
 @pytest.mark.parametrize(
     "path",
-    ["{}", "{}/contact", "{}/request", "{}/request/sent", "/showcase/edit", "/showcase/preview"],
+    [
+        "{page}",
+        "{page}/products/{product_id}",
+        "{page}/contact",
+        "{page}/request",
+        "{page}/request/sent",
+        "/showcase/edit",
+        "/showcase/preview",
+    ],
 )
 def test_markup_shows_as_text(client, database, path):
     member = create_member(client, database)
-    product = create_product(member, name=MARKUP)
+    product = create_product(member, name=MARKUP, description=MARKUP)
     save_showcase(member)
-    fields = dict.fromkeys(("name", "headline", "introduction", "contact"), MARKUP)
+    fields = dict.fromkeys(
+        ("name", "headline", "introduction", "contact", "city", "lead_time"), MARKUP
+    )
     save_showcase(member, product_ids=product["id"], **fields)
     member.open_web_session()
 
-    page = client.get(path.format(PAGE_PATH)).text
+    page = client.get(path.format(page=PAGE_PATH, product_id=product["id"])).text
 
     assert "<img src=x>" not in page
     assert "&lt;img src=x&gt;" in page

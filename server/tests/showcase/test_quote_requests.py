@@ -2,9 +2,12 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.back_office import parse_form, read_form
 from tests.support.notifications import list_notification_titles
 from tests.support.pricing import create_product
 from tests.support.showcase import (
+    PAGE_PATH,
+    REQUEST_FIELDS,
     get_report,
     list_quote_requests,
     save_showcase,
@@ -146,6 +149,33 @@ def test_deleted_product_becomes_a_free_text_line(member, product, request_path)
     member.delete(f"/products/{product['id']}")
 
     assert list_descriptions(convert_request(member, request_path)) == ["Linen apron"]
+
+
+def test_product_deleted_while_the_form_is_open_keeps_its_name(client, member, product):
+    form = read_form(client, f"{PAGE_PATH}/request?product={product['id']}")
+    member.delete(f"/products/{product['id']}")
+
+    send_quote_request(client, **form | REQUEST_FIELDS)
+
+    assert list_quote_requests(member)[0]["productName"] == "Linen apron"
+
+
+def test_refused_form_keeps_the_choice_of_a_deleted_product(client, member, product):
+    form = read_form(client, f"{PAGE_PATH}/request?product={product['id']}")
+    member.delete(f"/products/{product['id']}")
+    refused_form = parse_form(send_quote_request(client, **form))
+
+    send_quote_request(client, **refused_form | REQUEST_FIELDS)
+
+    assert list_quote_requests(member)[0]["productName"] == "Linen apron"
+
+
+def test_stored_product_name_outranks_the_posted_one(client, member, product):
+    send_quote_request(
+        client, product_id=product["id"], **{f"product_name_{product['id']}": "Free"}
+    )
+
+    assert list_quote_requests(member)[0]["productName"] == "Linen apron"
 
 
 def test_product_that_left_the_showcase_becomes_a_free_text_line(client, member, product):

@@ -18,10 +18,10 @@ def set_modules(database, member, modules):
     database.commit()
 
 
-def save_showcase(member, **fields):
+def save_showcase(member, files=None, **fields):
     """Submit the editor, publishing by default, and leave the shared client as a visitor."""
     member.open_web_session()
-    response = submit_form(member.client, "/showcase/edit", **EDITOR_FIELDS | fields)
+    response = submit_form(member.client, "/showcase/edit", files, **EDITOR_FIELDS | fields)
     member.client.cookies.clear()
     return response
 

@@ -40,6 +40,11 @@ export function useQuoteRequest(requestId) {
   });
 }
 
+/** @returns {Promise<string>} Self-contained HTML. */
+export function fetchQrCard() {
+  return api.get('/showcase/qr-card');
+}
+
 export async function markRequestRead(requestId) {
   await api.post(`/showcase/requests/${requestId}/read`);
   invalidateAfter('quoteRequest');

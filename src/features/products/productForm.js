@@ -13,6 +13,7 @@ import { convertQuantityInput, formatQuantityInput, listUnits, PIECE } from '../
 import { getMemberCurrency } from '../../session/store';
 
 export const MAX_NAME_LENGTH = 80;
+export const MAX_PHOTO_COUNT = 6;
 export const MAX_LINE_COUNTS = { supplies: 200, components: 50 };
 export const DEFAULT_NAMES = ['hourlyRate', 'overheadPct', 'marginPct', 'feePct'];
 
@@ -79,7 +80,7 @@ export function buildProductValues(source) {
   return {
     name: source.name ?? '',
     description: source.description ?? '',
-    photo: source.photoId ? { id: source.photoId, url: source.photoUrl } : null,
+    photos: source.photos ?? [],
     supplies: supplies.map(({ supply, qty, unit }) => ({
       supply,
       unit,
@@ -137,7 +138,7 @@ export function buildProductBody(values) {
     ...parsed,
     name: values.name,
     description: values.description,
-    photoId: values.photo?.id ?? null,
+    photoIds: values.photos.map((photo) => photo.id),
     batchSize: Number(parsed.batchSize),
     supplies: parsed.supplies.map(({ supply, qty, unit }) => ({ supplyId: supply.id, qty, unit })),
     components: parsed.components.map(({ product, qty, unit }) => ({

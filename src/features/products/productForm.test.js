@@ -31,7 +31,6 @@ test('a stored product is saved unchanged', () => {
   const settings = {
     name: 'Apron',
     description: 'Washed linen',
-    photoId: 'photo',
     batchUnit: 'unit',
     wholesalePrice: '40.5',
     components: [],
@@ -46,11 +45,13 @@ test('a stored product is saved unchanged', () => {
   };
   const values = buildProductValues({
     ...settings,
+    photos: [{ id: 'photo', url: '/uploads/photo' }],
     supplies: [{ supply: linen, qty: '1.125', unit: 'cm' }],
   });
 
   expect(buildProductBody(values)).toEqual({
     ...settings,
+    photoIds: ['photo'],
     supplies: [{ supplyId: 'linen', qty: '1.125', unit: 'cm' }],
   });
 });

@@ -28,7 +28,7 @@ const PRODUCT_RESOURCE = {
     ['qty', 'unit'],
     ['batchSize', 'batchUnit'],
   ],
-  getLineId: (line) => getLineItem(line).id,
+  getLineId: (line) => (getLineItem(line) ?? line).id,
   create: createProduct,
   update: updateProduct,
   fetch: fetchProduct,

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from ourela.auth.dependencies import CommunityCaller
 from ourela.community.chat import blocks, channel_queries, channels, history_queries, member_queries
@@ -97,23 +97,34 @@ async def update_channel_settings(
 
 @router.get("/members")
 async def search_members(
+    request: Request,
     session: ReadSession,
     caller: CommunityCaller,
     q: SearchQuery = "",
     channel_id: ChannelFilter = None,
+    names_only: Annotated[bool, Query(alias="namesOnly")] = False,
     cursor: Cursor = None,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[DirectoryMember]:
+    """`q` matches the start of a word in a name, and without `namesOnly` also in a card."""
     return await member_queries.search_members(
-        session, member_id=caller.id, query=q, channel_id=channel_id, cursor=cursor, limit=limit
+        session,
+        member_id=caller.id,
+        query=q,
+        channel_id=channel_id,
+        names_only=names_only,
+        showcases=request.app.state.select_public_showcases(),
+        cursor=cursor,
+        limit=limit,
     )
 
 
 @router.get("/members/{member_id}")
 async def get_member_card(
-    session: ReadSession, caller: CommunityCaller, member_id: UUID
+    request: Request, session: ReadSession, caller: CommunityCaller, member_id: UUID
 ) -> MemberCard:
-    return await member_queries.get_member_card(session, caller, member_id)
+    showcases = request.app.state.select_public_showcases()
+    return await member_queries.get_member_card(session, caller, member_id, showcases)
 
 
 @router.get("/blocks")

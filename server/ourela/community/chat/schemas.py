@@ -25,9 +25,19 @@ class MemberSummary(ApiModel):
 class DirectoryMember(MemberSummary):
     username: str
     role: Role
+    craft: str | None = None
+    city: str | None = None
+
+
+class MemberShowcase(ApiModel):
+    name: str
+    headline: str
+    url: str
 
 
 class MemberCard(DirectoryMember):
+    about: str | None
+    showcase: MemberShowcase | None = None
     created_at: datetime
     is_available: bool = Field(description="Whether the member is active and has Community.")
     muted_until: datetime | None = Field(description="Given to moderators only.")

@@ -19,6 +19,7 @@ from ourela.core.columns import (
 )
 from ourela.core.versions import VersionedRecord
 from ourela.pricing.supplies.units import Unit
+from ourela.uploads.photo_lists import ListedPhoto
 
 
 def _build_money_field() -> Any:
@@ -56,6 +57,7 @@ class Product(VersionedRecord, table=True):
     name: str
     search_text: str = build_search_text_field()
     description: str | None = None
+    # A copy of the first ProductPhoto's upload id, so that lists need no join.
     photo_id: UUID | None = build_upload_field()
     labour_minutes: int = 0
     hourly_rate: Decimal = _build_money_field()
@@ -88,6 +90,12 @@ class Product(VersionedRecord, table=True):
 
 # A product that is measured in another unit is only a component.
 IS_SELLABLE = col(Product.batch_unit) == Unit.PIECE
+
+
+class ProductPhoto(ListedPhoto, table=True):
+    __tablename__ = "product_photos"
+
+    product_id: UUID = Field(foreign_key="products.id", ondelete="CASCADE", index=True)
 
 
 class ProductSupply(SQLModel, table=True):

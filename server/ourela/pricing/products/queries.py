@@ -13,7 +13,13 @@ from ourela.core.reads import fetch_all, fetch_one, select_columns
 from ourela.core.records import get_own_record
 from ourela.core.search import build_search_condition
 from ourela.pricing.products.formula import calculate_direct_costs
-from ourela.pricing.products.models import IS_SELLABLE, Product, ProductComponent, ProductSupply
+from ourela.pricing.products.models import (
+    IS_SELLABLE,
+    Product,
+    ProductComponent,
+    ProductPhoto,
+    ProductSupply,
+)
 from ourela.pricing.products.recipes import load_recipes
 from ourela.pricing.products.schemas import (
     ComponentProduct,
@@ -31,6 +37,7 @@ from ourela.pricing.supplies.queries import (
     build_recent_change_column,
     list_supply_columns,
 )
+from ourela.uploads.photo_lists import list_photos
 
 _IS_BELOW_MARGIN = (col(Product.custom_price) < col(Product.price)) & IS_SELLABLE
 _PAGE_QUERIES = {
@@ -49,7 +56,7 @@ def build_previous_price_column() -> Any:
 
 
 def _list_product_columns(model: type[ProductListItem]) -> list[Any]:
-    derived_names = {"pricing", "previous_price", "supplies", "components"}
+    derived_names = {"pricing", "previous_price", "photos", "supplies", "components"}
     return [
         *(getattr(Product, name) for name in model.model_fields if name not in derived_names),
         build_previous_price_column(),
@@ -135,6 +142,7 @@ async def get_product(
         .order_by(col(ProductSupply.position))
     )
     product.supplies = await fetch_all(session, ProductLineResponse, lines)
+    product.photos = await list_photos(session, ProductPhoto, product_id=product_id)
     product.components = await _list_components(session, product_id)
     return product
 

@@ -21,10 +21,12 @@ from ourela.core.versions import VersionedUpdate
 from ourela.pricing.supplies.names import SingleLineName
 from ourela.pricing.supplies.schemas import SupplyResponse
 from ourela.pricing.supplies.units import Unit
+from ourela.uploads.photo_lists import PhotoResponse
 from ourela.uploads.urls import build_upload_url
 
 MAX_SUPPLY_COUNT = 200
 MAX_COMPONENT_COUNT = 50
+MAX_PHOTO_COUNT = 6
 MAX_DENOMINATOR = 10**40
 
 
@@ -44,6 +46,10 @@ FractionText = Annotated[
     WithJsonSchema({"type": "string", "examples": ["45/7"]}),
 ]
 Description = Annotated[str | None, Field(max_length=1000), BlankAsNone]
+FirstPhotoId = Annotated[
+    UUID | None, Field(description="Replaces or removes the first photo. Ignored with `photoIds`.")
+]
+PhotoIds = Annotated[list[UUID], Field(max_length=MAX_PHOTO_COUNT)]
 LabourMinutes = Annotated[int, Field(ge=0, le=1_000_000)]
 BatchSize = Annotated[BatchSizeNumber, Field(gt=0, le=1_000_000, decimal_places=4)]
 OverheadPct = Annotated[Percentage, Field(le=100)]
@@ -80,7 +86,8 @@ class ProductCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
     name: SingleLineName
     description: Description = None
-    photo_id: UUID | None = None
+    photo_id: FirstPhotoId = None
+    photo_ids: PhotoIds = Field(default_factory=list)
     supplies: ProductLines = Field(default_factory=list)
     components: Components = Field(default_factory=list)
     labour_minutes: LabourMinutes = 0
@@ -98,7 +105,8 @@ class ProductCreate(RequestModel):
 class ProductUpdate(VersionedUpdate):
     name: SingleLineName = build_patch_field()
     description: Description = None
-    photo_id: UUID | None = None
+    photo_id: FirstPhotoId = None
+    photo_ids: PhotoIds = Field(default_factory=list)
     supplies: ProductLines = build_patch_field()
     components: Components = build_patch_field()
     labour_minutes: LabourMinutes = build_patch_field()
@@ -185,6 +193,7 @@ class ComponentResponse(ApiModel):
 
 class ProductResponse(ProductListItem):
     version: int
+    photos: list[PhotoResponse] = Field(default_factory=list)
     supplies: list[ProductLineResponse] = Field(default_factory=list)
     components: list[ComponentResponse] = Field(default_factory=list)
     labour_minutes: int

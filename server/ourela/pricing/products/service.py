@@ -18,14 +18,14 @@ from ourela.pricing.movements.models import StockMovement
 from ourela.pricing.products import queries
 from ourela.pricing.products.defaults import adopt_first_rate
 from ourela.pricing.products.lines import replace_components, replace_supplies
-from ourela.pricing.products.models import Product
+from ourela.pricing.products.models import Product, ProductPhoto
 from ourela.pricing.products.nesting import list_parent_names
 from ourela.pricing.products.repricing import reprice_products
 from ourela.pricing.products.schemas import ProductCreate, ProductUpdate
 from ourela.pricing.supplies.names import MAX_NAME_LENGTH, format_names, reject_deletion_in_use
 from ourela.pricing.supplies.stock_units import check_counted_unit, convert_stock
 from ourela.pricing.supplies.units import Unit, is_convertible
-from ourela.uploads.service import get_own_upload
+from ourela.uploads.photo_lists import list_photos, replace_photos
 
 MONEY_FIELDS = ("hourly_rate", "custom_price", "wholesale_price")
 
@@ -53,24 +53,35 @@ async def _convert_product_stock(session: AsyncSession, product: Product, unit: 
     product.on_hand = convert_stock(product.on_hand, *units)
 
 
+async def _save_photos(
+    session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
+) -> None:
+    photo_ids = body.photo_ids
+    if "photo_ids" not in body.model_fields_set:
+        photos = await list_photos(session, ProductPhoto, product_id=product.id)
+        photo_ids = list(filter(None, [body.photo_id, *(photo.id for photo in photos[1:])]))
+    await replace_photos(
+        session, ProductPhoto, photo_ids, member_id=product.member_id, product_id=product.id
+    )
+    product.photo_id = next(iter(photo_ids), None)
+
+
 async def _save_product(
     session: AsyncSession, product: Product, body: ProductCreate | ProductUpdate
 ) -> None:
     await check_amounts(session, product.member_id, body, MONEY_FIELDS)
-    if body.photo_id:
-        await get_own_upload(
-            session, member_id=product.member_id, upload_id=body.photo_id, require_image=True
-        )
     if body.batch_unit:
         await _check_batch_unit(session, product, body.batch_unit)
         await _convert_product_stock(session, product, body.batch_unit)
-    product.sqlmodel_update(body.get_changes())
+    product.sqlmodel_update(body.get_changes(), update={"photo_id": product.photo_id})
     if product.batch_unit == Unit.PIECE and product.batch_size % 1:
         message = _("Enter a whole number of pieces.")
         raise RuleError("invalid", message, field="batchSize", batch_size=product.batch_size)
     product.search_text = normalize_search_text(product.name)
     product.updated_at = get_now()
     session.add(product)
+    if body.model_fields_set & {"photo_id", "photo_ids"}:
+        await _save_photos(session, product, body)
     if "supplies" in body.model_fields_set:
         await replace_supplies(session, product, body.supplies)
     if "components" in body.model_fields_set:
@@ -114,7 +125,8 @@ async def duplicate_product(
     source = await queries.get_product(session, member_id=member_id, product_id=product_id)
     suffix = " " + _("(copy)")
     name = source.name[: MAX_NAME_LENGTH - len(suffix)] + suffix
-    body = ProductCreate.model_validate(dict(source) | {"id": copy_id, "name": name})
+    changes = {"id": copy_id, "name": name, "photo_ids": [photo.id for photo in source.photos]}
+    body = ProductCreate.model_validate(dict(source) | changes)
     await create_product(session, member_id=member_id, body=body)
 
 

@@ -68,19 +68,22 @@ async def store_file(
     *,
     max_size: int = MAX_UPLOAD_SIZE,
     is_document: bool = False,
+    member_id: UUID | None = None,
 ) -> Upload:
-    """Store `file` as the operator's. A refusal names `field_name`."""
+    """Store `file` as the operator's, or as that of `member_id`. A refusal names `field_name`."""
     try:
         return await store_upload(
-            session, file, member_id=None, max_size=max_size, is_document=is_document
+            session, file, member_id=member_id, max_size=max_size, is_document=is_document
         )
     except DomainError as error:
         error.field = field_name
         raise
 
 
-async def store_image_file(session: WriteSession, file: UploadFile, field_name: str) -> Upload:
-    upload = await store_file(session, file, field_name)
+async def store_image_file(
+    session: WriteSession, file: UploadFile, field_name: str, *, member_id: UUID | None = None
+) -> Upload:
+    upload = await store_file(session, file, field_name, member_id=member_id)
     if upload.width is None:
         raise RuleError("not_an_image", _("Choose a JPEG, PNG or WebP image."), field=field_name)
     return upload

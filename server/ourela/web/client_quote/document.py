@@ -33,6 +33,7 @@ DOCUMENT_STYLE_NAMES = (
     "2-base.css",
     "5-quote-document.css",
     "5-sale-order-document.css",
+    "7-showcase-qr-card.css",
 )
 DOCUMENT_POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; font-src data:"
 
@@ -60,7 +61,7 @@ def _embed_thumbnails(upload_ids: set[UUID]) -> dict[UUID, str]:
     }
 
 
-async def _build_image_sources(upload_ids: set[UUID], image_path: str | None) -> dict[str, str]:
+async def build_image_sources(upload_ids: set[UUID], image_path: str | None) -> dict[str, str]:
     """Return each image's `src`, by the upload's API path."""
     if image_path:
         sources = {upload_id: f"{image_path}/{upload_id}" for upload_id in upload_ids}
@@ -102,7 +103,7 @@ async def build_sale_context(
         # LineResponse has no cost or fee, so a template cannot print one.
         "lines": build_line_responses(LineResponse, lines, sale.currency),
         "photos": photos,
-        "images": await _build_image_sources(collect_image_ids(atelier, lines, photos), image_path),
+        "images": await build_image_sources(collect_image_ids(atelier, lines, photos), image_path),
         "atelier": atelier,
         "contact_link": next(iter(find_public_links(atelier.contact or "", region)), None),
         "format_money": partial(format_money, currency=sale.currency, locale=member.locale),

@@ -9,3 +9,8 @@ function reportVisit() {
 
 document.addEventListener('visibilitychange', reportVisit);
 reportVisit();
+
+document.addEventListener('click', ({ target }) => {
+  const link = target.closest('[data-beacon-url]');
+  if (link) navigator.sendBeacon(link.dataset.beaconUrl);
+});

@@ -9,6 +9,19 @@
   flex-direction: column;
   gap: 8px;
 }
+.showcase-cover {
+  width: calc(100% + 32px);
+  margin: -24px -16px 0;
+  aspect-ratio: 100 / 53;
+  background: var(--muted);
+  object-fit: cover;
+}
+.showcase-cover + .showcase-logo {
+  width: 80px;
+  height: 80px;
+  margin: -48px 0 0;
+  border: 4px solid var(--background);
+}
 .showcase-logo {
   display: grid;
   place-items: center;
@@ -21,6 +34,27 @@
   font-size: 1.375rem;
   font-weight: 700;
   object-fit: cover;
+}
+.showcase-facts {
+  display: flex;
+  gap: 6px;
+}
+.showcase-facts .icon {
+  width: 15px;
+  height: 1.4em;
+}
+.showcase-bar strong {
+  flex: 1;
+  font-size: 1rem;
+  letter-spacing: -0.3px;
+}
+.showcase-bar button {
+  border: 0;
+  cursor: pointer;
+}
+.preview-notice {
+  border-radius: 0;
+  text-align: center;
 }
 .showcase-text {
   max-width: 60ch;
@@ -85,7 +119,16 @@
 
 @media (min-width: 640px) {
   .showcase {
-    padding-top: 56px;
+    padding-top: 40px;
+  }
+  .showcase-cover {
+    width: 100%;
+    margin: 0;
+    aspect-ratio: 5 / 2;
+    border-radius: 24px;
+  }
+  .showcase-cover + .showcase-logo {
+    margin-left: 20px;
   }
   .showcase-wide .showcase-actions {
     max-width: 380px;
@@ -97,24 +140,19 @@
   }
 }
 
-.product-choice {
-  flex-wrap: wrap;
-  row-gap: 0;
-}
 .product-choice > .row-text {
-  flex: 1 1 180px;
   flex-direction: row;
 }
-.product-choice .price-choice {
-  gap: 6px;
-  margin-left: auto;
-  color: var(--secondary);
-  font-size: 0.8125rem;
-}
-.product-choice:not(:has([name='product_ids']:checked)) .price-choice {
+.product-choice:not(:has([name='product_ids']:checked)) .row-controls {
   display: none;
 }
-.editor-actions {
+.editor-cover {
+  width: 100%;
+  aspect-ratio: 100 / 53;
+  border-radius: 16px;
+  object-fit: cover;
+}
+.fixed-actions {
   position: sticky;
   bottom: 0;
   margin: 0 -16px calc(-32px - env(safe-area-inset-bottom));
@@ -122,10 +160,10 @@
   border-top: 1px solid var(--muted);
   background: var(--background);
 }
-.editor-actions .notice {
+.fixed-actions .notice {
   width: 100%;
 }
-html:has(.editor-actions) {
+html:has(.fixed-actions) {
   scroll-padding-bottom: 120px;
 }
 

@@ -88,8 +88,8 @@ export function ItemGallery({ urls, label }) {
       ) : null}
       <ImageViewer
         visible={isViewerOpen}
-        url={urls[currentIndex]}
-        label={label}
+        images={urls.map((url) => ({ url, label }))}
+        initialIndex={currentIndex}
         onClose={() => setIsViewerOpen(false)}
       />
     </>

@@ -3,7 +3,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
 import { useHasModule } from '../../../session/store';
-import { RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 
@@ -11,16 +10,14 @@ export function RequestsLink({ newCount }) {
   const { t } = useTranslation('network');
   const hintKey = useHasModule('quotes') ? 'requests.convertHint' : 'requests.readHint';
   return (
-    <RowGroup>
-      <Row
-        leading={
-          <IconCircle icon={Inbox} size={44} iconSize={20} tone={newCount ? 'accent' : 'neutral'} />
-        }
-        title={t('requests.new', { count: newCount })}
-        subtitle={t(newCount ? hintKey : 'requests.noneNew')}
-        hasChevron
-        onPress={() => router.push('/network/requests')}
-      />
-    </RowGroup>
+    <Row
+      leading={
+        <IconCircle icon={Inbox} size={44} iconSize={20} tone={newCount ? 'accent' : 'neutral'} />
+      }
+      title={t('requests.new', { count: newCount })}
+      subtitle={t(newCount ? hintKey : 'requests.noneNew')}
+      hasChevron
+      onPress={() => router.push('/network/requests')}
+    />
   );
 }

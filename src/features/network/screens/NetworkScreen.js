@@ -6,6 +6,7 @@ import { useAdapters } from '../../../adapters/context';
 import { queryClient } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { openWebPage } from '../../../lib/navigation';
+import { RowGroup } from '../../../ui/content/Card';
 import { IconButton } from '../../../ui/controls/Button';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
@@ -14,6 +15,7 @@ import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
 import { showErrorToast } from '../../../ui/overlays/Toast';
 import { useShowcase } from '../api';
 import { PublishPrompt } from '../components/PublishPrompt';
+import { QrCardRow } from '../components/QrCardRow';
 import { Reports } from '../components/Reports';
 import { RequestsLink } from '../components/RequestsLink';
 import { ShowcaseCard } from '../components/ShowcaseCard';
@@ -59,7 +61,10 @@ export function NetworkScreen() {
             {showcase.isPublished ? null : (
               <PublishPrompt isBlocked={showcase.isBlocked} onEdit={openEditor} />
             )}
-            <RequestsLink newCount={showcase.newRequestCount} />
+            <RowGroup>
+              <RequestsLink newCount={showcase.newRequestCount} />
+              {showcase.isPublished ? <QrCardRow /> : null}
+            </RowGroup>
             <Reports />
           </ScreenScroll>
         )}

@@ -1,12 +1,13 @@
-import { memo, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PhotosSection } from '../../../files/PhotosSection';
 import { Button } from '../../../ui/controls/Button';
 import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { SupplyPickerSheet } from '../../supplies/components/SupplyPickerSheet';
-import { PRODUCT_RULES } from '../productForm';
+import { MAX_PHOTO_COUNT, PRODUCT_RULES } from '../productForm';
 import { useIsSellable } from '../useLivePricing';
 import { useProductEditor } from '../useProductEditor';
 import { ComponentPickerSheet } from './ComponentPickerSheet';
@@ -23,7 +24,13 @@ function renderSupplyPicker({ onAdd, ...props }) {
 }
 
 // Memoized, so that a change of the form's state does not render every line again.
-const ProductFields = memo(function ProductFields({ form, productId, isNew }) {
+const ProductFields = memo(function ProductFields({
+  form,
+  productId,
+  isNew,
+  scrollRef,
+  onUploadingChange,
+}) {
   const { t } = useTranslation('products');
   const nameField = (
     <FormField
@@ -37,7 +44,7 @@ const ProductFields = memo(function ProductFields({ form, productId, isNew }) {
     />
   );
   return (
-    <ScreenScroll>
+    <ScreenScroll ref={scrollRef}>
       {isNew ? nameField : null}
       <RecipeLines form={form} listName="supplies" renderPicker={renderSupplyPicker} />
       <RecipeLines
@@ -60,6 +67,14 @@ const ProductFields = memo(function ProductFields({ form, productId, isNew }) {
         multiline
         className="pt-1"
       />
+      <PhotosSection
+        control={form.control}
+        title={t('form.photos')}
+        hint={t('form.photosHint', { maxCount: MAX_PHOTO_COUNT })}
+        maxCount={MAX_PHOTO_COUNT}
+        hasCover
+        onUploadingChange={onUploadingChange}
+      />
     </ScreenScroll>
   );
 });
@@ -71,13 +86,20 @@ export function ProductEditor({ query }) {
   const { form } = editor;
   const isSellable = useIsSellable(form.control);
   const [isUploading, setIsUploading] = useState(false);
+  const scrollRef = useRef(null);
   const buttonProps = { disabled: isUploading, className: 'flex-1' };
   return (
     <>
-      <ProductHeader editor={editor} onUploadingChange={setIsUploading} />
+      <ProductHeader editor={editor} onShowPhotos={() => scrollRef.current.scrollToEnd()} />
       <EditorNotices editor={editor} query={query} />
       <PriceCard control={form.control} />
-      <ProductFields form={form} productId={editor.storedId} isNew={!query.data.id} />
+      <ProductFields
+        form={form}
+        productId={editor.storedId}
+        isNew={!query.data.id}
+        scrollRef={scrollRef}
+        onUploadingChange={setIsUploading}
+      />
       <Footer error={editor.errors.root?.message}>
         {isSellable && !editor.isForCaller ? (
           <Button

@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import Boxes from 'lucide-react-native/icons/boxes';
+import Camera from 'lucide-react-native/icons/camera';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Scaling from 'lucide-react-native/icons/scaling';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
-import { PhotoButton } from '../../../files/PhotoButton';
+import { Picture } from '../../../ui/content/Picture';
+import { Touchable } from '../../../ui/controls/Touchable';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { ScaleSheet } from './ScaleSheet';
 
-export function ProductHeader({ editor, onUploadingChange }) {
+export function ProductHeader({ editor, onShowPhotos }) {
   const { t } = useTranslation('products');
   const {
     form: { control },
@@ -22,17 +24,14 @@ export function ProductHeader({ editor, onUploadingChange }) {
     duplicateButton,
   } = editor;
   const name = useWatch({ control, name: 'name' }).trim();
-  const { field: photo } = useController({ control, name: 'photo' });
+  const [cover] = useWatch({ control, name: 'photos' });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isScaling, setIsScaling] = useState(false);
   return (
     <ScreenHeader hasBack overline={t('form.overline')} title={name || t('form.newTitle')}>
-      <PhotoButton
-        label={t('form.photo')}
-        onUploadingChange={onUploadingChange}
-        url={photo.value?.url}
-        onChange={(upload) => photo.onChange(upload && { id: upload.id, url: upload.url })}
-      />
+      <Touchable aria-label={t('form.photos')} onPress={onShowPhotos}>
+        <Picture url={cover?.url} size={44} icon={Camera} className="rounded-full bg-surface" />
+      </Touchable>
       {editor.storedId ? (
         <IconButton
           icon={Ellipsis}

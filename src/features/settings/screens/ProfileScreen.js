@@ -4,20 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createTextRules } from '../../../lib/formRules';
-import { useMember } from '../../../session/store';
+import { useHasModule, useMember } from '../../../session/store';
 import { FormField } from '../../../ui/forms/FormField';
 import { PhotoButton } from '../../../files/PhotoButton';
 import { Text } from '../../../ui/content/Text';
 import { updateProfile } from '../api';
+import { CardFields } from '../components/CardFields';
 import { SettingsForm } from '../components/SettingsForm';
 
 export function ProfileScreen() {
   const { t } = useTranslation('settings');
   const member = useMember();
+  const hasCommunity = useHasModule('community');
   const form = useForm({
     defaultValues: {
       displayName: member.displayName,
       email: member.email ?? '',
+      craft: member.craft ?? '',
+      city: member.city ?? '',
+      about: member.about ?? '',
       avatar: { url: member.avatarUrl },
     },
   });
@@ -73,6 +78,7 @@ export function ProfileScreen() {
         autoCorrect={false}
         enterKeyHint="done"
       />
+      {hasCommunity ? <CardFields form={form} /> : null}
     </SettingsForm>
   );
 }

@@ -1,12 +1,12 @@
 {% extends "showcase/layout.html" %}
 {% from "macros.html" import headline, icon %}
-{% block title %}{{ _("Contact {atelier}", atelier=atelier.name) }}{% endblock %}
+{% block title %}{{ _("Contact {atelier}", atelier=showcase.name) }}{% endblock %}
 {% block head %}<script src="/static/visit-beacon.js" data-url="{{ path }}/visits/contact_clicks" defer></script>{% endblock %}
 {% block content %}
 {{ headline(_("Get in touch\nAsk anything")) }}
-{% if atelier.contact %}
+{% if showcase.contact %}
 <section class="card stack">
-  <p class="showcase-text heading">{{ atelier.contact }}</p>
+  <p class="showcase-text heading">{{ showcase.contact }}</p>
   {% set actions = {"call": ("phone", _("Call")), "whatsapp": ("message-circle", "WhatsApp"), "mail": ("mail", _("Send an email")), "website": ("globe", _("Open the link"))} %}
   {% for link in links %}
   {% set icon_name, label = actions[link.kind] %}

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "macros.html" import editor_status, editor_support, field, form_errors, form_state, headline, icon, newer_values %}
+{% from "macros.html" import checkbox, editor_status, editor_support, field, form_errors, form_state, headline, icon, move_buttons, newer_values %}
 {% from "back_office/macros.html" import thumbnail %}
 {% block title %}{{ _("Edit your showcase") }}{% endblock %}
 {% block content %}
@@ -19,12 +19,19 @@
   </a>
 </div>
 {% endif %}
-<form method="post" action="/showcase/edit" class="stack" data-editor>
+<form method="post" action="/showcase/edit" class="stack" enctype="multipart/form-data" data-editor>
   {{ form_state(form) }}
   {{ field(form.name) }}
   {{ field(form.headline) }}
   {{ field(form.introduction) }}
+  {{ field(form.city) }}
+  {{ field(form.lead_time) }}
   {{ field(form.contact) }}
+  {{ field(form.cover) }}
+  {% if showcase and showcase.cover_id %}
+  <img class="editor-cover" src="/showcase/preview/images/{{ showcase.cover_id }}?size=cover-800" alt="{{ _("The current image") }}">
+  {{ checkbox(form.remove_cover) }}
+  {% endif %}
   {{ newer_values(form) }}
 
   <h2 class="overline inset">{{ _("Products · up to {limit}", limit=product_limit) }}</h2>
@@ -32,19 +39,22 @@
   {% if products %}
   <div class="rows">
     {% for product in products %}
-    <div class="row product-choice">
+    <div class="row product-choice" data-sortable>
       <label class="checkbox row-text">
         <input type="checkbox" name="product_ids" value="{{ product.id }}"{% if product.id in (form.product_ids.data or []) %} checked{% endif %}>
         {{ thumbnail(product.photo_id | upload_url, "scissors") }}
-        <span class="row-text"><strong>{{ product.name }}</strong><span class="small secondary">{{ product.selling_price | money(caller.currency, caller.locale) }}</span></span>
+        <span class="row-text"><strong>{{ product.name }}</strong><span class="small secondary">{{ product.selling_price | money(caller.currency, caller.locale) if product.selling_price else _("Price on request") }}</span></span>
       </label>
-      <label class="checkbox price-choice">
-        <input type="checkbox" name="priced_product_ids" value="{{ product.id }}" aria-label="{{ _("Show price of {product}", product=product.name) }}"{% if product.id in (form.priced_product_ids.data or []) %} checked{% endif %}>{{ _("Show price") }}
-      </label>
+      <div class="row-controls">
+        <label class="checkbox">
+          <input type="checkbox" name="priced_product_ids" value="{{ product.id }}" aria-label="{{ _("Show price of {product}", product=product.name) }}"{% if product.id in (form.priced_product_ids.data or []) %} checked{% endif %}>{{ _("Show price") }}
+        </label>
+        {{ move_buttons(product.name) }}
+      </div>
     </div>
     {% endfor %}
   </div>
-  <p class="small secondary inset">{{ _("Visitors never see your costs or margins.") }}</p>
+  <p class="small secondary inset">{{ _("Visitors never see your costs or margins.") }} {{ _("They see each product’s photos and description, which you edit in Pricing.") }}</p>
   {% elif "pricing" in caller.modules %}
   <p class="card secondary">{{ _("Add products in Pricing, then choose here which ones to show.") }}</p>
   {% else %}
@@ -52,7 +62,7 @@
   {% endif %}
 
   {# The Enter key presses the first button, which keeps the current state. #}
-  <div class="showcase-actions editor-actions">
+  <div class="showcase-actions fixed-actions">
     {{ editor_status() }}
     {% if is_published %}
     <button class="button" name="is_published" value="true">{{ _("Save") }}</button>

@@ -11,7 +11,11 @@ const SUGGESTION_COUNT = 12;
 
 export function MentionSuggestions({ query, onSelect }) {
   const { blockedIds } = useRoom();
-  const { data } = useMemberSearch({ q: useDebouncedValue(query, 120), limit: SUGGESTION_COUNT });
+  const { data } = useMemberSearch({
+    q: useDebouncedValue(query, 120),
+    namesOnly: true,
+    limit: SUGGESTION_COUNT,
+  });
   const members = data?.items.filter(({ id }) => !blockedIds.has(id)) ?? [];
   if (members.length === 0) return null;
   return (

@@ -4,15 +4,11 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { formatDate, formatDateTime } from '../../../../lib/dates';
+import { formatDateTime } from '../../../../lib/dates';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
-import { Avatar } from '../../../../ui/content/Avatar';
-import { Badge } from '../../../../ui/content/Badge';
 import { Section } from '../../../../ui/content/Section';
 import { Sheet } from '../../../../ui/overlays/Sheet';
-import { Text } from '../../../../ui/content/Text';
 import { useAction } from '../../../../ui/controls/useAction';
 import { useIsModerator, useMemberCard } from '../../../moderation/api';
 import { useBlockActions } from '../../../moderation/components/useBlockActions';
@@ -20,6 +16,7 @@ import { useUnmute } from '../../../moderation/components/useUnmute';
 import { createDirectChat } from '../../api';
 import { getFirstName } from '../../formatting';
 import { openChannel } from '../../navigation';
+import { MemberCard } from '../MemberCard';
 import { useRoom } from '../room/RoomContext';
 
 function MemberDetails({ member, onClose }) {
@@ -68,22 +65,7 @@ function MemberDetails({ member, onClose }) {
 
   return (
     <>
-      <View className="items-center gap-1 pb-1">
-        <Avatar name={member.displayName} url={member.avatarUrl} size={84} />
-        <Text variant="heading" role="heading" className="mt-2 text-center">
-          {member.displayName}
-        </Text>
-        <Text variant="small" className="min-h-[18px] text-center">
-          {card &&
-            t('member.since', {
-              username: card.username,
-              date: formatDate(card.createdAt, 'monthYear'),
-            })}
-        </Text>
-        {card && card.role !== 'member' ? (
-          <Badge tone="accent" label={t(`member.roles.${card.role}`)} />
-        ) : null}
-      </View>
+      <MemberCard member={member} />
       <ActionList actions={actions.map(markAsWrite)} onClose={onClose} />
       {isModerator ? (
         <Section title={t('sheet.moderator')}>

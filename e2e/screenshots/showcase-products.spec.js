@@ -1,0 +1,73 @@
+const { readFile } = require('node:fs/promises');
+
+const { getButton, getText } = require('../support/actions');
+const { followLink } = require('../support/backOffice');
+const { createMember, openApp, startSession } = require('../support/members');
+const { captureBothSizes } = require('../support/pageScreenshots');
+const { capture, expect, test } = require('../support/screenshots');
+const { API_URL } = require('../support/servers');
+const { publishShowcase, uploadPhoto } = require('../support/showcase');
+
+const LONG_NAME = 'Hand-embroidered cathedral veil in silk tulle with a Chantilly lace border, 4 m';
+
+test('product pages', async ({ page }) => {
+  const marina = await startSession('marina');
+  const { url } = await marina.api.get('/showcase');
+  // Phones have the Web Share API, and Chromium on Linux does not.
+  await page.addInitScript('navigator.share = async () => {}');
+  await page.goto(url);
+  await followLink(page, 'Cathedral veil');
+  await captureBothSizes(page, 'showcase/product');
+
+  await page.goto(`${url}/products/00000000-0000-4000-8000-000000000000`);
+  await capture(page, 'showcase/product-gone');
+
+  await page.goto((await marina.api.post('/auth/web-session', { path: '/showcase/edit' })).url);
+  await page.getByText('Remove the cover').scrollIntoViewIfNeeded();
+  await capture(page, 'showcase/editor-cover');
+  await followLink(page, 'Preview the saved page');
+  await followLink(page, 'Wedding dress');
+  await capture(page, 'showcase/product-preview');
+});
+
+test('products with six photos and with none', async ({ page, playwright }) => {
+  const member = await createMember();
+  const image = new File([await readFile('dev/demo/images/atelier-cover.png')], 'cover.png');
+  const photoIds = await Promise.all(Array.from({ length: 6 }, () => uploadPhoto(member, image)));
+  const description = 'Made to your measurements.\n\nIvory or white.';
+  const products = [
+    await member.api.post('/products', {
+      name: LONG_NAME,
+      customPrice: '9999999.99',
+      description,
+      photoIds,
+    }),
+    await member.api.post('/products', { name: 'Alterations' }),
+  ];
+  const ids = products.map(({ id }) => id);
+  const url = await publishShowcase(playwright, member, {
+    product_ids: ids,
+    priced_product_ids: ids,
+  });
+
+  await page.goto(`${url}/products/${ids[0]}`);
+  await captureBothSizes(page, 'showcase/product-long');
+  await page.goto(`${url}/products/${ids[1]}`);
+  await captureBothSizes(page, 'showcase/product-without-photo');
+  await openApp(page, member, `/products/${ids[0]}`);
+  await getButton(page, 'Photos').click();
+  await expect(getText(page, /^Up to 6/)).toBeInViewport();
+  await capture(page, 'products/photos');
+});
+
+test('QR card', async ({ page }) => {
+  const { token } = await startSession('marina');
+  const headers = { Authorization: `Bearer ${token}` };
+  const response = await page.request.get(`${API_URL}/showcase/qr-card`, { headers });
+
+  await page.setViewportSize({ width: 688, height: 900 });
+  await page.emulateMedia({ media: 'print' });
+  await page.setContent(await response.text());
+
+  await capture(page, 'showcase/qr-card');
+});
