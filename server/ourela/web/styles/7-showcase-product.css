@@ -1,7 +1,3 @@
-.product-page {
-  gap: 12px;
-  max-width: 880px;
-}
 .product-layout {
   display: flex;
   flex: 1;
@@ -80,7 +76,7 @@
   justify-content: space-between;
   gap: 4px 12px;
 }
-.product-page .showcase-actions .icon-button {
+.product-layout .showcase-actions .icon-button {
   flex: 0 0 52px;
 }
 
@@ -89,7 +85,7 @@
   .product-layout {
     display: contents;
   }
-  .product-page .fixed-actions {
+  .product-layout .fixed-actions {
     order: 1;
   }
 }
@@ -108,7 +104,7 @@
     flex: none;
     padding-top: 12px;
   }
-  .product-page .fixed-actions {
+  .product-layout .fixed-actions {
     position: static;
     margin: 0;
     padding: 0;
