@@ -14,6 +14,12 @@ const secureStorage = {
   deleteItem: async (key) => localStorage.removeItem(`secure.${key}`),
 };
 
+const cacheStorage = {
+  getItem: async (key) => localStorage.getItem(`cache.${key}`),
+  setItem: async (key, value) => localStorage.setItem(`cache.${key}`, value),
+  removeItem: async (key) => localStorage.removeItem(`cache.${key}`),
+};
+
 const connectivity = {
   subscribe(listener) {
     const reportState = () => listener(navigator.onLine);
@@ -44,6 +50,7 @@ export function createBrowserAdapters() {
   overrideFontScale();
   provideRandomUuid();
   return {
+    cacheStorage,
     connectivity,
     crashReporter: { recordError: (error) => recordCall('recordError', error.name) },
     datePicker,

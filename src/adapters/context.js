@@ -31,6 +31,8 @@ import { createContext, use } from 'react';
 /**
  * @typedef {object} Adapters
  * @property {{getItem: Function, setItem: Function, deleteItem: Function}} secureStorage
+ * @property {{getItem: Function, setItem: Function, removeItem: Function}} cacheStorage
+ *   For large strings. It is not backed up, and the system may empty it.
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
  * @property {PushService} push
  * @property {{recordError: (error: Error) => void}} crashReporter

@@ -16,6 +16,7 @@ export const queryKeys = {
   clients: {
     all: ['clients'],
     list: ['clients', 'list'],
+    suggestions: ['clients', 'list', 'suggestions'],
     measurementDefaults: ['clients', 'list', 'measurementDefaults'],
     detail: (id) => ['clients', 'detail', id],
     history: (id) => ['clients', 'history', id],
@@ -63,6 +64,7 @@ export const queryKeys = {
   products: {
     all: ['products'],
     list: ['products', 'list'],
+    picker: ['products', 'list', 'picker'],
     marginAlert: ['products', 'list', 'marginAlert'],
     ratePreview: (params) => ['products', 'ratePreview', params],
     detail: (id) => ['products', 'detail', id],
@@ -94,11 +96,52 @@ export const queryKeys = {
     purchases: (id) => ['supplies', 'purchases', id],
     shoppingList: ['supplies', 'shoppingList'],
   },
+  timelines: { all: ['timelines'], detail: (channelId) => ['timelines', channelId] },
 };
 
 const { atelier, blocks, catalog, channels, clients, courses, home, members } = queryKeys;
 const { messages, notifications, orders, plans, products, quotes, reports } = queryKeys;
-const { money, showcase, supplies } = queryKeys;
+const { money, showcase, supplies, timelines } = queryKeys;
+
+/** For each module, the prefixes of the queries that are erased when the plan loses it. */
+export const MODULE_KEYS = {
+  pricing: [supplies.all, products.all, queryKeys.pricingDefaults, ['import']],
+  quotes: [quotes.all],
+  orders: [orders.all, money.all, ['expense']],
+  community: [
+    blocks,
+    catalog.all,
+    channels.all,
+    members.all,
+    messages.all,
+    reports.all,
+    timelines.all,
+  ],
+  academy: [courses.all],
+  network: [showcase.all],
+};
+
+/** The prefixes of the queries that combine the data of several modules. */
+export const CROSS_MODULE_KEYS = [clients.all, queryKeys.contactLinks.all, home, notifications];
+
+/** The prefixes of the queries that are never stored on the device. */
+export const MEMORY_ONLY_KEYS = [
+  // Editors copy these values into a record, where no `version` would detect an outdated one.
+  atelier,
+  clients.suggestions,
+  queryKeys.pricingDefaults,
+  products.picker,
+  ['money', 'quickSale'],
+  // These hold other members' details or messages, which no sync would update.
+  ['channels', 'detail'],
+  ['channels', 'pins'],
+  members.all,
+  reports.all,
+  // These describe the device or unsaved input.
+  queryKeys.devicePermission,
+  ['import'],
+  ['products', 'ratePreview'],
+];
 
 /** For each kind of write, the prefixes of the queries whose data it can change. */
 export const INVALIDATED_KEYS = {

@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { api, setSessionCallbacks } from '../api/client';
-import { invalidateAfter, queryClient } from '../api/queryClient';
+import { clearPendingValues } from '../api/optimistic';
+import { eraseCache, openCache, saveCache } from '../api/persistence';
+import { discardQueries, invalidateAfter, queryClient } from '../api/queryClient';
+import { CROSS_MODULE_KEYS, MODULE_KEYS } from '../api/queryKeys';
 import { DEVICE_LANGUAGE } from '../i18n/i18n';
 import { getDeviceRegion } from '../lib/region';
 import { closeUpgradeNotice, useUpgradeNoticeStore } from './modules';
@@ -31,6 +34,21 @@ function removeMemberData({ system }) {
   return Promise.allSettled([AsyncStorage.clear(), system.clearCachedFiles()]);
 }
 
+/** @returns {Promise<object | null>} Null also if the stored value is unreadable. */
+function readStoredMember() {
+  return AsyncStorage.getItem(MEMBER_KEY)
+    .then(JSON.parse)
+    .catch(() => null);
+}
+
+function eraseModuleData(modules) {
+  for (const queryKey of modules.flatMap((module) => MODULE_KEYS[module] ?? [])) {
+    queryClient.removeQueries({ queryKey });
+  }
+  discardQueries(...CROSS_MODULE_KEYS);
+  saveCache();
+}
+
 export async function storeMember(member) {
   const previous = useSessionStore.getState().member;
   useSessionStore.setState({ member });
@@ -39,6 +57,8 @@ export async function storeMember(member) {
   }
   if (previous && previous.currency !== member.currency) invalidateAfter('currency');
   if (member.plan.modules.includes(useUpgradeNoticeStore.getState().module)) closeUpgradeNotice();
+  const lostModules = previous?.plan.modules.filter((name) => !member.plan.modules.includes(name));
+  if (lostModules?.length > 0) eraseModuleData(lostModules);
   await AsyncStorage.setItem(MEMBER_KEY, JSON.stringify(member));
 }
 
@@ -52,25 +72,30 @@ export async function refreshMember() {
 export async function signIn(adapters, { username, password }) {
   const body = { username, password, language: DEVICE_LANGUAGE, ...getDeviceRegion() };
   const { token, member } = await api.post('/auth/login', body);
-  const previousMember = JSON.parse(await AsyncStorage.getItem(MEMBER_KEY));
+  const previousMember = await readStoredMember();
   if (previousMember && previousMember.id !== member.id) await removeMemberData(adapters);
   await adapters.secureStorage.setItem(TOKEN_KEY, token);
   await storeMember(member);
+  // A response that arrived after the previous session's end may have been cached.
+  queryClient.clear();
+  await openCache(adapters.cacheStorage, member.id);
   useSessionStore.setState({ token, signOutReason: null });
 }
 
 /** Remove the member's data from this device. Drafts outlive an expired session. */
 export async function clearSession(adapters, signOutReason = null) {
-  const { secureStorage, push } = adapters;
+  const { cacheStorage, secureStorage, push } = adapters;
   const { token } = useSessionStore.getState();
   // The socket can report the end of a session before the request that ended it is answered.
   if (!token && signOutReason !== 'deletion') return;
   useSessionStore.setState({ token: null, signOutReason });
-  queryClient.clear();
+  const cacheErasure = eraseCache(cacheStorage);
+  clearPendingValues();
   clearSearches();
   closeUpgradeNotice();
   signOutListeners.forEach((listener) => listener());
   await Promise.allSettled([
+    cacheErasure,
     secureStorage.deleteItem(TOKEN_KEY),
     signOutReason === 'unauthenticated' ? null : removeMemberData(adapters),
     push.dismissAll(),
@@ -91,11 +116,13 @@ export async function restoreSession(adapters) {
     onUnauthenticated: (reason) => clearSession(adapters, reason),
     onModuleLocked: refreshMember,
   });
-  const [token, memberJson] = await Promise.all([
+  const [token, member] = await Promise.all([
     adapters.secureStorage.getItem(TOKEN_KEY).catch(() => null),
-    AsyncStorage.getItem(MEMBER_KEY),
+    readStoredMember(),
   ]);
   // The iOS keychain survives an uninstall, so a token without its member is ignored.
-  const session = token && memberJson ? { token, member: JSON.parse(memberJson) } : {};
+  const session = token && member ? { token, member } : {};
+  if (session.token) await openCache(adapters.cacheStorage, member.id);
+  else await eraseCache(adapters.cacheStorage).catch(() => null);
   useSessionStore.setState({ ...session, isRestored: true });
 }

@@ -7,7 +7,8 @@ import { View } from 'react-native';
 import { createPushFake } from '../../dev/push-fake';
 import { AdaptersContext } from '../adapters/context';
 import { api } from '../api/client';
-import { queryClient } from '../api/queryClient';
+import { clearPendingValues } from '../api/optimistic';
+import { eraseCache } from '../api/persistence';
 import { socket } from '../api/socket';
 import { MODULES } from '../session/modules';
 import { clearSearches } from '../session/search';
@@ -38,9 +39,19 @@ export function buildRefusal(status, body) {
   };
 }
 
+export function createCacheStorage() {
+  const values = new Map();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => values.set(key, value),
+    removeItem: async (key) => values.delete(key),
+  };
+}
+
 function createAdapters(token) {
   const secrets = new Map(token ? [['sessionToken', token]] : []);
   return {
+    cacheStorage: createCacheStorage(),
     connectivity: { subscribe: () => () => {} },
     crashReporter: { recordError: jest.fn() },
     datePicker: { Picker: (props) => <View testID="date-picker" {...props} />, isInline: true },
@@ -94,7 +105,8 @@ export async function renderApp(
   const adapters = { ...createAdapters(member && 'token-1'), ...overrides };
   const requests = installResponses(responses);
   global.WebSocket = jest.fn(() => ({ send: jest.fn(), close: jest.fn() }));
-  queryClient.clear();
+  await eraseCache(createCacheStorage());
+  clearPendingValues();
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
   clearSearches();

@@ -1,4 +1,5 @@
 import { socket } from '../../api/socket';
+import { cacheStorage } from './cacheStorage';
 import { connectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
@@ -13,6 +14,7 @@ import { system } from './system';
 /** @returns {import('../context').Adapters} */
 export function createDeviceAdapters() {
   return {
+    cacheStorage,
     connectivity,
     crashReporter: createCrashReporter(),
     datePicker,

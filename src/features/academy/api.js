@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -14,20 +15,12 @@ export function useCourses() {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['CourseResponse']>} */
 export function useCourse(courseId) {
-  return useQuery({
-    queryKey: queryKeys.courses.course(courseId),
-    queryFn: () => api.get(`/courses/${courseId}`),
-  });
+  return useQuery(recordQueries.course(courseId));
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['LessonResponse']>} */
 export function useLesson(lessonId) {
-  return useQuery({
-    queryKey: queryKeys.courses.lesson(lessonId),
-    queryFn: () => api.get(`/lessons/${lessonId}`),
-    // The player reads `positionSeconds` once, so a cached lesson would resume at an old position.
-    gcTime: 0,
-  });
+  return useQuery(recordQueries.lesson(lessonId));
 }
 
 export async function completeLesson(lessonId) {

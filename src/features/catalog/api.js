@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { saveOptimistically } from '../../api/optimistic';
+import { invalidateAfter, queryClient, updateCachedRecord } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
@@ -42,11 +43,15 @@ export function refreshCatalog() {
   return queryClient.invalidateQueries({ queryKey: queryKeys.catalog.all });
 }
 
-export async function setFavourite(itemId, isFavourite) {
-  await api.request({
-    method: isFavourite ? 'put' : 'delete',
-    url: `/catalog/${itemId}/favourite`,
+export function setFavourite(itemId, isFavourite) {
+  return saveOptimistically({ kind: 'favourite', id: itemId, value: isFavourite }, async () => {
+    try {
+      const method = isFavourite ? 'put' : 'delete';
+      await api.request({ method, url: `/catalog/${itemId}/favourite` });
+      updateCachedRecord(queryKeys.catalog.all, itemId, { isFavourite });
+    } finally {
+      // The change is stored if only the response was lost.
+      invalidateAfter('favourite');
+    }
   });
-  queryClient.setQueryData(queryKeys.catalog.item(itemId), (item) => ({ ...item, isFavourite }));
-  invalidateAfter('favourite');
 }

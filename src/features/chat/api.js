@@ -1,8 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
+import { saveOptimistically, useOptimisticValue } from '../../api/optimistic';
+import {
+  invalidateAfter,
+  invalidateQueries,
+  queryClient,
+  waitForRefetch,
+} from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { storeMember } from '../../session/lifecycle';
 import { useHasModule } from '../../session/store';
@@ -37,17 +44,16 @@ export function useUnreadChatCount() {
  * @returns {{query: object, channel: Schemas['ChannelDetail'] | undefined}}
  */
 export function useChannel(channelId) {
-  const query = useQuery({
-    queryKey: queryKeys.channels.detail(channelId),
-    queryFn: () => api.get(`/channels/${channelId}`),
-  });
+  const query = useQuery(recordQueries.channel(channelId));
   const { data: listed } = useQuery({
     ...CHANNEL_LIST_OPTIONS,
     refetchOnMount: false,
     select: ({ items }) => items.find(({ id }) => id === channelId),
   });
   const isAvailable = (query.data || listed) && query.error?.code !== 'not_found';
-  return { query, channel: isAvailable ? { ...query.data, ...listed } : undefined };
+  const channel = { ...query.data, ...listed };
+  const silenced = useOptimisticValue('silenced', channelId, channel.silenced);
+  return { query, channel: isAvailable ? { ...channel, silenced } : undefined };
 }
 
 /** @param {{q?: string, has?: 'file' | 'photo' | 'document', channelId?: string}} params */
@@ -89,10 +95,12 @@ export async function createDirectChat(memberId) {
   return channel;
 }
 
-export async function setChannelSilenced(channelId, silenced) {
-  const channel = await api.patch(`/channels/${channelId}`, { silenced });
-  queryClient.setQueryData(queryKeys.channels.detail(channelId), channel);
-  await updateChannel(channelId, (listed) => ({ ...listed, silenced }));
+export function setChannelSilenced(channelId, silenced) {
+  return saveOptimistically({ kind: 'silenced', id: channelId, value: silenced }, async () => {
+    const channel = await api.patch(`/channels/${channelId}`, { silenced });
+    queryClient.setQueryData(queryKeys.channels.detail(channelId), channel);
+    await updateChannel(channelId, (listed) => ({ ...listed, silenced }));
+  });
 }
 
 function storeMessage(message) {
@@ -109,14 +117,24 @@ export async function removeMessage(messageId) {
 }
 
 /** @param {Schemas['Reaction'] | null} reaction */
-export async function setReaction(messageId, reaction) {
-  storeMessage(await api.put(`/messages/${messageId}/reaction`, { reaction }));
+export function setReaction(messageId, reaction) {
+  return saveOptimistically({ kind: 'reaction', id: messageId, value: reaction }, async () =>
+    storeMessage(await api.put(`/messages/${messageId}/reaction`, { reaction })),
+  );
 }
 
-export async function setMessageSaved({ id, channelId }, isSaved) {
-  await api.request({ method: isSaved ? 'put' : 'delete', url: `/saved-messages/${id}` });
-  invalidateAfter('savedMessage');
-  invalidateQueries(queryKeys.channels.detail(channelId));
+export function setMessageSaved({ id, channelId }, isSaved) {
+  const queryKey = queryKeys.channels.detail(channelId);
+  return saveOptimistically({ kind: 'savedMessage', id, value: isSaved }, async () => {
+    try {
+      await api.request({ method: isSaved ? 'put' : 'delete', url: `/saved-messages/${id}` });
+    } finally {
+      // The change is stored if only the response was lost.
+      invalidateAfter('savedMessage');
+      invalidateQueries(queryKey);
+    }
+    await waitForRefetch(queryKey, queryKeys.messages.saved);
+  });
 }
 
 export async function acceptRules() {

@@ -5,7 +5,8 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
-import { useAction } from '../../ui/controls/useAction';
+import { useOptimisticValue } from '../../api/optimistic';
+import { useOptimisticAction } from '../../ui/controls/useAction';
 import { setReaction } from './api';
 
 export const REACTION_ICONS = {
@@ -30,9 +31,14 @@ export function countReactions(reactionsByMemberId, blockedIds) {
     .filter(({ count }) => count > 0);
 }
 
-/** @returns A function that chooses a reaction, or withdraws it if it is the member's current one. */
-export function useToggleReaction({ id, reactions }, memberId) {
-  return useAction((reaction) =>
-    setReaction(id, reactions[memberId] === reaction ? null : reaction),
-  ).run;
+/**
+ * @returns `reactions` by member id, with the member's unsaved one, and `toggleReaction`, which
+ *   chooses a reaction or withdraws her current one.
+ */
+export function useReactions({ id, reactions }, memberId) {
+  const ownReaction = useOptimisticValue('reaction', id, reactions[memberId]);
+  const toggleReaction = useOptimisticAction((reaction) =>
+    setReaction(id, ownReaction === reaction ? null : reaction),
+  );
+  return { reactions: { ...reactions, [memberId]: ownReaction }, toggleReaction };
 }

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordLists } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -30,7 +31,7 @@ function markRemoved(id) {
 
 /** @returns {{data?: {items: Schemas['HistoryEntry'][]}}} */
 export function useClientHistory(id) {
-  return usePagedQuery({ queryKey: queryKeys.clients.history(id), path: `/clients/${id}/history` });
+  return usePagedQuery(recordLists.clientHistory(id));
 }
 
 /** @returns {{data?: Schemas['MeasurementDefaults']}} */

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { api } from '../../api/client';
-import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { invalidateAfter, waitForRefetch } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { useMember } from '../../session/store';
@@ -68,10 +68,7 @@ async function sendModerationRequest(request) {
     return await api.request(request);
   } finally {
     invalidateAfter('moderation');
-    await queryClient.refetchQueries(
-      { queryKey: queryKeys.reports.open, type: 'active' },
-      { cancelRefetch: false },
-    );
+    await waitForRefetch(queryKeys.reports.open);
   }
 }
 

@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -34,7 +35,7 @@ export function fetchExpense(id) {
 }
 
 export function useExpense(id) {
-  return useQuery({ queryKey: queryKeys.expense(id), queryFn: () => fetchExpense(id), gcTime: 0 });
+  return useQuery(recordQueries.expense(id));
 }
 
 async function storeExpense(request) {

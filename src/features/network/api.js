@@ -1,8 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { saveOptimistically } from '../../api/optimistic';
+import { invalidateAfter, queryClient, updateCachedRecord } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
@@ -34,10 +36,7 @@ export function useQuoteRequests() {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['QuoteRequestResponse']>} */
 export function useQuoteRequest(requestId) {
-  return useQuery({
-    queryKey: queryKeys.showcase.request(requestId),
-    queryFn: () => api.get(`/showcase/requests/${requestId}`),
-  });
+  return useQuery(recordQueries.quoteRequest(requestId));
 }
 
 /** @returns {Promise<string>} Self-contained HTML. */
@@ -45,9 +44,12 @@ export function fetchQrCard() {
   return api.get('/showcase/qr-card');
 }
 
-export async function markRequestRead(requestId) {
-  await api.post(`/showcase/requests/${requestId}/read`);
-  invalidateAfter('quoteRequest');
+export function markRequestRead(requestId) {
+  return saveOptimistically({ kind: 'newRequest', id: requestId, value: false }, async () => {
+    await api.post(`/showcase/requests/${requestId}/read`);
+    updateCachedRecord(queryKeys.showcase.all, requestId, { isNew: false });
+    invalidateAfter('quoteRequest');
+  });
 }
 
 /** @returns {Promise<Schemas['QuoteRequestResponse']>} `quoteId` is its existing quote or a new draft. */

@@ -1,8 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateAfter, queryClient } from '../../api/queryClient';
+import { saveOptimistically } from '../../api/optimistic';
+import { invalidateAfter, invalidateQueries, updateCachedRecord } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 export function usePosts() {
@@ -10,24 +12,27 @@ export function usePosts() {
 }
 
 export function usePost(postId) {
-  return useQuery({
-    queryKey: queryKeys.news.detail(postId),
-    queryFn: () => api.get(`/announcements/${postId}`),
+  return useQuery(recordQueries.post(postId));
+}
+
+export function markPostRead(postId) {
+  return saveOptimistically({ kind: 'postRead', id: postId, value: true }, async () => {
+    await api.put(`/announcements/${postId}/receipt`, {});
+    // The response may be older than that of a later tap on Going.
+    updateCachedRecord(queryKeys.news.all, postId, { isRead: true });
+    invalidateAfter('postReceipt');
   });
 }
 
-export async function markPostRead(postId) {
-  await api.put(`/announcements/${postId}/receipt`, {});
-  // The response may be older than that of a later tap on Going.
-  queryClient.setQueryData(
-    queryKeys.news.detail(postId),
-    (post) => post && { ...post, isRead: true },
-  );
-  invalidateAfter('postReceipt');
-}
-
-export async function updateAttendance(postId, isGoing) {
-  const post = await api.put(`/announcements/${postId}/receipt`, { isGoing });
-  queryClient.setQueryData(queryKeys.news.detail(postId), post);
-  invalidateAfter('postReceipt');
+export function updateAttendance(postId, isGoing) {
+  return saveOptimistically({ kind: 'attendance', id: postId, value: isGoing }, async () => {
+    try {
+      const post = await api.put(`/announcements/${postId}/receipt`, { isGoing });
+      updateCachedRecord(queryKeys.news.all, postId, post);
+    } finally {
+      // The change is stored if only the response was lost.
+      invalidateQueries(queryKeys.news.detail(postId));
+      invalidateAfter('postReceipt');
+    }
+  });
 }

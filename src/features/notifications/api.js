@@ -1,11 +1,25 @@
-import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
-import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
+import { saveOptimistically, useOptimisticValue } from '../../api/optimistic';
+import { prefetchList } from '../../api/prefetch';
+import {
+  invalidateAfter,
+  invalidateQueries,
+  queryClient,
+  updateCachedRecord,
+  waitForRefetch,
+} from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
+
+const NOTIFICATION_LIST = {
+  queryKey: queryKeys.notifications,
+  path: '/notifications',
+  staleTime: 0,
+};
 
 export function invalidateNotifications() {
   invalidateAfter('notification');
@@ -13,19 +27,35 @@ export function invalidateNotifications() {
 
 /** `data` is a `Schemas['NotificationPage']`, newest first. */
 export function useNotifications() {
-  return usePagedQuery({ queryKey: queryKeys.notifications, path: '/notifications', staleTime: 0 });
+  return usePagedQuery(NOTIFICATION_LIST);
+}
+
+/** Reload the cached list even if it is not on screen, since it can quote a removed message. */
+export function refreshNotifications() {
+  const isCached = queryClient.getQueriesData({ queryKey: queryKeys.notifications }).length > 0;
+  if (isCached) prefetchList(NOTIFICATION_LIST);
 }
 
 /** A live-only notification has no stored row, so a failure here is expected and harmless. */
-export function markNotificationRead(notificationId) {
-  return api
-    .post(`/notifications/${notificationId}/read`)
-    .then(invalidateNotifications, () => null);
+export function markNotificationRead(id) {
+  const readAt = new Date().toISOString();
+  return saveOptimistically({ kind: 'notificationRead', id, value: readAt }, async () => {
+    await api.post(`/notifications/${id}/read`);
+    updateCachedRecord(queryKeys.notifications, id, { readAt });
+    invalidateNotifications();
+  }).catch(() => null);
 }
 
-export async function markAllNotificationsRead() {
-  await api.post('/notifications/read');
-  invalidateNotifications();
+export function markAllNotificationsRead() {
+  return saveOptimistically({ kind: 'notificationRead', id: 'all', value: true }, async () => {
+    await api.post('/notifications/read').finally(invalidateNotifications);
+    await waitForRefetch(queryKeys.notifications);
+  });
+}
+
+/** True while "Mark all as read" is being saved. */
+export function useIsAllRead() {
+  return useOptimisticValue('notificationRead', 'all', false);
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['PreferencesResponse']>} */
@@ -36,32 +66,20 @@ export function useNotificationPreferences() {
   });
 }
 
-/**
- * `mutate` takes a `Schemas['PreferencesUpdate']`. The cache holds only what the server returned;
- * `pendingChanges` is what to show over it until the requests settle.
- */
-export function useUpdatePreferences({ onError }) {
+/** @param {keyof Schemas['PreferencesUpdate']} name */
+export function updatePreference(name, value) {
   const queryKey = queryKeys.notificationPreferences;
-  const { mutate } = useMutation({
-    mutationKey: queryKey,
-    // One request at a time, so that the last change is the one stored.
-    scope: { id: 'notificationPreferences' },
-    mutationFn: (changes) => api.patch('/me/prefs', changes),
-    async onSuccess(preferences) {
+  return saveOptimistically({ kind: 'preference', id: name, value }, async () => {
+    try {
+      const preferences = await api.patch('/me/prefs', { [name]: value });
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, preferences);
-    },
-    onError(error) {
+    } catch (error) {
       // The change is stored if only the response was lost.
       invalidateQueries(queryKey);
-      onError(error);
-    },
+      throw error;
+    }
   });
-  const changes = useMutationState({
-    filters: { mutationKey: queryKey, status: 'pending' },
-    select: (mutation) => mutation.state.variables,
-  });
-  return { mutate, pendingChanges: Object.assign({}, ...changes) };
 }
 
 /** @returns {Promise<Schemas['PreferencesResponse']>} */

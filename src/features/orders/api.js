@@ -3,7 +3,8 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
-import { deleteSale, fetchSale, storeSale, useSale, useSaleList } from '../sales/api';
+import { recordQueries } from '../../api/recordQueries';
+import { deleteSale, fetchSale, storeSale, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -31,7 +32,7 @@ export function useQuickSale(query) {
 
 /** @returns {{data?: Schemas['OrderResponse']}} */
 export function useOrder(id) {
-  return useSale('orders', id);
+  return useQuery(recordQueries.order(id));
 }
 
 export function fetchOrder(id) {

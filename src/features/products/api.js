@@ -3,6 +3,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { pushForResult } from '../../lib/navigation';
 
@@ -18,8 +19,8 @@ function cacheProduct(product) {
 }
 
 /** @param {{q?: string, sort?: Schemas['ProductSort'], belowMargin?: boolean, isSellable?: boolean}} params */
-export function useProducts(params) {
-  return usePagedQuery({ queryKey: queryKeys.products.list, path: '/products', params });
+export function useProducts(params, queryKey = queryKeys.products.list) {
+  return usePagedQuery({ queryKey, path: '/products', params });
 }
 
 export function fetchProduct(productId) {
@@ -27,11 +28,7 @@ export function fetchProduct(productId) {
 }
 
 export function useProduct(productId) {
-  return useQuery({
-    queryKey: queryKeys.products.detail(productId),
-    queryFn: () => fetchProduct(productId),
-    enabled: Boolean(productId),
-  });
+  return useQuery({ ...recordQueries.product(productId), enabled: Boolean(productId) });
 }
 
 /** @returns {Promise<Schemas['ComponentProduct']>} */

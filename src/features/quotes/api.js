@@ -1,6 +1,9 @@
+import { useQuery } from '@tanstack/react-query';
+
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter } from '../../api/queryClient';
-import { deleteSale, fetchSale, storeSale, useSale, useSaleList } from '../sales/api';
+import { recordQueries } from '../../api/recordQueries';
+import { deleteSale, fetchSale, storeSale, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -11,7 +14,7 @@ export function useQuotes(params) {
 
 /** @returns {{data?: Schemas['QuoteResponse']}} */
 export function useQuote(id, options) {
-  return useSale('quotes', id, options);
+  return useQuery({ ...recordQueries.quote(id), ...options });
 }
 
 /** @returns {Promise<Schemas['QuoteCounts']>} */

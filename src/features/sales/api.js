@@ -2,15 +2,17 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
+import { prefetchList } from '../../api/prefetch';
 import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
 /** @returns {{data?: {items: Schemas['ClientListItem'][]}}} */
-export function useClients(params) {
-  return usePagedQuery({ queryKey: queryKeys.clients.list, path: '/clients', params });
+export function useClients(params, queryKey = queryKeys.clients.list) {
+  return usePagedQuery({ queryKey, path: '/clients', params });
 }
 
 export function fetchClient(id) {
@@ -19,11 +21,7 @@ export function fetchClient(id) {
 
 /** @returns {{data?: Schemas['ClientResponse']}} */
 export function useClient(id) {
-  return useQuery({
-    queryKey: queryKeys.clients.detail(id),
-    queryFn: () => fetchClient(id),
-    enabled: Boolean(id),
-  });
+  return useQuery({ ...recordQueries.client(id), enabled: Boolean(id) });
 }
 
 export function useSaleCounts(resource, filters) {
@@ -34,24 +32,20 @@ export function useSaleCounts(resource, filters) {
   });
 }
 
+function buildSaleList(resource, params) {
+  return { queryKey: queryKeys[resource].list, path: `/${resource}`, params };
+}
+
+export function prefetchSaleList(resource, params) {
+  prefetchList(buildSaleList(resource, params));
+}
+
 /** A list and the counts of its tabs. `filters` apply to both, and `list.refetch` refreshes both. */
 export function useSaleList(resource, params, filters) {
-  const list = usePagedQuery({
-    queryKey: queryKeys[resource].list,
-    path: `/${resource}`,
-    params: { ...params, ...filters },
-  });
+  const list = usePagedQuery(buildSaleList(resource, { ...params, ...filters }));
   const { data: counts, refetch: refetchCounts } = useSaleCounts(resource, filters);
   const refetch = () => Promise.all([list.refetch(), refetchCounts()]);
   return { list: { ...list, refetch }, counts };
-}
-
-export function useSale(resource, id, options) {
-  return useQuery({
-    queryKey: queryKeys[resource].detail(id),
-    queryFn: () => fetchSale(resource, id),
-    ...options,
-  });
 }
 
 export function fetchSale(resource, id) {

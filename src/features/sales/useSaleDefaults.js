@@ -1,7 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { isRestoredData } from '../../api/persistence';
 import { useAtelier } from '../atelier/api';
 import { useClient } from './api';
+
+/** Reading `dataUpdatedAt` renders the caller again after a refresh that returns the same data. */
+function isUnconfirmed({ data, dataUpdatedAt }) {
+  return !dataUpdatedAt || isRestoredData(data);
+}
 
 /**
  * What a new quote or order starts with: the atelier's tax, and the client of the route's
@@ -12,7 +18,7 @@ export function useSaleDefaults({ enabled = true } = {}) {
   const atelierQuery = useAtelier({ enabled });
   const clientQuery = useClient(enabled ? clientId : undefined);
   if (!enabled) return {};
-  const pendingQuery = [atelierQuery, ...(clientId ? [clientQuery] : [])].find(({ data }) => !data);
+  const pendingQuery = [atelierQuery, ...(clientId ? [clientQuery] : [])].find(isUnconfirmed);
   if (pendingQuery) return { pendingQuery };
   const [atelier, client] = [atelierQuery.data, clientQuery.data];
   const defaults = {

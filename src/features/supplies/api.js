@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
+import { recordLists, recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
 import { PIECE } from '../../lib/units';
 
@@ -33,19 +34,12 @@ export function fetchSupply(supplyId) {
 }
 
 export function useSupply(supplyId) {
-  return useQuery({
-    queryKey: queryKeys.supplies.detail(supplyId),
-    queryFn: () => fetchSupply(supplyId),
-  });
+  return useQuery(recordQueries.supply(supplyId));
 }
 
 /** The products that use a supply. With a `purchase`, each also has its `newPrice`. */
 export function useSupplyUsage(supplyId, purchase) {
-  return usePagedQuery({
-    queryKey: queryKeys.supplies.usage(supplyId),
-    path: `/supplies/${supplyId}/products`,
-    params: { ...purchase, limit: 20 },
-  });
+  return usePagedQuery(recordLists.supplyUsage(supplyId, purchase));
 }
 
 /** @returns {Promise<string[]>} The first few products that use a supply right now. */

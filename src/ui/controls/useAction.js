@@ -46,3 +46,20 @@ export function useAction(perform, { getConfirmation, onError = showErrorToast }
     error: mutation.error,
   };
 }
+
+/**
+ * An action whose `perform` calls `saveOptimistically`. It ignores a double tap, but takes the
+ * next change while a request is pending.
+ * @returns {(argument: any) => void}
+ */
+export function useOptimisticAction(perform) {
+  const blockedUntilRef = useRef(0);
+  return function run(argument) {
+    if (Date.now() < blockedUntilRef.current) return;
+    blockedUntilRef.current = Date.now() + DOUBLE_TAP_INTERVAL_MS;
+    perform(argument).catch((error) => {
+      blockedUntilRef.current = 0;
+      showErrorToast(error);
+    });
+  };
+}

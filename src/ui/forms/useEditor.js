@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { isRestoredData } from '../../api/persistence';
 import { setSubmitError } from '../../lib/formRules';
 import { isSameValue, mergeEdits, pickChanges } from '../../lib/mergeEdits';
 import { useRecordId } from '../../lib/useRecordId';
@@ -78,6 +79,16 @@ export function useEditor(resource, record, formOptions) {
     }
   }
 
+  /** A record that was restored from the device may be days old. @returns {Promise<boolean>} */
+  async function verifyRecord() {
+    if (!resource.fetch || !isRestoredData(record)) return true;
+    const latest = await resource.fetch(record.id);
+    if (latest.version === baseRef.current.version) return true;
+    rebaseForm(latest);
+    setHasConflict(true);
+    return false;
+  }
+
   function showError(error) {
     // Invalid fields, which reject with a plain object, and a conflict are already on screen.
     if (error instanceof Error && error.code !== 'stale') setSubmitError(form, error);
@@ -86,6 +97,7 @@ export function useEditor(resource, record, formOptions) {
   const submission = useAction(
     async ({ perform }) => {
       form.clearErrors();
+      if (!(await verifyRecord())) return;
       await perform(await new Promise((resolve, reject) => form.handleSubmit(resolve, reject)()));
     },
     { onError: showError },

@@ -1,3 +1,4 @@
+import { useLinkTitle } from '../controls/recordLinks';
 import { QueryView } from './QueryView';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
@@ -7,13 +8,14 @@ import { ScreenHeader } from './ScreenHeader';
  * through a failed refresh, so that nothing typed is lost.
  */
 export function EditorScreen({ query, overline, title, children }) {
+  const linkTitle = useLinkTitle();
   return (
     <Screen>
       {query.data ? (
         children(query.data)
       ) : (
         <>
-          <ScreenHeader hasBack overline={overline} title={title} />
+          <ScreenHeader hasBack overline={overline} title={linkTitle ?? title} />
           <QueryView query={query} />
         </>
       )}

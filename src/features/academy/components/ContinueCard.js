@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../ui/content/Icon';
 import { Text } from '../../../ui/content/Text';
 import { Touchable } from '../../../ui/controls/Touchable';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { CourseCover } from './CourseCover';
 
 export function ContinueCard({ course }) {
@@ -16,7 +16,7 @@ export function ContinueCard({ course }) {
   return (
     <Touchable
       className="overflow-hidden rounded-card bg-surface"
-      onPress={() => router.push(`/academy/lessons/${id}`)}
+      {...buildLinkProps('lesson', id, course.title)}
     >
       <CourseCover course={course} />
       <View className="flex-row items-center gap-3 p-4">

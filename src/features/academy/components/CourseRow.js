@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
 import { Picture } from '../../../ui/content/Picture';
 import { Row } from '../../../ui/content/Row';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { CourseProgress, useProgressText } from './CourseProgress';
 
 export function CourseRow({ course }) {
@@ -13,7 +13,7 @@ export function CourseRow({ course }) {
       title={course.title}
       subtitle={progressText}
       aria-label={`${course.title}, ${progressText}`}
-      onPress={() => router.push(`/academy/${course.id}`)}
+      {...buildLinkProps('course', course.id, course.title)}
     >
       <CourseProgress course={course} className="mt-2" />
     </Row>

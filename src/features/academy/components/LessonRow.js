@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
@@ -7,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../ui/content/Badge';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { formatPosition } from '../playback';
 
 const KIND_ICONS = { text: BookOpen, video: Play };
 
-export function LessonRow({ lesson, isCurrent }) {
+export function LessonRow({ lesson, courseTitle, isCurrent }) {
   const { t } = useTranslation('academy');
   const { id, title, kind, durationMinutes, isCompleted, positionSeconds } = lesson;
   const details = [t(`kinds.${kind}`), t('minutes', { minutes: durationMinutes })];
@@ -31,7 +31,7 @@ export function LessonRow({ lesson, isCurrent }) {
       subtitleLines={2}
       trailing={isCurrent ? <Badge tone="accent" label={t('upNext')} /> : null}
       hasChevron={!isCurrent}
-      onPress={() => router.push(`/academy/lessons/${id}`)}
+      {...buildLinkProps('lesson', id, courseTitle)}
     />
   );
 }

@@ -1,7 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../ui/controls/Button';
+import { buildLinkProps, useLinkTitle } from '../../../ui/controls/recordLinks';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Footer, Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -15,17 +16,26 @@ export function CourseScreen() {
   const query = useCourse(useLocalSearchParams().id);
   // A course that was unpublished or deleted must not stay on screen from the cache.
   const course = query.error?.code === 'not_found' ? undefined : query.data;
+  const linkTitle = useLinkTitle();
   const currentLessonId = course?.currentLesson?.id;
   return (
     <Screen>
-      <ScreenHeader hasBack overline={t('modules.academy')} title={course?.title ?? t('course')} />
+      <ScreenHeader
+        hasBack
+        overline={t('modules.academy')}
+        title={course?.title ?? linkTitle ?? t('course')}
+      />
       <PagedList
         query={{ ...query, data: course }}
         items={course?.lessons}
         header={course ? <CourseOverview course={course} /> : null}
         getSection={() => ({ title: t('lessons') })}
         renderItem={(lesson) => (
-          <LessonRow lesson={lesson} isCurrent={lesson.id === currentLessonId} />
+          <LessonRow
+            lesson={lesson}
+            courseTitle={course.title}
+            isCurrent={lesson.id === currentLessonId}
+          />
         )}
         skeleton={<CourseSkeleton />}
       />
@@ -34,7 +44,7 @@ export function CourseScreen() {
           <Button
             title={t(course.isStarted ? 'continue' : 'start')}
             className="flex-1"
-            onPress={() => router.push(`/academy/lessons/${currentLessonId}`)}
+            {...buildLinkProps('lesson', currentLessonId, course.title)}
           />
         </Footer>
       ) : null}

@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOptimisticValue } from '../../../api/optimistic';
 import { Icon } from '../../../ui/content/Icon';
 import { Picture } from '../../../ui/content/Picture';
 import { Row } from '../../../ui/content/Row';
@@ -10,9 +11,11 @@ import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
 import { Touchable } from '../../../ui/controls/Touchable';
 
-function useItemButtonProps({ id, title, description, isFavourite }) {
+function useItemProps({ id, title, description, ...item }) {
   const { t } = useTranslation('catalog');
+  const isFavourite = useOptimisticValue('favourite', id, item.isFavourite);
   return {
+    isFavourite,
     'aria-label': t(isFavourite ? 'favouriteItem' : 'item', { title, description }),
     onPress: () => router.push(`/catalog/${id}`),
   };
@@ -24,24 +27,24 @@ function FavouriteIcon() {
 
 /** Replaces the card when the text is too large for two columns. */
 export function CatalogRow({ item }) {
-  const buttonProps = useItemButtonProps(item);
+  const { isFavourite, ...buttonProps } = useItemProps(item);
   return (
     <Row
       {...buttonProps}
       leading={<Picture url={item.imageUrl} size={72} />}
       title={item.title}
-      titleAccessory={item.isFavourite ? <FavouriteIcon /> : null}
+      titleAccessory={isFavourite ? <FavouriteIcon /> : null}
       subtitle={item.description}
     />
   );
 }
 
 export function CatalogCard({ item }) {
-  const buttonProps = useItemButtonProps(item);
+  const { isFavourite, ...buttonProps } = useItemProps(item);
   return (
     <Touchable {...buttonProps} className="flex-1 overflow-hidden rounded-card bg-surface">
       <Picture url={item.imageUrl} className="aspect-[8/7] w-full rounded-none" />
-      {item.isFavourite ? (
+      {isFavourite ? (
         <View className="absolute right-2.5 top-2.5 rounded-full bg-surface p-2">
           <FavouriteIcon />
         </View>

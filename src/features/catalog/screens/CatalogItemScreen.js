@@ -3,6 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import { useTranslation } from 'react-i18next';
 
+import { useOptimisticValue } from '../../../api/optimistic';
 import { Button } from '../../../ui/controls/Button';
 import { Card } from '../../../ui/content/Card';
 import { QueryView } from '../../../ui/layout/QueryView';
@@ -11,7 +12,7 @@ import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../../ui/content/Skeleton';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
-import { useAction } from '../../../ui/controls/useAction';
+import { useOptimisticAction } from '../../../ui/controls/useAction';
 import { setFavourite, useCatalogItem } from '../api';
 import { ItemGallery } from '../components/ItemGallery';
 import { ItemDownloads, ItemLink } from '../components/ItemResources';
@@ -20,9 +21,10 @@ function ItemDetails({ item }) {
   const { t } = useTranslation('catalog');
   // Until its details arrive, `item` is the list's entry, which has only the first image.
   const imageUrls = item.images?.length ? item.images.map(({ url }) => url) : [item.imageUrl];
-  const favouriteToggle = useAction(async () => {
-    await setFavourite(item.id, !item.isFavourite);
-    showToast(t(item.isFavourite ? 'removed' : 'added'));
+  const isFavourite = useOptimisticValue('favourite', item.id, item.isFavourite);
+  const toggleFavourite = useOptimisticAction(async () => {
+    await setFavourite(item.id, !isFavourite);
+    showToast(t(isFavourite ? 'removed' : 'added'));
   });
 
   return (
@@ -41,13 +43,12 @@ function ItemDetails({ item }) {
       </ScreenScroll>
       <Footer>
         <Button
-          title={t(item.isFavourite ? 'removeFavourite' : 'addFavourite')}
-          icon={item.isFavourite ? HeartOff : Heart}
-          variant={item.isFavourite ? 'secondary' : 'primary'}
+          title={t(isFavourite ? 'removeFavourite' : 'addFavourite')}
+          icon={isFavourite ? HeartOff : Heart}
+          variant={isFavourite ? 'secondary' : 'primary'}
           isWrite
-          isLoading={favouriteToggle.isRunning}
           className="flex-1"
-          onPress={() => favouriteToggle.run()}
+          onPress={toggleFavourite}
         />
       </Footer>
     </>

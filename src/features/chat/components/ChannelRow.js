@@ -2,17 +2,20 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOptimisticValue } from '../../../api/optimistic';
 import { formatRecentTime } from '../../../lib/dates';
 import { useMember } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Icon } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { useIsLargeText } from '../../../ui/theme';
 import { describePreview, formatUnreadCount } from '../formatting';
-import { openChannel } from '../navigation';
 import { useDraft, useDraftFile } from '../sync/drafts';
 import { useOutboxStore } from '../sync/outbox';
+import { useUnreadCount } from '../sync/readMarks';
+import { prefetchTimeline } from '../sync/timelines';
 import { ChannelPicture } from './ChannelPicture';
 
 function UnreadBadge({ channel: { unread, hasMention, silenced } }) {
@@ -36,7 +39,9 @@ export function ChannelRow({ channel }) {
   const { t } = useTranslation('chat');
   const isLargeText = useIsLargeText();
   const memberId = useMember().id;
-  const { id, name, unread, silenced, lastMessage } = channel;
+  const { id, name, lastMessage } = channel;
+  const unread = useUnreadCount(channel);
+  const silenced = useOptimisticValue('silenced', id, channel.silenced);
   const draftFile = useDraftFile(id);
   const draft = useDraft(id).trim() || draftFile?.name;
   const hasUnsent = useOutboxStore(({ entries }) =>
@@ -45,6 +50,12 @@ export function ChannelRow({ channel }) {
   const notice = hasUnsent ? t('list.unsent') : draft && t('list.draft', { text: draft });
   const preview = notice || describePreview(channel, memberId);
   const time = lastMessage && formatRecentTime(lastMessage.createdAt);
+  const link = buildLinkProps('channel', id);
+
+  function prefetchRoom() {
+    link.onPressIn();
+    prefetchTimeline(channel);
+  }
 
   return (
     <Row
@@ -60,11 +71,12 @@ export function ChannelRow({ channel }) {
       trailing={
         <View className="min-h-[42px] items-end gap-1">
           <Text variant="caption">{time}</Text>
-          {unread > 0 ? <UnreadBadge channel={channel} /> : null}
+          {unread > 0 ? <UnreadBadge channel={{ ...channel, silenced }} /> : null}
         </View>
       }
       className="py-3"
-      onPress={() => openChannel(id)}
+      onPressIn={prefetchRoom}
+      onPress={link.onPress}
     >
       <Text
         variant="small"

@@ -6,6 +6,7 @@ import { useAdapters } from '../../../adapters/context';
 import { socket } from '../../../api/socket';
 import { useMember } from '../../../session/store';
 import { invalidateNotifications } from '../../notifications/api';
+import { showAsRead } from '../sync/readMarks';
 import { dismissSeenNotifications } from '../sync/shownNotifications';
 
 function subscribeToPresence(listener) {
@@ -49,6 +50,11 @@ export function useChannelPresence({ id: channelId, readSequence }, visibleMessa
     if (isViewing && sequence)
       socket.send({ type: 'channel.read', channelId, fromSequence, sequence });
   }, [isViewing, channelId, fromSequence, sequence]);
+
+  const isUnread = sequence > readSequence;
+  useEffect(() => {
+    if (isViewing && isUnread) showAsRead(channelId, sequence);
+  }, [isViewing, isUnread, channelId, sequence]);
 
   // A string, so that the effect depends on the ids and not on the array's identity.
   const mentionIds = mentions.map(({ id }) => id).join();

@@ -3,6 +3,7 @@ import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOptimisticValues } from '../../../api/optimistic';
 import { IconButton } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
@@ -15,12 +16,14 @@ import { useSaveMessage } from '../components/sheets/messageActions';
 export function SavedMessagesScreen() {
   const { t } = useTranslation('chat');
   const query = useSavedMessages();
-  const saving = useSaveMessage();
+  const saveMessage = useSaveMessage();
+  const getIsSaved = useOptimisticValues('savedMessage');
   return (
     <Screen>
       <ScreenHeader hasBack overline={t('modules.community')} title={t('saved.title')} />
       <PagedList
         query={query}
+        items={query.data?.items.filter(({ message }) => getIsSaved(message.id, true))}
         renderItem={({ message, channelName }) => (
           <View className="flex-row items-center pr-3">
             <MessageResultRow message={message} channelName={channelName} className="flex-1 pr-2" />
@@ -29,7 +32,7 @@ export function SavedMessagesScreen() {
               icon={BookmarkMinus}
               label={t('sheet.unsave')}
               className="bg-background"
-              onPress={() => saving.run({ message, isSaved: false })}
+              onPress={() => saveMessage({ message, isSaved: false })}
             />
           </View>
         )}

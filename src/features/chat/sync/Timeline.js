@@ -6,6 +6,8 @@ const CATCH_UP_PAGE_SIZE = 100;
 // Past this many missed revisions, loading the latest page is quicker than catching up.
 const MAX_CATCH_UP_REVISIONS = 2000;
 
+const SNAPSHOT_MESSAGE_COUNT = 100;
+
 const INITIAL_STATE = {
   /** A contiguous range of the channel's messages, oldest first. Null until the first load. */
   messages: null,
@@ -22,27 +24,42 @@ const INITIAL_STATE = {
 
 /** The loaded part of one channel's history, kept complete across gaps and reconnections. */
 export class Timeline {
-  store = createStore(() => INITIAL_STATE);
-
   #fetchPage;
   #queue = Promise.resolve();
   #failedTask = null;
   #highestSeenRevision = 0;
   #isStale = false;
 
-  /** `fetchPage(params)` resolves to a MessagePage of the channel. */
-  constructor(fetchPage) {
+  /**
+   * `fetchPage(params)` resolves to a MessagePage of the channel.
+   * `snapshot`, from `createSnapshot`, is shown at once and brought up to date by the next sync.
+   */
+  constructor(fetchPage, snapshot) {
     this.#fetchPage = fetchPage;
+    this.#highestSeenRevision = snapshot?.revision ?? 0;
+    this.#isStale = Boolean(snapshot);
+    this.store = createStore(() => ({ ...INITIAL_STATE, ...snapshot }));
   }
 
   get state() {
     return this.store.getState();
   }
 
+  /** The end of the loaded range, with its revision. */
+  createSnapshot() {
+    const { messages, hasOlder, hasNewer, revision } = this.state;
+    return {
+      messages: messages.slice(-SNAPSHOT_MESSAGE_COUNT),
+      hasOlder: hasOlder || messages.length > SNAPSHOT_MESSAGE_COUNT,
+      hasNewer,
+      revision,
+    };
+  }
+
   /** Move to `sequence`, or to the latest message for null, loading it if necessary. */
   open(sequence = null, isHighlighted = false) {
     const anchor = { sequence, isHighlighted };
-    if (!this.#isLoaded(sequence)) return this.#enqueue(() => this.#replaceMessages(anchor));
+    if (!this.#isLoaded(sequence)) return this.#enqueue(() => this.#loadAnchor(anchor));
     this.store.setState({ anchor });
     this.syncMissedMessages();
     return Promise.resolve();
@@ -142,6 +159,12 @@ export class Timeline {
       this.#isInRange(sequence),
     );
     this.store.setState({ messages, revision });
+  }
+
+  async #loadAnchor(anchor) {
+    // An earlier request in the queue, such as a prefetch, may have loaded it.
+    if (this.#isLoaded(anchor.sequence)) this.store.setState({ anchor });
+    else await this.#replaceMessages(anchor);
   }
 
   async #replaceMessages(anchor) {

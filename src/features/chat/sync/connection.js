@@ -1,13 +1,25 @@
 // Routes socket events to the timelines, the outbox and the cached lists.
-import { invalidateAfter, invalidateQueries, queryClient } from '../../../api/queryClient';
+import {
+  discardQueries,
+  invalidateAfter,
+  invalidateQueries,
+  queryClient,
+  subscribeToResponses,
+} from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { socket } from '../../../api/socket';
 import { addDataRemovalListener, addSignOutListener } from '../../../session/lifecycle';
-import { invalidateNotifications } from '../../notifications/api';
+import { invalidateNotifications, refreshNotifications } from '../../notifications/api';
 import { applyMessage, applyUnreadUpdate, reloadChannels, updateChannel } from './channelList';
 import { clearDrafts } from './drafts';
 import { clearOutbox, interruptOutbox, rejectEntry, resendPendingEntries } from './outbox';
-import { clearTimelines, findTimeline, reloadTimelines, syncTimelines } from './timelines';
+import {
+  clearTimelines,
+  findTimeline,
+  reloadTimelines,
+  syncClosedTimelines,
+  syncTimelines,
+} from './timelines';
 import { confirmEntry, reconcileOutbox } from './unconfirmedMessages';
 
 addSignOutListener(() => {
@@ -22,23 +34,43 @@ addDataRemovalListener(() => {
 
 /** Search results, files and saved messages must not show a removed message from the cache. */
 function discardMessageLists() {
-  queryClient.removeQueries({ queryKey: queryKeys.messages.all, type: 'inactive' });
-  invalidateQueries(queryKeys.messages.all);
+  discardQueries(queryKeys.messages.all);
 }
 
 function syncChannels() {
   reloadChannels();
   syncTimelines();
   discardMessageLists();
+  refreshNotifications();
+}
+
+function serializeBlockedIds(page) {
+  return page?.items
+    .map(({ id }) => id)
+    .sort()
+    .join();
 }
 
 /** @returns {() => void} The function that unsubscribes. */
 export function subscribeToChat(memberId) {
+  // The blocks that the timelines were loaded with. Undefined until the next response lists them.
+  let blockedIds = serializeBlockedIds(queryClient.getQueryData(queryKeys.blocks));
+
+  /** A block that changed while the app was closed sent no frame, and has no revision. */
+  function receiveBlocks(page) {
+    const latestIds = serializeBlockedIds(page);
+    if (blockedIds !== undefined && blockedIds !== latestIds) reloadTimelines();
+    blockedIds = latestIds;
+  }
+
   function receiveMessage({ message }) {
     findTimeline(message.channelId)?.receive(message);
     if (message.senderId === memberId) confirmEntry(message);
     updateChannel(message.channelId, (channel) => applyMessage(channel, message, memberId));
-    if (message.removed) invalidateNotifications();
+    if (message.removed) {
+      invalidateNotifications();
+      refreshNotifications();
+    }
     if (message.removed || message.editedAt) discardMessageLists();
     else if (message.attachment) invalidateQueries(queryKeys.messages.all);
     else queryClient.invalidateQueries({ queryKey: queryKeys.messages.all, refetchType: 'none' });
@@ -59,15 +91,18 @@ export function subscribeToChat(memberId) {
       updateChannel(frame.channelId, (channel) => applyUnreadUpdate(channel, frame)),
     'channels.changed': syncChannels,
     'blocks.changed'() {
+      blockedIds = undefined;
       reloadChannels();
       reloadTimelines();
       discardMessageLists();
       invalidateAfter('block');
     },
   };
-  const unsubscribers = Object.entries(handlers).map(([type, handler]) =>
-    socket.subscribe(type, handler),
-  );
+  const unsubscribers = [
+    ...Object.entries(handlers).map(([type, handler]) => socket.subscribe(type, handler)),
+    subscribeToResponses(queryKeys.channels.list, ({ items }) => syncClosedTimelines(items)),
+    subscribeToResponses(queryKeys.blocks, receiveBlocks),
+  ];
   // Nothing was received while the plan lacked Community.
   if (socket.isReady) syncChannels();
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

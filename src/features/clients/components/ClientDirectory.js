@@ -10,6 +10,7 @@ import { useSearch, useStoredChoice } from '../../../session/search';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { IconButton } from '../../../ui/controls/Button';
 import { SearchField } from '../../../ui/controls/SearchField';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -49,7 +50,7 @@ export function ClientDirectory({ segments }) {
         query={clients}
         searchQuery={search.query}
         renderItem={(client) => (
-          <ClientRow client={client} onPress={() => router.push(`/clients/${client.id}`)} />
+          <ClientRow client={client} {...buildLinkProps('client', client.id, client.clientName)} />
         )}
         empty={
           <EmptyState

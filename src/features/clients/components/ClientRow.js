@@ -5,7 +5,7 @@ import { Avatar } from '../../../ui/content/Avatar';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { describeClient } from '../../sales/labels';
 
-export function ClientRow({ client, onPress }) {
+export function ClientRow({ client, ...props }) {
   const { t } = useTranslation('clients');
   const currency = useCurrency();
   return (
@@ -18,7 +18,7 @@ export function ClientRow({ client, onPress }) {
           <RowValue value={currency.format(client.owedAmount)} caption={t('owes')} />
         )
       }
-      onPress={onPress}
+      {...props}
     />
   );
 }

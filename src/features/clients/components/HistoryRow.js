@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
@@ -7,9 +6,10 @@ import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { MODULES } from '../../../session/modules';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { formatSaleNumber, STATUS_TONES, summarizeLines } from '../../sales/labels';
 
-export function HistoryRow({ entry }) {
+export function HistoryRow({ entry, clientName }) {
   const { t } = useTranslation('clients');
   const currency = useCurrency(entry);
   const resource = `${entry.kind}s`;
@@ -28,7 +28,7 @@ export function HistoryRow({ entry }) {
           />
         </RowValue>
       }
-      onPress={() => router.push(`/${resource}/${entry.id}`)}
+      {...buildLinkProps(entry.kind, entry.id, clientName)}
     />
   );
 }

@@ -51,7 +51,7 @@ export function ClientScreen() {
           </View>
         }
         getSection={() => ({ title: t('history.title') })}
-        renderItem={(entry) => <HistoryRow entry={entry} />}
+        renderItem={(entry) => <HistoryRow entry={entry} clientName={client.clientName} />}
         empty={
           <Section title={t('history.title')}>
             <Card>

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import Banknote from 'lucide-react-native/icons/banknote';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row, RowValue } from '../../../ui/content/Row';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { CATEGORY_ICONS } from '../categories';
 
 export function EntryRow({ entry, currency }) {
@@ -28,9 +28,9 @@ export function EntryRow({ entry, currency }) {
       title={entry.title}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={<RowValue value={currency.format(entry.amount)} />}
-      onPress={() =>
-        router.push(isExpense ? `/money/expenses/${entry.id}` : `/orders/${entry.orderId}`)
-      }
+      {...(isExpense
+        ? buildLinkProps('expense', entry.id)
+        : buildLinkProps('order', entry.orderId, entry.title))}
     />
   );
 }

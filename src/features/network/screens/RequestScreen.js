@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '../../../lib/navigation';
 import { IconButton } from '../../../ui/controls/Button';
+import { useLinkTitle } from '../../../ui/controls/recordLinks';
 import { useAction } from '../../../ui/controls/useAction';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
@@ -16,6 +17,7 @@ export function RequestScreen() {
   const { t } = useTranslation('network');
   const { id } = useLocalSearchParams();
   const query = useQuoteRequest(id);
+  const linkTitle = useLinkTitle();
   const deletion = useAction(
     async () => {
       await deleteRequest(id);
@@ -37,7 +39,7 @@ export function RequestScreen() {
       <ScreenHeader
         hasBack
         overline={query.data && t('requests.overline')}
-        title={query.data?.clientName ?? t('requests.overline')}
+        title={query.data?.clientName ?? linkTitle ?? t('requests.overline')}
       >
         {query.data ? (
           <IconButton

@@ -2,16 +2,19 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
+import { useOptimisticValue } from '../../../api/optimistic';
 import { Button } from '../../../ui/controls/Button';
-import { useAction } from '../../../ui/controls/useAction';
+import { useOptimisticAction } from '../../../ui/controls/useAction';
 import { Footer } from '../../../ui/layout/Screen';
 import { showErrorToast } from '../../../ui/overlays/Toast';
 import { updateAttendance } from '../api';
 
-export function PostFooter({ post: { id, startsAt, isUpcoming, isGoing, joinUrl } }) {
+export function PostFooter({ post }) {
   const { t } = useTranslation('news');
   const { system } = useAdapters();
-  const attendance = useAction(() => updateAttendance(id, !isGoing));
+  const { id, startsAt, isUpcoming, joinUrl } = post;
+  const isGoing = useOptimisticValue('attendance', id, post.isGoing);
+  const toggleAttendance = useOptimisticAction(() => updateAttendance(id, !isGoing));
   const hasLink = Boolean(joinUrl) && (isUpcoming || !startsAt);
   if (!isUpcoming && !hasLink) return null;
   return (
@@ -24,8 +27,7 @@ export function PostFooter({ post: { id, startsAt, isUpcoming, isGoing, joinUrl 
           icon={isGoing && Check}
           variant={isGoing ? 'secondary' : 'primary'}
           isWrite
-          isLoading={attendance.isRunning}
-          onPress={() => attendance.run()}
+          onPress={toggleAttendance}
           className="flex-1"
         />
       ) : null}

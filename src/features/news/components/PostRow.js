@@ -1,16 +1,19 @@
-import { router } from 'expo-router';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 
+import { useOptimisticValue } from '../../../api/optimistic';
 import { formatDate } from '../../../lib/dates';
 import { Badge } from '../../../ui/content/Badge';
 import { DateTile } from '../../../ui/content/DateTile';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 
 export function PostRow({ post }) {
   const { t } = useTranslation('news');
-  const { localStart, isUpcoming, isCancelled, isGoing, isRead } = post;
+  const { localStart, isUpcoming, isCancelled } = post;
+  const isGoing = useOptimisticValue('attendance', post.id, post.isGoing);
+  const isRead = useOptimisticValue('postRead', post.id, post.isRead);
   const details = [
     localStart ? formatDate(localStart, 'weekdayTime') : formatDate(post.publishesAt, 'dayMonth'),
     isCancelled && t('cancelled'),
@@ -29,7 +32,7 @@ export function PostRow({ post }) {
       titleAccessory={isRead ? null : <Badge label={t('new')} tone="solid" />}
       subtitle={details.filter(Boolean).join(' · ')}
       hasChevron
-      onPress={() => router.push(`/news/${post.id}`)}
+      {...buildLinkProps('post', post.id)}
     />
   );
 }

@@ -1,23 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOptimisticValue } from '../../../api/optimistic';
 import { formatRecentTime } from '../../../lib/dates';
 import { Badge } from '../../../ui/content/Badge';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
+import { useIsAllRead } from '../api';
 import { CATEGORY_ICONS } from '../categories';
 import { openNotification } from '../openNotification';
 
 export function NotificationRow({ notification }) {
   const { t } = useTranslation('notifications');
-  const { category, title, body, createdAt, readAt } = notification;
+  const { id, category, title, body, createdAt } = notification;
+  const readAt = useOptimisticValue('notificationRead', id, notification.readAt);
+  const isRead = useIsAllRead() || Boolean(readAt);
   return (
     <Row
       leading={
         <IconCircle
           icon={CATEGORY_ICONS[category]}
-          tone={readAt ? 'neutral' : 'accent'}
+          tone={isRead ? 'neutral' : 'accent'}
           size={44}
           iconSize={20}
         />
@@ -28,7 +32,7 @@ export function NotificationRow({ notification }) {
       trailing={
         <View className="items-end gap-1 self-start">
           <Text variant="caption">{formatRecentTime(createdAt)}</Text>
-          {readAt ? null : <Badge label={t('new')} tone="solid" />}
+          {isRead ? null : <Badge label={t('new')} tone="solid" />}
         </View>
       }
       onPress={() => openNotification(notification)}

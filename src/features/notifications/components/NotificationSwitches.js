@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 
+import { useOptimisticValues } from '../../../api/optimistic';
 import { queryKeys } from '../../../api/queryKeys';
 import { useAdapters } from '../../../adapters/context';
 import { RowGroup } from '../../../ui/content/Card';
@@ -13,7 +14,7 @@ import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { Switch } from '../../../ui/controls/Switch';
 import { Text } from '../../../ui/content/Text';
 import { showErrorToast } from '../../../ui/overlays/Toast';
-import { useNotificationPreferences, useUpdatePreferences } from '../api';
+import { useNotificationPreferences, updatePreference } from '../api';
 import { CATEGORY_ICONS, SWITCHABLE_CATEGORIES } from '../categories';
 
 /** The query refetches whenever the app returns to the foreground, as from the system settings. */
@@ -31,9 +32,7 @@ export function NotificationSwitches() {
   const { t } = useTranslation('notifications');
   const { push, system } = useAdapters();
   const preferences = useNotificationPreferences();
-  const { mutate: updatePreferences, pendingChanges } = useUpdatePreferences({
-    onError: showErrorToast,
-  });
+  const getValue = useOptimisticValues('preference');
   const { data: permission = 'granted', refetch: refetchPermission } = useDevicePermission();
 
   async function allowNotifications() {
@@ -70,10 +69,10 @@ export function NotificationSwitches() {
             trailing={
               <Switch
                 label={t(`categories.${category}`)}
-                value={pendingChanges[category] ?? preferences.data[category]}
+                value={getValue(category, preferences.data[category])}
                 isWrite
                 disabled={permission !== 'granted' && category !== 'mail'}
-                onChange={(value) => updatePreferences({ [category]: value })}
+                onChange={(value) => updatePreference(category, value).catch(showErrorToast)}
               />
             }
           />

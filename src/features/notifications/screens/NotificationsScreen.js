@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/content/EmptyState';
+import { useOptimisticAction } from '../../../ui/controls/useAction';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { useAction } from '../../../ui/controls/useAction';
-import { markAllNotificationsRead, useNotifications } from '../api';
+import { markAllNotificationsRead, useIsAllRead, useNotifications } from '../api';
 import { NotificationRow } from '../components/NotificationRow';
 
 export function NotificationsScreen() {
   const { t } = useTranslation('notifications');
   const query = useNotifications();
-  const markAllRead = useAction(markAllNotificationsRead);
-  const unreadCount = query.data?.unreadCount;
+  const markAllRead = useOptimisticAction(markAllNotificationsRead);
+  const unreadCount = useIsAllRead() ? 0 : query.data?.unreadCount;
 
   return (
     <Screen>
@@ -32,13 +32,7 @@ export function NotificationsScreen() {
           onPress={() => router.push('/news')}
         />
         {unreadCount > 0 ? (
-          <IconButton
-            icon={CheckCheck}
-            label={t('markAllRead')}
-            isWrite
-            isLoading={markAllRead.isRunning}
-            onPress={() => markAllRead.run()}
-          />
+          <IconButton icon={CheckCheck} label={t('markAllRead')} isWrite onPress={markAllRead} />
         ) : null}
       </ScreenHeader>
       <PagedList

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCurrency, useToday } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { STATUS_TONES, summarizeLines } from '../../sales/labels';
 import { getDueGroup } from '../orderRules';
 import { DueDateTile } from './DueDateTile';
@@ -32,7 +32,7 @@ export function OrderRow({ order }) {
           />
         </RowValue>
       }
-      onPress={() => router.push(`/orders/${order.id}`)}
+      {...buildLinkProps('order', order.id, order.clientName)}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatTime } from '../../../lib/dates';
 import { useHiddenAmounts } from '../../../session/hiddenAmounts';
 import { useCurrency, useToday } from '../../../session/store';
 import { Row } from '../../../ui/content/Row';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { summarizeLines } from '../../sales/labels';
 import { getDateGroup } from '../orderRules';
 import { DueDateTile } from './DueDateTile';
@@ -19,7 +19,7 @@ function UpNextRow({ date, orderId, clientName, details }) {
       title={clientName}
       subtitle={parts.filter(Boolean).join(' · ')}
       hasChevron
-      onPress={() => router.push(`/orders/${orderId}`)}
+      {...buildLinkProps('order', orderId, clientName)}
     />
   );
 }

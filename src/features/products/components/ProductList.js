@@ -9,9 +9,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearch, useStoredChoice } from '../../../session/search';
 import { EmptyState } from '../../../ui/content/EmptyState';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { PricingHeader } from '../../supplies/components/PricingHeader';
-import { useMarginAlert, useProducts } from '../api';
+import { useMarginAlert, usePricingDefaults, useProducts } from '../api';
 import { MarginAlert } from './MarginAlert';
 import { ProductRow } from './ProductRow';
 
@@ -27,6 +28,8 @@ export function ProductList() {
   const [sort, setSort] = useStoredChoice('products:sort', 'name');
   const products = useProducts({ q: search.query, sort });
   const alert = useMarginAlert();
+  // A new product starts from the defaults, which are not stored on the device.
+  usePricingDefaults();
 
   return (
     <>
@@ -55,7 +58,7 @@ export function ProductList() {
           />
         }
         renderItem={(product) => (
-          <ProductRow product={product} onPress={() => router.push(`/products/${product.id}`)} />
+          <ProductRow product={product} {...buildLinkProps('product', product.id, product.name)} />
         )}
       />
     </>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
@@ -19,7 +20,7 @@ export function ProductPicker({ isSellable = true, disabledIds = [], onSelect })
   const { t } = useTranslation('products');
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  const products = useProducts({ q: query, sort: 'name', isSellable });
+  const products = useProducts({ q: query, sort: 'name', isSellable }, queryKeys.products.picker);
   return (
     <>
       <View className="px-5 pb-3">

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { View } from 'react-native';
 import { goBack } from '../../../lib/navigation';
 import { useCurrency } from '../../../session/store';
 import { Button, LinkButton } from '../../../ui/controls/Button';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { useAction } from '../../../ui/controls/useAction';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
@@ -50,7 +50,7 @@ export function BelowMarginScreen() {
   function renderProduct(product) {
     return (
       <View>
-        <ProductRow product={product} onPress={() => router.push(`/products/${product.id}`)} />
+        <ProductRow product={product} {...buildLinkProps('product', product.id, product.name)} />
         <Button
           title={t('review.take', { price: format(product.pricing.price) })}
           variant="secondary"

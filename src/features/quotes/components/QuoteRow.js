@@ -8,7 +8,7 @@ import { Row, RowValue } from '../../../ui/content/Row';
 import { formatSaleNumber, summarizeLines } from '../../sales/labels';
 import { QuoteBadge } from './QuoteBadge';
 
-export function QuoteRow({ quote, onPress }) {
+export function QuoteRow({ quote, ...props }) {
   const { t } = useTranslation('quotes');
   const currency = useCurrency(quote);
   const { clientName } = quote;
@@ -22,7 +22,7 @@ export function QuoteRow({ quote, onPress }) {
           <QuoteBadge quote={quote} />
         </RowValue>
       }
-      onPress={onPress}
+      {...props}
     />
   );
 }

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
 import { useCurrency } from '../../../session/store';
 import { IconButton } from '../../../ui/controls/Button';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { Screen } from '../../../ui/layout/Screen';
-import { useSaleCounts } from '../../sales/api';
+import { prefetchSaleList, useSaleCounts } from '../../sales/api';
 import { SaleList } from '../../sales/components/SaleList';
 import { useQuotes } from '../api';
 import { QuoteRow } from '../components/QuoteRow';
@@ -25,6 +26,8 @@ export function QuotesScreen() {
   const status = chosenStatus ?? TABS.find((tab) => tabCounts?.[tab] > 0) ?? 'draft';
   const { list, counts } = useQuotes(search.query ? { q: search.query } : { status });
   const hasWaitingCard = status === 'sent' && !search.query && counts?.sent > 0;
+  // Without drafts the screen opens on Sent, whose request would otherwise wait for the counts.
+  useEffect(() => prefetchSaleList('quotes', { status: 'sent' }), []);
 
   function getOverline() {
     if (!counts) return t('list.overline');
@@ -49,7 +52,7 @@ export function QuotesScreen() {
         }
         query={list}
         renderItem={(quote) => (
-          <QuoteRow quote={quote} onPress={() => router.push(`/quotes/${quote.id}`)} />
+          <QuoteRow quote={quote} {...buildLinkProps('quote', quote.id, quote.clientName)} />
         )}
         header={hasWaitingCard && <WaitingCard counts={counts} />}
         empty={{ icon: FileText, textKey: status }}

@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { useDebouncedValue } from '../../../lib/useDebouncedValue';
 import { Avatar } from '../../../ui/content/Avatar';
 import { RowGroup } from '../../../ui/content/Card';
@@ -20,10 +21,13 @@ export function ClientSuggestions({ form }) {
     name: ['clientName', 'linkedClient'],
   });
   const name = typedName.trim();
-  const { data } = useClients({
-    q: useDebouncedValue(name.slice(0, 80)),
-    limit: VISIBLE_COUNT + 1,
-  });
+  const { data } = useClients(
+    {
+      q: useDebouncedValue(name.slice(0, 80)),
+      limit: VISIBLE_COUNT + 1,
+    },
+    queryKeys.clients.suggestions,
+  );
   const linkedId = linkedClient?.clientName === name ? linkedClient.id : null;
   const clients = (data?.items ?? []).filter(({ id }) => id !== linkedId).slice(0, VISIBLE_COUNT);
 

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useLinkTitle } from '../../../ui/controls/recordLinks';
 import { QueryPlaceholder } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -10,9 +11,10 @@ export function isQueryPending(query) {
 
 /** The placeholder of a screen whose header and footer need the data of `query`. */
 export function PendingScreen({ title, query }) {
+  const linkTitle = useLinkTitle();
   return (
     <Screen>
-      <ScreenHeader title={title} hasBack />
+      <ScreenHeader overline={linkTitle && title} title={linkTitle ?? title} hasBack />
       <View className="px-4">
         <QueryPlaceholder query={query} />
       </View>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
+import { useAtelier } from '../../atelier/api';
 import { ListHeader } from './ListHeader';
 
 /**
@@ -23,6 +24,8 @@ export function SaleList({
   ...props
 }) {
   const { t } = useTranslation(resource);
+  // A new quote or order starts from the atelier, which is not stored on the device.
+  useAtelier();
   const openNewSale = () => router.push(`/${resource}/new`);
   const options = tabs.statuses.map((value) => ({
     value,

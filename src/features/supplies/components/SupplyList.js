@@ -10,6 +10,7 @@ import { useStoredChoice } from '../../../session/search';
 import { LinkButton } from '../../../ui/controls/Button';
 import { ChipTabs } from '../../../ui/controls/Chip';
 import { EmptyState } from '../../../ui/content/EmptyState';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { useCategories, useSupplies } from '../api';
@@ -83,7 +84,7 @@ export function SupplyList() {
         skeleton={<ListSkeleton hasPicture={false} />}
         empty={<NoSupplies />}
         renderItem={(supply) => (
-          <SupplyRow supply={supply} onPress={() => router.push(`/supplies/${supply.id}`)} />
+          <SupplyRow supply={supply} {...buildLinkProps('supply', supply.id, supply.name)} />
         )}
       />
     </>

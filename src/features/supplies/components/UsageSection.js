@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { RowGroup } from '../../../ui/content/Card';
 import { Notice } from '../../../ui/content/Notice';
 import { Section } from '../../../ui/content/Section';
 import { ListSkeleton } from '../../../ui/content/Skeleton';
+import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { useSupplyUsage } from '../api';
 import { isSamePurchase, parsePurchase } from '../supplyForm';
 import { UsageRow } from './UsageRow';
@@ -44,7 +44,7 @@ export function UsageSection({ supply, control }) {
           <UsageRow
             key={product.id}
             product={product}
-            onPress={() => router.push(`/products/${product.id}`)}
+            {...buildLinkProps('product', product.id, product.name)}
           />
         ))}
       </RowGroup>

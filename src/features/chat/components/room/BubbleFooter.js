@@ -8,7 +8,7 @@ import { ProgressBar } from '../../../../ui/content/ProgressBar';
 import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
-import { countReactions, REACTION_ICONS, useToggleReaction } from '../../reactions';
+import { countReactions, REACTION_ICONS, useReactions } from '../../reactions';
 import { retryEntry } from '../../sync/outbox';
 import { discardEntry } from '../../sync/unconfirmedMessages';
 import { useRoom } from './RoomContext';
@@ -48,13 +48,13 @@ function SendFailure({ message }) {
 function Reactions({ message }) {
   const { t } = useTranslation('chat');
   const { memberId, blockedIds } = useRoom();
-  const toggleReaction = useToggleReaction(message, memberId);
-  const counts = countReactions(message.reactions, blockedIds);
+  const { reactions, toggleReaction } = useReactions(message, memberId);
+  const counts = countReactions(reactions, blockedIds);
   if (counts.length === 0) return null;
   return (
     <View className="mb-1 mt-1 flex-row flex-wrap gap-1">
       {counts.map(({ reaction, count }) => {
-        const isOwn = message.reactions[memberId] === reaction;
+        const isOwn = reactions[memberId] === reaction;
         const labelKey = isOwn ? 'message.ownReaction' : 'message.reaction';
         return (
           <Touchable
@@ -86,5 +86,5 @@ function Reactions({ message }) {
 export function BubbleFooter({ message }) {
   if (message.status === 'uploading') return <UploadProgress message={message} />;
   if (message.status === 'failed') return <SendFailure message={message} />;
-  return Object.keys(message.reactions).length > 0 ? <Reactions message={message} /> : null;
+  return <Reactions message={message} />;
 }

@@ -7,10 +7,10 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 
 import { openWebPage } from '../../../../lib/navigation';
+import { useOptimisticAction } from '../../../../ui/controls/useAction';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
 import { Sheet } from '../../../../ui/overlays/Sheet';
 import { Text } from '../../../../ui/content/Text';
-import { useAction } from '../../../../ui/controls/useAction';
 import { showToast } from '../../../../ui/overlays/Toast';
 import { setChannelSilenced } from '../../api';
 import { getPeer } from '../../formatting';
@@ -22,7 +22,7 @@ export function ChannelSheet({ visible, channel, onClose }) {
   const { id, name, description, silenced } = channel;
   const peer = getPeer(channel);
 
-  const silencing = useAction(async () => {
+  const toggleSilenced = useOptimisticAction(async () => {
     await setChannelSilenced(id, !silenced);
     showToast(t(silenced ? 'channel.unsilenced' : 'channel.silenced'));
   });
@@ -34,7 +34,7 @@ export function ChannelSheet({ visible, channel, onClose }) {
       subtitleLines: 2,
       icon: silenced ? Bell : BellOff,
       isWrite: true,
-      onPress: () => silencing.run(),
+      onPress: toggleSilenced,
     },
     peer && {
       title: t('channel.viewMember'),

@@ -9,6 +9,7 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useOptimisticValue } from '../../../../api/optimistic';
 import { useShareAttachment } from '../../../../files/Attachment';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
 import { Icon } from '../../../../ui/content/Icon';
@@ -19,7 +20,7 @@ import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
 import { useIsModerator } from '../../../moderation/api';
 import { describeMessage, getFirstName } from '../../formatting';
-import { REACTION_ICONS, useToggleReaction } from '../../reactions';
+import { REACTION_ICONS, useReactions } from '../../reactions';
 import { MessageText } from '../room/MessageText';
 import { useRoom } from '../room/RoomContext';
 import { buildCopyAction, useRemoveMessage, useSaveMessage } from './messageActions';
@@ -27,11 +28,11 @@ import { buildCopyAction, useRemoveMessage, useSaveMessage } from './messageActi
 function ReactionPicker({ message, onClose }) {
   const { t } = useTranslation('chat');
   const { memberId } = useRoom();
-  const toggleReaction = useToggleReaction(message, memberId);
+  const { reactions, toggleReaction } = useReactions(message, memberId);
   return (
     <View className="flex-row justify-between">
       {Object.entries(REACTION_ICONS).map(([reaction, icon]) => {
-        const isChosen = message.reactions[memberId] === reaction;
+        const isChosen = reactions[memberId] === reaction;
         const name = t(`reactions.${reaction}`);
         return (
           <Touchable
@@ -60,11 +61,15 @@ function MessageActions({ channel, message, onClose }) {
   const { memberId, restriction, startReply, startEdit, openSheet } = useRoom();
   const isModerator = useIsModerator();
   const shareAttachment = useShareAttachment();
-  const saving = useSaveMessage();
+  const saveMessage = useSaveMessage();
   const { sender } = message;
   const isOwn = sender.id === memberId;
   const removal = useRemoveMessage(isOwn ? 'delete' : 'remove');
-  const isSaved = channel.savedMessageIds?.includes(message.id);
+  const isSaved = useOptimisticValue(
+    'savedMessage',
+    message.id,
+    channel.savedMessageIds?.includes(message.id),
+  );
   const removalAction = {
     icon: Trash,
     isWrite: true,
@@ -84,7 +89,7 @@ function MessageActions({ channel, message, onClose }) {
       title: t(isSaved ? 'sheet.unsave' : 'sheet.save'),
       icon: isSaved ? BookmarkMinus : Bookmark,
       isWrite: true,
-      onPress: () => saving.run({ message, isSaved: !isSaved }),
+      onPress: () => saveMessage({ message, isSaved: !isSaved }),
     },
     isOwn &&
       !restriction && {

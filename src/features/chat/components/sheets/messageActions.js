@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 
 import { i18n } from '../../../../i18n/i18n';
-import { useAction } from '../../../../ui/controls/useAction';
+import { useAction, useOptimisticAction } from '../../../../ui/controls/useAction';
 import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
 import { removeMessage, setMessageSaved } from '../../api';
 
@@ -17,7 +17,7 @@ export function buildCopyAction({ text }) {
 
 /** The action takes `{message, isSaved}`. */
 export function useSaveMessage() {
-  return useAction(async ({ message, isSaved }) => {
+  return useOptimisticAction(async ({ message, isSaved }) => {
     await setMessageSaved(message, isSaved);
     showToast(t(isSaved ? 'sheet.saved' : 'sheet.unsaved'));
   });
