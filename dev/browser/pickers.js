@@ -1,3 +1,5 @@
+import { shrinkPhotos } from '../../src/adapters/device/shrinkPhotos';
+
 function describeFile(file) {
   const { name, size, type } = file;
   return { uri: URL.createObjectURL(file), name, size, mime: type, formPart: file };
@@ -13,14 +15,20 @@ function chooseFiles(accept, maxCount) {
   });
 }
 
-async function chooseFile(accept) {
-  const [file = null] = await chooseFiles(accept, 1);
-  return file;
+async function describeCopy(uri, { name, mime }) {
+  const blob = await (await fetch(uri)).blob();
+  return describeFile(new File([blob], name, { type: mime }));
+}
+
+/** In a browser, expo-image-manipulator draws on a canvas. */
+async function pickPhotos(maxCount) {
+  return shrinkPhotos(await chooseFiles('image/*', maxCount), describeCopy);
 }
 
 export const pickers = {
-  pickPhoto: () => chooseFile('image/*'),
-  pickPhotos: (maxCount) => chooseFiles('image/*', maxCount),
+  pickPhoto: () => pickPhotos(1).then(([photo = null]) => photo),
+  pickPhotos,
   recoverPhoto: async () => null,
-  pickDocument: () => chooseFile('').then((file) => file && { ...file, isDocument: true }),
+  pickDocument: () =>
+    chooseFiles('', 1).then(([file = null]) => file && { ...file, isDocument: true }),
 };

@@ -1,18 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
-import { renderRouter } from 'expo-router/testing-library';
+import { renderRouter, screen } from 'expo-router/testing-library';
 import { View } from 'react-native';
 
 import { createPushFake } from '../../dev/push-fake';
 import { AdaptersContext } from '../adapters/context';
 import { api } from '../api/client';
 import { clearPendingValues } from '../api/optimistic';
-import { eraseCache } from '../api/persistence';
+import { eraseCache, saveCache } from '../api/persistence';
 import { socket } from '../api/socket';
 import { MODULES } from '../session/modules';
 import { clearSearches } from '../session/search';
 import { useSessionStore } from '../session/store';
+import { createCacheStorage } from './cacheStorage';
 
 export function buildMember({ modules = Object.keys(MODULES), ...fields } = {}) {
   return {
@@ -36,15 +37,6 @@ export function buildMember({ modules = Object.keys(MODULES), ...fields } = {}) 
 export function buildRefusal(status, body) {
   return (config) => {
     throw new AxiosError('Refused', undefined, config, null, { status, data: body });
-  };
-}
-
-export function createCacheStorage() {
-  const values = new Map();
-  return {
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-    removeItem: async (key) => values.delete(key),
   };
 }
 
@@ -115,4 +107,12 @@ export async function renderApp(
   const wrapper = ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>;
   const view = renderRouter('./app', { initialUrl: path, wrapper });
   return { adapters, requests, getPathname: () => view.getPathname() };
+}
+
+/** Close the `app` of `renderApp`, and render another with the cache that it stored. */
+export async function restartApp(app, path, options) {
+  await saveCache();
+  const cacheStorage = createCacheStorage(app.adapters.cacheStorage.text);
+  screen.unmount();
+  return renderApp(path, { ...options, adapters: { cacheStorage } });
 }

@@ -3,6 +3,7 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { PermissionDeniedError } from '../errors';
+import { shrinkPhotos } from './shrinkPhotos';
 
 const PHOTO_OPTIONS = {
   mediaTypes: ['images'],
@@ -26,33 +27,37 @@ function describeAsset(asset) {
   return describeFile(asset.uri, { name });
 }
 
-function describePhoto(result) {
-  const asset = result?.assets?.[0];
-  return asset ? describeAsset(asset) : null;
+function preparePhotos(result) {
+  return shrinkPhotos((result?.assets ?? []).map(describeAsset), describeFile);
+}
+
+async function preparePhoto(result) {
+  const [photo = null] = await preparePhotos(result);
+  return photo;
 }
 
 export const pickers = {
   async pickPhoto(source) {
     if (source === 'library') {
-      return describePhoto(await ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS));
+      return preparePhoto(await ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS));
     }
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
     if (!granted) throw new PermissionDeniedError('camera');
-    return describePhoto(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
+    return preparePhoto(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS));
   },
 
   async pickPhotos(maxCount) {
-    const { assets } = await ImagePicker.launchImageLibraryAsync({
+    const result = await ImagePicker.launchImageLibraryAsync({
       ...PHOTO_OPTIONS,
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: maxCount,
     });
-    return (assets ?? []).map(describeAsset);
+    return preparePhotos(result);
   },
 
   async recoverPhoto() {
-    return describePhoto(await ImagePicker.getPendingResultAsync());
+    return preparePhoto(await ImagePicker.getPendingResultAsync());
   },
 
   async pickDocument() {

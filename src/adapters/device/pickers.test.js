@@ -4,6 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { checkFile } from '../../files/uploads';
 import { PermissionDeniedError } from '../errors';
 import { pickers } from './pickers';
+import { shrinkPhotos } from './shrinkPhotos';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
@@ -12,6 +13,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+jest.mock('./shrinkPhotos', () => ({ shrinkPhotos: jest.fn(async (photos) => photos) }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn(() => ({
     name: 'copy.jpg',
@@ -105,4 +107,20 @@ test('several photos are picked in the order chosen, up to the limit', async () 
   expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ allowsMultipleSelection: true, selectionLimit: 10 }),
   );
+});
+
+test('a picked photo is replaced by its smaller copy', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///a' }] });
+  shrinkPhotos.mockResolvedValueOnce([{ uri: 'file:///small' }]);
+
+  expect(await pickers.pickPhoto('library')).toEqual({ uri: 'file:///small' });
+});
+
+test('a photo picked as a document is not shrunk', async () => {
+  DocumentPicker.getDocumentAsync.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg' }] });
+  shrinkPhotos.mockClear();
+
+  await pickers.pickDocument();
+
+  expect(shrinkPhotos).not.toHaveBeenCalled();
 });

@@ -199,3 +199,22 @@ test('a first load that failed is repeated at the next sync', async () => {
 
   expect(listTexts(timeline)).toEqual(['m1']);
 });
+
+test('a snapshot holds the latest 100 messages, and continues with the older ones', async () => {
+  const { fetchPage, timeline } = await openTimeline(120, { pageSize: 200 });
+  const restored = new Timeline(fetchPage, timeline.createSnapshot());
+  expect(listTexts(restored)).toEqual(buildTexts(21, 120));
+
+  await restored.loadOlder();
+
+  expect(listTexts(restored)).toEqual(buildTexts(1, 120));
+});
+
+test('opening during a prefetch loads the page once', async () => {
+  const fetchPage = jest.fn(async (params) => createChannelFake().readPage(params));
+  const timeline = new Timeline(fetchPage);
+
+  await Promise.all([timeline.open(), timeline.open()]);
+
+  expect(fetchPage).toHaveBeenCalledTimes(1);
+});

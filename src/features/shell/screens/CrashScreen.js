@@ -5,17 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
+import { eraseCache } from '../../../api/persistence';
 import { EmptyState } from '../../../ui/content/EmptyState';
 
 /** The root error boundary. It renders outside the root layout's providers. */
 export function CrashScreen({ error }) {
   const { t } = useTranslation();
-  const { crashReporter, system } = useAdapters();
+  const { cacheStorage, crashReporter, system } = useAdapters();
 
   useEffect(() => {
     SplashScreen.hide();
     crashReporter.recordError(error);
-  }, [crashReporter, error]);
+    // If restored data caused the crash, it would cause another after the restart.
+    eraseCache(cacheStorage).catch(() => null);
+  }, [cacheStorage, crashReporter, error]);
 
   return (
     <View className="flex-1 justify-center bg-background">
