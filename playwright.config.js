@@ -9,6 +9,8 @@ const executablePath =
   process.env.CHROMIUM_PATH ??
   execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
+const BROWSER_ARGUMENTS = ['--disable-background-networking', '--disable-quic'];
+
 module.exports = defineConfig({
   timeout: 60_000,
   expect: { timeout: 10_000 },
@@ -25,7 +27,7 @@ module.exports = defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-background-networking', '--disable-quic'] },
+    launchOptions: { executablePath, args: BROWSER_ARGUMENTS },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e/tests' },
@@ -35,6 +37,15 @@ module.exports = defineConfig({
       timeout: 240_000,
       use: { deviceScaleFactor: 1.5 },
     },
-    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 240_000, workers: 1 },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      timeout: 240_000,
+      workers: 1,
+      // A phone sends no CORS preflight, which would add a round trip to each request.
+      use: {
+        launchOptions: { executablePath, args: [...BROWSER_ARGUMENTS, '--disable-web-security'] },
+      },
+    },
   ],
 });

@@ -1,3 +1,6 @@
+const { getButton, pickFile } = require('./actions');
+const { API_URL } = require('./servers');
+
 /** A 4000 x 3000 JPEG of about 5 MB: shapes under sensor-like noise, drawn in `page`. */
 async function buildCameraPhoto(page) {
   const dataUrl = await page.evaluate(() => {
@@ -20,4 +23,13 @@ async function buildCameraPhoto(page) {
   return { name: 'IMG_0412.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-module.exports = { buildCameraPhoto };
+/** Send `photo` in the open chat through the attachment action `source`. Resolves to its upload. */
+async function sendPhoto(page, photo, source) {
+  await getButton(page, 'Attach').click();
+  await pickFile(page, getButton(page, source), photo);
+  const response = page.waitForResponse(`${API_URL}/uploads`, { timeout: 60_000 });
+  await getButton(page, 'Send').click({ timeout: 60_000 });
+  return (await response).json();
+}
+
+module.exports = { buildCameraPhoto, sendPhoto };

@@ -90,8 +90,10 @@ const test = baseTest.extend({
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
     // Read by dev/browser/fontScale.js.
     await context.addInitScript(`globalThis.fontScale = ${TEXT_SCALE}`);
+    // A reload starts without the stored cache, so that it shows the loading and error states.
+    await page.addInitScript(() => window === top && localStorage.removeItem('cache.queryCache'));
     await provideFixture(page);
   },
 });
 
-module.exports = { capture, expect, failRequests, stallRequests, test };
+module.exports = { capture, expect, failRequests, matchApiPath, stallRequests, test };

@@ -102,7 +102,7 @@ describe('an editor that opened on a restored record', () => {
     const app = await restartApp(await openClient(), '/clients/edit/client-1', { responses });
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Helena Lima');
     responses['GET /clients/client-1'] = latestClient;
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
     return app;
   }
 

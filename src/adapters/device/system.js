@@ -5,7 +5,13 @@ import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
 
 // Ours, and those that the pickers and the PDF printer copy a member's files into.
-const CACHE_DIRECTORY_NAMES = ['shared', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+const CACHE_DIRECTORY_NAMES = [
+  'shared',
+  'DocumentPicker',
+  'ImageManipulator',
+  'ImagePicker',
+  'Print',
+];
 
 export const system = {
   openSettings: () => Linking.openSettings(),

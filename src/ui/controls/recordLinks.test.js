@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../testing/renderApp';
 
-const CLIENTS = { items: [{ id: 'c1', clientName: 'Helena', owedAmount: '0' }], nextCursor: null };
+const CLIENT = { id: 'c1', clientName: 'Helena', clientContact: '555-0100', owedAmount: '0' };
+const CLIENTS = { items: [CLIENT], nextCursor: null };
 
 async function renderDirectory() {
   const { requests } = await renderApp('/clients', { responses: { 'GET /clients': CLIENTS } });
