@@ -125,6 +125,6 @@ def find_template_texts(source):
 def test_templates_have_no_text_outside_the_catalogs():
     paths = [*SOURCE_DIRECTORY.rglob("*.html"), *SOURCE_DIRECTORY.rglob("*.txt")]
 
-    texts = {path.name: find_template_texts(path.read_text("utf-8")) for path in paths}
+    texts = {str(path): find_template_texts(path.read_text("utf-8")) for path in paths}
 
     assert {name: found for name, found in texts.items() if found} == {}

@@ -7,7 +7,7 @@
 {% if showcase.contact %}
 <section class="card stack">
   <p class="showcase-text heading">{{ showcase.contact }}</p>
-  {% set actions = {"call": ("phone", _("Call")), "whatsapp": ("message-circle", "WhatsApp"), "mail": ("mail", _("Send an email")), "website": ("globe", _("Open the link"))} %}
+  {% set actions = {"call": ("phone", _("Call")), "whatsapp": ("message-circle", _("WhatsApp")), "mail": ("mail", _("Send an email")), "website": ("globe", _("Open the link"))} %}
   {% for link in links %}
   {% set icon_name, label = actions[link.kind] %}
   <a class="button contact-button{% if not loop.first %} secondary{% endif %}" href="{{ link.url }}" rel="nofollow ugc">{{ icon(icon_name) }}<span>{{ label }}<span class="small">{{ link.address }}</span></span></a>

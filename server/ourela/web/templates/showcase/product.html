@@ -4,7 +4,7 @@
 {% set product_url = url ~ "/products/" ~ product.id %}
 {% set price = product.price | money(showcase.currency, showcase.locale) if product.price else _("Price on request") %}
 {% block title %}{{ product.name }} · {{ showcase.name }}{% endblock %}
-{% block page_class %}showcase-wide{% endblock %}
+{% set is_wide = true %}
 {% block head %}
 {% set image_id = product.photo_id or showcase.cover_id or showcase.logo_id %}
 {{ link_preview(product.name ~ " · " ~ showcase.name, [price, product.description] | select | join(" · "), product_url, image_id and url ~ "/images/" ~ image_id) }}

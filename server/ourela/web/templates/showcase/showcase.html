@@ -1,7 +1,7 @@
 {% extends "showcase/layout.html" %}
 {% from "macros.html" import icon %}
 {% from "showcase/macros.html" import atelier_heading, link_preview %}
-{% block page_class %}showcase-wide{% endblock %}
+{% set is_wide = true %}
 {% block head %}
 {% set image_id = showcase.cover_id or products | map(attribute="photo_id") | select | first | default(showcase.logo_id) %}
 {{ link_preview(showcase.name, showcase.introduction or showcase.headline or _("Ask for a quote."), url, image_id and url ~ "/images/" ~ image_id) }}
@@ -35,7 +35,7 @@
 <div class="showcase-actions">
   <a class="button"{% if not is_preview %} href="{{ path }}/request"{% endif %}>{{ _("Request a quote") }}</a>
   {% if whatsapp_url %}
-  <a class="button secondary"{% if not is_preview %} href="{{ whatsapp_url }}" rel="nofollow ugc" data-beacon-url="{{ path }}/visits/contact_clicks"{% endif %}>{{ icon("message-circle") }}WhatsApp</a>
+  <a class="button secondary"{% if not is_preview %} href="{{ whatsapp_url }}" rel="nofollow ugc" data-beacon-url="{{ path }}/visits/contact_clicks"{% endif %}>{{ icon("message-circle") }}{{ _("WhatsApp") }}</a>
   {% elif showcase.contact %}
   <a class="button secondary"{% if not is_preview %} href="{{ path }}/contact"{% endif %}>{{ icon("message-circle") }}{{ _("Contact") }}</a>
   {% endif %}
