@@ -15,7 +15,7 @@ from ourela.auth.caller import Caller
 from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
 from ourela.members.conditions import IS_ACTIVE
 from ourela.members.models import Member
 from ourela.plans.models import Module
@@ -37,7 +37,6 @@ _NOW = bindparam("now", type_=DateTime(timezone=True))
 _ENDS_AT = col(Post.starts_at) + col(Post.duration_minutes) * literal(timedelta(minutes=1))
 _IS_UPCOMING = func.coalesce(_ENDS_AT > _NOW, False) & ~col(Post.is_cancelled)
 _IS_READ = col(PostReceipt.member_id).is_not(None)
-# Built once, because Home runs it.
 _POSTS = (
     select_columns(
         Post.id,
@@ -49,7 +48,7 @@ _POSTS = (
         _IS_READ.label("is_read"),
         func.coalesce(PostReceipt.is_going, False).label("is_going"),
     )
-    .join_from(Post, Member, col(Member.id) == bindparam("member_id"))
+    .join_from(Post, Member, col(Member.id) == MEMBER_ID)
     .outerjoin(
         PostReceipt, and_(PostReceipt.post_id == Post.id, PostReceipt.member_id == Member.id)
     )
@@ -69,8 +68,9 @@ def _add_local_starts(items: list[PostListItem], time_zone: str) -> None:
 async def list_posts(
     session: AsyncSession, caller: Caller, *, cursor: str | None, limit: int
 ) -> Page[PostListItem]:
-    statement = _POSTS.params(member_id=caller.id, now=get_now())
-    page = await _NEWEST_FIRST.fetch_page(session, statement, cursor=cursor, limit=limit)
+    page = await _NEWEST_FIRST.fetch_page(
+        session, _POSTS, cursor=cursor, limit=limit, member_id=caller.id, now=get_now()
+    )
     _add_local_starts(page.items, caller.time_zone)
     return page
 
@@ -95,8 +95,8 @@ async def get_visible_post(session: AsyncSession, caller: Caller, post_id: UUID)
 
 async def get_post_detail(session: AsyncSession, caller: Caller, post_id: UUID) -> PostDetail:
     post = await get_visible_post(session, caller, post_id)
-    statement = _POSTS.where(col(Post.id) == post_id).params(member_id=caller.id, now=get_now())
-    item = await fetch_one(session, PostListItem, statement)
+    statement = _POSTS.where(col(Post.id) == post_id)
+    item = await fetch_one(session, PostListItem, statement, member_id=caller.id, now=get_now())
     _add_local_starts([item], caller.time_zone)
     attendee_statement = (
         select(Member.id, Member.display_name, Member.avatar_id, func.count().over())

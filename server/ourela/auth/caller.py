@@ -40,6 +40,11 @@ class Caller:
         return get_today(self.time_zone)
 
     @property
+    def query_parameters(self) -> dict[str, UUID | str | date]:
+        """The values of MEMBER_ID, CURRENCY and TODAY in `core/reads.py`."""
+        return {"member_id": self.id, "currency": self.currency, "today": self.today}
+
+    @property
     def is_moderator(self) -> bool:
         return self.role in (Role.MODERATOR, Role.ADMIN)
 

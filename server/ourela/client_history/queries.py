@@ -1,6 +1,8 @@
+from functools import cache
+from itertools import compress
 from typing import Any, Literal
 
-from sqlalchemy import ColumnElement, String, cast, func, literal, null, union_all
+from sqlalchemy import ColumnElement, String, bindparam, cast, func, literal, null, union_all
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -11,12 +13,12 @@ from ourela.clients.measurements import list_measurement_sets
 from ourela.clients.models import Client, ClientPhoto
 from ourela.clients.schemas import ClientFields
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_one, select_columns
+from ourela.core.reads import CURRENCY, MEMBER_ID, fetch_one, select_columns
 from ourela.core.search import build_search_condition
 from ourela.orders.models import BALANCE, IS_ACTIVE, Order, OrderItem, OrderStatus
 from ourela.plans.models import Module
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
-from ourela.quotes.status import build_status_column
+from ourela.quotes.status import STATUS
 from ourela.sales.models import Line, Sale
 from ourela.sales.schemas import SaleListItem
 from ourela.uploads.photo_lists import list_photos
@@ -30,23 +32,23 @@ _PAGE_QUERIES: dict[ClientSort, PageQuery[ClientListItem]] = {
 }
 
 
-def _build_order_sum(caller: Caller, amount: Any, condition: Any) -> ColumnElement[Any]:
-    if Module.ORDERS not in caller.modules:
-        return null()
+def _build_order_sum(amount: Any, condition: Any) -> ColumnElement[Any]:
     return (
         select(func.coalesce(func.sum(amount), 0))
-        .where(Order.client_id == Client.id, Order.currency == caller.currency, condition)
+        .where(Order.client_id == Client.id, Order.currency == CURRENCY, condition)
         .scalar_subquery()
     )
 
 
-def _select_own_clients(caller: Caller) -> Select[Any]:
-    is_not_cancelled = Order.status != OrderStatus.CANCELLED
+@cache
+def _select_own_clients(*, has_orders: bool) -> Select[Any]:
+    ordered_amount = _build_order_sum(Order.total, Order.status != OrderStatus.CANCELLED)
+    owed_amount = _build_order_sum(BALANCE, IS_ACTIVE)
     return select_columns(
         *(getattr(Client, name) for name in ClientFields.model_fields),
-        _build_order_sum(caller, Order.total, is_not_cancelled).label("ordered_amount"),
-        _build_order_sum(caller, BALANCE, IS_ACTIVE).label("owed_amount"),
-    ).where(col(Client.member_id) == caller.id)
+        (ordered_amount if has_orders else null()).label("ordered_amount"),
+        (owed_amount if has_orders else null()).label("owed_amount"),
+    ).where(col(Client.member_id) == MEMBER_ID)
 
 
 async def list_clients(
@@ -58,15 +60,19 @@ async def list_clients(
     cursor: str | None,
     limit: int,
 ) -> Page[ClientListItem]:
-    statement = _select_own_clients(caller).where(build_search_condition(Client.search_text, query))
-    return await _PAGE_QUERIES[sort].fetch_page(session, statement, cursor=cursor, limit=limit)
+    clients = _select_own_clients(has_orders=Module.ORDERS in caller.modules)
+    statement = clients.where(build_search_condition(Client.search_text, query))
+    return await _PAGE_QUERIES[sort].fetch_page(
+        session, statement, cursor=cursor, limit=limit, **caller.query_parameters
+    )
 
 
 async def build_client_response(
     session: AsyncSession, caller: Caller, client: Client
 ) -> ClientResponse:
-    statement = _select_own_clients(caller).where(col(Client.id) == client.id)
-    item = await fetch_one(session, ClientListItem, statement)
+    clients = _select_own_clients(has_orders=Module.ORDERS in caller.modules)
+    statement = clients.where(col(Client.id) == client.id)
+    item = await fetch_one(session, ClientListItem, statement, **caller.query_parameters)
     return ClientResponse(
         **item.model_dump(),
         version=client.version,
@@ -77,7 +83,7 @@ async def build_client_response(
 
 
 def _select_entries(
-    client: Client, model: type[Sale], line_model: type[Line], line_key: Any, **columns: Any
+    model: type[Sale], line_model: type[Line], line_key: Any, **columns: Any
 ) -> Select[Any]:
     photo_url = (
         select(build_url_column(line_model.photo_id))
@@ -90,24 +96,22 @@ def _select_entries(
         *(column.label(name) for name, column in columns.items()),
         *(getattr(model, name) for name in names),
         photo_url.scalar_subquery().label("photo_url"),
-    ).where(col(model.client_id) == client.id)
+    ).where(col(model.client_id) == bindparam("client_id"))
 
 
-async def list_history(
-    session: AsyncSession, caller: Caller, client: Client, *, cursor: str | None, limit: int
-) -> Page[HistoryEntry]:
-    """The sales in the caller's modules, latest first. An order stands for its quote."""
+@cache
+def _build_history(
+    *, has_quotes: bool, has_orders: bool
+) -> tuple[PageQuery[HistoryEntry], Select[Any]]:
     quotes = _select_entries(
-        client,
         Quote,
         QuoteItem,
         QuoteItem.quote_id,
         kind=literal("quote"),
         number=Quote.number,
-        status=cast(build_status_column(caller.today), String),
+        status=cast(STATUS, String),
     )
     orders = _select_entries(
-        client,
         Order,
         OrderItem,
         OrderItem.order_id,
@@ -115,13 +119,20 @@ async def list_history(
         number=Order.number,
         status=cast(Order.status, String),
     )
-    if Module.ORDERS in caller.modules:
+    if has_orders:
         quotes = quotes.where(col(Quote.status) != QuoteStatus.ACCEPTED)
-    sources = {Module.QUOTES: quotes, Module.ORDERS: orders}
-    entries = union_all(
-        *(sources[module] for module in sources if module in caller.modules)
-    ).subquery()
+    entries = union_all(*compress([quotes, orders], [has_quotes, has_orders])).subquery()
     page_query = PageQuery(HistoryEntry, [entries.c.created_at, entries.c.id], descending=True)
+    return page_query, select_columns(*entries.c)
+
+
+async def list_history(
+    session: AsyncSession, caller: Caller, client: Client, *, cursor: str | None, limit: int
+) -> Page[HistoryEntry]:
+    """The sales in the caller's modules, latest first. An order stands for its quote."""
+    page_query, statement = _build_history(
+        has_quotes=Module.QUOTES in caller.modules, has_orders=Module.ORDERS in caller.modules
+    )
     return await page_query.fetch_page(
-        session, select_columns(*entries.c), cursor=cursor, limit=limit
+        session, statement, cursor=cursor, limit=limit, client_id=client.id, today=caller.today
     )

@@ -5,13 +5,20 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, literal
+from sqlalchemy import ARRAY, ColumnElement, Date, String, Uuid, any_, bindparam, literal
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from ourela.core.errors import NotFoundError
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
+
+# Parameters of statements that are built at import: building one costs more than running it.
+MEMBER_ID = bindparam("member_id", type_=Uuid)
+CURRENCY = bindparam("currency", type_=String)
+TODAY = bindparam("today", type_=Date)
+START = bindparam("start", type_=Date)
+END = bindparam("end", type_=Date)
 
 
 def select_columns(*columns: Any) -> Select[Any]:

@@ -1,10 +1,13 @@
 """Access to a member's own records, and idempotent creation."""
 
+from collections.abc import Mapping, Sequence
 from hashlib import sha256
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlmodel import SQLModel, delete, func, select
+from pydantic_core import to_json
+from sqlalchemy import JSON, cast, column, literal
+from sqlmodel import SQLModel, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import ConflictError, NotFoundError
@@ -79,3 +82,17 @@ async def find_repeated_create(
 async def delete_record(session: AsyncSession, model: type[RecordT], record_id: UUID) -> None:
     """Delete a row that no member owns. Does nothing if it is already deleted."""
     await session.exec(delete(model).filter_by(id=record_id))
+
+
+async def update_rows(
+    session: AsyncSession, model: type[RecordT], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Update `rows` by their `id` in one statement. Objects that `session` holds stay as loaded."""
+    table = SQLModel.metadata.tables[str(model.__tablename__)]
+    source = (
+        func.json_to_recordset(cast(literal(to_json(rows).decode()), JSON))
+        .table_valued(*(column(name, table.c[name].type) for name in rows[0]))
+        .render_derived(with_types=True)
+    )
+    values = {name: source.c[name] for name in rows[0] if name != "id"}
+    await session.exec(update(table).where(table.c.id == source.c.id).values(values))

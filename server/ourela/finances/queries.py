@@ -2,19 +2,17 @@
 
 from dataclasses import dataclass
 from datetime import date
-from typing import Any
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import Date, String, Subquery, Uuid, cast, false, literal, null, union_all
 from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from ourela.auth.caller import Caller
 from ourela.core.columns import MONEY
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.reads import CURRENCY, END, MEMBER_ID, START, fetch_all, fetch_one, select_columns
 from ourela.expenses.models import Expense
 from ourela.finances.schemas import (
     CurrencyMonthTotals,
@@ -82,17 +80,19 @@ def _build_entries() -> Subquery:
 _ENTRIES = _build_entries().c
 _LATEST_FIRST = PageQuery(Entry, [_ENTRIES.day, _ENTRIES.recorded_at, _ENTRIES.id], descending=True)
 
+_IS_OWN_IN_PERIOD = (_ENTRIES.member_id == MEMBER_ID, _ENTRIES.day.between(START, END))
 
-def _select_entries(member_id: UUID, period: Period, *columns: Any) -> Select[Any]:
-    return select_columns(*columns).where(
-        _ENTRIES.member_id == member_id, _ENTRIES.day.between(period.start, period.end)
-    )
-
-
-def _select_owed(member_id: UUID, currency: str) -> Select[Any]:
-    return select_columns(func.coalesce(func.sum(BALANCE), 0)).where(
-        col(Order.member_id) == member_id, col(Order.currency) == currency, IS_ACTIVE
-    )
+_OWN_ENTRIES = select_columns(*(_ENTRIES[name] for name in Entry.model_fields)).where(
+    *_IS_OWN_IN_PERIOD, _ENTRIES.currency == CURRENCY
+)
+_OWED = select_columns(func.coalesce(func.sum(BALANCE), 0)).where(
+    col(Order.member_id) == MEMBER_ID, col(Order.currency) == CURRENCY, IS_ACTIVE
+)
+_SUMMARY = select_columns(
+    func.coalesce(func.sum(_ENTRIES.amount - _ENTRIES.tax), 0).label("net_amount"),
+    _OWED.label("owed_amount"),
+    exists().where(col(Order.member_id) == MEMBER_ID).label("has_sales"),
+).where(*_IS_OWN_IN_PERIOD, _ENTRIES.currency == CURRENCY)
 
 
 async def list_month_totals(
@@ -101,17 +101,21 @@ async def list_month_totals(
     """One for each month and currency that has an entry in `period`."""
     month = cast(func.date_trunc("month", _ENTRIES.day), Date).label("month")
     amount = func.sum(_ENTRIES.amount)
-    statement = _select_entries(
-        member_id,
-        period,
-        month,
-        _ENTRIES.currency,
-        func.coalesce(amount.filter(_ENTRIES.kind == "payment"), 0).label("received_amount"),
-        func.coalesce(-amount.filter(_ENTRIES.kind == "expense"), 0).label("expense_amount"),
-        func.sum(_ENTRIES.tax).label("tax_amount"),
-    )
     keys = (month, _ENTRIES.currency)
-    return await fetch_all(session, CurrencyMonthTotals, statement.group_by(*keys).order_by(*keys))
+    statement = (
+        select_columns(
+            *keys,
+            func.coalesce(amount.filter(_ENTRIES.kind == "payment"), 0).label("received_amount"),
+            func.coalesce(-amount.filter(_ENTRIES.kind == "expense"), 0).label("expense_amount"),
+            func.sum(_ENTRIES.tax).label("tax_amount"),
+        )
+        .where(*_IS_OWN_IN_PERIOD)
+        .group_by(*keys)
+        .order_by(*keys)
+    )
+    return await fetch_all(
+        session, CurrencyMonthTotals, statement, member_id=member_id, **vars(period)
+    )
 
 
 async def get_report(
@@ -127,10 +131,11 @@ async def get_report(
         for first_day in (period.start + relativedelta(months=n) for n in range(MONTH_COUNT))
     } | {row.month: row for row in rows if row.currency == currency}
     defaults = await get_defaults(session, caller.id)
+    owed = await session.exec(_OWED, params={"member_id": caller.id, "currency": currency})
     return MoneyReport(
         **dict(months[month.replace(day=1)]) | {"currency": currency},
         months=list(months.values()),
-        owed_amount=(await session.exec(_select_owed(caller.id, currency))).one()[0],
+        owed_amount=owed.one()[0],
         goal_amount=defaults.monthly_pay if currency == caller.currency else None,
         currencies=list(
             dict.fromkeys([caller.currency, currency, *(row.currency for row in rows)])
@@ -147,18 +152,14 @@ async def list_entries(
     cursor: str | None,
     limit: int,
 ) -> Page[Entry]:
-    columns = (_ENTRIES[name] for name in Entry.model_fields)
-    statement = _select_entries(member_id, period, *columns).where(_ENTRIES.currency == currency)
-    return await _LATEST_FIRST.fetch_page(session, statement, cursor=cursor, limit=limit)
+    parameters = {"member_id": member_id, "currency": currency, **vars(period)}
+    return await _LATEST_FIRST.fetch_page(
+        session, _OWN_ENTRIES, cursor=cursor, limit=limit, **parameters
+    )
 
 
 async def get_summary(session: AsyncSession, caller: Caller) -> MoneySummary:
-    net_amount = func.coalesce(func.sum(_ENTRIES.amount - _ENTRIES.tax), 0)
-    statement = _select_entries(
-        caller.id,
-        Period.span_months(caller.today),
-        net_amount.label("net_amount"),
-        _select_owed(caller.id, caller.currency).label("owed_amount"),
-        exists().where(col(Order.member_id) == caller.id).label("has_sales"),
-    ).where(_ENTRIES.currency == caller.currency)
-    return await fetch_one(session, MoneySummary, statement)
+    month = Period.span_months(caller.today)
+    return await fetch_one(
+        session, MoneySummary, _SUMMARY, **caller.query_parameters, **vars(month)
+    )

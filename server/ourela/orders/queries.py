@@ -1,15 +1,14 @@
 from dataclasses import dataclass
 from datetime import date
-from typing import Any, Literal
+from typing import Literal
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import func
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_one, select_columns
+from ourela.core.reads import CURRENCY, END, MEMBER_ID, START, fetch_one, select_columns
 from ourela.orders.appointments import load_appointments
 from ourela.orders.instalments import load_instalments
 from ourela.orders.models import (
@@ -30,7 +29,7 @@ from ourela.stock.usages import has_returnable_stock
 
 StatusFilter = OrderStatus | Literal["active"] | None
 
-EARLIEST_DUE_FIRST = PageQuery(OrderListItem, [Order.due_date, Order.id])
+_EARLIEST_DUE_FIRST = PageQuery(OrderListItem, [Order.due_date, Order.id])
 _LATEST_DUE_FIRST = PageQuery(OrderListItem, [Order.due_date, Order.id], descending=True)
 
 
@@ -39,15 +38,26 @@ class DueRange:
     start: date | None
     end: date | None
 
-    def build_condition(self) -> ColumnElement[bool]:
-        return col(Order.due_date).between(self.start or date.min, self.end or date.max)
+    @property
+    def query_parameters(self) -> dict[str, date]:
+        return {"start": self.start or date.min, "end": self.end or date.max}
 
 
-def select_own_orders(caller: Caller) -> Select[Any]:
-    columns = (getattr(Order, name) for name in OrderListItem.model_fields if name != "balance")
-    return select_columns(*columns, BALANCE.label("balance")).where(
-        col(Order.member_id) == caller.id
-    )
+OWN_ORDERS = select_columns(
+    *(getattr(Order, name) for name in OrderListItem.model_fields if name != "balance"),
+    BALANCE.label("balance"),
+).where(col(Order.member_id) == MEMBER_ID)
+_IS_IN_RANGE = col(Order.due_date).between(START, END)
+_COUNTS = select_columns(
+    func.count().label("active"),
+    *(
+        func.count().filter(col(Order.status) == status).label(status)
+        for status in IN_PROGRESS_STATUSES
+    ),
+    func.coalesce(func.sum(BALANCE).filter(col(Order.currency) == CURRENCY), 0).label(
+        "amount_to_receive"
+    ),
+).where(col(Order.member_id) == MEMBER_ID, IS_ACTIVE, _IS_IN_RANGE)
 
 
 async def list_orders(
@@ -60,29 +70,26 @@ async def list_orders(
     cursor: str | None,
     limit: int,
 ) -> Page[OrderListItem]:
-    statement = select_own_orders(caller).where(
-        due_range.build_condition(), build_sale_search_condition(Order, query)
-    )
+    statement = OWN_ORDERS.where(_IS_IN_RANGE, build_sale_search_condition(Order, query))
     if status:
         statement = statement.where(
             IS_ACTIVE if status == "active" else col(Order.status) == status
         )
     is_open = status in ("active", *IN_PROGRESS_STATUSES)
-    page_query = EARLIEST_DUE_FIRST if is_open else _LATEST_DUE_FIRST
-    return await page_query.fetch_page(session, statement, cursor=cursor, limit=limit)
+    page_query = _EARLIEST_DUE_FIRST if is_open else _LATEST_DUE_FIRST
+    return await page_query.fetch_page(
+        session,
+        statement,
+        cursor=cursor,
+        limit=limit,
+        member_id=caller.id,
+        **due_range.query_parameters,
+    )
 
 
 async def count_orders(session: AsyncSession, caller: Caller, due_range: DueRange) -> OrderCounts:
-    balance = func.sum(BALANCE).filter(col(Order.currency) == caller.currency)
-    statement = select_columns(
-        func.count().label("active"),
-        *(
-            func.count().filter(col(Order.status) == status).label(status)
-            for status in IN_PROGRESS_STATUSES
-        ),
-        func.coalesce(balance, 0).label("amount_to_receive"),
-    ).where(col(Order.member_id) == caller.id, IS_ACTIVE, due_range.build_condition())
-    return await fetch_one(session, OrderCounts, statement)
+    parameters = caller.query_parameters | due_range.query_parameters
+    return await fetch_one(session, OrderCounts, _COUNTS, **parameters)
 
 
 async def build_order_response(session: AsyncSession, order: Order) -> OrderResponse:

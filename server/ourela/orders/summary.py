@@ -1,6 +1,7 @@
 """What Home shows of orders."""
 
 from datetime import date, timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import func
@@ -9,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.money import CurrencyModel
-from ourela.core.reads import fetch_all, select_columns
+from ourela.core.reads import CURRENCY, END, MEMBER_ID, START, TODAY, fetch_all, select_columns
 from ourela.core.schemas import ApiModel, MoneyText
 from ourela.orders.appointments import EARLIEST_FIRST
 from ourela.orders.models import (
@@ -21,7 +22,7 @@ from ourela.orders.models import (
     OrderStatus,
     Payment,
 )
-from ourela.orders.queries import EARLIEST_DUE_FIRST, select_own_orders
+from ourela.orders.queries import OWN_ORDERS
 from ourela.orders.schemas import AppointmentResponse, OrderListItem
 
 UP_NEXT_COUNT = 3
@@ -52,62 +53,69 @@ class OrdersSummary(ApiModel):
     instalments: list[DueInstalment]
 
 
-async def _list_appointments(session: AsyncSession, caller: Caller) -> list[UpcomingAppointment]:
-    columns = (getattr(Appointment, name) for name in AppointmentResponse.model_fields)
-    statement = (
-        select_columns(*columns, Appointment.order_id, Order.client_name)
-        .join_from(Appointment, Order)
-        .where(col(Appointment.member_id) == caller.id, col(Order.status) != OrderStatus.CANCELLED)
-        .where(col(Appointment.starts_on).between(caller.today, caller.today + APPOINTMENT_HORIZON))
-        .order_by(*EARLIEST_FIRST)
-        .limit(UP_NEXT_COUNT)
+_IS_IN_PROGRESS = (IS_ACTIVE, col(Order.status) != OrderStatus.DELIVERED)
+# START is the first day of the month, and END the last day of the week.
+_FIGURES = select_columns(
+    func.count().filter(col(Order.due_date) < TODAY),
+    func.count().filter(col(Order.due_date) >= TODAY),
+    select(func.coalesce(func.sum(Payment.amount), 0))
+    .where(Payment.member_id == MEMBER_ID, Payment.currency == CURRENCY)
+    .where(Payment.paid_on >= START, col(Payment.voided_at).is_(None))
+    .scalar_subquery(),
+).where(col(Order.member_id) == MEMBER_ID, col(Order.due_date) <= END, *_IS_IN_PROGRESS)
+_UP_NEXT = (
+    OWN_ORDERS.where(*_IS_IN_PROGRESS)
+    .order_by(col(Order.due_date), col(Order.id))
+    .limit(UP_NEXT_COUNT)
+)
+_APPOINTMENTS = (
+    select_columns(
+        *(getattr(Appointment, name) for name in AppointmentResponse.model_fields),
+        Appointment.order_id,
+        Order.client_name,
     )
-    return await fetch_all(session, UpcomingAppointment, statement)
-
-
-async def _list_instalments(session: AsyncSession, caller: Caller) -> list[DueInstalment]:
-    statement = (
-        select_columns(
-            Instalment.id,
-            Instalment.order_id,
-            Instalment.due_on,
-            Instalment.is_deposit,
-            (col(Instalment.amount) - col(Instalment.paid)).label("unpaid"),
-            Order.client_name,
-            Order.currency,
-        )
-        .join_from(Instalment, Order)
-        .where(col(Instalment.member_id) == caller.id, IS_UNPAID_INSTALMENT)
-        .where(col(Instalment.due_on) <= caller.today + INSTALMENT_HORIZON)
-        .order_by(col(Instalment.due_on), col(Instalment.position))
-        .limit(UP_NEXT_COUNT)
+    .join_from(Appointment, Order)
+    .where(col(Appointment.member_id) == MEMBER_ID, col(Order.status) != OrderStatus.CANCELLED)
+    .where(col(Appointment.starts_on).between(TODAY, END))
+    .order_by(*EARLIEST_FIRST)
+    .limit(UP_NEXT_COUNT)
+)
+_INSTALMENTS = (
+    select_columns(
+        Instalment.id,
+        Instalment.order_id,
+        Instalment.due_on,
+        Instalment.is_deposit,
+        (col(Instalment.amount) - col(Instalment.paid)).label("unpaid"),
+        Order.client_name,
+        Order.currency,
     )
-    return await fetch_all(session, DueInstalment, statement)
+    .join_from(Instalment, Order)
+    .where(col(Instalment.member_id) == MEMBER_ID, IS_UNPAID_INSTALMENT)
+    .where(col(Instalment.due_on) <= END)
+    .order_by(col(Instalment.due_on), col(Instalment.position))
+    .limit(UP_NEXT_COUNT)
+)
 
 
 async def get_summary(session: AsyncSession, caller: Caller) -> OrdersSummary:
-    today = caller.today
-    sunday = today + timedelta(days=6 - today.weekday())
-    is_in_progress = (IS_ACTIVE, col(Order.status) != OrderStatus.DELIVERED)
-    due_counts = select(
-        func.count().filter(col(Order.due_date) < today),
-        func.count().filter(col(Order.due_date).between(today, sunday)),
-    ).where(Order.member_id == caller.id, *is_in_progress)
-    overdue_count, due_this_week_count = (await session.exec(due_counts)).one()
-    received = select(func.coalesce(func.sum(Payment.amount), 0)).where(
-        Payment.member_id == caller.id,
-        Payment.paid_on >= today.replace(day=1),
-        Payment.currency == caller.currency,
-        col(Payment.voided_at).is_(None),
-    )
-    up_next = await EARLIEST_DUE_FIRST.fetch_page(
-        session, select_own_orders(caller).where(*is_in_progress), cursor=None, limit=UP_NEXT_COUNT
-    )
+    today, parameters = caller.today, caller.query_parameters
+    period = {"start": today.replace(day=1), "end": today + timedelta(days=6 - today.weekday())}
+    figures: Any = await session.exec(_FIGURES, params=parameters | period)
+    overdue_count, due_this_week_count, received_this_month = figures.one()
     return OrdersSummary(
         due_this_week_count=due_this_week_count,
         overdue_count=overdue_count,
-        received_this_month=(await session.exec(received)).one(),
-        up_next=up_next.items,
-        appointments=await _list_appointments(session, caller),
-        instalments=await _list_instalments(session, caller),
+        received_this_month=received_this_month,
+        up_next=await fetch_all(session, OrderListItem, _UP_NEXT, **parameters),
+        appointments=await fetch_all(
+            session,
+            UpcomingAppointment,
+            _APPOINTMENTS,
+            **parameters,
+            end=today + APPOINTMENT_HORIZON,
+        ),
+        instalments=await fetch_all(
+            session, DueInstalment, _INSTALMENTS, **parameters, end=today + INSTALMENT_HORIZON
+        ),
     )

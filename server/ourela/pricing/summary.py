@@ -4,7 +4,7 @@ from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.reads import fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_one, select_columns
 from ourela.core.schemas import ApiModel
 from ourela.pricing.products.models import PricingDefaults, Product
 from ourela.pricing.supplies.models import Supply
@@ -16,12 +16,14 @@ class PricingSummary(ApiModel):
     has_hourly_rate: bool
 
 
+_SUMMARY = select_columns(
+    select(func.count()).where(Supply.member_id == MEMBER_ID).label("supply_count"),
+    select(func.count()).where(Product.member_id == MEMBER_ID).label("product_count"),
+    exists()
+    .where(col(PricingDefaults.member_id) == MEMBER_ID, col(PricingDefaults.hourly_rate) > 0)
+    .label("has_hourly_rate"),
+)
+
+
 async def get_summary(session: AsyncSession, caller: Caller) -> PricingSummary:
-    statement = select_columns(
-        select(func.count()).where(Supply.member_id == caller.id).label("supply_count"),
-        select(func.count()).where(Product.member_id == caller.id).label("product_count"),
-        exists()
-        .where(col(PricingDefaults.member_id) == caller.id, col(PricingDefaults.hourly_rate) > 0)
-        .label("has_hourly_rate"),
-    )
-    return await fetch_one(session, PricingSummary, statement)
+    return await fetch_one(session, PricingSummary, _SUMMARY, member_id=caller.id)

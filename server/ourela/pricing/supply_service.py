@@ -3,13 +3,18 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlmodel import col, insert, select, update
+from sqlmodel import col, insert, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_day_start
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.core.records import calculate_request_digest, find_repeated_create, get_own_record
+from ourela.core.records import (
+    calculate_request_digest,
+    find_repeated_create,
+    get_own_record,
+    update_rows,
+)
 from ourela.core.versions import check_version
 from ourela.members.models import Member
 from ourela.pricing.amounts import check_amounts
@@ -56,7 +61,7 @@ async def save_changes(
     session: AsyncSession, member_id: UUID, changes: Sequence[SupplyChange]
 ) -> None:
     """The caller holds the member's `lock_pricing`."""
-    changes = [change for change in changes if change.values != change.previous]
+    changes = [change for change in changes if vars(change.values) != vars(change.previous)]
     day_start = get_day_start((await session.get_one(Member, member_id)).time_zone)
     repriced_ids = []
     for start in range(0, len(changes), BATCH_SIZE):
@@ -66,7 +71,7 @@ async def save_changes(
         remaining_entries = await remove_entries_since(session, supply_ids, day_start)
         recorded_ids = update_trends(purchases, remaining_entries)
         await record_stock_changes(session, member_id, batch)
-        await session.exec(update(Supply), params=[_build_update(change) for change in batch])
+        await update_rows(session, Supply, [_build_update(change) for change in batch])
         await record_purchases(session, recorded_ids)
         repriced_ids += supply_ids
     if repriced_ids:
@@ -156,6 +161,7 @@ async def update_supply(
     change = build_change(StoredSupply.model_validate(supply), body, is_in_use=is_in_use)
     await _resolve_names(session, member_id, supply_id, change.values)
     await save_changes(session, member_id, [change])
+    await session.refresh(supply)
 
 
 async def delete_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> None:

@@ -11,14 +11,14 @@ from ourela.core.pagination import MAX_PAGE_SIZE, Page, PageQuery
 from ourela.core.reads import fetch_one, select_columns
 from ourela.core.records import get_own_record
 from ourela.pricing.products.models import Product, ProductSupply
-from ourela.pricing.products.queries import build_previous_price_column
+from ourela.pricing.products.queries import RECENT_PREVIOUS_PRICE
 from ourela.pricing.products.recipes import build_dependents_cte, load_recipes
 from ourela.pricing.products.repricing import build_supply_use_condition, price_recipes
 from ourela.pricing.products.schemas import SupplyUsage
 from ourela.pricing.supplies.changes import resolve_values
 from ourela.pricing.supplies.history import calculate_unit_cost
 from ourela.pricing.supplies.models import Supply, SupplyPrice
-from ourela.pricing.supplies.queries import list_supply_columns
+from ourela.pricing.supplies.queries import SUPPLY_COLUMNS
 from ourela.pricing.supplies.schemas import SupplyDetail, SupplyResponse, SupplyUpdate, SupplyValues
 
 _USAGE_PAGE = PageQuery(SupplyUsage, [Product.search_text, Product.id])
@@ -30,7 +30,7 @@ def _select_user_ids(supply_id: UUID) -> Any:
 
 
 async def get_supply(session: AsyncSession, *, member_id: UUID, supply_id: UUID) -> SupplyDetail:
-    statement = select_columns(*list_supply_columns()).filter_by(member_id=member_id, id=supply_id)
+    statement = select_columns(*SUPPLY_COLUMNS).filter_by(member_id=member_id, id=supply_id)
     supply = await fetch_one(session, SupplyResponse, statement)
     product_count = select(func.count()).select_from(_select_user_ids(supply_id).subquery())
     history = (
@@ -65,7 +65,7 @@ async def list_usage(
             Product.batch_unit,
             Product.price,
             Product.custom_price,
-            build_previous_price_column(),
+            RECENT_PREVIOUS_PRICE,
             ProductSupply.qty,
             ProductSupply.unit,
         )

@@ -10,7 +10,7 @@ from math import ceil
 from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, func
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
@@ -57,16 +57,20 @@ async def calculate_demand(session: AsyncSession, caller: Caller) -> Demand:
 
     planner = await load_planner(session, {line.product_id for line in lines})
     demand = Demand(order_count=len({line.id for line in lines}))
+    made: dict[UUID, Fraction] = defaultdict(Fraction)
     for due_date, products in products_by_date.items():
-        for supply_id, quantity in planner.plan_demand(products).supplies.items():
-            demand.quantities[supply_id] = demand.quantities.get(supply_id, 0) + quantity
-            demand.due_dates.setdefault(supply_id, due_date)
+        for product_id, factor in planner.allocate_demand(products).made.items():
+            made[product_id] += factor
+            for supply_id in planner.recipes[product_id].supplies:
+                demand.due_dates.setdefault(supply_id, due_date)
+    demand.quantities = planner.sum_supplies(made)
     return demand
 
 
 async def build_shopping_list(session: AsyncSession, caller: Caller) -> ShoppingList:
     demand = await calculate_demand(session, caller)
     minimum_qty = func.coalesce(Supply.minimum_qty, 0)
+    needed_ids = select(Supply.id).where(is_any_of(Supply.id, demand.quantities))
     statement = (
         select_columns(
             Supply.id,
@@ -79,7 +83,7 @@ async def build_shopping_list(session: AsyncSession, caller: Caller) -> Shopping
         )
         .where(
             col(Supply.member_id) == caller.id,
-            is_any_of(Supply.id, demand.quantities) | (col(Supply.on_hand) < minimum_qty),
+            col(Supply.id).in_(needed_ids.correlate(None)) | (col(Supply.on_hand) < minimum_qty),
         )
         .order_by(col(Supply.search_text))
     )
@@ -87,7 +91,7 @@ async def build_shopping_list(session: AsyncSession, caller: Caller) -> Shopping
     items, uncounted = [], []
     for supply_id, name, unit, on_hand, minimum, purchase_qty, purchase_price in rows:
         need = demand.describe_supply(supply_id)
-        fields = dict(need, supply_id=supply_id, name=name, unit=unit)
+        fields = dict(vars(need), supply_id=supply_id, name=name, unit=unit)
         if on_hand is None:
             uncounted.append(NeededSupply(**fields))
         elif (short_qty := need.needed_qty + minimum - on_hand) > 0:

@@ -4,11 +4,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_one, select_columns
+from ourela.core.reads import CURRENCY, MEMBER_ID, fetch_one, select_columns
 from ourela.orders.models import Order
 from ourela.quotes.models import Quote, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.schemas import QuoteCounts, QuoteLineResponse, QuoteListItem, QuoteResponse
-from ourela.quotes.status import build_status_column, build_status_condition, get_status
+from ourela.quotes.status import HAS_STATUS, STATUS, get_status
 from ourela.sales.links import build_client_url
 from ourela.sales.queries import build_sale_search_condition
 from ourela.sales.service import build_line_responses, load_lines
@@ -22,6 +22,18 @@ _PAGE_QUERIES: dict[QuoteStatus | None, PageQuery[QuoteListItem]] = {
         QuoteListItem, [Quote.valid_until, Quote.number], descending=True
     ),
 }
+_OWN_QUOTES = select_columns(
+    STATUS.label("status"),
+    *(getattr(Quote, name) for name in QuoteListItem.model_fields if name != "status"),
+).where(col(Quote.member_id) == MEMBER_ID)
+
+_TOTAL = func.sum(case((col(Quote.currency) == CURRENCY, Quote.total)))
+_IS_OPEN = HAS_STATUS[QuoteStatus.DRAFT] | HAS_STATUS[QuoteStatus.SENT]
+_COUNTS = select_columns(
+    *(func.count().filter(condition).label(status) for status, condition in HAS_STATUS.items()),
+    func.coalesce(_TOTAL.filter(_IS_OPEN), 0).label("open_total"),
+    func.coalesce(_TOTAL.filter(HAS_STATUS[QuoteStatus.SENT]), 0).label("sent_total"),
+).where(col(Quote.member_id) == MEMBER_ID)
 
 
 async def list_quotes(
@@ -33,26 +45,17 @@ async def list_quotes(
     cursor: str | None,
     limit: int,
 ) -> Page[QuoteListItem]:
-    statement = select_columns(
-        build_status_column(caller.today).label("status"),
-        *(getattr(Quote, name) for name in QuoteListItem.model_fields if name != "status"),
-    ).where(col(Quote.member_id) == caller.id, build_sale_search_condition(Quote, query))
+    statement = _OWN_QUOTES.where(build_sale_search_condition(Quote, query))
     if status:
-        statement = statement.where(build_status_condition(status, caller.today))
+        statement = statement.where(HAS_STATUS[status])
     page_query = _PAGE_QUERIES.get(status, _NEWEST_FIRST)
-    return await page_query.fetch_page(session, statement, cursor=cursor, limit=limit)
+    return await page_query.fetch_page(
+        session, statement, cursor=cursor, limit=limit, **caller.query_parameters
+    )
 
 
 async def count_quotes(session: AsyncSession, caller: Caller) -> QuoteCounts:
-    conditions = {status: build_status_condition(status, caller.today) for status in QuoteStatus}
-    is_sent, is_draft = conditions[QuoteStatus.SENT], conditions[QuoteStatus.DRAFT]
-    total = func.sum(case((col(Quote.currency) == caller.currency, Quote.total)))
-    statement = select_columns(
-        *(func.count().filter(condition).label(status) for status, condition in conditions.items()),
-        func.coalesce(total.filter(is_draft | is_sent), 0).label("open_total"),
-        func.coalesce(total.filter(is_sent), 0).label("sent_total"),
-    ).where(col(Quote.member_id) == caller.id)
-    return await fetch_one(session, QuoteCounts, statement)
+    return await fetch_one(session, QuoteCounts, _COUNTS, **caller.query_parameters)
 
 
 async def build_quote_response(

@@ -7,6 +7,7 @@ from sqlmodel import col
 
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
+from ourela.core.reads import TODAY
 from ourela.quotes.models import Quote, QuoteStatus
 from ourela.sales.service import format_sale_number
 
@@ -24,10 +25,9 @@ def get_status(quote: Quote, today: date) -> QuoteStatus:
     return QuoteStatus.EXPIRED if is_expired else quote.status
 
 
-def build_status_condition(status: QuoteStatus, today: date) -> ColumnElement[bool]:
-    """Match the quotes for which `get_status` returns `status`."""
+def _build_status_condition(status: QuoteStatus) -> ColumnElement[bool]:
     is_stored = col(Quote.status) == status
-    is_past = col(Quote.valid_until) < today
+    is_past = col(Quote.valid_until) < TODAY
     if status == QuoteStatus.SENT:
         return is_stored & ~is_past
     if status == QuoteStatus.EXPIRED:
@@ -35,10 +35,9 @@ def build_status_condition(status: QuoteStatus, today: date) -> ColumnElement[bo
     return is_stored
 
 
-def build_status_column(today: date) -> ColumnElement[QuoteStatus]:
-    """`get_status` as a SQL expression."""
-    is_expired = build_status_condition(QuoteStatus.EXPIRED, today)
-    return case((is_expired, QuoteStatus.EXPIRED.value), else_=Quote.status)
+# `get_status` in SQL. These take the parameter `today`.
+HAS_STATUS = {status: _build_status_condition(status) for status in QuoteStatus}
+STATUS = case((HAS_STATUS[QuoteStatus.EXPIRED], QuoteStatus.EXPIRED.value), else_=Quote.status)
 
 
 def check_status(quote: Quote, today: date, *allowed_statuses: QuoteStatus) -> None:

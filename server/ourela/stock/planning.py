@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Mapping
+from dataclasses import dataclass
 from fractions import Fraction
 from graphlib import TopologicalSorter
 from uuid import UUID
@@ -11,14 +12,28 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.reads import is_any_of
 from ourela.pricing.products.models import Product
-from ourela.pricing.products.recipes import Ingredients, Recipe, expand_recipe, load_recipes
+from ourela.pricing.products.recipes import (
+    Ingredients,
+    Recipe,
+    calculate_recipe_factor,
+    expand_recipe,
+    load_recipes,
+)
+
+
+@dataclass(frozen=True)
+class Allocation:
+    """By product id: the quantity from finished stock, and the recipe factor of the rest."""
+
+    taken: dict[UUID, Fraction]
+    made: dict[UUID, Fraction]
 
 
 class StockPlanner:
     """Spends `finished_stock` once across all its calls."""
 
     def __init__(self, recipes: dict[UUID, Recipe], finished_stock: dict[UUID, Fraction]) -> None:
-        self._recipes = recipes
+        self.recipes = recipes
         self._finished_stock = finished_stock
         graph = {product_id: recipe.components for product_id, recipe in recipes.items()}
         self._parents_first = list(TopologicalSorter(graph).static_order())[::-1]
@@ -31,26 +46,39 @@ class StockPlanner:
         self._finished_stock[product_id] -= taken
         return taken
 
-    def plan_demand(self, quantities: Mapping[UUID, Fraction]) -> Ingredients:
-        """Return the supplies and the finished products that `quantities` of products take."""
+    def allocate_demand(self, quantities: Mapping[UUID, Fraction]) -> Allocation:
+        """Split `quantities` of products, and the components that they need, by their source."""
         demand = defaultdict(Fraction, quantities)
-        plan = Ingredients(supplies=defaultdict(Fraction), components={})
+        allocation = Allocation(taken={}, made={})
         for product_id in self._parents_first:
             if product_id not in demand:
                 continue
-            taken = self.take_finished(product_id, demand[product_id])
-            plan.components[product_id] = taken
+            taken = allocation.taken[product_id] = self.take_finished(
+                product_id, demand[product_id]
+            )
             if remainder := demand[product_id] - taken:
-                ingredients = expand_recipe(self._recipes[product_id], remainder)
-                for supply_id, quantity in ingredients.supplies.items():
-                    plan.supplies[supply_id] += quantity
-                for component_id, quantity in ingredients.components.items():
-                    demand[component_id] += quantity
-        return plan
+                recipe = self.recipes[product_id]
+                factor = allocation.made[product_id] = calculate_recipe_factor(recipe, remainder)
+                for component_id, quantity in recipe.components.items():
+                    demand[component_id] += quantity * factor
+        return allocation
+
+    def sum_supplies(self, made: Mapping[UUID, Fraction]) -> dict[UUID, Fraction]:
+        """Return the supplies that `Allocation.made` takes."""
+        supplies: dict[UUID, Fraction] = defaultdict(Fraction)
+        for product_id, factor in made.items():
+            for supply_id, quantity in self.recipes[product_id].supplies.items():
+                supplies[supply_id] += quantity * factor
+        return supplies
+
+    def plan_demand(self, quantities: Mapping[UUID, Fraction]) -> Ingredients:
+        """Return the supplies and the finished products that `quantities` of products take."""
+        allocation = self.allocate_demand(quantities)
+        return Ingredients(supplies=self.sum_supplies(allocation.made), components=allocation.taken)
 
     def plan_production(self, product_id: UUID, quantity: Fraction) -> Ingredients:
         """As `plan_demand`, but `product_id` itself is made and not taken from stock."""
-        ingredients = expand_recipe(self._recipes[product_id], quantity)
+        ingredients = expand_recipe(self.recipes[product_id], quantity)
         plan = self.plan_demand(ingredients.components)
         for supply_id, supply_quantity in ingredients.supplies.items():
             plan.supplies[supply_id] += supply_quantity

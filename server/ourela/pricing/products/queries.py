@@ -7,9 +7,8 @@ from sqlalchemy.orm import Bundle
 from sqlmodel import case, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.core.clock import get_now
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
 from ourela.core.records import get_own_record
 from ourela.core.search import build_search_condition
 from ourela.pricing.products.formula import calculate_direct_costs
@@ -32,11 +31,7 @@ from ourela.pricing.products.schemas import (
     ProductSort,
 )
 from ourela.pricing.supplies.models import Supply
-from ourela.pricing.supplies.queries import (
-    RECENT_CHANGE_PERIOD,
-    build_recent_change_column,
-    list_supply_columns,
-)
+from ourela.pricing.supplies.queries import RECENT_CHANGE_PCT, RECENT_SINCE, SUPPLY_COLUMNS
 from ourela.uploads.photo_lists import list_photos
 
 _IS_BELOW_MARGIN = (col(Product.custom_price) < col(Product.price)) & IS_SELLABLE
@@ -49,19 +44,23 @@ _PAGE_QUERIES = {
 }
 
 
-def build_previous_price_column() -> Any:
-    """`previous_price`, or null if the change is older than RECENT_CHANGE_PERIOD."""
-    is_recent = col(Product.price_changed_at) > get_now() - RECENT_CHANGE_PERIOD
-    return case((is_recent, Product.previous_price)).label("previous_price")
+RECENT_PREVIOUS_PRICE = case(
+    (col(Product.price_changed_at) > RECENT_SINCE, Product.previous_price)
+).label("previous_price")
 
 
 def _list_product_columns(model: type[ProductListItem]) -> list[Any]:
     derived_names = {"pricing", "previous_price", "photos", "supplies", "components"}
     return [
         *(getattr(Product, name) for name in model.model_fields if name not in derived_names),
-        build_previous_price_column(),
+        RECENT_PREVIOUS_PRICE,
         Bundle("pricing", *(getattr(Product, name) for name in PricingResponse.model_fields)),
     ]
+
+
+_OWN_PRODUCTS = select_columns(*_list_product_columns(ProductListItem)).where(
+    col(Product.member_id) == MEMBER_ID
+)
 
 
 async def list_products(
@@ -75,14 +74,14 @@ async def list_products(
     cursor: str | None,
     limit: int,
 ) -> Page[ProductListItem]:
-    statement = select_columns(*_list_product_columns(ProductListItem)).where(
-        col(Product.member_id) == member_id, build_search_condition(Product.search_text, query)
-    )
+    statement = _OWN_PRODUCTS.where(build_search_condition(Product.search_text, query))
     if below_margin:
         statement = statement.where(_IS_BELOW_MARGIN)
     if is_sellable:
         statement = statement.where(IS_SELLABLE)
-    return await _PAGE_QUERIES[sort].fetch_page(session, statement, cursor=cursor, limit=limit)
+    return await _PAGE_QUERIES[sort].fetch_page(
+        session, statement, cursor=cursor, limit=limit, member_id=member_id
+    )
 
 
 async def _load_component_products(
@@ -135,7 +134,7 @@ async def get_product(
             ProductSupply.supply_id,
             ProductSupply.qty,
             ProductSupply.unit,
-            Bundle("supply", *list_supply_columns()),
+            Bundle("supply", *SUPPLY_COLUMNS),
         )
         .join_from(ProductSupply, Supply)
         .where(col(ProductSupply.product_id) == product_id)
@@ -165,7 +164,7 @@ async def get_margin_alert(session: AsyncSession, member_id: UUID) -> MarginAler
         select(Supply.name, col(Supply.price_change_pct), func.count(parts.c.product_id.distinct()))
         .join_from(Supply, ProductSupply)
         .join(parts, parts.c.part_id == ProductSupply.product_id)
-        .where(Supply.member_id == member_id, build_recent_change_column() > 0)
+        .where(Supply.member_id == member_id, RECENT_CHANGE_PCT > 0)
         .group_by(col(Supply.id))
         .order_by(col(Supply.price_changed_at).desc(), col(Supply.price_change_pct).desc())
         .limit(1)

@@ -58,10 +58,15 @@ class RecipeSet:
     supply_costs: dict[UUID, Fraction] = field(default_factory=dict)
 
 
+def calculate_recipe_factor(recipe: Recipe, quantity: Fraction) -> Fraction:
+    """The multiple of a batch's lines that `quantity` of the batch unit uses, waste included."""
+    settings = recipe.settings
+    return quantity * Fraction(100 + settings.waste_pct) / Fraction(100 * settings.batch_size)
+
+
 def expand_recipe(recipe: Recipe, quantity: Fraction) -> Ingredients:
-    """Return what `quantity` of the batch unit uses, waste included, one level down."""
-    waste_factor = 1 + Fraction(recipe.settings.waste_pct) / 100
-    factor = quantity * waste_factor / Fraction(recipe.settings.batch_size)
+    """Return what `quantity` of the batch unit uses, one level down."""
+    factor = calculate_recipe_factor(recipe, quantity)
     return Ingredients(
         supplies={supply_id: qty * factor for supply_id, qty in recipe.supplies.items()},
         components={product_id: qty * factor for product_id, qty in recipe.components.items()},

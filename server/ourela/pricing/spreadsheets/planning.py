@@ -122,7 +122,7 @@ def _describe_change(
 ) -> ImportRow:
     status = RowStatus.NEW
     if previous:
-        status = RowStatus.UNCHANGED if values == previous else RowStatus.UPDATED
+        status = RowStatus.UNCHANGED if vars(values) == vars(previous) else RowStatus.UPDATED
     return ImportRow(
         sheet_name=row.sheet_name,
         row_number=row.number,

@@ -151,7 +151,8 @@ class RowReader:
         elif unit_price and price and quantity and not is_line_total(quantity, unit_price, price):
             message = _("This isn’t the quantity times the price for one. Correct one of them.")
             raise RuleError("invalid", message, field=Meaning.PRICE_PAID)
-        if price and not round_money(price, self.currency):
+        rounded_price = None if price is None else round_money(price, self.currency)
+        if price and not rounded_price:
             message = _("This rounds to zero. Give the price of a larger quantity.")
             raise RuleError("invalid", message, field=Meaning.PRICE_PAID)
         values = {
@@ -162,7 +163,7 @@ class RowReader:
             "purchase_qty": None
             if quantity is None
             else round_decimal(quantity, QUANTITY_DECIMAL_PLACES),
-            "purchase_price": None if price is None else round_money(price, self.currency),
+            "purchase_price": rounded_price,
         }
         try:
             return ImportedSupply.model_validate(

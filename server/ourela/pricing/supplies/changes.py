@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
@@ -21,10 +22,11 @@ from ourela.pricing.supplies.stock_units import check_counted_unit, convert_stoc
 from ourela.pricing.supplies.units import Unit, is_convertible
 
 PURCHASE_FIELDS = tuple(PurchaseResponse.model_fields)
+_get_purchase = attrgetter(*PURCHASE_FIELDS)
 
 
 def is_same_purchase(first: object, second: object) -> bool:
-    return all(getattr(first, name) == getattr(second, name) for name in PURCHASE_FIELDS)
+    return bool(_get_purchase(first) == _get_purchase(second))
 
 
 class StoredSupply(SupplyValues):
@@ -74,20 +76,20 @@ def resolve_values(
 ) -> SupplyValues:
     """Return `previous` with the fields that `body` sent."""
     changes = body.get_changes()
-    if previous and "unit" in changes:
+    if previous and "unit" in changes and body.unit != previous.unit:
         if is_in_use:
             _reject_other_dimension(previous, body.unit)
-        if body.unit != previous.unit and "purchase_qty" not in changes:
+        if "purchase_qty" not in changes:
             message = _(
                 "The unit changes to {unit}, so the quantity is needed too.", unit=body.unit
             )
             raise RuleError("quantity_required", message, field="purchaseQty", unit=body.unit)
         changes = _convert_stock_fields(previous, body.unit) | changes
-    return SupplyValues.model_validate((dict(previous) if previous else {}) | changes)
+    return SupplyValues.model_validate((vars(previous) if previous else {}) | changes)
 
 
 def build_columns(values: SupplyValues) -> dict[str, Any]:
-    return dict(values) | {
+    return vars(values) | {
         "name_key": build_name_key(values.name),
         "search_text": normalize_search_text(values.name),
         "category_search_text": normalize_search_text(values.category),
@@ -96,5 +98,5 @@ def build_columns(values: SupplyValues) -> dict[str, Any]:
 
 
 def build_change(supply: StoredSupply, body: SupplyUpdate, *, is_in_use: bool) -> SupplyChange:
-    previous = SupplyValues(**{name: getattr(supply, name) for name in SupplyValues.model_fields})
+    previous = SupplyValues.model_validate(vars(supply))
     return SupplyChange(supply, previous, resolve_values(previous, body, is_in_use=is_in_use))

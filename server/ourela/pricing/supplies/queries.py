@@ -1,14 +1,13 @@
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import case
+from sqlalchemy import DateTime, bindparam, case
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.clock import get_now
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import select_columns
+from ourela.core.reads import MEMBER_ID, select_columns
 from ourela.core.search import build_search_condition
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.schemas import CategoryCount, CategoryList, SupplyResponse, SupplySort
@@ -19,18 +18,19 @@ _PAGE_QUERIES = {
     SupplySort.NAME: PageQuery(SupplyResponse, [Supply.search_text, Supply.id]),
     SupplySort.UPDATED: PageQuery(SupplyResponse, [Supply.updated_at, Supply.id], descending=True),
 }
-
-
-def build_recent_change_column() -> Any:
-    """`price_change_pct`, or null if the change is older than RECENT_CHANGE_PERIOD."""
-    is_recent = col(Supply.price_changed_at) > get_now() - RECENT_CHANGE_PERIOD
-    return case((is_recent, Supply.price_change_pct)).label("price_change_pct")
-
-
-def list_supply_columns() -> list[Any]:
-    """The fields of SupplyResponse."""
-    names = (name for name in SupplyResponse.model_fields if name != "price_change_pct")
-    return [*(getattr(Supply, name) for name in names), build_recent_change_column()]
+# A price change is shown until it is older than this.
+RECENT_SINCE = bindparam(
+    "recent_since",
+    callable_=lambda: get_now() - RECENT_CHANGE_PERIOD,
+    type_=DateTime(timezone=True),
+)
+RECENT_CHANGE_PCT = case((col(Supply.price_changed_at) > RECENT_SINCE, Supply.price_change_pct))
+SUPPLY_COLUMNS = [
+    *(getattr(Supply, name) for name in SupplyResponse.model_fields if name != "price_change_pct"),
+    RECENT_CHANGE_PCT.label("price_change_pct"),
+]
+_OWN_SUPPLIES = select_columns(*SUPPLY_COLUMNS).where(col(Supply.member_id) == MEMBER_ID)
+_SEARCH_TEXT = func.concat_ws(" ", Supply.search_text, Supply.category_search_text)
 
 
 async def list_supplies(
@@ -43,13 +43,12 @@ async def list_supplies(
     cursor: str | None,
     limit: int,
 ) -> Page[SupplyResponse]:
-    search_text = func.concat_ws(" ", Supply.search_text, Supply.category_search_text)
-    statement = select_columns(*list_supply_columns()).where(
-        col(Supply.member_id) == member_id, build_search_condition(search_text, query)
-    )
+    statement = _OWN_SUPPLIES.where(build_search_condition(_SEARCH_TEXT, query))
     if category:
         statement = statement.where(col(Supply.category) == category)
-    return await _PAGE_QUERIES[sort].fetch_page(session, statement, cursor=cursor, limit=limit)
+    return await _PAGE_QUERIES[sort].fetch_page(
+        session, statement, cursor=cursor, limit=limit, member_id=member_id
+    )
 
 
 async def list_categories(session: AsyncSession, member_id: UUID) -> CategoryList:
