@@ -93,6 +93,8 @@ module.exports = {
     },
     // WRITE_EXTERNAL_STORAGE stays: before Android 10, the image picker needs it for the camera.
     blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -104,6 +106,15 @@ module.exports = {
     'expo-router',
     ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
+    [
+      'expo-calendar',
+      {
+        calendarPermission: PERMISSION_TEXTS.en.NSCalendarsUsageDescription,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-image-picker',

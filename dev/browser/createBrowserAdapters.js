@@ -51,6 +51,7 @@ export function createBrowserAdapters() {
   provideRandomUuid();
   return {
     cacheStorage,
+    calendar: { addEvent: ({ file }) => sharing.openRemoteFile(file) },
     connectivity,
     crashReporter: { recordError: (error) => recordCall('recordError', error.name) },
     datePicker,

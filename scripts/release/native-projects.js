@@ -19,6 +19,7 @@ const SERVICE_FILES = {
   GOOGLE_SERVICES_PLIST: '<?xml version="1.0"?><plist version="1.0"><dict/></plist>',
 };
 const EXPECTED_USAGE_KEYS = [
+  'NSCalendarsUsageDescription',
   'NSCameraUsageDescription',
   // The development client adds this one, and removes it from a release build.
   'NSLocalNetworkUsageDescription',

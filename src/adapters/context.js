@@ -35,6 +35,7 @@ import { createContext, use } from 'react';
  *   For large strings. It is not backed up, and the system may empty it.
  * @property {{subscribe: (listener: (isOnline: boolean) => void) => () => void}} connectivity
  * @property {PushService} push
+ * @property {{addEvent: (event: {file: RemoteFile, title: string, notes: string, startDate: Date, endDate: Date, allDay: boolean}) => Promise<void>}} calendar
  * @property {{recordError: (error: Error) => void}} crashReporter
  * @property {object} pickers
  * @property {(source: 'camera' | 'library') => Promise<PickedFile | null>} pickers.pickPhoto

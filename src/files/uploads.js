@@ -47,7 +47,7 @@ export async function uploadFile(file, options) {
   return postFile('/uploads', file, options);
 }
 
-function buildRemoteFile({ path, name, mime }) {
+export function buildRemoteFile({ path, name, mime }) {
   const { uri, headers } = buildMediaSource(path);
   return { url: uri, headers, name, mime };
 }

@@ -1,5 +1,6 @@
 import { socket } from '../../api/socket';
 import { cacheStorage } from './cacheStorage';
+import { calendar } from './calendar';
 import { connectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
@@ -15,6 +16,7 @@ import { system } from './system';
 export function createDeviceAdapters() {
   return {
     cacheStorage,
+    calendar,
     connectivity,
     crashReporter: createCrashReporter(),
     datePicker,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
-import { openDownload } from '../../../files/uploads';
+import { addCalendarEvent } from '../../../files/calendarEvents';
 import { formatDate } from '../../../lib/dates';
 import { formatNumber } from '../../../lib/money';
 import { Avatar } from '../../../ui/content/Avatar';
@@ -29,13 +29,15 @@ function AttendeeAvatars({ attendees }) {
 
 export function EventDetails({ post }) {
   const { t } = useTranslation('news');
-  const { sharing } = useAdapters();
+  const { calendar } = useAdapters();
   const { localStart, durationMinutes, goingCount, isUpcoming } = post;
   const calendarExport = useAction(() =>
-    openDownload(sharing, {
+    addCalendarEvent(calendar, {
       path: `/announcements/${post.id}/calendar`,
-      name: `${post.title}.ics`,
-      mime: 'text/calendar',
+      title: post.title,
+      notes: [post.text, post.joinUrl].filter(Boolean).join('\n\n'),
+      start: new Date(post.startsAt),
+      durationMinutes,
     }),
   );
   const duration =

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -5,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
-import { openDownload } from '../../../files/uploads';
+import { addCalendarEvent } from '../../../files/calendarEvents';
 import { formatDate, formatTime } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
 import { RowGroup } from '../../../ui/content/Card';
@@ -18,6 +19,8 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { deleteAppointment } from '../api';
 import { DueDateTile } from './DueDateTile';
 
+const DURATION_MINUTES = 60;
+
 function formatStart({ startsOn, startTime }, dateFormat) {
   const parts = [formatDate(startsOn, dateFormat), startTime && formatTime(startTime)];
   return parts.filter(Boolean).join(', ');
@@ -26,16 +29,17 @@ function formatStart({ startsOn, startTime }, dateFormat) {
 /** `onEdit` receives the appointment to edit, or null to add one. */
 export function AppointmentList({ order, onEdit }) {
   const { t } = useTranslation('orders');
-  const { sharing } = useAdapters();
+  const { calendar } = useAdapters();
   const today = useToday();
   const [selected, setSelected] = useState(null);
   const next = order.appointments.find(({ startsOn }) => startsOn >= today);
 
-  const calendarExport = useAction(({ id, title }) =>
-    openDownload(sharing, {
+  const calendarExport = useAction(({ id, title, startsOn, startTime }) =>
+    addCalendarEvent(calendar, {
       path: `/orders/${order.id}/appointments/${id}/calendar`,
-      name: `${title}.ics`,
-      mime: 'text/calendar',
+      title: `${title} · ${order.clientName}`,
+      start: parseISO(`${startsOn}T${startTime ?? '00:00'}`),
+      durationMinutes: startTime && DURATION_MINUTES,
     }),
   );
 
