@@ -96,7 +96,6 @@ module.exports = {
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
@@ -123,6 +122,13 @@ module.exports = {
         cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
         // For "Take Video" in a web form's file input.
         microphonePermission: PERMISSION_TEXTS.en.NSMicrophoneUsageDescription,
+      },
+    ],
+    [
+      'expo-audio',
+      {
+        microphonePermission: PERMISSION_TEXTS.en.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
       },
     ],
     [

@@ -19,14 +19,9 @@ router = APIRouter(prefix="/dev", include_in_schema=False)
 
 @router.post("/channels")
 async def create_test_channel(
-    session: WriteSession,
-    name: Annotated[str, Body()],
-    plan_ids: Annotated[list[UUID], Body(alias="planIds", default_factory=list)],
-    is_read_only: Annotated[bool, Body(alias="isReadOnly")] = False,
+    session: WriteSession, name: Annotated[str, Body(embed=True)]
 ) -> dict[str, str]:
-    channel = Channel(
-        type=ChannelType.GROUP, name=name, plan_ids=plan_ids, is_read_only=is_read_only
-    )
+    channel = Channel(type=ChannelType.GROUP, name=name)
     await group_channels.save_group_channel(session, channel)
     return {"id": str(channel.id), "name": channel.name}
 

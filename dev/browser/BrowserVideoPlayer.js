@@ -1,16 +1,11 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-async function fetchVideoUrl({ uri, headers }, signal) {
-  const response = await fetch(uri, { headers, signal });
-  if (!response.ok) throw new Error(`GET ${uri} failed: status=${response.status}`);
-  return URL.createObjectURL(await response.blob());
-}
+import { fetchObjectUrl } from './fetchObjectUrl';
 
 function readPlayback({ target }) {
   return { seconds: target.currentTime, duration: target.duration };
 }
 
-/** A video element cannot send the authorization header, so this fetches the whole file first. */
 export function BrowserVideoPlayer({
   source,
   label,
@@ -25,7 +20,7 @@ export function BrowserVideoPlayer({
   const [objectUrl, setObjectUrl] = useState();
 
   const loadVideo = useEffectEvent((signal) =>
-    fetchVideoUrl(source, signal).then(setObjectUrl, () => signal.aborted || onError()),
+    fetchObjectUrl(source, signal).then(setObjectUrl, () => signal.aborted || onError()),
   );
 
   useEffect(() => {

@@ -1,5 +1,7 @@
 import './preview.css';
 
+import { startPlayback } from './audioPlayback';
+import { BrowserAudioRecorder } from './BrowserAudioRecorder';
 import { BrowserVideoPlayer } from './BrowserVideoPlayer';
 import { BrowserWebView } from './BrowserWebView';
 import { datePicker } from './datePicker';
@@ -50,6 +52,7 @@ export function createBrowserAdapters() {
   overrideFontScale();
   provideRandomUuid();
   return {
+    audio: { Recorder: BrowserAudioRecorder, startPlayback },
     cacheStorage,
     calendar: { addEvent: ({ file }) => sharing.openRemoteFile(file) },
     connectivity,

@@ -1,6 +1,6 @@
 import { shrinkPhotos } from '../../src/adapters/device/shrinkPhotos';
 
-function describeFile(file) {
+export function describeFile(file) {
   const { name, size, type } = file;
   return { uri: URL.createObjectURL(file), name, size, mime: type, formPart: file };
 }

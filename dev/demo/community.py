@@ -1,18 +1,22 @@
-"""Four channels and three direct chats, as marina finds them in the morning."""
+"""Six channels and three direct chats, as marina finds them in the morning."""
 
 from dataclasses import dataclass
 from datetime import timedelta
 from io import BytesIO
+from typing import Any
 from uuid import UUID
 
 from PIL import Image
+from sqlmodel import select
 
 from dev.demo.context import IMAGE_DIRECTORY, DemoContext
+from ourela.catalog.models import CatalogItem
 from ourela.community.chat.channels import open_direct_channel
 from ourela.community.chat.frames import MessageSendFrame
 from ourela.community.chat.group_channels import save_group_channel
 from ourela.community.chat.messages import set_reaction
 from ourela.community.chat.models import Channel, ChannelType, Message, Reaction
+from ourela.community.chat.pins import set_pinned
 from ourela.community.chat.posting_rules import MESSAGE_LIMIT
 from ourela.community.chat.read_markers import ReadReport, mark_channel_read
 from ourela.community.chat.saved_messages import save_message
@@ -21,9 +25,12 @@ from ourela.community.moderation.models import ReportReason
 from ourela.community.moderation.reports import create_report, remove_message_as_moderator
 from ourela.community.moderation.schemas import ReportCreate
 from ourela.core.clock import get_now
+from ourela.plans.models import Plan
 
 HOUR = 60
 DAY = 24 * HOUR
+# A synthesized hum.
+VOICE_PATH = IMAGE_DIRECTORY.parent / "voice-message.m4a"
 
 
 @dataclass
@@ -39,12 +46,19 @@ class Conversation:
         *,
         photo: str | None = None,
         document: str | None = None,
+        has_voice: bool = False,
+        catalog_item_id: UUID | None = None,
         reply_to: Message | None = None,
     ) -> Message:
         session, sender = self.demo.session, self.demo.callers[username]
         frame = MessageSendFrame(
             channel_id=self.channel_id, text=text, reply_to_id=reply_to.id if reply_to else None
         )
+        frame.catalog_item_id = catalog_item_id
+        if has_voice:
+            frame.attachment_id = await self.demo.upload_file(
+                VOICE_PATH.name, VOICE_PATH.read_bytes(), sender
+            )
         if photo:
             frame.attachment_id = await self.demo.upload_image(photo, sender)
         if document:
@@ -74,9 +88,13 @@ def build_pdf() -> bytes:
     return content.getvalue()
 
 
-async def create_channel(demo: DemoContext, name: str, about: str, image: str) -> Conversation:
+async def create_channel(
+    demo: DemoContext, name: str, about: str, image: str, **limits: Any
+) -> Conversation:
     image_id = await demo.upload_image(image, None)
-    channel = Channel(type=ChannelType.GROUP, name=name, description=about, image_id=image_id)
+    channel = Channel(
+        type=ChannelType.GROUP, name=name, description=about, image_id=image_id, **limits
+    )
     await save_group_channel(demo.session, channel)
     return Conversation(demo, channel.id)
 
@@ -97,6 +115,18 @@ async def load_bridal_makers(demo: DemoContext) -> None:
     tip = await chat.post_message("ines", DAY + 40, "Ask her to bring the shoes to the second one.")
     await chat.add_reactions(tip, tereza=Reaction.THANKS, marina=Reaction.IDEA, paula=Reaction.IDEA)
     await save_message(demo.session, member_id=demo.callers["marina"].id, message_id=tip.id)
+    await set_pinned(demo.session, demo.callers["ines"], message_id=tip.id, is_pinned=True)
+    await chat.post_message(
+        "marina", 3 * HOUR, "Which length would you choose?", photo="bridal-veil"
+    )
+    await chat.post_message("marina", 3 * HOUR, photo="bridal-dress")
+    await chat.post_message("tereza", 3 * HOUR - 6, has_voice=True)
+    pattern_id = (
+        await demo.session.exec(select(CatalogItem.id).filter_by(title="Two-tier veil"))
+    ).one()
+    await chat.post_message(
+        "ines", 3 * HOUR - 11, "This is the pattern I used.", catalog_item_id=pattern_id
+    )
     veil = await chat.post_message("marina", 21, "Helena’s veil, nearly done!", photo="bridal-veil")
     await chat.add_reactions(veil, paula=Reaction.LOVE, tereza=Reaction.LOVE)
     await chat.post_message("paula", 15, document="rolled-hem-guide.pdf")
@@ -136,6 +166,21 @@ async def load_other_channels(demo: DemoContext) -> None:
     await chat.mark_read()
 
 
+async def load_restricted_channels(demo: DemoContext) -> None:
+    chat = await create_channel(
+        demo, "From the team", "What is new here.", "thread-spools", is_read_only=True
+    )
+    await chat.post_message("ines", 6 * DAY, "Welcome! Say hello in Show your work.")
+    await chat.mark_read()
+
+    plan_ids = list(await demo.session.exec(select(Plan.id).filter_by(name="Master")))
+    chat = await create_channel(
+        demo, "Master circle", "Questions about the courses.", "yarn-balls", plan_ids=plan_ids
+    )
+    await chat.post_message("ines", 7 * DAY, "Bring your questions about any lesson here.")
+    await chat.mark_read()
+
+
 async def load_direct_chats(demo: DemoContext) -> None:
     chat = await create_direct_chat(demo, "ines")
     await chat.post_message("ines", 5 * DAY, "Your hoop would make a lovely catalog piece.")
@@ -154,4 +199,5 @@ async def load_direct_chats(demo: DemoContext) -> None:
 async def load(demo: DemoContext) -> None:
     await load_bridal_makers(demo)
     await load_other_channels(demo)
+    await load_restricted_channels(demo)
     await load_direct_chats(demo)

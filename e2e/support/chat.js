@@ -1,8 +1,11 @@
-const { getButton, getField } = require('./actions');
+const { readFileSync } = require('node:fs');
+
+const { getButton, getField, pickFile } = require('./actions');
 const { createMember, openApp } = require('./members');
 const { expect } = require('./test');
 
-const PHOTO_PATH = `${__dirname}/../../dev/demo/images/linen-apron.png`;
+const DEMO_DIRECTORY = `${__dirname}/../../dev/demo`;
+const PHOTO_PATH = `${DEMO_DIRECTORY}/images/linen-apron.png`;
 const LONG_NAME =
   'Maria da Conceição Albuquerque de Vasconcelos e Bragança Figueiredo dos Santinho';
 const PDF_FILE = {
@@ -41,6 +44,24 @@ function postMessages(member, room, ...contents) {
     ...(typeof content === 'string' ? { text: content } : content),
   });
   return member.api.post('/dev/messages', contents.map(buildFrame));
+}
+
+/** Upload a file of `dev/demo` as `member`. @returns {Promise<{attachmentId: string}>} */
+async function uploadDemoFile(member, path) {
+  const form = new FormData();
+  form.append('file', new Blob([readFileSync(`${DEMO_DIRECTORY}/${path}`)]), path);
+  return { attachmentId: (await member.api.post('/uploads', form)).id };
+}
+
+async function attachDemoPhotos(page, ...stems) {
+  await getButton(page, 'Attach').click();
+  const paths = stems.map((stem) => `${DEMO_DIRECTORY}/images/${stem}.png`);
+  await pickFile(page, getButton(page, 'Choose from library'), paths);
+}
+
+async function startRecording(page, seconds = 2) {
+  await getButton(page, 'Record a voice message').click();
+  await expect(page.getByRole('timer')).toHaveText(`0:0${seconds}`);
 }
 
 function buildNumberedTexts(count, prefix = 'Note') {
@@ -93,6 +114,7 @@ module.exports = {
   LONG_NAME,
   PDF_FILE,
   PHOTO_PATH,
+  attachDemoPhotos,
   buildNumberedTexts,
   chatFixtures,
   chooseMessageAction,
@@ -103,4 +125,6 @@ module.exports = {
   openMessageActions,
   postMessages,
   sendText,
+  startRecording,
+  uploadDemoFile,
 };

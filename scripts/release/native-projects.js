@@ -33,8 +33,10 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_WIFI_STATE',
   'CAMERA',
   'INTERNET',
+  'MODIFY_AUDIO_SETTINGS',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
+  'RECORD_AUDIO',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
@@ -74,6 +76,7 @@ function checkUsageDescriptions(directory) {
   const infoPlist = readProjectFile(directory, 'ios/Ourela/Info.plist');
   const keys = listMatches(infoPlist, /<key>(\w+UsageDescription)<\/key>\s*<string>\w/g);
   assert.deepEqual(keys.sort(), EXPECTED_USAGE_KEYS);
+  assert.doesNotMatch(infoPlist, /<string>audio<\/string>/, 'UIBackgroundModes has audio');
   const strings = readProjectFile(directory, 'ios/Ourela/Supporting/pt-BR.lproj/InfoPlist.strings');
   // Only the development launcher asks for the local network.
   const translatedKeys = EXPECTED_USAGE_KEYS.filter((key) => !key.includes('LocalNetwork'));

@@ -29,7 +29,16 @@ import { createContext, use } from 'react';
  */
 
 /**
+ * Loads `source`, then plays it from `startSeconds`. Only `release` may precede the first `onProgress`.
+ * @callback StartPlayback
+ * @param {{source: {uri: string, headers?: object}, startSeconds: number, getRate: () => number,
+ *   onProgress: (status: {seconds: number, isPlaying: boolean}) => void, onEnd: Function, onError: Function}} options
+ * @returns {{play: Function, pause: Function, seekTo: Function, setRate: Function, release: Function}}
+ */
+
+/**
  * @typedef {object} Adapters
+ * @property {{Recorder: Function, startPlayback: StartPlayback}} audio
  * @property {{getItem: Function, setItem: Function, deleteItem: Function}} secureStorage
  * @property {{getItem: Function, setItem: Function, removeItem: Function}} cacheStorage
  *   For large strings. It is not backed up, and the system may empty it.

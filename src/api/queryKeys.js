@@ -12,6 +12,7 @@ export const queryKeys = {
     all: ['channels'],
     list: ['channels', 'list'],
     detail: (id) => ['channels', 'detail', id],
+    pins: (id) => ['channels', 'pins', id],
   },
   clients: {
     all: ['clients'],

@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useAdapters } from '../adapters/context';
+import { i18n } from '../i18n/i18n';
+import { formatDuration } from '../lib/dates';
 import { useStableCallback } from '../lib/useStableCallback';
 import { useAction } from '../ui/controls/useAction';
 import { IconCircle } from '../ui/content/Icon';
@@ -15,6 +17,8 @@ import { Text } from '../ui/content/Text';
 import { mergeClasses, useColors } from '../ui/theme';
 import { openDownload, shareDownload } from './uploads';
 import { VideoViewer } from './VideoViewer';
+import { stopPlayback } from './voicePlayback';
+import { VoiceSheet } from './VoiceSheet';
 
 const KILOBYTE = 1024;
 const MEGABYTE = KILOBYTE * KILOBYTE;
@@ -28,23 +32,28 @@ export function isVideo({ mime }) {
   return mime.startsWith('video/');
 }
 
-/** A recording, or an upload in which the server found only sound. */
-export function isAudio({ waveform }) {
+export function isVoice({ waveform }) {
   return Boolean(waveform);
 }
 
 function selectFileIcon(attachment) {
   if (isVideo(attachment)) return Play;
-  if (isAudio(attachment)) return Mic;
+  if (isVoice(attachment)) return Mic;
   return /\.zip$/i.test(attachment.name) ? FileArchive : FileText;
 }
 
-/** Format the extension and size, such as `PDF · 1.2 MB`. */
-export function describeFile({ name, size }) {
-  const extension = /\.(\w{1,5})$/.exec(name)?.[1].toUpperCase();
+export function getAttachmentName(attachment) {
+  return isVoice(attachment) ? i18n.t('voice.title') : attachment.name;
+}
+
+/** Format the duration or extension, and the size, such as `PDF · 1.2 MB`. */
+export function describeFile({ name, size, durationSeconds }) {
+  const detail = durationSeconds
+    ? formatDuration(durationSeconds)
+    : /\.(\w{1,5})$/.exec(name)?.[1].toUpperCase();
   const sizeText =
     size < MEGABYTE ? `${Math.ceil(size / KILOBYTE)} KB` : `${(size / MEGABYTE).toFixed(1)} MB`;
-  return extension ? `${extension} · ${sizeText}` : sizeText;
+  return detail ? `${detail} · ${sizeText}` : sizeText;
 }
 
 /** A photo's thumbnail or a file's icon, for an upload or a picked file. */
@@ -73,7 +82,7 @@ export function AttachmentSummary({ attachment, thumbnailSize, isLoading, isInve
           numberOfLines={2}
           className={mergeClasses('font-semibold', isInverse && 'text-on-inverse')}
         >
-          {attachment.name}
+          {getAttachmentName(attachment)}
         </Text>
         <Text variant="caption" className={isInverse && 'text-on-inverse-secondary'}>
           {describeFile(attachment)}
@@ -90,20 +99,23 @@ export function useShareAttachment() {
 }
 
 /**
- * `openAttachment(upload, photos)` shows a photo or video in full screen, and opens any other file
+ * `openAttachment(upload, photos)` shows a photo, video or voice message, and opens any other file
  * in another app. A photo can be swiped to the other `photos`. Render `viewer` once.
  */
 export function useAttachmentViewer() {
   const { sharing } = useAdapters();
   const [gallery, setGallery] = useState(null);
   const [video, setVideo] = useState(null);
+  const [voice, setVoice] = useState(null);
   const shareAction = useShareAttachment();
   const openAction = useAction(({ url, name, mime }) =>
     openDownload(sharing, { path: url, name, mime }),
   );
   const openAttachment = useStableCallback((upload, photos = [upload]) => {
+    if (isVideo(upload)) stopPlayback();
     if (isPhoto(upload)) setGallery({ photos, initialIndex: photos.indexOf(upload) });
     else if (isVideo(upload)) setVideo(upload);
+    else if (isVoice(upload)) setVoice(upload);
     else openAction.run(upload);
   });
   const viewer = (
@@ -123,6 +135,7 @@ export function useAttachmentViewer() {
         onOpenElsewhere={openAction.run}
         onClose={() => setVideo(null)}
       />
+      <VoiceSheet voice={voice} onClose={() => setVoice(null)} />
     </>
   );
   return { openAttachment, viewer, downloadingId: openAction.runningArgument?.id ?? null };

@@ -1,6 +1,5 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Star from 'lucide-react-native/icons/star';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { Touchable } from '../ui/controls/Touchable';
 import { ActionSheet } from '../ui/overlays/ActionSheet';
 import { ImageViewer } from '../ui/overlays/ImageViewer';
 import { useStableCallback } from '../lib/useStableCallback';
+import { RemovePhotoButton } from './RemovePhotoButton';
 import { usePhotoUpload } from './usePhotoUpload';
 
 const TILE_SIZE = 72;
@@ -85,36 +85,30 @@ export function PhotoGrid({ photos, maxCount, hasCover, onChange, onUploadingCha
   }));
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {images.map((photo, index) => {
-        return (
-          <View key={photo.id}>
-            <Touchable
-              aria-label={photo.label}
-              onPress={() => setViewer({ visible: true, initialIndex: index })}
-            >
-              <Picture url={photo.url} size={size} />
-            </Touchable>
-            {hasCover ? (
-              <CoverButton
-                index={index}
-                onPress={() =>
-                  onChange([photos[index], ...photos.filter(({ id }) => id !== photo.id)])
-                }
-              />
-            ) : null}
-            {onChange ? (
-              <Touchable
-                aria-label={t('photo.removeNumbered', { number: index + 1 })}
-                hitSlop={8}
-                className="absolute right-0.5 top-0.5 h-7 w-7 items-center justify-center rounded-full bg-surface"
-                onPress={() => onChange(photos.filter(({ id }) => id !== photo.id))}
-              >
-                <Icon icon={X} size={16} />
-              </Touchable>
-            ) : null}
-          </View>
-        );
-      })}
+      {images.map((photo, index) => (
+        <View key={photo.id}>
+          <Touchable
+            aria-label={photo.label}
+            onPress={() => setViewer({ visible: true, initialIndex: index })}
+          >
+            <Picture url={photo.url} size={size} />
+          </Touchable>
+          {hasCover ? (
+            <CoverButton
+              index={index}
+              onPress={() =>
+                onChange([photos[index], ...photos.filter(({ id }) => id !== photo.id)])
+              }
+            />
+          ) : null}
+          {onChange ? (
+            <RemovePhotoButton
+              index={index}
+              onPress={() => onChange(photos.filter(({ id }) => id !== photo.id))}
+            />
+          ) : null}
+        </View>
+      ))}
       {onChange && photos.length < maxCount ? (
         <AddPhotoTile size={size} onUploaded={addPhoto} onUploadingChange={onUploadingChange} />
       ) : null}

@@ -116,3 +116,9 @@ export function formatRecentTime(timestamp, now = new Date()) {
 export function formatDateTime(timestamp) {
   return formatDate(timestamp, 'dayMonthTime');
 }
+
+/** Format as `m:ss`. */
+export function formatDuration(seconds) {
+  const wholeSeconds = Math.floor(seconds);
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}

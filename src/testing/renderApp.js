@@ -43,6 +43,7 @@ export function buildRefusal(status, body) {
 function createAdapters(token) {
   const secrets = new Map(token ? [['sessionToken', token]] : []);
   return {
+    audio: { Recorder: (props) => <View testID="recorder" {...props} />, startPlayback: jest.fn() },
     cacheStorage: createCacheStorage(),
     connectivity: { subscribe: () => () => {} },
     crashReporter: { recordError: jest.fn() },

@@ -1,9 +1,11 @@
 import { socket } from '../../api/socket';
+import { startPlayback } from './audio';
 import { cacheStorage } from './cacheStorage';
 import { calendar } from './calendar';
 import { connectivity } from './connectivity';
 import { createCrashReporter } from './crashReporter';
 import { datePicker } from './datePicker';
+import { DeviceAudioRecorder } from './DeviceAudioRecorder';
 import { DeviceVideoPlayer } from './DeviceVideoPlayer';
 import { DeviceWebView } from './DeviceWebView';
 import { pickers } from './pickers';
@@ -15,6 +17,7 @@ import { system } from './system';
 /** @returns {import('../context').Adapters} */
 export function createDeviceAdapters() {
   return {
+    audio: { Recorder: DeviceAudioRecorder, startPlayback },
     cacheStorage,
     calendar,
     connectivity,

@@ -14,7 +14,7 @@ const PHOTO_OPTIONS = {
 };
 
 /** A picker can omit the name, type and size, so the file itself supplies them. */
-function describeFile(uri, { name, mime }) {
+export function describeFile(uri, { name, mime }) {
   const file = new File(uri);
   const type = mime || file.type || 'application/octet-stream';
   const formPart = { uri, name: 'upload', type };

@@ -4,10 +4,12 @@ import * as Haptics from 'expo-haptics';
 import { Image } from 'expo-image';
 import * as Linking from 'expo-linking';
 
-// Ours, and those that the pickers and the PDF printer copy a member's files into.
+// Ours, and those that the recorder, the pickers and the PDF printer copy a member's files into.
 const CACHE_DIRECTORY_NAMES = [
   'shared',
+  'Audio',
   'DocumentPicker',
+  'ExpoAudio',
   'ImageManipulator',
   'ImagePicker',
   'Print',

@@ -62,6 +62,16 @@ export function useMessageSearch(params) {
   return usePagedQuery({ queryKey: queryKeys.messages.search, path: '/messages', params, enabled });
 }
 
+/** @returns {Schemas['MessageResponse'][]} Newest first. Socket events invalidate them. */
+export function usePins(channelId) {
+  const { data } = useQuery({
+    queryKey: queryKeys.channels.pins(channelId),
+    queryFn: () => api.get(`/channels/${channelId}/pins`),
+    staleTime: Infinity,
+  });
+  return data?.items ?? [];
+}
+
 export function useSavedMessages() {
   return usePagedQuery({ queryKey: queryKeys.messages.saved, path: '/saved-messages' });
 }
@@ -135,6 +145,13 @@ export function setMessageSaved({ id, channelId }, isSaved) {
     }
     await waitForRefetch(queryKey, queryKeys.messages.saved);
   });
+}
+
+export async function setMessagePinned({ id, channelId }, isPinned) {
+  storeMessage(
+    await api.request({ method: isPinned ? 'put' : 'delete', url: `/messages/${id}/pin` }),
+  );
+  invalidateQueries(queryKeys.channels.pins(channelId));
 }
 
 export async function acceptRules() {

@@ -3,7 +3,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from '../../i18n/i18n';
 import { formatDate } from '../../lib/dates';
-import { isPhoto } from '../../files/Attachment';
+import { getAttachmentName, isPhoto } from '../../files/Attachment';
 
 const MAX_DISPLAYED_COUNT = 99;
 
@@ -31,7 +31,15 @@ export function formatDay(timestamp, now = new Date()) {
 export function describeMessage({ removed, text, attachment }) {
   if (removed) return i18n.t('chat:message.removed');
   if (text) return text.replace(/\s+/g, ' ');
-  return isPhoto(attachment) ? i18n.t('chat:message.photo') : attachment.name;
+  return isPhoto(attachment) ? i18n.t('chat:message.photo') : getAttachmentName(attachment);
+}
+
+/** @returns {string | null} */
+export function describeTyping(names) {
+  if (names.length === 0) return null;
+  const [first, second] = names.map(getFirstName);
+  const form = ['one', 'two'][names.length - 1] ?? 'many';
+  return i18n.t(`chat:typing.${form}`, { first, second });
 }
 
 /** A channel's last message, with its sender where the channel's name does not say it. */

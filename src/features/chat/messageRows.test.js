@@ -1,5 +1,5 @@
 import { buildMessage } from '../../testing/chat';
-import { buildRows } from './messageRows';
+import { buildRows, findAnchorIndex, listRowMessages } from './messageRows';
 
 const MEMBER = { id: 'member-1', displayName: 'Marina Costa' };
 
@@ -55,4 +55,30 @@ test('a confirmed message keeps the row key of its pending entry', () => {
   const rows = listRows([buildMessage(1, { senderId: MEMBER.id })], { entries });
 
   expect(rows).toMatchObject([{ key: pendingRow.key, message: { id: 'm1' } }]);
+});
+
+function buildPhoto(sequence, fields) {
+  const attachment = { url: `/uploads/${sequence}`, width: 40, mime: 'image/png' };
+  return buildMessage(sequence, { text: null, attachment, ...fields });
+}
+
+const listRowSizes = (rows) => rows.map((row) => listRowMessages(row).length);
+
+test.each([
+  ['no caption', {}, [2]],
+  ['a caption', { text: 'Another' }, [1, 1]],
+  ['another sender', { senderId: 'member-3' }, [1, 1]],
+  ['a time three minutes later', { createdAt: '2027-01-12T09:03:00' }, [1, 1]],
+  ['a removal', { removed: true, attachment: null }, [1, 1]],
+])('a photo followed by one with %s has the right rows', (description, fields, expectedSizes) => {
+  const rows = listRows([buildPhoto(1, { text: 'Which?' }), buildPhoto(2, fields)]);
+
+  expect(listRowSizes(rows)).toEqual(expectedSizes);
+});
+
+test('an album holds ten photos, and is the anchor of each', () => {
+  const rows = listRows(Array.from({ length: 12 }, (_, index) => buildPhoto(index + 1)));
+
+  expect(listRowSizes(rows)).toEqual([10, 2]);
+  expect(findAnchorIndex(rows, { sequence: 10 })).toBe(0);
 });

@@ -1,10 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
+import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
 import { useOptimisticValue } from '../../../api/optimistic';
-import { Button } from '../../../ui/controls/Button';
+import { Button, IconButton } from '../../../ui/controls/Button';
 import { Card } from '../../../ui/content/Card';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
@@ -66,7 +67,20 @@ export function CatalogItemScreen() {
   );
   return (
     <Screen>
-      <ScreenHeader hasBack overline={t('modules.community')} title={t('title')} />
+      <ScreenHeader hasBack overline={t('modules.community')} title={t('title')}>
+        {query.data && query.error?.code !== 'not_found' ? (
+          <IconButton
+            icon={Send}
+            label={t('chat:share.title')}
+            onPress={() =>
+              router.push({
+                pathname: '/chat/share',
+                params: { id: query.data.id, title: query.data.title },
+              })
+            }
+          />
+        ) : null}
+      </ScreenHeader>
       <QueryView query={query} skeleton={skeleton}>
         {(item) => <ItemDetails item={item} />}
       </QueryView>

@@ -1,4 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Lock from 'lucide-react-native/icons/lock';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,12 +13,25 @@ import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { useIsLargeText } from '../../../ui/theme';
-import { describePreview, formatUnreadCount } from '../formatting';
-import { useDraft, useDraftFile } from '../sync/drafts';
+import { describeMessage, describePreview, formatUnreadCount } from '../formatting';
+import { useDraft, useDraftCatalogItem, useDraftFiles } from '../sync/drafts';
 import { useOutboxStore } from '../sync/outbox';
 import { useUnreadCount } from '../sync/readMarks';
 import { prefetchTimeline } from '../sync/timelines';
 import { ChannelPicture } from './ChannelPicture';
+
+const STATE_ICONS = { isLimited: Lock, isReadOnly: Megaphone, silenced: BellOff };
+
+function StateIcons({ channel }) {
+  const { t } = useTranslation('chat');
+  return Object.entries(STATE_ICONS)
+    .filter(([state]) => channel[state])
+    .map(([state, icon]) => (
+      <View key={state} accessible role="img" aria-label={t(`list.${state}`)}>
+        <Icon icon={icon} size={14} color="secondary" />
+      </View>
+    ));
+}
 
 function UnreadBadge({ channel: { unread, hasMention, silenced } }) {
   const { t } = useTranslation('chat');
@@ -42,8 +57,12 @@ export function ChannelRow({ channel }) {
   const { id, name, lastMessage } = channel;
   const unread = useUnreadCount(channel);
   const silenced = useOptimisticValue('silenced', id, channel.silenced);
-  const draftFile = useDraftFile(id);
-  const draft = useDraft(id).trim() || draftFile?.name;
+  const [draftFile] = useDraftFiles(id);
+  const draftItem = useDraftCatalogItem(id);
+  const draft =
+    useDraft(id).trim() ||
+    draftItem?.title ||
+    (draftFile && describeMessage({ attachment: draftFile }));
   const hasUnsent = useOutboxStore(({ entries }) =>
     entries.some(({ channelId, status }) => channelId === id && status === 'failed'),
   );
@@ -61,13 +80,7 @@ export function ChannelRow({ channel }) {
     <Row
       leading={<ChannelPicture channel={channel} size={46} />}
       title={name}
-      titleAccessory={
-        silenced ? (
-          <View accessible role="img" aria-label={t('list.silenced')}>
-            <Icon icon={BellOff} size={14} color="secondary" />
-          </View>
-        ) : null
-      }
+      titleAccessory={<StateIcons channel={{ ...channel, silenced }} />}
       trailing={
         <View className="min-h-[42px] items-end gap-1">
           <Text variant="caption">{time}</Text>

@@ -8,6 +8,7 @@ import { useSearch, useStoredChoice } from '../../../session/search';
 import {
   AttachmentThumbnail,
   describeFile,
+  getAttachmentName,
   isPhoto,
   useAttachmentViewer,
 } from '../../../files/Attachment';
@@ -27,7 +28,7 @@ const FILTERS = ['file', 'photo', 'document'];
 function FileRow({ result: { message, channelName }, isLoading, onOpen }) {
   const { t } = useTranslation('chat');
   const { attachment, sender } = message;
-  const title = (isPhoto(attachment) && message.text) || attachment.name;
+  const title = (isPhoto(attachment) && message.text) || getAttachmentName(attachment);
   return (
     <View className="flex-row items-center pr-3">
       <Row

@@ -8,11 +8,14 @@ import {
 } from '../../../api/queryClient';
 import { queryKeys } from '../../../api/queryKeys';
 import { socket } from '../../../api/socket';
+import { stopPlayback } from '../../../files/voicePlayback';
 import { addDataRemovalListener, addSignOutListener } from '../../../session/lifecycle';
 import { invalidateNotifications, refreshNotifications } from '../../notifications/api';
+import { getMessageKey } from '../messageRows';
 import { applyMessage, applyUnreadUpdate, reloadChannels, updateChannel } from './channelList';
 import { clearDrafts } from './drafts';
 import { clearOutbox, interruptOutbox, rejectEntry, resendPendingEntries } from './outbox';
+import { refreshPins } from './pins';
 import {
   clearTimelines,
   findTimeline,
@@ -65,6 +68,8 @@ export function subscribeToChat(memberId) {
 
   function receiveMessage({ message }) {
     findTimeline(message.channelId)?.receive(message);
+    if (message.revision > message.sequence) refreshPins(message);
+    if (message.removed) stopPlayback(getMessageKey(message));
     if (message.senderId === memberId) confirmEntry(message);
     updateChannel(message.channelId, (channel) => applyMessage(channel, message, memberId));
     if (message.removed) {
@@ -90,6 +95,8 @@ export function subscribeToChat(memberId) {
     'unread.update': (frame) =>
       updateChannel(frame.channelId, (channel) => applyUnreadUpdate(channel, frame)),
     'channels.changed': syncChannels,
+    // The plan and the role decide which channels she has.
+    'member.updated': syncChannels,
     'blocks.changed'() {
       blockedIds = undefined;
       reloadChannels();

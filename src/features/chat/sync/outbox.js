@@ -80,7 +80,15 @@ function failEntry(id, cause, reason) {
   transmitNextEntry(entry.channelId);
 }
 
-function writeFrame({ clientMessageId, channelId, text, mentions, attachment, replyTo }) {
+function writeFrame({
+  clientMessageId,
+  channelId,
+  text,
+  mentions,
+  attachment,
+  catalogItem,
+  replyTo,
+}) {
   const isWritten = socket.send({
     type: 'message.send',
     clientMessageId,
@@ -88,6 +96,7 @@ function writeFrame({ clientMessageId, channelId, text, mentions, attachment, re
     text,
     mentions,
     attachmentId: attachment?.id,
+    catalogItemId: catalogItem?.id,
     replyToId: replyTo?.id,
   });
   if (isWritten) updateEntry(clientMessageId, { isWritten });
@@ -134,7 +143,7 @@ async function transmitNextEntry(channelId) {
 
 /**
  * Earlier messages of the channel that lacked only a connection are sent first.
- * @param {{channelId: string, text: string, mentions?: string[], replyTo?: object, file?: object}} content
+ * @param {{channelId: string, text: string, mentions?: string[], replyTo?: object, file?: object, catalogItem?: object}} content
  */
 export function sendMessage(content) {
   listChannelEntries(content.channelId)

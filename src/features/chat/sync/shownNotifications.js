@@ -36,7 +36,7 @@ export function dismissSeenNotifications(push, seenChannelId, seenMessageIds) {
 }
 
 /**
- * Dismiss the notifications of removed messages, also of those removed while disconnected.
+ * Dismiss the notifications of removed messages and lost channels, also after a disconnection.
  * @returns {() => void} The function that unsubscribes.
  */
 export function subscribeToRemovals(push) {
@@ -44,7 +44,9 @@ export function subscribeToRemovals(push) {
     socket.subscribe('message.removed', ({ message }) =>
       dismissNotifications(push, ({ messageId }) => messageId === message.id),
     ),
-    socket.subscribe('ready', () => dismissNotifications(push, checkIsRemoved)),
+    ...['ready', 'channels.changed', 'member.updated'].map((type) =>
+      socket.subscribe(type, () => dismissNotifications(push, checkIsRemoved)),
+    ),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

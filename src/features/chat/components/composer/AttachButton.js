@@ -10,20 +10,26 @@ import { checkFile } from '../../../../files/uploads';
 import { ActionSheet } from '../../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../../ui/controls/Button';
 import { usePickPhoto } from '../../../../files/usePickPhoto';
+import { MAX_ALBUM_SIZE } from '../../messageRows';
 
-/** Picks a photo or a file. `onError` gets the refusal of one that is too large or executable. */
-export function AttachButton({ onPick, onError }) {
+/**
+ * Adds photos to the photos among `files`, or replaces `files` by one other file.
+ * `onError` gets the refusal of a file that is too large or executable.
+ */
+export function AttachButton({ files, onChange, onError }) {
   const { t } = useTranslation('chat');
   const { pickers } = useAdapters();
-  const pickPhoto = usePickPhoto((photo) => attachFile(() => photo));
+  const pickPhoto = usePickPhoto((photo) => attachFiles(() => [photo]));
   const [isOpen, setIsOpen] = useState(false);
 
-  async function attachFile(pickFile) {
+  const photos = files.filter(({ isDocument }) => !isDocument);
+
+  async function attachFiles(pickFiles) {
     try {
-      const file = await pickFile();
-      if (!file) return;
-      checkFile(file);
-      onPick(file);
+      const pickedFiles = (await pickFiles()).filter(Boolean);
+      if (pickedFiles.length === 0) return;
+      pickedFiles.forEach(checkFile);
+      onChange(pickedFiles[0].isDocument ? pickedFiles : [...photos, ...pickedFiles]);
     } catch (error) {
       onError(error);
     }
@@ -35,6 +41,7 @@ export function AttachButton({ onPick, onError }) {
         isWrite
         icon={Plus}
         label={t('composer.attach')}
+        disabled={photos.length === MAX_ALBUM_SIZE}
         onPress={() => setIsOpen(true)}
       />
       <ActionSheet
@@ -45,19 +52,19 @@ export function AttachButton({ onPick, onError }) {
           {
             title: t('photo.camera'),
             icon: Camera,
-            onPress: () => attachFile(() => pickPhoto('camera')),
+            onPress: () => attachFiles(async () => [await pickPhoto('camera')]),
           },
           {
             title: t('photo.library'),
             icon: ImageIcon,
-            onPress: () => attachFile(() => pickPhoto('library')),
+            onPress: () => attachFiles(() => pickers.pickPhotos(MAX_ALBUM_SIZE - photos.length)),
           },
           {
             title: t('composer.chooseFile'),
             subtitle: t('composer.fileHint'),
             subtitleLines: 2,
             icon: FileText,
-            onPress: () => attachFile(() => pickers.pickDocument()),
+            onPress: () => attachFiles(async () => [await pickers.pickDocument()]),
           },
         ]}
       />

@@ -1,16 +1,29 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Mic from 'lucide-react-native/icons/mic';
 import Reply from 'lucide-react-native/icons/reply';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
-import { AttachmentSummary, isPhoto } from '../../../../files/Attachment';
+import { isVoice } from '../../../../files/Attachment';
+import { stopPlayback } from '../../../../files/voicePlayback';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../../../ui/controls/useAction';
+import { useTypingReporter } from '../../hooks/useTyping';
 import { selectMentionedIds } from '../../messageText';
-import { setDraft, setDraftFile, useDraft, useDraftFile } from '../../sync/drafts';
+import {
+  setDraft,
+  setDraftCatalogItem,
+  setDraftFiles,
+  useDraft,
+  useDraftCatalogItem,
+  useDraftFiles,
+} from '../../sync/drafts';
 import { sendMessage } from '../../sync/outbox';
 import { AttachButton } from './AttachButton';
-import { ComposerBanner, TargetBanner } from './ComposerBanner';
+import { TargetBanner } from './ComposerBanner';
+import { DraftCatalogItem, DraftFiles } from './DraftAttachments';
 import { MessageInput } from './MessageInput';
+import { RecordingBar } from './RecordingBar';
 
 function buildReplyPreview({ id, sequence, senderId, sender, text, attachment }) {
   return { id, sequence, senderId, senderName: sender.displayName, text, attachment };
@@ -20,33 +33,56 @@ function buildReplyPreview({ id, sequence, senderId, sender, text, attachment })
 export function Composer({ channel, replyTo, onClearReply, onSend }) {
   const { t } = useTranslation('chat');
   const text = useDraft(channel.id);
-  const file = useDraftFile(channel.id);
+  const files = useDraftFiles(channel.id);
+  const catalogItem = useDraftCatalogItem(channel.id);
+  const reportTyping = useTypingReporter(channel.id);
+  const sentAtRef = useRef(0);
   const [fileError, setFileError] = useState(null);
   const [suggestedMembers, setSuggestedMembers] = useState([]);
+  const [isRecording, setIsRecording] = useState(false);
+  const hasAttachment = files.length > 0 || Boolean(catalogItem);
 
-  function changeFile(nextFile) {
-    setDraftFile(channel.id, nextFile);
+  function changeFiles(nextFiles) {
+    setDraftFiles(channel.id, nextFiles);
     setFileError(null);
   }
 
   function changeText(nextText) {
     setDraft(channel.id, nextText);
     setFileError(null);
+    reportTyping(nextText);
   }
 
-  function submitMessage() {
+  /** Each file is a message, and the first has the text. */
+  function submitMessages([file, ...otherFiles]) {
     sendMessage({
       channelId: channel.id,
       text: text.trim(),
       mentions: selectMentionedIds(text, suggestedMembers),
       replyTo: replyTo && buildReplyPreview(replyTo),
       file,
+      catalogItem,
     });
+    otherFiles.forEach((other) => sendMessage({ channelId: channel.id, text: '', file: other }));
+    sentAtRef.current = Date.now();
     changeText('');
-    changeFile(null);
+    changeFiles([]);
+    setDraftCatalogItem(channel.id, null);
     onClearReply();
     onSend();
   }
+
+  function startRecording() {
+    // This button takes the position of Send, and so gets the second tap of a double tap.
+    if (Date.now() - sentAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    stopPlayback();
+    setIsRecording(true);
+  }
+
+  const submit =
+    text.trim() || hasAttachment
+      ? { icon: ArrowUp, label: t('composer.send'), onPress: () => submitMessages(files) }
+      : { icon: Mic, label: t('recording.start'), onPress: startRecording };
 
   return (
     <>
@@ -59,36 +95,40 @@ export function Composer({ channel, replyTo, onClearReply, onSend }) {
           onClose={onClearReply}
         />
       ) : null}
-      {file ? (
-        <ComposerBanner closeLabel={t('composer.removeFile')} onClose={() => changeFile(null)}>
-          <AttachmentSummary
-            attachment={file}
-            thumbnailSize={isPhoto(file) ? 88 : undefined}
-            className="flex-1 py-1.5"
-          />
-        </ComposerBanner>
+      {catalogItem ? (
+        <DraftCatalogItem
+          sharedItem={catalogItem}
+          onRemove={() => setDraftCatalogItem(channel.id, null)}
+        />
       ) : null}
-      <MessageInput
-        channel={channel}
-        text={text}
-        placeholder={t(file ? 'composer.caption' : 'composer.message')}
-        error={fileError}
-        focusKey={replyTo?.id}
-        leading={
-          <AttachButton
-            onPick={changeFile}
-            onError={(error) => setFileError(getErrorMessage(error))}
-          />
-        }
-        submit={{
-          icon: ArrowUp,
-          label: t('composer.send'),
-          disabled: !text.trim() && !file,
-          onPress: submitMessage,
-        }}
-        onChangeText={changeText}
-        onMention={(member) => setSuggestedMembers([...suggestedMembers, member])}
-      />
+      <DraftFiles files={files} onChange={changeFiles} />
+      {isRecording ? (
+        <RecordingBar
+          onKeep={(file) => changeFiles([file])}
+          onSend={(file) => submitMessages([file])}
+          onClose={() => setIsRecording(false)}
+        />
+      ) : (
+        <MessageInput
+          channel={channel}
+          text={text}
+          placeholder={t(hasAttachment ? 'composer.caption' : 'composer.message')}
+          error={fileError}
+          focusKey={replyTo?.id}
+          leading={
+            files.some(isVoice) ? null : (
+              <AttachButton
+                files={files}
+                onChange={changeFiles}
+                onError={(error) => setFileError(getErrorMessage(error))}
+              />
+            )
+          }
+          submit={submit}
+          onChangeText={changeText}
+          onMention={(member) => setSuggestedMembers([...suggestedMembers, member])}
+        />
+      )}
     </>
   );
 }

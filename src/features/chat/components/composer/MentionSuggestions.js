@@ -9,10 +9,11 @@ import { useRoom } from '../room/RoomContext';
 
 const SUGGESTION_COUNT = 12;
 
-export function MentionSuggestions({ query, onSelect }) {
+export function MentionSuggestions({ channelId, query, onSelect }) {
   const { blockedIds } = useRoom();
   const { data } = useMemberSearch({
     q: useDebouncedValue(query, 120),
+    channelId,
     namesOnly: true,
     limit: SUGGESTION_COUNT,
   });

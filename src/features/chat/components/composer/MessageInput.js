@@ -51,7 +51,9 @@ export function MessageInput({
 
   return (
     <>
-      {mention ? <MentionSuggestions query={mention.query} onSelect={selectMember} /> : null}
+      {mention ? (
+        <MentionSuggestions channelId={channel.id} query={mention.query} onSelect={selectMember} />
+      ) : null}
       <FieldError
         message={excessLength > 0 ? t('composer.tooLong', { count: excessLength }) : error}
       />

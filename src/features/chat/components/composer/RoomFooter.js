@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import UserX from 'lucide-react-native/icons/user-x';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,9 @@ function FooterContent({ channel, target, onClearTarget, onSend }) {
   const { unblockMember } = useBlockActions();
   const { name } = channel;
 
+  if (restriction === 'readOnly') {
+    return <Notice tone="neutral" icon={Megaphone} message={t('footer.readOnly')} />;
+  }
   if (restriction === 'muted') {
     const title = t('footer.mutedTitle', { time: formatDateTime(channel.mutedUntil) });
     return (

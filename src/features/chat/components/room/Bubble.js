@@ -1,16 +1,20 @@
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
+import Pin from 'lucide-react-native/icons/pin';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { useAdapters } from '../../../../adapters/context';
 import { formatDate } from '../../../../lib/dates';
-import { isPhoto } from '../../../../files/Attachment';
+import { isPhoto, isVoice } from '../../../../files/Attachment';
+import { VoicePlayer } from '../../../../files/VoicePlayer';
 import { Icon } from '../../../../ui/content/Icon';
 import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
-import { BubbleAttachment, usePhotoWidth } from './BubbleAttachment';
+import { getMessageKey } from '../../messageRows';
+import { BubbleFile, BubblePhotos, useMediaWidth } from './BubbleAttachment';
+import { BubbleCatalogItem } from './BubbleCatalogItem';
 import { MessageText } from './MessageText';
 import { ReplyPreview } from './ReplyPreview';
 import { useRoom } from './RoomContext';
@@ -30,7 +34,7 @@ function getAppearance({ senderId, status, mentions }, memberId) {
 }
 
 /** The time and delivery state. It also opens the actions, for those who cannot long-press. */
-function Timestamp({ message, isOwn, onPress }) {
+function Timestamp({ message, isOwn, isPinned, onPress, className }) {
   const { t } = useTranslation('chat');
   const time = formatDate(message.createdAt, 'time');
   const label = message.editedAt ? t('message.editedAt', { time }) : time;
@@ -41,8 +45,11 @@ function Timestamp({ message, isOwn, onPress }) {
       hitSlop={14}
       onPress={onPress}
       onLongPress={onPress}
-      className="mx-2 flex-row items-center gap-1 self-end"
+      className={mergeClasses('flex-row items-center gap-1 self-end', className)}
     >
+      {isPinned ? (
+        <Icon icon={Pin} size={12} color={isOwn ? 'on-inverse-secondary' : 'secondary'} />
+      ) : null}
       <Text variant="caption" className={isOwn && 'text-on-inverse-secondary'}>
         {label}
       </Text>
@@ -53,20 +60,59 @@ function Timestamp({ message, isOwn, onPress }) {
   );
 }
 
-export function Bubble({ message, hasName, isGroupEnd }) {
+/** `album` lists the messages of a grid of photos, of which `message` is the first. */
+export function Bubble({ message, album, hasName, isGroupEnd }) {
   const { system } = useAdapters();
   const { memberId, openSheet } = useRoom();
-  const photoWidth = usePhotoWidth();
-  const { attachment, replyTo, sender } = message;
+  const { attachment, catalogItem, replyTo, sender } = message;
+  const mediaWidth = useMediaWidth(attachment, Boolean(album));
+  const messages = album ?? [message];
+  const stampedMessage = messages.find(({ status }) => status) ?? message;
   const isOwn = message.senderId === memberId;
-  const appearance = getAppearance(message, memberId);
+  const appearance = getAppearance(stampedMessage, memberId);
+  // An item that was shared without a comment has its title as the text.
+  const hasText = Boolean(message.text) && message.text !== catalogItem?.title;
+  const endsWithVoice = attachment && isVoice(attachment) && !hasText && !catalogItem;
 
-  function openActions() {
+  function openMessageActions(target) {
     system.playHaptic();
-    openSheet({ type: message.status ? 'unsent' : 'message', message });
+    openSheet({ type: target.status ? 'unsent' : 'message', message: target });
   }
 
+  const openActions = () => openMessageActions(stampedMessage);
   const partProps = { isInverse: isOwn, onLongPress: openActions };
+  const timestamp = (
+    <Timestamp
+      message={stampedMessage}
+      isOwn={isOwn}
+      isPinned={messages.some(({ isPinned }) => isPinned)}
+      className={!endsWithVoice && 'mx-2'}
+      onPress={openActions}
+    />
+  );
+
+  function renderAttachment() {
+    if (isPhoto(attachment)) {
+      return (
+        <BubblePhotos messages={messages} width={mediaWidth} onLongPress={openMessageActions} />
+      );
+    }
+    if (!isVoice(attachment)) {
+      return (
+        <BubbleFile attachment={attachment} insetClassName={appearance.inset} {...partProps} />
+      );
+    }
+    return (
+      <VoicePlayer
+        playbackKey={getMessageKey(message)}
+        attachment={attachment}
+        isInverse={isOwn}
+        trailing={endsWithVoice ? timestamp : null}
+        className="mx-2"
+      />
+    );
+  }
+
   return (
     <Pressable
       accessible={false}
@@ -79,7 +125,7 @@ export function Bubble({ message, hasName, isGroupEnd }) {
       style={{
         paddingHorizontal: BUBBLE_PADDING,
         paddingTop: BUBBLE_PADDING,
-        width: attachment && isPhoto(attachment) ? photoWidth + 2 * BUBBLE_PADDING : undefined,
+        width: mediaWidth ? mediaWidth + 2 * BUBBLE_PADDING : undefined,
       }}
     >
       {hasName ? (
@@ -94,21 +140,22 @@ export function Bubble({ message, hasName, isGroupEnd }) {
           {...partProps}
         />
       ) : null}
-      {attachment ? (
-        <BubbleAttachment
-          attachment={attachment}
-          insetClassName={appearance.inset}
-          {...partProps}
-        />
-      ) : null}
-      {message.text ? (
+      {attachment ? renderAttachment() : null}
+      {hasText ? (
         <MessageText
           message={message}
           className={mergeClasses('mx-2', (attachment || !(hasName || replyTo)) && 'mt-1')}
           {...partProps}
         />
       ) : null}
-      <Timestamp message={message} isOwn={isOwn} onPress={openActions} />
+      {catalogItem ? (
+        <BubbleCatalogItem
+          sharedItem={catalogItem}
+          insetClassName={appearance.inset}
+          {...partProps}
+        />
+      ) : null}
+      {endsWithVoice ? null : timestamp}
     </Pressable>
   );
 }

@@ -82,9 +82,12 @@ function Reactions({ message }) {
   );
 }
 
-/** Below a bubble: the upload's progress, the reason for a failure, or the reactions. */
-export function BubbleFooter({ message }) {
-  if (message.status === 'uploading') return <UploadProgress message={message} />;
-  if (message.status === 'failed') return <SendFailure message={message} />;
-  return <Reactions message={message} />;
+/** Below a bubble's `messages`: the upload's progress, the reason for a failure, or the reactions. */
+export function BubbleFooter({ messages }) {
+  const uploading = messages.find(({ status }) => status === 'uploading');
+  if (uploading) return <UploadProgress message={uploading} />;
+  // Retrying the last one also retries those before it.
+  const failed = messages.filter(({ status }) => status === 'failed').at(-1);
+  if (failed) return <SendFailure message={failed} />;
+  return messages.map((message) => <Reactions key={message.clientMessageId} message={message} />);
 }

@@ -9,7 +9,7 @@ import { IconButton } from '../../../../ui/controls/Button';
 import { formatUnreadCount } from '../../formatting';
 import { useChannelPresence } from '../../hooks/useChannelPresence';
 import { useFollowEnd } from '../../hooks/useFollowEnd';
-import { findAnchorIndex } from '../../messageRows';
+import { findAnchorIndex, listRowMessages } from '../../messageRows';
 import { MessageRow } from './MessageRow';
 
 const HIGHLIGHT_DURATION_MS = 2500;
@@ -68,14 +68,19 @@ export function MessageList({ channel, timeline, state, rows }) {
     anchor.isHighlighted && anchor !== fadedAnchor ? anchor.sequence : null;
   const renderRow = useCallback(
     ({ item: { key, ...row } }) => (
-      <MessageRow {...row} isHighlighted={row.message.sequence === highlightedSequence} />
+      <MessageRow
+        {...row}
+        isHighlighted={listRowMessages(row).some(
+          ({ sequence }) => sequence === highlightedSequence,
+        )}
+      />
     ),
     [highlightedSequence],
   );
 
   function trackSeenRows({ viewableItems }) {
     const seenRows = viewableItems.map(({ item }) => item).filter(Boolean);
-    setVisibleMessages(seenRows.map(({ message }) => message));
+    setVisibleMessages(seenRows.flatMap(listRowMessages));
     trackLastRow(seenRows.at(-1)?.key);
   }
 

@@ -56,6 +56,7 @@ function SenderButton({ sender }) {
 
 export const MessageRow = memo(function MessageRow({
   message,
+  album,
   isNewDay,
   isFirstUnread,
   isGroupStart,
@@ -97,13 +98,14 @@ export const MessageRow = memo(function MessageRow({
               ) : (
                 <Bubble
                   message={message}
+                  album={album}
                   hasName={hasSender && isGroupStart}
                   isGroupEnd={isGroupEnd}
                 />
               )}
             </View>
             <View className={hasSender ? 'pl-10' : 'pl-0'}>
-              <BubbleFooter message={message} />
+              <BubbleFooter messages={album ?? [message]} />
             </View>
           </View>
         </SwipeToReply>

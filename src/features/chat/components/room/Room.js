@@ -1,15 +1,18 @@
+import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../../../../session/store';
 import { useAttachmentViewer } from '../../../../files/Attachment';
+import { stopPlayback } from '../../../../files/voicePlayback';
 import { confirmDiscard } from '../../../../ui/forms/useUnsavedChangesGuard';
 import { useBlockedIds } from '../../../moderation/api';
 import { useRoomTimeline } from '../../hooks/useRoomTimeline';
 import { useWriteRestriction } from '../../hooks/useWriteRestriction';
 import { COMPOSER_PADDING, RoomFooter } from '../composer/RoomFooter';
 import { RoomSheets } from '../sheets/RoomSheets';
+import { PinBar } from './PinBar';
 import { RoomContext } from './RoomContext';
 import { RoomHeader } from './RoomHeader';
 import { RoomHistory } from './RoomHistory';
@@ -33,6 +36,7 @@ export function Room({ channel, messageId }) {
   const target = refreshSelection(chosenTarget, state.messages);
   const isEditing = target?.mode === 'edit';
   const isGroup = channel.type === 'group';
+  useFocusEffect(useCallback(() => () => stopPlayback(), []));
 
   const changeTarget = useCallback(
     async (mode, message) => {
@@ -76,6 +80,7 @@ export function Room({ channel, messageId }) {
         keyboardVerticalOffset={Math.min(COMPOSER_PADDING - insets.bottom, 0)}
         style={{ flex: 1 }}
       >
+        <PinBar channelId={channel.id} />
         <RoomHistory channel={channel} timeline={timeline} state={state} rows={rows} />
         <RoomFooter
           channel={channel}

@@ -6,10 +6,10 @@ import { createContext, use } from 'react';
  * @property {string} memberId
  * @property {boolean} isGroup
  * @property {Set<string>} blockedIds
- * @property {'muted' | 'blocked' | 'unavailable' | null} restriction
+ * @property {'readOnly' | 'muted' | 'blocked' | 'unavailable' | null} restriction
  * @property {string | null} downloadingId
  * @property {(sheet: {type: string, message?: object, member?: object}) => void} openSheet
- * @property {(upload: object) => void} openAttachment
+ * @property {(upload: object, photos?: object[]) => void} openAttachment
  * @property {(message: object) => void} startReply
  * @property {(message: object) => void} startEdit
  * @property {(sequence: number) => void} jumpToMessage

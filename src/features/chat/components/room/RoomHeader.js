@@ -7,8 +7,10 @@ import { goBack } from '../../../../lib/navigation';
 import { IconButton } from '../../../../ui/controls/Button';
 import { BackButton } from '../../../../ui/layout/ScreenHeader';
 import { Text } from '../../../../ui/content/Text';
+import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
-import { getPeer } from '../../formatting';
+import { describeTyping, getPeer } from '../../formatting';
+import { useTypingNames } from '../../hooks/useTyping';
 import { ChannelPicture } from '../ChannelPicture';
 
 // On a narrower screen the name needs the picture's space.
@@ -19,6 +21,7 @@ export function RoomHeader({ channel, onOpenSheet }) {
   const hasPicture = useWindowDimensions().width >= MIN_WIDTH_FOR_PICTURE;
   const { name, memberCount } = channel;
   const peer = getPeer(channel);
+  const typing = describeTyping(useTypingNames(channel.id));
   const details = [
     peer
       ? t('room.directChat')
@@ -47,9 +50,9 @@ export function RoomHeader({ channel, onOpenSheet }) {
             variant="small"
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
-            className="min-h-[18px]"
+            className={mergeClasses('min-h-[18px]', typing && 'text-accent-text')}
           >
-            {details.filter(Boolean).join(' · ')}
+            {typing ?? details.filter(Boolean).join(' · ')}
           </Text>
         </View>
       </Touchable>

@@ -6,7 +6,9 @@ import { useIsOnline } from '../../../../api/useIsOnline';
 import { EmptyState } from '../../../../ui/content/EmptyState';
 import { QueryPlaceholder, RefreshError } from '../../../../ui/layout/QueryView';
 import { Skeleton, SkeletonBlock } from '../../../../ui/content/Skeleton';
+import { useChannelPresence } from '../../hooks/useChannelPresence';
 import { MessageList } from './MessageList';
+import { useRoom } from './RoomContext';
 
 const SKELETON_BUBBLES = [
   'h-16 w-3/5',
@@ -32,9 +34,20 @@ function CenteredContent({ children }) {
   return <ScrollView contentContainerClassName="grow justify-center">{children}</ScrollView>;
 }
 
+function EmptyRoom({ channel }) {
+  const { t } = useTranslation('chat');
+  const kind = useRoom().restriction === 'readOnly' ? 'readOnly' : channel.type;
+  const message = t(`room.emptyMessage.${kind}`, { name: channel.name });
+  useChannelPresence(channel, []);
+  return (
+    <CenteredContent>
+      <EmptyState icon={MessageCircle} title={t('room.emptyTitle')} message={message} />
+    </CenteredContent>
+  );
+}
+
 /** The messages, or the loading, failed or empty state in their place. */
 export function RoomHistory({ channel, timeline, state, rows }) {
-  const { t } = useTranslation('chat');
   const isOnline = useIsOnline();
   const query = {
     data: rows,
@@ -51,14 +64,7 @@ export function RoomHistory({ channel, timeline, state, rows }) {
       </CenteredContent>
     );
   }
-  if (rows.length === 0) {
-    const message = t(`room.emptyMessage.${channel.type}`, { name: channel.name });
-    return (
-      <CenteredContent>
-        <EmptyState icon={MessageCircle} title={t('room.emptyTitle')} message={message} />
-      </CenteredContent>
-    );
-  }
+  if (rows.length === 0) return <EmptyRoom channel={channel} />;
   return (
     <>
       {isOnline ? <RefreshError query={query} className="mx-4 mb-2" /> : null}

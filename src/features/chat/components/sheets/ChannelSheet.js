@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import Lock from 'lucide-react-native/icons/lock';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { openWebPage } from '../../../../lib/navigation';
 import { useOptimisticAction } from '../../../../ui/controls/useAction';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
+import { Notice } from '../../../../ui/content/Notice';
 import { Sheet } from '../../../../ui/overlays/Sheet';
 import { Text } from '../../../../ui/content/Text';
 import { showToast } from '../../../../ui/overlays/Toast';
@@ -52,6 +55,19 @@ export function ChannelSheet({ visible, channel, onClose }) {
       onClose={onClose}
     >
       {description ? <Text className="text-secondary">{description}</Text> : null}
+      {channel.planNames?.length ? (
+        <Notice
+          tone="neutral"
+          icon={Lock}
+          message={t('channel.plans', {
+            names: channel.planNames.join(', '),
+            count: channel.planNames.length,
+          })}
+        />
+      ) : null}
+      {channel.isReadOnly ? (
+        <Notice tone="neutral" icon={Megaphone} message={t('footer.readOnly')} />
+      ) : null}
       <ActionList actions={actions} onClose={onClose} />
     </Sheet>
   );

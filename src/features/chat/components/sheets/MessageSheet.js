@@ -2,6 +2,8 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import BookmarkMinus from 'lucide-react-native/icons/bookmark-minus';
 import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
 import Reply from 'lucide-react-native/icons/reply';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -23,7 +25,7 @@ import { describeMessage, getFirstName } from '../../formatting';
 import { REACTION_ICONS, useReactions } from '../../reactions';
 import { MessageText } from '../room/MessageText';
 import { useRoom } from '../room/RoomContext';
-import { buildCopyAction, useRemoveMessage, useSaveMessage } from './messageActions';
+import { buildCopyAction, useRemoveMessage, useSaveMessage, useTogglePin } from './messageActions';
 
 function ReactionPicker({ message, onClose }) {
   const { t } = useTranslation('chat');
@@ -62,7 +64,9 @@ function MessageActions({ channel, message, onClose }) {
   const isModerator = useIsModerator();
   const shareAttachment = useShareAttachment();
   const saveMessage = useSaveMessage();
-  const { sender } = message;
+  const pinning = useTogglePin();
+  const { sender, isPinned } = message;
+  const canPin = channel.type === 'direct' || isModerator;
   const isOwn = sender.id === memberId;
   const removal = useRemoveMessage(isOwn ? 'delete' : 'remove');
   const isSaved = useOptimisticValue(
@@ -90,6 +94,12 @@ function MessageActions({ channel, message, onClose }) {
       icon: isSaved ? BookmarkMinus : Bookmark,
       isWrite: true,
       onPress: () => saveMessage({ message, isSaved: !isSaved }),
+    },
+    canPin && {
+      title: t(isPinned ? 'pins.unpin' : 'pins.pin'),
+      icon: isPinned ? PinOff : Pin,
+      isWrite: true,
+      onPress: () => pinning.run(message),
     },
     isOwn &&
       !restriction && {

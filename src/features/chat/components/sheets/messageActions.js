@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { i18n } from '../../../../i18n/i18n';
 import { useAction, useOptimisticAction } from '../../../../ui/controls/useAction';
 import { showErrorToast, showToast } from '../../../../ui/overlays/Toast';
-import { removeMessage, setMessageSaved } from '../../api';
+import { removeMessage, setMessagePinned, setMessageSaved } from '../../api';
 
 const t = i18n.getFixedT(null, 'chat');
 
@@ -20,6 +20,14 @@ export function useSaveMessage() {
   return useOptimisticAction(async ({ message, isSaved }) => {
     await setMessageSaved(message, isSaved);
     showToast(t(isSaved ? 'sheet.saved' : 'sheet.unsaved'));
+  });
+}
+
+/** The action takes a message, and reverses its `isPinned`. */
+export function useTogglePin() {
+  return useAction(async (message) => {
+    await setMessagePinned(message, !message.isPinned);
+    showToast(t(message.isPinned ? 'pins.unpinned' : 'pins.pinned'));
   });
 }
 

@@ -1,0 +1,1 @@
+export { ShareItemScreen as default } from '../../../src/features/chat/screens/ShareItemScreen';
