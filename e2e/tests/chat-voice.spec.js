@@ -57,6 +57,15 @@ test('a recording stops at five minutes and is kept', async ({ page }) => {
   await expect(getButton(page, 'Play voice message')).toBeVisible();
 });
 
+test('playing a message ends a recording, and keeps it', async ({ page, bia, room }) => {
+  await postVoiceMessage(bia, room);
+  await startRecording(page, 1);
+
+  await getButton(page, 'Play voice message').click();
+
+  await expect(getButton(page, 'Discard recording')).toBeVisible();
+});
+
 test('leaving during a recording asks first', async ({ page }) => {
   await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: /^Community/ }).click();

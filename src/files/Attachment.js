@@ -17,7 +17,7 @@ import { Text } from '../ui/content/Text';
 import { mergeClasses, useColors } from '../ui/theme';
 import { openDownload, shareDownload } from './uploads';
 import { VideoViewer } from './VideoViewer';
-import { stopPlayback } from './voicePlayback';
+import { interruptAudio } from './voicePlayback';
 import { VoiceSheet } from './VoiceSheet';
 
 const KILOBYTE = 1024;
@@ -112,7 +112,7 @@ export function useAttachmentViewer() {
     openDownload(sharing, { path: url, name, mime }),
   );
   const openAttachment = useStableCallback((upload, photos = [upload]) => {
-    if (isVideo(upload)) stopPlayback();
+    if (isVideo(upload)) interruptAudio();
     if (isPhoto(upload)) setGallery({ photos, initialIndex: photos.indexOf(upload) });
     else if (isVideo(upload)) setVideo(upload);
     else if (isVoice(upload)) setVoice(upload);

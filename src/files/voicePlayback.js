@@ -11,6 +11,7 @@ const RATES = [1, 1.5, 2];
 const IDLE_STATE = { key: null, seconds: 0, isPlaying: false, isLoading: false };
 
 const usePlaybackStore = create(() => ({ ...IDLE_STATE, rate: RATES[0] }));
+const interruptionListeners = new Set();
 let player = null;
 
 /** @returns {{key: string | null, seconds: number, isPlaying: boolean, isLoading: boolean, rate: number}} */
@@ -28,8 +29,20 @@ export function stopPlayback(key) {
   usePlaybackStore.setState(IDLE_STATE);
 }
 
-function startPlayback(audio, { key, attachment: { uri, url } }, seconds) {
+/** @returns {() => void} The function that unsubscribes `listener` from `interruptAudio`. */
+export function subscribeToInterruptions(listener) {
+  interruptionListeners.add(listener);
+  return () => interruptionListeners.delete(listener);
+}
+
+/** Call this before any playback or recording: on iOS they share one audio session. */
+export function interruptAudio() {
   stopPlayback();
+  interruptionListeners.forEach((listener) => listener());
+}
+
+function startPlayback(audio, { key, attachment: { uri, url } }, seconds) {
+  interruptAudio();
   usePlaybackStore.setState({ key, seconds, isLoading: true });
   player = audio.startPlayback({
     source: uri ? { uri } : buildMediaSource(url),

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
 import { isVoice } from '../../../../files/Attachment';
-import { stopPlayback } from '../../../../files/voicePlayback';
+import { interruptAudio } from '../../../../files/voicePlayback';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../../ui/controls/useAction';
 import { useTypingReporter } from '../../hooks/useTyping';
 import { selectMentionedIds } from '../../messageText';
@@ -75,7 +75,7 @@ export function Composer({ channel, replyTo, onClearReply, onSend }) {
   function startRecording() {
     // This button takes the position of Send, and so gets the second tap of a double tap.
     if (Date.now() - sentAtRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-    stopPlayback();
+    interruptAudio();
     setIsRecording(true);
   }
 

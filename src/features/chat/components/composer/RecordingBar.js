@@ -8,6 +8,7 @@ import { AppState, View } from 'react-native';
 
 import { useAdapters } from '../../../../adapters/context';
 import { usePermissionErrorHandler } from '../../../../files/usePermissionErrorHandler';
+import { subscribeToInterruptions } from '../../../../files/voicePlayback';
 import { Waveform } from '../../../../files/Waveform';
 import { formatDuration } from '../../../../lib/dates';
 import { Text } from '../../../../ui/content/Text';
@@ -83,6 +84,7 @@ export function RecordingBar({ onKeep, onSend, onClose }) {
     );
     return () => subscription.remove();
   }, [isFocused]);
+  useEffect(() => subscribeToInterruptions(() => interruptRecording()), []);
 
   return (
     <View className="flex-row items-center gap-2">
