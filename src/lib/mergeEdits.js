@@ -15,13 +15,24 @@ export function pickChanges(base, edited, fieldGroups = []) {
   );
 }
 
-/** Lines keep the stored order, followed by the added ones. An edit outranks a removal elsewhere. */
+/** Whether `editedIds` differ from `baseIds` by more than removals and additions at the end. */
+function isReordered(baseIds, editedIds) {
+  const keptIds = baseIds.filter((id) => editedIds.includes(id));
+  return keptIds.some((id, index) => id !== editedIds[index]);
+}
+
+/**
+ * Lines keep the stored order, followed by the added ones, unless the edit moved a line.
+ * An edit outranks a removal elsewhere.
+ */
 function mergeLines(base, edited, latest, options) {
   const { getLineId = (line) => line.id } = options;
   const [baseById, editedById, latestById] = [base, edited, latest].map(
     (lines) => new Map(lines.map((line) => [getLineId(line), line])),
   );
-  const ids = new Set([...latestById.keys(), ...editedById.keys()]);
+  const editedIds = [...editedById.keys()];
+  const leadingIds = isReordered([...baseById.keys()], editedIds) ? editedIds : [];
+  const ids = new Set([...leadingIds, ...latestById.keys(), ...editedIds]);
   return [...ids].flatMap((id) => {
     const [baseLine, editedLine, latestLine] = [baseById, editedById, latestById].map((lines) =>
       lines.get(id),

@@ -46,3 +46,15 @@ test.each([
 test('pickChanges omits unchanged fields', () => {
   expect(pickChanges(veil, { ...veil, qty: '2' })).toEqual({ qty: '2' });
 });
+
+test('a moved line keeps its index when another is added elsewhere', () => {
+  const [first, second, added] = [{ id: 1 }, { id: 2 }, { id: 3 }];
+
+  const merged = mergeEdits(
+    { photos: [first, second] },
+    { photos: [second, first] },
+    { photos: [first, second, added] },
+  );
+
+  expect(merged.photos).toEqual([second, first, added]);
+});

@@ -17,11 +17,15 @@ LARGE_PIXEL_COUNT = 13_000_000
 # A large image takes up to 600 MB and several seconds, so ordinary photos have their own thread.
 _large_image_limiter = CapacityLimiter(1)
 _image_limiter = CapacityLimiter(1)
+# Visitors of public pages must not delay members' photos.
+_public_image_limiter = CapacityLimiter(1)
 _file_limiter = CapacityLimiter(2)
 
 
-def _select_image_limiter(pixel_count: int) -> CapacityLimiter:
-    return _large_image_limiter if pixel_count > LARGE_PIXEL_COUNT else _image_limiter
+def _select_image_limiter(pixel_count: int, *, is_public: bool = False) -> CapacityLimiter:
+    if pixel_count > LARGE_PIXEL_COUNT:
+        return _large_image_limiter
+    return _public_image_limiter if is_public else _image_limiter
 
 
 async def _write_photo(upload: Upload, source: BinaryIO, path: Path, *, is_document: bool) -> None:
@@ -64,7 +68,7 @@ async def write_files(upload: Upload, source: BinaryIO, *, is_document: bool) ->
 
 
 async def write_missing_copy(
-    upload: Upload, path: Path, write_copy: Callable[[Path, Path], None]
+    upload: Upload, path: Path, write_copy: Callable[[Path, Path], None], *, is_public: bool = False
 ) -> None:
     """Create `path` with `write_copy(source_path, destination_path)`, unless it exists."""
 
@@ -75,5 +79,7 @@ async def write_missing_copy(
                 write_copy(storage.get_file_path(upload.id), temporary_path)
 
     if not await to_thread.run_sync(path.exists):
-        limiter = _select_image_limiter((upload.width or 0) * (upload.height or 0))
+        limiter = _select_image_limiter(
+            (upload.width or 0) * (upload.height or 0), is_public=is_public
+        )
         await to_thread.run_sync(write_once, limiter=limiter)

@@ -54,5 +54,5 @@ async def build_variant_response(upload: Upload, variant: Variant) -> FileRespon
     """Serve a photo as `variant`, which is written on the first request."""
     path = storage.get_variant_path(upload.id, variant.name)
     write_copy = partial(write_variant, size=_get_photo_size(upload), variant=variant)
-    await processing.write_missing_copy(upload, path, write_copy)
+    await processing.write_missing_copy(upload, path, write_copy, is_public=True)
     return FileResponse(path, media_type=f"image/{variant.image_format}", headers=FILE_HEADERS)

@@ -12,7 +12,7 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.service import MULTIPART_OVERHEAD
-from ourela.web.back_office import forms
+from ourela.web import form_files
 from ourela.web.form_fields import build_text_field, build_url_field
 from ourela.web.forms import PageForm
 
@@ -45,7 +45,7 @@ class ItemForm(PageForm):
         lazy_gettext(
             "Up to {count} JPEG, PNG or WebP images of {limit} MB each. The first is the cover.",
             count=MAX_IMAGE_COUNT,
-            limit=forms.MAX_UPLOAD_MEGABYTES,
+            limit=form_files.MAX_UPLOAD_MEGABYTES,
         ),
         accept="image/jpeg,image/png,image/webp",
     )
@@ -54,7 +54,7 @@ class ItemForm(PageForm):
         lazy_gettext(
             "Up to {count} files of {limit} MB each, such as a pattern in PDF.",
             count=MAX_DOWNLOAD_COUNT,
-            limit=forms.MAX_UPLOAD_MEGABYTES,
+            limit=form_files.MAX_UPLOAD_MEGABYTES,
         ),
     )
     # The stored images and downloads, in the order of their rows.
@@ -86,11 +86,11 @@ class ItemForm(PageForm):
         upload_ids = [file.id for file in kept_files]
         # A form that is sent again after a lost response carries the same files.
         kept_keys = {(file.name, file.size) for file in kept_files}
-        for file in filter(forms.is_chosen_file, field.data or []):
+        for file in filter(form_files.is_chosen_file, field.data or []):
             if field is self.images:
-                upload = await forms.store_image_file(session, file, field.name)
+                upload = await form_files.store_image_file(session, file, field.name)
             else:
-                upload = await forms.store_file(session, file, field.name, is_document=True)
+                upload = await form_files.store_file(session, file, field.name, is_document=True)
             if (upload.name, upload.size) not in kept_keys:
                 upload_ids.append(upload.id)
             if len(upload_ids) > max_count:

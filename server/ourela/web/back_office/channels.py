@@ -9,7 +9,8 @@ from ourela.core.database import WriteSession
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
-from ourela.web.back_office import forms
+from ourela.web import form_files
+from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
 from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
 from ourela.web.form_fields import build_text_field
@@ -23,8 +24,8 @@ LIST_PATH = "/admin/channels"
 class ChannelForm(PageForm):
     name = build_text_field(lazy_gettext("Name"), 80)
     description = build_text_field(lazy_gettext("Description"), 200, required=False)
-    image = forms.build_image_field(lazy_gettext("Image"))
-    plan_ids = forms.build_plans_field(
+    image = form_files.build_image_field(lazy_gettext("Image"))
+    plan_ids = form_files.build_plans_field(
         lazy_gettext(
             "With none chosen, it is for everyone. "
             "Moderators and administrators are in every channel."
@@ -36,7 +37,7 @@ class ChannelForm(PageForm):
 async def _render_channel_form(
     page: BackOfficePage, form: ChannelForm, channel_id: UUID | None
 ) -> Response:
-    await forms.load_plan_choices(page, form.plan_ids)
+    await form_files.load_plan_choices(page, form.plan_ids)
     if channel_id is None:
         return await page.render_form(form, title=_("New channel"), back_path=LIST_PATH)
     channel = await group_channels.get_group_channel(page.session, channel_id)
@@ -53,11 +54,11 @@ async def _save_channel(
     page: BackOfficePage, session: WriteSession, channel_id: UUID | None
 ) -> Response:
     form = await ChannelForm.read_request(page.request, max_files=1)
-    channel = await forms.lock_form_record(session, form, Channel, channel_id)
-    await forms.load_plan_choices(page, form.plan_ids)
+    channel = await lock_form_record(session, form, Channel, channel_id)
+    await form_files.load_plan_choices(page, form.plan_ids)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            channel.image_id = await forms.store_image(session, form.image) or channel.image_id
+            channel.image_id = await form_files.store_image(session, form.image) or channel.image_id
             channel.sqlmodel_update(form.data | {"plan_ids": form.plan_ids.data or []})
             await group_channels.save_group_channel(session, channel)
             return redirect_with_notice(LIST_PATH)
@@ -79,7 +80,7 @@ async def show_new_channel(page: BackOfficePage) -> Response:
     return await _render_channel_form(page, ChannelForm(), None)
 
 
-@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/new", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def create_channel(page: BackOfficePage, session: WriteSession) -> Response:
     return await _save_channel(page, session, None)
 
@@ -90,7 +91,7 @@ async def show_channel(page: BackOfficePage, channel_id: UUID) -> Response:
     return await _render_channel_form(page, ChannelForm(obj=channel), channel_id)
 
 
-@router.post("/{channel_id}", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/{channel_id}", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def update_channel(page: BackOfficePage, session: WriteSession, channel_id: UUID) -> Response:
     return await _save_channel(page, session, channel_id)
 

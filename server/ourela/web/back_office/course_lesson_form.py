@@ -9,7 +9,7 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.service import can_play_on_phones
-from ourela.web.back_office import forms
+from ourela.web import form_files
 from ourela.web.form_fields import build_text_field, clean_text
 from ourela.web.forms import PageForm
 
@@ -17,7 +17,7 @@ MAX_VIDEO_SIZE = 500 * MEBIBYTE
 MAX_BODY_LENGTH = 50_000
 MAX_FILE_COUNT = 100
 # The body takes up to 4 bytes a character.
-LESSON_FORM_SIZE = MAX_VIDEO_SIZE + forms.IMAGE_FORM_SIZE + 4 * MAX_BODY_LENGTH
+LESSON_FORM_SIZE = MAX_VIDEO_SIZE + form_files.IMAGE_FORM_SIZE + 4 * MAX_BODY_LENGTH
 # Both phone platforms play these containers. iOS does not play WebM.
 VIDEO_MIME_TYPES = ("video/mp4", "video/x-m4v", "video/quicktime")
 
@@ -53,9 +53,9 @@ class LessonForm(PageForm):
         description=lazy_gettext(
             "Up to {limit} MB at a time. Saving puts each at the end of the text: move "
             "its line where you like, or delete the line to remove it.",
-            limit=forms.MAX_UPLOAD_MEGABYTES,
+            limit=form_files.MAX_UPLOAD_MEGABYTES,
         ),
-        render_kw={"data-max-megabytes": forms.MAX_UPLOAD_MEGABYTES},
+        render_kw={"data-max-megabytes": form_files.MAX_UPLOAD_MEGABYTES},
     )
     video = FileField(
         lazy_gettext("Video"),
@@ -80,11 +80,11 @@ class LessonForm(PageForm):
     is_published = BooleanField(lazy_gettext("Published: members are notified the first time"))
 
     def has_new_files(self) -> bool:
-        return any(map(forms.is_chosen_file, self.files.data or []))
+        return any(map(form_files.is_chosen_file, self.files.data or []))
 
     async def _save_video(self, session: WriteSession, lesson: Lesson) -> None:
-        if file := forms.get_chosen_file(self.video):
-            video = await forms.store_file(session, file, "video", max_size=MAX_VIDEO_SIZE)
+        if file := form_files.get_chosen_file(self.video):
+            video = await form_files.store_file(session, file, "video", max_size=MAX_VIDEO_SIZE)
             if video.mime not in VIDEO_MIME_TYPES:
                 raise RuleError("not_a_video", _("Choose an MP4 or MOV video."), field="video")
             if not await can_play_on_phones(video):
@@ -98,8 +98,8 @@ class LessonForm(PageForm):
         """Store the validated form's files, and its values in `lesson`."""
         await self._save_video(session, lesson)
         new_uploads = [
-            await forms.store_file(session, file, "files", is_document=not _is_heic(file))
-            for file in filter(forms.is_chosen_file, self.files.data or [])
+            await form_files.store_file(session, file, "files", is_document=not _is_heic(file))
+            for file in filter(form_files.is_chosen_file, self.files.data or [])
         ]
         minutes = self.duration_minutes.data
         lesson.sqlmodel_update(

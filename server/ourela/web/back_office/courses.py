@@ -13,7 +13,8 @@ from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
-from ourela.web.back_office import forms
+from ourela.web import form_files
+from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
 from ourela.web.form_fields import build_text_field
 from ourela.web.forms import PageForm, roll_back_on_refusal
@@ -29,7 +30,7 @@ class CourseForm(PageForm):
     description = build_text_field(
         lazy_gettext("Description"), 500, required=False, multiline=True, render_kw={"rows": 3}
     )
-    cover = forms.build_image_field(lazy_gettext("Cover"))
+    cover = form_files.build_image_field(lazy_gettext("Cover"))
     remove_cover = BooleanField(lazy_gettext("Remove the current cover"))
     is_published = BooleanField(
         lazy_gettext("Published: members with Academy see its published lessons")
@@ -62,12 +63,12 @@ async def _save_course(
     page: BackOfficePage, session: WriteSession, course_id: UUID | None
 ) -> Response:
     form = await CourseForm.read_request(page.request, max_files=1)
-    course = await forms.lock_form_record(session, form, Course, course_id)
+    course = await lock_form_record(session, form, Course, course_id)
     if form.validate():
         async with roll_back_on_refusal(session, form):
             if form.remove_cover.data:
                 course.cover_id = None
-            course.cover_id = await forms.store_image(session, form.cover) or course.cover_id
+            course.cover_id = await form_files.store_image(session, form.cover) or course.cover_id
             await authoring.save_course(session, course.sqlmodel_update(form.data))
             return redirect_with_notice(f"{LIST_PATH}/{course.id}")
     return await _render_course_form(page, form, course_id)
@@ -86,7 +87,7 @@ async def show_new_course(page: BackOfficePage) -> Response:
     return await _render_course_form(page, CourseForm(), None)
 
 
-@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/new", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def create_course(page: BackOfficePage, session: WriteSession) -> Response:
     return await _save_course(page, session, None)
 
@@ -108,7 +109,7 @@ async def show_course(page: BackOfficePage, course_id: UUID) -> Response:
     return await _render_course_form(page, CourseForm(obj=course), course_id)
 
 
-@router.post("/{course_id}/edit", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/{course_id}/edit", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def update_course(page: BackOfficePage, session: WriteSession, course_id: UUID) -> Response:
     return await _save_course(page, session, course_id)
 

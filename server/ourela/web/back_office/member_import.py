@@ -22,9 +22,9 @@ from ourela.plans.queries import list_plans
 from ourela.spreadsheets.files import MAX_FILE_SIZE, format_cell
 from ourela.spreadsheets.schemas import TextEncoding
 from ourela.uploads.service import MULTIPART_OVERHEAD
-from ourela.web.back_office.forms import get_chosen_file
 from ourela.web.back_office.page import BackOfficePage
 from ourela.web.form_fields import clean_text
+from ourela.web.form_files import get_chosen_file
 from ourela.web.forms import PageForm, roll_back_on_refusal
 from ourela.web.rendering import redirect_to
 

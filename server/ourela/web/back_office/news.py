@@ -16,7 +16,8 @@ from ourela.core.pagination import Cursor
 from ourela.core.records import get_record
 from ourela.core.search import SearchQuery
 from ourela.uploads.urls import build_upload_url
-from ourela.web.back_office import forms
+from ourela.web import form_files
+from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
 from ourela.web.form_fields import build_text_field, build_url_field, check_year
 from ourela.web.forms import PageForm, roll_back_on_refusal
@@ -33,8 +34,8 @@ class PostForm(PageForm):
 
     title = build_text_field(lazy_gettext("Title"), 80)
     text = build_text_field(lazy_gettext("Text"), 5000, multiline=True, render_kw={"rows": 6})
-    image = forms.build_image_field(lazy_gettext("Image"))
-    plan_ids = forms.build_plans_field(lazy_gettext("With none chosen, it is for everyone."))
+    image = form_files.build_image_field(lazy_gettext("Image"))
+    plan_ids = form_files.build_plans_field(lazy_gettext("With none chosen, it is for everyone."))
     publishes_at = DateTimeLocalField(
         lazy_gettext("Publish at"),
         [Optional(), check_year],
@@ -74,7 +75,7 @@ def _read_values(form: PostForm, zone: ZoneInfo) -> PostValues:
 
 
 async def _render_form(page: BackOfficePage, form: PostForm, post_id: UUID | None) -> Response:
-    await forms.load_plan_choices(page, form.plan_ids)
+    await form_files.load_plan_choices(page, form.plan_ids)
     options = {"template": "post.html", "back_path": LIST_PATH}
     if post_id is None:
         return await page.render_form(
@@ -97,13 +98,13 @@ async def _render_form(page: BackOfficePage, form: PostForm, post_id: UUID | Non
 async def _save_post(page: BackOfficePage, session: WriteSession, post_id: UUID | None) -> Response:
     zone = ZoneInfo(page.administrator.time_zone)
     form = await PostForm.read_request(page.request, max_files=1)
-    post = await forms.lock_form_record(
+    post = await lock_form_record(
         session, form, Post, post_id, lambda record: _build_stored_form(record, zone)
     )
-    await forms.load_plan_choices(page, form.plan_ids)
+    await form_files.load_plan_choices(page, form.plan_ids)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            post.image_id = await forms.store_image(session, form.image) or post.image_id
+            post.image_id = await form_files.store_image(session, form.image) or post.image_id
             await service.save_post(session, post, _read_values(form, zone))
             return redirect_with_notice(LIST_PATH)
     return await _render_form(page, form, post_id)
@@ -120,7 +121,7 @@ async def show_new_post(page: BackOfficePage) -> Response:
     return await _render_form(page, PostForm(), None)
 
 
-@router.post("/new", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/new", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def create_post(page: BackOfficePage, session: WriteSession) -> Response:
     return await _save_post(page, session, None)
 
@@ -132,7 +133,7 @@ async def show_post(page: BackOfficePage, post_id: UUID) -> Response:
     return await _render_form(page, form, post_id)
 
 
-@router.post("/{post_id}", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/{post_id}", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def update_post(page: BackOfficePage, session: WriteSession, post_id: UUID) -> Response:
     return await _save_post(page, session, post_id)
 

@@ -19,7 +19,7 @@ from ourela.showcase.queries import get_showcase_settings, list_product_choices
 from ourela.showcase.schemas import ShowcaseUpdate
 from ourela.showcase.slugs import build_showcase_url
 from ourela.uploads.service import UPLOAD_LIMIT
-from ourela.web.back_office import forms
+from ourela.web import form_files
 from ourela.web.form_fields import build_text_field
 from ourela.web.forms import PageForm, roll_back_on_refusal
 from ourela.web.rendering import redirect_to, render_page
@@ -55,7 +55,7 @@ class ShowcaseForm(PageForm):
         required=False,
         description=lazy_gettext("“3 weeks” shows as “Made to order in 3 weeks”."),
     )
-    cover = forms.build_image_field(lazy_gettext("Cover"))
+    cover = form_files.build_image_field(lazy_gettext("Cover"))
     remove_cover = BooleanField(lazy_gettext("Remove the cover"))
     contact = build_text_field(
         lazy_gettext("Contact"),
@@ -75,9 +75,9 @@ class ShowcaseForm(PageForm):
     async def build_update(self, session: AsyncSession, caller: Caller) -> ShowcaseUpdate:
         """Return the validated values, after storing a chosen cover."""
         body = ShowcaseUpdate(**self.data)
-        if file := forms.get_chosen_file(self.cover):
+        if file := form_files.get_chosen_file(self.cover):
             await UPLOAD_LIMIT.consume_attempt(caller.id)
-            cover = await forms.store_image_file(session, file, "cover", member_id=caller.id)
+            cover = await form_files.store_image_file(session, file, "cover", member_id=caller.id)
             body.cover_id = cover.id
         elif self.remove_cover.data:
             body.cover_id = None
@@ -122,7 +122,7 @@ async def show_editor(session: ReadSession, caller: EditingMember, saved: bool =
     return await _render_editor(session, caller, form, is_saved=saved)
 
 
-@router.post("/edit", max_body_size=forms.IMAGE_FORM_SIZE)
+@router.post("/edit", max_body_size=form_files.IMAGE_FORM_SIZE)
 async def save_showcase(request: Request, session: WriteSession, caller: EditingMember) -> Response:
     form = await ShowcaseForm.read_request(request, max_files=1)
     await service.lock_showcase(session, caller)
