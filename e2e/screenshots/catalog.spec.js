@@ -1,5 +1,6 @@
 const { getButton, getText } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
+const { captureBothSizes } = require('../support/pageScreenshots');
 const { capture, expect, failRequests, stallRequests, test } = require('../support/screenshots');
 
 const CATALOG_PATH = '/community?tab=catalog';
@@ -68,3 +69,15 @@ test('no results in a filter', async ({ page }) => {
   await expect(getText(page, /in Favourites/)).toBeVisible();
   await capture(page, 'catalog/no-results-in-filter');
 });
+
+for (const language of ['en', 'pt-BR']) {
+  test(`an item’s files in the back office, in ${language}`, async ({ page }) => {
+    const administrator = await createMember({ role: 'admin' });
+    await administrator.api.patch('/me', { language });
+    const [{ id }] = (await administrator.api.get('/catalog?q=two-tier')).items;
+    const path = `/admin/catalog/${id}`;
+    await page.goto((await administrator.api.post('/auth/web-session', { path })).url);
+    await page.locator('[name=removed_ids]').last().check();
+    await captureBothSizes(page, `catalog/item-form-${language}`, { fullPage: true });
+  });
+}

@@ -10,6 +10,10 @@ const { publishShowcase, uploadPhoto } = require('../support/showcase');
 
 const LONG_NAME = 'Hand-embroidered cathedral veil in silk tulle with a Chantilly lace border, 4 m';
 
+async function readImage(stem) {
+  return new File([await readFile(`dev/demo/images/${stem}.png`)], `${stem}.png`);
+}
+
 test('product pages', async ({ page }) => {
   const marina = await startSession('marina');
   const { url } = await marina.api.get('/showcase');
@@ -32,7 +36,7 @@ test('product pages', async ({ page }) => {
 
 test('products with six photos and with none', async ({ page, playwright }) => {
   const member = await createMember();
-  const image = new File([await readFile('dev/demo/images/atelier-cover.png')], 'cover.png');
+  const image = await readImage('atelier-cover');
   const photoIds = await Promise.all(Array.from({ length: 6 }, () => uploadPhoto(member, image)));
   const description = 'Made to your measurements.\n\nIvory or white.';
   const products = [
@@ -70,4 +74,35 @@ test('QR card', async ({ page }) => {
   await page.setContent(await response.text());
 
   await capture(page, 'showcase/qr-card');
+});
+
+test('a showcase in Portuguese', async ({ page, playwright }) => {
+  const member = await createMember({ locale: 'pt-BR' });
+  await member.api.patch('/me', { language: 'pt-BR', currency: 'BRL' });
+  const ids = [];
+  for (const [name, stem, customPrice] of [
+    ['Véu catedral', 'bridal-veil', '1250'],
+    ['Vestido de noiva', 'bridal-dress', '0'],
+  ]) {
+    const photoIds = [await uploadPhoto(member, await readImage(stem))];
+    const description = 'Tule de seda com barra enrolada à mão.';
+    ids.push((await member.api.post('/products', { name, description, customPrice, photoIds })).id);
+  }
+  const url = await publishShowcase(playwright, member, {
+    headline: 'Véus e vestidos',
+    city: 'Curitiba',
+    lead_time: '3 semanas',
+    contact: 'WhatsApp +55 41 91234-5678',
+    cover: await readImage('atelier-cover'),
+    product_ids: ids,
+    priced_product_ids: ids,
+  });
+
+  await page.goto(url);
+  await capture(page, 'showcase/page-portuguese');
+  await followLink(page, 'Vestido de noiva');
+  await capture(page, 'showcase/product-portuguese');
+  await page.goto((await member.api.post('/auth/web-session', { path: '/showcase/edit' })).url);
+  await page.locator('.product-choice').last().scrollIntoViewIfNeeded();
+  await capture(page, 'showcase/editor-portuguese');
 });
