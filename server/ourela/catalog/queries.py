@@ -9,7 +9,7 @@ from sqlmodel.sql.expression import Select
 from ourela.catalog.models import CatalogFavourite, CatalogFile, CatalogItem
 from ourela.catalog.schemas import CatalogFileResponse, CatalogItemDetails, CatalogItemResponse
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
 from ourela.core.search import build_search_condition
 from ourela.uploads.models import Upload
 from ourela.uploads.urls import build_url_column
@@ -38,7 +38,7 @@ def _select_items(member_id: Any, *columns: Any) -> Select[Any]:
     )
 
 
-_ITEM = _select_items(bindparam("member_id"), CatalogItem.link_url).where(
+_ITEM = _select_items(MEMBER_ID, CatalogItem.link_url).where(
     col(CatalogItem.id) == bindparam("item_id")
 )
 _FILES = (

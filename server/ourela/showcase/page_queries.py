@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.models import Atelier
 from ourela.core.errors import NotFoundError
-from ourela.core.reads import fetch_all, fetch_first, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_all, fetch_first, select_columns
 from ourela.core.search import build_word_list_column
 from ourela.members.conditions import build_module_access_condition
 from ourela.members.models import Member
@@ -63,7 +63,7 @@ _PRICE = case((col(ShowcaseProduct.shows_price), func.nullif(Product.selling_pri
 _PRODUCTS = (
     select_columns(Product.id, Product.name, Product.photo_id, _PRICE.label("price"))
     .join_from(ShowcaseProduct, Product)
-    .where(col(ShowcaseProduct.member_id) == bindparam("member_id"), IS_SELLABLE)
+    .where(col(ShowcaseProduct.member_id) == MEMBER_ID, IS_SELLABLE)
     .order_by(col(ShowcaseProduct.sort_index))
     .limit(bindparam("product_limit"))
 )
