@@ -1,9 +1,7 @@
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Download from 'lucide-react-native/icons/download';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../../../adapters/context';
 import {
   AttachmentThumbnail,
   describeFile,
@@ -11,10 +9,10 @@ import {
   useShareAttachment,
 } from '../../../files/Attachment';
 import { RowGroup } from '../../../ui/content/Card';
-import { Icon, IconCircle } from '../../../ui/content/Icon';
+import { Icon } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
-import { showErrorToast } from '../../../ui/overlays/Toast';
+import { ExternalLinkCard } from '../../../ui/controls/ExternalLinkCard';
 
 /** A tap opens a file, and a long press shares it, as in a chat. */
 export function ItemDownloads({ files }) {
@@ -44,17 +42,8 @@ export function ItemDownloads({ files }) {
 
 export function ItemLink({ url }) {
   const { t } = useTranslation('catalog');
-  const { system } = useAdapters();
+  const address = url.replace(/^https?:\/\/(www\.)?|\/$/g, '');
   return (
-    <RowGroup>
-      <Row
-        role="link"
-        leading={<IconCircle icon={Link} tone="info" />}
-        title={t('openLink')}
-        subtitle={url.replace(/^https?:\/\/(www\.)?|\/$/g, '')}
-        trailing={<Icon icon={ArrowUpRight} size={20} color="secondary" />}
-        onPress={() => system.openUrl(url).catch(showErrorToast)}
-      />
-    </RowGroup>
+    <ExternalLinkCard url={url} icon={Link} tone="info" title={t('openLink')} subtitle={address} />
   );
 }
