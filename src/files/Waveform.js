@@ -11,7 +11,7 @@ export function Waveform({ levels, playedRatio, isInverse }) {
     ? ['bg-accent', 'bg-on-inverse-secondary']
     : ['bg-accent-text', 'bg-border'];
   return (
-    <View className="h-11 flex-row items-center justify-between overflow-hidden">
+    <View className="h-11 flex-row items-center justify-between gap-px overflow-hidden">
       {levels.map((level, index) => (
         <View
           key={index}

@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.community.chat.models import Block, Channel, Message, Mute
 from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError
-from ourela.core.reads import is_any_of
+from ourela.core.reads import MEMBER_ID, is_any_of
 from ourela.members.conditions import build_module_access_condition
 from ourela.members.models import Member
 from ourela.members.plan_limits import build_admission_condition
@@ -19,8 +19,6 @@ from ourela.plans.models import Module
 
 IS_COMMUNITY_MEMBER = build_module_access_condition(Module.COMMUNITY)
 
-# Parameters of the statements that are built once, because building costs more than running.
-MEMBER_ID = bindparam("member_id", type_=Uuid)
 CHANNEL_ID = bindparam("channel_id", type_=Uuid)
 
 

@@ -12,7 +12,6 @@ from sqlmodel.sql.expression import Select
 from ourela.community.chat.access import (
     CHANNEL_ID,
     IS_COMMUNITY_MEMBER,
-    MEMBER_ID,
     build_membership_condition,
     build_mute_end_column,
     build_unblocked_condition,
@@ -26,7 +25,7 @@ from ourela.community.chat.nested_columns import (
 from ourela.community.chat.schemas import ChannelDetail, ChannelResponse
 from ourela.community.chat.unread_queries import UNREAD_COLUMNS, select_memberships
 from ourela.core.pagination import Page
-from ourela.core.reads import fetch_all, fetch_one
+from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one
 from ourela.members.models import Member
 from ourela.plans.models import Plan
 from ourela.uploads.urls import build_url_column

@@ -11,7 +11,6 @@ from sqlmodel.sql.expression import Select
 
 from ourela.community.chat.access import (
     CHANNEL_ID,
-    MEMBER_ID,
     build_membership_condition,
     build_unblocked_condition,
 )
@@ -19,7 +18,7 @@ from ourela.community.chat.models import Channel, Message
 from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_json_list
 from ourela.core.database import read_scalar
 from ourela.core.errors import NotFoundError
-from ourela.core.reads import select_columns
+from ourela.core.reads import MEMBER_ID, select_columns
 
 MAX_SEQUENCE = 2**53
 

@@ -8,7 +8,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.community.chat.access import (
     CHANNEL_ID,
-    MEMBER_ID,
     build_membership_condition,
     build_unblocked_condition,
     get_channel,
@@ -17,7 +16,7 @@ from ourela.community.chat.models import Channel, Message
 from ourela.community.chat.nested_columns import MESSAGE_COLUMNS, join_message_relations
 from ourela.community.chat.schemas import MessageResponse
 from ourela.core.pagination import Page
-from ourela.core.reads import fetch_all, fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
 
 _MESSAGES = join_message_relations(select_columns(*MESSAGE_COLUMNS.values()).select_from(Message))
 _MESSAGE = _MESSAGES.where(col(Message.id) == bindparam("message_id"))

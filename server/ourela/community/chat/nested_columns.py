@@ -9,9 +9,9 @@ from sqlalchemy.orm import Bundle, aliased
 from sqlmodel import case, col, func, select
 from sqlmodel.sql.expression import Select
 
-from ourela.community.chat.access import MEMBER_ID
 from ourela.community.chat.models import Block, Message
 from ourela.community.chat.schemas import MessageResponse
+from ourela.core.reads import MEMBER_ID
 from ourela.members.models import Member
 from ourela.uploads.models import Upload
 from ourela.uploads.schemas import UploadResponse

@@ -9,16 +9,12 @@ from sqlmodel import and_, cast, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from ourela.community.chat.access import (
-    MEMBER_ID,
-    build_membership_condition,
-    build_unblocked_condition,
-)
+from ourela.community.chat.access import build_membership_condition, build_unblocked_condition
 from ourela.community.chat.channel_queries import CHANNEL_NAME, PEER, build_peer_condition
 from ourela.community.chat.models import Channel, Message, SavedMessage
 from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_json_list
 from ourela.core.pagination import PageQuery
-from ourela.core.reads import fetch_all, is_any_of, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_all, is_any_of, select_columns
 from ourela.core.search import build_search_condition, build_search_pattern, normalize_search_text
 from ourela.members.models import Member
 from ourela.uploads.models import Upload

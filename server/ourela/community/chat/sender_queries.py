@@ -9,9 +9,9 @@ from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.community.chat.access import MEMBER_ID, build_mute_end_column
+from ourela.community.chat.access import build_mute_end_column
 from ourela.community.chat.models import Block, Message
-from ourela.core.reads import fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, fetch_one, select_columns
 from ourela.members.models import Member
 
 
