@@ -47,9 +47,9 @@ export function useStoredChoice(key, defaultValue) {
 export function useSegment(screenKey, names) {
   const { tab } = useLocalSearchParams();
   const linkedName = names.includes(tab) ? tab : null;
-  const [lastName] = useStoredChoice(`${screenKey}:segment`, names[0]);
   useEffect(() => {
     if (linkedName) storeChoice(`${screenKey}:segment`, linkedName);
   }, [screenKey, linkedName]);
-  return linkedName ?? lastName;
+  // Selected this way, storing the linked name does not render the screen a second time.
+  return useSearchStore(({ choices }) => linkedName ?? choices[`${screenKey}:segment`] ?? names[0]);
 }

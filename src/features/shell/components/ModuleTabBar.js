@@ -1,4 +1,5 @@
 import House from 'lucide-react-native/icons/house';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MODULES, openUpgradeNotice } from '../../../session/modules';
@@ -8,11 +9,11 @@ import { useUnreadChatCount } from '../../chat/api';
 
 const TAB_MODULES = ['pricing', 'quotes', 'orders', 'community'];
 
-export function ModuleTabBar({ state, navigation }) {
+/** Memoized, since the navigator renders three times for each change of tab. */
+export const ModuleTabBar = memo(function ModuleTabBar({ activeName, navigation }) {
   const { t } = useTranslation();
   const { plan } = useMember();
   const unreadChatCount = useUnreadChatCount();
-  const activeName = state.routes[state.index].name;
 
   function buildTab(name, icon, title) {
     const onPress = () => navigation.navigate(name);
@@ -37,4 +38,4 @@ export function ModuleTabBar({ state, navigation }) {
       tabs={[buildTab('index', House, t('modules.home')), ...TAB_MODULES.map(buildModuleTab)]}
     />
   );
-}
+});

@@ -11,7 +11,9 @@ export function TabsLayout() {
       <Tabs
         screenOptions={{ headerShown: false }}
         screenLayout={renderGatedScreen}
-        tabBar={(props) => <ModuleTabBar {...props} />}
+        tabBar={({ state, navigation }) => (
+          <ModuleTabBar activeName={state.routes[state.index].name} navigation={navigation} />
+        )}
       />
     </BottomOverlayContext>
   );
