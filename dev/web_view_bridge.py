@@ -1,5 +1,6 @@
 """Lets the browser preview frame the server's pages, in place of a native WebView."""
 
+import gzip
 from pathlib import Path
 
 from fastapi import FastAPI, Request, Response
@@ -22,6 +23,9 @@ def add_web_view_bridge(app: FastAPI) -> None:
         if "frame-ancestors" not in policy:
             return response
         body = b"".join([chunk async for chunk in response.body_iterator])
+        if response.headers.get("content-encoding") == "gzip":
+            body = gzip.decompress(body)
+            del response.headers["content-encoding"]
         framed = Response(body.replace(b"<head>", b"<head>" + SCRIPT_TAG), response.status_code)
         framed.raw_headers += [
             pair for pair in response.raw_headers if pair[0] != b"content-length"
