@@ -6,7 +6,7 @@ import { createCacheStorage } from '../testing/cacheStorage';
 import { ApiError } from './ApiError';
 import { MAX_CACHE_LENGTH } from './cacheFormat';
 import { eraseCache, openCache, SAVE_DELAY_MS, saveCache } from './persistence';
-import { queryClient } from './queryClient';
+import { expireRecord, queryClient } from './queryClient';
 import { queryKeys } from './queryKeys';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
@@ -161,6 +161,15 @@ test.each([
   await reopenCache();
 
   expect(getOrder()).toEqual(expectedData);
+});
+
+test('a deleted record leaves the device, and stays for its closing screen', async () => {
+  expireRecord(ORDER_KEY);
+
+  await saveCache();
+
+  expect(storage.text).not.toContain('Helena');
+  expect(getOrder()).toEqual(ORDER);
 });
 
 test('a burst of changes is written once', async () => {

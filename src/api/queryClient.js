@@ -77,3 +77,11 @@ export function waitForRefetch(...prefixes) {
     ),
   );
 }
+
+/**
+ * Date a deleted record as expired, which takes it off the device. It is not refetched, so its
+ * closing screen does not flash "no longer here".
+ */
+export function expireRecord(queryKey) {
+  queryClient.setQueryData(queryKey, (data) => data, { updatedAt: 0 });
+}

@@ -75,6 +75,15 @@ test('losing a module erases its stored data and keeps the rest', async () => {
   expect(adapters.cacheStorage.text).toContain('a supply');
 });
 
+test('a change of currency discards the prices in the previous one', async () => {
+  await openClient();
+  queryClient.setQueryData(queryKeys.products.detail('1'), { price: '70.13' });
+
+  await act(() => storeMember(buildMember({ currency: 'BRL' })));
+
+  expect(queryClient.getQueryData(queryKeys.products.detail('1'))).toBeUndefined();
+});
+
 test('each module lists the queries that are erased with it', () => {
   expect(Object.keys(MODULE_KEYS)).toEqual(Object.keys(MODULES));
 });

@@ -4,7 +4,7 @@ import { api, setSessionCallbacks } from '../api/client';
 import { clearPendingValues } from '../api/optimistic';
 import { eraseCache, openCache, saveCache } from '../api/persistence';
 import { discardQueries, invalidateAfter, queryClient } from '../api/queryClient';
-import { CROSS_MODULE_KEYS, MODULE_KEYS } from '../api/queryKeys';
+import { CROSS_MODULE_KEYS, INVALIDATED_KEYS, MODULE_KEYS } from '../api/queryKeys';
 import { DEVICE_LANGUAGE } from '../i18n/i18n';
 import { getDeviceRegion } from '../lib/region';
 import { closeUpgradeNotice, useUpgradeNoticeStore } from './modules';
@@ -55,7 +55,9 @@ export async function storeMember(member) {
   if (previous && String(previous.plan.modules) !== String(member.plan.modules)) {
     invalidateAfter('plan');
   }
-  if (previous && previous.currency !== member.currency) invalidateAfter('currency');
+  // Cached amounts would be shown with the new currency's symbol.
+  if (previous && previous.currency !== member.currency)
+    discardQueries(...INVALIDATED_KEYS.currency);
   if (member.plan.modules.includes(useUpgradeNoticeStore.getState().module)) closeUpgradeNotice();
   const lostModules = previous?.plan.modules.filter((name) => !member.plan.modules.includes(name));
   if (lostModules?.length > 0) eraseModuleData(lostModules);

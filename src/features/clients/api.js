@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { api, createRecord } from '../../api/client';
-import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
+import {
+  expireRecord,
+  invalidateAfter,
+  invalidateQueries,
+  queryClient,
+} from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordLists } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
@@ -24,8 +29,7 @@ async function storeClient(request) {
 }
 
 function markRemoved(id) {
-  // A closing screen must not refetch the record and flash "no longer here".
-  queryClient.invalidateQueries({ queryKey: queryKeys.clients.detail(id), refetchType: 'none' });
+  expireRecord(queryKeys.clients.detail(id));
   invalidateAfter('clientRemoval');
 }
 

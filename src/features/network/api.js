@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { saveOptimistically } from '../../api/optimistic';
-import { invalidateAfter, queryClient, updateCachedRecord } from '../../api/queryClient';
+import { expireRecord, invalidateAfter, updateCachedRecord } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
@@ -61,10 +61,6 @@ export async function convertRequest(requestId) {
 
 export async function deleteRequest(requestId) {
   await api.delete(`/showcase/requests/${requestId}`);
-  // The closing screen must not refetch the request and flash "no longer here".
-  queryClient.invalidateQueries({
-    queryKey: queryKeys.showcase.request(requestId),
-    refetchType: 'none',
-  });
+  expireRecord(queryKeys.showcase.request(requestId));
   invalidateAfter('quoteRequestDeletion');
 }

@@ -3,7 +3,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { prefetchList } from '../../api/prefetch';
-import { invalidateAfter, invalidateQueries, queryClient } from '../../api/queryClient';
+import {
+  expireRecord,
+  invalidateAfter,
+  invalidateQueries,
+  queryClient,
+} from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordQueries } from '../../api/recordQueries';
 import { usePagedQuery } from '../../api/usePagedQuery';
@@ -74,7 +79,6 @@ export async function storeSale(resource, request) {
 
 export async function deleteSale(resource, id) {
   await api.delete(`/${resource}/${id}`);
-  // The closing screen must not refetch the record and flash "no longer here".
-  queryClient.invalidateQueries({ queryKey: queryKeys[resource].detail(id), refetchType: 'none' });
+  expireRecord(queryKeys[resource].detail(id));
   invalidateLists(resource);
 }
