@@ -107,8 +107,9 @@ async def publish_queued_events(session: AsyncSession) -> None:
     if not events:
         return
     pipeline = get_redis().pipeline(transaction=False)
+    channel = get_event_channel()
     for event in events:
-        pipeline.publish(get_event_channel(), event.model_dump_json())
+        pipeline.publish(channel, event.model_dump_json())
     try:
         await pipeline.execute()
     except RedisError as error:

@@ -3,6 +3,7 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from typing import Annotated, Any, Generic, TypeVar
+from weakref import WeakKeyDictionary
 
 from fastapi import Query
 from pydantic import BaseModel, TypeAdapter
@@ -54,6 +55,8 @@ class PageQuery(Generic[ItemT]):
         self._cursor_columns = [
             column.label(f"cursor_{index}") for index, column in enumerate(sort_columns)
         ]
+        # By statement and limit. An entry lasts as long as its statement.
+        self._page_statements: WeakKeyDictionary[Select[Any], dict[int, Any]] = WeakKeyDictionary()
         cursor_types = tuple(_get_python_type(column) for column in sort_columns)
         self._cursor_adapter: TypeAdapter[Any] = TypeAdapter(tuple[cursor_types])  # type: ignore[valid-type]
 
@@ -72,13 +75,20 @@ class PageQuery(Generic[ItemT]):
             statement = statement.where(
                 self._sort_key < last_key if self._descending else self._sort_key > last_key
             )
-        page_statement: Any = statement.add_columns(*self._cursor_columns)
-        page_statement = page_statement.order_by(*self._ordering).limit(limit + 1)
+        page_statement = self._build_page_statement(statement, limit)
         rows = (await session.exec(page_statement, params=parameters)).all()
         return self._page_model(
             items=convert_rows(self._item_model, rows[:limit]),
             next_cursor=self._encode_cursor(rows[limit - 1]) if len(rows) > limit else None,
         )
+
+    def _build_page_statement(self, statement: Select[Any], limit: int) -> Any:
+        """Reused for a reused `statement`, so that SQLAlchemy hashes it only once."""
+        by_limit = self._page_statements.setdefault(statement, {})
+        if limit not in by_limit:
+            with_cursor = statement.add_columns(*self._cursor_columns)
+            by_limit[limit] = with_cursor.order_by(*self._ordering).limit(limit + 1)
+        return by_limit[limit]
 
     def _encode_cursor(self, row: Sequence[Any]) -> str:
         return urlsafe_b64encode(to_json(row[-len(self._cursor_columns) :])).decode()

@@ -1,5 +1,7 @@
 """Lists of messages across a member's channels: search, files and saved messages."""
 
+from collections.abc import Callable
+from functools import lru_cache
 from typing import Any, Literal
 from uuid import UUID
 
@@ -9,13 +11,17 @@ from sqlmodel import and_, cast, col, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from ourela.community.chat.access import build_membership_condition, build_unblocked_condition
+from ourela.community.chat.access import (
+    CHANNEL_ID,
+    build_membership_condition,
+    build_unblocked_condition,
+)
 from ourela.community.chat.channel_queries import CHANNEL_NAME, PEER, build_peer_condition
 from ourela.community.chat.models import Channel, Message, SavedMessage
 from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_json_list
 from ourela.core.pagination import PageQuery
-from ourela.core.reads import MEMBER_ID, fetch_all, is_any_of, select_columns
-from ourela.core.search import build_search_condition, build_search_pattern, normalize_search_text
+from ourela.core.reads import MEMBER_ID, fetch_all, select_columns
+from ourela.core.search import build_search_pattern, normalize_search_text
 from ourela.members.models import Member
 from ourela.uploads.models import Upload
 
@@ -48,6 +54,13 @@ _ATTACHMENT_CONDITIONS: dict[AttachmentKind, ColumnElement[bool]] = {
     "file": _HAS_ATTACHMENT,
     "photo": and_(_HAS_ATTACHMENT, _IS_PHOTO),
     "document": and_(_HAS_ATTACHMENT, ~_IS_PHOTO),
+}
+# The ways in which a word matches, each a function of a parameter's name. With the ids as values,
+# PostgreSQL can combine the three indexes; a join prevents that.
+_WORD_CONDITIONS: dict[str, Callable[[str], ColumnElement[bool]]] = {
+    "pattern": lambda name: col(Message.search_text).like(bindparam(name)),
+    "sender_ids": lambda name: col(Message.sender_id) == any_(bindparam(name, type_=ARRAY(Uuid))),
+    "channel_ids": lambda name: col(Message.channel_id) == any_(bindparam(name, type_=ARRAY(Uuid))),
 }
 _MATCHES = (
     select_columns(Message.id)
@@ -101,10 +114,11 @@ async def _fetch_page_json(
     member_id: UUID,
     cursor: str | None,
     limit: int,
+    **match_parameters: Any,
 ) -> str:
     """Return a serialized page of MessageResult. Finding and loading have separate plans."""
     matches = await pages.fetch_page(
-        session, statement, cursor=cursor, limit=limit, member_id=member_id
+        session, statement, cursor=cursor, limit=limit, member_id=member_id, **match_parameters
     )
     parameters = {
         "member_id": member_id,
@@ -115,26 +129,43 @@ async def _fetch_page_json(
     return page
 
 
-async def _build_word_conditions(
+@lru_cache(maxsize=256)
+def _select_matches(
+    attachment_kind: AttachmentKind | None,
+    has_channel: bool,
+    word_keys: tuple[tuple[str, ...], ...],
+) -> Select[Any]:
+    """`word_keys` has each word's keys of `_WORD_CONDITIONS`, bound as `<key>_<index>`."""
+    statement = _MATCHES
+    if attachment_kind:
+        statement = statement.where(_ATTACHMENT_CONDITIONS[attachment_kind])
+    if has_channel:
+        statement = statement.where(col(Message.channel_id) == CHANNEL_ID)
+    for index, keys in enumerate(word_keys):
+        statement = statement.where(or_(*(_WORD_CONDITIONS[key](f"{key}_{index}") for key in keys)))
+    return statement
+
+
+async def _resolve_words(
     session: AsyncSession, member_id: UUID, words: list[str], *, in_channel_names: bool
-) -> list[ColumnElement[bool]]:
-    """Match each word in a message's text and file name, or at a word's start in a name."""
+) -> list[dict[str, str | list[UUID]]]:
+    """Return each word's pattern, and the senders and channels with a name that it begins."""
     prefixes = [word.removeprefix("@") for word in words]
     patterns = list(map(build_search_pattern, prefixes))
     names = await fetch_all(session, _Name, _NAMES, member_id=member_id, patterns=patterns)
     texts = [f" {normalize_search_text(name.name)}" for name in names]
-    conditions = []
+    resolved_words = []
     for word, prefix in zip(words, map(normalize_search_text, prefixes), strict=True):
         named = [name for name, text in zip(names, texts, strict=True) if f" {prefix}" in text]
-        # With the ids as values, PostgreSQL can combine the three indexes; a join prevents that.
-        alternatives = [build_search_condition(col(Message.search_text), word)]
-        if sender_ids := [name.member_id for name in named if name.member_id]:
-            alternatives.append(is_any_of(Message.sender_id, sender_ids))
-        channel_ids = [name.channel_id for name in named if name.channel_id]
-        if channel_ids and in_channel_names:
-            alternatives.append(is_any_of(Message.channel_id, channel_ids))
-        conditions.append(or_(*alternatives))
-    return conditions
+        values: dict[str, str | list[UUID]] = {
+            "pattern": build_search_pattern(word),
+            "sender_ids": [name.member_id for name in named if name.member_id],
+            "channel_ids": [
+                name.channel_id for name in named if name.channel_id and in_channel_names
+            ],
+        }
+        resolved_words.append({key: value for key, value in values.items() if value})
+    return resolved_words
 
 
 async def search_messages(
@@ -147,16 +178,26 @@ async def search_messages(
     cursor: str | None,
     limit: int,
 ) -> str:
-    conditions = [_ATTACHMENT_CONDITIONS[attachment_kind]] if attachment_kind else []
-    if channel_id:
-        conditions.append(col(Message.channel_id) == channel_id)
+    resolved_words = []
     if words := sorted(set(query.split())):
-        conditions += await _build_word_conditions(
+        resolved_words = await _resolve_words(
             session, member_id, words, in_channel_names=not channel_id
         )
-    statement = _MATCHES.where(*conditions)
+    word_keys = tuple(tuple(values) for values in resolved_words)
+    word_parameters = {
+        f"{key}_{index}": value
+        for index, values in enumerate(resolved_words)
+        for key, value in values.items()
+    }
     return await _fetch_page_json(
-        session, _SEARCH_PAGES, statement, member_id=member_id, cursor=cursor, limit=limit
+        session,
+        _SEARCH_PAGES,
+        _select_matches(attachment_kind, bool(channel_id), word_keys),
+        member_id=member_id,
+        cursor=cursor,
+        limit=limit,
+        channel_id=channel_id,
+        **word_parameters,
     )
 
 
