@@ -44,6 +44,7 @@ test('back office in a browser', async ({ page }) => {
   for (const [section, linkName] of [
     ['members', 'Rita Moura'],
     ['plans', 'Studio'],
+    ['channels', 'Master circle'],
     ['catalog', 'Two-tier veil'],
   ]) {
     await page.goto(`${API_URL}/admin/${section}?q=${linkName}`);
