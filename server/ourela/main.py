@@ -54,7 +54,7 @@ def create_app(*, send_mail: SendMail | None = None) -> FastAPI:
 
     app = FastAPI(
         title="Ourela",
-        version="1.0.0",
+        version="2.0.0",
         lifespan=run_lifespan,
         generate_unique_id_function=get_operation_id,
         docs_url=None,
