@@ -24,6 +24,9 @@ test('closing the web environment with an edited form asks first', async ({ page
   await getButton(page, 'Back office').click();
   const backOffice = page.frameLocator('iframe');
   await backOffice.getByRole('link', { name: 'Settings' }).click();
+  await backOffice.getByLabel('Contact phone').waitFor();
+  // The script that reports edits runs after the field appears.
+  await page.frames().at(-1).waitForLoadState();
   await backOffice.getByLabel('Contact phone').fill('555 0100');
 
   await getButton(page, 'Close').click();

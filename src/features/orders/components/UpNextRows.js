@@ -12,7 +12,7 @@ import { DueDateTile } from './DueDateTile';
 function UpNextRow({ date, orderId, clientName, details }) {
   const { t } = useTranslation('orders');
   const group = getDateGroup(date, useToday());
-  const parts = [group === 'overdue' && t('groups.overdue'), ...details];
+  const parts = [group === 'overdue' && t('detail.overdue'), ...details];
   return (
     <Row
       leading={<DueDateTile date={date} group={group} />}

@@ -39,7 +39,7 @@ export function OrderScreen() {
 
   function getState() {
     if (!isInProgress(order)) return t(`status.${order.status}`);
-    if (order.dueDate < today) return t('groups.overdue');
+    if (order.dueDate < today) return t('detail.overdue');
     return t('detail.due', { date: formatDate(order.dueDate, 'shortDayMonth') });
   }
 
