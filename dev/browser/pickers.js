@@ -25,10 +25,15 @@ async function pickPhotos(maxCount) {
   return shrinkPhotos(await chooseFiles('image/*', maxCount), describeCopy);
 }
 
+async function pickFile(accept) {
+  const [file = null] = await chooseFiles(accept, 1);
+  return file && { ...file, isDocument: true };
+}
+
 export const pickers = {
   pickPhoto: () => pickPhotos(1).then(([photo = null]) => photo),
   pickPhotos,
   recoverPhoto: async () => null,
-  pickDocument: () =>
-    chooseFiles('', 1).then(([file = null]) => file && { ...file, isDocument: true }),
+  pickDocument: () => pickFile(''),
+  pickVideo: () => pickFile('video/*'),
 };

@@ -1,6 +1,6 @@
 const { readFileSync } = require('node:fs');
 
-const { getButton, getText } = require('../support/actions');
+const { getButton, getText, pickFile } = require('../support/actions');
 const { signInToBackOffice } = require('../support/backOffice');
 const {
   attachDemoPhotos,
@@ -57,6 +57,17 @@ test('one Retry sends all ten photos in order', async ({ page, ana, room }) => {
   await expect(getButton(page, /^Sent/)).toBeVisible({ timeout: 30_000 });
   const { items } = await ana.api.get(`/channels/${room.id}/messages`);
   expect([items.length, items.at(-1).attachment.name]).toEqual([10, 'zip-pouch.png']);
+});
+
+test('a video from the library reaches the chat', async ({ page, ana, bia, room }) => {
+  await openApp(page, ana, room.path);
+  await getButton(page, 'Attach').click();
+  await pickFile(page, getButton(page, 'Choose a video'), 'dev/demo/courses/hourly-rate.mp4');
+
+  await getButton(page, 'Send').click();
+
+  const listMessages = () => bia.api.get(`/channels/${room.id}/messages`);
+  await expect.poll(listMessages).toMatchObject({ items: [{ attachment: { mime: 'video/mp4' } }] });
 });
 
 test('a received video plays in the app', async ({ page, ana, bia, room }) => {

@@ -51,6 +51,7 @@ import { createContext, use } from 'react';
  * @property {(maxCount: number) => Promise<PickedFile[]>} pickers.pickPhotos From the library.
  * @property {() => Promise<PickedFile | null>} pickers.recoverPhoto The photo of a picker that outlived the app.
  * @property {() => Promise<PickedFile | null>} pickers.pickDocument
+ * @property {() => Promise<PickedFile | null>} pickers.pickVideo From the photo library.
  * @property {object} sharing
  * @property {(file: RemoteFile) => Promise<void>} sharing.openRemoteFile
  * @property {(file: RemoteFile) => Promise<void>} sharing.shareRemoteFile

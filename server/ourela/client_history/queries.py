@@ -14,7 +14,7 @@ from ourela.clients.models import Client, ClientPhoto
 from ourela.clients.schemas import ClientFields
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import CURRENCY, MEMBER_ID, fetch_one, select_columns
-from ourela.core.search import build_search_condition
+from ourela.core.search import apply_search
 from ourela.orders.models import BALANCE, IS_ACTIVE, Order, OrderItem, OrderStatus
 from ourela.plans.models import Module
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
@@ -61,7 +61,7 @@ async def list_clients(
     limit: int,
 ) -> Page[ClientListItem]:
     clients = _select_own_clients(has_orders=Module.ORDERS in caller.modules)
-    statement = clients.where(build_search_condition(Client.search_text, query))
+    statement = apply_search(clients, Client.search_text, query)
     return await _PAGE_QUERIES[sort].fetch_page(
         session, statement, cursor=cursor, limit=limit, **caller.query_parameters
     )

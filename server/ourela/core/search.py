@@ -6,6 +6,7 @@ from typing import Annotated, Any
 from anyascii import anyascii
 from fastapi import Query
 from sqlalchemy import ColumnElement, and_, func, true
+from sqlmodel.sql.expression import Select
 
 SearchQuery = Annotated[str, Query(max_length=200, description="Ignores case and accents.")]
 
@@ -30,6 +31,11 @@ def build_search_condition(search_text: Any, query: str) -> ColumnElement[bool]:
     """Match the rows whose `search_text` column holds every word of `query`."""
     words = normalize_search_text(query.replace("\x00", "")).split()
     return and_(true(), *(search_text.like(build_search_pattern(word)) for word in words))
+
+
+def apply_search(statement: Select[Any], search_text: Any, query: str) -> Select[Any]:
+    """Without a `query`, return `statement` itself, whose compiled form is then reused."""
+    return statement.where(build_search_condition(search_text, query)) if query else statement
 
 
 def build_scan_condition(columns: list[Any], query: str) -> ColumnElement[bool]:

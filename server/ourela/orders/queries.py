@@ -1,10 +1,12 @@
 from dataclasses import dataclass
 from datetime import date
-from typing import Literal
+from functools import cache
+from typing import Any, Literal
 
 from sqlalchemy import func
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
 from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
@@ -60,6 +62,14 @@ _COUNTS = select_columns(
 ).where(col(Order.member_id) == MEMBER_ID, IS_ACTIVE, _IS_IN_RANGE)
 
 
+@cache
+def _select_orders(status: StatusFilter) -> Select[Any]:
+    statement = OWN_ORDERS.where(_IS_IN_RANGE)
+    if status is None:
+        return statement
+    return statement.where(IS_ACTIVE if status == "active" else col(Order.status) == status)
+
+
 async def list_orders(
     session: AsyncSession,
     caller: Caller,
@@ -70,11 +80,9 @@ async def list_orders(
     cursor: str | None,
     limit: int,
 ) -> Page[OrderListItem]:
-    statement = OWN_ORDERS.where(_IS_IN_RANGE, build_sale_search_condition(Order, query))
-    if status:
-        statement = statement.where(
-            IS_ACTIVE if status == "active" else col(Order.status) == status
-        )
+    statement = _select_orders(status)
+    if query:
+        statement = statement.where(build_sale_search_condition(Order, query))
     is_open = status in ("active", *IN_PROGRESS_STATUSES)
     page_query = _EARLIEST_DUE_FIRST if is_open else _LATEST_DUE_FIRST
     return await page_query.fetch_page(

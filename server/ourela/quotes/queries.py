@@ -26,6 +26,7 @@ _OWN_QUOTES = select_columns(
     STATUS.label("status"),
     *(getattr(Quote, name) for name in QuoteListItem.model_fields if name != "status"),
 ).where(col(Quote.member_id) == MEMBER_ID)
+_OWN_QUOTES_BY_STATUS = {status: _OWN_QUOTES.where(HAS_STATUS[status]) for status in QuoteStatus}
 
 _TOTAL = func.sum(case((col(Quote.currency) == CURRENCY, Quote.total)))
 _IS_OPEN = HAS_STATUS[QuoteStatus.DRAFT] | HAS_STATUS[QuoteStatus.SENT]
@@ -45,9 +46,9 @@ async def list_quotes(
     cursor: str | None,
     limit: int,
 ) -> Page[QuoteListItem]:
-    statement = _OWN_QUOTES.where(build_sale_search_condition(Quote, query))
-    if status:
-        statement = statement.where(HAS_STATUS[status])
+    statement = _OWN_QUOTES_BY_STATUS[status] if status else _OWN_QUOTES
+    if query:
+        statement = statement.where(build_sale_search_condition(Quote, query))
     page_query = _PAGE_QUERIES.get(status, _NEWEST_FIRST)
     return await page_query.fetch_page(
         session, statement, cursor=cursor, limit=limit, **caller.query_parameters

@@ -13,6 +13,12 @@ const PHOTO_OPTIONS = {
     ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
 };
 
+const VIDEO_OPTIONS = {
+  mediaTypes: ['videos'],
+  // iOS only. The default keeps a large HEVC original, which not every Android phone plays.
+  videoExportPreset: ImagePicker.VideoExportPreset.H264_960x540,
+};
+
 /** A picker can omit the name, type and size, so the file itself supplies them. */
 export function describeFile(uri, { name, mime }) {
   const file = new File(uri);
@@ -54,6 +60,11 @@ export const pickers = {
       selectionLimit: maxCount,
     });
     return preparePhotos(result);
+  },
+
+  async pickVideo() {
+    const { assets } = await ImagePicker.launchImageLibraryAsync(VIDEO_OPTIONS);
+    return assets && { ...describeAsset(assets[0]), isDocument: true };
   },
 
   async recoverPhoto() {

@@ -124,3 +124,14 @@ test('a photo picked as a document is not shrunk', async () => {
 
   expect(shrinkPhotos).not.toHaveBeenCalled();
 });
+
+test('a video from the library is exported as H.264', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'file:///a' }] });
+
+  await pickers.pickVideo();
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenLastCalledWith({
+    mediaTypes: ['videos'],
+    videoExportPreset: ImagePicker.VideoExportPreset.H264_960x540,
+  });
+});

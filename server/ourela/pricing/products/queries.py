@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
 from ourela.core.records import get_own_record
-from ourela.core.search import build_search_condition
+from ourela.core.search import apply_search
 from ourela.pricing.products.formula import calculate_direct_costs
 from ourela.pricing.products.models import (
     IS_SELLABLE,
@@ -74,7 +74,7 @@ async def list_products(
     cursor: str | None,
     limit: int,
 ) -> Page[ProductListItem]:
-    statement = _OWN_PRODUCTS.where(build_search_condition(Product.search_text, query))
+    statement = apply_search(_OWN_PRODUCTS, Product.search_text, query)
     if below_margin:
         statement = statement.where(_IS_BELOW_MARGIN)
     if is_sellable:

@@ -8,7 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.clock import get_now
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import MEMBER_ID, select_columns
-from ourela.core.search import build_search_condition
+from ourela.core.search import apply_search
 from ourela.pricing.supplies.models import Supply
 from ourela.pricing.supplies.schemas import CategoryCount, CategoryList, SupplyResponse, SupplySort
 
@@ -43,7 +43,7 @@ async def list_supplies(
     cursor: str | None,
     limit: int,
 ) -> Page[SupplyResponse]:
-    statement = _OWN_SUPPLIES.where(build_search_condition(_SEARCH_TEXT, query))
+    statement = apply_search(_OWN_SUPPLIES, _SEARCH_TEXT, query)
     if category:
         statement = statement.where(col(Supply.category) == category)
     return await _PAGE_QUERIES[sort].fetch_page(

@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
+import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -58,6 +59,11 @@ export function AttachButton({ files, onChange, onError }) {
             title: t('photo.library'),
             icon: ImageIcon,
             onPress: () => attachFiles(() => pickers.pickPhotos(MAX_ALBUM_SIZE - photos.length)),
+          },
+          {
+            title: t('composer.chooseVideo'),
+            icon: Video,
+            onPress: () => attachFiles(async () => [await pickers.pickVideo()]),
           },
           {
             title: t('composer.chooseFile'),
