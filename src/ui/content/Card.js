@@ -13,7 +13,7 @@ export function AmountCard({ overline, amount, badge, trailing, children }) {
   return (
     <Card className="gap-1 bg-inverse">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Text variant="overline" numberOfLines={1} className="shrink text-accent">
+        <Text variant="overline" numberOfLines={2} className="shrink text-accent">
           {overline}
         </Text>
         {badge}

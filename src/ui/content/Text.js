@@ -16,7 +16,8 @@ const VARIANTS = {
   overline: { size: 'text-overline', classes: 'font-bold uppercase text-accent-text' },
 };
 
-const LARGE_VARIANTS = new Set(['amount', 'display', 'title']);
+// Larger type grows less, so that a long word still fits a narrow screen.
+const MAX_FONT_SCALES = { amount: 1.3, display: 1.3, title: 1.3, heading: 1.6 };
 const TABULAR_STYLE = { fontVariant: ['tabular-nums'] };
 // Inter's own line height, as a multiple of the font size.
 const NATURAL_LINE_HEIGHT = 1.21;
@@ -37,7 +38,7 @@ export function Text({ variant = 'body', isTabular = false, className, style, ..
   const isShrinkable = props.adjustsFontSizeToFit;
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANTS.has(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       className={mergeClasses('text-foreground', !isShrinkable && size, classes, className)}
       style={StyleSheet.flatten([
         isShrinkable && buildShrinkableStyle(size),

@@ -40,7 +40,7 @@ export function Button({
       {icon && !isLoading ? <Icon icon={icon} size={18} color={color} /> : null}
       <Text
         variant="strong"
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={1.4}
         className={mergeClasses('shrink text-center font-bold', text)}
       >
         {title}

@@ -23,14 +23,14 @@ export function SegmentedControl({ options, value, onChange, label, className })
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-9 flex-1 items-center justify-center rounded-full',
+              'min-h-9 flex-1 items-center justify-center rounded-full px-1',
               isSelected ? 'bg-selected' : 'bg-transparent',
             )}
           >
             <Text
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={options.length > 2 ? 1.2 : 1.6}
               className={isSelected ? 'font-semibold' : 'font-medium text-secondary'}
             >
               {option.label}

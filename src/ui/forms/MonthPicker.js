@@ -40,7 +40,7 @@ export function MonthPicker({ initialYear, value, maximumMonth, onChange }) {
             aria-label={`${formatDate(month, 'shortMonth')} ${year}`}
             isSelected={month === value}
             disabled={month > maximumMonth}
-            className="grow basis-1/5 justify-center"
+            className="min-w-[20%] grow justify-center"
             onPress={() => onChange(month)}
           />
         ))}

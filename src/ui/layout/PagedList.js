@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Divider } from '../content/Card';
 import { NoResultsState } from '../content/EmptyState';
+import { ListCell } from './ListCell';
 import { QueryPlaceholder, RefreshError } from './QueryView';
 import { useBottomInset } from './Screen';
 import { SectionHeader } from '../content/Section';
@@ -84,6 +85,7 @@ export function PagedList({
       data={isOutdated ? [] : items}
       keyExtractor={(item) => item.id}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       numColumns={columnCount}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

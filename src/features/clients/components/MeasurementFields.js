@@ -11,6 +11,7 @@ import { LinkButton } from '../../../ui/controls/Button';
 import { Chip } from '../../../ui/controls/Chip';
 import { SegmentedControl } from '../../../ui/controls/SegmentedControl';
 import { FormField } from '../../../ui/forms/FormField';
+import { useIsLargeText } from '../../../ui/theme';
 import { DateRow } from '../../sales/components/DateRow';
 import { buildMeasurementRow, LENGTH_UNITS, MAX_MEASUREMENT_COUNT } from '../measurementForm';
 
@@ -18,6 +19,7 @@ const foldLabel = (label) => label.trim().toLowerCase();
 
 function MeasurementRow({ control, index, unit, isAdded }) {
   const { t } = useTranslation('clients');
+  const isLargeText = useIsLargeText();
   const label = useWatch({ control, name: `measurements.${index}.label` });
 
   function validateLabel(text, { measurements }) {
@@ -30,7 +32,7 @@ function MeasurementRow({ control, index, unit, isAdded }) {
   }
 
   return (
-    <View className="flex-row gap-2.5">
+    <View className={isLargeText ? 'gap-1' : 'flex-row gap-2.5'}>
       <FormField
         control={control}
         name={`measurements.${index}.label`}
@@ -38,7 +40,7 @@ function MeasurementRow({ control, index, unit, isAdded }) {
         aria-label={t('measurements.label', { number: index + 1 })}
         placeholder={t('measurements.labelPlaceholder')}
         autoFocus={isAdded && !label}
-        className="flex-[3]"
+        className={!isLargeText && 'flex-[3]'}
       />
       <FormField
         control={control}
@@ -47,7 +49,7 @@ function MeasurementRow({ control, index, unit, isAdded }) {
         aria-label={label || t('measurements.value', { number: index + 1 })}
         suffix={t(`measurements.units.${unit}`)}
         inputMode="decimal"
-        className="flex-[2]"
+        className={!isLargeText && 'flex-[2]'}
       />
     </View>
   );

@@ -62,6 +62,7 @@ export function MessageInput({
         <Input
           ref={inputRef}
           multiline
+          maxFontSizeMultiplier={1.6}
           aria-label={t('composer.message')}
           placeholder={isOnline ? placeholder : t('composer.offline')}
           textAlignVertical="top"

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '../../../../ui/content/Badge';
+import { ListCell } from '../../../../ui/layout/ListCell';
 import { IconButton } from '../../../../ui/controls/Button';
 import { formatUnreadCount } from '../../formatting';
 import { useChannelPresence } from '../../hooks/useChannelPresence';
@@ -89,6 +90,7 @@ export function MessageList({ channel, timeline, state, rows }) {
       <FlashList
         ref={listRef}
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={getKey}
         renderItem={renderRow}
         initialScrollIndex={initialIndex}

@@ -35,9 +35,11 @@ function Separator({ label, isAccent }) {
 function RemovedMessage() {
   const { t } = useTranslation('chat');
   return (
-    <View className="min-h-8 flex-row items-center gap-1.5 rounded-full border border-muted px-3">
+    <View className="min-h-8 shrink flex-row items-center gap-1.5 rounded-2xl border border-muted px-3">
       <Icon icon={Ban} size={14} color="secondary" />
-      <Text variant="small">{t('message.removed')}</Text>
+      <Text variant="small" className="shrink">
+        {t('message.removed')}
+      </Text>
     </View>
   );
 }
