@@ -41,6 +41,9 @@ def test_layout_gives_the_expected_supplies(member, case):
         ("Name,Unit,Unit cost\nWax,g,0.035", ("g", "10", "0.35")),
         ("Name,Sold by,Units,Cost\nWax,lb,10,28", ("lb", "10", "28.00")),
         ("Name,Qty,Price\nWax,2½ lb,7", ("lb", "2.5", "7.00")),
+        ("Item,Size,Cost,On hand\nWax,45 lb,112.50,20 lb", ("lb", "45", "112.50")),
+        ("Item,Size,Qty,Cost\nWax,9 oz,12 ct,15", ("unit", "12", "15.00")),
+        ("Item,Qty,Cost\nWax,Case of 12,15", ("unit", "12", "15.00")),
     ],
 )
 def test_guess_reads_the_price_paid(member, content, expected_purchase):
@@ -64,6 +67,15 @@ def test_row_whose_total_contradicts_its_unit_price_is_refused(member):
     rows = post_import(member, content).json()["rows"]
 
     assert [row["name"] for row in rows if row["status"] == "refused"] == ["C"]
+
+
+def test_price_for_one_may_be_rounded_in_its_own_unit(member):
+    content = "Item,Qty,Cost,Cost per oz\nWax,45 lb,112.50,0.16"
+    columns = ["name", "quantity", "pricePaid", "unitPrice"]
+
+    post_import(member, content, mapping={"sheets": [{"index": 0, "columns": columns}]})
+
+    assert list_supply_values(member) == [("Wax", "lb", "45", "112.50", None)]
 
 
 def test_sheet_names_become_the_categories_of_new_supplies(member):
@@ -91,6 +103,14 @@ def test_layout_shows_the_first_row_as_it_would_be_saved(member):
     layout = post_import(member, content, path=LAYOUT_PATH).json()
 
     assert layout["firstRow"]["current"]["purchasePrice"] == "36.00"
+
+
+def test_first_row_of_a_layout_is_not_a_section_title(member):
+    content = "Item,Qty,Cost\nWAXES,,\nSoy wax,45 lb,112.50"
+
+    layout = post_import(member, content, path=LAYOUT_PATH).json()
+
+    assert layout["firstRow"]["name"] == "Soy wax"
 
 
 def test_layout_lists_the_columns_of_a_file_without_headings(member):

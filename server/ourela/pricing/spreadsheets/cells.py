@@ -24,6 +24,9 @@ from ourela.spreadsheets.files import Cell
 _FRACTION_PATTERN = re.compile(r"(?:([0-9]{1,8})[ -]+)?([0-9]{1,4})[/\u2044]([1-9][0-9]{0,3})")
 _VULGAR_FRACTION_PATTERN = re.compile("[\u00bc-\u00be\u2150-\u215e]")
 _UNIT_SUFFIX_PATTERN = re.compile(r"(.*?[0-9\u00bc-\u00be\u2150-\u215e])\s*([a-zA-Z].*)")
+_PACK_PATTERN = re.compile(
+    r"(?i)(?:(?:case|pack|box|bag|set) of|(?:caixa|pacote|kit) (?:com|c/)) *([0-9]{1,6})"
+)
 
 
 @dataclass(frozen=True)
@@ -44,7 +47,9 @@ def detect_number_format(texts: Iterable[str], locale_mark: str) -> NumberFormat
 
 
 def split_unit(cell: Cell) -> tuple[Cell, Unit | None]:
-    """Separate `500 g` into its number and its unit."""
+    """Separate `500 g` into its number and its unit. `Case of 12` is 12 pieces."""
+    if isinstance(cell, str) and (pack := _PACK_PATTERN.fullmatch(cell)):
+        return pack[1], Unit("unit")
     match = _UNIT_SUFFIX_PATTERN.fullmatch(cell) if isinstance(cell, str) else None
     unit = find_unit(match[2]) if match else None
     return (match[1], unit) if match and unit else (cell, None)

@@ -78,7 +78,8 @@ def _guess_price_columns(table: Table, terms: dict[Term, list[int]], guess: Gues
 
 def _list_unknown_columns(table: Table) -> list[int]:
     headings = [*table.header, *[""] * table.column_count][: table.column_count]
-    return [index for index, heading in enumerate(headings) if not parse_heading(heading)]
+    parsed = [parse_heading(heading) for heading in headings]
+    return [i for i, heading in enumerate(parsed) if not heading or heading.term == Term.SIZE]
 
 
 def _reconcile_quantity(table: Table, indexes: dict[Meaning, int]) -> None:
@@ -113,6 +114,13 @@ def guess_columns(table: Table) -> Guess:
     if not terms[Term.QUANTITY]:
         terms[Term.QUANTITY] = [i for i in terms[Term.UNIT] if _is_mostly(table, i, _find_number)]
     terms[Term.UNIT] = [index for index in terms[Term.UNIT] if index not in terms[Term.QUANTITY]]
+    # A "Size" is the quantity bought only if nothing else is, and its values name their units.
+    if not terms[Term.QUANTITY] and not terms[Term.UNIT]:
+        terms[Term.QUANTITY] = [
+            index
+            for index in terms[Term.SIZE]
+            if _is_mostly(table, index, lambda cell: split_unit(cell)[1])
+        ]
 
     guess = Guess()
     for meaning, meaning_terms in TERMS_BY_MEANING.items():

@@ -43,6 +43,10 @@ class SourceRow:
     # None unless several sheets are read.
     sheet_name: str | None
 
+    def has_values(self) -> bool:
+        meanings = self.reader.mapped.indexes.keys() - {Meaning.NAME}
+        return any(self.reader.read_text(self.number, meaning) for meaning in meanings)
+
     def describe_location(self) -> str:
         if self.sheet_name is None:
             return _("Row {row}", row=self.number)

@@ -108,16 +108,15 @@ class RowReader:
             check_currency(self.mapped.get_heading(meaning), self.currency)
             return parse_number(strip_price(cell), self.number_format)
 
-    def _read_unit_price(self, row_number: int, unit: Unit | None) -> Fraction | None:
-        """The price of one `unit`, also where the heading says "per kg" and the row is in g."""
-        price = self._read_price(row_number, Meaning.UNIT_PRICE)
+    def _count_price_units(self, unit: Unit | None) -> Fraction:
+        """How many of the heading's unit one `unit` is: 16 for "Cost per oz" and a row in lb."""
         price_unit = self._find_heading_unit(Meaning.UNIT_PRICE)
-        if price is None or price_unit is None or unit is None:
-            return price
+        if price_unit is None or unit is None:
+            return Fraction(1)
         if not is_convertible(unit, price_unit):
             message = _("This price is for another kind of unit than the quantity.")
             raise RuleError("invalid", message, field=Meaning.UNIT_PRICE)
-        return price * convert_quantity(Fraction(1), unit, price_unit)
+        return convert_quantity(Fraction(1), unit, price_unit)
 
     def _find_exact_quantity(self, unit_price: Fraction) -> Fraction:
         """For a row without a quantity: a price of 0.035 becomes 10 for 0.35."""
@@ -143,12 +142,19 @@ class RowReader:
         self._reject_shifted_cells(row_number)
         quantity, unit = self._read_quantity(row_number)
         price = self._read_price(row_number, Meaning.PRICE_PAID)
-        unit_price = self._read_unit_price(row_number, unit)
+        unit_price = self._read_price(row_number, Meaning.UNIT_PRICE)
+        factor = Fraction(1) if unit_price is None else self._count_price_units(unit)
         if unit_price is not None and price is None:
             unit = unit or self._find_heading_unit(Meaning.UNIT_PRICE)
-            quantity = self._find_exact_quantity(unit_price) if quantity is None else quantity
-            price = quantity * unit_price
-        elif unit_price and price and quantity and not is_line_total(quantity, unit_price, price):
+            if quantity is None:
+                quantity = self._find_exact_quantity(unit_price * factor)
+            price = quantity * factor * unit_price
+        elif (
+            unit_price
+            and price
+            and quantity
+            and not is_line_total(quantity * factor, unit_price, price)
+        ):
             message = _("This isn’t the quantity times the price for one. Correct one of them.")
             raise RuleError("invalid", message, field=Meaning.PRICE_PAID)
         rounded_price = None if price is None else round_money(price, self.currency)

@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from itertools import islice
 from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
@@ -102,13 +103,19 @@ def _list_rows(tables: list[MappedTable], request: ImportRequest) -> list[Source
     )
 
 
+def _list_first_rows(tables: list[MappedTable], request: ImportRequest) -> list[SourceRow]:
+    """At most one row: the first with more than a name, which alone is a section's title."""
+    rows = _list_rows(tables, request)
+    return list(islice(filter(SourceRow.has_values, rows), 1)) or rows[:1]
+
+
 async def describe_layout(request: ImportRequest) -> ImportLayout:
     """The sheets and columns as `request.mapping` reads them, and what the first row becomes."""
     first_rows, problem = [], None
     async with _import_limiter:
         tables = await to_thread.run_sync(read_tables, request.content, request.mapping)
         try:
-            first_rows = (await to_thread.run_sync(_list_rows, tables, request))[:1]
+            first_rows = await to_thread.run_sync(_list_first_rows, tables, request)
         except RuleError as error:
             problem = error.message
     async with open_read_session() as session:

@@ -29,6 +29,7 @@ class Term(StrEnum):
     UNIT = "unit"
     PACK_SIZE = "pack_size"
     QUANTITY = "quantity"
+    SIZE = "size"
     PRICE = "price"
     COST = "cost"
     TOTAL = "total"
@@ -61,6 +62,7 @@ _TERMS_BY_KEY = index_synonyms(
         "gekaufte menge, quantite achetee, conditionnement",
         Term.QUANTITY: "quantity, qty, quantidade, qtd, qtde, quant, cantidad, cant, menge, "
         "anzahl, quantite, qte",
+        Term.SIZE: "size, weight, tamanho, peso, embalagem, tamano, grosse, gewicht, poids",
         Term.PRICE: "price, preco, precio, preis, prix",
         Term.COST: "cost, valor, custo, costo, coste, kosten, cout, einkaufspreis",
         Term.TOTAL: "paid, price paid, amount paid, purchase price, purchase cost, total, "
@@ -98,12 +100,12 @@ _UNITS_BY_KEY = index_synonyms(
         "in2": "in2, sq in, square inch, square inches",
         "ft2": "ft2, sq ft, square foot, square feet",
         # Whatever is counted. A dozen or a pack of unknown size would give a wrong cost per piece.
-        "unit": "unit, units, u, un, und, unid, ud, uds, pc, pcs, piece, pieces, each, ea, item, "
-        "items, skein, skeins, ball, balls, sheet, sheets, roll, rolls, pair, pairs, spool, "
-        "spools, unidade, unidades, peca, pecas, novelo, novelos, folha, folhas, rolo, rolos, "
-        "par, pares, cone, cones, unidad, pieza, piezas, ovillo, ovillos, hoja, hojas, rollo, "
-        "rollos, stuck, stueck, stk, knauel, blatt, rolle, paar, unite, unites, pelote, feuille, "
-        "rouleau, paire",
+        "unit": "unit, units, u, un, und, unid, ud, uds, pc, pcs, piece, pieces, each, ea, ct, "
+        "item, items, skein, skeins, ball, balls, sheet, sheets, roll, rolls, pair, pairs, "
+        "spool, spools, unidade, unidades, peca, pecas, novelo, novelos, folha, folhas, rolo, "
+        "rolos, par, pares, cone, cones, unidad, pieza, piezas, ovillo, ovillos, hoja, hojas, "
+        "rollo, rollos, stuck, stueck, stk, knauel, blatt, rolle, paar, unite, unites, pelote, "
+        "feuille, rouleau, paire",
     }
 )
 # As in `Quantity (g)`, `Menge in kg`, `Price per m` and `Preço/kg`.
