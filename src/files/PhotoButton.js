@@ -17,7 +17,10 @@ import { usePhotoUpload } from './usePhotoUpload';
  */
 export function PhotoButton({ label, url, size = 44, onChange, onUploadingChange }) {
   const { t } = useTranslation();
-  const { progress, sourceActions } = usePhotoUpload({ onUploaded: onChange, onUploadingChange });
+  const { progress, sourceActions } = usePhotoUpload({
+    onUploaded: ([upload]) => onChange(upload),
+    onUploadingChange,
+  });
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   return (

@@ -77,7 +77,9 @@ export function PhotoGrid({ photos, maxCount, hasCover, onChange, onUploadingCha
   const { t } = useTranslation();
   const [viewer, setViewer] = useState({ visible: false });
   // An upload takes long enough for another photo to be removed meanwhile.
-  const addPhoto = useStableCallback(({ id, url }) => onChange([...photos, { id, url }]));
+  const addPhotos = useStableCallback((uploads) =>
+    onChange([...photos, ...uploads.map(({ id, url }) => ({ id, url }))]),
+  );
   const size = hasCover ? COVER_TILE_SIZE : TILE_SIZE;
   const images = photos.map((photo, index) => ({
     ...photo,
@@ -110,7 +112,12 @@ export function PhotoGrid({ photos, maxCount, hasCover, onChange, onUploadingCha
         </View>
       ))}
       {onChange && photos.length < maxCount ? (
-        <AddPhotoTile size={size} onUploaded={addPhoto} onUploadingChange={onUploadingChange} />
+        <AddPhotoTile
+          size={size}
+          maxCount={maxCount - photos.length}
+          onUploaded={addPhotos}
+          onUploadingChange={onUploadingChange}
+        />
       ) : null}
       <ImageViewer
         {...viewer}

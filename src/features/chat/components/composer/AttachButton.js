@@ -10,7 +10,7 @@ import { useAdapters } from '../../../../adapters/context';
 import { checkFile } from '../../../../files/uploads';
 import { ActionSheet } from '../../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../../ui/controls/Button';
-import { usePickPhoto } from '../../../../files/usePickPhoto';
+import { usePickPhotos } from '../../../../files/usePickPhotos';
 import { MAX_ALBUM_SIZE } from '../../messageRows';
 
 /**
@@ -20,7 +20,7 @@ import { MAX_ALBUM_SIZE } from '../../messageRows';
 export function AttachButton({ files, onChange, onError }) {
   const { t } = useTranslation('chat');
   const { pickers } = useAdapters();
-  const pickPhoto = usePickPhoto((photo) => attachFiles(() => [photo]));
+  const pickPhotos = usePickPhotos((photo) => attachFiles(() => [photo]));
   const [isOpen, setIsOpen] = useState(false);
 
   const photos = files.filter(({ isDocument }) => !isDocument);
@@ -53,12 +53,12 @@ export function AttachButton({ files, onChange, onError }) {
           {
             title: t('photo.camera'),
             icon: Camera,
-            onPress: () => attachFiles(async () => [await pickPhoto('camera')]),
+            onPress: () => attachFiles(() => pickPhotos('camera')),
           },
           {
             title: t('photo.library'),
             icon: ImageIcon,
-            onPress: () => attachFiles(() => pickers.pickPhotos(MAX_ALBUM_SIZE - photos.length)),
+            onPress: () => attachFiles(() => pickPhotos('library', MAX_ALBUM_SIZE - photos.length)),
           },
           {
             title: t('composer.chooseVideo'),

@@ -7,9 +7,10 @@ import { usePermissionErrorHandler } from './usePermissionErrorHandler';
 
 /**
  * `onRecover` gets the photo instead of the returned function when the app restarted meanwhile.
- * @returns {(source: 'camera' | 'library') => Promise<object | null>} Shows its own errors.
+ * @returns {(source: 'camera' | 'library', maxCount?: number) => Promise<object[]>} Shows its own
+ *   errors. The camera gives one photo at most.
  */
-export function usePickPhoto(onRecover) {
+export function usePickPhotos(onRecover) {
   const { t } = useTranslation();
   const { pickers } = useAdapters();
   const pathname = usePathname();
@@ -19,13 +20,14 @@ export function usePickPhoto(onRecover) {
   });
   useRecoveredPhoto(pathname, onRecover);
 
-  return async function pickPhoto(source) {
+  return async function pickPhotos(source, maxCount = 1) {
     try {
       await savePickerPathname(pathname);
-      return await pickers.pickPhoto(source);
+      if (source === 'library' && maxCount > 1) return await pickers.pickPhotos(maxCount);
+      return [await pickers.pickPhoto(source)].filter(Boolean);
     } catch (error) {
       await handleError(error);
-      return null;
+      return [];
     }
   };
 }
