@@ -36,6 +36,17 @@ async function pickFile(page, locator, file) {
   await chooser.setFiles(file);
 }
 
+/** The server handles the next `method` request to `url`, and the app gets no response. */
+async function loseNextResponse(page, url, method = 'POST') {
+  let isLost = false;
+  await page.route(url, async (route) => {
+    if (isLost || route.request().method() !== method) return route.fallback();
+    isLost = true;
+    await route.fetch();
+    return route.abort();
+  });
+}
+
 /** What the app handed to the system: `[{name: 'shareText' | 'openUrl' | …, argument}]`. */
 function getSystemCalls(page) {
   return page.evaluate(() => window.systemCalls ?? []);
@@ -51,6 +62,7 @@ module.exports = {
   getShownNotifications,
   getSystemCalls,
   getText,
+  loseNextResponse,
   openTab,
   pickDate,
   pickFile,

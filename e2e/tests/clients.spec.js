@@ -1,4 +1,4 @@
-const { getButton, getField, getText } = require('../support/actions');
+const { getButton, getField, getText, loseNextResponse } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const {
   chooseMenuAction,
@@ -41,13 +41,9 @@ test('journey: a new client, then a quote that starts from her', async ({ page }
 test('measurements that are retried after a lost response are stored once', async ({ page }) => {
   const { clientId } = await createOrder(member);
   await enterMeasurement(page, clientId);
-  await page.route(`${API_URL}/clients/*/measurement-sets/*`, async (route) => {
-    await route.fetch();
-    await route.abort();
-  });
+  await loseNextResponse(page, `${API_URL}/clients/*/measurement-sets/*`, 'PUT');
   await getModalButton(page, 'Save').click();
   await page.getByRole('alert').first().waitFor();
-  await page.unrouteAll();
 
   await getModalButton(page, 'Save').click();
 

@@ -1,4 +1,4 @@
-const { getButton, getField, getText } = require('../support/actions');
+const { getButton, getField, getText, loseNextResponse } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply, getPriceCardText } = require('../support/pricing');
 const {
@@ -24,17 +24,6 @@ async function saveThroughConflict(page, label) {
   await expect(getButton(page, label)).toHaveAttribute('aria-busy', 'false');
   await getButton(page, label).click();
   await expect(getText(page, CONFLICT_TITLE)).toBeHidden();
-}
-
-/** The server handles the next request with `method`, and the app gets no response. */
-async function dropNextResponse(page, method) {
-  let isDropped = false;
-  await page.route(/\/orders/, async (route) => {
-    if (isDropped || route.request().method() !== method) return route.fallback();
-    isDropped = true;
-    await route.fetch();
-    return route.abort();
-  });
 }
 
 async function tapTwice(page, locator, intervalMs) {
@@ -141,7 +130,7 @@ test('a create that is retried as a sale is stored once, delivered and paid', as
   await openApp(page, member, '/orders/new');
   await enterClient(page, 'Helena');
   await addFreeTextLine(page, 'Zip pouch', '18');
-  await dropNextResponse(page, 'POST');
+  await loseNextResponse(page, /\/orders/);
   await getButton(page, 'Create order').click();
   await getText(page, /We couldn’t reach Ourela/).waitFor();
   await page.getByRole('switch', { name: 'Already delivered and paid' }).click();
@@ -158,7 +147,7 @@ test('an edit that is retried after a lost response adds its line once', async (
   const order = await createOrder(member);
   await openApp(page, member, `/orders/edit/${order.id}`);
   await addFreeTextLine(page, 'Sleeves', '45');
-  await dropNextResponse(page, 'PATCH');
+  await loseNextResponse(page, /\/orders/, 'PATCH');
   await getButton(page, 'Save order').click();
   await getText(page, CONFLICT_TITLE).waitFor();
 
@@ -195,4 +184,37 @@ test('a double tap on Charge clears one product’s own price', async ({ page })
   await tapTwice(page, getButton(page, /^Charge/).first(), 500);
 
   expect(await listRecords(member, '/products?belowMargin=true')).toMatchObject([{ name: 'Tote' }]);
+});
+
+test('an order’s note keeps what another device added', async ({ page }) => {
+  const order = await createOrder(member, { notes: 'Ivory.' });
+  await openApp(page, member, `/orders/${order.id}`);
+  await getButton(page, /^Notes/).click();
+  await getField(page, 'Notes').fill('Ivory. No comb.');
+  await member.api.patch(`/orders/${order.id}`, { notes: 'Ivory. Three metres.' });
+
+  await saveThroughConflict(page, 'Save');
+
+  expect((await member.api.get(`/orders/${order.id}`)).notes).toBe(
+    'Ivory. Three metres.\nNo comb.',
+  );
+});
+
+test('a set of measurements keeps the values of two devices', async ({ page }) => {
+  const path = `/clients/${(await createOrder(member)).clientId}`;
+  const setPath = `${path}/measurement-sets/${crypto.randomUUID()}`;
+  const [waist, hip] = [
+    { label: 'Waist', value: '70' },
+    { label: 'Hip', value: '98' },
+  ];
+  await member.api.put(setPath, { unit: 'cm', measurements: [waist] });
+  await openApp(page, member, path);
+  await getButton(page, /^Waist/).click();
+  await getField(page, 'Waist').fill('68');
+  await member.api.put(setPath, { unit: 'cm', measurements: [waist, hip] });
+
+  await saveThroughConflict(page, 'Save');
+
+  const [set] = (await member.api.get(path)).measurementSets;
+  expect(set.measurements).toMatchObject([{ ...waist, value: '68' }, hip]);
 });

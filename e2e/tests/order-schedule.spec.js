@@ -1,4 +1,11 @@
-const { getButton, getField, getSystemCalls, getText, pickDate } = require('../support/actions');
+const {
+  getButton,
+  getField,
+  getSystemCalls,
+  getText,
+  pickDate,
+  loseNextResponse,
+} = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createScheduledOrder, recordShortcutPayment } = require('../support/orders');
 const {
@@ -101,8 +108,7 @@ test('Remind opens WhatsApp with the amount due', async ({ page }) => {
 
 test('a refund whose response was lost is recorded once', async ({ page, consoleErrors }) => {
   const order = await openScheduledOrder(page);
-  const loseResponse = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/refunds', loseResponse, { times: 1 });
+  await loseNextResponse(page, '**/refunds');
   await chooseMenuAction(page, 'Record a refund');
   await getField(page, 'Amount').fill('96.15');
   await getButton(page, 'Record refund').click();

@@ -142,3 +142,20 @@ test('the app starts with a half-written cache', async ({ page, ana }) => {
 
   await expect(getText(page, 'Helena Prado')).toBeVisible();
 });
+
+test('a purchase does not start from a stored price', async ({ page, ana }) => {
+  const { id } = await createSupply(ana);
+  await openApp(page, ana, `/supplies/stock/${id}`);
+  await waitUntilStored(page, `["supplies","detail","${id}"]`);
+  await ana.api.patch(`/supplies/${id}`, { purchasePrice: '36' });
+  let restoreConnection;
+  const connection = new Promise((resolve) => (restoreConnection = resolve));
+  await page.route(`**/supplies/${id}`, (route) => connection.then(() => route.fallback()));
+  await page.reload();
+  await expect(getButton(page, 'Bought more')).toBeDisabled();
+
+  restoreConnection();
+  await getButton(page, 'Bought more').click();
+
+  await expect(getField(page, 'Total paid')).toHaveValue('36');
+});

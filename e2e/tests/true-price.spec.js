@@ -1,4 +1,11 @@
-const { getButton, getField, getText, openTab, pickFile } = require('../support/actions');
+const {
+  getButton,
+  getField,
+  getText,
+  openTab,
+  pickFile,
+  loseNextResponse,
+} = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const {
   buildCsvFile,
@@ -144,9 +151,7 @@ test('a conversion whose response was lost is not repeated', async ({ page }) =>
   await chooseCurrency(page, 'JPY');
   await page.getByRole('radio', { name: /^Convert them/ }).click();
   await getField(page, '1 USD is worth').fill('150');
-  await page.route('**/me/currency', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseNextResponse(page, '**/me/currency');
 
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toBeVisible();

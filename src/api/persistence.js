@@ -105,3 +105,11 @@ export function isRestoredData(data) {
   const predicate = ({ state }) => state.data === data && state.dataUpdateCount === 0;
   return data !== undefined && queryClient.getQueryCache().findAll({ predicate }).length > 0;
 }
+
+/**
+ * True until the server has given or confirmed the data of a `useQuery` result. Reading
+ * `dataUpdatedAt` renders the caller again after a refresh that returns the same data.
+ */
+export function isUnconfirmed({ data, dataUpdatedAt }) {
+  return !dataUpdatedAt || isRestoredData(data);
+}

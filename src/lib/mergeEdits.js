@@ -56,3 +56,9 @@ export function mergeEdits(base, edited, latest, options = {}) {
   }
   return merged;
 }
+
+/** `latest`, followed by what `edited` adds to `base`, or by all of `edited` if it rewrites `base`. */
+export function mergeText(base, edited, latest) {
+  const addition = edited.startsWith(base) ? edited.slice(base.length).trim() : edited;
+  return [latest, addition].filter(Boolean).join('\n');
+}

@@ -1,4 +1,4 @@
-import { mergeEdits, pickChanges } from './mergeEdits';
+import { mergeEdits, mergeText, pickChanges } from './mergeEdits';
 
 const veil = { id: 'veil', qty: '1', price: '350' };
 const comb = { id: 'comb', qty: '1', price: '20' };
@@ -57,4 +57,12 @@ test('a moved line keeps its index when another is added elsewhere', () => {
   );
 
   expect(merged.photos).toEqual([second, first, added]);
+});
+
+test.each([
+  ['Ivory. No comb.', 'Ivory. Long.\nNo comb.'],
+  ['White.', 'Ivory. Long.\nWhite.'],
+  ['Ivory.', 'Ivory. Long.'],
+])('mergeText keeps the latest text and the edit %j', (edited, expected) => {
+  expect(mergeText('Ivory.', edited, 'Ivory. Long.')).toBe(expected);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { mergeEdits } from '../../lib/mergeEdits';
 import { formatDecimalInput, parseDecimalInput } from '../../lib/numberInput';
 import { DEVICE_LOCALE } from '../../lib/region';
 
@@ -29,7 +30,13 @@ export function buildSetValues(set) {
     label,
     value: formatDecimalInput(value),
   }));
-  return { ...set, measurements };
+  return { id: set.id, measuredOn: set.measuredOn, unit: set.unit, measurements };
+}
+
+/** The values of a set are in its unit, so after a change of unit the edited rows stay whole. */
+export function mergeSetValues(base, edited, latest) {
+  if (edited.unit !== latest.unit) return edited;
+  return mergeEdits(base, edited, latest, { getLineId: ({ label }) => label });
 }
 
 /** A row without a value is left out. */

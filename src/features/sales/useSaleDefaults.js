@@ -1,13 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { isRestoredData } from '../../api/persistence';
+import { isUnconfirmed } from '../../api/persistence';
 import { useAtelier } from '../atelier/api';
 import { useClient } from './api';
-
-/** Reading `dataUpdatedAt` renders the caller again after a refresh that returns the same data. */
-function isUnconfirmed({ data, dataUpdatedAt }) {
-  return !dataUpdatedAt || isRestoredData(data);
-}
 
 /**
  * What a new quote or order starts with: the atelier's tax, and the client of the route's

@@ -7,8 +7,14 @@ import { Button } from '../../../ui/controls/Button';
 import { useAction } from '../../../ui/controls/useAction';
 import { ApiError } from '../../../api/ApiError';
 import { FormSheet } from '../../../ui/forms/FormSheet';
+import { fetchClient } from '../../sales/api';
 import { deleteMeasurementSet, saveMeasurementSet, useMeasurementDefaults } from '../api';
-import { buildNewSetValues, buildSetBody, buildSetValues } from '../measurementForm';
+import {
+  buildNewSetValues,
+  buildSetBody,
+  buildSetValues,
+  mergeSetValues,
+} from '../measurementForm';
 import { MeasurementFields } from './MeasurementFields';
 
 /** Edits `set`, or a new one without it. */
@@ -17,6 +23,11 @@ export function MeasurementSheet({ client, set, visible, onClose }) {
   const today = useToday();
   const { data: defaults } = useMeasurementDefaults();
   const [latestSet] = client.measurementSets;
+
+  async function fetchSetValues() {
+    const { measurementSets } = await fetchClient(client.id);
+    return buildSetValues(measurementSets.find(({ id }) => id === set.id) ?? set);
+  }
 
   async function saveSet(values) {
     const body = buildSetBody(values);
@@ -50,6 +61,8 @@ export function MeasurementSheet({ client, set, visible, onClose }) {
       createValues={() =>
         set ? buildSetValues(set) : buildNewSetValues({ latestSet, defaults, today })
       }
+      fetchValues={set && fetchSetValues}
+      mergeValues={mergeSetValues}
       onSubmit={saveSet}
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../session/store';
@@ -11,7 +12,21 @@ import { formatSaleNumber } from '../../sales/labels';
 import { DateRow } from '../../sales/components/DateRow';
 import { NotesRow } from '../../sales/components/NotesRow';
 import { useAction } from '../../../ui/controls/useAction';
-import { updateOrder } from '../api';
+import { fetchOrder, updateOrder } from '../api';
+
+/** Saves the note `name` over the `version` that its sheet last compared it with. */
+function OrderNoteRow({ order, name, onSave, ...props }) {
+  const versionRef = useRef(null);
+
+  async function fetchText() {
+    const latest = await fetchOrder(order.id);
+    versionRef.current = latest.version;
+    return latest[name];
+  }
+
+  const saveText = (text) => onSave({ [name]: text, version: versionRef.current });
+  return <NotesRow {...props} value={order[name]} fetchText={fetchText} onChangeText={saveText} />;
+}
 
 export function OrderDetails({ order, onContact }) {
   const { t } = useTranslation('orders');
@@ -40,18 +55,18 @@ export function OrderDetails({ order, onContact }) {
           isWrite
           onChangeText={rescheduling.run}
         />
-        <NotesRow
-          value={order.notes}
+        <OrderNoteRow
+          order={order}
+          name="notes"
           placeholder={t('sales:notesHint')}
-          isWrite
-          onChangeText={(notes) => saveChanges({ notes, version: order.version })}
+          onSave={saveChanges}
         />
-        <NotesRow
+        <OrderNoteRow
+          order={order}
+          name="privateNote"
           label={t('sales:privateNote')}
-          value={order.privateNote}
           placeholder={t('sales:privateNoteHint')}
-          isWrite
-          onChangeText={(privateNote) => saveChanges({ privateNote, version: order.version })}
+          onSave={saveChanges}
         />
         {order.quoteId ? (
           <Row

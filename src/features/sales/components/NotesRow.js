@@ -2,14 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createTextRules } from '../../../lib/formRules';
+import { mergeText } from '../../../lib/mergeEdits';
 import { FormField } from '../../../ui/forms/FormField';
 import { Row } from '../../../ui/content/Row';
 import { FormSheet } from '../../../ui/forms/FormSheet';
 
-/** With `isWrite`, `onChangeText` saves to the server and may reject. */
-export function NotesRow({ label, value, placeholder, isWrite, onChangeText }) {
+function buildValues(text) {
+  return { notes: text ?? '' };
+}
+
+function mergeValues(base, edited, latest) {
+  // A save whose response was lost has stored the trimmed text.
+  if (edited.notes.trim() === latest.notes) return edited;
+  return buildValues(mergeText(base.notes, edited.notes, latest.notes));
+}
+
+/** With `fetchText`, which resolves to the stored text, `onChangeText` saves it and may reject. */
+export function NotesRow({ label, value, placeholder, fetchText, onChangeText }) {
   const { t } = useTranslation('sales');
   const title = label ?? t('notes');
+  const isWrite = Boolean(fetchText);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -25,7 +37,9 @@ export function NotesRow({ label, value, placeholder, isWrite, onChangeText }) {
         title={title}
         submitLabel={t(isWrite ? 'actions.save' : 'actions.done')}
         isWrite={isWrite}
-        createValues={() => ({ notes: value ?? '' })}
+        createValues={() => buildValues(value)}
+        fetchValues={fetchText && (() => fetchText().then(buildValues))}
+        mergeValues={mergeValues}
         onSubmit={({ notes }) => onChangeText(notes.trim())}
         onClose={() => setIsOpen(false)}
       >

@@ -1,10 +1,16 @@
 import { randomUUID } from 'expo-crypto';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createDecimalRules, QUANTITY_LIMITS } from '../../../lib/formRules';
 import { formatMoneyInput, parseDecimalInput, parseMoneyInput } from '../../../lib/numberInput';
-import { formatQuantityInput, formatUnit } from '../../../lib/units';
+import {
+  calculateUnitCost,
+  formatQuantityInput,
+  formatUnit,
+  formatUnitCost,
+} from '../../../lib/units';
 import { useCurrency, useToday } from '../../../session/store';
 import { Text } from '../../../ui/content/Text';
 import { DateField } from '../../../ui/forms/DateField';
@@ -13,13 +19,32 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { FormSheet } from '../../../ui/forms/FormSheet';
 import { recordPurchases } from '../api';
 
+/** Shows a changed quantity whose total was left as it was, before it reprices her products. */
+function UnitCost({ control, index, unit }) {
+  const { t } = useTranslation('supplies');
+  const currency = useCurrency();
+  const { qty = '', price = '' } = useWatch({ control, name: `lines.${index}` }) ?? {};
+  const [purchaseQty, purchasePrice] = [parseDecimalInput(qty).value, parseMoneyInput(price).value];
+  if (!Number(purchaseQty) || !purchasePrice) return null;
+  const unitCost = formatUnitCost(
+    calculateUnitCost({ purchaseQty, purchasePrice, unit }),
+    currency,
+  );
+  return <Text variant="small">{`${unitCost} ${t('perUnit', { unit: formatUnit(unit) })}`}</Text>;
+}
+
 function PurchaseFields({ control, index, line }) {
   const { t } = useTranslation('stock');
   const currency = useCurrency();
   const fieldProps = { control, inputMode: 'decimal', selectTextOnFocus: true };
   return (
     <View className="gap-2">
-      <Text variant="strong">{line.name}</Text>
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="strong" className="shrink">
+          {line.name}
+        </Text>
+        <UnitCost control={control} index={index} unit={line.unit} />
+      </View>
       <View className="flex-row gap-2.5">
         <FormField
           {...fieldProps}

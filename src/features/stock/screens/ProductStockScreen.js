@@ -1,28 +1,23 @@
 import { useLocalSearchParams } from 'expo-router';
-import Layers from 'lucide-react-native/icons/layers';
-import Ruler from 'lucide-react-native/icons/ruler';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useProduct } from '../../products/api';
-import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 import { recordBatch, recordCount, useMovements } from '../api';
 import { MovementList } from '../components/MovementList';
 import { QuantitySheet } from '../components/QuantitySheet';
+import { StockActions } from '../components/StockActions';
 import { StockCard } from '../components/StockCard';
 
-const TILE_ICONS = { batch: Layers, count: Ruler };
-
-function ProductStock({ product, movements }) {
+function ProductStock({ query, movements }) {
   const { t } = useTranslation('stock');
   const [openKind, setOpenKind] = useState(null);
-  const { id, name, onHand, batchUnit: unit } = product;
+  const { id, name, onHand, batchSize, batchUnit: unit } = query.data;
   // An uncounted product keeps no pieces, so its order would take the batch's supplies again.
-  const kinds = onHand === null ? ['count'] : Object.keys(TILE_ICONS);
+  const kinds = onHand === null ? ['count'] : ['batch', 'count'];
   const sheetProps = { name, unit, onClose: () => setOpenKind(null) };
 
   return (
@@ -34,17 +29,7 @@ function ProductStock({ product, movements }) {
         header={
           <>
             <StockCard onHand={onHand} unit={unit} />
-            <View className="flex-row gap-2.5">
-              {kinds.map((kind) => (
-                <ShortcutTile
-                  key={kind}
-                  icon={TILE_ICONS[kind]}
-                  label={t(`${kind}.title`)}
-                  isWrite
-                  onPress={() => setOpenKind(kind)}
-                />
-              ))}
-            </View>
+            <StockActions query={query} kinds={kinds} onSelect={setOpenKind} />
           </>
         }
       />
@@ -58,7 +43,7 @@ function ProductStock({ product, movements }) {
         {...sheetProps}
         kind="batch"
         visible={openKind === 'batch'}
-        initialQty={product.batchSize}
+        initialQty={batchSize}
         onSubmit={(body) => recordBatch(id, body)}
       />
     </>
@@ -75,7 +60,7 @@ export function ProductStockScreen() {
     <Screen>
       <ScreenHeader hasBack overline={t('stock.title')} title={query.data?.name ?? ''} />
       <QueryView query={query}>
-        {(product) => <ProductStock product={product} movements={{ ...movements, refetch }} />}
+        {() => <ProductStock query={query} movements={{ ...movements, refetch }} />}
       </QueryView>
     </Screen>
   );

@@ -1,10 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
-import Ruler from 'lucide-react-native/icons/ruler';
-import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { calculateUnitCost, formatUnitCost } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
@@ -12,21 +8,20 @@ import { AmountCardFigure } from '../../../ui/content/Card';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
-import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 import { updateSupply, useSupply } from '../../supplies/api';
 import { recordCount, useMovements, usePurchases, useSupplyDemand } from '../api';
 import { MovementList } from '../components/MovementList';
 import { PurchaseList } from '../components/PurchaseList';
 import { PurchaseSheet } from '../components/PurchaseSheet';
 import { QuantitySheet } from '../components/QuantitySheet';
+import { StockActions } from '../components/StockActions';
 import { StockCard } from '../components/StockCard';
 
-const TILE_ICONS = { purchase: ShoppingBag, count: Ruler, minimum: Bell };
-
-function SupplyOverview({ supply, neededQty, onOpenSheet }) {
+function SupplyOverview({ query, neededQty, onOpenSheet }) {
   const { t } = useTranslation('stock');
+  const supply = query.data;
   const unitCost = formatUnitCost(calculateUnitCost(supply), useCurrency());
-  const kinds = supply.onHand === null ? ['purchase', 'count'] : Object.keys(TILE_ICONS);
+  const kinds = supply.onHand === null ? ['purchase', 'count'] : ['purchase', 'count', 'minimum'];
   return (
     <>
       <StockCard
@@ -38,17 +33,7 @@ function SupplyOverview({ supply, neededQty, onOpenSheet }) {
           <AmountCardFigure label={t(`supplies:cost.per.${supply.unit}`)} value={unitCost} />
         }
       />
-      <View className="flex-row gap-2.5">
-        {kinds.map((kind) => (
-          <ShortcutTile
-            key={kind}
-            icon={TILE_ICONS[kind]}
-            label={t(`${kind}.title`)}
-            isWrite
-            onPress={() => onOpenSheet(kind)}
-          />
-        ))}
-      </View>
+      <StockActions query={query} kinds={kinds} onSelect={onOpenSheet} />
     </>
   );
 }
@@ -104,7 +89,7 @@ export function SupplyStockScreen() {
               header={
                 <>
                   <SupplyOverview
-                    supply={supply}
+                    query={query}
                     neededQty={demand.data?.neededQty}
                     onOpenSheet={setOpenKind}
                   />

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
+import { isUnconfirmed } from '../../../api/persistence';
 import { formatQuantity } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
@@ -106,6 +107,7 @@ export function ToBuyScreen() {
           <Button
             title={t('toBuy.record', { count: selectedItems.length })}
             isWrite
+            disabled={isUnconfirmed(query)}
             onPress={() => setPurchaseLines(selectedItems.map(buildPurchaseLine))}
             className="flex-1"
           />
