@@ -1,6 +1,7 @@
-const { getButton, getField, getText, openTab } = require('../support/actions');
+const { getButton, getField, getText, openTab, loseNextResponse } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
+const { getDate, getModalButton } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 let member;
@@ -52,11 +53,7 @@ test('a sale that is changed and sent again after a lost response is stored once
   page,
 }) => {
   await chooseApron(page);
-  const loseResponse = async (route) => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route(/\/orders$/, loseResponse, { times: 1 });
+  await loseNextResponse(page, /\/orders$/);
   await getButton(page, /^Sold for/).click();
   await expect(page.getByRole('alert')).toBeVisible();
 
@@ -65,6 +62,72 @@ test('a sale that is changed and sent again after a lost response is stored once
 
   await expect(getText(page, 'Sale of $140.00 saved')).toBeVisible();
   expect(await listOrders()).toMatchObject([{ paid: '140.00' }]);
+});
+
+test('a sale that was emptied after a lost response is not replaced by the next', async ({
+  page,
+}) => {
+  await chooseApron(page);
+  await loseNextResponse(page, /\/orders$/);
+  await getButton(page, /^Sold for/).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await getButton(page, 'One less: Linen apron').click();
+
+  await getButton(page, /^Linen apron/).click();
+  await getButton(page, /^Sold for/).click();
+
+  await expect(getText(page, 'Today: 2 sales · $140.00')).toBeVisible();
+});
+
+test('a counted product shows what is left after a sale', async ({ page }) => {
+  const [apron] = (await member.api.get('/products')).items;
+  await member.api.post(`/products/${apron.id}/stock-counts`, { qty: '8' });
+  await chooseApron(page);
+
+  await getButton(page, /^Sold for/).click();
+
+  await expect(getButton(page, /^Linen apron/)).toContainText('$70.00 · 7 left');
+});
+
+test('the products keep their order after a sale', async ({ page }) => {
+  await member.api.post('/products', { name: 'Zip pouch', customPrice: '18' });
+  await openApp(page, member, '/orders/quick-sale');
+  await getButton(page, /^Zip pouch/).click();
+
+  await getButton(page, /^Sold for/).click();
+
+  await expect(getText(page, 'Today: 1 sale · $18.00')).toBeVisible();
+  await expect(getButton(page, /^(Linen apron|Zip pouch)/)).toContainText(['apron', 'pouch']);
+});
+
+test('an expense that is corrected after a lost response is stored once', async ({ page }) => {
+  await openApp(page, member, '/money/expenses/new');
+  await getField(page, 'Amount').fill('45');
+  await getField(page, 'What for').fill('Table fee');
+  await loseNextResponse(page, /\/expenses$/);
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+
+  await getField(page, 'Amount').fill('54');
+  await getButton(page, 'Save').click();
+
+  await expect(getText(page, 'Expense saved')).toBeVisible();
+  expect((await member.api.get('/finances/summary')).expenseAmount).toBe('54.00');
+});
+
+test('an expense’s deletion can be repeated after a lost response', async ({ page }) => {
+  const body = { amount: '45', description: 'Table fee', category: 'marketing', spentOn: getDate(0) };
+  const { id } = await member.api.post('/expenses', body);
+  await openApp(page, member, `/money/expenses/${id}`);
+  await loseNextResponse(page, /\/expenses\//, 'DELETE');
+  await getButton(page, 'Delete').click();
+  await getModalButton(page, 'Delete').click();
+  await expect(getText(page, /couldn’t reach/)).toBeVisible();
+
+  await getButton(page, 'Delete').click();
+  await getModalButton(page, 'Delete').click();
+
+  await expect(getText(page, 'Expense deleted')).toBeVisible();
 });
 
 test('her tax is included in a quick sale', async ({ page }) => {

@@ -190,7 +190,7 @@ export const INVALIDATED_KEYS = {
   quoteRequestDeletion: [showcase.details, showcase.requests, notifications, home],
   report: [reports.all],
   savedMessage: [messages.all],
-  stock: [supplies.all, products.all],
+  stock: [supplies.all, products.all, ['money', 'quickSale']],
   supply: [supplies.all, products.all, money.all, home],
   // The showcase editor and the back office, which open in the web view.
   webPage: [

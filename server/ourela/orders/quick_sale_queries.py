@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.reads import fetch_all, select_columns
-from ourela.core.schemas import ApiModel, MoneyText
+from ourela.core.schemas import ApiModel, DecimalText, MoneyText
 from ourela.core.search import build_search_condition
 from ourela.orders.models import Order, OrderItem, OrderStatus
 from ourela.plans.models import Module
@@ -21,6 +21,7 @@ class QuickSaleProduct(ApiModel):
     id: UUID
     name: str
     selling_price: MoneyText
+    on_hand: DecimalText | None = Field(description="Null until the product is counted.")
     photo_id: UUID | None = Field(exclude=True)
 
     @computed_field  # type: ignore[prop-decorator]
@@ -45,7 +46,9 @@ async def _list_products(
         .scalar_subquery()
     )
     statement = (
-        select_columns(Product.id, Product.name, Product.selling_price, Product.photo_id)
+        select_columns(
+            Product.id, Product.name, Product.selling_price, Product.on_hand, Product.photo_id
+        )
         .filter_by(member_id=caller.id)
         .where(IS_SELLABLE, build_search_condition(Product.search_text, query))
         .order_by(sold_qty.desc().nulls_last(), col(Product.search_text))

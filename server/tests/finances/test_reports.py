@@ -150,6 +150,15 @@ def test_quick_sale_offers_the_most_sold_first(database, member):
     assert [product["name"] for product in products] == ["Tote", "Apron"]
 
 
+def test_quick_sale_gives_the_stock_of_counted_products(database, member):
+    store_product(database, member, name="Apron", search_text="apron", on_hand=7)
+    store_product(database, member, name="Tote", search_text="tote")
+
+    products = member.get("/orders/quick-sale").json()["products"]
+
+    assert [product["onHand"] for product in products] == ["7", None]
+
+
 def test_quick_sale_totals_her_day(database, member):
     product = store_product(database, member)
     sell_product(member, product, "2", "18")

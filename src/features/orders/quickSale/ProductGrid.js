@@ -1,13 +1,15 @@
 import PenLine from 'lucide-react-native/icons/pen-line';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatNumber } from '../../../lib/money';
 import { Badge } from '../../../ui/content/Badge';
 import { Icon } from '../../../ui/content/Icon';
 import { Picture } from '../../../ui/content/Picture';
 import { Text } from '../../../ui/content/Text';
 import { Touchable } from '../../../ui/controls/Touchable';
-import { mergeClasses, useIsLargeText } from '../../../ui/theme';
+import { mergeClasses, useIsLargeText, useIsNarrowWindow } from '../../../ui/theme';
 
 function GridCell({ className, ...props }) {
   return (
@@ -20,12 +22,30 @@ function GridCell({ className, ...props }) {
   );
 }
 
+/** `products` in the order of their first rendering, since each sale can change their ranking. */
+function useStableOrder(products) {
+  const [initialIds] = useState(() => products.map(({ id }) => id));
+  const getIndex = ({ id }) =>
+    initialIds.includes(id) ? initialIds.indexOf(id) : initialIds.length;
+  return [...products].sort((first, second) => getIndex(first) - getIndex(second));
+}
+
 /** `getCount(product)` is its quantity in the sale. */
 export function ProductGrid({ products, currency, getCount, onAdd, onAddOther }) {
   const { t } = useTranslation('quickSale');
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
+  const orderedProducts = useStableOrder(products);
+
+  function formatCaption({ sellingPrice, onHand }) {
+    const price = currency.format(sellingPrice);
+    if (!onHand) return price;
+    const count = Math.max(Number(onHand), 0);
+    return price + separator + t('left', { count, quantity: formatNumber(count) });
+  }
+
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {products.map((product) => (
+      {orderedProducts.map((product) => (
         <GridCell
           key={product.id}
           className={
@@ -42,7 +62,7 @@ export function ProductGrid({ products, currency, getCount, onAdd, onAddOther })
             <Text variant="label" numberOfLines={2}>
               {product.name}
             </Text>
-            <Text variant="caption">{currency.format(product.sellingPrice)}</Text>
+            <Text variant="caption">{formatCaption(product)}</Text>
           </View>
           {getCount(product) ? (
             <Badge

@@ -20,10 +20,15 @@ export function useQuickSaleForm(defaults) {
   const blankValues = buildSaleValues({ ...defaults, isTaxIncluded: true });
   const form = useForm({ defaultValues: { ...blankValues, method: lastMethod } });
   const values = useWatch({ control: form.control });
-  // It changes only after a success, so that a retry stores one sale.
+  // The same until the sale is stored or emptied, so that a retry stores one sale.
   const saleIdRef = useRef(null);
   const [lastSale, setLastSale] = useState(null);
   useUnsavedChangesGuard(values.items.length > 0);
+
+  function startNextSale() {
+    saleIdRef.current = null;
+    form.reset({ ...blankValues, method: form.getValues('method') });
+  }
 
   const selling = useAction(
     async () => {
@@ -38,10 +43,9 @@ export function useQuickSaleForm(defaults) {
         isDeliveredAndPaid: true,
         paymentMethod: method,
       });
-      saleIdRef.current = null;
       setLastSale(sale);
       setLastMethod(method);
-      form.reset({ ...blankValues, method });
+      startNextSale();
     },
     { onError: null },
   );
@@ -54,7 +58,10 @@ export function useQuickSaleForm(defaults) {
 
   function changeItem(item, difference) {
     if (selling.isRunning) return;
-    form.setValue('items', changeQuantity(form.getValues('items'), item, difference));
+    const items = changeQuantity(form.getValues('items'), item, difference);
+    // The next client's sale must not replace one whose response was lost, or take its discount.
+    if (items.length === 0) startNextSale();
+    else form.setValue('items', items);
   }
 
   const { total } = calculateSaleTotals(values, currency);

@@ -110,7 +110,7 @@ function QuickSaleForm({ defaults, query, search }) {
         </View>
       ) : null}
       {lastSale && lines.length === 0 ? <LastSaleNotice sale={lastSale} undoing={undoing} /> : null}
-      <Footer error={selling.error && getErrorMessage(selling.error)}>
+      <Footer error={lines.length > 0 && selling.error ? getErrorMessage(selling.error) : null}>
         <Button
           title={lines.length > 0 ? t('sell', { amount: currency.format(total) }) : t('prompt')}
           isWrite
