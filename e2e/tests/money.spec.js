@@ -116,7 +116,12 @@ test('an expense that is corrected after a lost response is stored once', async 
 });
 
 test('an expense’s deletion can be repeated after a lost response', async ({ page }) => {
-  const body = { amount: '45', description: 'Table fee', category: 'marketing', spentOn: getDate(0) };
+  const body = {
+    amount: '45',
+    description: 'Table fee',
+    category: 'marketing',
+    spentOn: getDate(0),
+  };
   const { id } = await member.api.post('/expenses', body);
   await openApp(page, member, `/money/expenses/${id}`);
   await loseNextResponse(page, /\/expenses\//, 'DELETE');

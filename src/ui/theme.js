@@ -5,6 +5,7 @@ import { extendTailwindMerge } from 'tailwind-merge';
 import { PALETTES, RADII, TYPE_SCALE } from './tokens';
 
 const LARGE_FONT_SCALE = 1.4;
+const NARROW_WINDOW_WIDTH = 360;
 
 const mergeTailwindClasses = extendTailwindMerge({
   extend: {
@@ -26,6 +27,10 @@ export function useColors() {
 /** Whether the phone's text size is so large that side-by-side content should stack. */
 export function useIsLargeText() {
   return useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+}
+
+export function useIsNarrowWindow() {
+  return useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 }
 
 /** A soft background with the text and icon colour that is readable on it. */

@@ -23,6 +23,13 @@ export function useProducts(params, queryKey = queryKeys.products.list) {
   return usePagedQuery({ queryKey, path: '/products', params });
 }
 
+/** True once the server has said that she has no product. */
+export function useHasNoProducts({ enabled }) {
+  const { list } = queryKeys.products;
+  const query = usePagedQuery({ queryKey: list, path: '/products', params: { limit: 1 }, enabled });
+  return enabled && query.data?.items.length === 0;
+}
+
 export function fetchProduct(productId) {
   return api.get(`/products/${productId}`);
 }

@@ -164,11 +164,14 @@ export function listUnitChoices(line) {
 
 /** The valid `values` for another size, whose own prices are still to be set. */
 export function scaleProductValues(values, percentage) {
-  function scaleQuantity(text) {
-    const quantity = new Fraction(parseDecimalInput(text).value ?? 1).mul(percentage).div(100);
+  function scaleQuantity(text, unit) {
+    const original = new Fraction(parseDecimalInput(text).value ?? 1);
+    const quantity = original.mul(percentage).div(100);
+    // Whole pieces stay whole: a smaller candle still takes one jar.
+    if (unit === PIECE && original.divisible(1)) return String(Math.max(quantity.round(), 1));
     return formatQuantityInput(quantity.lt(MIN_QUANTITY) ? MIN_QUANTITY : quantity);
   }
-  const scaleLine = (line) => ({ ...line, qty: scaleQuantity(line.qty) });
+  const scaleLine = (line) => ({ ...line, qty: scaleQuantity(line.qty, line.unit) });
   return {
     ...values,
     supplies: values.supplies.map(scaleLine),

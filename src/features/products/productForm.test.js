@@ -81,3 +81,16 @@ test('scaleProductValues scales the quantities and drops the own price', () => {
 
   expect(scaled).toMatchObject({ supplies: [{ qty: '1.875' }], customPrice: '' });
 });
+
+test.each([
+  ['1', '40', '1'],
+  ['1', '125', '1'],
+  ['24', '125', '30'],
+  ['0.5', '50', '0.25'],
+])('scaleProductValues makes %s pieces at %s percent %s', (qty, percentage, expected) => {
+  const supplies = [{ supply: { id: 'jar' }, qty, unit: 'unit' }];
+
+  const scaled = scaleProductValues({ ...emptyValues, supplies }, percentage);
+
+  expect(scaled.supplies[0].qty).toBe(expected);
+});

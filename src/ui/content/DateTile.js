@@ -21,7 +21,7 @@ export function DateTile({ date, tone: toneName }) {
         maxFontSizeMultiplier={1}
         className={mergeClasses('-mt-0.5', tone?.text ?? 'text-foreground')}
       >
-        {formatDate(date, 'shortMonth')}
+        {formatDate(date, 'shortMonth').replace('.', '')}
       </Text>
     </View>
   );

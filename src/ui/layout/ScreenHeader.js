@@ -1,15 +1,22 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { goBack } from '../../lib/navigation';
 import { IconButton } from '../controls/Button';
 import { Text } from '../content/Text';
 
 const LONG_TITLE_LENGTH = 18;
-// Between the back button and two actions.
-const NARROW_LONG_TITLE_LENGTH = 12;
+const BUTTON_WIDTH = 52;
+// The header's padding and the back button.
+const FIXED_WIDTH = 100;
+const CHARACTER_WIDTH = 14.5;
+
+/** The longest title that fits on one line between the back button and `actionCount` actions. */
+function calculateMaxLength(windowWidth, actionCount) {
+  return (windowWidth - FIXED_WIDTH - actionCount * BUTTON_WIDTH) / CHARACTER_WIDTH;
+}
 
 export function BackButton({ onPress = () => goBack() }) {
   const { t } = useTranslation();
@@ -18,8 +25,11 @@ export function BackButton({ onPress = () => goBack() }) {
 
 /** `children` are the circular actions at the right. */
 export function ScreenHeader({ overline, title = '', hasBack = false, onBack, children }) {
-  const isNarrow = hasBack && Children.toArray(children).length > 1;
-  const isLong = title.length > (isNarrow ? NARROW_LONG_TITLE_LENGTH : LONG_TITLE_LENGTH);
+  const { width } = useWindowDimensions();
+  // Any further children are the actions' sheets.
+  const actionCount = Math.min(Children.toArray(children).length, 2);
+  const maxLength = hasBack ? calculateMaxLength(width, actionCount) : LONG_TITLE_LENGTH;
+  const isLong = title.length > maxLength;
   return (
     <View className="min-h-[76px] flex-row items-center gap-2 px-5 pb-3.5 pt-3">
       {hasBack ? <BackButton onPress={onBack} /> : null}

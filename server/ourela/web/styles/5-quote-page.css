@@ -262,6 +262,7 @@
     font-weight: 500;
   }
   .quote-answers .button {
+    padding-inline: clamp(12px, 20vw - 52px, 24px);
     white-space: nowrap;
   }
   .quote-answers .button:last-child {

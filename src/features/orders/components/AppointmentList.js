@@ -23,7 +23,9 @@ const DURATION_MINUTES = 60;
 
 function formatStart({ startsOn, startTime }, dateFormat) {
   const parts = [formatDate(startsOn, dateFormat), startTime && formatTime(startTime)];
-  return parts.filter(Boolean).join(', ');
+  const text = parts.filter(Boolean).join(', ');
+  // Portuguese writes weekdays in lower case.
+  return text[0].toUpperCase() + text.slice(1);
 }
 
 /** `onEdit` receives the appointment to edit, or null to add one. */

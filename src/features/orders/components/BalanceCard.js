@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
 import { ProgressBar } from '../../../ui/content/ProgressBar';
 import { Text } from '../../../ui/content/Text';
-import { calculateProfit } from '../../sales/profit';
+import { calculateProfit, isProductLine } from '../../sales/profit';
 
 export function BalanceCard({ order, currency }) {
   const { t } = useTranslation('orders');
@@ -11,6 +11,7 @@ export function BalanceCard({ order, currency }) {
   const isCancelled = order.status === 'cancelled';
   const isPaidInFull = order.paid === order.total;
   const profit = isCancelled ? null : calculateProfit(order, currency);
+  const profitKey = order.items.every(isProductLine) ? 'balance.profit' : 'balance.productProfit';
 
   function getHeadline() {
     if (isCancelled) return { overline: t('balance.cancelled'), amount: paid };
@@ -22,9 +23,7 @@ export function BalanceCard({ order, currency }) {
   return (
     <AmountCard
       {...getHeadline()}
-      trailing={
-        profit && <AmountCardFigure label={t('balance.profit')} value={currency.format(profit)} />
-      }
+      trailing={profit && <AmountCardFigure label={t(profitKey)} value={currency.format(profit)} />}
     >
       <ProgressBar
         value={isPaidInFull ? 1 : Number(order.paid) / Number(order.total)}

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useCurrency } from '../../../session/store';
 import { Text } from '../../../ui/content/Text';
+import { useIsNarrowWindow } from '../../../ui/theme';
 
 const PART_CLASSES = {
   material: 'bg-cost-material',
@@ -46,13 +47,14 @@ const PartLabel = memo(function PartLabel({ part }) {
 
 const CostLegend = memo(function CostLegend({ pricing }) {
   const { format } = useCurrency();
+  const isNarrow = useIsNarrowWindow();
   const parts = PARTS.filter((part) =>
     part === 'fee' ? Number(pricing?.fee) > 0 : !pricing || part in pricing,
   );
   return (
     <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-2 gap-y-1">
       {parts.map((part) => (
-        <View key={part} accessible className="grow">
+        <View key={part} accessible className={isNarrow ? 'w-[48%]' : 'grow'}>
           <PartLabel part={part} />
           <Text isTabular maxFontSizeMultiplier={1.3} className="font-semibold text-on-inverse">
             {pricing ? format(pricing[part]) : '—'}

@@ -7,6 +7,7 @@ import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { SupplyPickerSheet } from '../../supplies/components/SupplyPickerSheet';
+import { useHasNoProducts } from '../api';
 import { MAX_PHOTO_COUNT, PRODUCT_RULES } from '../productForm';
 import { useIsSellable } from '../useLivePricing';
 import { useProductEditor } from '../useProductEditor';
@@ -32,6 +33,8 @@ const ProductFields = memo(function ProductFields({
   onUploadingChange,
 }) {
   const { t } = useTranslation('products');
+  // A first product has no other to take as a component.
+  const isFirstProduct = useHasNoProducts({ enabled: isNew });
   const nameField = (
     <FormField
       control={form.control}
@@ -47,13 +50,15 @@ const ProductFields = memo(function ProductFields({
     <ScreenScroll ref={scrollRef}>
       {isNew ? nameField : null}
       <RecipeLines form={form} listName="supplies" renderPicker={renderSupplyPicker} />
-      <RecipeLines
-        form={form}
-        listName="components"
-        renderPicker={({ selectedIds, ...props }) => (
-          <ComponentPickerSheet {...props} excludedIds={[productId, ...selectedIds]} />
-        )}
-      />
+      {isFirstProduct ? null : (
+        <RecipeLines
+          form={form}
+          listName="components"
+          renderPicker={({ selectedIds, ...props }) => (
+            <ComponentPickerSheet {...props} excludedIds={[productId, ...selectedIds]} />
+          )}
+        />
+      )}
       <LabourSection control={form.control} />
       <ExtrasSection form={form} />
       {isNew ? null : nameField}

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
@@ -18,9 +18,12 @@ export function AddProductScreen() {
   const { data: product } = useProduct(productId);
   const { list: drafts } = useQuotes({ status: 'draft' });
 
-  function openEditor(id) {
-    router.replace({ pathname: '/quotes/[id]', params: { id, productId } });
-  }
+  const buildHref = (id) => ({ pathname: '/quotes/[id]', params: { id, productId } });
+  const openEditor = (id) => router.replace(buildHref(id));
+
+  // Without a draft there is nothing to choose. A stale list may lack one.
+  if (drafts.data?.items.length === 0 && !drafts.isStale)
+    return <Redirect href={buildHref('new')} />;
 
   return (
     <Screen>

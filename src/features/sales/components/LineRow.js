@@ -7,19 +7,23 @@ import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
+import { useIsNarrowWindow } from '../../../ui/theme';
 
 export function LineRow({ line, currency, onPress }) {
   const { t } = useTranslation('sales');
+  const isNarrow = useIsNarrowWindow();
   const optionLabel = t(line.isSelected ? 'lines.chosen' : 'optional');
   return (
     <Row
       leading={
-        <Picture
-          url={line.photoUrl}
-          name={line.unitCost && line.description}
-          icon={PenLine}
-          size={44}
-        />
+        isNarrow ? null : (
+          <Picture
+            url={line.photoUrl}
+            name={line.unitCost && line.description}
+            icon={PenLine}
+            size={44}
+          />
+        )
       }
       title={line.description}
       titleLines={onPress ? 2 : 0}
