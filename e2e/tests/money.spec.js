@@ -21,6 +21,13 @@ async function chooseApron(page) {
   await getButton(page, /^Linen apron/).click();
 }
 
+async function sellWithLostResponse(page) {
+  await chooseApron(page);
+  await loseNextResponse(page, /\/orders$/);
+  await getButton(page, /^Sold for/).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+}
+
 test('a sale and an expense give the month’s figure on Home', async ({ page }) => {
   await chooseApron(page);
   await getButton(page, 'Sold for $70.00').click();
@@ -52,10 +59,7 @@ test('a double tap records one sale, without a client', async ({ page }) => {
 test('a sale that is changed and sent again after a lost response is stored once', async ({
   page,
 }) => {
-  await chooseApron(page);
-  await loseNextResponse(page, /\/orders$/);
-  await getButton(page, /^Sold for/).click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await sellWithLostResponse(page);
 
   await getButton(page, 'One more: Linen apron').click();
   await getButton(page, 'Sold for $140.00').click();
@@ -67,10 +71,7 @@ test('a sale that is changed and sent again after a lost response is stored once
 test('a sale that was emptied after a lost response is not replaced by the next', async ({
   page,
 }) => {
-  await chooseApron(page);
-  await loseNextResponse(page, /\/orders$/);
-  await getButton(page, /^Sold for/).click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await sellWithLostResponse(page);
   await getButton(page, 'One less: Linen apron').click();
 
   await getButton(page, /^Linen apron/).click();
