@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
+import { Icon, IconCircle } from './Icon';
 import { Text } from './Text';
 import { mergeClasses, useIsLargeText } from '../theme';
 import { Touchable } from '../controls/Touchable';
@@ -68,6 +68,11 @@ export function Row({
       {hasChevron ? <Icon icon={ChevronRight} size={18} color="secondary" /> : null}
     </Container>
   );
+}
+
+/** A decorative IconCircle, which gives its width to the title when text is large. */
+export function RowIcon(props) {
+  return useIsLargeText() ? null : <IconCircle {...props} />;
 }
 
 /** A row's figure, over a caption or over `children` such as a Badge. */

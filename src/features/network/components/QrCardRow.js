@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { useAction } from '../../../ui/controls/useAction';
 import { useColors } from '../../../ui/theme';
 import { fetchQrCard } from '../api';
@@ -20,7 +19,7 @@ export function QrCardRow() {
   return (
     <Row
       isWrite
-      leading={<IconCircle icon={QrCode} size={44} iconSize={20} />}
+      leading={<RowIcon icon={QrCode} size={44} iconSize={20} />}
       title={t('qrCard.title')}
       subtitle={t('qrCard.hint')}
       trailing={

@@ -3,8 +3,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import { useTranslation } from 'react-i18next';
 
 import { useHasModule } from '../../../session/store';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 
 export function RequestsLink({ newCount }) {
   const { t } = useTranslation('network');
@@ -12,7 +11,7 @@ export function RequestsLink({ newCount }) {
   return (
     <Row
       leading={
-        <IconCircle icon={Inbox} size={44} iconSize={20} tone={newCount ? 'accent' : 'neutral'} />
+        <RowIcon icon={Inbox} size={44} iconSize={20} tone={newCount ? 'accent' : 'neutral'} />
       }
       title={t('requests.new', { count: newCount })}
       subtitle={t(newCount ? hintKey : 'requests.noneNew')}

@@ -6,10 +6,9 @@ import { useOptimisticValues } from '../../../api/optimistic';
 import { queryKeys } from '../../../api/queryKeys';
 import { useAdapters } from '../../../adapters/context';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
 import { Notice } from '../../../ui/content/Notice';
 import { QueryPlaceholder } from '../../../ui/layout/QueryView';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { Switch } from '../../../ui/controls/Switch';
 import { Text } from '../../../ui/content/Text';
@@ -64,7 +63,7 @@ export function NotificationSwitches() {
         {SWITCHABLE_CATEGORIES.map((category) => (
           <Row
             key={category}
-            leading={<IconCircle icon={CATEGORY_ICONS[category]} size={34} />}
+            leading={<RowIcon icon={CATEGORY_ICONS[category]} size={34} />}
             title={t(`categories.${category}`)}
             trailing={
               <Switch

@@ -1,14 +1,13 @@
 import { ActivityIndicator } from 'react-native';
 
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { useColors } from '../../../ui/theme';
 
 export function SettingsRow({ icon, hasChevron = true, isLoading = false, onPress, ...props }) {
   const { secondary } = useColors();
   return (
     <Row
-      leading={<IconCircle icon={icon} size={34} />}
+      leading={<RowIcon icon={icon} size={34} />}
       trailing={isLoading ? <ActivityIndicator color={secondary} aria-hidden /> : null}
       hasChevron={hasChevron && !isLoading}
       aria-busy={isLoading}

@@ -14,6 +14,7 @@ import {
 import { useCurrency, useToday } from '../../../session/store';
 import { Text } from '../../../ui/content/Text';
 import { DateField } from '../../../ui/forms/DateField';
+import { FieldRow } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
 import { showToast } from '../../../ui/overlays/Toast';
 import { FormSheet } from '../../../ui/forms/FormSheet';
@@ -45,14 +46,13 @@ function PurchaseFields({ control, index, line }) {
         </Text>
         <UnitCost control={control} index={index} unit={line.unit} />
       </View>
-      <View className="flex-row gap-2.5">
+      <FieldRow>
         <FormField
           {...fieldProps}
           name={`lines.${index}.qty`}
           rules={createDecimalRules(QUANTITY_LIMITS)}
           label={t('purchase.qty')}
           suffix={formatUnit(line.unit, 2)}
-          className="flex-1"
         />
         <FormField
           {...fieldProps}
@@ -60,9 +60,8 @@ function PurchaseFields({ control, index, line }) {
           rules={createDecimalRules({ ...currency.limits, isPositive: true })}
           label={t('purchase.price')}
           prefix={currency.symbol}
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
     </View>
   );
 }
