@@ -32,6 +32,7 @@ export const queryKeys = {
   currencySample: ['products', 'currencySample'],
   devicePermission: ['devicePermission'],
   expense: (id) => ['expense', id],
+  formSource: (refreshId) => ['formSource', refreshId],
   home: ['home'],
   import: {
     layout: (uri, mapping) => ['import', 'layout', uri, mapping],

@@ -1,22 +1,29 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { usePendingSource } from '../../api/formSources';
 import { createSubmitHandler } from '../../lib/formRules';
 import { isSameValue } from '../../lib/mergeEdits';
+import { ListSkeleton } from '../content/Skeleton';
 import { Button } from '../controls/Button';
 import { ConflictNotice } from './EditorNotices';
 import { FieldError } from './Field';
+import { QueryPlaceholder } from '../layout/QueryView';
 import { Sheet } from '../overlays/Sheet';
 import { confirmDiscard } from './useUnsavedChangesGuard';
 
 /**
  * A sheet with a form of its own, which starts from `createValues()` each time it opens.
- * `children` is a function of that form. The sheet closes once `onSubmit` has succeeded.
+ * `children` is a function of that form. The sheet closes once `onSubmit(values, initialValues)`
+ * has succeeded.
  *
  * A sheet that replaces stored values passes `fetchValues`, which resolves to the server's, and
  * `mergeValues(base, edited, latest)`. A change made elsewhere is then shown before it is saved.
+ * Any other sheet that writes passes `sourceKey`, the key of the query that it is filled from, and
+ * has no form while that query's outdated data is refetched.
  */
 export function FormSheet({
+  sourceKey,
   createValues,
   fetchValues,
   mergeValues,
@@ -30,10 +37,12 @@ export function FormSheet({
   const form = useForm();
   const { errors, isDirty, isSubmitting } = form.formState;
   const [hasConflict, setHasConflict] = useState(false);
+  const pendingSource = usePendingSource(sourceKey, props.visible);
+  const isSourcePending = pendingSource !== null;
   const resetForm = useEffectEvent(() => form.reset(createValues()));
   useEffect(() => {
     if (props.visible) resetForm();
-  }, [props.visible]);
+  }, [props.visible, isSourcePending]);
 
   /** @returns {Promise<boolean>} False if the form now has changes from the server. */
   async function verifyValues(values) {
@@ -54,7 +63,7 @@ export function FormSheet({
 
   const submitForm = createSubmitHandler(form, async (values) => {
     if (fetchValues && !(await verifyValues(values))) return;
-    await onSubmit(values);
+    await onSubmit(values, form.formState.defaultValues);
     closeSheet();
   });
 
@@ -62,6 +71,14 @@ export function FormSheet({
     if (!isDirty || (await confirmDiscard())) closeSheet();
   }
 
+  if (isSourcePending) {
+    const skeleton = <ListSkeleton rowCount={2} hasPicture={false} />;
+    return (
+      <Sheet {...props} onClose={onClose}>
+        <QueryPlaceholder query={pendingSource} skeleton={skeleton} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       {...props}

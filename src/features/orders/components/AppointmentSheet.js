@@ -2,7 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { createTextRules } from '../../../lib/formRules';
+import { pickChanges } from '../../../lib/mergeEdits';
 import { useToday } from '../../../session/store';
 import { Chip } from '../../../ui/controls/Chip';
 import { DateField } from '../../../ui/forms/DateField';
@@ -13,6 +15,10 @@ import { FormSheet } from '../../../ui/forms/FormSheet';
 import { createAppointment, updateAppointment } from '../api';
 
 const SUGGESTED_TITLES = ['fitting', 'pickUp', 'meeting'];
+
+function buildBody(values) {
+  return { ...values, startTime: values.startTime || null };
+}
 
 /** Edits `appointment`, or adds one if that is null. */
 export function AppointmentSheet({ order, appointment, visible, onClose }) {
@@ -28,14 +34,13 @@ export function AppointmentSheet({ order, appointment, visible, onClose }) {
     };
   }
 
-  async function saveAppointment({ id, ...values }) {
-    const body = { ...values, startTime: values.startTime || null };
+  async function saveAppointment(values, initialValues) {
+    const body = buildBody(values);
     if (appointment) {
       // Only changed fields are sent, so that another device's edit of the others stays.
-      const changes = Object.entries(body).filter(([name, value]) => value !== appointment[name]);
-      await updateAppointment(order.id, id, Object.fromEntries(changes));
+      await updateAppointment(order.id, body.id, pickChanges(buildBody(initialValues), body));
     } else {
-      await createAppointment(order.id, { id, ...body });
+      await createAppointment(order.id, body);
     }
     showToast(t('dates.saved'));
   }
@@ -47,6 +52,7 @@ export function AppointmentSheet({ order, appointment, visible, onClose }) {
       title={t(appointment ? 'dates.edit' : 'dates.add')}
       submitLabel={t('dates.save')}
       isWrite
+      sourceKey={queryKeys.orders.detail(order.id)}
       createValues={createValues}
       onSubmit={saveAppointment}
       onClose={onClose}

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { findLatest } from '../../../lib/findLatest';
 import { formatDate } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
 import { RowGroup } from '../../../ui/content/Card';
@@ -108,7 +109,7 @@ export function InstalmentList({ order, currency, onChangePlan }) {
       ) : null}
       <InstalmentSheet
         order={order}
-        instalment={edited}
+        instalment={findLatest(order.instalments, edited)}
         currency={currency}
         onClose={() => setEdited(null)}
       />

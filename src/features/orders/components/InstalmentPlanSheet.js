@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { addCalendarMonths } from '../../../lib/dates';
 import { createDecimalRules } from '../../../lib/formRules';
 import { parseDecimalInput } from '../../../lib/numberInput';
@@ -62,6 +63,7 @@ export function InstalmentPlanSheet({ order, currency, visible, onClose }) {
       title={t('instalments.split')}
       submitLabel={t('instalments.save')}
       isWrite
+      sourceKey={queryKeys.orders.detail(order.id)}
       createValues={createValues}
       onSubmit={savePlan}
       onClose={onClose}

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { createDecimalRules } from '../../../lib/formRules';
+import { pickChanges } from '../../../lib/mergeEdits';
 import { formatMoneyInput, parseMoneyInput } from '../../../lib/numberInput';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
@@ -8,17 +10,18 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { FormSheet } from '../../../ui/forms/FormSheet';
 import { updateInstalment } from '../api';
 
+function buildBody({ amount, dueOn }) {
+  return { amount: parseMoneyInput(amount).value, dueOn };
+}
+
 /** Edits `instalment`, and is open while that is not null. */
 export function InstalmentSheet({ order, instalment, currency, onClose }) {
   const { t } = useTranslation('orders');
 
   /** Only a changed field is sent, so that another device's edit of the other one stays. */
-  async function saveInstalment(values) {
-    const amount = parseMoneyInput(values.amount).value;
-    await updateInstalment(order.id, instalment.id, {
-      ...(Number(amount) !== Number(instalment.amount) && { amount }),
-      ...(values.dueOn !== instalment.dueOn && { dueOn: values.dueOn }),
-    });
+  async function saveInstalment(values, initialValues) {
+    const changes = pickChanges(buildBody(initialValues), buildBody(values));
+    await updateInstalment(order.id, instalment.id, changes);
     showToast(t('instalments.saved'));
   }
 
@@ -29,6 +32,7 @@ export function InstalmentSheet({ order, instalment, currency, onClose }) {
       title={t('instalments.edit')}
       submitLabel={t('actions.save')}
       isWrite
+      sourceKey={queryKeys.orders.detail(order.id)}
       createValues={() => ({
         amount: formatMoneyInput(instalment.amount),
         dueOn: instalment.dueOn,

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { findLatest } from '../../../lib/findLatest';
 import { Chip } from '../../../ui/controls/Chip';
 import { isInProgress } from '../orderRules';
 import { AppointmentList } from './AppointmentList';
@@ -50,7 +51,7 @@ export function OrderSchedule({ order, currency }) {
       />
       <AppointmentSheet
         order={order}
-        appointment={editedAppointment}
+        appointment={findLatest(order.appointments, editedAppointment)}
         visible={openSheet === 'appointment'}
         onClose={closeSheet}
       />

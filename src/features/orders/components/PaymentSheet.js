@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { createDecimalRules, createTextRules } from '../../../lib/formRules';
 import { formatMoneyInput, parseMoneyInput } from '../../../lib/numberInput';
 import { useToday } from '../../../session/store';
@@ -76,6 +77,7 @@ export function PaymentSheet({ order, currency, isRefund = false, visible, onClo
       title={t(`${textKey}.sheetTitle`)}
       submitLabel={t(`${textKey}.record`)}
       isWrite
+      sourceKey={queryKeys.orders.detail(order.id)}
       createValues={createValues}
       onSubmit={savePayment}
       onClose={onClose}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ApiError } from '../../../api/ApiError';
 import { goBack } from '../../../lib/navigation';
 import { useCurrency } from '../../../session/store';
 import { Button, LinkButton } from '../../../ui/controls/Button';
@@ -14,7 +15,7 @@ import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { Text } from '../../../ui/content/Text';
 import { Notice } from '../../../ui/content/Notice';
-import { updateProduct, useProducts } from '../api';
+import { fetchProduct, updateProduct, useProducts } from '../api';
 import { ProductRow } from '../components/ProductRow';
 
 export function BelowMarginScreen() {
@@ -25,7 +26,13 @@ export function BelowMarginScreen() {
   const [takenPrices, setTakenPrices] = useState([]);
   const dropTakenPrice = (list, id) => list.filter(({ product }) => product.id !== id);
   const priceReset = useAction(async ({ id, customPrice }) => {
-    const product = await updateProduct(id, { customPrice: null });
+    // A row has no `version`, and may have been restored from the device.
+    const latest = await fetchProduct(id);
+    if (![customPrice, null].includes(latest.customPrice)) {
+      products.refetch();
+      throw new ApiError({ code: 'stale', message: t('review.changed') });
+    }
+    const product = await updateProduct(id, { customPrice: null, version: latest.version });
     setTakenPrices((list) => [...dropTakenPrice(list, id), { product, ownPrice: customPrice }]);
   });
   const undoing = useAction(async ({ product, ownPrice }) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { useToday } from '../../../session/store';
 import { DateField } from '../../../ui/forms/DateField';
 import { FormField } from '../../../ui/forms/FormField';
@@ -34,6 +35,7 @@ export function AcceptSheet({ quote, currency, visible, onAccepted, onClose }) {
       title={t('accept.title')}
       submitLabel={t('accept.confirm')}
       isWrite
+      sourceKey={queryKeys.quotes.detail(quote.id)}
       createValues={() => ({
         dueDate: hasDeliveryDate ? quote.deliveryDate : getDefaultDueDate(today),
         selectedItemIds: [],

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { addCalendarDays, formatDate } from '../../../lib/dates';
 import { useToday } from '../../../session/store';
 import { Chip } from '../../../ui/controls/Chip';
@@ -29,6 +30,7 @@ export function ExtendSheet({ quote, visible, onClose }) {
       title={t('extend.title')}
       submitLabel={t('extend.confirm')}
       isWrite
+      sourceKey={queryKeys.quotes.detail(quote.id)}
       createValues={() => ({ validUntil: addCalendarDays(startDate, DAY_COUNTS[0]) })}
       onSubmit={extendQuote}
       onClose={onClose}

@@ -17,7 +17,9 @@ export function ProfileScreen() {
   const member = useMember();
   const hasCommunity = useHasModule('community');
   const form = useForm({
-    defaultValues: {
+    // The stored member may be days old. A refreshed one replaces the fields that are not edited.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       displayName: member.displayName,
       email: member.email ?? '',
       craft: member.craft ?? '',

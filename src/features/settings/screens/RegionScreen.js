@@ -18,7 +18,8 @@ export function RegionScreen() {
   // The currency that her rate starts from, even if another device changes it meanwhile.
   const [source] = useState(useCurrency());
   const form = useForm({
-    defaultValues: { currency: source.code, timeZone, conversion: '', rate: '' },
+    resetOptions: { keepDirtyValues: true },
+    values: { currency: source.code, timeZone, conversion: '', rate: '' },
   });
   const regions = useRegions();
   const sampleQuery = useConversionSample();

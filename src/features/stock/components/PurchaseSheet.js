@@ -67,7 +67,7 @@ function PurchaseFields({ control, index, line }) {
 }
 
 /** Open while `lines`, each `{supplyId, name, unit, qty, price}`, is not empty. */
-export function PurchaseSheet({ lines, onRecorded, onClose }) {
+export function PurchaseSheet({ lines, sourceKey, onRecorded, onClose }) {
   const { t } = useTranslation('stock');
   const today = useToday();
 
@@ -102,6 +102,7 @@ export function PurchaseSheet({ lines, onRecorded, onClose }) {
       title={t('purchase.title')}
       submitLabel={t('actions.save')}
       isWrite
+      sourceKey={sourceKey}
       createValues={createValues}
       onSubmit={savePurchases}
       onClose={onClose}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -12,13 +13,18 @@ import { QuantitySheet } from '../components/QuantitySheet';
 import { StockActions } from '../components/StockActions';
 import { StockCard } from '../components/StockCard';
 
-function ProductStock({ query, movements }) {
+function ProductStock({ product, movements }) {
   const { t } = useTranslation('stock');
   const [openKind, setOpenKind] = useState(null);
-  const { id, name, onHand, batchSize, batchUnit: unit } = query.data;
+  const { id, name, onHand, batchSize, batchUnit: unit } = product;
   // An uncounted product keeps no pieces, so its order would take the batch's supplies again.
   const kinds = onHand === null ? ['count'] : ['batch', 'count'];
-  const sheetProps = { name, unit, onClose: () => setOpenKind(null) };
+  const sheetProps = {
+    name,
+    unit,
+    sourceKey: queryKeys.products.detail(id),
+    onClose: () => setOpenKind(null),
+  };
 
   return (
     <>
@@ -29,7 +35,7 @@ function ProductStock({ query, movements }) {
         header={
           <>
             <StockCard onHand={onHand} unit={unit} />
-            <StockActions query={query} kinds={kinds} onSelect={setOpenKind} />
+            <StockActions kinds={kinds} onSelect={setOpenKind} />
           </>
         }
       />
@@ -60,7 +66,7 @@ export function ProductStockScreen() {
     <Screen>
       <ScreenHeader hasBack overline={t('stock.title')} title={query.data?.name ?? ''} />
       <QueryView query={query}>
-        {() => <ProductStock query={query} movements={{ ...movements, refetch }} />}
+        {(product) => <ProductStock product={product} movements={{ ...movements, refetch }} />}
       </QueryView>
     </Screen>
   );

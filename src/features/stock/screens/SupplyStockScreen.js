@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { queryKeys } from '../../../api/queryKeys';
 import { calculateUnitCost, formatUnitCost } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { AmountCardFigure } from '../../../ui/content/Card';
@@ -17,9 +18,8 @@ import { QuantitySheet } from '../components/QuantitySheet';
 import { StockActions } from '../components/StockActions';
 import { StockCard } from '../components/StockCard';
 
-function SupplyOverview({ query, neededQty, onOpenSheet }) {
+function SupplyOverview({ supply, neededQty, onOpenSheet }) {
   const { t } = useTranslation('stock');
-  const supply = query.data;
   const unitCost = formatUnitCost(calculateUnitCost(supply), useCurrency());
   const kinds = supply.onHand === null ? ['purchase', 'count'] : ['purchase', 'count', 'minimum'];
   return (
@@ -33,7 +33,7 @@ function SupplyOverview({ query, neededQty, onOpenSheet }) {
           <AmountCardFigure label={t(`supplies:cost.per.${supply.unit}`)} value={unitCost} />
         }
       />
-      <StockActions query={query} kinds={kinds} onSelect={onOpenSheet} />
+      <StockActions kinds={kinds} onSelect={onOpenSheet} />
     </>
   );
 }
@@ -41,16 +41,17 @@ function SupplyOverview({ query, neededQty, onOpenSheet }) {
 function SupplySheets({ supply, openKind, onClose }) {
   const { id, name, unit, purchaseQty, purchasePrice } = supply;
   const onePack = { supplyId: id, name, unit, qty: purchaseQty, price: purchasePrice };
+  const sheetProps = { sourceKey: queryKeys.supplies.detail(id), onClose };
   return (
     <>
-      <PurchaseSheet lines={openKind === 'purchase' ? [onePack] : []} onClose={onClose} />
+      <PurchaseSheet lines={openKind === 'purchase' ? [onePack] : []} {...sheetProps} />
       <QuantitySheet
         kind="count"
         visible={openKind === 'count'}
         name={name}
         unit={unit}
         onSubmit={(body) => recordCount('supplies', id, body)}
-        onClose={onClose}
+        {...sheetProps}
       />
       <QuantitySheet
         kind="minimum"
@@ -59,7 +60,7 @@ function SupplySheets({ supply, openKind, onClose }) {
         unit={unit}
         initialQty={supply.minimumQty}
         onSubmit={({ qty }) => updateSupply(id, { minimumQty: qty })}
-        onClose={onClose}
+        {...sheetProps}
       />
     </>
   );
@@ -89,7 +90,7 @@ export function SupplyStockScreen() {
               header={
                 <>
                   <SupplyOverview
-                    query={query}
+                    supply={supply}
                     neededQty={demand.data?.neededQty}
                     onOpenSheet={setOpenKind}
                   />

@@ -5,7 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../adapters/context';
-import { isUnconfirmed } from '../../../api/persistence';
+import { fetchCurrentData } from '../../../api/formSources';
+import { queryKeys } from '../../../api/queryKeys';
+import { findLatest } from '../../../lib/findLatest';
 import { formatQuantity } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
 import { AmountCard, AmountCardFigure } from '../../../ui/content/Card';
@@ -67,7 +69,13 @@ export function ToBuyScreen() {
   const [countedItem, setCountedItem] = useState(null);
   const list = query.data;
   const rows = list && listRows(list);
-  const selectedItems = list?.items.filter(({ supplyId }) => selectedIds.includes(supplyId)) ?? [];
+  const sourceKey = queryKeys.supplies.shoppingList;
+  const isSelectedItem = ({ supplyId }) => selectedIds.includes(supplyId);
+  const selectedItems = list?.items.filter(isSelectedItem) ?? [];
+  const purchaseOpening = useAction(async () => {
+    const { items } = await fetchCurrentData(sourceKey);
+    setPurchaseLines(items.filter(isSelectedItem).map(buildPurchaseLine));
+  });
 
   function toggleItem(id) {
     setSelectedIds((ids) =>
@@ -107,8 +115,8 @@ export function ToBuyScreen() {
           <Button
             title={t('toBuy.record', { count: selectedItems.length })}
             isWrite
-            disabled={isUnconfirmed(query)}
-            onPress={() => setPurchaseLines(selectedItems.map(buildPurchaseLine))}
+            isLoading={purchaseOpening.isRunning}
+            onPress={() => purchaseOpening.run()}
             className="flex-1"
           />
         </Footer>
@@ -122,7 +130,8 @@ export function ToBuyScreen() {
         kind="count"
         visible={countedItem !== null}
         name={countedItem?.name}
-        unit={countedItem?.unit}
+        unit={findLatest(rows, countedItem)?.unit}
+        sourceKey={sourceKey}
         onSubmit={(body) => recordCount('supplies', countedItem.supplyId, body)}
         onClose={() => setCountedItem(null)}
       />
