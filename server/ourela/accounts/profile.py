@@ -9,14 +9,13 @@ from ourela.auth.codes import revoke_codes
 from ourela.auth.models import CodePurpose
 from ourela.core.clock import get_now
 from ourela.core.events import queue_reauthentication
-from ourela.core.i18n import find_language
+from ourela.core.i18n import find_language, get_language
 from ourela.core.records import get_record
-from ourela.core.search import build_word_list
 from ourela.mail.models import MailKind
 from ourela.mail.service import cancel_member_mail
 from ourela.members.models import Member
 from ourela.members.regions import find_locale, get_currency_codes, get_time_zones
-from ourela.members.service import rename_member
+from ourela.members.service import index_card, rename_member
 from ourela.uploads.service import get_own_upload
 
 
@@ -43,6 +42,13 @@ async def adopt_device_region(session: AsyncSession, member_id: UUID, region: De
         member.time_zone = region.time_zone
 
 
+async def adopt_browser_language(session: AsyncSession, member_id: UUID) -> None:
+    """Give the request's language to an administrator who has never signed in."""
+    member = await session.get_one(Member, member_id)
+    if member.first_signed_in_at is None and member.last_seen_on is None:
+        member.language = get_language()
+
+
 async def update_profile(session: AsyncSession, *, member_id: UUID, body: ProfileUpdate) -> None:
     member = await get_record(session, Member, member_id, for_update=True)
     if body.avatar_id and body.avatar_id != member.avatar_id:
@@ -53,7 +59,7 @@ async def update_profile(session: AsyncSession, *, member_id: UUID, body: Profil
         await change_email(session, member, body.email)
     member.sqlmodel_update(body.get_changes())
     rename_member(member, member.display_name)
-    member.card_words = build_word_list(member.craft, member.city, member.about)
+    index_card(member)
     queue_reauthentication(session, [member_id])
 
 

@@ -10,7 +10,7 @@ from ourela.core.money import CurrencyModel
 from ourela.core.schemas import ApiModel, BlankAsNone, Name, RequestModel, build_patch_field
 from ourela.members.display_names import normalize_display_name
 from ourela.members.emails import normalize_email
-from ourela.members.models import AccountStatus, Role
+from ourela.members.models import MAX_ABOUT_LENGTH, MAX_CARD_LINE_LENGTH, AccountStatus, Role
 from ourela.members.regions import get_currency_codes, get_time_zones
 from ourela.plans.schemas import PlanResponse
 
@@ -63,9 +63,9 @@ class ProfileUpdate(RequestModel):
     display_name: Annotated[Name, AfterValidator(normalize_display_name)] = build_patch_field()
     email: Annotated[str | None, Field(max_length=254), AfterValidator(normalize_email)] = None
     avatar_id: UUID | None = None
-    craft: Annotated[str | None, Field(max_length=60), BlankAsNone] = None
-    city: Annotated[str | None, Field(max_length=60), BlankAsNone] = None
-    about: Annotated[str | None, Field(max_length=300), BlankAsNone] = None
+    craft: Annotated[str | None, Field(max_length=MAX_CARD_LINE_LENGTH), BlankAsNone] = None
+    city: Annotated[str | None, Field(max_length=MAX_CARD_LINE_LENGTH), BlankAsNone] = None
+    about: Annotated[str | None, Field(max_length=MAX_ABOUT_LENGTH), BlankAsNone] = None
     currency: CurrencyCode = build_patch_field()
     time_zone: Annotated[str, AfterValidator(_validate_time_zone)] = build_patch_field()
     language: Annotated[str, AfterValidator(_validate_language)] = build_patch_field()

@@ -21,6 +21,10 @@ class AccountStatus(StrEnum):
     SUSPENDED = "suspended"
 
 
+MAX_CARD_LINE_LENGTH = 60
+MAX_ABOUT_LENGTH = 300
+
+
 class Role(StrEnum):
     MEMBER = "member"
     MODERATOR = "moderator"

@@ -5,7 +5,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.core.search import normalize_search_text
+from ourela.core.search import build_word_list, normalize_search_text
 from ourela.members.models import Member, Role
 from ourela.members.usernames import USERNAME_MESSAGE, is_valid_username, normalize_username
 
@@ -54,3 +54,8 @@ async def create_member(
 def rename_member(member: Member, display_name: str) -> None:
     member.display_name = display_name
     member.search_text = normalize_search_text(display_name, member.username)
+
+
+def index_card(member: Member) -> None:
+    """Call it after a change of `craft`, `city` or `about`, for the directory's search."""
+    member.card_words = build_word_list(member.craft, member.city, member.about)

@@ -15,7 +15,7 @@ from ourela.core.i18n import _
 from ourela.core.records import get_record
 from ourela.members.administrators import check_not_last_administrator
 from ourela.members.models import AccountStatus, Member, Role
-from ourela.members.service import rename_member
+from ourela.members.service import index_card, rename_member
 from ourela.memberships.renewals import is_past_grace, set_paid_until
 from ourela.memberships.schemas import MemberChanges
 from ourela.operator.queries import get_operator_profile
@@ -58,6 +58,17 @@ async def _check_activation(session: AsyncSession, member: Member, changes: Memb
         raise RuleError("lapsed", message, field="paid_until", paid_until=changes.paid_until)
 
 
+def _update_card(
+    session: AsyncSession, member: Member, changes: MemberChanges, actor_id: UUID
+) -> None:
+    card = changes.model_dump(include={"craft", "city", "about"})
+    if changes.remove_avatar:
+        card["avatar_id"] = None
+    if card != member.model_dump(include=set(card)):
+        record_action(session, actor_id, member, "member.card_changed")
+        index_card(member.sqlmodel_update(card))
+
+
 async def update_member(
     session: AsyncSession, member: Member, changes: MemberChanges, *, actor_id: UUID
 ) -> None:
@@ -75,6 +86,7 @@ async def update_member(
     if (changes.display_name, changes.email) != (member.display_name, member.email):
         record_action(session, actor_id, member, "member.profile_changed")
     rename_member(member, changes.display_name)
+    _update_card(session, member, changes, actor_id)
     if changes.email != member.email:
         await change_email(session, member, changes.email)
         member.operator_email = changes.email
@@ -86,4 +98,5 @@ async def update_member(
     member.plan_id = changes.plan_id
     member.role = changes.role
     member.language = changes.language
+    member.time_zone = changes.time_zone
     await delete_inaccessible_notifications(session, [member.id])

@@ -1,10 +1,14 @@
 from datetime import date
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import BaseModel
 
+from ourela.core.schemas import BlankAsNone
 from ourela.members.models import AccountStatus, Role
+
+CardText = Annotated[str | None, BlankAsNone]
 
 
 class Segment(StrEnum):
@@ -47,6 +51,11 @@ class MemberChanges(BaseModel):
     paid_until: date | None
     role: Role
     language: str
+    time_zone: str
+    craft: CardText
+    city: CardText
+    about: CardText
+    remove_avatar: bool
 
 
 class Invitee(BaseModel):

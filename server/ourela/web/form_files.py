@@ -4,16 +4,14 @@ from typing import Any
 from uuid import UUID
 
 from starlette.datastructures import UploadFile
-from wtforms import FileField, SelectChoice, SelectMultipleField
+from wtforms import FileField
 
 from ourela.core.database import WriteSession
 from ourela.core.errors import DomainError, RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
-from ourela.plans.queries import list_plans
 from ourela.uploads.models import Upload
 from ourela.uploads.service import MAX_UPLOAD_SIZE, MULTIPART_OVERHEAD, store_upload
-from ourela.web.back_office.page import BackOfficePage
 
 MAX_UPLOAD_MEGABYTES = MAX_UPLOAD_SIZE // MEBIBYTE
 # The `max_body_size` of a route whose form has an image.
@@ -31,22 +29,6 @@ def build_image_field(label: str) -> Any:
             "data-max-megabytes": MAX_UPLOAD_MEGABYTES,
         },
     )
-
-
-def build_plans_field(description: str) -> Any:
-    """Its choices come from `load_plan_choices`."""
-    return SelectMultipleField(
-        lazy_gettext("For these plans"),
-        coerce=lambda value: UUID(str(value)),
-        description=description,
-    )
-
-
-async def load_plan_choices(page: BackOfficePage, field: SelectMultipleField) -> None:
-    """A deleted plan stays chosen. Dropping the only one would open the record to everyone."""
-    names = {plan.id: plan.name for plan in await list_plans(page.session)}
-    names |= {plan_id: _("A deleted plan") for plan_id in field.data or [] if plan_id not in names}
-    field.choices = [SelectChoice(str(plan_id), name) for plan_id, name in names.items()]
 
 
 def is_chosen_file(value: object) -> bool:
@@ -86,7 +68,10 @@ async def store_image_file(
     return upload
 
 
-async def store_image(session: WriteSession, field: FileField) -> UUID | None:
-    """Store the field's file as the operator's, or return None if none was chosen."""
-    file = get_chosen_file(field)
-    return (await store_image_file(session, file, field.name)).id if file else None
+async def resolve_image_id(
+    session: WriteSession, field: FileField, stored_id: UUID | None, *, is_removed: bool
+) -> UUID | None:
+    """Store the field's file as the operator's. Without one, `stored_id` stays unless removed."""
+    if file := get_chosen_file(field):
+        return (await store_image_file(session, file, field.name)).id
+    return None if is_removed else stored_id

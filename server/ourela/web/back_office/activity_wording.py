@@ -2,9 +2,11 @@
 
 import re
 from collections.abc import Mapping
+from datetime import date
 from typing import Any
 
 from ourela.audit.queries import ActivityItem
+from ourela.core.dates import format_date
 from ourela.core.i18n import _, lazy_gettext, mark_message
 from ourela.members.models import ROLE_NAMES, STATUS_NAMES
 from ourela.plans.models import MODULE_NAMES
@@ -16,6 +18,7 @@ _SENTENCES = {
     "member.status_changed": mark_message("{actor} changed the status of {subject}"),
     "member.role_changed": mark_message("{actor} changed the role of {subject}"),
     "member.profile_changed": mark_message("{actor} edited the name or email of {subject}"),
+    "member.card_changed": mark_message("{actor} edited the card of {subject}"),
     "member.paid_until_changed": mark_message("{actor} changed the paid-until date of {subject}"),
     "member.invitation_resent": mark_message("{actor} invited {subject} again"),
     "member.imported": mark_message("{actor} updated {subject} from a spreadsheet"),
@@ -52,5 +55,9 @@ def format_action(entry: ActivityItem) -> str:
 
 
 def format_detail(entry: ActivityItem) -> str:
+    if entry.action == "member.paid_until_changed":
+        return re.sub(
+            r"\d{4}-\d\d-\d\d", lambda day: format_date(date.fromisoformat(day[0])), entry.detail
+        )
     names = _VALUE_NAMES.get(entry.action, {})
     return re.sub(r"\w+", lambda word: str(names.get(word[0], word[0])), entry.detail)

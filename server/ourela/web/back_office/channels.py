@@ -12,6 +12,7 @@ from ourela.uploads.urls import build_upload_url
 from ourela.web import form_files
 from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import BackOfficePage, redirect_with_notice
+from ourela.web.back_office.plan_fields import build_plans_field, load_plan_choices
 from ourela.web.back_office.short_lists import OffsetCursor, build_search_page
 from ourela.web.form_fields import build_text_field
 from ourela.web.forms import PageForm, roll_back_on_refusal
@@ -25,7 +26,8 @@ class ChannelForm(PageForm):
     name = build_text_field(lazy_gettext("Name"), 80)
     description = build_text_field(lazy_gettext("Description"), 200, required=False)
     image = form_files.build_image_field(lazy_gettext("Image"))
-    plan_ids = form_files.build_plans_field(
+    remove_image = BooleanField(lazy_gettext("Remove the current image"))
+    plan_ids = build_plans_field(
         lazy_gettext(
             "With none chosen, it is for everyone. "
             "Moderators and administrators are in every channel."
@@ -37,10 +39,14 @@ class ChannelForm(PageForm):
 async def _render_channel_form(
     page: BackOfficePage, form: ChannelForm, channel_id: UUID | None
 ) -> Response:
-    await form_files.load_plan_choices(page, form.plan_ids)
-    if channel_id is None:
+    await load_plan_choices(page, form.plan_ids)
+    channel = (
+        await group_channels.get_group_channel(page.session, channel_id) if channel_id else None
+    )
+    if not (channel and channel.image_id):
+        del form.remove_image
+    if channel is None:
         return await page.render_form(form, title=_("New channel"), back_path=LIST_PATH)
-    channel = await group_channels.get_group_channel(page.session, channel_id)
     return await page.render_form(
         form,
         title=_("Edit channel"),
@@ -55,10 +61,12 @@ async def _save_channel(
 ) -> Response:
     form = await ChannelForm.read_request(page.request, max_files=1)
     channel = await lock_form_record(session, form, Channel, channel_id)
-    await form_files.load_plan_choices(page, form.plan_ids)
+    await load_plan_choices(page, form.plan_ids)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            channel.image_id = await form_files.store_image(session, form.image) or channel.image_id
+            channel.image_id = await form_files.resolve_image_id(
+                session, form.image, channel.image_id, is_removed=form.remove_image.data
+            )
             channel.sqlmodel_update(form.data | {"plan_ids": form.plan_ids.data or []})
             await group_channels.save_group_channel(session, channel)
             return redirect_with_notice(LIST_PATH)

@@ -66,9 +66,9 @@ async def _save_course(
     course = await lock_form_record(session, form, Course, course_id)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            if form.remove_cover.data:
-                course.cover_id = None
-            course.cover_id = await form_files.store_image(session, form.cover) or course.cover_id
+            course.cover_id = await form_files.resolve_image_id(
+                session, form.cover, course.cover_id, is_removed=form.remove_cover.data
+            )
             await authoring.save_course(session, course.sqlmodel_update(form.data))
             return redirect_with_notice(f"{LIST_PATH}/{course.id}")
     return await _render_course_form(page, form, course_id)

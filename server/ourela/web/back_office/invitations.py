@@ -10,8 +10,8 @@ from ourela.memberships import invitations
 from ourela.memberships.invitations import Invitation
 from ourela.memberships.queries import get_member
 from ourela.memberships.schemas import Invitee
-from ourela.web.back_office.members import PlanChoiceForm
 from ourela.web.back_office.page import BackOfficePage
+from ourela.web.back_office.plan_fields import PlanChoiceForm
 from ourela.web.form_fields import build_display_name_field, build_email_field, build_text_field
 from ourela.web.forms import PageForm, roll_back_on_refusal
 

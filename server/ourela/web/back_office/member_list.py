@@ -16,8 +16,8 @@ from ourela.memberships.bulk_actions import Action, BulkRequest
 from ourela.memberships.schemas import MemberFilter, Segment
 from ourela.plans.queries import list_plans
 from ourela.spreadsheets.writing import build_xlsx_response
-from ourela.web.back_office.members import PlanChoiceForm
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.back_office.plan_fields import PlanChoiceForm
 from ourela.web.forms import PageForm
 
 router = APIRouter(prefix="/members")

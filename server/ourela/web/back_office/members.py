@@ -1,22 +1,33 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from wtforms import DateField, SelectChoice, SelectField
+from wtforms import BooleanField, DateField, SelectChoice, SelectField
 from wtforms.validators import Optional
 
 from ourela.audit.queries import list_activity
-from ourela.core.database import ReadSession, WriteSession
+from ourela.core.database import WriteSession
 from ourela.core.i18n import lazy_gettext
-from ourela.members.models import ROLE_NAMES, STATUS_NAMES, AccountStatus, Member, Role
+from ourela.members.models import (
+    MAX_ABOUT_LENGTH,
+    MAX_CARD_LINE_LENGTH,
+    ROLE_NAMES,
+    STATUS_NAMES,
+    AccountStatus,
+    Member,
+    Role,
+)
+from ourela.members.regions import get_time_zones
 from ourela.memberships import members, queries
 from ourela.memberships.schemas import MemberChanges
-from ourela.plans.queries import list_plans
 from ourela.privacy.queries import find_deletion_request
+from ourela.uploads.urls import build_upload_url
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.back_office.plan_fields import PlanChoiceForm
 from ourela.web.form_fields import (
     build_display_name_field,
     build_email_field,
     build_language_field,
+    build_text_field,
     check_year,
 )
 from ourela.web.forms import PageForm, roll_back_on_refusal
@@ -24,13 +35,8 @@ from ourela.web.forms import PageForm, roll_back_on_refusal
 router = APIRouter(prefix="/members")
 
 
-class PlanChoiceForm(PageForm):
-    plan_id = SelectField(lazy_gettext("Plan"), coerce=lambda value: UUID(str(value)))
-
-    async def load_plans(self, session: ReadSession) -> None:
-        self.plan_id.choices = [
-            SelectChoice(str(plan.id), plan.name) for plan in await list_plans(session)
-        ]
+def _list_time_zone_choices() -> list[SelectChoice]:
+    return [SelectChoice(name, name.replace("_", " ")) for name in sorted(get_time_zones())]
 
 
 class MemberForm(PlanChoiceForm):
@@ -57,6 +63,20 @@ class MemberForm(PlanChoiceForm):
     display_name = build_display_name_field(lazy_gettext("Name"))
     email = build_email_field(lazy_gettext("Email"))
     language = build_language_field(lazy_gettext("Language"))
+    time_zone = SelectField(
+        lazy_gettext("Time zone"), choices=_list_time_zone_choices, default="UTC"
+    )
+    craft = build_text_field(lazy_gettext("Craft"), MAX_CARD_LINE_LENGTH, required=False)
+    city = build_text_field(lazy_gettext("City"), MAX_CARD_LINE_LENGTH, required=False)
+    about = build_text_field(
+        lazy_gettext("About the member"),
+        MAX_ABOUT_LENGTH,
+        required=False,
+        multiline=True,
+        description=lazy_gettext("Other members see these three on the member’s card."),
+        render_kw={"rows": 3},
+    )
+    remove_avatar = BooleanField(lazy_gettext("Remove the member’s photo"))
 
 
 def _build_member_form(member: Member) -> MemberForm:
@@ -65,12 +85,15 @@ def _build_member_form(member: Member) -> MemberForm:
 
 async def _render_member(page: BackOfficePage, form: MemberForm, member_id: UUID) -> Response:
     member = await queries.get_member(page.session, member_id)
+    if member.avatar_id is None:
+        del form.remove_avatar
     return await page.render_form(
         form,
         template="member.html",
         title=member.display_name,
         back_path="/admin/members",
         member=member,
+        image_url=build_upload_url(member.avatar_id),
         link_form=PageForm(),
         deletion=await find_deletion_request(page.session, member_id),
         activity=await list_activity(page.session, member_id=member_id, limit=PAGE_SIZE),

@@ -3,7 +3,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter, Response
-from wtforms import DateTimeLocalField, IntegerField
+from wtforms import BooleanField, DateTimeLocalField, IntegerField
 from wtforms.validators import NumberRange, Optional
 
 from ourela.announcements import reports, service
@@ -19,6 +19,7 @@ from ourela.uploads.urls import build_upload_url
 from ourela.web import form_files
 from ourela.web.back_office.forms import lock_form_record
 from ourela.web.back_office.page import PAGE_SIZE, BackOfficePage, redirect_with_notice
+from ourela.web.back_office.plan_fields import build_plans_field, load_plan_choices
 from ourela.web.form_fields import build_text_field, build_url_field, check_year
 from ourela.web.forms import PageForm, roll_back_on_refusal
 
@@ -35,7 +36,8 @@ class PostForm(PageForm):
     title = build_text_field(lazy_gettext("Title"), 80)
     text = build_text_field(lazy_gettext("Text"), 5000, multiline=True, render_kw={"rows": 6})
     image = form_files.build_image_field(lazy_gettext("Image"))
-    plan_ids = form_files.build_plans_field(lazy_gettext("With none chosen, it is for everyone."))
+    remove_image = BooleanField(lazy_gettext("Remove the current image"))
+    plan_ids = build_plans_field(lazy_gettext("With none chosen, it is for everyone."))
     publishes_at = DateTimeLocalField(
         lazy_gettext("Publish at"),
         [Optional(), check_year],
@@ -75,13 +77,15 @@ def _read_values(form: PostForm, zone: ZoneInfo) -> PostValues:
 
 
 async def _render_form(page: BackOfficePage, form: PostForm, post_id: UUID | None) -> Response:
-    await form_files.load_plan_choices(page, form.plan_ids)
+    await load_plan_choices(page, form.plan_ids)
     options = {"template": "post.html", "back_path": LIST_PATH}
-    if post_id is None:
+    post = await get_record(page.session, Post, post_id) if post_id else None
+    if not (post and post.image_id):
+        del form.remove_image
+    if post is None:
         return await page.render_form(
             form, title=_("New post"), submit_label=_("Publish"), report=None, **options
         )
-    post = await get_record(page.session, Post, post_id)
     if post.is_announced:
         del form["publishes_at"]
     return await page.render_form(
@@ -89,7 +93,7 @@ async def _render_form(page: BackOfficePage, form: PostForm, post_id: UUID | Non
         title=_("Edit post"),
         delete_path=f"{LIST_PATH}/{post_id}/delete",
         image_url=build_upload_url(post.image_id),
-        report=await reports.get_post_report(page.session, post_id),
+        report=await reports.get_post_report(page.session, post.id),
         can_cancel=is_upcoming(post) and post.is_announced,
         **options,
     )
@@ -101,10 +105,12 @@ async def _save_post(page: BackOfficePage, session: WriteSession, post_id: UUID 
     post = await lock_form_record(
         session, form, Post, post_id, lambda record: _build_stored_form(record, zone)
     )
-    await form_files.load_plan_choices(page, form.plan_ids)
+    await load_plan_choices(page, form.plan_ids)
     if form.validate():
         async with roll_back_on_refusal(session, form):
-            post.image_id = await form_files.store_image(session, form.image) or post.image_id
+            post.image_id = await form_files.resolve_image_id(
+                session, form.image, post.image_id, is_removed=form.remove_image.data
+            )
             await service.save_post(session, post, _read_values(form, zone))
             return redirect_with_notice(LIST_PATH)
     return await _render_form(page, form, post_id)

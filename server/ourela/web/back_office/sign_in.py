@@ -2,6 +2,7 @@ from contextlib import suppress
 
 from fastapi import APIRouter, Request, Response
 
+from ourela.accounts.profile import adopt_browser_language
 from ourela.accounts.sign_in import verify_credentials
 from ourela.auth import service
 from ourela.auth.dependencies import SESSION_COOKIE, ClientAddress, get_web_caller
@@ -34,6 +35,7 @@ async def sign_in_administrator(
         async with roll_back_on_refusal(session, form):
             member = await verify_credentials(**form.data, client_address=client_address)
             check_administrator(member.role)
+            await adopt_browser_language(session, member.id)
             login_session = await service.start_session(
                 session, member, lifetime=service.WEB_SESSION_LIFETIME
             )

@@ -109,8 +109,14 @@
 .row-body > .row-text {
   flex-basis: 140px;
 }
+.report-heading {
+  flex-wrap: wrap;
+}
+.report-heading .row-text {
+  flex-basis: 180px;
+}
 .row-cell {
-  width: 110px;
+  width: 132px;
 }
 a.row:hover strong {
   color: var(--accent-text);
@@ -178,7 +184,7 @@ fieldset.field legend {
 }
 .checkbox-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(124px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
   padding: 0 4px;
 }
 .form-image {

@@ -1,7 +1,7 @@
 {% extends "back_office/form.html" %}
 {% from "back_office/macros.html" import activity_rows, deletion_actions %}
 {% from "macros.html" import form_state %}
-{% block overline %}@{{ member.username }} · {{ _("Last seen {date}", date=format_date(member.last_seen_on)) if member.last_seen_on else _("Never signed in") }}{% endblock %}
+{% block overline %}@{{ member.username }} · {{ _("Last seen {date}", date=format_date(member.last_seen_on)) if member.last_seen_on else _("Has never signed in") }}{% endblock %}
 {% block before_form %}
 {% if deletion %}
 <section class="card stack office-form">

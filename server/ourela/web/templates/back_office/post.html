@@ -1,6 +1,9 @@
 {% extends "back_office/form.html" %}
 {% block overline %}{{ _("Times in {time_zone}", time_zone=page.administrator.time_zone) }}{% endblock %}
 {% block before_form %}
+{% if page.administrator.time_zone == "UTC" %}
+<p class="notice office-form">{{ _("The times that you type here are in UTC.") }} <a href="/admin/members/{{ page.administrator.id }}#time_zone">{{ _("Choose your time zone") }}</a></p>
+{% endif %}
 {% if report and report.is_published %}
 {% set path = "/admin/news/" ~ report.id %}
 <div class="button-row">

@@ -7,7 +7,7 @@
 {% for report in reports.items %}
 {% set path = "/admin/reports/" ~ report.id %}
 <article class="card stack">
-  <div class="media-row">
+  <div class="media-row report-heading">
     {{ avatar(report.reported_member.display_name) }}
     <span class="row-text">
       <a href="/admin/members/{{ report.reported_member.id }}">{{ report.reported_member.display_name }}</a>
