@@ -186,6 +186,18 @@ test('a double tap on Charge clears one product’s own price', async ({ page })
   expect(await listRecords(member, '/products?belowMargin=true')).toMatchObject([{ name: 'Tote' }]);
 });
 
+test('Charge keeps an own price that another device changed', async ({ page }) => {
+  const { id } = await createProduct(member, await createSupply(member), { customPrice: '50' });
+  await openApp(page, member, '/products/below-margin');
+  await getButton(page, /^Charge/).waitFor();
+  await member.api.patch(`/products/${id}`, { customPrice: '500' });
+
+  await getButton(page, /^Charge/).click();
+
+  await expect(getText(page, /changed somewhere else/)).toBeVisible();
+  expect((await member.api.get(`/products/${id}`)).customPrice).toBe('500.00');
+});
+
 test('an order’s note keeps what another device added', async ({ page }) => {
   const order = await createOrder(member, { notes: 'Ivory.' });
   await openApp(page, member, `/orders/${order.id}`);

@@ -116,7 +116,7 @@
   flex-basis: 180px;
 }
 .row-cell {
-  width: 132px;
+  width: clamp(110px, 10.5vw, 132px);
 }
 a.row:hover strong {
   color: var(--accent-text);
