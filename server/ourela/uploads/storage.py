@@ -4,8 +4,9 @@ A pending marker lies beside a file while its row is being inserted or deleted. 
 is ever deleted for having no row, so an empty or outdated database loses no file.
 """
 
+import filecmp
 import shutil
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from typing import BinaryIO
@@ -31,6 +32,12 @@ def get_preview_path(upload_id: UUID) -> Path:
 
 def get_variant_path(upload_id: UUID, variant_name: str) -> Path:
     return get_file_path(upload_id).with_suffix(f".{variant_name}")
+
+
+def has_identical_file(upload_id: UUID, other_ids: Iterable[UUID]) -> bool:
+    """True if one of `other_ids` has the same bytes as `upload_id`."""
+    path = get_file_path(upload_id)
+    return any(filecmp.cmp(path, get_file_path(id_), shallow=False) for id_ in other_ids)
 
 
 def mark_pending(upload_id: UUID) -> None:

@@ -138,6 +138,14 @@ def test_repeated_edit_adds_an_image_once(client, member, item):
     assert list_names(get_item(member, item)["images"]) == ["back.png", "front.png", "side.png"]
 
 
+def test_corrected_download_of_the_same_name_and_size_is_added(client, member, item):
+    corrected = PATTERN.replace(b"pattern", b"Pattern")
+
+    save_form(client, item, open_form(client, item), [("downloads", ("veil.pdf", corrected))])
+
+    assert member.get(get_item(member, item)["files"][-1]["url"]).content == corrected
+
+
 def test_stale_form_keeps_the_images_and_order_saved_elsewhere(client, member, item):
     form = open_form(client, item)
     save_form(client, item, form, build_image_parts("side.png"), file_ids=form["file_ids"][::-1])

@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from anyio import to_thread
 from wtforms import MultipleFileField, SelectMultipleField
 
 from ourela.catalog import service
@@ -12,6 +13,7 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _, lazy_gettext
 from ourela.core.middleware import MEBIBYTE
 from ourela.uploads.service import MULTIPART_OVERHEAD
+from ourela.uploads.storage import has_identical_file
 from ourela.web import form_files
 from ourela.web.form_fields import build_text_field, build_url_field
 from ourela.web.forms import PageForm
@@ -84,14 +86,14 @@ class ItemForm(PageForm):
     ) -> list[UUID]:
         """Return the ids of `kept_files`, followed by those of the files chosen in `field`."""
         upload_ids = [file.id for file in kept_files]
-        # A form that is sent again after a lost response carries the same files.
-        kept_keys = {(file.name, file.size) for file in kept_files}
         for file in filter(form_files.is_chosen_file, field.data or []):
             if field is self.images:
                 upload = await form_files.store_image_file(session, file, field.name)
             else:
                 upload = await form_files.store_file(session, file, field.name, is_document=True)
-            if (upload.name, upload.size) not in kept_keys:
+            # A form that is sent again after a lost response carries the same files.
+            namesake_ids = [kept.id for kept in kept_files if kept.name == upload.name]
+            if not await to_thread.run_sync(has_identical_file, upload.id, namesake_ids):
                 upload_ids.append(upload.id)
             if len(upload_ids) > max_count:
                 message = _("An item holds up to {limit} of these.", limit=max_count)
