@@ -97,6 +97,7 @@ test('only the queries that need no module are outside the module keys', () => {
   expect([...new Set(roots)].filter((root) => !erasedRoots.includes(root))).toEqual([
     'atelier',
     'devicePermission',
+    'formSource',
     'news',
     'notificationPreferences',
     'plans',
