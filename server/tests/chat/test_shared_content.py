@@ -82,3 +82,32 @@ def test_reaction_of_a_blocked_member_is_withheld(ana, bia, moderator, channel_i
     ]
     assert (recording.frames, [copy["reactions"] for copy in copies]) == ([], [{}] * 4)
     assert list_history(moderator, channel_id)["items"][0]["reactions"] == {str(bia.id): "love"}
+
+
+@pytest.mark.parametrize(
+    ("is_blocking", "expected_reactions"), [(True, ["like"]), (False, ["like", "love"])]
+)
+def test_updated_frame_omits_only_the_reactions_of_blocked_members(
+    ana, bia, moderator, channel_id, is_blocking, expected_reactions
+):
+    message = send_message(moderator, channel_id, "Tulle")
+    react_to_message(bia, message, "love")
+    react_to_message(moderator, message, "like")
+    ana.put(f"/blocks/{bia.id}")
+
+    with record_frames(ana if is_blocking else moderator) as recording:
+        moderator.put(f"/messages/{message['id']}/pin")
+
+    [frame] = recording.frames
+    assert sorted(frame["message"]["reactions"].values()) == expected_reactions
+
+
+def test_updated_frame_of_a_direct_chat_skips_an_outsider_who_blocks_a_reactor(ana, bia, moderator):
+    message = send_message(ana, open_direct_chat(ana, bia), "Tulle")
+    react_to_message(bia, message, "love")
+    moderator.put(f"/blocks/{bia.id}")
+
+    with record_frames(moderator) as recording:
+        ana.put(f"/messages/{message['id']}/pin")
+
+    assert recording.frames == []
