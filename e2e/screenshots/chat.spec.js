@@ -100,9 +100,14 @@ test('composing', async ({ page, context, ana, bia }) => {
   await expect(getText(page, 'No messages yet')).toBeVisible();
   await capture(page, 'chat/room-empty');
   await postMessages(bia, room, 'Do you still have the apron pattern?', 'No rush!');
-  await postMessages(ana, room, 'It is at https://patterns.example/apron');
+  const [{ id }] = await postMessages(ana, room, 'It is at https://patterns.example/apron');
   await chooseMessageAction(page, 'It is at', 'Edit');
   await capture(page, 'chat/edit');
+  await getField(page, 'Message').fill('It is in the catalog');
+  await ana.api.patch(`/messages/${id}`, { text: 'I will send it tonight' });
+  await getButton(page, 'Save changes').click();
+  await expect(getText(page, /^Also edited/)).toBeVisible();
+  await capture(page, 'chat/edit-conflict');
   await getButton(page, 'Cancel edit').click();
   await getButton(page, 'Attach').click();
   await capture(page, 'chat/attach');

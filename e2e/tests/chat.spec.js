@@ -99,6 +99,24 @@ test('an edit reaches the other member', async ({ page, otherPage, ana, bia, roo
   await expect(getMessage(otherPage, '24 a metre')).toContainText('Edited');
 });
 
+test('an edit shows a newer text from another device before replacing it', async ({
+  page,
+  ana,
+  room,
+}) => {
+  const [{ id }] = await postMessages(ana, room, '22 a metre');
+  await openApp(page, ana, room.path);
+  await chooseMessageAction(page, '22 a metre', 'Edit');
+  await expect(getField(page, 'Message')).toHaveValue('22 a metre');
+  await getField(page, 'Message').fill('22 a yard');
+  await ana.api.patch(`/messages/${id}`, { text: '24 a metre' });
+
+  await getButton(page, 'Save changes').click();
+
+  await expect(getText(page, /^Also edited on another device/)).toBeVisible();
+  expect((await ana.api.get(`/messages/${id}`)).text).toBe('24 a metre');
+});
+
 test('a deletion reaches the other member', async ({ page, otherPage, ana, bia, room }) => {
   await postMessages(ana, room, '22 a metre');
   await openApp(otherPage, bia, room.path);

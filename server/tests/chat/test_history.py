@@ -91,6 +91,24 @@ def test_edit_is_broadcast(ana, bia, channel_id):
     assert frame["message"]["text"] == "24 a metre"
 
 
+@pytest.mark.parametrize(
+    ("body", "expected_status", "expected_text"),
+    [
+        ({"originalText": "24 a metre", "text": "25 a metre"}, 200, "25 a metre"),
+        ({"originalText": "22 a metre", "text": "25 a metre"}, 409, "24 a metre"),
+        ({"originalText": "", "text": "25 a metre"}, 409, "24 a metre"),
+        ({"originalText": "22 a metre", "text": "24 a metre"}, 200, "24 a metre"),
+    ],
+    ids=["current", "stale", "stale and empty", "repeated"],
+)
+def test_edit_checks_its_original_text(ana, channel_id, body, expected_status, expected_text):
+    path = f"/messages/{send_message(ana, channel_id, '24 a metre')['id']}"
+
+    response = ana.patch(path, json=body)
+
+    assert (response.status_code, list_texts(ana, channel_id)) == (expected_status, [expected_text])
+
+
 def test_edit_records_its_time(ana, channel_id):
     path = f"/messages/{send_message(ana, channel_id)['id']}"
 

@@ -117,8 +117,16 @@ function storeMessage(message) {
   findTimeline(message.channelId)?.receive(message);
 }
 
-export async function editMessage(messageId, text) {
-  storeMessage(await api.patch(`/messages/${messageId}`, { text }));
+/** @returns {Promise<Schemas['MessageResponse']>} Its chat gets it too. */
+export async function refreshMessage(messageId) {
+  const message = await fetchMessage(messageId);
+  storeMessage(message);
+  return message;
+}
+
+/** @param {Schemas['MessageUpdate']} body */
+export async function editMessage(messageId, body) {
+  storeMessage(await api.patch(`/messages/${messageId}`, body));
 }
 
 export async function removeMessage(messageId) {

@@ -70,7 +70,7 @@ async def read_message(
 async def edit_message(
     session: WriteSession, caller: CommunityCaller, message_id: UUID, body: MessageUpdate
 ) -> MessageResponse:
-    await messages.edit_message(session, caller, message_id=message_id, text=body.text)
+    await messages.edit_message(session, caller, message_id=message_id, body=body)
     return await get_message_response(session, message_id, member_id=caller.id)
 
 

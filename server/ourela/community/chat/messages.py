@@ -24,10 +24,12 @@ from ourela.community.chat.posting_rules import (
     check_not_removed,
 )
 from ourela.community.chat.publishing import publish_message, queue_channel_frame
+from ourela.community.chat.schemas import MessageUpdate
 from ourela.community.chat.sender_queries import get_sender_state
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError
 from ourela.core.events import queue_signal
+from ourela.core.versions import StaleError
 from ourela.notifications.service import delete_subject_notifications
 from ourela.plans.models import Module
 from ourela.uploads.models import Upload
@@ -35,21 +37,30 @@ from ourela.uploads.models import Upload
 RECOUNT_SIGNAL = "unread.recount"
 
 
+def _check_original_text(message: Message, body: MessageUpdate) -> None:
+    """Reactions also change `revision`, so the texts are compared. A repeated edit is accepted."""
+    if body.original_text is None or message.text == body.text:
+        return
+    if body.original_text != (message.text or ""):
+        raise StaleError(message_id=message.id)
+
+
 async def edit_message(
-    session: AsyncSession, caller: Caller, *, message_id: UUID, text: str | None
+    session: AsyncSession, caller: Caller, *, message_id: UUID, body: MessageUpdate
 ) -> None:
     message = await get_message(session, member_id=caller.id, message_id=message_id)
     if message.sender_id != caller.id:
         raise ForbiddenError(member_id=caller.id, message_id=message_id)
     channel = await lock_message(session, message)
     check_not_removed(message)
-    check_has_content(text, message.attachment_id)
+    _check_original_text(message, body)
+    check_has_content(body.text, message.attachment_id)
     sender = await get_sender_state(session, caller.id)
     await check_can_post(session, caller, sender, channel)
     await MESSAGE_LIMIT.consume(session, caller.id)
     upload = await session.get(Upload, message.attachment_id) if message.attachment_id else None
-    message.mentions = await resolve_mentions(session, channel, text)
-    message.set_text(text, file_name=upload.name if upload else None)
+    message.mentions = await resolve_mentions(session, channel, body.text)
+    message.set_text(body.text, file_name=upload.name if upload else None)
     message.edited_at = get_now()
     message.revision = channel.increment_revision()
     response = await publish_message(session, channel, message, MessageUpdatedFrame, sender)

@@ -132,6 +132,10 @@ class ChannelSettingsUpdate(RequestModel):
 
 class MessageUpdate(RequestModel):
     text: MessageText
+    original_text: str | None = Field(
+        default=None,
+        description="The text that was edited, empty for none. Any other gives 409 `stale`.",
+    )
 
 
 class ReactionUpdate(RequestModel):

@@ -6,21 +6,34 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../../../api/ApiError';
 import { useAction } from '../../../../ui/controls/useAction';
 import { useUnsavedChangesGuard } from '../../../../ui/forms/useUnsavedChangesGuard';
-import { editMessage } from '../../api';
+import { editMessage, refreshMessage } from '../../api';
 import { TargetBanner } from './ComposerBanner';
 import { MessageInput } from './MessageInput';
 
-/** Replaces the composer during an edit. The channel's draft is unchanged. */
+/**
+ * Replaces the composer during an edit. The channel's draft is unchanged. The field follows
+ * `message` until she types, and a later edit from another device is shown before it is replaced.
+ */
 export function MessageEditor({ channel, message, onClose }) {
   const { t } = useTranslation('chat');
-  const originalText = message.text ?? '';
-  const [text, setText] = useState(originalText);
+  // What she typed, and the stored text that it is meant to replace.
+  const [draft, setDraft] = useState(null);
+  const [newerMessage, setNewerMessage] = useState(null);
+  const storedText = message.text ?? '';
+  const { text, originalText } = draft ?? { text: storedText, originalText: storedText };
   const isChanged = text.trim() !== originalText;
   useUnsavedChangesGuard(isChanged);
 
   async function submitEdit() {
-    if (isChanged) await editMessage(message.id, text);
-    onClose();
+    try {
+      if (isChanged) await editMessage(message.id, { text, originalText });
+      onClose();
+    } catch (error) {
+      if (error.code !== 'stale') throw error;
+      const latest = await refreshMessage(message.id);
+      setNewerMessage(latest);
+      setDraft((current) => ({ ...current, originalText: latest.text ?? '' }));
+    }
   }
   const edit = useAction(submitEdit, { onError: null });
 
@@ -29,7 +42,7 @@ export function MessageEditor({ channel, message, onClose }) {
       <TargetBanner
         icon={Pencil}
         title={t('composer.editing')}
-        message={message}
+        message={newerMessage ?? message}
         closeLabel={t('composer.cancelEdit')}
         onClose={onClose}
       />
@@ -37,7 +50,9 @@ export function MessageEditor({ channel, message, onClose }) {
         channel={channel}
         text={text}
         placeholder={t('composer.message')}
-        error={edit.error && getErrorMessage(edit.error)}
+        error={
+          edit.error ? getErrorMessage(edit.error) : newerMessage && t('composer.editedElsewhere')
+        }
         focusKey={message.id}
         submit={{
           icon: Check,
@@ -46,7 +61,7 @@ export function MessageEditor({ channel, message, onClose }) {
           isLoading: edit.isRunning,
           onPress: () => edit.run(),
         }}
-        onChangeText={setText}
+        onChangeText={(nextText) => setDraft({ text: nextText, originalText })}
       />
     </>
   );
