@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
 import { PermissionDeniedError } from '../../src/adapters/errors';
-import { describeFile } from './pickers';
+import { buildPickedFile } from './pickers';
 
 const PROGRESS_INTERVAL_MS = 100;
 const TONE_GAINS = Float32Array.from(
@@ -40,7 +40,7 @@ async function startRecording(context, onProgress) {
   }, PROGRESS_INTERVAL_MS);
   const file = new Promise((resolve) => {
     recorder.ondataavailable = ({ data }) =>
-      resolve(describeFile(new File([data], 'voice.webm', { type: 'audio/webm' })));
+      resolve(buildPickedFile(new File([data], 'voice.webm', { type: 'audio/webm' })));
   });
   recorder.start();
   return function stopRecording() {

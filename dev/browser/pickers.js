@@ -1,6 +1,6 @@
 import { shrinkPhotos } from '../../src/adapters/device/shrinkPhotos';
 
-export function describeFile(file) {
+export function buildPickedFile(file) {
   const { name, size, type } = file;
   return { uri: URL.createObjectURL(file), name, size, mime: type, formPart: file };
 }
@@ -10,14 +10,14 @@ function chooseFiles(accept, maxCount) {
     const input = document.createElement('input');
     Object.assign(input, { type: 'file', accept, multiple: maxCount > 1 });
     input.oncancel = () => resolve([]);
-    input.onchange = () => resolve([...input.files].slice(0, maxCount).map(describeFile));
+    input.onchange = () => resolve([...input.files].slice(0, maxCount).map(buildPickedFile));
     input.click();
   });
 }
 
 async function describeCopy(uri, { name, mime }) {
   const blob = await (await fetch(uri)).blob();
-  return describeFile(new File([blob], name, { type: mime }));
+  return buildPickedFile(new File([blob], name, { type: mime }));
 }
 
 /** In a browser, expo-image-manipulator draws on a canvas. */

@@ -12,7 +12,7 @@ import { Icon } from '../ui/content/Icon';
 import { Text } from '../ui/content/Text';
 import { Touchable } from '../ui/controls/Touchable';
 import { mergeClasses, useColors } from '../ui/theme';
-import { seekPlayback, selectNextRate, togglePlayback, useVoicePlayback } from './voicePlayback';
+import { seekPlayback, cyclePlaybackRate, togglePlayback, useVoicePlayback } from './voicePlayback';
 import { Waveform } from './Waveform';
 
 // Less than the distance that starts a swipe to reply, so that this gesture wins.
@@ -99,7 +99,7 @@ export function VoicePlayer({ playbackKey, attachment, isInverse, trailing, clas
             'min-h-6 w-10 items-center justify-center rounded-full',
             isInverse ? 'bg-inverse-muted' : 'bg-muted',
           )}
-          onPress={selectNextRate}
+          onPress={cyclePlaybackRate}
         >
           <Text
             variant="caption"

@@ -79,7 +79,7 @@ export function seekPlayback(audio, voice, seconds) {
 }
 
 /** The speed also holds for the messages played afterwards. */
-export function selectNextRate() {
+export function cyclePlaybackRate() {
   const { rate: currentRate, isLoading } = usePlaybackStore.getState();
   const rate = RATES[(RATES.indexOf(currentRate) + 1) % RATES.length];
   usePlaybackStore.setState({ rate });

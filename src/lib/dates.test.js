@@ -1,5 +1,12 @@
 import { i18n } from '../i18n/i18n';
-import { addCalendarDays, formatDate, getToday, parseCalendarDate, toCalendarDate } from './dates';
+import {
+  addCalendarDays,
+  formatDate,
+  formatDuration,
+  getToday,
+  parseCalendarDate,
+  toCalendarDate,
+} from './dates';
 
 test.each([
   ['America/Sao_Paulo', '2027-03-10'],
@@ -27,4 +34,11 @@ test.each([
   i18n.changeLanguage(language);
 
   expect(formatDate('2027-03-10', 'dayMonth')).toBe(expected);
+});
+
+test.each([
+  [5.9, '0:05'],
+  [754, '12:34'],
+])('formatDuration writes %d seconds as %s', (seconds, expected) => {
+  expect(formatDuration(seconds)).toBe(expected);
 });

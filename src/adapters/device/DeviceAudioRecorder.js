@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { useStableCallback } from '../../lib/useStableCallback';
 import { PermissionDeniedError } from '../errors';
 import { setAudioMode } from './audio';
-import { describeFile } from './pickers';
+import { buildPickedFile } from './pickers';
 
 // AAC in MP4, which both platforms play. Five minutes take 1.8 MB.
 const OPTIONS = {
@@ -40,7 +40,7 @@ export function DeviceAudioRecorder({ ref, onProgress, onError }) {
     async stop() {
       const { uri } = recorder;
       await recorder.stop();
-      return describeFile(uri, { name: 'voice.m4a', mime: 'audio/mp4' });
+      return buildPickedFile(uri, { name: 'voice.m4a', mime: 'audio/mp4' });
     },
   }));
 

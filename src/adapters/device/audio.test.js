@@ -90,12 +90,18 @@ test('a release pauses first only on Android', () => {
   expect(player.pause).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
-test('the recorder reports its time and level, and stops with a file to upload', async () => {
-  const { ref, onProgress } = renderRecorder();
+test('the recorder reports its time and level', async () => {
+  const { onProgress } = renderRecorder();
 
   await act(() => jest.advanceTimersByTimeAsync(100));
 
   expect(onProgress).toHaveBeenCalledWith({ seconds: 1.5, level: 0 });
+});
+
+test('the recorder stops with a file to upload', async () => {
+  const { ref } = renderRecorder();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+
   expect(await ref.current.stop()).toMatchObject({ mime: 'audio/mp4', size: 9000 });
 });
 

@@ -20,7 +20,7 @@ const VIDEO_OPTIONS = {
 };
 
 /** A picker can omit the name, type and size, so the file itself supplies them. */
-export function describeFile(uri, { name, mime }) {
+export function buildPickedFile(uri, { name, mime }) {
   const file = new File(uri);
   const type = mime || file.type || 'application/octet-stream';
   const formPart = { uri, name: 'upload', type };
@@ -28,13 +28,13 @@ export function describeFile(uri, { name, mime }) {
 }
 
 /** Android reports the name and type of a HEIC original for its JPEG copy. */
-function describeAsset(asset) {
+function convertAsset(asset) {
   const name = asset.fileName?.replace(/\.\w+$/, new File(asset.uri).extension);
-  return describeFile(asset.uri, { name });
+  return buildPickedFile(asset.uri, { name });
 }
 
 function preparePhotos(result) {
-  return shrinkPhotos((result?.assets ?? []).map(describeAsset), describeFile);
+  return shrinkPhotos((result?.assets ?? []).map(convertAsset), buildPickedFile);
 }
 
 async function preparePhoto(result) {
@@ -64,7 +64,7 @@ export const pickers = {
 
   async pickVideo() {
     const { assets } = await ImagePicker.launchImageLibraryAsync(VIDEO_OPTIONS);
-    return assets && { ...describeAsset(assets[0]), isDocument: true };
+    return assets && { ...convertAsset(assets[0]), isDocument: true };
   },
 
   async recoverPhoto() {
@@ -75,6 +75,6 @@ export const pickers = {
     const result = await DocumentPicker.getDocumentAsync({ copyToCacheDirectory: true });
     if (result.canceled) return null;
     const [{ uri, name, mimeType }] = result.assets;
-    return { ...describeFile(uri, { name, mime: mimeType }), isDocument: true };
+    return { ...buildPickedFile(uri, { name, mime: mimeType }), isDocument: true };
   },
 };

@@ -32,14 +32,14 @@ async function saveCopy(context, { maxPixelCount, quality }) {
 }
 
 /** @returns {Promise<PickedFile>} `photo` itself if it is small, not from a camera, or undecodable. */
-async function shrinkPhoto(photo, describeCopy) {
+async function shrinkPhoto(photo, buildPickedFile) {
   if (photo.size <= MAX_PHOTO_SIZE || !CAMERA_MIME_TYPES.includes(photo.mime)) return photo;
   const name = photo.name.replace(/(\.\w+)?$/, '.jpg');
   const context = ImageManipulator.manipulate(photo.uri);
   try {
     let copy;
     for (const encoding of ENCODINGS) {
-      copy = await describeCopy(await saveCopy(context, encoding), { name, mime: 'image/jpeg' });
+      copy = await buildPickedFile(await saveCopy(context, encoding), { name, mime: 'image/jpeg' });
       if (copy.size <= MAX_PHOTO_SIZE) break;
     }
     return copy;
@@ -54,10 +54,10 @@ async function shrinkPhoto(photo, describeCopy) {
  * Replace large camera photos by smaller JPEG copies, one at a time to limit memory.
  * @typedef {import('../context').PickedFile} PickedFile
  * @param {PickedFile[]} photos
- * @param {(uri: string, file: {name: string, mime: string}) => PickedFile | Promise<PickedFile>} describeCopy
+ * @param {(uri: string, file: {name: string, mime: string}) => PickedFile | Promise<PickedFile>} buildPickedFile
  */
-export async function shrinkPhotos(photos, describeCopy) {
+export async function shrinkPhotos(photos, buildPickedFile) {
   const results = [];
-  for (const photo of photos) results.push(await shrinkPhoto(photo, describeCopy));
+  for (const photo of photos) results.push(await shrinkPhoto(photo, buildPickedFile));
   return results;
 }

@@ -29,8 +29,8 @@ function installContext(width, height) {
 }
 
 async function shrinkPhoto(photo, copySizes = [500_000]) {
-  const describeCopy = (uri, file) => ({ uri, ...file, size: copySizes.shift() });
-  return (await shrinkPhotos([photo], describeCopy))[0];
+  const buildPickedFile = (uri, file) => ({ uri, ...file, size: copySizes.shift() });
+  return (await shrinkPhotos([photo], buildPickedFile))[0];
 }
 
 test.each([

@@ -1,11 +1,6 @@
 const SAVE_INTERVAL_SECONDS = 10;
 const END_TOLERANCE_SECONDS = 1;
 
-/** Format a position as `m:ss`. */
-export function formatPosition(seconds) {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
-
 /**
  * Tracks where a video resumes, and calls `save(seconds)` for one position at a time, in order.
  * A failed save is repeated by the next `flush`.

@@ -1,4 +1,4 @@
-import { createPositionTracker, formatPosition } from './playback';
+import { createPositionTracker } from './playback';
 
 const DURATION = 600;
 
@@ -10,13 +10,6 @@ async function playThrough(initialSeconds, positions, save = jest.fn()) {
   }
   return { tracker, getSavedPositions: () => save.mock.calls.flat() };
 }
-
-test.each([
-  [5, '0:05'],
-  [754, '12:34'],
-])('formats %i seconds as %s', (seconds, expected) => {
-  expect(formatPosition(seconds)).toBe(expected);
-});
 
 test('saves once for every ten seconds played', async () => {
   const { getSavedPositions } = await playThrough(0, [4, 9.9, 10.2, 15, 20.7]);

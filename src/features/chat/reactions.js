@@ -18,11 +18,9 @@ export const REACTION_ICONS = {
   thanks: HandHeart,
 };
 
-/** @returns {{reaction: string, count: number}[]} Those of unblocked members, in a fixed order. */
-export function countReactions(reactionsByMemberId, blockedIds) {
-  const chosenReactions = Object.entries(reactionsByMemberId)
-    .filter(([memberId]) => !blockedIds.has(memberId))
-    .map(([, reaction]) => reaction);
+/** @returns {{reaction: string, count: number}[]} In a fixed order. */
+export function countReactions(reactionsByMemberId) {
+  const chosenReactions = Object.values(reactionsByMemberId);
   return Object.keys(REACTION_ICONS)
     .map((reaction) => ({
       reaction,

@@ -1,9 +1,10 @@
 import { countReactions } from './reactions';
 
-test('countReactions omits the reactions of blocked members', () => {
-  const reactions = { ana: 'love', bia: 'love', carla: 'like' };
+test('countReactions counts each chosen reaction, in the order of the picker', () => {
+  const reactions = { ana: 'like', bia: 'love', carla: 'like', dora: null };
 
-  expect(countReactions(reactions, new Set(['bia', 'carla']))).toEqual([
+  expect(countReactions(reactions)).toEqual([
     { reaction: 'love', count: 1 },
+    { reaction: 'like', count: 2 },
   ]);
 });

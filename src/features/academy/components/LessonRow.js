@@ -3,11 +3,11 @@ import Check from 'lucide-react-native/icons/check';
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
 
+import { formatDuration } from '../../../lib/dates';
 import { Badge } from '../../../ui/content/Badge';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';
 import { buildLinkProps } from '../../../ui/controls/recordLinks';
-import { formatPosition } from '../playback';
 
 const KIND_ICONS = { text: BookOpen, video: Play };
 
@@ -16,7 +16,7 @@ export function LessonRow({ lesson, courseTitle, isCurrent }) {
   const { id, title, kind, durationMinutes, isCompleted, positionSeconds } = lesson;
   const details = [t(`kinds.${kind}`), t('minutes', { minutes: durationMinutes })];
   if (isCompleted) details.push(t('completed'));
-  else if (positionSeconds) details.push(t('stoppedAt', { time: formatPosition(positionSeconds) }));
+  else if (positionSeconds) details.push(t('stoppedAt', { time: formatDuration(positionSeconds) }));
   const unfinishedTone = isCurrent ? 'accent' : 'neutral';
   return (
     <Row

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSearch } from '../../../session/search';
 import { useMember } from '../../../session/store';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { Row } from '../../../ui/content/Row';
@@ -23,7 +23,7 @@ export function ShareItemScreen() {
   const memberId = useMember().id;
   const isModerator = useIsModerator();
   const query = useChannels();
-  const [searchText, setSearchText] = useState('');
+  const search = useSearch('shareItem');
   const channels = query.data?.items.filter(({ isReadOnly }) => isModerator || !isReadOnly);
 
   function openDraft(channelId) {
@@ -36,13 +36,13 @@ export function ShareItemScreen() {
       <ScreenHeader hasBack overline={title} title={t('share.title')} />
       <PagedList
         query={query}
-        items={channels && selectChannels(channels, searchText, memberId)}
-        searchQuery={searchText}
+        items={channels && selectChannels(channels, search.query, memberId)}
+        searchQuery={search.query}
         getSection={({ type }) => ({ title: t(`list.sections.${type}`) })}
         header={
           <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
+            value={search.text}
+            onChangeText={search.setText}
             placeholder={t('list.searchShort')}
           />
         }

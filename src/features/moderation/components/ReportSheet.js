@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,8 +6,7 @@ import { getErrorMessage } from '../../../api/ApiError';
 import { Button } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
 import { FieldError } from '../../../ui/forms/Field';
-import { Icon } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { RadioRow } from '../../../ui/forms/RadioRow';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/content/Text';
 import { TextField } from '../../../ui/forms/TextField';
@@ -39,18 +36,10 @@ function ReportForm({ member, messageId, note, onChangeNote, onSent }) {
       <View role="radiogroup" aria-label={t('report.reason')}>
         <RowGroup>
           {REASONS.map((option) => (
-            <Row
+            <RadioRow
               key={option}
-              role="radio"
-              aria-checked={option === reason}
+              isSelected={option === reason}
               title={t(`reasons.${option}`)}
-              trailing={
-                <Icon
-                  icon={option === reason ? CircleCheck : Circle}
-                  size={22}
-                  color={option === reason ? 'accent-text' : 'border'}
-                />
-              }
               onPress={() => setReason(option)}
             />
           ))}

@@ -1,14 +1,11 @@
 import { Fraction } from 'fraction.js';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createDecimalRules, findDecimalError } from '../../../lib/formRules';
 import { parseDecimalInput } from '../../../lib/numberInput';
 import { RowGroup } from '../../../ui/content/Card';
-import { Icon } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { RadioRow } from '../../../ui/forms/RadioRow';
 import { Field } from '../../../ui/forms/Field';
 import { FormField } from '../../../ui/forms/FormField';
 
@@ -26,18 +23,10 @@ export function ConversionFields({ control, sample, source, target }) {
   const rate = findDecimalError(rateText, RATE_LIMITS) ? null : parseDecimalInput(rateText).value;
 
   function renderChoice(choice, choiceRate) {
-    const isSelected = field.value === choice;
     const amount = choiceRate && target.round(new Fraction(sample.amount).mul(choiceRate));
     return (
-      <Row
-        role="radio"
-        aria-checked={isSelected}
-        leading={
-          <Icon
-            icon={isSelected ? CircleCheck : Circle}
-            color={isSelected ? 'accent-text' : 'secondary'}
-          />
-        }
+      <RadioRow
+        isSelected={field.value === choice}
         title={t(`conversion.${choice}`)}
         subtitle={t('conversion.sample', {
           name: sample.name,

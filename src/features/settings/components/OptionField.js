@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { matchesSearch } from '../../../lib/searchText';
 import { Icon } from '../../../ui/content/Icon';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Row } from '../../../ui/content/Row';
@@ -11,18 +12,9 @@ import { SearchField } from '../../../ui/controls/SearchField';
 import { SelectField } from '../../../ui/forms/SelectField';
 import { Sheet } from '../../../ui/overlays/Sheet';
 
-function foldText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
-}
-
 /** The options that match `searchText`, with the selected one first. */
 function listMatches(options, value, searchText) {
-  const searchQuery = foldText(searchText);
-  const matches = options.filter(({ label }) => foldText(label).includes(searchQuery));
+  const matches = options.filter(({ label }) => matchesSearch(label, searchText));
   return [...matches.filter(({ id }) => id === value), ...matches.filter(({ id }) => id !== value)];
 }
 

@@ -47,9 +47,9 @@ function SendFailure({ message }) {
 
 function Reactions({ message }) {
   const { t } = useTranslation('chat');
-  const { memberId, blockedIds } = useRoom();
+  const { memberId } = useRoom();
   const { reactions, toggleReaction } = useReactions(message, memberId);
-  const counts = countReactions(reactions, blockedIds);
+  const counts = countReactions(reactions);
   if (counts.length === 0) return null;
   return (
     <View className="mb-1 mt-1 flex-row flex-wrap gap-1">
