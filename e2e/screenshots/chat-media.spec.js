@@ -86,7 +86,8 @@ test('recording', async ({ page, context, ana, bia, room }) => {
   await capture(page, 'chat/recording-draft');
   await getButton(page, 'Send').click();
   await expect(getButton(page, /^Sent/)).toBeVisible();
-  await getButton(page, /^hourly-rate/).click();
+  await capture(page, 'chat/video');
+  await getButton(page, /^Play video/).click();
   await capture(page, 'chat/video-viewer');
   await getButton(page, 'Close').click();
   await context.grantPermissions([]);

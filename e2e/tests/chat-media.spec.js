@@ -70,11 +70,19 @@ test('a video from the library reaches the chat', async ({ page, ana, bia, room 
   await expect.poll(listMessages).toMatchObject({ items: [{ attachment: { mime: 'video/mp4' } }] });
 });
 
+test('a received video shows its first frame', async ({ page, ana, bia, room }) => {
+  await postMessages(bia, room, await uploadDemoFile(bia, 'courses/hourly-rate.mp4'));
+
+  await openApp(page, ana, room.path);
+
+  await expect(getButton(page, /^Play video/).locator('img')).toHaveJSProperty('naturalWidth', 640);
+});
+
 test('a received video plays in the app', async ({ page, ana, bia, room }) => {
   await postMessages(bia, room, await uploadDemoFile(bia, 'courses/hourly-rate.mp4'));
   await openApp(page, ana, room.path);
 
-  await getButton(page, /^hourly-rate.mp4/).click();
+  await getButton(page, /^Play video/).click();
 
   const video = page.locator('video');
   await expect.poll(() => video.evaluate(({ currentTime }) => currentTime)).toBeGreaterThan(0);

@@ -48,6 +48,7 @@ _TITLE_BUILDERS: dict[Kind, Callable[..., str]] = {
 # The body of a notification that quotes no text, by its `subject` parameter.
 _SUBJECT_BODIES = {
     "photo": lazy_gettext("Photo"),
+    "video": lazy_gettext("Video"),
     "voice": lazy_gettext("Voice message"),
     "reported_message": lazy_gettext("A message is waiting for your review."),
     "reported_member": lazy_gettext("A member is waiting for your review."),

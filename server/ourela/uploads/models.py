@@ -17,7 +17,7 @@ class Upload(SQLModel, table=True):
     name: str
     mime: str
     size: int = Field(sa_type=BigInteger)
-    # Set for photos, which are the only uploads with a thumbnail.
+    # Set for photos only.
     width: int | None = None
     height: int | None = None
     duration_seconds: float | None = None

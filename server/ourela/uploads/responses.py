@@ -8,6 +8,7 @@ from ourela.uploads.file_types import PHOTO_MIME_TYPES, VIDEO_MIME_TYPES
 from ourela.uploads.models import Upload
 from ourela.uploads.previews import PREVIEW_MIME_TYPE, PREVIEW_SIZE
 from ourela.uploads.variants import Variant, write_variant
+from ourela.uploads.video_thumbnails import write_video_thumbnail
 
 FILE_HEADERS = {
     "Cache-Control": "private, max-age=3600",
@@ -32,6 +33,15 @@ def build_file_response(upload: Upload, *, thumbnail: bool = False) -> FileRespo
         content_disposition_type="inline" if is_inline else "attachment",
         headers=FILE_HEADERS,
     )
+
+
+async def build_thumbnail_response(upload: Upload) -> FileResponse:
+    """A photo's thumbnail is written with its upload, and a video's on the first request."""
+    if upload.mime in VIDEO_MIME_TYPES:
+        write_copy = partial(write_video_thumbnail, mime=upload.mime)
+        path = storage.get_thumbnail_path(upload.id)
+        await processing.write_missing_copy(upload, path, write_copy)
+    return build_file_response(upload, thumbnail=True)
 
 
 def _get_photo_size(upload: Upload) -> tuple[int, int]:

@@ -7,7 +7,11 @@ from ourela.uploads import service
 from ourela.uploads.access import ReadableUpload
 from ourela.uploads.models import Upload
 from ourela.uploads.multipart import MULTIPART_BODY, receive_file
-from ourela.uploads.responses import build_file_response, build_preview_response
+from ourela.uploads.responses import (
+    build_file_response,
+    build_preview_response,
+    build_thumbnail_response,
+)
 from ourela.uploads.schemas import UploadResponse
 
 router = APIRouter(prefix="/uploads", tags=["uploads"])
@@ -42,7 +46,8 @@ async def get_upload(upload: ReadableUpload) -> Upload:
 
 @router.get("/{upload_id}/thumbnail", response_class=FileResponse)
 async def download_thumbnail(upload: ReadableUpload) -> FileResponse:
-    return build_file_response(upload, thumbnail=True)
+    """A photo, or the first frame of a video, with no side above 640 pixels."""
+    return await build_thumbnail_response(upload)
 
 
 @router.get("/{upload_id}/preview", response_class=FileResponse)

@@ -13,7 +13,8 @@ from tests.support.chat import (
     send_message,
     try_send,
 )
-from tests.support.uploads import upload_voice_message
+from tests.support.uploads import post_upload, upload_voice_message
+from tests.support.videos import build_video
 
 
 @pytest.fixture
@@ -65,6 +66,14 @@ def test_voice_message_is_named_in_its_notification_and_whole_in_the_history(ana
 
     assert list_notifications(bia)[0]["body"] == "Voice message"
     assert list_history(bia, channel_id)["items"][0]["attachment"] == upload
+
+
+def test_video_is_named_in_its_notification(ana, bia):
+    upload = post_upload(ana, "VID_0042.mp4", build_video()).json()
+
+    send_message(ana, open_direct_chat(ana, bia), None, attachmentId=upload["id"])
+
+    assert list_notifications(bia)[0]["body"] == "Video"
 
 
 def test_reaction_of_a_blocked_member_is_withheld(ana, bia, moderator, channel_id):

@@ -3,7 +3,8 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 import { i18n } from '../../i18n/i18n';
 import { formatDate } from '../../lib/dates';
-import { getAttachmentName, isPhoto } from '../../files/Attachment';
+import { matchesSearch } from '../../lib/searchText';
+import { getAttachmentName, isPhoto, isVideo } from '../../files/attachments';
 
 const MAX_DISPLAYED_COUNT = 99;
 
@@ -31,7 +32,8 @@ export function formatDay(timestamp, now = new Date()) {
 export function describeMessage({ removed, text, attachment }) {
   if (removed) return i18n.t('chat:message.removed');
   if (text) return text.replace(/\s+/g, ' ');
-  return isPhoto(attachment) ? i18n.t('chat:message.photo') : getAttachmentName(attachment);
+  if (isPhoto(attachment)) return i18n.t('chat:message.photo');
+  return isVideo(attachment) ? i18n.t('chat:message.video') : getAttachmentName(attachment);
 }
 
 /** @returns {string | null} */
@@ -52,20 +54,10 @@ export function describePreview({ lastMessage, type, description }, memberId) {
   return `${name}: ${text}`;
 }
 
-function normalizeSearchText(text) {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** The channels whose row has every word of `query`: groups first, each type by latest message. */
 export function selectChannels(channels, query, memberId) {
-  const words = normalizeSearchText(query).split(/\s+/);
-  function isMatch(channel) {
-    const text = normalizeSearchText(`${channel.name} ${describePreview(channel, memberId)}`);
-    return words.every((word) => text.includes(word));
-  }
+  const isMatch = (channel) =>
+    matchesSearch(`${channel.name} ${describePreview(channel, memberId)}`, query);
   const getTime = ({ lastMessage }) => (lastMessage ? Date.parse(lastMessage.createdAt) : 0);
   const getRank = ({ type }) => (type === 'group' ? 0 : 1);
   return channels

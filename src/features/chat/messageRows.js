@@ -1,6 +1,6 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
-import { isPhoto } from '../../files/Attachment';
+import { isPhoto } from '../../files/attachments';
 
 export const MAX_ALBUM_SIZE = 10;
 const ALBUM_INTERVAL_MS = 2 * 60_000;

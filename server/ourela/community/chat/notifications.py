@@ -30,6 +30,7 @@ from ourela.notifications.schemas import LiveNotification, NotificationNewFrame
 from ourela.notifications.service import notify_members, truncate_body
 from ourela.notifications.wording import format_in_every_language
 from ourela.plans.models import Module
+from ourela.uploads.file_types import VIDEO_MIME_TYPES
 
 # The members who turned off chat notifications, for one channel or for all.
 _SILENCED_IDS = select(
@@ -43,9 +44,14 @@ _SILENCED_IDS = select(
 
 def _get_subject(message: MessageResponse) -> str | None:
     """An attachment that is named by its kind, and not by its file name."""
-    if message.attachment and message.attachment.width:
+    attachment = message.attachment
+    if attachment is None:
+        return None
+    if attachment.width:
         return "photo"
-    return "voice" if message.attachment and message.attachment.waveform else None
+    if attachment.mime in VIDEO_MIME_TYPES:
+        return "video"
+    return "voice" if attachment.waveform else None
 
 
 def _describe_content(message: MessageResponse) -> str:

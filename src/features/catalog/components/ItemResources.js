@@ -2,12 +2,9 @@ import Download from 'lucide-react-native/icons/download';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 
-import {
-  AttachmentThumbnail,
-  describeFile,
-  useAttachmentViewer,
-  useShareAttachment,
-} from '../../../files/Attachment';
+import { AttachmentThumbnail } from '../../../files/AttachmentSummary';
+import { describeFile } from '../../../files/attachments';
+import { useAttachmentViewer, useShareAttachment } from '../../../files/useAttachmentViewer';
 import { RowGroup } from '../../../ui/content/Card';
 import { Icon } from '../../../ui/content/Icon';
 import { Row } from '../../../ui/content/Row';

@@ -5,13 +5,9 @@ import { View } from 'react-native';
 
 import { formatDate, formatRecentTime } from '../../../lib/dates';
 import { useSearch, useStoredChoice } from '../../../session/search';
-import {
-  AttachmentThumbnail,
-  describeFile,
-  getAttachmentName,
-  isPhoto,
-  useAttachmentViewer,
-} from '../../../files/Attachment';
+import { AttachmentThumbnail } from '../../../files/AttachmentSummary';
+import { describeFile, getAttachmentName, isPhoto } from '../../../files/attachments';
+import { useAttachmentViewer } from '../../../files/useAttachmentViewer';
 import { IconButton } from '../../../ui/controls/Button';
 import { ChipTabs } from '../../../ui/controls/Chip';
 import { EmptyState } from '../../../ui/content/EmptyState';

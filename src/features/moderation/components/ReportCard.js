@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatRecentTime, formatDateTime } from '../../../lib/dates';
-import { AttachmentSummary } from '../../../files/Attachment';
+import { AttachmentSummary } from '../../../files/AttachmentSummary';
 import { Avatar } from '../../../ui/content/Avatar';
 import { Badge } from '../../../ui/content/Badge';
 import { Button } from '../../../ui/controls/Button';

@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttachmentViewer } from '../../../files/Attachment';
+import { useAttachmentViewer } from '../../../files/useAttachmentViewer';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { useAction } from '../../../ui/controls/useAction';

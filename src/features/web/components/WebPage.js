@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAdapters } from '../../../adapters/context';
-import { useAttachmentViewer } from '../../../files/Attachment';
+import { useAttachmentViewer } from '../../../files/useAttachmentViewer';
 import { openWebPage } from '../../../lib/navigation';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { ProgressBar } from '../../../ui/content/ProgressBar';

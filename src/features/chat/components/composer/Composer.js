@@ -5,7 +5,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../../../api/ApiError';
-import { isVoice } from '../../../../files/Attachment';
+import { isVoice } from '../../../../files/attachments';
 import { interruptAudio } from '../../../../files/voicePlayback';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../../../ui/controls/useAction';
 import { useTypingReporter } from '../../hooks/useTyping';

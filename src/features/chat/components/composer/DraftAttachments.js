@@ -2,12 +2,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import {
-  AttachmentSummary,
-  AttachmentThumbnail,
-  isPhoto,
-  isVoice,
-} from '../../../../files/Attachment';
+import { AttachmentSummary, AttachmentThumbnail } from '../../../../files/AttachmentSummary';
+import { isPhoto, isVoice } from '../../../../files/attachments';
 import { RemovePhotoButton } from '../../../../files/RemovePhotoButton';
 import { stopPlayback } from '../../../../files/voicePlayback';
 import { VoicePlayer } from '../../../../files/VoicePlayer';

@@ -6,14 +6,14 @@ import { Pressable } from 'react-native';
 
 import { useAdapters } from '../../../../adapters/context';
 import { formatDate } from '../../../../lib/dates';
-import { isPhoto, isVoice } from '../../../../files/Attachment';
+import { isPhoto, isVideo, isVoice } from '../../../../files/attachments';
 import { VoicePlayer } from '../../../../files/VoicePlayer';
 import { Icon } from '../../../../ui/content/Icon';
 import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
 import { getMessageKey } from '../../messageRows';
-import { BubbleFile, BubblePhotos, useMediaWidth } from './BubbleAttachment';
+import { BubbleFile, BubblePhotos, BubbleVideo, useMediaWidth } from './BubbleAttachment';
 import { BubbleCatalogItem } from './BubbleCatalogItem';
 import { MessageText } from './MessageText';
 import { ReplyPreview } from './ReplyPreview';
@@ -96,6 +96,9 @@ export function Bubble({ message, album, hasName, isGroupEnd }) {
       return (
         <BubblePhotos messages={messages} width={mediaWidth} onLongPress={openMessageActions} />
       );
+    }
+    if (isVideo(attachment)) {
+      return <BubbleVideo attachment={attachment} width={mediaWidth} onLongPress={openActions} />;
     }
     if (!isVoice(attachment)) {
       return (

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { AttachmentSummary, isPhoto, isVoice } from '../../../../files/Attachment';
+import { AttachmentSummary } from '../../../../files/AttachmentSummary';
+import { describeFile, isPhoto, isVideo, isVoice } from '../../../../files/attachments';
+import { VideoThumbnail } from '../../../../files/VideoThumbnail';
 import { Picture } from '../../../../ui/content/Picture';
+import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';
 import { Touchable } from '../../../../ui/controls/Touchable';
 import { useRoom } from './RoomContext';
@@ -12,11 +15,13 @@ const WIDE_WIDTH_RATIO = 0.66;
 const MAX_WIDTH = 300;
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 2;
+// An upload has no dimensions for a video, so one frame serves portrait and landscape.
+const VIDEO_ASPECT_RATIO = 4 / 3;
 
-/** @returns {number | null} The width of a photo, an album or a voice message; null for the rest. */
+/** @returns {number | null} The width of a photo, album, video or voice message, or else null. */
 export function useMediaWidth(attachment, isAlbum) {
   const { width } = useWindowDimensions();
-  if (!attachment || !(isPhoto(attachment) || isVoice(attachment))) return null;
+  if (!attachment || ![isPhoto, isVideo, isVoice].some((isKind) => isKind(attachment))) return null;
   const ratio = isAlbum || isVoice(attachment) ? WIDE_WIDTH_RATIO : PHOTO_WIDTH_RATIO;
   return Math.min(Math.round(width * ratio), MAX_WIDTH);
 }
@@ -78,6 +83,31 @@ export function BubblePhotos({ messages, width, onLongPress }) {
         );
       })}
     </View>
+  );
+}
+
+export function BubbleVideo({ attachment, width, onLongPress }) {
+  const { t } = useTranslation('chat');
+  const { openAttachment } = useRoom();
+  const details = describeFile(attachment);
+  return (
+    <Touchable
+      aria-label={t('message.playVideo', { details })}
+      onPress={() => attachment.url && openAttachment(attachment)}
+      onLongPress={onLongPress}
+    >
+      <VideoThumbnail
+        url={attachment.url}
+        buttonSize={48}
+        className="rounded-field"
+        style={{ height: width / VIDEO_ASPECT_RATIO }}
+      />
+      <View className="absolute bottom-1.5 left-1.5 rounded-full bg-inverse px-2 py-0.5">
+        <Text variant="caption" isTabular maxFontSizeMultiplier={1.3} className="text-on-inverse">
+          {details}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isPhoto } from '../../../../files/Attachment';
+import { isPhoto } from '../../../../files/attachments';
 import { Picture } from '../../../../ui/content/Picture';
 import { Text } from '../../../../ui/content/Text';
 import { mergeClasses } from '../../../../ui/theme';

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../../../../session/store';
-import { useAttachmentViewer } from '../../../../files/Attachment';
+import { useAttachmentViewer } from '../../../../files/useAttachmentViewer';
 import { stopPlayback } from '../../../../files/voicePlayback';
 import { confirmDiscard } from '../../../../ui/forms/useUnsavedChangesGuard';
 import { useBlockedIds } from '../../../moderation/api';

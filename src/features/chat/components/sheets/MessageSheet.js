@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useOptimisticValue } from '../../../../api/optimistic';
-import { useShareAttachment } from '../../../../files/Attachment';
+import { useShareAttachment } from '../../../../files/useAttachmentViewer';
 import { ActionList } from '../../../../ui/overlays/ActionSheet';
 import { Icon } from '../../../../ui/content/Icon';
 import { Section } from '../../../../ui/content/Section';
