@@ -17,6 +17,11 @@ const SECTIONS = [
   'activity',
   'settings',
 ];
+const EDITED_RECORDS = [
+  ['plans', 'Studio'],
+  ['channels', 'Master circle'],
+  ['catalog', 'Two-tier veil'],
+];
 
 test('back office in a browser', async ({ page }) => {
   const leavingMember = await createMember({ displayName: LONG_NAME });
@@ -41,12 +46,9 @@ test('back office in a browser', async ({ page }) => {
     await page.goto(`${API_URL}/admin/${section}`);
     await captureBothSizes(page, `back-office/${section}`);
   }
-  for (const [section, linkName] of [
-    ['members', 'Rita Moura'],
-    ['plans', 'Studio'],
-    ['channels', 'Master circle'],
-    ['catalog', 'Two-tier veil'],
-  ]) {
+  await page.goto(`${API_URL}/admin/channels/new`);
+  await captureBothSizes(page, 'back-office/channels-new');
+  for (const [section, linkName] of [['members', 'Rita Moura'], ...EDITED_RECORDS]) {
     await page.goto(`${API_URL}/admin/${section}?q=${linkName}`);
     await followLink(page, linkName);
     await captureBothSizes(page, `back-office/${section}-edit`, { fullPage: true });
@@ -69,6 +71,22 @@ test('back office in a browser', async ({ page }) => {
 
   await page.goto(link);
   await capture(page, 'web/set-password-form');
+});
+
+test('back office in Portuguese', async ({ page }) => {
+  const administrator = await createMember({ role: 'admin' });
+  await administrator.api.patch('/me', { language: 'pt-BR' });
+  await signInToBackOffice(page, { username: administrator.username });
+
+  for (const path of [...SECTIONS, 'courses', 'showcases', 'showcases/settings', 'channels/new']) {
+    await page.goto(`${API_URL}/admin/${path}`);
+    await captureBothSizes(page, `back-office/portuguese-${path.replace('/', '-')}`);
+  }
+  for (const [section, linkName] of [...EDITED_RECORDS, ['members', 'Marina Costa']]) {
+    await page.goto(`${API_URL}/admin/${section}?q=${linkName}`);
+    await followLink(page, linkName);
+    await captureBothSizes(page, `back-office/portuguese-${section}-edit`, { fullPage: true });
+  }
 });
 
 test('back office in the web environment', async ({ page }) => {

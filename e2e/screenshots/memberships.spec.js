@@ -94,7 +94,6 @@ test('the membership pages in Portuguese', async ({ page }) => {
   await signInToBackOffice(page, { username: administrator.username });
   for (const [name, path] of [
     ['overview', ''],
-    ['members', '/members'],
     ['deactivate', '/members/actions/deactivate?all=true'],
     ['news', '/news'],
     ['new-post', '/news/new'],

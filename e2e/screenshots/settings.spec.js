@@ -3,6 +3,16 @@ const { openApp, startSession } = require('../support/members');
 const { capture, expect, test } = require('../support/screenshots');
 const { API_URL } = require('../support/servers');
 
+const ACCOUNT_PATHS = [
+  'membership',
+  'rules',
+  'privacy',
+  'forgot-password',
+  'request-deletion',
+  'set-password',
+  'no-such-page',
+];
+
 test('settings screens', async ({ page }) => {
   await openApp(page, await startSession('marina'), '/settings');
   await expect(page.getByRole('switch', { name: 'Chat' })).toBeVisible();
@@ -49,18 +59,14 @@ test('settings with notifications denied', async ({ page }) => {
   await capture(page, 'settings/permission-denied');
 });
 
-test('account pages', async ({ page }) => {
-  const paths = [
-    'membership',
-    'rules',
-    'privacy',
-    'forgot-password',
-    'request-deletion',
-    'set-password',
-    'no-such-page',
-  ];
-  for (const path of paths) {
-    await page.goto(`${API_URL}/${path}`);
-    await capture(page, `web/${path}`, { fullPage: true });
-  }
-});
+for (const locale of ['en-US', 'pt-BR']) {
+  test.describe(() => {
+    test.use({ locale });
+    test(`account pages in ${locale}`, async ({ page }) => {
+      for (const path of ACCOUNT_PATHS) {
+        await page.goto(`${API_URL}/${path}`);
+        await capture(page, `web/${path}-${locale}`, { fullPage: true });
+      }
+    });
+  });
+}

@@ -9,6 +9,7 @@ const { API_URL } = require('../support/servers');
 const { publishShowcase, uploadPhoto } = require('../support/showcase');
 
 const LONG_NAME = 'Hand-embroidered cathedral veil in silk tulle with a Chantilly lace border, 4 m';
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 async function readImage(stem) {
   return new File([await readFile(`dev/demo/images/${stem}.png`)], `${stem}.png`);
@@ -23,7 +24,7 @@ test('product pages', async ({ page }) => {
   await followLink(page, 'Cathedral veil');
   await captureBothSizes(page, 'showcase/product');
 
-  await page.goto(`${url}/products/00000000-0000-4000-8000-000000000000`);
+  await page.goto(`${url}/products/${UNKNOWN_ID}`);
   await capture(page, 'showcase/product-gone');
 
   await page.goto((await marina.api.post('/auth/web-session', { path: '/showcase/edit' })).url);
@@ -64,16 +65,17 @@ test('products with six photos and with none', async ({ page, playwright }) => {
   await capture(page, 'products/photos');
 });
 
-test('QR card', async ({ page }) => {
-  const { token } = await startSession('marina');
+async function captureQrCard(page, { token }, name) {
   const headers = { Authorization: `Bearer ${token}` };
   const response = await page.request.get(`${API_URL}/showcase/qr-card`, { headers });
-
   await page.setViewportSize({ width: 688, height: 900 });
   await page.emulateMedia({ media: 'print' });
   await page.setContent(await response.text());
+  await capture(page, name);
+}
 
-  await capture(page, 'showcase/qr-card');
+test('QR card', async ({ page }) => {
+  await captureQrCard(page, await startSession('marina'), 'showcase/qr-card');
 });
 
 test('a showcase in Portuguese', async ({ page, playwright }) => {
@@ -102,7 +104,17 @@ test('a showcase in Portuguese', async ({ page, playwright }) => {
   await capture(page, 'showcase/page-portuguese');
   await followLink(page, 'Vestido de noiva');
   await capture(page, 'showcase/product-portuguese');
+  for (const [name, path] of [
+    ['request', `request?product=${ids[0]}`],
+    ['contact', 'contact'],
+    ['product-gone', `products/${UNKNOWN_ID}`],
+  ]) {
+    await page.goto(`${url}/${path}`);
+    await capture(page, `showcase/${name}-portuguese`);
+  }
   await page.goto((await member.api.post('/auth/web-session', { path: '/showcase/edit' })).url);
+  await capture(page, 'showcase/editor-cover-portuguese');
   await page.locator('.product-choice').last().scrollIntoViewIfNeeded();
   await capture(page, 'showcase/editor-portuguese');
+  await captureQrCard(page, member, 'showcase/qr-card-portuguese');
 });
