@@ -1,7 +1,7 @@
 """Finds the header and the body of the table in a sheet."""
 
 import re
-from collections.abc import Iterable, Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from itertools import islice, zip_longest
 
@@ -12,6 +12,7 @@ from ourela.core.i18n import _
 from ourela.core.search import normalize_search_text
 from ourela.spreadsheets.files import (
     MAX_HEADER_ROW_COUNT,
+    MAX_READ_ROW_COUNT,
     MAX_ROW_COUNT,
     Cell,
     IsHeading,
@@ -31,6 +32,8 @@ class Table:
     header: list[str]
     rows: dict[int, list[Cell]]
     column_count: int
+    # True if reading stopped at MAX_READ_ROW_COUNT, so the file may have further rows.
+    is_truncated: bool
 
     def get_cell(self, row_number: int, column_index: int) -> Cell:
         cells = self.rows[row_number]
@@ -93,12 +96,13 @@ def find_table(sheet: Sheet, is_heading: IsHeading) -> Table:
         if not header_row or (number > header_row and cells != sheet.rows[header_row])
     }
     column_count = len(header) or max(map(len, rows.values()))
-    return Table(sheet.name, header, rows, column_count)
+    is_truncated = len(sheet.rows) >= MAX_READ_ROW_COUNT
+    return Table(sheet.name, header, rows, column_count, is_truncated)
 
 
-def check_row_count(tables: Iterable[Table]) -> None:
+def check_row_count(tables: Sequence[Table]) -> None:
     row_count = sum(len(table.rows) for table in tables)
-    if row_count > MAX_ROW_COUNT:
+    if row_count > MAX_ROW_COUNT or any(table.is_truncated for table in tables):
         message = _(
             "That file has more than {limit} rows. Import it in parts.", limit=MAX_ROW_COUNT
         )

@@ -1,6 +1,7 @@
 """Which sheets and columns of a file are read: the member's choice, or else the guess."""
 
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 from babel.lists import format_list
 
@@ -8,6 +9,7 @@ from ourela.core.errors import RuleError
 from ourela.core.i18n import _, get_locale
 from ourela.pricing.spreadsheets.guessing import guess_columns
 from ourela.pricing.spreadsheets.schemas import ColumnLayout, ImportMapping, Meaning, SheetLayout
+from ourela.pricing.spreadsheets.titles_and_totals import find_titles_and_totals
 from ourela.pricing.spreadsheets.vocabulary import parse_heading
 from ourela.spreadsheets.files import MAX_HEADER_ROW_COUNT, Cell, format_cell, read_sheets
 from ourela.spreadsheets.tables import MAX_HEADING_LENGTH, Table, check_row_count, find_table
@@ -24,6 +26,10 @@ class MappedTable:
     is_confident: bool = True
     ambiguous_indexes: tuple[int, ...] = ()
 
+    @cached_property
+    def titles_and_totals(self) -> dict[int, str]:
+        return find_titles_and_totals(self.table, self.indexes)
+
     def get_cell(self, row_number: int, meaning: Meaning) -> Cell:
         index = self.indexes.get(meaning)
         return "" if index is None else self.table.get_cell(row_number, index)
@@ -32,11 +38,12 @@ class MappedTable:
         return self.table.get_heading(self.indexes[meaning]) if meaning in self.indexes else ""
 
     def list_row_numbers(self) -> list[int]:
-        """The rows that have a value in a column with a meaning."""
+        """The rows that have a value in a column with a meaning, other than titles and totals."""
         return [
             number
             for number in self.table.rows
-            if any(self.get_cell(number, meaning) != "" for meaning in self.indexes)
+            if number not in self.titles_and_totals
+            and any(self.get_cell(number, meaning) != "" for meaning in self.indexes)
         ]
 
 
@@ -115,15 +122,17 @@ def check_tables(tables: list[MappedTable]) -> None:
         raise RuleError("no_sheet", _("Choose at least one sheet."), field="mapping")
     if any(Meaning.NAME not in mapped.indexes for mapped in tables):
         raise RuleError("no_name_column", _("Choose the column with the names."), field="mapping")
-    check_row_count(mapped.table for mapped in tables)
+    check_row_count([mapped.table for mapped in tables])
 
 
 def filter_included(tables: list[MappedTable]) -> list[MappedTable]:
     return [mapped for mapped in tables if mapped.is_included]
 
 
-def describe_sheet(index: int, mapped: MappedTable) -> SheetLayout:
-    table = mapped.table
+def _describe_sheet(index: int, mapped: MappedTable) -> SheetLayout:
+    rows = mapped.table.rows.items()
+    supply_rows = {number: row for number, row in rows if number not in mapped.titles_and_totals}
+    table = replace(mapped.table, rows=supply_rows)
     meanings = {column_index: meaning for meaning, column_index in mapped.indexes.items()}
     return SheetLayout(
         index=index,
@@ -142,3 +151,7 @@ def describe_sheet(index: int, mapped: MappedTable) -> SheetLayout:
             for column_index in range(table.column_count)
         ],
     )
+
+
+def describe_sheets(tables: list[MappedTable]) -> list[SheetLayout]:
+    return [_describe_sheet(index, mapped) for index, mapped in enumerate(tables)]

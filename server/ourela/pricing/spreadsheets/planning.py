@@ -43,10 +43,6 @@ class SourceRow:
     # None unless several sheets are read.
     sheet_name: str | None
 
-    def has_values(self) -> bool:
-        meanings = self.reader.mapped.indexes.keys() - {Meaning.NAME}
-        return any(self.reader.read_text(self.number, meaning) for meaning in meanings)
-
     def describe_location(self) -> str:
         if self.sheet_name is None:
             return _("Row {row}", row=self.number)
@@ -188,6 +184,7 @@ def build_report(tables: list[MappedTable], rows: list[ImportRow]) -> ImportRepo
             if not any(_find_column(mapped, field) for mapped in included)
         ],
         ignored_columns=list(dict.fromkeys(ignored_columns)),
+        ignored_rows=[label for mapped in included for label in mapped.titles_and_totals.values()],
         ignored_sheets=[mapped.table.sheet_name for mapped in tables if not mapped.is_included],
         rows=rows,
     )

@@ -60,6 +60,7 @@ class ImportReport(ApiModel):
     refused_count: int
     missing_columns: list[str] = Field(description="Existing supplies keep their values of these.")
     ignored_columns: list[str]
+    ignored_rows: list[str] = Field(description="The first text of each section title and total.")
     ignored_sheets: list[str]
     rows: list[ImportRow]
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from itertools import islice
 from uuid import UUID
 
 from anyio import CapacityLimiter, to_thread
@@ -24,7 +23,7 @@ from ourela.pricing.spreadsheets.mapping import (
     check_guess,
     check_tables,
     describe_doubt,
-    describe_sheet,
+    describe_sheets,
     filter_included,
     read_tables,
 )
@@ -103,26 +102,21 @@ def _list_rows(tables: list[MappedTable], request: ImportRequest) -> list[Source
     )
 
 
-def _list_first_rows(tables: list[MappedTable], request: ImportRequest) -> list[SourceRow]:
-    """At most one row: the first with more than a name, which alone is a section's title."""
-    rows = _list_rows(tables, request)
-    return list(islice(filter(SourceRow.has_values, rows), 1)) or rows[:1]
-
-
 async def describe_layout(request: ImportRequest) -> ImportLayout:
     """The sheets and columns as `request.mapping` reads them, and what the first row becomes."""
     first_rows, problem = [], None
     async with _import_limiter:
         tables = await to_thread.run_sync(read_tables, request.content, request.mapping)
         try:
-            first_rows = await to_thread.run_sync(_list_first_rows, tables, request)
+            first_rows = (await to_thread.run_sync(_list_rows, tables, request))[:1]
         except RuleError as error:
             problem = error.message
+        sheets = await to_thread.run_sync(describe_sheets, tables)
     async with open_read_session() as session:
         existing = await _load_existing_supplies(session, request.member_id, first_rows)
     return ImportLayout(
         is_text=not is_workbook(request.content),
-        sheets=[describe_sheet(index, mapped) for index, mapped in enumerate(tables)],
+        sheets=sheets,
         first_row=next(iter(plan_rows(first_rows, existing).rows), None),
         problem=problem,
         warning=describe_doubt(filter_included(tables)),

@@ -10,12 +10,22 @@ import { Text } from '../../../ui/content/Text';
 import { ImportRow, STATUS_TONES } from './ImportRow';
 
 const STATUSES = Object.keys(STATUS_TONES);
+const MAX_LABEL_COUNT = 8;
 
-function ColumnNotice({ report: { missingColumns, ignoredColumns, ignoredSheets } }) {
+function formatRowLabels(labels) {
+  const distinctLabels = [...new Set(labels)];
+  const ellipsis = distinctLabels.length > MAX_LABEL_COUNT ? ['…'] : [];
+  return [...distinctLabels.slice(0, MAX_LABEL_COUNT), ...ellipsis].join(', ');
+}
+
+function OmissionNotice({
+  report: { missingColumns, ignoredColumns, ignoredRows, ignoredSheets },
+}) {
   const { t } = useTranslation('supplyImport');
   const sentences = [
     missingColumns.length > 0 && t('missing', { columns: missingColumns.join(', ') }),
     ignoredColumns.length > 0 && t('ignored', { columns: ignoredColumns.join(', ') }),
+    ignoredRows.length > 0 && t('ignoredRows', { rows: formatRowLabels(ignoredRows) }),
     ignoredSheets.length > 0 && t('ignoredSheets', { sheets: ignoredSheets.join(', ') }),
   ].filter(Boolean);
   return sentences.length > 0 ? <Notice tone="info" message={sentences.join(' ')} /> : null;
@@ -57,7 +67,7 @@ export function ImportPreview({ query, fileName }) {
                 : t('notSavedYet')}
             </Text>
           </AmountCard>
-          <ColumnNotice report={report} />
+          <OmissionNotice report={report} />
           <ChipTabs options={options} value={filter} onChange={setFilter} />
         </>
       }
