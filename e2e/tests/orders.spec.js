@@ -195,3 +195,15 @@ test('a mobile number opens WhatsApp with a ready message', async ({ page }) => 
     .poll(async () => (await getSystemCalls(page))[0]?.argument)
     .toMatch(/^https:\/\/wa\.me\/5511900000123\?text=Hello%20Helena/);
 });
+
+test('the longest name and its overline are whole on the narrowest phone', async ({ page }) => {
+  const clientName =
+    'Associação Cultural e Recreativa das Bordadeiras de São Miguel do Alto Minho Sul';
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await openOrder(page, { clientName });
+
+  for (const text of [page.getByRole('heading', { name: clientName }), getText(page, /^#0001/)]) {
+    expect(await text.evaluate((node) => node.scrollHeight - node.clientHeight)).toBeLessThan(2);
+  }
+});

@@ -30,7 +30,7 @@ export function PhotoButton({ label, url, size = 44, onChange, onUploadingChange
         isWrite
         onPress={() => progress === null && setIsMenuOpen(true)}
       >
-        <Picture url={url} size={size} icon={Camera} className="rounded-full bg-surface" />
+        <Picture url={url} size={size} icon={Camera} className="rounded-full bg-muted" />
         {progress === null ? null : (
           <View className="absolute inset-0 justify-center rounded-full bg-scrim px-2">
             <ProgressBar value={progress} label={t('photo.uploading')} />

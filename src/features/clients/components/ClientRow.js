@@ -13,6 +13,7 @@ export function ClientRow({ client, ...props }) {
       leading={<Avatar name={client.clientName} />}
       title={client.clientName}
       subtitle={describeClient(client)}
+      subtitleLines={2}
       trailing={
         Number(client.owedAmount) > 0 && (
           <RowValue value={currency.format(client.owedAmount)} caption={t('owes')} />

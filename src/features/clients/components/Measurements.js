@@ -12,7 +12,7 @@ import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { LinkButton } from '../../../ui/controls/Button';
 import { Touchable } from '../../../ui/controls/Touchable';
-import { mergeClasses, useIsLargeText } from '../../../ui/theme';
+import { mergeClasses, useIsLargeText, useIsNarrowWindow } from '../../../ui/theme';
 import { MeasurementSheet } from './MeasurementSheet';
 
 function formatChange(change) {
@@ -22,6 +22,7 @@ function formatChange(change) {
 function MeasurementCard({ set, hasDate, onPress }) {
   const { t } = useTranslation('clients');
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable className="rounded-card bg-surface p-1.5" onPress={onPress}>
       {hasDate ? (
@@ -31,7 +32,10 @@ function MeasurementCard({ set, hasDate, onPress }) {
       ) : null}
       <View className="flex-row flex-wrap">
         {set.measurements.map(({ label, value, change }) => (
-          <View key={label} className={mergeClasses('p-1', isLargeText ? 'w-1/2' : 'w-1/3')}>
+          <View
+            key={label}
+            className={mergeClasses('p-1', isLargeText || isNarrow ? 'w-1/2' : 'w-1/3')}
+          >
             <View className="grow justify-between rounded-field bg-background px-3 py-2">
               <Text variant="small">{label}</Text>
               <View className="flex-row flex-wrap items-baseline gap-x-1">

@@ -37,6 +37,7 @@ export function ClientScreen() {
         overline={t('since', { year: formatDate(client.createdAt, 'year') })}
         title={client.clientName}
         hasBack
+        canStack
       >
         <IconButton icon={Pencil} label={t('edit')} isWrite onPress={openEditor} />
         <ClientMenu client={client} />

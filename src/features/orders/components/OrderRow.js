@@ -24,6 +24,7 @@ export function OrderRow({ order }) {
       leading={<DueDateTile date={order.dueDate} group={group} />}
       title={order.clientName}
       subtitle={summarizeLines(order)}
+      subtitleLines={2}
       trailing={
         <RowValue value={getFigure()}>
           <Badge

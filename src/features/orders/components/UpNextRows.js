@@ -18,6 +18,7 @@ function UpNextRow({ date, orderId, clientName, details }) {
       leading={<DueDateTile date={date} group={group} />}
       title={clientName}
       subtitle={parts.filter(Boolean).join(' · ')}
+      subtitleLines={2}
       hasChevron
       {...buildLinkProps('order', orderId, clientName)}
     />

@@ -51,6 +51,7 @@ export function OrderScreen() {
         overline={`${formatSaleNumber(order.number)} · ${getState()}`}
         title={order.clientName}
         hasBack
+        canStack
       >
         <OrderSharing order={order} />
         <OrderMenu order={order} currency={currency} onContact={openContacts} onEdit={openEditor} />
