@@ -25,6 +25,7 @@ test('product list and pricing', async ({ page, context }) => {
   await page.keyboard.press('Escape');
   await expect(getText(page, 'Add a supply')).toBeVisible();
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await getButton(page, /^Batch, waste and fees/).click();
   await getField(page, 'Your own price').fill('69.90');

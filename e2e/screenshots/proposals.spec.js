@@ -25,6 +25,7 @@ test('tax, and sending a first quote', async ({ page }) => {
   const member = await createMember();
   const { id } = await createDraft(member, { clientContact: '+1 202 555 0142', shipping: '20' });
   await openApp(page, member, `/quotes/${id}`);
+  await getButton(page, '+ Tax · Wholesale').click();
   await getButton(page, /^Tax/).click();
   await getField(page, 'Tax rate').fill('8.875');
   await getField(page, 'Name of the tax').fill('Sales tax');

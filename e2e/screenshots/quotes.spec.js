@@ -57,7 +57,7 @@ test('quote editor', async ({ page }) => {
   await captureSheet(page, '+ Add item', 'quotes/editor-picker');
   await captureSheet(page, /^Linen apron/, 'quotes/editor-line');
   await captureSheet(page, 'More', 'quotes/editor-menu');
-  await getText(page, /^Up to 6/).scrollIntoViewIfNeeded();
+  await getButton(page, /^\+ .*Photos$/).scrollIntoViewIfNeeded();
   await capture(page, 'quotes/editor-end');
   await getField(page, 'Discount').fill('200');
   await getButton(page, 'Save draft').click();
@@ -67,6 +67,9 @@ test('quote editor', async ({ page }) => {
   await expect(getButton(page, 'Save draft')).toBeVisible();
   await capture(page, 'quotes/editor-new');
   await captureSheet(page, /^Add a client/, 'quotes/editor-client');
+  await getButton(page, '+ Shipping · Tax · Wholesale').click();
+  await getText(page, 'Wholesale').scrollIntoViewIfNeeded();
+  await capture(page, 'quotes/editor-all-prices');
 });
 
 test('quote details', async ({ page }) => {

@@ -91,6 +91,7 @@ test('"Work out a price" returns with the new product as a line', async ({ page 
 test('a reference photo is saved with the draft', async ({ page }) => {
   const { id } = await createDraft(member);
   await openApp(page, member, `/quotes/${id}`);
+  await getButton(page, '+ Private note · Photos').click();
   await getButton(page, 'Add a photo').click();
   await pickFile(page, getButton(page, 'Choose from library'), 'dev/demo/images/bridal-dress.png');
   await getButton(page, 'Remove photo 1').waitFor();

@@ -13,6 +13,7 @@ import { socket } from '../api/socket';
 import { MODULES } from '../session/modules';
 import { clearSearches } from '../session/search';
 import { useSessionStore } from '../session/store';
+import { dismissDialog } from '../ui/overlays/Dialog';
 import { createCacheStorage } from './cacheStorage';
 
 export function buildMember({ modules = Object.keys(MODULES), ...fields } = {}) {
@@ -103,6 +104,7 @@ export async function renderApp(
   onlineManager.setOnline(true);
   useSessionStore.setState(useSessionStore.getInitialState());
   clearSearches();
+  dismissDialog();
   await AsyncStorage.clear();
   if (member) await AsyncStorage.setItem('member', JSON.stringify(member));
   const wrapper = ({ children }) => <AdaptersContext value={adapters}>{children}</AdaptersContext>;

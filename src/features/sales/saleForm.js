@@ -65,7 +65,9 @@ function parseTerms(values) {
 export function calculateSaleTotals(values, currency) {
   const terms = parseTerms(values);
   const totals = calculateTotals(values.items.filter(isLineIncluded), terms, currency);
-  return { items: values.items, ...terms, ...totals };
+  // While a discount above the subtotal is typed, the total shows as zero.
+  const total = Number(totals.total) < 0 ? '0' : totals.total;
+  return { items: values.items, ...terms, ...totals, total };
 }
 
 function buildLineBody({ id, productId, description, details, qty, unitPrice, isOptional }) {

@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, typeText } from '../../../testing/actions';
 import { buildMember, buildRefusal, renderApp } from '../../../testing/renderApp';
 
 const CLIENT = {
@@ -31,11 +32,6 @@ function openClient({ modules, responses } = {}) {
   });
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => void fireEvent.press(button));
-}
-
 function listSetRequests(requests) {
   return requests.filter(({ key }) => key.startsWith('PUT /clients/client-1/measurement-sets/'));
 }
@@ -46,10 +42,10 @@ test('shows the change since the last measurements', async () => {
   expect(await screen.findByText('−2')).toBeOnTheScreen();
 });
 
-test('a new set offers her labels again, and saves only the filled ones', async () => {
+test('a new set saves only the filled ones of her earlier labels', async () => {
   const { requests } = await openClient();
   await pressButton('+ New');
-  fireEvent.changeText(await screen.findByLabelText('Waist'), '69,5');
+  await typeText('Waist', '69,5');
 
   await pressButton('Save');
 
@@ -73,7 +69,7 @@ test('keeps the typed values after a failed save', async () => {
   const refusal = buildRefusal(503, { code: 'unavailable', message: 'Try again.' });
   await openClient({ responses: { 'PUT /clients/client-1/measurement-sets/set-1': refusal } });
   await pressButton(/Bust/);
-  fireEvent.changeText(await screen.findByLabelText('Waist'), '71');
+  await typeText('Waist', '71');
 
   await pressButton('Save');
 

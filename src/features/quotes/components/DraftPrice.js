@@ -16,7 +16,7 @@ function RunningTotal({ control, currency }) {
   const { total } = calculateSaleTotals(useWatch({ control }), currency);
   return (
     <Text variant="strong" isTabular className="px-1">
-      {t('editor.total', { amount: currency.format(Number(total) < 0 ? '0' : total) })}
+      {t('editor.total', { amount: currency.format(total) })}
     </Text>
   );
 }

@@ -14,7 +14,6 @@ import { ClientField } from '../../sales/components/ClientField';
 import { LinesField } from '../../sales/components/LinesField';
 import { useQuoteEditor } from '../useQuoteEditor';
 import { DetailsSheet } from './DetailsSheet';
-import { DraftPhotos } from './DraftPhotos';
 import { DraftPrice } from './DraftPrice';
 import { DraftTerms } from './DraftTerms';
 import { QuoteMenu } from './QuoteMenu';
@@ -58,8 +57,7 @@ export function QuoteEditor({ quote, query, product, onSent }) {
           unpricedProduct={isOwnCurrency ? undefined : product}
         />
         <DraftPrice form={editor.form} currency={currency} />
-        <DraftTerms control={control} />
-        <DraftPhotos control={control} onUploadingChange={setIsUploading} />
+        <DraftTerms control={control} onUploadingChange={setIsUploading} />
       </ScreenScroll>
       <Footer error={footerError?.message}>
         <Button

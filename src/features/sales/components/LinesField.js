@@ -75,6 +75,8 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
     );
   }
 
+  // A quote needs one required line, so its only line is not offered as an option.
+  const hasOtherLine = !lines.every(isEditedLine);
   const canAddMore = lines.length > 0 && lines.length < MAX_LINE_COUNT;
   return (
     <Section
@@ -135,7 +137,7 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
       <LineSheet
         line={editedLine}
         currency={currency}
-        canBeOptional={canBeOptional}
+        canBeOptional={canBeOptional && (hasOtherLine || editedLine?.isOptional)}
         onSave={replaceEditedLine}
         onRemove={isListed ? () => replaceEditedLine() : undefined}
         onClose={() => setEditedLine(null)}

@@ -52,7 +52,7 @@ export function TotalsCard({ totals, caption, currency }) {
           {caption ? <Text variant="caption">{caption}</Text> : null}
         </View>
         <Text variant="title" className="ml-auto">
-          {currency.format(Number(total) < 0 ? '0' : total)}
+          {currency.format(total)}
         </Text>
       </View>
       {totals.isTaxIncluded && Number(tax) > 0 ? (
