@@ -62,6 +62,15 @@ export async function createRecord(path, body) {
   }
 }
 
+/** Delete the record at `path`. One that an attempt with a lost response deleted is no error. */
+export async function deleteRecord(path) {
+  try {
+    await api.delete(path);
+  } catch (error) {
+    if (error.code !== 'not_found') throw error;
+  }
+}
+
 /** The `source` of an image or video at an API `path` that needs authorization. */
 export function buildMediaSource(path) {
   return { uri: `${API_URL}${path}`, headers: getAuthorizationHeaders() };

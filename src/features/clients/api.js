@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { api, createRecord } from '../../api/client';
+import { api, createRecord, deleteRecord } from '../../api/client';
 import {
   expireRecord,
   invalidateAfter,
@@ -57,7 +57,7 @@ export function updateClient(id, changes) {
 }
 
 export async function deleteClient(id) {
-  await api.delete(`/clients/${id}`);
+  await deleteRecord(`/clients/${id}`);
   markRemoved(id);
 }
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { api, createRecord } from '../../api/client';
+import { api, createRecord, deleteRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordQueries } from '../../api/recordQueries';
@@ -57,12 +57,6 @@ export function updateExpense(id, changes) {
   return storeExpense(api.patch(`/expenses/${id}`, changes));
 }
 
-export async function deleteExpense(id) {
-  try {
-    await api.delete(`/expenses/${id}`);
-  } catch (error) {
-    // A retry after a lost response.
-    if (error.code !== 'not_found') throw error;
-  }
-  invalidateAfter('expense');
+export function deleteExpense(id) {
+  return deleteRecord(`/expenses/${id}`).finally(() => invalidateAfter('expense'));
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api, createRecord } from '../../api/client';
-import { invalidateAfter } from '../../api/queryClient';
+import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordQueries } from '../../api/recordQueries';
 import { deleteSale, fetchSale, storeSale, useSaleList } from '../sales/api';
@@ -37,6 +37,15 @@ export function useOrder(id) {
 
 export function fetchOrder(id) {
   return fetchSale('orders', id);
+}
+
+/** Like `fetchOrder`, and the screens that show the order are updated. */
+export function refreshOrder(id) {
+  return queryClient.fetchQuery({
+    ...recordQueries.order(id),
+    staleTime: 0,
+    networkMode: 'always',
+  });
 }
 
 /** @param {Schemas['OrderCreate']} body */

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { api, createRecord } from '../../api/client';
+import { api, createRecord, deleteRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordQueries } from '../../api/recordQueries';
@@ -11,11 +11,15 @@ import { pushForResult } from '../../lib/navigation';
 
 const DEFAULTS_PATH = '/me/pricing-defaults';
 
-/** @param {Schemas['ProductResponse']} product */
-function cacheProduct(product) {
-  queryClient.setQueryData(queryKeys.products.detail(product.id), product);
-  invalidateAfter('product');
-  return product;
+/** Cache the product that `request` resolves to. A request that fails can still have been applied. */
+async function storeProduct(request) {
+  try {
+    const product = await request;
+    queryClient.setQueryData(queryKeys.products.detail(product.id), product);
+    return product;
+  } finally {
+    invalidateAfter('product');
+  }
 }
 
 /** @param {{q?: string, sort?: Schemas['ProductSort'], belowMargin?: boolean, isSellable?: boolean}} params */
@@ -56,17 +60,17 @@ export function useMarginAlert() {
 }
 
 /** @param {Schemas['ProductCreate']} body */
-export async function createProduct(body) {
-  return cacheProduct(await createRecord('/products', body));
+export function createProduct(body) {
+  return storeProduct(createRecord('/products', body));
 }
 
 /** @param {Schemas['ProductUpdate']} changes */
-export async function updateProduct(productId, changes) {
-  return cacheProduct(await api.patch(`/products/${productId}`, changes));
+export function updateProduct(productId, changes) {
+  return storeProduct(api.patch(`/products/${productId}`, changes));
 }
 
 export async function deleteProduct(productId) {
-  await api.delete(`/products/${productId}`);
+  await deleteRecord(`/products/${productId}`);
   queryClient.removeQueries({ queryKey: queryKeys.products.detail(productId) });
   invalidateAfter('product');
 }

@@ -1,7 +1,7 @@
 // `resource` is 'quotes' or 'orders': both the API path and the root of the query keys.
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { api } from '../../api/client';
+import { api, deleteRecord } from '../../api/client';
 import { prefetchList } from '../../api/prefetch';
 import {
   expireRecord,
@@ -78,7 +78,6 @@ export async function storeSale(resource, request) {
 }
 
 export async function deleteSale(resource, id) {
-  await api.delete(`/${resource}/${id}`);
+  await deleteRecord(`/${resource}/${id}`).finally(() => invalidateLists(resource));
   expireRecord(queryKeys[resource].detail(id));
-  invalidateLists(resource);
 }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { api, createRecord } from '../../api/client';
+import { api, createRecord, deleteRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordLists, recordQueries } from '../../api/recordQueries';
@@ -22,10 +22,11 @@ export function useCategories() {
 }
 
 /** @returns {{data?: Schemas['ShoppingList']}} */
-export function useShoppingList() {
+export function useShoppingList(options) {
   return useQuery({
     queryKey: queryKeys.supplies.shoppingList,
     queryFn: () => api.get('/shopping-list'),
+    ...options,
   });
 }
 
@@ -58,10 +59,9 @@ export async function listRepricedProducts(supplyId) {
  * @param {Schemas['SupplyCreate']} body
  * @returns {Promise<Schemas['SupplyDetail']>}
  */
-export async function createSupply(body) {
-  const supply = await createRecord('/supplies', body);
-  invalidateAfter('supply');
-  return supply;
+export function createSupply(body) {
+  // A request that fails can still have been applied.
+  return createRecord('/supplies', body).finally(() => invalidateAfter('supply'));
 }
 
 /** @param {Schemas['SupplyUpdate']} changes */
@@ -73,7 +73,7 @@ export async function updateSupply(supplyId, changes) {
 }
 
 export async function deleteSupply(supplyId) {
-  await api.delete(`/supplies/${supplyId}`);
+  await deleteRecord(`/supplies/${supplyId}`);
   for (const kind of ['detail', 'usage']) {
     queryClient.removeQueries({ queryKey: queryKeys.supplies[kind](supplyId) });
   }

@@ -8,6 +8,7 @@ import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
 import { updateOrder } from '../api';
 import { getNextStatus } from '../orderRules';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { PaymentSheet } from './PaymentSheet';
 
 export function OrderFooter({ order, currency }) {
@@ -16,25 +17,25 @@ export function OrderFooter({ order, currency }) {
   const nextStatus = getNextStatus(order);
   const takesPayment = Number(order.balance) > 0;
 
-  function getConfirmation(status) {
-    if (status !== 'delivered') return null;
-    return {
-      title: t('deliver.title'),
-      message: t(takesPayment ? 'deliver.unpaidMessage' : 'deliver.message', {
-        name: order.clientName,
-        balance: currency.format(order.balance),
-      }),
-      confirmLabel: t('deliver.confirm'),
-    };
+  async function changeStatus(status) {
+    await updateOrder(order.id, { status });
+    showToast(t(`advanced.${status}`));
   }
 
-  const statusChange = useAction(
-    async (status) => {
-      await updateOrder(order.id, { status });
-      showToast(t(`advanced.${status}`));
-    },
-    { getConfirmation },
-  );
+  const advancing = useAction(() => changeStatus(nextStatus));
+  const delivery = useConfirmedAction(order.id, {
+    isAvailable: (latest) => getNextStatus(latest) === 'delivered',
+    getConfirmation: ({ clientName, balance }) => ({
+      title: t('deliver.title'),
+      message: t(Number(balance) > 0 ? 'deliver.unpaidMessage' : 'deliver.message', {
+        name: clientName,
+        balance: currency.format(balance),
+      }),
+      confirmLabel: t('deliver.confirm'),
+    }),
+    perform: () => changeStatus('delivered'),
+  });
+  const statusChange = nextStatus === 'delivered' ? delivery : advancing;
 
   return (
     <>
@@ -56,7 +57,7 @@ export function OrderFooter({ order, currency }) {
                 isWrite
                 isLoading={statusChange.isRunning}
                 className="flex-1 px-2"
-                onPress={() => statusChange.run(nextStatus)}
+                onPress={() => statusChange.run()}
               />
             ) : null}
           </Footer>

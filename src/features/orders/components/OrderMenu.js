@@ -8,14 +8,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack } from '../../../lib/navigation';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { IconButton } from '../../../ui/controls/Button';
-import { confirmAction } from '../../../ui/overlays/Dialog';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
-import { deleteOrder, undoOrderStatus, updateOrder } from '../api';
+import { undoOrderStatus } from '../api';
 import { getPreviousStatus, isInProgress } from '../orderRules';
+import { useOrderRemoval } from '../useOrderRemoval';
 import { PaymentSheet } from './PaymentSheet';
 
 export function OrderMenu({ order, currency, onContact, onEdit }) {
@@ -23,47 +22,7 @@ export function OrderMenu({ order, currency, onContact, onEdit }) {
   const [isOpen, setIsOpen] = useState(false);
   const [isRefunding, setIsRefunding] = useState(false);
   const hasPayment = Number(order.paid) > 0;
-
-  function getConfirmation(action) {
-    return {
-      title: t(`${action}.title`),
-      message: t(`${action}.${hasPayment ? 'paidMessage' : 'message'}`, {
-        name: order.clientName,
-        paid: currency.format(order.paid),
-      }),
-      confirmLabel: t(`${action}.action`),
-      cancelLabel: t('keep'),
-      isDestructive: true,
-    };
-  }
-
-  const cancellation = useAction(
-    async () => {
-      const shouldReturnStock =
-        order.hasReturnableStock &&
-        (await confirmAction({
-          title: t('stock:return.title'),
-          message: t('stock:return.message'),
-          confirmLabel: t('stock:return.confirm'),
-          cancelLabel: t('stock:return.decline'),
-        }));
-      await updateOrder(order.id, {
-        status: 'cancelled',
-        ...(shouldReturnStock && { shouldReturnStock }),
-      });
-      showToast(t('cancel.done'));
-    },
-    { getConfirmation: () => getConfirmation('cancel') },
-  );
-
-  const deletion = useAction(
-    async () => {
-      await deleteOrder(order.id);
-      showToast(t('delete.done'));
-      goBack('/orders');
-    },
-    { getConfirmation: () => getConfirmation('delete') },
-  );
+  const { cancellation, deletion } = useOrderRemoval(order.id, currency);
 
   const undoing = useAction(async () => {
     await undoOrderStatus(order);

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,8 +11,8 @@ import { FormField } from '../../../ui/forms/FormField';
 import { useIsLargeText } from '../../../ui/theme';
 import { showToast } from '../../../ui/overlays/Toast';
 import { FormSheet } from '../../../ui/forms/FormSheet';
-import { recordPayment, recordRefund } from '../api';
 import { findNextInstalment } from '../orderRules';
+import { usePaymentRecorder } from '../usePaymentRecorder';
 import { PaymentMethodField } from './PaymentMethodField';
 
 /** Chips that fill in the amounts most likely to be entered. */
@@ -49,15 +48,16 @@ export function PaymentSheet({ order, currency, isRefund = false, visible, onClo
   const textKey = isRefund ? 'refunds' : 'payments';
   // Unlike a FieldRow, these two also stack on a narrow phone, where a date would be cut.
   const isLargeText = useIsLargeText();
+  const { startPayment, savePayment } = usePaymentRecorder(order.id, { isRefund, currency });
 
   function createValues() {
+    startPayment();
     const method = order.payments.at(-1)?.method ?? null;
-    return { id: randomUUID(), amount: '', method, paidOn: today, note: '' };
+    return { amount: '', method, paidOn: today, note: '' };
   }
 
-  async function savePayment(values) {
-    const body = { ...values, amount: parseMoneyInput(values.amount).value };
-    await (isRefund ? recordRefund : recordPayment)(order.id, body);
+  async function submitPayment(values) {
+    await savePayment({ ...values, amount: parseMoneyInput(values.amount).value });
     showToast(t(`${textKey}.recorded`));
   }
 
@@ -79,7 +79,7 @@ export function PaymentSheet({ order, currency, isRefund = false, visible, onClo
       isWrite
       sourceKey={queryKeys.orders.detail(order.id)}
       createValues={createValues}
-      onSubmit={savePayment}
+      onSubmit={submitPayment}
       onClose={onClose}
     >
       {(form) => (

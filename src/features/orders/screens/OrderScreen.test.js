@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton, typeText } from '../../../testing/actions';
 import { buildRefusal, renderApp } from '../../../testing/renderApp';
 
 const ORDER = {
@@ -49,7 +50,7 @@ test('a refunded delivered order is not called paid in full', async () => {
 test('names the unpaid balance before marking the order delivered', async () => {
   await openOrder();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark delivered' }));
+  await pressButton('Mark delivered');
 
   expect(await screen.findByText(/Helena still owes €50\.00/)).toBeOnTheScreen();
 });
@@ -60,8 +61,8 @@ test('retries a payment with the same id', async () => {
     [key]: buildRefusal(503, { code: 'unavailable', message: 'Try again.' }),
   });
   const listPaymentRequests = () => requests.filter((request) => request.key === key);
-  fireEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Full balance' }));
+  await pressButton('Record payment');
+  await pressButton('Full balance');
   const submitButton = screen.getAllByRole('button', { name: 'Record payment' }).at(-1);
   fireEvent.press(submitButton);
   await screen.findByText('Try again.');
@@ -95,9 +96,9 @@ describe('with instalments', () => {
 
   test('offers what is unpaid of the next instalment as a payment', async () => {
     await openPlannedOrder();
-    fireEvent.press(await screen.findByRole('button', { name: 'Record payment' }));
+    await pressButton('Record payment');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Next instalment' }));
+    await pressButton('Next instalment');
 
     expect(await screen.findByDisplayValue(/^30(\.00)?$/)).toBeOnTheScreen();
   });
@@ -106,9 +107,9 @@ describe('with instalments', () => {
     const key = 'PATCH /orders/order-1/instalments/c';
     const { requests } = await openPlannedOrder({ [key]: order });
     fireEvent.press(await screen.findByText('3 of 3'));
-    fireEvent.changeText(await screen.findByLabelText('Amount'), '15');
+    await typeText('Amount', '15');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     await screen.findByText('Instalments saved');
     expect(requests.find((request) => request.key === key).body).toEqual({ amount: '15' });
@@ -131,10 +132,69 @@ test('clearing a date’s time sends no other field', async () => {
   const { requests } = await openOrder({ 'GET /orders/order-1': order, [key]: order });
   fireEvent.press(await screen.findByText('Hem'));
   fireEvent.press(await screen.findByText('Edit date'));
-  fireEvent.press(await screen.findByRole('button', { name: 'Clear' }));
+  await pressButton('Clear');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Save date' }));
+  await pressButton('Save date');
 
   await screen.findByText('Date saved');
   expect(requests.find((request) => request.key === key).body).toEqual({ startTime: null });
+});
+
+describe('a confirmation, after the order changed on another device', () => {
+  const UNPAID = { ...ORDER, paid: '0.00', balance: '200.00', isDeletable: true, version: 1 };
+
+  async function openOutdatedOrder(changes) {
+    const responses = { 'GET /orders/order-1': UNPAID };
+    const app = await renderApp('/orders/order-1', { responses });
+    await screen.findByText('€0.00 of €200.00 paid');
+    responses['GET /orders/order-1'] = { ...UNPAID, ...changes };
+    return app;
+  }
+
+  async function chooseMenuAction(name) {
+    await pressButton('More');
+    await pressButton(name);
+  }
+
+  test('cancelling names the payment', async () => {
+    await openOutdatedOrder({ paid: '80.00' });
+
+    await chooseMenuAction('Cancel order');
+
+    expect(await screen.findByText(/Helena has already paid €80\.00/)).toBeOnTheScreen();
+  });
+
+  test('cancelling returns the stock that was taken, over the version that it read', async () => {
+    const { requests } = await openOutdatedOrder({ hasReturnableStock: true, version: 2 });
+    await chooseMenuAction('Cancel order');
+    await screen.findByText('Cancel this order?');
+
+    await pressButton('Cancel order');
+    await pressButton('Put them back');
+
+    const findWrite = () => requests.find(({ key }) => key === 'PATCH /orders/order-1');
+    await waitFor(() =>
+      expect(findWrite()?.body).toEqual({
+        status: 'cancelled',
+        shouldReturnStock: true,
+        version: 2,
+      }),
+    );
+  });
+
+  test('deleting is not offered once the order has a payment', async () => {
+    await openOutdatedOrder({ paid: '80.00', isDeletable: false });
+
+    await chooseMenuAction('Delete order');
+
+    expect(await screen.findByText(/^This order has changed/)).toBeOnTheScreen();
+  });
+
+  test('delivering names the balance', async () => {
+    await openOutdatedOrder({ paid: '80.00', balance: '120.00' });
+
+    await pressButton('Mark delivered');
+
+    expect(await screen.findByText(/Helena still owes €120\.00/)).toBeOnTheScreen();
+  });
 });
