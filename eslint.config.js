@@ -8,7 +8,7 @@ const globals = require('globals');
 const FEATURE_DEPENDENCIES = {
   academy: ['web'],
   chat: ['catalog', 'moderation', 'notifications'],
-  home: ['chat', 'news', 'orders'],
+  home: ['chat', 'news', 'orders', 'supplies'],
   orders: ['clients', 'money'],
   products: ['supplies'],
   quotes: ['atelier', 'products'],

@@ -191,7 +191,7 @@ export const INVALIDATED_KEYS = {
   quoteRequestDeletion: [showcase.details, showcase.requests, notifications, home],
   report: [reports.all],
   savedMessage: [messages.all],
-  stock: [supplies.all, products.all, ['money', 'quickSale']],
+  stock: [supplies.all, products.all, ['money', 'quickSale'], home],
   supply: [supplies.all, products.all, money.all, home],
   // The showcase editor and the back office, which open in the web view.
   webPage: [

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MODULES, openUpgradeNotice } from '../../../session/modules';
 import { useMember } from '../../../session/store';
 import { useUnreadChatCount } from '../../chat/api';
+import { useShoppingList } from '../../supplies/api';
 import { ModuleTile } from './ModuleTile';
 
 // The Community tile counts unread chats, so it does not open the last segment.
@@ -15,12 +16,22 @@ function getNetworkCaption(t, { isPublished, newRequestCount, weekViewCount }) {
   return isPublished ? t('tiles.views', { count: weekViewCount }) : t('tiles.unpublished');
 }
 
+/** The shopping list is slow to compute, so it is requested after Home, and only if she counts stock. */
+function usePricingCaption(pricing) {
+  const { t } = useTranslation('home');
+  const hasStock = Boolean(pricing?.hasCountedSupplies);
+  const toBuyCount = useShoppingList({ enabled: hasStock }).data?.items.length;
+  if (hasStock && toBuyCount) return t('tiles.toBuy', { count: toBuyCount });
+  return pricing && t('tiles.products', { count: pricing.productCount });
+}
+
 /** Each module's `count` and `caption`. Before Home has loaded, only the fixed captions show. */
 function useTileDetails({ pricing, quotes, orders, academy, network } = {}) {
   const { t } = useTranslation('home');
   const unreadChatCount = useUnreadChatCount();
+  const pricingCaption = usePricingCaption(pricing);
   return {
-    pricing: { caption: pricing && t('tiles.products', { count: pricing.productCount }) },
+    pricing: { caption: pricingCaption },
     quotes: { count: quotes?.openCount, caption: t('tiles.open') },
     orders: { count: orders?.dueThisWeekCount, caption: t('tiles.dueThisWeek') },
     community: { count: unreadChatCount, caption: t('tiles.unreadChats') },
