@@ -48,3 +48,8 @@ export function useContactActions(contact, message) {
     onPress: () => system.openUrl(buildContactUrl(link, message)).catch(showErrorToast),
   }));
 }
+
+/** The first of `actions` of each of `kinds`, in the order of `kinds`. */
+export function pickContactActions(actions, kinds) {
+  return kinds.flatMap((kind) => actions.find((action) => action.kind === kind) ?? []);
+}

@@ -7,7 +7,7 @@ export function SwitchRow({ label, hint, value, onChangeText, disabled }) {
     <Row
       title={label}
       subtitle={hint}
-      subtitleLines={2}
+      subtitleLines={0}
       trailing={<Switch label={label} value={value} disabled={disabled} onChange={onChangeText} />}
     />
   );

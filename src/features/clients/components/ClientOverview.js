@@ -2,7 +2,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useContactActions } from '../../../contacts/useContactActions';
+import { pickContactActions, useContactActions } from '../../../contacts/useContactActions';
 import { useCurrency } from '../../../session/store';
 import { AmountCard, AmountCardFigure, RowGroup } from '../../../ui/content/Card';
 import { IconCircle } from '../../../ui/content/Icon';
@@ -16,9 +16,7 @@ export function ClientOverview({ client, onEdit }) {
   const { t } = useTranslation('clients');
   const currency = useCurrency();
   const contactActions = useContactActions(client.clientContact);
-  const actions = CONTACT_KINDS.map((name) =>
-    contactActions.find(({ kind }) => kind === name),
-  ).filter(Boolean);
+  const actions = pickContactActions(contactActions, CONTACT_KINDS);
   return (
     <>
       {client.orderedAmount === null ? null : (

@@ -10,9 +10,8 @@ import { formatMoneyInput, parseMoneyInput } from '../../../lib/numberInput';
 import { useCurrency, useToday } from '../../../session/store';
 import { RowGroup } from '../../../ui/content/Card';
 import { Notice } from '../../../ui/content/Notice';
-import { Row } from '../../../ui/content/Row';
 import { Button, IconButton } from '../../../ui/controls/Button';
-import { Switch } from '../../../ui/controls/Switch';
+import { SwitchRow } from '../../../ui/forms/SwitchRow';
 import { useAction } from '../../../ui/controls/useAction';
 import { ChoiceField } from '../../../ui/forms/ChoiceField';
 import { DateField } from '../../../ui/forms/DateField';
@@ -52,13 +51,11 @@ function MonthlyRow({ control, hasLaterMonth }) {
   if (hasLaterMonth) return <Notice tone="info" message={t('expense.earlierMonth')} />;
   return (
     <RowGroup>
-      <Row
-        title={t('expense.monthly')}
-        subtitle={t('expense.monthlyHint')}
-        subtitleLines={3}
-        trailing={
-          <Switch label={t('expense.monthly')} value={field.value} onChange={field.onChange} />
-        }
+      <SwitchRow
+        label={t('expense.monthly')}
+        hint={t('expense.monthlyHint')}
+        value={field.value}
+        onChangeText={field.onChange}
       />
     </RowGroup>
   );

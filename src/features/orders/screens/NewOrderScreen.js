@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../../session/search';
 import { useCurrency, useToday } from '../../../session/store';
-import { Row } from '../../../ui/content/Row';
-import { Switch } from '../../../ui/controls/Switch';
+import { SwitchRow } from '../../../ui/forms/SwitchRow';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { showToast } from '../../../ui/overlays/Toast';
@@ -56,10 +55,11 @@ function NewOrderEditor({ defaults }) {
         submitLabel={t(soldField.value ? 'form.recordSale' : 'form.create')}
         onSaved={openOrder}
       >
-        <Row
-          title={t('form.sold')}
-          subtitle={t('form.soldHint')}
-          trailing={<Switch label={t('form.sold')} value={soldField.value} onChange={toggleSold} />}
+        <SwitchRow
+          label={t('form.sold')}
+          hint={t('form.soldHint')}
+          value={soldField.value}
+          onChangeText={toggleSold}
         />
       </OrderForm>
     </Screen>

@@ -7,7 +7,7 @@ import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
-import { OnHandText } from '../../supplies/components/StockLink';
+import { OnHandText } from '../../supplies/components/OnHandText';
 import { getPriceStatus } from '../pricing';
 
 export const STATUS_TONES = { healthy: 'success', belowMargin: 'warning', belowCost: 'danger' };

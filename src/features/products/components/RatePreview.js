@@ -8,7 +8,7 @@ import { Notice } from '../../../ui/content/Notice';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
-import { Switch } from '../../../ui/controls/Switch';
+import { SwitchRow } from '../../../ui/forms/SwitchRow';
 
 function describeChanges({ riseCount, fallCount, averageChangePct }, t) {
   const count = riseCount + fallCount;
@@ -51,15 +51,14 @@ export function RatePreview({ query, isApplied, onChange }) {
   }
   const preview = query.data;
   if (!preview?.productCount) return null;
-  const title = t('hour.apply', { count: preview.productCount });
   return (
     <>
       <RowGroup>
-        <Row
-          title={title}
-          subtitle={describeChanges(preview, t)}
-          subtitleLines={2}
-          trailing={<Switch label={title} value={isApplied} onChange={onChange} />}
+        <SwitchRow
+          label={t('hour.apply', { count: preview.productCount })}
+          hint={describeChanges(preview, t)}
+          value={isApplied}
+          onChangeText={onChange}
         />
       </RowGroup>
       {isApplied && preview.items.length > 0 ? (

@@ -1,13 +1,11 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../ui/content/Card';
-import { Icon } from '../../../ui/content/Icon';
-import { Row, RowValue } from '../../../ui/content/Row';
+import { RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { calculateLineAmount } from '../../../lib/totals';
+import { CheckboxRow } from '../../../ui/forms/CheckboxRow';
 import { Field } from '../../../ui/forms/Field';
 import { calculateSelectionTotal } from '../options';
 
@@ -30,17 +28,9 @@ export function OptionsField({ control, quote, currency }) {
         <Field label={t('accept.options')}>
           <RowGroup>
             {options.map((line) => (
-              <Row
+              <CheckboxRow
                 key={line.id}
-                role="checkbox"
-                aria-checked={line.isSelected}
-                leading={
-                  <Icon
-                    icon={line.isSelected ? SquareCheckBig : Square}
-                    size={24}
-                    color={line.isSelected ? 'accent-text' : 'secondary'}
-                  />
-                }
+                isChecked={line.isSelected}
                 title={line.description}
                 trailing={<RowValue value={currency.format(calculateLineAmount(line, currency))} />}
                 onPress={() => toggleOption(line)}

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useContactActions } from '../../../contacts/useContactActions';
+import { pickContactActions, useContactActions } from '../../../contacts/useContactActions';
 import { Avatar } from '../../../ui/content/Avatar';
 import { Row } from '../../../ui/content/Row';
 import { IconButton } from '../../../ui/controls/Button';
@@ -13,9 +13,7 @@ const QUICK_KINDS = ['whatsapp', 'call', 'mail'];
 export function ClientCard({ sale }) {
   const { t } = useTranslation('sales');
   const contactActions = useContactActions(sale.clientContact);
-  const actions = QUICK_KINDS.map((name) => contactActions.find(({ kind }) => kind === name))
-    .filter(Boolean)
-    .slice(0, 2);
+  const actions = pickContactActions(contactActions, QUICK_KINDS).slice(0, 2);
   return (
     <View className="flex-row items-center gap-2 overflow-hidden rounded-card bg-surface pr-3">
       <Row

@@ -1,14 +1,12 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
 import { formatNumber } from '../../../lib/money';
 import { formatQuantity } from '../../../lib/units';
 import { useCurrency } from '../../../session/store';
-import { Icon } from '../../../ui/content/Icon';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { LinkButton } from '../../../ui/controls/Button';
+import { CheckboxRow } from '../../../ui/forms/CheckboxRow';
 
 export function formatPacks({ packCount, purchaseQty, unit }) {
   return `${formatNumber(packCount)} × ${formatQuantity(purchaseQty, unit)}`;
@@ -18,16 +16,8 @@ export function ShoppingRow({ item, isSelected, onPress }) {
   const { t } = useTranslation('stock');
   const currency = useCurrency();
   return (
-    <Row
-      role="checkbox"
-      aria-checked={isSelected}
-      leading={
-        <Icon
-          icon={isSelected ? SquareCheckBig : Square}
-          size={24}
-          color={isSelected ? 'accent-text' : 'secondary'}
-        />
-      }
+    <CheckboxRow
+      isChecked={isSelected}
       title={item.name}
       subtitle={
         item.dueDate

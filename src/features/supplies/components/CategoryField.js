@@ -20,8 +20,9 @@ function CategoryChooser({ value, onChange, onClose }) {
   const typedName = text.trim();
   const ownNames = useCategories().data?.items.map(({ name }) => name) ?? [];
   const names = ownNames.length ? ownNames : t('category.starters').split(', ');
-  const matches = names.filter((name) => name.toLowerCase().includes(typedName.toLowerCase()));
-  const isNewName = typedName && !matches.some((name) => name.length === typedName.length);
+  const typedKey = typedName.toLowerCase();
+  const matches = names.filter((name) => name.toLowerCase().includes(typedKey));
+  const isNewName = typedName !== '' && !names.some((name) => name.toLowerCase() === typedKey);
 
   function submitTypedName() {
     if (typedName) onChange(typedName);

@@ -7,7 +7,7 @@ import { formatNumber } from '../../../lib/money';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { usePurchaseText } from '../usePurchaseText';
-import { OnHandText } from './StockLink';
+import { OnHandText } from './OnHandText';
 
 const MAX_BADGE_PERCENTAGE = 999;
 

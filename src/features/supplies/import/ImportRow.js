@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '../../../ui/content/Badge';
 import { Row, RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
-import { OnHandText } from '../components/StockLink';
+import { OnHandText } from '../components/OnHandText';
 import { isSamePurchase } from '../supplyForm';
 import { usePurchaseText } from '../usePurchaseText';
 
