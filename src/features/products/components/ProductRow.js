@@ -7,25 +7,32 @@ import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
+import { useIsNarrowWindow } from '../../../ui/theme';
 import { OnHandText } from '../../supplies/components/OnHandText';
 import { getPriceStatus } from '../pricing';
 
 export const STATUS_TONES = { healthy: 'success', belowMargin: 'warning', belowCost: 'danger' };
 
-function SellingPrice({ product }) {
+function StatusBadge({ product, className }) {
+  const { t } = useTranslation('products');
+  const { format } = useCurrency();
+  const status = getPriceStatus(product);
+  if (status === 'healthy') return null;
+  const label = t(`badge.${status}`, { price: format(product.pricing.price) });
+  return <Badge tone={STATUS_TONES[status]} label={label} className={className} />;
+}
+
+function SellingPrice({ product, children }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
   const { price, profit } = product.pricing;
-  const status = getPriceStatus(product);
-  const isHealthy = status === 'healthy';
+  const isHealthy = getPriceStatus(product) === 'healthy';
   return (
     <RowValue
       value={format(product.customPrice ?? price)}
       caption={isHealthy && t('list.profit', { amount: format(profit) })}
     >
-      {isHealthy ? null : (
-        <Badge tone={STATUS_TONES[status]} label={t(`badge.${status}`, { price: format(price) })} />
-      )}
+      {children}
     </RowValue>
   );
 }
@@ -52,9 +59,11 @@ export function ProductRow({ product, ...props }) {
   const { t } = useTranslation('products');
   const { format } = useCurrency();
   const isSellable = product.batchUnit === PIECE;
+  // On a narrow phone the status goes under the name, where it leaves the price in its column.
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row
-      leading={<Picture url={product.photoUrl} size={54} name={product.name} />}
+      leading={<Picture url={product.photoUrl} size={isNarrow ? 44 : 54} name={product.name} />}
       title={product.name}
       subtitle={
         isSellable ? t('list.costs', { amount: format(product.pricing.cost) }) : t('list.component')
@@ -62,7 +71,9 @@ export function ProductRow({ product, ...props }) {
       subtitleLines={2}
       trailing={
         isSellable ? (
-          <SellingPrice product={product} />
+          <SellingPrice product={product}>
+            {isNarrow ? null : <StatusBadge product={product} />}
+          </SellingPrice>
         ) : (
           <RowValue
             value={format(product.batchCost)}
@@ -77,6 +88,9 @@ export function ProductRow({ product, ...props }) {
     >
       <OnHandText onHand={product.onHand} unit={product.batchUnit} />
       {isSellable && product.previousPrice ? <PriceChangeBadge product={product} /> : null}
+      {isSellable && isNarrow ? (
+        <StatusBadge product={product} className="mt-0.5 self-start" />
+      ) : null}
     </Row>
   );
 }
