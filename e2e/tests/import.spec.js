@@ -21,7 +21,12 @@ async function chooseFile(page, file) {
 
 async function chooseOption(page, rowName, optionName) {
   await getButton(page, rowName).click();
-  await getButton(page.getByRole('dialog'), optionName).click();
+  await Promise.all([
+    page.waitForResponse(
+      (response) => response.url().includes('/layout') && response.request().method() === 'POST',
+    ),
+    getButton(page.getByRole('dialog'), optionName).click(),
+  ]);
 }
 
 async function openPreview(page) {
