@@ -10,7 +10,7 @@ export function isCourseComplete(course) {
 export function useProgressText(course) {
   const { t } = useTranslation('academy');
   const { completedCount, lessonIds } = course;
-  if (isCourseComplete(course)) return t('completed');
+  if (isCourseComplete(course)) return t('progress.completed');
   const key = completedCount ? 'progress.started' : 'progress.notStarted';
   return t(key, { completedCount, count: lessonIds.length });
 }
