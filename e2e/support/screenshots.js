@@ -71,6 +71,16 @@ async function capture(page, name, options = {}) {
   if (isTranslated) await changeLanguage(page, previousLanguage);
 }
 
+/** A dialog keeps the language that it opened in, so `button` is pressed in SCREEN_LANGUAGE. */
+async function captureDialog(page, button, name) {
+  const element = await button.elementHandle();
+  const previousLanguage = await changeLanguage(page, SCREEN_LANGUAGE);
+  await element.click();
+  await page.getByRole('dialog').last().waitFor();
+  await capture(page, name);
+  await changeLanguage(page, previousLanguage);
+}
+
 function matchApiPath(path) {
   return (url) => url.origin === API_URL && url.pathname === path;
 }
@@ -96,4 +106,12 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = { capture, expect, failRequests, matchApiPath, stallRequests, test };
+module.exports = {
+  capture,
+  captureDialog,
+  expect,
+  failRequests,
+  matchApiPath,
+  stallRequests,
+  test,
+};

@@ -5,10 +5,13 @@ import { View } from 'react-native';
 
 import { Icon } from '../content/Icon';
 import { Input } from '../forms/Input';
+import { useIsLargeText } from '../theme';
 import { Touchable } from './Touchable';
 
 export function SearchField({ value, onChangeText, placeholder, ...props }) {
   const { t } = useTranslation();
+  // A placeholder cannot wrap.
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-[46px] flex-row items-center gap-2.5 rounded-full bg-surface pl-4 pr-1">
       <Icon icon={Search} size={18} color="secondary" />
@@ -17,7 +20,7 @@ export function SearchField({ value, onChangeText, placeholder, ...props }) {
         aria-label={placeholder}
         value={value}
         onChangeText={onChangeText}
-        placeholder={placeholder}
+        placeholder={isLargeText ? t('actions.search') : placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

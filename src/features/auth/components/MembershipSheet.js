@@ -4,8 +4,7 @@ import { openWebPage } from '../../../lib/navigation';
 import { MODULES } from '../../../session/modules';
 import { Button } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { Text } from '../../../ui/content/Text';
 
@@ -30,7 +29,7 @@ export function MembershipSheet({ visible, onClose }) {
         {Object.entries(MODULES).map(([module, { icon }]) => (
           <Row
             key={module}
-            leading={<IconCircle icon={icon} />}
+            leading={<RowIcon icon={icon} />}
             title={t(`modules.${module}`)}
             subtitle={t(`membership.${module}`)}
             subtitleLines={2}

@@ -6,12 +6,10 @@ import { View } from 'react-native';
 import { useSessionStore } from '../../../session/store';
 import { Headline, Logo } from '../../../ui/content/Brand';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
 import { Illustration } from '../../../ui/content/Illustration';
 import { Notice } from '../../../ui/content/Notice';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
-import { useIsLargeText } from '../../../ui/theme';
 import { InactiveSheet } from '../components/InactiveSheet';
 import { MembershipSheet } from '../components/MembershipSheet';
 import { SignInForm } from '../components/SignInForm';
@@ -26,7 +24,6 @@ export function SignInScreen() {
   const [isMembershipOpen, setIsMembershipOpen] = useState(false);
   const [deletionMessage, setDeletionMessage] = useState(null);
   const isInactive = signOutReason === 'inactive';
-  const isLargeText = useIsLargeText();
 
   function showInactiveNotice({ reason, message }) {
     setDeletionMessage(reason === 'deletion_pending' ? message : null);
@@ -51,7 +48,7 @@ export function SignInScreen() {
         <SignInForm onInactive={showInactiveNotice} />
         <RowGroup>
           <Row
-            leading={!isLargeText && <IconCircle icon={Sparkles} tone="accent" size={44} />}
+            leading={<RowIcon icon={Sparkles} tone="accent" size={44} />}
             title={t('membership.title')}
             subtitle={t('membership.subtitle')}
             subtitleLines={2}

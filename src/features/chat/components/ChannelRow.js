@@ -82,7 +82,11 @@ export function ChannelRow({ channel }) {
       title={name}
       titleAccessory={<StateIcons channel={{ ...channel, silenced }} />}
       trailing={
-        <View className="min-h-[42px] items-end gap-1">
+        <View
+          className={
+            isLargeText ? 'w-full flex-row items-center gap-2' : 'min-h-[42px] items-end gap-1'
+          }
+        >
           <Text variant="caption">{time}</Text>
           {unread > 0 ? <UnreadBadge channel={{ ...channel, silenced }} /> : null}
         </View>

@@ -7,7 +7,6 @@ import { useMember } from '../../../session/store';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { SearchField } from '../../../ui/controls/SearchField';
-import { useIsLargeText } from '../../../ui/theme';
 import { ReportQueueNotice } from '../../moderation/components/ReportQueueNotice';
 import { useChannels, useMessageSearch } from '../api';
 import { selectChannels } from '../formatting';
@@ -25,7 +24,6 @@ function renderItem(item) {
 /** Channels and direct chats. A search adds the matching messages beneath the matching chats. */
 export function ChatsTab({ header }) {
   const { t } = useTranslation('chat');
-  const isLargeText = useIsLargeText();
   const memberId = useMember().id;
   const search = useSearch('chats');
   const channelsQuery = useChannels();
@@ -49,7 +47,7 @@ export function ChatsTab({ header }) {
           <SearchField
             value={search.text}
             onChangeText={search.setText}
-            placeholder={t(isLargeText ? 'list.searchShort' : 'list.search')}
+            placeholder={t('list.search')}
           />
           {search.query ? null : <ReportQueueNotice />}
         </>

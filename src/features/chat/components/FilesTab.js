@@ -15,6 +15,7 @@ import { PagedList } from '../../../ui/layout/PagedList';
 import { Row } from '../../../ui/content/Row';
 import { SearchField } from '../../../ui/controls/SearchField';
 import { Text } from '../../../ui/content/Text';
+import { useIsLargeText } from '../../../ui/theme';
 import { useMessageSearch } from '../api';
 import { getFirstName } from '../formatting';
 import { openMessage } from '../navigation';
@@ -23,20 +24,23 @@ const FILTERS = ['file', 'photo', 'document'];
 
 function FileRow({ result: { message, channelName }, isLoading, onOpen }) {
   const { t } = useTranslation('chat');
+  const isLargeText = useIsLargeText();
   const { attachment, sender } = message;
   const title = (isPhoto(attachment) && message.text) || getAttachmentName(attachment);
+  const thumbnail = <AttachmentThumbnail attachment={attachment} size={52} isLoading={isLoading} />;
   return (
     <View className="flex-row items-center pr-3">
       <Row
-        leading={<AttachmentThumbnail attachment={attachment} size={52} isLoading={isLoading} />}
+        leading={isLargeText ? null : thumbnail}
         title={title}
         subtitle={t('files.origin', { name: getFirstName(sender.displayName), channelName })}
         className="flex-1 pr-2"
         onPress={() => onOpen(attachment)}
       >
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={isLargeText ? 2 : 1}>
           {describeFile(attachment)} · {formatRecentTime(message.createdAt)}
         </Text>
+        {isLargeText ? <View className="mt-1 self-start">{thumbnail}</View> : null}
       </Row>
       <IconButton
         icon={MessageCircle}

@@ -28,7 +28,7 @@ export function MessageResultRow({
       onPress={onPress}
       {...props}
     >
-      <Text variant="caption" numberOfLines={1} className="mt-0.5 text-accent-text">
+      <Text variant="caption" numberOfLines={2} className="mt-0.5 text-accent-text">
         {[location, formatRecentTime(message.createdAt)].filter(Boolean).join(' · ')}
       </Text>
     </Row>

@@ -43,7 +43,7 @@ export function ShareItemScreen() {
           <SearchField
             value={search.text}
             onChangeText={search.setText}
-            placeholder={t('list.searchShort')}
+            placeholder={t('share.search')}
           />
         }
         renderItem={(channel) => (

@@ -9,9 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../lib/dates';
 import { LinkButton } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/content/EmptyState';
-import { IconCircle } from '../../../ui/content/Icon';
 import { PagedList } from '../../../ui/layout/PagedList';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { useModerationLog } from '../api';
 import { useUnmute } from './useUnmute';
 import { MuteSheet } from './MuteSheet';
@@ -38,7 +37,7 @@ function LogRow({ entry, onMute, onUnmute }) {
 
   return (
     <Row
-      leading={<IconCircle icon={icon} tone={tone} />}
+      leading={<RowIcon icon={icon} tone={tone} />}
       title={t(`log.${textKey}`, { name, context: detail || undefined })}
       titleLines={8}
       subtitleLines={2}

@@ -13,8 +13,7 @@ import { Badge } from '../../../ui/content/Badge';
 import { Button } from '../../../ui/controls/Button';
 import { useAction } from '../../../ui/controls/useAction';
 import { Card, RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
@@ -85,7 +84,7 @@ export function RequestDetails({ request }) {
               {contactActions.map(({ kind, icon, ...action }) => (
                 <Row
                   key={`${kind} ${action.subtitle}`}
-                  leading={<IconCircle icon={icon} />}
+                  leading={<RowIcon icon={icon} />}
                   hasChevron
                   {...action}
                 />

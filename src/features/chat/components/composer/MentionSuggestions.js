@@ -30,7 +30,7 @@ export function MentionSuggestions({ channelId, query, onSelect }) {
           leading={<Avatar name={member.displayName} url={member.avatarUrl} size={32} />}
           title={member.displayName}
           trailing={
-            <Text variant="small" numberOfLines={1} className="max-w-[45%]">
+            <Text variant="small" numberOfLines={1} className="max-w-full">
               @{member.username}
             </Text>
           }

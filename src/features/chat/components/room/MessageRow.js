@@ -23,7 +23,10 @@ function Separator({ label, isAccent }) {
       <Text
         variant="label"
         role="heading"
-        className={isAccent ? 'text-accent-text' : 'text-secondary'}
+        className={mergeClasses(
+          'shrink text-center',
+          isAccent ? 'text-accent-text' : 'text-secondary',
+        )}
       >
         {label}
       </Text>

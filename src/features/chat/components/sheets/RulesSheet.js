@@ -9,8 +9,7 @@ import { openWebPage } from '../../../../lib/navigation';
 import { Button } from '../../../../ui/controls/Button';
 import { RowGroup } from '../../../../ui/content/Card';
 import { FieldError } from '../../../../ui/forms/Field';
-import { IconCircle } from '../../../../ui/content/Icon';
-import { Row } from '../../../../ui/content/Row';
+import { Row, RowIcon } from '../../../../ui/content/Row';
 import { Sheet } from '../../../../ui/overlays/Sheet';
 import { useAction } from '../../../../ui/controls/useAction';
 import { acceptRules } from '../../api';
@@ -55,7 +54,7 @@ export function RulesSheet({ visible, onClose }) {
         {Object.entries(RULE_ICONS).map(([rule, icon]) => (
           <Row
             key={rule}
-            leading={<IconCircle icon={icon} tone="accent" />}
+            leading={<RowIcon icon={icon} tone="accent" />}
             title={t(`rules.${rule}.title`)}
             subtitle={t(`rules.${rule}.message`)}
             subtitleLines={6}
