@@ -7,7 +7,7 @@ from contextlib import asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
-from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
+from starlette.middleware.gzip import GZipMiddleware
 
 from ourela.community.chat.socket_handlers import FRAME_HANDLERS, SIGNAL_HANDLERS
 from ourela.core.database import dispose_engines
@@ -28,7 +28,14 @@ SUBSCRIBE_TIMEOUT_SECONDS = 2
 GARBAGE_COLLECTION_THRESHOLD = 50_000
 COMPRESSION_LEVEL = 4
 # A download keeps its Content-Length, and its ETag stays valid for range requests.
-UNCOMPRESSED_TYPES = (*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/octet-stream", "image/*")
+UNCOMPRESSED_TYPES = (
+    "application/octet-stream",
+    "application/zip",
+    "audio/*",
+    "font/*",
+    "image/*",
+    "video/*",
+)
 
 
 def create_app(*, send_mail: SendMail | None = None) -> FastAPI:

@@ -49,8 +49,8 @@ ERROR_RESPONSE = {"model": ErrorResponse, "description": "The request was refuse
 
 # Routes are matched in this order, so the most requested come first.
 ROUTERS = (
-    pricing_router,
     chat_router,
+    pricing_router,
     home_router,
     quotes_router,
     orders_router,

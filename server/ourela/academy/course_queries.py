@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlmodel import and_, col, exists, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -42,21 +42,33 @@ _LESSONS = (
     .where(col(Lesson.course_id) == bindparam("course_id"), col(Lesson.is_published))
     .order_by(*expressions.LESSON_ORDER)
 )
-_COURSE_SUMMARIES = select_columns(
-    Course.id,
-    Course.title,
-    build_url_column(Course.cover_id).label("cover_url"),
-    select(func.array_agg(aggregate_order_by(col(Lesson.id), *expressions.LESSON_ORDER)))
+_IS_COMPLETED = (
+    exists()
+    .where(_IS_OWN_PROGRESS, col(LessonProgress.completed_at).is_not(None))
+    .correlate(Lesson)
+)
+_LESSON_IDS = func.array_agg(aggregate_order_by(col(Lesson.id), *expressions.LESSON_ORDER))
+_PROGRESS = (
+    select(
+        _LESSON_IDS.label("lesson_ids"), func.count().filter(_IS_COMPLETED).label("completed_count")
+    )
     .where(expressions.IS_PUBLISHED_IN_COURSE)
-    .label("lesson_ids"),
-    select(func.count(col(LessonProgress.completed_at)))
-    .where(expressions.IS_PUBLISHED_IN_COURSE, _IS_OWN_PROGRESS)
-    .label("completed_count"),
-).where(expressions.IS_VISIBLE_COURSE)
+    .correlate(Course)
+    .lateral()
+)
+_COURSE_SUMMARIES = (
+    select_columns(
+        Course.id, Course.title, build_url_column(Course.cover_id).label("cover_url"), *_PROGRESS.c
+    )
+    .join_from(Course, _PROGRESS, true())
+    .where(expressions.IS_VISIBLE_COURSE)
+)
+_COURSE = select(Course).where(
+    col(Course.id) == bindparam("course_id"), expressions.IS_VISIBLE_COURSE
+)
 _COURSE_COUNT = select(func.count()).select_from(Course).where(expressions.IS_VISIBLE_COURSE)
 
-_IS_COMPLETED = exists().where(_IS_OWN_PROGRESS, col(LessonProgress.completed_at).is_not(None))
-_IS_UNFINISHED = exists().where(expressions.IS_VISIBLE_LESSON, ~_IS_COMPLETED.correlate(Lesson))
+_IS_UNFINISHED = exists().where(expressions.IS_VISIBLE_LESSON, ~_IS_COMPLETED)
 _UNFINISHED = select(Course).where(_IS_UNFINISHED.correlate(Course)).limit(1)
 _FIRST_UNFINISHED = _UNFINISHED.order_by(*expressions.COURSE_ORDER)
 _LATEST_UNFINISHED = (
@@ -93,8 +105,7 @@ async def _build_course(session: AsyncSession, course: Course, member_id: UUID) 
 
 
 async def get_course(session: AsyncSession, *, member_id: UUID, course_id: UUID) -> CourseResponse:
-    statement = select(Course).where(Course.id == course_id, expressions.IS_VISIBLE_COURSE)
-    course = (await session.exec(statement)).first()
+    course = (await session.exec(_COURSE, params={"course_id": course_id})).first()
     if course is None:
         raise NotFoundError(course_id=course_id)
     return await _build_course(session, course, member_id)

@@ -2,7 +2,8 @@
 
 from uuid import UUID
 
-from sqlmodel import select
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.academy.course_queries import get_course
@@ -14,11 +15,13 @@ from ourela.uploads.models import Upload
 from ourela.uploads.schemas import UploadResponse
 from ourela.uploads.urls import build_upload_url
 
+_VISIBLE_LESSON = select(Lesson).where(col(Lesson.id) == bindparam("lesson_id"), IS_VISIBLE_LESSON)
+_FILES = select(Upload).join(LessonFile).filter_by(lesson_id=bindparam("lesson_id"))
+
 
 async def get_visible_lesson(session: AsyncSession, lesson_id: UUID) -> Lesson:
     """Raise NotFoundError if the lesson or its course is a draft."""
-    statement = select(Lesson).where(Lesson.id == lesson_id, IS_VISIBLE_LESSON)
-    lesson = (await session.exec(statement)).first()
+    lesson = (await session.exec(_VISIBLE_LESSON, params={"lesson_id": lesson_id})).first()
     if lesson is None:
         raise NotFoundError(lesson_id=lesson_id)
     return lesson
@@ -37,7 +40,7 @@ async def get_lesson(session: AsyncSession, *, member_id: UUID, lesson_id: UUID)
     if lesson_id not in course.lesson_ids:
         raise NotFoundError(lesson_id=lesson_id)
     index = course.lesson_ids.index(lesson_id)
-    uploads = await session.exec(select(Upload).join(LessonFile).filter_by(lesson_id=lesson_id))
+    uploads = await session.exec(_FILES, params={"lesson_id": lesson_id})
     return LessonResponse(
         **course.lessons[index].model_dump(by_alias=False, include=set(LessonSummary.model_fields)),
         course=course,

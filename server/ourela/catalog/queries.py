@@ -1,16 +1,14 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import bindparam
 from sqlmodel import col, exists, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from ourela.catalog.models import CatalogFavourite, CatalogFile, CatalogItem
 from ourela.catalog.schemas import CatalogFileResponse, CatalogItemDetails, CatalogItemResponse
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
-from ourela.core.search import build_search_condition
+from ourela.core.search import apply_search
 from ourela.uploads.models import Upload
 from ourela.uploads.urls import build_url_column
 
@@ -19,26 +17,19 @@ _ITEM_PAGES = PageQuery(
 )
 
 
-def _build_favourite_condition(member_id: Any) -> ColumnElement[bool]:
-    return exists().where(
-        col(CatalogFavourite.item_id) == CatalogItem.id,
-        col(CatalogFavourite.member_id) == member_id,
-    )
-
-
-def _select_items(member_id: Any, *columns: Any) -> Select[Any]:
-    return select_columns(
-        CatalogItem.id,
-        CatalogItem.title,
-        CatalogItem.description,
-        CatalogItem.category,
-        build_url_column(CatalogItem.image_id).label("image_url"),
-        _build_favourite_condition(member_id).label("is_favourite"),
-        *columns,
-    )
-
-
-_ITEM = _select_items(MEMBER_ID, CatalogItem.link_url).where(
+_IS_FAVOURITE = exists().where(
+    col(CatalogFavourite.item_id) == CatalogItem.id, col(CatalogFavourite.member_id) == MEMBER_ID
+)
+_ITEM_COLUMNS = (
+    CatalogItem.id,
+    CatalogItem.title,
+    CatalogItem.description,
+    CatalogItem.category,
+    build_url_column(CatalogItem.image_id).label("image_url"),
+    _IS_FAVOURITE.label("is_favourite"),
+)
+_ITEMS = select_columns(*_ITEM_COLUMNS)
+_ITEM = select_columns(*_ITEM_COLUMNS, CatalogItem.link_url).where(
     col(CatalogItem.id) == bindparam("item_id")
 )
 _FILES = (
@@ -67,14 +58,14 @@ async def list_items(
     category: str = "",
     only_favourites: bool = False,
 ) -> Page[CatalogItemResponse]:
-    statement = _select_items(member_id).where(
-        build_search_condition(col(CatalogItem.search_text), query)
-    )
+    statement, patterns = apply_search(_ITEMS, CatalogItem.search_text, query)
     if category:
         statement = statement.where(col(CatalogItem.category) == category)
     if only_favourites:
-        statement = statement.where(_build_favourite_condition(member_id))
-    return await _ITEM_PAGES.fetch_page(session, statement, cursor=cursor, limit=limit)
+        statement = statement.where(_IS_FAVOURITE)
+    return await _ITEM_PAGES.fetch_page(
+        session, statement, cursor=cursor, limit=limit, member_id=member_id, **patterns
+    )
 
 
 async def list_files(session: AsyncSession, item_id: UUID) -> list[CatalogFileResponse]:

@@ -51,6 +51,12 @@ def _select_own_clients(*, has_orders: bool) -> Select[Any]:
     ).where(col(Client.member_id) == MEMBER_ID)
 
 
+@cache
+def _select_own_client(*, has_orders: bool) -> Select[Any]:
+    clients = _select_own_clients(has_orders=has_orders)
+    return clients.where(col(Client.id) == bindparam("client_id"))
+
+
 async def list_clients(
     session: AsyncSession,
     caller: Caller,
@@ -61,18 +67,19 @@ async def list_clients(
     limit: int,
 ) -> Page[ClientListItem]:
     clients = _select_own_clients(has_orders=Module.ORDERS in caller.modules)
-    statement = apply_search(clients, Client.search_text, query)
+    statement, patterns = apply_search(clients, Client.search_text, query)
     return await _PAGE_QUERIES[sort].fetch_page(
-        session, statement, cursor=cursor, limit=limit, **caller.query_parameters
+        session, statement, cursor=cursor, limit=limit, **caller.query_parameters, **patterns
     )
 
 
 async def build_client_response(
     session: AsyncSession, caller: Caller, client: Client
 ) -> ClientResponse:
-    clients = _select_own_clients(has_orders=Module.ORDERS in caller.modules)
-    statement = clients.where(col(Client.id) == client.id)
-    item = await fetch_one(session, ClientListItem, statement, **caller.query_parameters)
+    statement = _select_own_client(has_orders=Module.ORDERS in caller.modules)
+    item = await fetch_one(
+        session, ClientListItem, statement, **caller.query_parameters, client_id=client.id
+    )
     return ClientResponse(
         **item.model_dump(),
         version=client.version,

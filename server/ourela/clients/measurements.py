@@ -19,6 +19,7 @@ from ourela.clients.schemas import (
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.i18n import _
 from ourela.core.money import round_decimal
+from ourela.core.records import load_records
 
 MILLIMETRES_BY_UNIT = {"mm": Fraction(1), "cm": Fraction(10), "in": Fraction("25.4")}
 RECENT_SET_COUNT = 20
@@ -71,13 +72,10 @@ async def list_measurement_sets(
     session: AsyncSession, client: Client
 ) -> list[MeasurementSetResponse]:
     """The latest set comes first."""
-    statement = (
-        select(MeasurementSet)
-        .filter_by(client_id=client.id)
-        .order_by(col(MeasurementSet.measured_on), col(MeasurementSet.created_at))
-    )
+    order_by = ("measured_on", "created_at")
+    sets = await load_records(session, MeasurementSet, order_by=order_by, client_id=client.id)
     millimetres: dict[str, Fraction] = {}
-    return [_build_set_response(item, millimetres) for item in await session.exec(statement)][::-1]
+    return [_build_set_response(item, millimetres) for item in sets][::-1]
 
 
 async def get_measurement_defaults(session: AsyncSession, caller: Caller) -> MeasurementDefaults:

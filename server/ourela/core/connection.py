@@ -10,6 +10,8 @@ from contextlib import suppress
 from typing import Any
 
 import psycopg
+from psycopg.types.json import set_json_loads
+from pydantic_core import from_json
 
 from ourela.core.settings import get_settings
 
@@ -17,6 +19,9 @@ CONNECT_TIMEOUT_SECONDS = 3
 PROBE_INTERVAL_SECONDS = 1.5
 # The default random_page_cost assumes a spinning disk, and prefers table scans to key lookups.
 SESSION_OPTIONS = "-c timezone=UTC -c jit=off -c random_page_cost=1.1"
+# Planning takes longer than running most statements, so one is prepared at its second use.
+PREPARE_THRESHOLD = 1
+MAX_PREPARED_COUNT = 250
 
 
 async def _is_server_responding() -> bool:
@@ -52,8 +57,12 @@ class MonitoredConnection(psycopg.AsyncConnection[Any]):
 
 
 async def open_connection() -> MonitoredConnection:
-    return await MonitoredConnection.connect(
+    connection = await MonitoredConnection.connect(
         get_settings().database_url,
         connect_timeout=CONNECT_TIMEOUT_SECONDS,
         options=SESSION_OPTIONS,
+        prepare_threshold=PREPARE_THRESHOLD,
     )
+    connection.prepared_max = MAX_PREPARED_COUNT
+    set_json_loads(from_json, connection)
+    return connection

@@ -8,7 +8,7 @@ from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
 from contextvars import ContextVar
 from decimal import Decimal
-from functools import cache
+from functools import cache, lru_cache
 from gettext import NullTranslations
 from io import BytesIO
 from pathlib import Path
@@ -64,11 +64,16 @@ def get_language() -> str:
     return _reader.get().language
 
 
+@lru_cache(maxsize=256)
+def _parse_locale(tag: str) -> Locale:
+    return Locale.parse(tag, sep="-")
+
+
 def get_locale() -> Locale:
     """The reader's own locale, unless it would spell months and lists in another language."""
     reader = _reader.get()
     is_same_language = reader.locale.split("-")[0] == reader.language.split("-")[0]
-    return Locale.parse(reader.locale if is_same_language else reader.language, sep="-")
+    return _parse_locale(reader.locale if is_same_language else reader.language)
 
 
 def find_language(language_tags: str) -> str | None:

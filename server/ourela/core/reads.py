@@ -1,10 +1,11 @@
 """Column selects whose rows become models. Each column is labelled with its field's name."""
 
 from collections.abc import Iterable, Sequence
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import ARRAY, ColumnElement, Date, String, Uuid, any_, bindparam, literal
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
@@ -32,9 +33,15 @@ def is_any_of(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:
     return condition
 
 
+@cache
+def _get_list_adapter(model: type[ModelT]) -> TypeAdapter[list[ModelT]]:
+    return TypeAdapter(list[model])  # type: ignore[valid-type]
+
+
 def convert_rows(model: type[ModelT], rows: Sequence[Any]) -> list[ModelT]:
     labels = rows[0]._fields if rows else ()
-    return [model.model_validate(dict(zip(labels, row, strict=True))) for row in rows]
+    records = [dict(zip(labels, row, strict=True)) for row in rows]
+    return _get_list_adapter(model).validate_python(records)
 
 
 async def fetch_all(

@@ -1,19 +1,38 @@
 """Access to a member's own records, and idempotent creation."""
 
 from collections.abc import Mapping, Sequence
+from functools import cache
 from hashlib import sha256
 from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, cast, column, literal
+from sqlalchemy import JSON, bindparam, cast, column, literal
 from sqlmodel import SQLModel, delete, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from ourela.core.errors import ConflictError, NotFoundError
 from ourela.core.schemas import RequestModel
 
 RecordT = TypeVar("RecordT", bound=SQLModel)
+
+
+@cache
+def _select_records(
+    model: type[RecordT], filter_names: tuple[str, ...], order_names: tuple[str, ...] = ()
+) -> SelectOfScalar[RecordT]:
+    """Each of `filter_names` is a column and a bind parameter."""
+    statement = select(model).filter_by(**{name: bindparam(name) for name in filter_names})
+    return statement.order_by(*(getattr(model, name) for name in order_names))
+
+
+async def load_records(
+    session: AsyncSession, model: type[RecordT], *, order_by: tuple[str, ...], **filters: UUID
+) -> list[RecordT]:
+    """Return the rows whose columns equal `filters`, such as `order_id=…`."""
+    statement = _select_records(model, tuple(filters), order_by)
+    return list(await session.exec(statement, params=filters))
 
 
 async def get_record(
@@ -38,10 +57,11 @@ async def get_own_record(
     for_update: bool = False,
 ) -> RecordT:
     """Return the row, or raise NotFoundError if it is absent or another member owns it."""
-    statement = select(model).filter_by(id=record_id, member_id=member_id)
+    statement = _select_records(model, ("id", "member_id"))
     if for_update:
         statement = statement.with_for_update().execution_options(populate_existing=True)
-    record = (await session.exec(statement)).first()
+    parameters = {"id": record_id, "member_id": member_id}
+    record = (await session.exec(statement, params=parameters)).first()
     if record is None:
         raise NotFoundError(model=model.__name__, record_id=record_id, member_id=member_id)
     return record

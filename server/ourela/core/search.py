@@ -1,11 +1,12 @@
 """Substring search that ignores case, accents and word order."""
 
 import re
+from functools import lru_cache
 from typing import Annotated, Any
 
 from anyascii import anyascii
 from fastapi import Query
-from sqlalchemy import ColumnElement, and_, func, true
+from sqlalchemy import ColumnElement, and_, bindparam, func, true
 from sqlmodel.sql.expression import Select
 
 SearchQuery = Annotated[str, Query(max_length=200, description="Ignores case and accents.")]
@@ -27,15 +28,31 @@ def build_search_pattern(query: str) -> str:
     return _build_like_pattern(text)
 
 
+def _build_word_patterns(query: str) -> list[str]:
+    return list(map(_build_like_pattern, normalize_search_text(query.replace("\x00", "")).split()))
+
+
 def build_search_condition(search_text: Any, query: str) -> ColumnElement[bool]:
     """Match the rows whose `search_text` column holds every word of `query`."""
-    words = normalize_search_text(query.replace("\x00", "")).split()
-    return and_(true(), *(search_text.like(build_search_pattern(word)) for word in words))
+    return and_(true(), *map(search_text.like, _build_word_patterns(query)))
 
 
-def apply_search(statement: Select[Any], search_text: Any, query: str) -> Select[Any]:
-    """Without a `query`, return `statement` itself, whose compiled form is then reused."""
-    return statement.where(build_search_condition(search_text, query)) if query else statement
+@lru_cache(maxsize=256)
+def _filter_by_patterns(
+    statement: Select[Any], search_text: Any, parameter_names: tuple[str, ...]
+) -> Select[Any]:
+    return statement.where(*(search_text.like(bindparam(name)) for name in parameter_names))
+
+
+def apply_search(
+    statement: Select[Any], search_text: Any, query: str
+) -> tuple[Select[Any], dict[str, str]]:
+    """`build_search_condition` for a reused `statement`: the select and its parameters.
+
+    Queries with the same number of words share one select, which is built and compiled once.
+    """
+    patterns = {f"word_{index}": text for index, text in enumerate(_build_word_patterns(query))}
+    return _filter_by_patterns(statement, search_text, tuple(patterns)), patterns
 
 
 def build_scan_condition(columns: list[Any], query: str) -> ColumnElement[bool]:

@@ -69,7 +69,9 @@ def format_notification(notification: Notification | StoredNotification) -> Noti
     )
 
 
-def format_in_every_language(notification: Notification) -> dict[str, NotificationResponse]:
+def format_in_every_language(
+    notification: Notification | StoredNotification,
+) -> dict[str, NotificationResponse]:
     responses = {}
     for language in LANGUAGES:
         with use_reader(LanguageChoice(language, language)):

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 
 from fastapi import Response
 from icalendar import Alarm, Calendar, Event
+from sqlalchemy import bindparam
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -20,11 +21,13 @@ MAX_APPOINTMENT_COUNT = 50
 DURATION = timedelta(hours=1)
 ALARM_OFFSET = timedelta(days=-1)
 EARLIEST_FIRST = (col(Appointment.starts_on), col(Appointment.start_time).nulls_first())
+_APPOINTMENTS = (
+    select(Appointment).filter_by(order_id=bindparam("order_id")).order_by(*EARLIEST_FIRST)
+)
 
 
 async def load_appointments(session: AsyncSession, order: Order) -> list[Appointment]:
-    statement = select(Appointment).filter_by(order_id=order.id).order_by(*EARLIEST_FIRST)
-    return list(await session.exec(statement))
+    return list(await session.exec(_APPOINTMENTS, params={"order_id": order.id}))
 
 
 async def get_appointment(session: AsyncSession, order: Order, appointment_id: UUID) -> Appointment:

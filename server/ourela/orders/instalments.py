@@ -9,24 +9,21 @@ from decimal import Decimal
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
-from sqlmodel import col, delete, select
+from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.i18n import _
 from ourela.core.money import check_decimal_places, format_money, get_decimal_places
+from ourela.core.records import load_records
 from ourela.orders.models import Instalment, Order
 from ourela.orders.schemas import InstalmentPlan, InstalmentUpdate
 
 
 async def load_instalments(session: AsyncSession, order: Order) -> list[Instalment]:
-    statement = (
-        select(Instalment)
-        .filter_by(order_id=order.id)
-        .order_by(col(Instalment.due_on), col(Instalment.position))
-    )
-    return list(await session.exec(statement))
+    order_by = ("due_on", "position")
+    return await load_records(session, Instalment, order_by=order_by, order_id=order.id)
 
 
 def split_amount(amount: Decimal, count: int, currency: str) -> list[Decimal]:

@@ -6,7 +6,6 @@ from fractions import Fraction
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
@@ -14,15 +13,14 @@ from ourela.core.clock import get_now
 from ourela.core.errors import NotFoundError, RuleError
 from ourela.core.i18n import _
 from ourela.core.money import check_decimal_places, format_money, round_money
-from ourela.core.records import calculate_request_digest, find_repeated_create
+from ourela.core.records import calculate_request_digest, find_repeated_create, load_records
 from ourela.orders.instalments import sync_with_payments
 from ourela.orders.models import Order, OrderStatus, Payment
 from ourela.orders.schemas import PaymentCreate
 
 
 async def load_payments(session: AsyncSession, order: Order) -> list[Payment]:
-    statement = select(Payment).filter_by(order_id=order.id).order_by(col(Payment.paid_at))
-    return list(await session.exec(statement))
+    return await load_records(session, Payment, order_by=("paid_at",), order_id=order.id)
 
 
 async def get_payment(session: AsyncSession, order: Order, payment_id: UUID) -> Payment:

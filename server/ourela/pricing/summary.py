@@ -14,6 +14,7 @@ class PricingSummary(ApiModel):
     supply_count: int
     product_count: int
     has_hourly_rate: bool
+    has_counted_supplies: bool
 
 
 _SUMMARY = select_columns(
@@ -22,6 +23,9 @@ _SUMMARY = select_columns(
     exists()
     .where(col(PricingDefaults.member_id) == MEMBER_ID, col(PricingDefaults.hourly_rate) > 0)
     .label("has_hourly_rate"),
+    exists()
+    .where(col(Supply.member_id) == MEMBER_ID, col(Supply.on_hand).is_not(None))
+    .label("has_counted_supplies"),
 )
 
 

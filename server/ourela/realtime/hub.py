@@ -115,15 +115,17 @@ class Hub:
                 is_ping_unanswered = message is None
 
     async def _dispatch_event(self, event: Event) -> None:
-        connections = _filter_audience(self._get_connections(event.member_ids), event)
+        connections = self._get_connections(event.member_ids)
         if event.frame:
             for start in range(0, len(connections), DISPATCH_BATCH_SIZE):
-                for connection in connections[start : start + DISPATCH_BATCH_SIZE]:
+                batch = connections[start : start + DISPATCH_BATCH_SIZE]
+                for connection in _filter_audience(batch, event):
                     connection.send_text(event.frame)
                 # Yield to the writers and to requests, so that a large audience delays neither.
                 await asyncio.sleep(0)
         elif event.signal:
-            task = asyncio.create_task(self._handle_signal(connections, *event.signal))
+            audience = _filter_audience(connections, event)
+            task = asyncio.create_task(self._handle_signal(audience, *event.signal))
             self._signal_tasks.add(task)
             task.add_done_callback(self._signal_tasks.discard)
         else:

@@ -11,6 +11,7 @@ from ourela.auth.caller import Caller
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
 from ourela.core.money import check_decimal_places, format_money
+from ourela.core.records import load_records
 from ourela.core.schemas import MONEY_LIMIT
 from ourela.core.search import normalize_search_text
 from ourela.sales.clients import link_client
@@ -29,8 +30,7 @@ def format_sale_number(number: int) -> str:
 
 async def load_lines(session: AsyncSession, model: type[LineT], **parent: UUID) -> list[LineT]:
     """Return the lines whose foreign key equals `parent`, such as `quote_id=…`, in order."""
-    statement = select(model).filter_by(**parent).order_by(col(model.position))
-    return list(await session.exec(statement))
+    return await load_records(session, model, order_by=("position",), **parent)
 
 
 def build_line_responses(

@@ -3,10 +3,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import Field, SQLModel, col, delete, select
+from sqlmodel import Field, SQLModel, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.columns import build_id_field
+from ourela.core.records import load_records
 from ourela.core.schemas import ApiModel
 from ourela.uploads.service import get_own_upload
 from ourela.uploads.urls import build_upload_url
@@ -29,10 +30,9 @@ async def list_photos(
     session: AsyncSession, model: type[ListedPhoto], **parent: UUID
 ) -> list[PhotoResponse]:
     """Return the photos whose foreign key equals `parent`, such as `quote_id=…`, in order."""
-    statement = select(model.upload_id).filter_by(**parent).order_by(col(model.position))
     return [
-        PhotoResponse(id=upload_id, url=build_upload_url(upload_id))
-        for upload_id in await session.exec(statement)
+        PhotoResponse(id=photo.upload_id, url=build_upload_url(photo.upload_id))
+        for photo in await load_records(session, model, order_by=("position",), **parent)
     ]
 
 

@@ -15,7 +15,7 @@ from ourela.community.chat.access import (
     build_unblocked_condition,
 )
 from ourela.community.chat.models import Channel, Message
-from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_json_list
+from ourela.community.chat.sql_json import MESSAGE_JSON, build_page_json
 from ourela.core.database import read_scalar
 from ourela.core.errors import NotFoundError
 from ourela.core.reads import MEMBER_ID, select_columns
@@ -47,12 +47,13 @@ def _build_page_statement(direction: Direction, limit: int) -> Select[Any]:
     )
     ordering = rows.c.key.desc() if is_descending else rows.c.key
     last_key = func.min(rows.c.key) if is_descending else func.max(rows.c.key)
-    page = build_json(
-        items=build_json_list(rows.c.message, ordering),
+    page = build_page_json(
+        rows.c.message,
+        ordering,
         next_cursor=case((func.count() == row_limit, cast(last_key, Text))),
         revision=Channel.revision,
     )
-    page_text = select_columns(cast(page, Text)).select_from(rows).correlate(Channel)
+    page_text = select_columns(page).select_from(rows).correlate(Channel)
     return select_columns(page_text.scalar_subquery().label("page")).where(
         col(Channel.id) == CHANNEL_ID, build_membership_condition(MEMBER_ID)
     )

@@ -26,7 +26,7 @@ from ourela.notifications.models import (
     NotificationPreferences,
     Parameters,
 )
-from ourela.notifications.schemas import LiveNotification, NotificationNewFrame
+from ourela.notifications.schemas import LiveNotification, NotificationNewFrame, StoredNotification
 from ourela.notifications.service import notify_members, truncate_body
 from ourela.notifications.wording import format_in_every_language
 from ourela.plans.models import Module
@@ -101,7 +101,7 @@ async def notify_of_message(
     if channel.participant_ids:
         await notify(channel.participant_ids, Category.CHAT, Kind.MESSAGE)
         return
-    unstored_notification = Notification(
+    unstored_notification = StoredNotification(
         id=message.id,
         category=Category.CHAT,
         kind=Kind.MESSAGE,
@@ -109,6 +109,7 @@ async def notify_of_message(
         body=body,
         path=path,
         created_at=message.created_at,
+        read_at=None,
     )
     for language, response in format_in_every_language(unstored_notification).items():
         live_notification = LiveNotification(**dict(response), is_live_only=True)

@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request, Response
@@ -23,17 +23,19 @@ from ourela.core.search import SearchQuery
 
 router = APIRouter(tags=["chat"])
 
-CounterQuery = Annotated[int | None, Query(ge=0, le=MAX_SEQUENCE)]
+# Not `int | None`: FastAPI inspects a union at every request, and history is the most frequent.
+CounterQuery = Annotated[int, Query(ge=0, le=MAX_SEQUENCE)]
+OMITTED: Any = None
 
 
 @router.get("/channels/{channel_id}/messages", response_model=MessagePage)
 async def list_channel_messages(
     caller: CommunityCaller,
     channel_id: UUID,
-    before: CounterQuery = None,
-    since: CounterQuery = None,
-    after: CounterQuery = None,
-    cursor: CounterQuery = None,
+    before: CounterQuery = OMITTED,
+    since: CounterQuery = OMITTED,
+    after: CounterQuery = OMITTED,
+    cursor: CounterQuery = OMITTED,
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Response:
     """List messages newest first, from the latest or from below the sequence `before`.
@@ -41,17 +43,17 @@ async def list_channel_messages(
     `since` lists those above a sequence, oldest first. `after` lists those created or changed
     after a revision, in revision order. `nextCursor` is the next value of the same parameter.
     """
-    if after is not None:
+    if after is not OMITTED:
         direction, start = Direction.CHANGED, after
-    elif since is not None:
+    elif since is not OMITTED:
         direction, start = Direction.NEWER, since
     else:
-        direction, start = Direction.OLDER, MAX_SEQUENCE if before is None else before
+        direction, start = Direction.OLDER, MAX_SEQUENCE if before is OMITTED else before
     page = await history_queries.fetch_page_json(
         member_id=caller.id,
         channel_id=channel_id,
         direction=direction,
-        start=start if cursor is None else cursor,
+        start=start if cursor is OMITTED else cursor,
         limit=limit,
     )
     return Response(page, media_type="application/json")

@@ -18,7 +18,7 @@ from ourela.community.chat.access import (
 )
 from ourela.community.chat.channel_queries import CHANNEL_NAME, PEER, build_peer_condition
 from ourela.community.chat.models import Channel, Message, SavedMessage
-from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_json_list
+from ourela.community.chat.sql_json import MESSAGE_JSON, build_json, build_page_json
 from ourela.core.pagination import PageQuery
 from ourela.core.reads import MEMBER_ID, fetch_all, select_columns
 from ourela.core.search import build_search_pattern, normalize_search_text
@@ -91,12 +91,13 @@ _NAMES: Any = (
 def _select_page_json() -> Select[Any]:
     message_ids = bindparam("message_ids", type_=ARRAY(Uuid))
     result = build_json(id=Message.id, channel_name=CHANNEL_NAME, message=MESSAGE_JSON)
-    page = build_json(
-        items=build_json_list(result, func.array_position(message_ids, Message.id)),
+    page = build_page_json(
+        result,
+        func.array_position(message_ids, Message.id),
         next_cursor=cast(bindparam("next_cursor"), Text),
     )
     return (
-        select_columns(cast(page, Text))
+        select_columns(page)
         .join_from(Message, Channel)
         .outerjoin(PEER, build_peer_condition(MEMBER_ID))
         .where(col(Message.id) == any_(message_ids), ~col(Message.removed))
@@ -153,7 +154,8 @@ async def _resolve_words(
     prefixes = [word.removeprefix("@") for word in words]
     patterns = list(map(build_search_pattern, prefixes))
     names = await fetch_all(session, _Name, _NAMES, member_id=member_id, patterns=patterns)
-    texts = [f" {normalize_search_text(name.name)}" for name in names]
+    # A member's name is read from `search_text`, which is already normalized.
+    texts = [f" {row.name if row.member_id else normalize_search_text(row.name)}" for row in names]
     resolved_words = []
     for word, prefix in zip(words, map(normalize_search_text, prefixes), strict=True):
         named = [name for name, text in zip(names, texts, strict=True) if f" {prefix}" in text]

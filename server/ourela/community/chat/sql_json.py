@@ -7,10 +7,10 @@ A test compares the result with the schema.
 from typing import Any
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import JSON, ColumnElement, literal_column
+from sqlalchemy import ColumnElement, Text, literal_column
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
-from sqlmodel import case, func
+from sqlmodel import case, cast, func, select
 
 from ourela.community.chat.models import Message
 from ourela.community.chat.nested_columns import MESSAGE_COLUMNS
@@ -22,14 +22,21 @@ from ourela.uploads.urls import build_url_column
 
 
 def build_json(**fields: Any) -> ColumnElement[Any]:
+    """Compact JSON of the enclosing select's columns; `json_build_object` would add spaces."""
+    columns = (value.label(to_camel(name)) for name, value in fields.items())
+    row = select_columns(*columns).correlate_except(None).subquery()
+    return select(func.row_to_json(row.table_valued())).scalar_subquery()
+
+
+def build_page_json(item: Any, ordering: Any, **fields: Any) -> ColumnElement[str]:
+    """Aggregate `item` into the text of a page that also has `fields`."""
+    items = func.coalesce(
+        func.json_agg(aggregate_order_by(item, ordering)), func.json_build_array()
+    )
     arguments: list[Any] = []
-    for name, value in fields.items():
+    for name, value in {"items": items, **fields}.items():
         arguments += [literal_column(f"'{to_camel(name)}'"), value]
-    return func.json_build_object(*arguments, type_=JSON)
-
-
-def build_json_list(item: Any, ordering: Any) -> ColumnElement[Any]:
-    return func.coalesce(func.json_agg(aggregate_order_by(item, ordering)), func.json_build_array())
+    return cast(func.json_build_object(*arguments), Text)
 
 
 def _format_timestamp(timestamp: Any) -> ColumnElement[Any]:

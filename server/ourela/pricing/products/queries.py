@@ -3,13 +3,14 @@ from dataclasses import asdict
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlalchemy.orm import Bundle
-from sqlmodel import case, col, func, select
+from sqlmodel import case, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one, select_columns
-from ourela.core.records import get_own_record
+from ourela.core.records import get_own_record, load_records
 from ourela.core.search import apply_search
 from ourela.pricing.products.formula import calculate_direct_costs
 from ourela.pricing.products.models import (
@@ -23,7 +24,6 @@ from ourela.pricing.products.recipes import load_recipes
 from ourela.pricing.products.schemas import (
     ComponentProduct,
     ComponentResponse,
-    MarginAlert,
     PricingResponse,
     ProductLineResponse,
     ProductListItem,
@@ -31,10 +31,10 @@ from ourela.pricing.products.schemas import (
     ProductSort,
 )
 from ourela.pricing.supplies.models import Supply
-from ourela.pricing.supplies.queries import RECENT_CHANGE_PCT, RECENT_SINCE, SUPPLY_COLUMNS
+from ourela.pricing.supplies.queries import RECENT_SINCE, SUPPLY_COLUMNS
 from ourela.uploads.photo_lists import list_photos
 
-_IS_BELOW_MARGIN = (col(Product.custom_price) < col(Product.price)) & IS_SELLABLE
+IS_BELOW_MARGIN = (col(Product.custom_price) < col(Product.price)) & IS_SELLABLE
 _PAGE_QUERIES = {
     ProductSort.NAME: PageQuery(ProductListItem, [Product.search_text, Product.id]),
     ProductSort.PRICE: PageQuery(
@@ -61,6 +61,20 @@ def _list_product_columns(model: type[ProductListItem]) -> list[Any]:
 _OWN_PRODUCTS = select_columns(*_list_product_columns(ProductListItem)).where(
     col(Product.member_id) == MEMBER_ID
 )
+_OWN_PRODUCT = select_columns(*_list_product_columns(ProductResponse)).where(
+    col(Product.member_id) == MEMBER_ID, col(Product.id) == bindparam("product_id")
+)
+_LINES = (
+    select_columns(
+        ProductSupply.supply_id,
+        ProductSupply.qty,
+        ProductSupply.unit,
+        Bundle("supply", *SUPPLY_COLUMNS),
+    )
+    .join_from(ProductSupply, Supply)
+    .where(col(ProductSupply.product_id) == bindparam("product_id"))
+    .order_by(col(ProductSupply.position))
+)
 
 
 async def list_products(
@@ -74,13 +88,13 @@ async def list_products(
     cursor: str | None,
     limit: int,
 ) -> Page[ProductListItem]:
-    statement = apply_search(_OWN_PRODUCTS, Product.search_text, query)
+    statement, patterns = apply_search(_OWN_PRODUCTS, Product.search_text, query)
     if below_margin:
-        statement = statement.where(_IS_BELOW_MARGIN)
+        statement = statement.where(IS_BELOW_MARGIN)
     if is_sellable:
         statement = statement.where(IS_SELLABLE)
     return await _PAGE_QUERIES[sort].fetch_page(
-        session, statement, cursor=cursor, limit=limit, member_id=member_id
+        session, statement, cursor=cursor, limit=limit, member_id=member_id, **patterns
     )
 
 
@@ -108,8 +122,9 @@ async def get_direct_cost(
 
 
 async def _list_components(session: AsyncSession, product_id: UUID) -> list[ComponentResponse]:
-    statement = select(ProductComponent).filter_by(product_id=product_id)
-    lines = (await session.exec(statement.order_by(col(ProductComponent.position)))).all()
+    lines = await load_records(
+        session, ProductComponent, order_by=("position",), product_id=product_id
+    )
     products = await _load_component_products(session, [line.component_id for line in lines])
     return [
         ComponentResponse(
@@ -125,55 +140,10 @@ async def _list_components(session: AsyncSession, product_id: UUID) -> list[Comp
 async def get_product(
     session: AsyncSession, *, member_id: UUID, product_id: UUID
 ) -> ProductResponse:
-    statement = select_columns(*_list_product_columns(ProductResponse)).where(
-        col(Product.member_id) == member_id, col(Product.id) == product_id
+    product = await fetch_one(
+        session, ProductResponse, _OWN_PRODUCT, member_id=member_id, product_id=product_id
     )
-    product = await fetch_one(session, ProductResponse, statement)
-    lines = (
-        select_columns(
-            ProductSupply.supply_id,
-            ProductSupply.qty,
-            ProductSupply.unit,
-            Bundle("supply", *SUPPLY_COLUMNS),
-        )
-        .join_from(ProductSupply, Supply)
-        .where(col(ProductSupply.product_id) == product_id)
-        .order_by(col(ProductSupply.position))
-    )
-    product.supplies = await fetch_all(session, ProductLineResponse, lines)
+    product.supplies = await fetch_all(session, ProductLineResponse, _LINES, product_id=product_id)
     product.photos = await list_photos(session, ProductPhoto, product_id=product_id)
     product.components = await _list_components(session, product_id)
     return product
-
-
-async def get_margin_alert(session: AsyncSession, member_id: UUID) -> MarginAlert:
-    conditions = (col(Product.member_id) == member_id, _IS_BELOW_MARGIN)
-    below_margin_count = (await session.exec(select(func.count()).where(*conditions))).one()
-    # Each product below its margin, paired with itself and with every product inside it.
-    parts = (
-        select_columns(col(Product.id).label("product_id"), col(Product.id).label("part_id"))
-        .where(*conditions)
-        .cte("parts", recursive=True)
-    )
-    parts = parts.union(
-        select_columns(parts.c.product_id, ProductComponent.component_id).where(
-            col(ProductComponent.product_id) == parts.c.part_id
-        )
-    )
-    latest_rise = (
-        select(Supply.name, col(Supply.price_change_pct), func.count(parts.c.product_id.distinct()))
-        .join_from(Supply, ProductSupply)
-        .join(parts, parts.c.part_id == ProductSupply.product_id)
-        .where(Supply.member_id == member_id, RECENT_CHANGE_PCT > 0)
-        .group_by(col(Supply.id))
-        .order_by(col(Supply.price_changed_at).desc(), col(Supply.price_change_pct).desc())
-        .limit(1)
-    )
-    rise = (await session.exec(latest_rise)).first()
-    name, change_pct, product_count = rise or (None, None, below_margin_count)
-    return MarginAlert(
-        product_count=product_count,
-        below_margin_count=below_margin_count,
-        supply_name=name,
-        price_change_pct=change_pct,
-    )

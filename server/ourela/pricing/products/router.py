@@ -8,7 +8,7 @@ from ourela.core.database import ReadSession, SnapshotSession
 from ourela.core.pagination import DEFAULT_PAGE_SIZE, Cursor, Page, PageSize
 from ourela.core.search import SearchQuery
 from ourela.pricing.locking import PricingSession
-from ourela.pricing.products import queries, service
+from ourela.pricing.products import margin_queries, queries, service
 from ourela.pricing.products.schemas import (
     ComponentProduct,
     MarginAlert,
@@ -48,7 +48,7 @@ async def list_products(
 
 @router.get("/products/margin-alert")
 async def get_margin_alert(session: ReadSession, caller: PricingCaller) -> MarginAlert:
-    return await queries.get_margin_alert(session, caller.id)
+    return await margin_queries.get_margin_alert(session, caller.id)
 
 
 @router.post("/products", status_code=201)

@@ -30,6 +30,7 @@ SUPPLY_COLUMNS = [
     RECENT_CHANGE_PCT.label("price_change_pct"),
 ]
 _OWN_SUPPLIES = select_columns(*SUPPLY_COLUMNS).where(col(Supply.member_id) == MEMBER_ID)
+_OWN_SUPPLIES_IN_CATEGORY = _OWN_SUPPLIES.where(col(Supply.category) == bindparam("category"))
 _SEARCH_TEXT = func.concat_ws(" ", Supply.search_text, Supply.category_search_text)
 
 
@@ -43,11 +44,11 @@ async def list_supplies(
     cursor: str | None,
     limit: int,
 ) -> Page[SupplyResponse]:
-    statement = apply_search(_OWN_SUPPLIES, _SEARCH_TEXT, query)
-    if category:
-        statement = statement.where(col(Supply.category) == category)
+    supplies = _OWN_SUPPLIES_IN_CATEGORY if category else _OWN_SUPPLIES
+    statement, patterns = apply_search(supplies, _SEARCH_TEXT, query)
+    parameters = {"member_id": member_id, "category": category, **patterns}
     return await _PAGE_QUERIES[sort].fetch_page(
-        session, statement, cursor=cursor, limit=limit, member_id=member_id
+        session, statement, cursor=cursor, limit=limit, **parameters
     )
 
 
