@@ -13,7 +13,7 @@ from ourela.academy.models import Course, Lesson, LessonProgress
 from ourela.academy.schemas import CourseListResponse, CourseResponse, CourseSummary, LessonSummary
 from ourela.core.errors import NotFoundError
 from ourela.core.pagination import PageQuery
-from ourela.core.reads import MEMBER_ID, fetch_all, select_columns
+from ourela.core.reads import MEMBER_ID, build_row_limit, fetch_all, select_columns
 from ourela.uploads.urls import build_upload_url, build_url_column
 
 _COURSES = PageQuery(CourseSummary, expressions.COURSE_ORDER)
@@ -66,10 +66,10 @@ _COURSE_SUMMARIES = (
 _COURSE = select(Course).where(
     col(Course.id) == bindparam("course_id"), expressions.IS_VISIBLE_COURSE
 )
-_COURSE_COUNT = select(func.count()).select_from(Course).where(expressions.IS_VISIBLE_COURSE)
+COURSE_COUNT = select(func.count()).select_from(Course).where(expressions.IS_VISIBLE_COURSE)
 
 _IS_UNFINISHED = exists().where(expressions.IS_VISIBLE_LESSON, ~_IS_COMPLETED)
-_UNFINISHED = select(Course).where(_IS_UNFINISHED.correlate(Course)).limit(1)
+_UNFINISHED = select(Course).where(_IS_UNFINISHED.correlate(Course)).limit(build_row_limit(1))
 _FIRST_UNFINISHED = _UNFINISHED.order_by(*expressions.COURSE_ORDER)
 _LATEST_UNFINISHED = (
     _UNFINISHED.join(Lesson)
@@ -119,10 +119,6 @@ async def _find_current_course(session: AsyncSession, member_id: UUID) -> Course
     return (await session.exec(_FIRST_UNFINISHED, params=parameters)).first()
 
 
-async def count_courses(session: AsyncSession) -> int:
-    return (await session.exec(_COURSE_COUNT)).one()
-
-
 async def list_courses(
     session: AsyncSession, *, member_id: UUID, cursor: str | None, limit: int
 ) -> CourseListResponse:
@@ -133,6 +129,6 @@ async def list_courses(
     return CourseListResponse(
         items=page.items,
         next_cursor=page.next_cursor,
-        course_count=await count_courses(session),
+        course_count=(await session.exec(COURSE_COUNT)).one(),
         current_course=await _build_course(session, course, member_id) if course else None,
     )

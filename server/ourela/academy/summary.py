@@ -1,9 +1,7 @@
 """The Academy tile of Home."""
 
-from sqlmodel.ext.asyncio.session import AsyncSession
-
-from ourela.academy.course_queries import count_courses
-from ourela.auth.caller import Caller
+from ourela.academy.course_queries import COURSE_COUNT
+from ourela.core.reads import select_columns
 from ourela.core.schemas import ApiModel
 
 
@@ -11,5 +9,4 @@ class AcademySummary(ApiModel):
     course_count: int
 
 
-async def get_summary(session: AsyncSession, caller: Caller) -> AcademySummary:
-    return AcademySummary(course_count=await count_courses(session))
+SUMMARY = select_columns(COURSE_COUNT.label("course_count"))

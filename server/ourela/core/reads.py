@@ -6,7 +6,18 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel, TypeAdapter
-from sqlalchemy import ARRAY, ColumnElement, Date, String, Uuid, any_, bindparam, literal
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Date,
+    String,
+    Uuid,
+    any_,
+    bindparam,
+    literal,
+    literal_column,
+)
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -25,6 +36,11 @@ END = bindparam("end", type_=Date)
 def select_columns(*columns: Any) -> Select[Any]:
     """`select` for any number of columns; SQLModel's overloads type at most four."""
     return Select(*columns)
+
+
+def build_row_limit(row_count: int) -> ColumnElement[int]:
+    """A constant LIMIT. With a parameter, PostgreSQL plans a prepared statement at every use."""
+    return literal_column(str(row_count), BigInteger)
 
 
 def is_any_of(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:

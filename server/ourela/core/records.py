@@ -61,7 +61,7 @@ async def get_own_record(
     if for_update:
         statement = statement.with_for_update().execution_options(populate_existing=True)
     parameters = {"id": record_id, "member_id": member_id}
-    record = (await session.exec(statement, params=parameters)).first()
+    record: RecordT | None = (await session.exec(statement, params=parameters)).first()
     if record is None:
         raise NotFoundError(model=model.__name__, record_id=record_id, member_id=member_id)
     return record

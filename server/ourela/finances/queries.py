@@ -12,13 +12,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.auth.caller import Caller
 from ourela.core.columns import MONEY
 from ourela.core.pagination import Page, PageQuery
-from ourela.core.reads import CURRENCY, END, MEMBER_ID, START, fetch_all, fetch_one, select_columns
+from ourela.core.reads import CURRENCY, END, MEMBER_ID, START, fetch_all, select_columns
 from ourela.expenses.models import Expense
 from ourela.finances.schemas import (
     CurrencyMonthTotals,
     Entry,
     MoneyReport,
-    MoneySummary,
     MonthTotals,
 )
 from ourela.orders.models import BALANCE, IS_ACTIVE, Order, Payment
@@ -88,7 +87,7 @@ _OWN_ENTRIES = select_columns(*(_ENTRIES[name] for name in Entry.model_fields)).
 _OWED = select_columns(func.coalesce(func.sum(BALANCE), 0)).where(
     col(Order.member_id) == MEMBER_ID, col(Order.currency) == CURRENCY, IS_ACTIVE
 )
-_SUMMARY = select_columns(
+SUMMARY = select_columns(
     func.coalesce(func.sum(_ENTRIES.amount - _ENTRIES.tax), 0).label("net_amount"),
     _OWED.label("owed_amount"),
     exists().where(col(Order.member_id) == MEMBER_ID).label("has_sales"),
@@ -155,11 +154,4 @@ async def list_entries(
     parameters = {"member_id": member_id, "currency": currency, **vars(period)}
     return await _LATEST_FIRST.fetch_page(
         session, _OWN_ENTRIES, cursor=cursor, limit=limit, **parameters
-    )
-
-
-async def get_summary(session: AsyncSession, caller: Caller) -> MoneySummary:
-    month = Period.span_months(caller.today)
-    return await fetch_one(
-        session, MoneySummary, _SUMMARY, **caller.query_parameters, **vars(month)
     )

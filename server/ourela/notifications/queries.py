@@ -18,7 +18,7 @@ _OWN_NOTIFICATIONS = select_columns(
     *(getattr(Notification, name) for name in StoredNotification.model_fields)
 ).where(_IS_OWN)
 _UNREAD_COUNT = select(func.count()).where(_IS_OWN, _IS_UNREAD)
-_HAS_UNREAD = select(exists().where(_IS_OWN, _IS_UNREAD))
+HAS_UNREAD = exists().where(_IS_OWN, _IS_UNREAD)
 
 
 async def list_notifications(
@@ -32,7 +32,3 @@ async def list_notifications(
         next_cursor=page.next_cursor,
         unread_count=(await session.exec(_UNREAD_COUNT, params={"member_id": member_id})).one(),
     )
-
-
-async def has_unread_notifications(session: AsyncSession, member_id: UUID) -> bool:
-    return (await session.exec(_HAS_UNREAD, params={"member_id": member_id})).one()

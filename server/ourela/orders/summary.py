@@ -10,7 +10,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
 from ourela.core.money import CurrencyModel
-from ourela.core.reads import CURRENCY, END, MEMBER_ID, START, TODAY, fetch_all, select_columns
+from ourela.core.reads import (
+    CURRENCY,
+    END,
+    MEMBER_ID,
+    START,
+    TODAY,
+    build_row_limit,
+    fetch_all,
+    select_columns,
+)
 from ourela.core.schemas import ApiModel, MoneyText
 from ourela.orders.appointments import EARLIEST_FIRST
 from ourela.orders.models import (
@@ -66,7 +75,7 @@ _FIGURES = select_columns(
 _UP_NEXT = (
     OWN_ORDERS.where(*_IS_IN_PROGRESS)
     .order_by(col(Order.due_date), col(Order.id))
-    .limit(UP_NEXT_COUNT)
+    .limit(build_row_limit(UP_NEXT_COUNT))
 )
 _APPOINTMENTS = (
     select_columns(
@@ -78,7 +87,7 @@ _APPOINTMENTS = (
     .where(col(Appointment.member_id) == MEMBER_ID, col(Order.status) != OrderStatus.CANCELLED)
     .where(col(Appointment.starts_on).between(TODAY, END))
     .order_by(*EARLIEST_FIRST)
-    .limit(UP_NEXT_COUNT)
+    .limit(build_row_limit(UP_NEXT_COUNT))
 )
 _INSTALMENTS = (
     select_columns(
@@ -94,7 +103,7 @@ _INSTALMENTS = (
     .where(col(Instalment.member_id) == MEMBER_ID, IS_UNPAID_INSTALMENT)
     .where(col(Instalment.due_on) <= END)
     .order_by(col(Instalment.due_on), col(Instalment.position))
-    .limit(UP_NEXT_COUNT)
+    .limit(build_row_limit(UP_NEXT_COUNT))
 )
 
 

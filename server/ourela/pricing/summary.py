@@ -1,10 +1,8 @@
 """The Pricing tile of Home."""
 
 from sqlmodel import col, exists, func, select
-from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.auth.caller import Caller
-from ourela.core.reads import MEMBER_ID, fetch_one, select_columns
+from ourela.core.reads import MEMBER_ID, select_columns
 from ourela.core.schemas import ApiModel
 from ourela.pricing.products.models import PricingDefaults, Product
 from ourela.pricing.supplies.models import Supply
@@ -17,7 +15,7 @@ class PricingSummary(ApiModel):
     has_counted_supplies: bool
 
 
-_SUMMARY = select_columns(
+SUMMARY = select_columns(
     select(func.count()).where(Supply.member_id == MEMBER_ID).label("supply_count"),
     select(func.count()).where(Product.member_id == MEMBER_ID).label("product_count"),
     exists()
@@ -27,7 +25,3 @@ _SUMMARY = select_columns(
     .where(col(Supply.member_id) == MEMBER_ID, col(Supply.on_hand).is_not(None))
     .label("has_counted_supplies"),
 )
-
-
-async def get_summary(session: AsyncSession, caller: Caller) -> PricingSummary:
-    return await fetch_one(session, PricingSummary, _SUMMARY, member_id=caller.id)

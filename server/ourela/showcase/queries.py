@@ -18,13 +18,13 @@ from ourela.showcase.models import (
     ShowcaseSettings,
 )
 from ourela.showcase.page_queries import IS_PUBLIC, find_own_showcase, list_displayed_products
+from ourela.showcase.request_queries import count_new_requests
 from ourela.showcase.schemas import (
     ProductChoice,
     ShowcaseListItem,
     ShowcaseResponse,
 )
 from ourela.showcase.slugs import build_showcase_url, calculate_owner_key
-from ourela.showcase.summary import get_summary
 from ourela.uploads.urls import build_upload_url
 
 PREVIEW_PHOTO_COUNT = 3
@@ -90,5 +90,5 @@ async def build_showcase_response(session: AsyncSession, caller: Caller) -> Show
         url=url,
         owner_url=url and f"{url}/owner?key={calculate_owner_key(caller.id)}",
         photo_urls=[build_upload_url(photo_id) for photo_id in photo_ids[:PREVIEW_PHOTO_COUNT]],
-        new_request_count=(await get_summary(session, caller)).new_request_count,
+        new_request_count=await count_new_requests(session, caller.id),
     )

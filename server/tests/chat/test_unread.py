@@ -1,7 +1,3 @@
-from types import SimpleNamespace
-
-from ourela.community.chat.summary import get_summary
-from ourela.core.database import open_read_session
 from tests.support.chat import (
     create_channel,
     create_chat_member,
@@ -145,14 +141,10 @@ def test_channel_list_has_previews_and_counts(ana, bia, channel_id):
     ]
 
 
-def test_summary_counts_chats_not_messages(database, run_async, ana, bia, channel_id):
+def test_summary_counts_chats_not_messages(database, ana, bia, channel_id):
     create_channel(database, "Suppliers")
     send_message(ana, channel_id)
     send_message(ana, channel_id)
     send_message(ana, open_direct_chat(ana, bia))
 
-    async def load_summary():
-        async with open_read_session() as session:
-            return await get_summary(session, SimpleNamespace(id=bia.id))
-
-    assert run_async(load_summary).unread_chat_count == 2
+    assert bia.get("/home").json()["community"] == {"unreadChatCount": 2}

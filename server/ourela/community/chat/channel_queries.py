@@ -25,7 +25,7 @@ from ourela.community.chat.nested_columns import (
 from ourela.community.chat.schemas import ChannelDetail, ChannelResponse
 from ourela.community.chat.unread_queries import UNREAD_COLUMNS, select_memberships
 from ourela.core.pagination import Page
-from ourela.core.reads import MEMBER_ID, fetch_all, fetch_one
+from ourela.core.reads import MEMBER_ID, build_row_limit, fetch_all, fetch_one
 from ourela.members.models import Member
 from ourela.plans.models import Plan
 from ourela.uploads.urls import build_url_column
@@ -44,7 +44,7 @@ _LAST_MESSAGE_ID = (
     select(Message.id)
     .where(col(Message.channel_id) == Channel.id, build_unblocked_condition(Member.id))
     .order_by(col(Message.sequence).desc())
-    .limit(literal_column("1"))
+    .limit(build_row_limit(1))
     .correlate_except(Message)
     .scalar_subquery()
 )

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Text, bindparam, literal_column
+from sqlalchemy import BigInteger, Text, bindparam
 from sqlmodel import case, cast, col, func
 from sqlmodel.sql.expression import Select
 
@@ -18,7 +18,7 @@ from ourela.community.chat.models import Channel, Message
 from ourela.community.chat.sql_json import MESSAGE_JSON, build_page_json
 from ourela.core.database import read_scalar
 from ourela.core.errors import NotFoundError
-from ourela.core.reads import MEMBER_ID, select_columns
+from ourela.core.reads import MEMBER_ID, build_row_limit, select_columns
 
 MAX_SEQUENCE = 2**53
 
@@ -32,8 +32,7 @@ class Direction(Enum):
 @cache
 def _build_page_statement(direction: Direction, limit: int) -> Select[Any]:
     """Cached, because building the statement takes longer than running it."""
-    # With a literal limit, PostgreSQL reuses the prepared plan instead of planning each request.
-    row_limit = literal_column(str(limit), BigInteger)
+    row_limit = build_row_limit(limit)
     key = col(Message.revision if direction is Direction.CHANGED else Message.sequence)
     start = bindparam("start", type_=BigInteger)
     is_descending = direction is Direction.OLDER

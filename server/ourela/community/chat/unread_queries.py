@@ -13,7 +13,7 @@ from sqlmodel.sql.expression import Select
 from ourela.community.chat.access import build_membership_condition, build_unblocked_condition
 from ourela.community.chat.frames import UnreadUpdateFrame
 from ourela.community.chat.models import Channel, ChannelState, Message
-from ourela.core.reads import select_columns
+from ourela.core.reads import build_row_limit, select_columns
 from ourela.members.models import Member
 
 # The app shows "99+", so a longer backlog need not be counted.
@@ -26,7 +26,7 @@ _SEQUENCE_AT_JOINING = (
     select(Message.sequence)
     .where(_IN_CHANNEL, col(Message.created_at) < Member.created_at)
     .order_by(col(Message.created_at).desc())
-    .limit(literal_column("1"))
+    .limit(build_row_limit(1))
     .correlate_except(Message)
     .scalar_subquery()
 )
@@ -44,8 +44,8 @@ _UNREAD_SEQUENCES = (
     .order_by(col(Message.sequence))
     .correlate_except(Message)
 )
-FIRST_UNREAD_SEQUENCE = _UNREAD_SEQUENCES.limit(literal_column("1")).scalar_subquery()
-_COUNTED_SEQUENCES = _UNREAD_SEQUENCES.limit(literal_column(str(MAX_UNREAD_COUNT))).subquery()
+FIRST_UNREAD_SEQUENCE = _UNREAD_SEQUENCES.limit(build_row_limit(1)).scalar_subquery()
+_COUNTED_SEQUENCES = _UNREAD_SEQUENCES.limit(build_row_limit(MAX_UNREAD_COUNT)).subquery()
 _UNREAD_COUNT = select(func.count()).select_from(_COUNTED_SEQUENCES).scalar_subquery()
 _HAS_MENTION = (
     exists()
