@@ -68,6 +68,8 @@ test('products with six photos and with none', async ({ page, playwright }) => {
 async function captureQrCard(page, { token }, name) {
   const headers = { Authorization: `Bearer ${token}` };
   const response = await page.request.get(`${API_URL}/showcase/qr-card`, { headers });
+  // `setContent` keeps the current page's content security policy.
+  await page.goto('about:blank');
   await page.setViewportSize({ width: 688, height: 900 });
   await page.emulateMedia({ media: 'print' });
   await page.setContent(await response.text());

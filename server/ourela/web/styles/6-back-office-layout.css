@@ -84,6 +84,15 @@
   padding-top: 14vh;
 }
 
+/* In a lower window, the menu has to scroll with the page. */
+@media (min-width: 761px) and (min-height: 700px) {
+  .office-sidebar {
+    position: sticky;
+    top: 24px;
+    align-self: start;
+  }
+}
+
 @media (max-width: 760px) {
   .office {
     grid-template-columns: minmax(0, 1fr);

@@ -58,7 +58,7 @@
 }
 
 .row-choice {
-  flex: 0 0 min(200px, 48%);
+  flex: 0 0 min(200px, 58%);
 }
 .row-body .row-choice {
   flex: 0 1 260px;

@@ -31,6 +31,7 @@ export function PostRow({ post }) {
       title={post.title}
       titleAccessory={isRead ? null : <Badge label={t('new')} tone="solid" />}
       subtitle={details.filter(Boolean).join(' · ')}
+      subtitleLines={2}
       hasChevron
       {...buildLinkProps('post', post.id)}
     />
