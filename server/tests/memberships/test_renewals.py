@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from ourela.memberships.renewals import process_paid_until_dates
-from tests.support.back_office import read_form, submit_form
+from tests.support.back_office import edit_member, read_form, submit_form
 from tests.support.mail import deliver_mail
 from tests.support.members import create_member, update_member
 from tests.support.memberships import load_member
@@ -23,11 +23,6 @@ def run_job_at(client, day, hour=12):
     with time_machine.travel(datetime(2040, 3, day, hour, tzinfo=UTC)):
         client.portal.call(process_paid_until_dates)
         return [content.subject for _, content in deliver_mail(client)]
-
-
-def edit_member(client, member, **changes):
-    path = f"/admin/members/{member.id}"
-    return submit_form(client, path, **read_form(client, path) | changes)
 
 
 def test_reminder_is_mailed_once_from_seven_days_before(client, member):

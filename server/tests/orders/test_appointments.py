@@ -7,15 +7,9 @@ from icalendar import Calendar
 
 from ourela.orders.tasks import remind_of_due_orders
 from tests.support.members import update_member
+from tests.support.notifications import list_notification_titles
 from tests.support.orders import create_appointment, post_appointment, put_instalments
-from tests.support.sales import (
-    create_order,
-    get_date,
-    get_home_summary,
-    list_notification_titles,
-    patch_order,
-    post_payment,
-)
+from tests.support.sales import create_order, get_date, get_home_summary, patch_order, post_payment
 
 
 @pytest.fixture

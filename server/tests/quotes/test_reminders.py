@@ -6,7 +6,8 @@ import time_machine
 from ourela.orders.tasks import remind_of_due_orders
 from ourela.quotes.tasks import remind_of_expiring_quotes
 from tests.support.members import update_member
-from tests.support.sales import create_order, create_quote, list_notification_titles
+from tests.support.notifications import list_notification_titles
+from tests.support.sales import create_order, create_quote
 
 # 08:00 on 10 March in Tonga, while it is still 9 March in UTC.
 LOCAL_MORNING = datetime(2027, 3, 9, 19, tzinfo=UTC)

@@ -5,13 +5,13 @@ import pytest
 import time_machine
 
 from ourela.quotes.tasks import remind_of_expiring_quotes
+from tests.support.notifications import list_notification_titles
 from tests.support.sales import (
     build_line,
     create_quote,
     get_date,
     get_quote,
     list_client_names,
-    list_notification_titles,
     read_json,
 )
 

@@ -37,3 +37,8 @@ def publish_catalog_item(client, image=None, **fields):
     fields = {"title": "Veil", "description": "A pattern", "category": "Patterns", **fields}
     files = {"images": ("item.png", image or build_image())}
     return submit_form(client, "/admin/catalog/new", files, **fields)
+
+
+def edit_member(client, member, **changes):
+    path = f"/admin/members/{member.id}"
+    return submit_form(client, path, **read_form(client, path) | changes)

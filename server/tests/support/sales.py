@@ -102,9 +102,5 @@ def list_client_names(member, path, **parameters):
     return [item["clientName"] for item in read_json(member.get(path, params=parameters))["items"]]
 
 
-def list_notification_titles(member):
-    return [item["title"] for item in read_json(member.get("/notifications"))["items"]]
-
-
 def get_home_summary(member, module):
     return read_json(member.get("/home"))[module]

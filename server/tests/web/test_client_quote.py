@@ -7,6 +7,7 @@ from bs4 import BeautifulSoup
 
 from ourela.members.models import AccountStatus
 from tests.support.members import SAME_ORIGIN_HEADERS, update_member
+from tests.support.notifications import list_notification_titles
 from tests.support.sales import (
     build_line,
     create_quote,
@@ -14,7 +15,6 @@ from tests.support.sales import (
     get_client_path,
     get_quote,
     list_client_names,
-    list_notification_titles,
     run_concurrently,
     store_product,
 )

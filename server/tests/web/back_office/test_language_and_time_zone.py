@@ -1,15 +1,10 @@
-from tests.support.back_office import create_administrator, read_form, submit_form
+from tests.support.back_office import create_administrator, edit_member, submit_form
 from tests.support.members import PASSWORD, create_member
 
 
 def sign_in(client, language):
     client.headers["Accept-Language"] = language
     return submit_form(client, "/admin/sign-in", username="alice", password=PASSWORD)
-
-
-def edit_member(client, member, **changes):
-    path = f"/admin/members/{member.id}"
-    return submit_form(client, path, **read_form(client, path) | changes)
 
 
 def test_first_sign_in_takes_the_language_of_the_browser(client, database):
