@@ -49,7 +49,7 @@ test('a search without results names the active filter', async () => {
   await renderApp('/community?tab=catalog', { responses: { 'GET /catalog': EMPTY_PAGE } });
   fireEvent.press(await screen.findByRole('tab', { name: 'Favourites' }));
 
-  fireEvent.changeText(screen.getByPlaceholderText('Search the catalog'), 'veil');
+  fireEvent.changeText(screen.getByLabelText('Search the catalog'), 'veil');
 
   expect(await screen.findByText(/nothing for “veil” in Favourites/)).toBeOnTheScreen();
 });
