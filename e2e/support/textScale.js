@@ -18,6 +18,13 @@ function applyTextScale(textScale) {
     element.dataset.isScaled = '';
   }
 
+  /** `scrollWidth` is rounded, and a fraction of a pixel is enough for an ellipsis. */
+  function isOverflowing(element) {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return range.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.01;
+  }
+
   // A server-rendered page has no React root, and its content security policy refuses the style.
   if (!document.getElementById('root')) return;
   window.textScaleStyle ??= document.head.appendChild(document.createElement('style'));
@@ -41,8 +48,7 @@ function applyTextScale(textScale) {
   for (const text of texts.filter(({ props }) => props.adjustsFontSizeToFit)) {
     const { element, props } = text;
     let scale = Math.min(textScale, props.maxFontSizeMultiplier);
-    while (element.scrollWidth > element.clientWidth && scale > 0.3)
-      setScale(text, (scale -= 0.05));
+    while (isOverflowing(element) && scale > 0.3) setScale(text, (scale -= 0.05));
   }
 }
 

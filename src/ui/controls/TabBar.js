@@ -33,7 +33,8 @@ function Tab({ icon, title, label, isActive, isLocked, hasDot, onPress }) {
       onPress={onPress}
       className={mergeClasses(
         'h-12 min-w-10 flex-row items-center justify-center gap-1.5 rounded-full',
-        isActive ? 'shrink bg-accent px-4' : 'flex-1 bg-transparent',
+        isActive ? 'shrink bg-accent' : 'flex-1 bg-transparent',
+        isActive && (hasIcon ? 'px-4' : 'px-2.5'),
       )}
     >
       {hasIcon ? (
@@ -48,6 +49,7 @@ function Tab({ icon, title, label, isActive, isLocked, hasDot, onPress }) {
         <Text
           variant="label"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
           className="shrink font-bold text-on-accent"
         >
