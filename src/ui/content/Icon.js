@@ -1,9 +1,15 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses, TONES, useColors } from '../theme';
 
 /** A decorative Lucide icon. `color` is a token name. */
-export function Icon({ icon: Glyph, size = 20, color = 'foreground', isFilled = false }) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'foreground',
+  isFilled = false,
+}) {
   const value = useColors()[color];
   return (
     <Glyph
@@ -14,7 +20,7 @@ export function Icon({ icon: Glyph, size = 20, color = 'foreground', isFilled = 
       aria-hidden
     />
   );
-}
+});
 
 export function IconCircle({ icon, tone = 'neutral', size = 38, iconSize = size / 2, className }) {
   return (

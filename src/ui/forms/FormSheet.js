@@ -9,6 +9,7 @@ import { Button } from '../controls/Button';
 import { ConflictNotice } from './EditorNotices';
 import { FieldError } from './Field';
 import { QueryPlaceholder } from '../layout/QueryView';
+import { createLazyOverlay } from '../overlays/lazyOverlay';
 import { Sheet } from '../overlays/Sheet';
 import { confirmDiscard } from './useUnsavedChangesGuard';
 
@@ -22,7 +23,7 @@ import { confirmDiscard } from './useUnsavedChangesGuard';
  * Any other sheet that writes passes `sourceKey`, the key of the query that it is filled from, and
  * has no form while that query's outdated data is refetched.
  */
-export function FormSheet({
+export const FormSheet = createLazyOverlay(function FormSheet({
   sourceKey,
   createValues,
   fetchValues,
@@ -99,4 +100,4 @@ export function FormSheet({
       {children(form)}
     </Sheet>
   );
-}
+});

@@ -11,6 +11,7 @@ import {
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { createLazyOverlay } from './lazyOverlay';
 import { DISMISSAL_TIMEOUT_MS, markLayerClosing, waitUntilModalsClosed } from './modalStack';
 
 /** The enclosing modal's `{isOpen, isShown, addChild}`, or null outside any. */
@@ -55,7 +56,12 @@ function useChildModals() {
  * out. The modals inside it close first: asked to dismiss a modal that presents another, iOS
  * dismisses only the other.
  */
-export function BaseModal({ visible, label, onClose, children }) {
+export const BaseModal = createLazyOverlay(function BaseModal({
+  visible,
+  label,
+  onClose,
+  children,
+}) {
   const isParentOpen = use(ModalContext)?.isOpen ?? true;
   const [hasChildModal, addChild] = useChildModals();
   const [canPresent, setCanPresent] = useState(false);
@@ -92,4 +98,4 @@ export function BaseModal({ visible, label, onClose, children }) {
       </ModalContent>
     </Modal>
   );
-}
+});

@@ -8,6 +8,7 @@ import { useCurrency, useToday } from '../../../session/store';
 import { LinkButton } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
 import { Notice } from '../../../ui/content/Notice';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { RefreshError } from '../../../ui/layout/QueryView';
 import { Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
@@ -80,8 +81,10 @@ export function OrderScreen() {
           </RowGroup>
           {hasBreakdown(order) ? <TotalsCard totals={order} currency={currency} /> : null}
         </Section>
-        {order.payments.length > 0 ? <PaymentList order={order} currency={currency} /> : null}
-        <OrderDetails order={order} onContact={openContacts} />
+        <Deferred>
+          {order.payments.length > 0 ? <PaymentList order={order} currency={currency} /> : null}
+          <OrderDetails order={order} onContact={openContacts} />
+        </Deferred>
       </ScreenScroll>
       <OrderFooter order={order} currency={currency} />
       <ContactSheet

@@ -5,6 +5,7 @@ import { PhotosSection } from '../../../files/PhotosSection';
 import { Button } from '../../../ui/controls/Button';
 import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { SupplyPickerSheet } from '../../supplies/components/SupplyPickerSheet';
 import { useHasNoProducts } from '../api';
@@ -60,26 +61,28 @@ const ProductFields = memo(function ProductFields({
         />
       )}
       <LabourSection control={form.control} />
-      <ExtrasSection form={form} />
-      {isNew ? null : nameField}
-      <FormField
-        control={form.control}
-        name="description"
-        rules={PRODUCT_RULES.description}
-        label={t('form.description')}
-        placeholder={t('extras.optional')}
-        hint={t('form.descriptionHint')}
-        multiline
-        className="pt-1"
-      />
-      <PhotosSection
-        control={form.control}
-        title={t('form.photos')}
-        hint={t('form.photosHint', { maxCount: MAX_PHOTO_COUNT })}
-        maxCount={MAX_PHOTO_COUNT}
-        hasCover
-        onUploadingChange={onUploadingChange}
-      />
+      <Deferred>
+        <ExtrasSection form={form} />
+        {isNew ? null : nameField}
+        <FormField
+          control={form.control}
+          name="description"
+          rules={PRODUCT_RULES.description}
+          label={t('form.description')}
+          placeholder={t('extras.optional')}
+          hint={t('form.descriptionHint')}
+          multiline
+          className="pt-1"
+        />
+        <PhotosSection
+          control={form.control}
+          title={t('form.photos')}
+          hint={t('form.photosHint', { maxCount: MAX_PHOTO_COUNT })}
+          maxCount={MAX_PHOTO_COUNT}
+          hasCover
+          onUploadingChange={onUploadingChange}
+        />
+      </Deferred>
     </ScreenScroll>
   );
 });

@@ -24,10 +24,16 @@ function SignedInStack() {
   );
 }
 
+/** Separate from the layout, because `useUnstableGlobalHref` renders its caller on each navigation. */
+function SignInRedirect({ shouldKeepLink }) {
+  const href = useUnstableGlobalHref();
+  const [params] = useState(shouldKeepLink && href !== '/' ? { next: href } : {});
+  return <Redirect href={{ pathname: '/sign-in', params }} />;
+}
+
 export function SignedInLayout() {
   const isSignedIn = useIsSignedIn();
-  const href = useUnstableGlobalHref();
   // A link opened while signed out is kept; the screen that a member signs out from is not.
-  const [params] = useState(isSignedIn || href === '/' ? {} : { next: href });
-  return isSignedIn ? <SignedInStack /> : <Redirect href={{ pathname: '/sign-in', params }} />;
+  const [shouldKeepLink] = useState(!isSignedIn);
+  return isSignedIn ? <SignedInStack /> : <SignInRedirect shouldKeepLink={shouldKeepLink} />;
 }

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { goBack } from '../../../lib/navigation';
 import { Button } from '../../../ui/controls/Button';
+import { Deferred } from '../../../ui/layout/Deferred';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
@@ -30,6 +30,23 @@ const SUPPLY_RESOURCE = {
   update: updateSupply,
   fetch: fetchSupply,
 };
+
+// Memoized, because `useForm` renders the editor again on mount and on each change of its state.
+const SupplySections = memo(function SupplySections({ form, supply }) {
+  return (
+    <ScreenScroll>
+      <UnitCostCard control={form.control} history={supply?.history} />
+      {supply ? <StockLink supply={supply} /> : null}
+      <SupplyFields form={form} supply={supply} />
+      {supply ? (
+        <Deferred>
+          {supply.productCount > 0 ? <UsageSection supply={supply} control={form.control} /> : null}
+          <PriceHistory history={supply.history} />
+        </Deferred>
+      ) : null}
+    </ScreenScroll>
+  );
+});
 
 /** Edits the data of `query`, or creates a supply without one. */
 export function SupplyEditor({ query }) {
@@ -74,19 +91,7 @@ export function SupplyEditor({ query }) {
         ) : null}
       </ScreenHeader>
       <EditorNotices editor={editor} query={query} />
-      <ScreenScroll>
-        <UnitCostCard control={form.control} history={supply?.history} />
-        {supply ? <StockLink supply={supply} /> : null}
-        <SupplyFields form={form} supply={supply} />
-        {supply ? (
-          <View className="gap-2.5">
-            {supply.productCount > 0 ? (
-              <UsageSection supply={supply} control={form.control} />
-            ) : null}
-            <PriceHistory history={supply.history} />
-          </View>
-        ) : null}
-      </ScreenScroll>
+      <SupplySections form={form} supply={supply} />
       <Footer error={errors.root?.message}>
         <Button
           title={t('form.save')}

@@ -13,6 +13,7 @@ import { EmptyState } from '../../../ui/content/EmptyState';
 import { FieldError } from '../../../ui/forms/Field';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { SearchField } from '../../../ui/controls/SearchField';
+import { createLazyOverlay } from '../../../ui/overlays/lazyOverlay';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { ListSkeleton } from '../../../ui/content/Skeleton';
 import { confirmDiscard } from '../../../ui/forms/useUnsavedChangesGuard';
@@ -64,7 +65,12 @@ function SupplySearch({ selectedIds, onSelect, onCreate }) {
 }
 
 /** Chooses a supply, or creates one without leaving the screen. `onSelect` should close it. */
-export function SupplyPickerSheet({ visible, selectedIds, onSelect, onClose }) {
+export const SupplyPickerSheet = createLazyOverlay(function SupplyPickerSheet({
+  visible,
+  selectedIds,
+  onSelect,
+  onClose,
+}) {
   const { t } = useTranslation('supplies');
   const [newId, setNewId] = useState(null);
   const form = useForm({ defaultValues: buildSupplyValues({}) });
@@ -103,4 +109,4 @@ export function SupplyPickerSheet({ visible, selectedIds, onSelect, onClose }) {
       <SupplyFields form={form} />
     </Sheet>
   );
-}
+});

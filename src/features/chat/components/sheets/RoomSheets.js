@@ -1,3 +1,4 @@
+import { useHasOpened } from '../../../../ui/overlays/lazyOverlay';
 import { MuteSheet } from '../../../moderation/components/MuteSheet';
 import { ReportSheet } from '../../../moderation/components/ReportSheet';
 import { ChannelSheet } from './ChannelSheet';
@@ -9,6 +10,7 @@ import { UnsentSheet } from './UnsentSheet';
 
 /** Every sheet of a room. `sheet` is `{type, message, member}` for the open one, or null. */
 export function RoomSheets({ channel, sheet, onClose }) {
+  if (!useHasOpened(sheet !== null)) return null;
   const getSheet = (type) => (sheet?.type === type ? sheet : {});
   return (
     <>
