@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { api } from '../../api/client';
 import { saveOptimistically, useOptimisticValue } from '../../api/optimistic';
+import { prefetchQuery } from '../../api/prefetch';
 import {
   invalidateAfter,
   invalidateQueries,
@@ -62,14 +63,21 @@ export function useMessageSearch(params) {
   return usePagedQuery({ queryKey: queryKeys.messages.search, path: '/messages', params, enabled });
 }
 
-/** @returns {Schemas['MessageResponse'][]} Newest first. Socket events invalidate them. */
-export function usePins(channelId) {
-  const { data } = useQuery({
+function buildPinsQuery(channelId) {
+  return {
     queryKey: queryKeys.channels.pins(channelId),
     queryFn: () => api.get(`/channels/${channelId}/pins`),
     staleTime: Infinity,
-  });
-  return data?.items ?? [];
+  };
+}
+
+/** @returns {Schemas['MessageResponse'][]} Newest first. Socket events invalidate them. */
+export function usePins(channelId) {
+  return useQuery(buildPinsQuery(channelId)).data?.items ?? [];
+}
+
+export function prefetchPins(channelId) {
+  prefetchQuery(buildPinsQuery(channelId));
 }
 
 export function useSavedMessages() {

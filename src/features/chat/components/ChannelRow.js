@@ -13,6 +13,7 @@ import { Row } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { useIsLargeText } from '../../../ui/theme';
+import { prefetchPins } from '../api';
 import { describeMessage, describePreview, formatUnreadCount } from '../formatting';
 import { useDraft, useDraftCatalogItem, useDraftFiles } from '../sync/drafts';
 import { useOutboxStore } from '../sync/outbox';
@@ -74,6 +75,7 @@ export function ChannelRow({ channel }) {
   function prefetchRoom() {
     link.onPressIn();
     prefetchTimeline(channel);
+    prefetchPins(id);
   }
 
   return (

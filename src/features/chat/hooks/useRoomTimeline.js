@@ -23,7 +23,8 @@ export function useRoomTimeline(channel, messageId) {
   const member = useMember();
   const [timeline] = useState(() => getTimeline(channel.id));
   const [firstUnreadSequence] = useState(channel.firstUnreadSequence);
-  const [hasOpened, setHasOpened] = useState(false);
+  const [wasOpen] = useState(() => !messageId && timeline.isOpenAt(firstUnreadSequence));
+  const [hasOpened, setHasOpened] = useState(wasOpen);
   const state = useStore(timeline.store);
   const { messages, hasOlder, hasNewer } = state;
   const entries = useOutboxStore(
@@ -33,8 +34,10 @@ export function useRoomTimeline(channel, messageId) {
   useEffect(() => registerRoom(channel.id), [channel.id]);
 
   useEffect(() => {
-    openInitialMessage(timeline, messageId, firstUnreadSequence).then(() => setHasOpened(true));
-  }, [timeline, messageId, firstUnreadSequence]);
+    if (wasOpen && !messageId) timeline.syncMissedMessages();
+    else
+      openInitialMessage(timeline, messageId, firstUnreadSequence).then(() => setHasOpened(true));
+  }, [timeline, wasOpen, messageId, firstUnreadSequence]);
 
   // The history confirms an entry whose `message.new` frame was lost.
   useEffect(() => {

@@ -65,6 +65,12 @@ export class Timeline {
     return Promise.resolve();
   }
 
+  /** Whether `open(sequence)` would leave the loaded range and the scroll target as they are. */
+  isOpenAt(sequence = null) {
+    const { anchor } = this.state;
+    return this.#isLoaded(sequence) && anchor.sequence === sequence && !anchor.isHighlighted;
+  }
+
   /** Load the latest page again, after a change that revisions do not describe. */
   reload() {
     return this.#enqueue(() => this.#replaceMessages(INITIAL_STATE.anchor));
@@ -129,7 +135,7 @@ export class Timeline {
         await this.#fetchChanges();
         if (!this.state.messages) return;
         this.#failedTask = null;
-        this.store.setState({ error: null });
+        if (this.state.error) this.store.setState({ error: null });
       } catch (error) {
         this.#failedTask = task;
         this.markStale();

@@ -218,3 +218,23 @@ test('opening during a prefetch loads the page once', async () => {
 
   expect(fetchPage).toHaveBeenCalledTimes(1);
 });
+
+test.each([
+  [true, null, false, null],
+  [true, 2, false, 2],
+  [false, 2, false, null],
+  [false, 2, true, 2],
+])(
+  'isOpenAt is %s after open(%s, %s), for sequence %s',
+  async (expected, openedSequence, isHighlighted, sequence) => {
+    const { timeline } = await openTimeline(2);
+
+    await timeline.open(openedSequence, isHighlighted);
+
+    expect(timeline.isOpenAt(sequence)).toBe(expected);
+  },
+);
+
+test('isOpenAt is false before the first load', () => {
+  expect(new Timeline(jest.fn()).isOpenAt(null)).toBe(false);
+});

@@ -72,9 +72,10 @@ export function findTimeline(channelId) {
   return getSnapshot(channelId) ? getTimeline(channelId) : timelines.get(channelId);
 }
 
-/** Load the page that the channel's room opens on, if none of its history is on the device. */
+/** Move a closed room to the message that it opens on, so that its first render has the rows. */
 export function prefetchTimeline({ id, firstUnreadSequence }) {
-  if (onlineManager.isOnline() && !findTimeline(id)) getTimeline(id).open(firstUnreadSequence);
+  if (!onlineManager.isOnline() || mountedChannelIds.includes(id)) return;
+  getTimeline(id).open(firstUnreadSequence);
 }
 
 /** @returns {() => void} The function to call when the room unmounts. */

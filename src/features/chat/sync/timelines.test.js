@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { saveCache } from '../../../api/persistence';
@@ -141,4 +141,29 @@ test('a block made while the app was closed reloads the chat', async () => {
   act(() => router.push(ROOM_PATH));
 
   await waitFor(() => expect(listHistoryParams(restarted)).toContainEqual({}));
+});
+
+test('a touch on a chat requests its history and pins, before it opens', async () => {
+  const responses = {
+    'GET /channels': { items: [buildChannel()] },
+    [HISTORY_KEY]: createChannelFake().readPage({}),
+  };
+  const { requests } = await renderApp('/community', { responses });
+  const row = await screen.findByRole('button', { name: /Bridal makers/ });
+
+  await act(async () => fireEvent(row, 'pressIn'));
+
+  expect(requests.map(({ key }) => key)).toEqual(
+    expect.arrayContaining([HISTORY_KEY, 'GET /channels/channel-1/pins']),
+  );
+});
+
+test('a chat read before has its messages in the first render', async () => {
+  const { app, responses } = await readChat();
+  await reconnectOnHome(app, responses);
+
+  act(() => router.push(ROOM_PATH));
+
+  expect(screen.getByText('Secret supplier')).toBeOnTheScreen();
+  await act(() => findTimeline('channel-1').syncMissedMessages());
 });
