@@ -11,6 +11,9 @@ import { ListSkeleton } from '../content/Skeleton';
 import { mergeClasses, useColors } from '../theme';
 import { useRefreshControl } from './useRefreshControl';
 
+// By default FlashList fills the first viewport two rows at a time, with a layout pass for each pair.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 10 };
+
 function CardRow({ isFirst, isLast, children }) {
   return (
     <View
@@ -86,6 +89,7 @@ export function PagedList({
       keyExtractor={(item) => item.id}
       renderItem={renderCell}
       CellRendererComponent={ListCell}
+      overrideProps={OVERRIDE_PROPS}
       numColumns={columnCount}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
