@@ -63,3 +63,12 @@ test('a counted product takes a batch', async ({ page }) => {
   await expect(getText(page, '2 units')).toBeVisible();
   expect(await member.api.get(`/supplies/${supply.id}`)).toMatchObject({ onHand: '1.5' });
 });
+
+test('Home counts the supplies to buy', async ({ page }) => {
+  const member = await createMember();
+  await createShortage(member);
+
+  await openApp(page, member);
+
+  await expect(getButton(page, 'Pricing, 1 to buy')).toBeVisible();
+});

@@ -17,6 +17,7 @@ export function QuoteRow({ quote, ...props }) {
       leading={clientName ? <Avatar name={clientName} /> : <IconCircle icon={FileText} size={44} />}
       title={clientName || t('list.noClient')}
       subtitle={`${formatSaleNumber(quote.number)} · ${summarizeLines(quote) ?? t('list.noItems')}`}
+      subtitleLines={2}
       trailing={
         <RowValue value={currency.format(quote.total)}>
           <QuoteBadge quote={quote} />
