@@ -9,6 +9,7 @@ import { useCurrency, useToday } from '../../../session/store';
 import { IconButton, LinkButton } from '../../../ui/controls/Button';
 import { Notice } from '../../../ui/content/Notice';
 import { Screen } from '../../../ui/layout/Screen';
+import { useIsLargeText } from '../../../ui/theme';
 import { SaleList } from '../../sales/components/SaleList';
 import { useOrders } from '../api';
 import { DueFilterSheet } from '../components/DueFilterSheet';
@@ -22,6 +23,7 @@ export function OrdersScreen({ segments }) {
   const { t } = useTranslation('orders');
   const currency = useCurrency();
   const today = useToday();
+  const isLargeText = useIsLargeText();
   const search = useSearch('orders');
   const [status, setStatus] = useState('active');
   const [dueFilter, setDueFilter] = useState('any');
@@ -69,7 +71,7 @@ export function OrdersScreen({ segments }) {
             <Notice
               icon={CalendarDays}
               message={filterLabel}
-              className="py-0"
+              className={isLargeText ? 'pb-0' : 'py-0'}
               action={<LinkButton title={t('due.clear')} onPress={() => setDueFilter('any')} />}
             />
           )

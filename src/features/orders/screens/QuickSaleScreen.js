@@ -16,6 +16,7 @@ import { SearchField } from '../../../ui/controls/SearchField';
 import { QueryView } from '../../../ui/layout/QueryView';
 import { Footer, Screen, ScreenScroll } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
+import { useIsLargeText } from '../../../ui/theme';
 import { DiscountField } from '../../sales/components/DiscountField';
 import { PendingScreen } from '../../sales/components/PendingScreen';
 import { useSaleDefaults } from '../../sales/useSaleDefaults';
@@ -33,13 +34,14 @@ function buildItem({ id, name, sellingPrice }) {
 
 function LastSaleNotice({ sale, undoing }) {
   const { t } = useTranslation('quickSale');
+  const isLargeText = useIsLargeText();
   return (
     <Notice
       tone="success"
       icon={CircleCheck}
       message={t('sold', { amount: useCurrency(sale).format(sale.total) })}
       action={<LinkButton title={t('undo')} isWrite onPress={() => undoing.run()} />}
-      className="mx-4 mb-2.5 py-0"
+      className={isLargeText ? 'mx-4 mb-2.5 pb-0' : 'mx-4 mb-2.5 py-0'}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useCurrency } from '../../../session/store';
 import { Avatar } from '../../../ui/content/Avatar';
 import { IconCircle } from '../../../ui/content/Icon';
 import { Row, RowValue } from '../../../ui/content/Row';
+import { useIsNarrowWindow } from '../../../ui/theme';
 import { formatSaleNumber, summarizeLines } from '../../sales/labels';
 import { QuoteBadge } from './QuoteBadge';
 
@@ -12,9 +13,15 @@ export function QuoteRow({ quote, ...props }) {
   const { t } = useTranslation('quotes');
   const currency = useCurrency(quote);
   const { clientName } = quote;
+  const isNarrow = useIsNarrowWindow();
+  const avatar = clientName ? (
+    <Avatar name={clientName} />
+  ) : (
+    <IconCircle icon={FileText} size={44} />
+  );
   return (
     <Row
-      leading={clientName ? <Avatar name={clientName} /> : <IconCircle icon={FileText} size={44} />}
+      leading={isNarrow ? null : avatar}
       title={clientName || t('list.noClient')}
       subtitle={`${formatSaleNumber(quote.number)} · ${summarizeLines(quote) ?? t('list.noItems')}`}
       subtitleLines={2}

@@ -10,7 +10,7 @@ function Figure({ label, value }) {
   return (
     <View accessible className="flex-row flex-wrap justify-between gap-x-3">
       <Text className="font-medium text-secondary">{label}</Text>
-      <Text isTabular className="font-semibold">
+      <Text isTabular className="ml-auto font-semibold">
         {value}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { useCurrency } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Picture } from '../../../ui/content/Picture';
 import { Row, RowValue } from '../../../ui/content/Row';
+import { useIsNarrowWindow } from '../../../ui/theme';
 
 function SuggestedPrice({ product: { price, newPrice, previousPrice, customPrice } }) {
   const { t } = useTranslation('supplies');
@@ -27,9 +28,10 @@ function SuggestedPrice({ product: { price, newPrice, previousPrice, customPrice
 /** A product that uses a supply, with its suggested price before and after the supply's change. */
 export function UsageRow({ product, ...props }) {
   const { t } = useTranslation('supplies');
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row
-      leading={<Picture url={product.photoUrl} size={40} name={product.name} />}
+      leading={isNarrow ? null : <Picture url={product.photoUrl} size={40} name={product.name} />}
       title={product.name}
       subtitle={product.qty ? formatQuantity(product.qty, product.unit) : t('usage.inComponent')}
       subtitleLines={2}
