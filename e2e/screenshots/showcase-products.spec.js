@@ -65,19 +65,19 @@ test('products with six photos and with none', async ({ page, playwright }) => {
   await capture(page, 'products/photos');
 });
 
-async function captureQrCard(page, { token }, name) {
+/** In a new page, because `setContent` keeps an open page's content security policy. */
+async function captureQrCard(context, { token }, name) {
+  const page = await context.newPage();
   const headers = { Authorization: `Bearer ${token}` };
   const response = await page.request.get(`${API_URL}/showcase/qr-card`, { headers });
-  // `setContent` keeps the current page's content security policy.
-  await page.goto('about:blank');
   await page.setViewportSize({ width: 688, height: 900 });
   await page.emulateMedia({ media: 'print' });
   await page.setContent(await response.text());
   await capture(page, name);
 }
 
-test('QR card', async ({ page }) => {
-  await captureQrCard(page, await startSession('marina'), 'showcase/qr-card');
+test('QR card', async ({ context }) => {
+  await captureQrCard(context, await startSession('marina'), 'showcase/qr-card');
 });
 
 test('a showcase in Portuguese', async ({ page, playwright }) => {
@@ -118,5 +118,5 @@ test('a showcase in Portuguese', async ({ page, playwright }) => {
   await capture(page, 'showcase/editor-cover-portuguese');
   await page.locator('.product-choice').last().scrollIntoViewIfNeeded();
   await capture(page, 'showcase/editor-portuguese');
-  await captureQrCard(page, member, 'showcase/qr-card-portuguese');
+  await captureQrCard(page.context(), member, 'showcase/qr-card-portuguese');
 });

@@ -75,6 +75,19 @@ export function RowIcon(props) {
   return useIsLargeText() ? null : <IconCircle {...props} />;
 }
 
+/** A row's time, over `children` such as a Badge. With large text, they get a line of their own. */
+export function RowTime({ time, children }) {
+  const layout = useIsLargeText()
+    ? 'w-full flex-row flex-wrap items-center gap-x-2'
+    : 'items-end gap-1 self-start';
+  return (
+    <View className={layout}>
+      <Text variant="caption">{time}</Text>
+      {children}
+    </View>
+  );
+}
+
 /** A row's figure, over a caption or over `children` such as a Badge. */
 export function RowValue({ value, caption, children }) {
   const isLargeText = useIsLargeText();

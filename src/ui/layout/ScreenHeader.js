@@ -26,6 +26,8 @@ export function BackButton({ onPress = () => goBack() }) {
 
 function Heading({ overline, title, maxLength, maxLineCount, className }) {
   const isLong = title.length > maxLength;
+  // A single word shrinks instead of breaking.
+  const canWrap = isLong && title.includes(' ');
   return (
     <View className={className}>
       {overline ? (
@@ -37,8 +39,8 @@ function Heading({ overline, title, maxLength, maxLineCount, className }) {
         <Text
           variant={isLong ? 'heading' : 'title'}
           role="heading"
-          numberOfLines={isLong ? maxLineCount : 1}
-          adjustsFontSizeToFit={!isLong}
+          numberOfLines={canWrap ? maxLineCount : 1}
+          adjustsFontSizeToFit={!canWrap}
           maxFontSizeMultiplier={1.3}
         >
           {title}

@@ -9,7 +9,7 @@ import { formatRecentTime } from '../../../lib/dates';
 import { useMember } from '../../../session/store';
 import { Badge } from '../../../ui/content/Badge';
 import { Icon } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowTime } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { buildLinkProps } from '../../../ui/controls/recordLinks';
 import { useIsLargeText } from '../../../ui/theme';
@@ -84,14 +84,9 @@ export function ChannelRow({ channel }) {
       title={name}
       titleAccessory={<StateIcons channel={{ ...channel, silenced }} />}
       trailing={
-        <View
-          className={
-            isLargeText ? 'w-full flex-row items-center gap-2' : 'min-h-[42px] items-end gap-1'
-          }
-        >
-          <Text variant="caption">{time}</Text>
+        <RowTime time={time}>
           {unread > 0 ? <UnreadBadge channel={{ ...channel, silenced }} /> : null}
-        </View>
+        </RowTime>
       }
       className="py-3"
       onPressIn={prefetchRoom}

@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useOptimisticValue } from '../../../api/optimistic';
 import { formatRecentTime } from '../../../lib/dates';
 import { Badge } from '../../../ui/content/Badge';
 import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
-import { Text } from '../../../ui/content/Text';
+import { Row, RowTime } from '../../../ui/content/Row';
 import { useIsAllRead } from '../api';
 import { CATEGORY_ICONS } from '../categories';
 import { openNotification } from '../openNotification';
@@ -30,10 +28,9 @@ export function NotificationRow({ notification }) {
       subtitle={body}
       subtitleLines={2}
       trailing={
-        <View className="items-end gap-1 self-start">
-          <Text variant="caption">{formatRecentTime(createdAt)}</Text>
+        <RowTime time={formatRecentTime(createdAt)}>
           {isRead ? null : <Badge label={t('new')} tone="solid" />}
-        </View>
+        </RowTime>
       }
       onPress={() => openNotification(notification)}
     />
