@@ -16,9 +16,11 @@ export function ConflictNotice({ className }) {
 
 /** Above an editor's fields: a failed refresh of `query`, and a change that was merged in. */
 export function EditorNotices({ editor, query }) {
+  // A failed save and the refresh after it can have one cause, which the footer already shows.
+  const hasOwnError = query?.error && query.error.message !== editor.errors.root?.message;
   return (
     <>
-      {query ? <RefreshError query={query} className="mx-4 mb-2.5" /> : null}
+      {hasOwnError ? <RefreshError query={query} className="mx-4 mb-2.5" /> : null}
       {editor.hasConflict ? <ConflictNotice className="mx-4 mb-2.5" /> : null}
     </>
   );
