@@ -155,7 +155,7 @@ export const INVALIDATED_KEYS = {
   clientRemoval: [clients.list, orders.all, quotes.all],
   expense: [money.all, home],
   favourite: [catalog.all],
-  lessonProgress: [courses.all],
+  lessonProgress: [courses.all, home],
   messageRemoval: [messages.all, reports.all],
   moderation: [members.all, reports.all],
   notification: [notifications, home],

@@ -39,9 +39,10 @@ _LESSONS = (
         LessonProgress.updated_at,
     )
     .outerjoin_from(Lesson, LessonProgress, _IS_OWN_PROGRESS)
-    .where(col(Lesson.course_id) == bindparam("course_id"), col(Lesson.is_published))
+    .where(col(Lesson.is_published))
     .order_by(*expressions.LESSON_ORDER)
 )
+_COURSE_LESSONS = _LESSONS.where(col(Lesson.course_id) == bindparam("course_id"))
 _IS_COMPLETED = (
     exists()
     .where(_IS_OWN_PROGRESS, col(LessonProgress.completed_at).is_not(None))
@@ -77,6 +78,20 @@ _LATEST_UNFINISHED = (
     .order_by(col(LessonProgress.updated_at).desc())
 )
 
+_STARTED_COURSE_ID = _LATEST_UNFINISHED.with_only_columns(col(Course.id)).correlate(None)
+_STARTED_LESSONS = (
+    _LESSONS.add_columns(func.count().over().label("lesson_count"))
+    .where(col(Lesson.course_id) == _STARTED_COURSE_ID.scalar_subquery())
+    .subquery()
+)
+# The lesson that `_find_current_lesson` picks, in a started course. No row without such a course.
+CURRENT_LESSON = (
+    select(_STARTED_LESSONS.c.number, _STARTED_LESSONS.c.lesson_count)
+    .where(~_STARTED_LESSONS.c.is_completed)
+    .order_by(_STARTED_LESSONS.c.updated_at.desc().nulls_last(), _STARTED_LESSONS.c.number)
+    .limit(build_row_limit(1))
+)
+
 
 def _find_current_lesson(lessons: list[_LessonActivity]) -> LessonSummary | None:
     """Return the unfinished lesson that was played last, else the first unfinished one."""
@@ -89,7 +104,7 @@ def _find_current_lesson(lessons: list[_LessonActivity]) -> LessonSummary | None
 
 async def _build_course(session: AsyncSession, course: Course, member_id: UUID) -> CourseResponse:
     lessons = await fetch_all(
-        session, _LessonActivity, _LESSONS, member_id=member_id, course_id=course.id
+        session, _LessonActivity, _COURSE_LESSONS, member_id=member_id, course_id=course.id
     )
     return CourseResponse(
         id=course.id,

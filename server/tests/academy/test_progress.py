@@ -16,6 +16,11 @@ def get_current_title(member):
     return course and course["currentLesson"]["title"]
 
 
+def get_home_lesson(member):
+    summary = member.get("/home").json()["academy"]
+    return summary["lessonNumber"], summary["lessonCount"]
+
+
 def test_course_lists_its_lessons_with_kind_and_length(client, database, member, course_id):
     create_lesson(client, database, course_id, body="word " * 400)
     create_video_lesson(client, database, course_id)
@@ -145,4 +150,43 @@ def test_course_count_covers_every_page(client, database, member, lessons):
 def test_home_counts_only_courses_with_a_published_lesson(client, member, lessons):
     create_course(client, title="Empty")
 
-    assert member.get("/home").json()["academy"] == {"courseCount": 1}
+    assert member.get("/home").json()["academy"]["courseCount"] == 1
+
+
+@pytest.mark.parametrize(
+    ("completed_indexes", "expected"),
+    [([], (None, None)), ([0], (2, 3)), ([1], (1, 3)), ([0, 1, 2], (None, None))],
+)
+def test_home_names_the_first_unfinished_lesson(member, lessons, completed_indexes, expected):
+    for index in completed_indexes:
+        complete_lesson(member, lessons[index])
+
+    assert get_home_lesson(member) == expected
+
+
+def test_home_names_the_lesson_played_last(member, lessons):
+    save_position(member, lessons[1], 30)
+    save_position(member, lessons[2], 30)
+
+    assert get_home_lesson(member) == (3, 3)
+
+
+def test_home_names_a_lesson_of_the_course_used_last(client, database, member, lessons):
+    other_lesson = create_lesson(client, database, create_course(client, title="Finishes"))
+    complete_lesson(member, lessons[0])
+    save_position(member, other_lesson, 30)
+
+    assert get_home_lesson(member) == (1, 1)
+
+
+def test_home_numbers_only_published_lessons(client, member, lessons):
+    save_position(member, lessons[2], 30)
+    submit_lesson(client, f"lessons/{lessons[0].id}", is_published="")
+
+    assert get_home_lesson(member) == (2, 2)
+
+
+def test_home_ignores_the_progress_of_another_member(member, other_member, lessons):
+    complete_lesson(other_member, lessons[0])
+
+    assert get_home_lesson(member) == (None, None)

@@ -11,6 +11,11 @@ import { ModuleTile } from './ModuleTile';
 // The Community tile counts unread chats, so it does not open the last segment.
 const TILE_PATHS = { community: '/community?tab=chats' };
 
+function getAcademyCaption(t, { courseCount, lessonCount, lessonNumber }) {
+  if (lessonNumber) return t('tiles.lesson', { number: lessonNumber, total: lessonCount });
+  return t('tiles.courses', { count: courseCount });
+}
+
 function getNetworkCaption(t, { isPublished, newRequestCount, weekViewCount }) {
   if (newRequestCount) return t('tiles.newRequests', { count: newRequestCount });
   return isPublished ? t('tiles.views', { count: weekViewCount }) : t('tiles.unpublished');
@@ -35,7 +40,7 @@ function useTileDetails({ pricing, quotes, orders, academy, network } = {}) {
     quotes: { count: quotes?.openCount, caption: t('tiles.open') },
     orders: { count: orders?.dueThisWeekCount, caption: t('tiles.dueThisWeek') },
     community: { count: unreadChatCount, caption: t('tiles.unreadChats') },
-    academy: { caption: academy && t('tiles.courses', { count: academy.courseCount }) },
+    academy: { caption: academy && getAcademyCaption(t, academy) },
     network: {
       count: network?.newRequestCount || undefined,
       caption: network && getNetworkCaption(t, network),

@@ -28,3 +28,13 @@ test('a member who counts no stock requests no shopping list', async () => {
 
   expect(requests.map(({ key }) => key)).not.toContain('GET /shopping-list');
 });
+
+test.each([
+  [{ lessonNumber: 4, lessonCount: 8 }, 'Academy, Lesson 4 of 8'],
+  [{ lessonNumber: null, lessonCount: null }, 'Academy, 3 courses'],
+])('the Academy tile with %j is named "%s"', async (progress, expectedName) => {
+  const home = { academy: { courseCount: 3, ...progress }, news: { unread: [], events: [] } };
+  await renderApp('/', { responses: { 'GET /home': home } });
+
+  expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
+});
