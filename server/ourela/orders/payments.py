@@ -34,15 +34,16 @@ def build_paid_at(caller: Caller, paid_on: date) -> datetime:
     return datetime.combine(paid_on, get_now().astimezone(ZoneInfo(caller.time_zone)).timetz())
 
 
-def _calculate_tax_share(order: Order, amount: Decimal) -> Decimal:
-    """Round the running total instead of each share, so that the shares add up to `order.tax`."""
+async def _calculate_tax_share(session: AsyncSession, order: Order, amount: Decimal) -> Decimal:
+    """Make the shares add up to the tax in what is paid, also after a void or an edit."""
+    payments = await load_payments(session, order)
+    recorded_tax = sum(payment.tax_amount for payment in payments if not payment.voided_at)
     rate = Fraction(order.tax) / Fraction(order.total)
-    tax_before = round_money(rate * Fraction(order.paid), order.currency)
-    return round_money(rate * Fraction(order.paid + amount), order.currency) - tax_before
+    return round_money(rate * Fraction(order.paid + amount), order.currency) - recorded_tax
 
 
-def _build_payment(
-    caller: Caller, order: Order, body: PaymentCreate, *, amount: Decimal, digest: str
+async def _build_payment(
+    session: AsyncSession, caller: Caller, order: Order, body: PaymentCreate, *, amount: Decimal, digest: str
 ) -> Payment:
     check_decimal_places(amount, order.currency, field="amount")
     paid_on = body.paid_on or caller.today
@@ -54,7 +55,7 @@ def _build_payment(
         member_id=caller.id,
         order_id=order.id,
         amount=amount,
-        tax_amount=_calculate_tax_share(order, amount),
+        tax_amount=await _calculate_tax_share(session, order, amount),
         currency=order.currency,
         method=body.method,
         paid_on=paid_on,
@@ -99,7 +100,7 @@ async def record_payment(
     ):
         return
     _check_payment(caller, order, body.amount)
-    payment = _build_payment(caller, order, body, amount=body.amount, digest=digest)
+    payment = await _build_payment(session, caller, order, body, amount=body.amount, digest=digest)
     session.add(payment)
     await _change_paid(session, order, payment, payment.amount)
 
@@ -121,7 +122,7 @@ async def record_refund(
             amount=body.amount,
             paid=order.paid,
         )
-    refund = _build_payment(caller, order, body, amount=-body.amount, digest=digest)
+    refund = await _build_payment(session, caller, order, body, amount=-body.amount, digest=digest)
     refund.is_waived = order.status == OrderStatus.DELIVERED
     session.add(refund)
     await _change_paid(session, order, refund, refund.amount)

@@ -121,6 +121,33 @@ def test_tax_shares_add_up_to_the_tax(member, database):
     assert list_tax_amounts(database) == [Decimal("0.33"), Decimal("0.34"), Decimal("0.33")]
 
 
+def test_tax_added_after_a_deposit_is_collected_with_the_balance(member, database):
+    order = create_paid_order(member, amount="100")
+    patch_order(member, order, taxPct="10")
+
+    post_payment(member, order, "120")
+
+    assert list_tax_amounts(database) == [0, 20]
+
+
+def test_full_refund_returns_the_tax_that_was_collected(member, database):
+    order = read_json(post_payment(member, create_order(member, taxPct="10"), "110"))
+    patch_order(member, order, taxPct="25")
+
+    post_refund(member, order, "110")
+
+    assert list_tax_amounts(database) == [10, -10]
+
+
+def test_voided_payment_has_no_part_in_the_tax(member, database):
+    order = read_json(post_payment(member, create_order(member, taxPct="10"), "110"))
+    post_void(member, order, 0)
+
+    post_payment(member, order, "220")
+
+    assert list_tax_amounts(database) == [10, 20]
+
+
 def test_refund_has_a_negative_tax_share(member, database):
     order = create_order(member, taxPct="10")
     post_payment(member, order, "220")
