@@ -19,6 +19,7 @@ from ourela.notifications.service import (
 )
 from ourela.plans.models import Module
 from ourela.pricing.products.models import Product
+from ourela.pricing.supplies.units import Unit
 from ourela.quotes.schemas import QuoteCreate, QuoteLineInput
 from ourela.quotes.service import create_quote
 from ourela.sales.products import load_products
@@ -111,7 +112,8 @@ async def _build_lines(
     """A product that is deleted or unavailable becomes a free-text line with no price."""
     has_pricing = Module.PRICING in caller.modules
     products = await load_products(session, caller, [request.product_id]) if has_pricing else {}
-    if product := next(iter(products.values()), None):
+    product = products.get(request.product_id)
+    if product and product.batch_unit == Unit.PIECE:
         price = product.selling_price
         return [
             QuoteLineInput(product_id=product.id, description=product.name, qty=1, unit_price=price)

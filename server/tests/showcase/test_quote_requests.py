@@ -151,6 +151,12 @@ def test_deleted_product_becomes_a_free_text_line(member, product, request_path)
     assert list_descriptions(convert_request(member, request_path)) == ["Linen apron"]
 
 
+def test_product_no_longer_made_in_pieces_becomes_a_free_text_line(member, product, request_path):
+    member.patch(f"/products/{product['id']}", json={"batchUnit": "g"})
+
+    assert list_descriptions(convert_request(member, request_path)) == ["Linen apron"]
+
+
 def test_product_deleted_while_the_form_is_open_keeps_its_name(client, member, product):
     form = read_form(client, f"{PAGE_PATH}/request?product={product['id']}")
     member.delete(f"/products/{product['id']}")
