@@ -12,7 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.models import LoginSession
 from ourela.core.clock import get_now, get_today
-from ourela.core.errors import ForbiddenError, InactiveError, UnauthenticatedError
+from ourela.core.errors import ForbiddenError, InactiveError, RuleError, UnauthenticatedError
 from ourela.core.i18n import _
 from ourela.core.reads import select_columns
 from ourela.members.models import AccountStatus, Member, Role
@@ -47,6 +47,10 @@ class Caller:
     @property
     def is_moderator(self) -> bool:
         return self.role in (Role.MODERATOR, Role.ADMIN)
+
+    def check_not_future(self, day: date | None, *, field: str) -> None:
+        if day and day > self.today:
+            raise RuleError("invalid", _("Choose today or an earlier date."), field=field, day=day)
 
     def check_module(self, module: Module) -> None:
         if module not in self.modules:

@@ -16,8 +16,7 @@ from ourela.clients.schemas import (
     MeasurementSetInput,
     MeasurementSetResponse,
 )
-from ourela.core.errors import NotFoundError, RuleError
-from ourela.core.i18n import _
+from ourela.core.errors import NotFoundError
 from ourela.core.money import round_decimal
 from ourela.core.records import load_records
 
@@ -30,9 +29,7 @@ async def save_measurement_set(
 ) -> None:
     """Create or replace the set, so that a repeated request stores it once."""
     measured_on = body.measured_on or caller.today
-    if measured_on > caller.today:
-        message = _("Choose today or an earlier date.")
-        raise RuleError("invalid", message, field="measuredOn", measured_on=measured_on)
+    caller.check_not_future(measured_on, field="measuredOn")
     values = body.model_dump(mode="json", by_alias=False)
     values["measured_on"] = measured_on
     stored = await session.get(MeasurementSet, set_id)

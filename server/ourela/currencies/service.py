@@ -17,6 +17,8 @@ from ourela.core.versions import StaleError, VersionedRecord
 from ourela.currencies.schemas import CurrencyChange
 from ourela.members.models import Member
 from ourela.pricing.locking import lock_pricing
+from ourela.pricing.products import defaults
+from ourela.pricing.products import service as products
 from ourela.pricing.products.models import PricingDefaults, Product
 from ourela.pricing.products.repricing import reprice_products
 from ourela.pricing.supplies.models import Supply, SupplyPrice
@@ -28,8 +30,8 @@ CONVERTED_COLUMNS: dict[type[SQLModel], tuple[str, ...]] = {
     Supply: ("purchase_price",),
     SupplyPrice: ("purchase_price",),
     Purchase: ("price", "pack_price", "previous_price"),
-    Product: ("hourly_rate", "custom_price", "wholesale_price"),
-    PricingDefaults: ("hourly_rate", "monthly_pay", "monthly_bills", "monthly_supply_spending"),
+    Product: products.MONEY_FIELDS,
+    PricingDefaults: defaults.MONEY_FIELDS,
 }
 
 

@@ -57,9 +57,7 @@ async def _check_values(
     session: AsyncSession, caller: Caller, currency: str, body: ExpenseCreate | ExpenseUpdate
 ) -> None:
     check_decimal_places(body.amount, currency, field="amount")
-    if body.spent_on and body.spent_on > caller.today:
-        message = _("Choose today or an earlier date.")
-        raise RuleError("invalid", message, field="spentOn", spent_on=body.spent_on)
+    caller.check_not_future(body.spent_on, field="spentOn")
     if body.receipt_id:
         await get_own_upload(
             session, member_id=caller.id, upload_id=body.receipt_id, require_image=True

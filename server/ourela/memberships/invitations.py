@@ -11,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.accounts.password_links import INVITATION_LIFETIME, build_password_link
 from ourela.accounts.profile import change_email
+from ourela.audit.service import record_action
 from ourela.auth.codes import create_code, find_code, revoke_codes
 from ourela.auth.models import CodePurpose
 from ourela.core.errors import RuleError
@@ -22,7 +23,6 @@ from ourela.members.models import Member
 from ourela.members.service import create_member, rename_member
 from ourela.members.usernames import normalize_username
 from ourela.memberships.invitation_list import build_line_error, parse_invitation_list
-from ourela.memberships.members import record_action
 from ourela.memberships.schemas import Invitee
 from ourela.operator.queries import get_operator_profile
 from ourela.plans.models import Plan
@@ -57,7 +57,7 @@ async def create_sign_in_link(
     """Replace the member's earlier links, and mail one if possible."""
     code = _derive_code(member, submission_id)
     if not await find_code(session, CodePurpose.SET_PASSWORD, code):
-        record_action(session, actor_id, member, "member.link_created")
+        record_action(session, actor_id, "member.link_created", member.id)
         await _replace_links(session, member, code)
     return Invitation(member, build_password_link(code))
 
@@ -77,7 +77,7 @@ async def invite_member(
             session, **invitee.model_dump(), plan_id=plan.id, member_id=member_id
         )
         member.language = (await get_operator_profile(session)).language
-        record_action(session, actor_id, member, "member.invited", plan.name)
+        record_action(session, actor_id, "member.invited", member.id, plan.name)
     code = _derive_code(member, submission_id)
     is_link_issued = await find_code(session, CodePurpose.SET_PASSWORD, code)
     if not is_link_issued and member.password_hash is None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.accounts.profile import change_email
-from ourela.audit.models import AuditEntry
+from ourela.audit.service import record_action
 from ourela.auth.service import set_account_status
 from ourela.community.chat.notifications import delete_inaccessible_notifications
 from ourela.core.clock import get_today
@@ -21,14 +21,6 @@ from ourela.memberships.schemas import MemberChanges
 from ourela.operator.queries import get_operator_profile
 from ourela.plans.models import Plan
 from ourela.privacy.queries import find_deletion_request
-
-
-def record_action(
-    session: AsyncSession, actor_id: UUID, member: Member, action: str, detail: str = ""
-) -> None:
-    session.add(
-        AuditEntry(actor_id=actor_id, subject_member_id=member.id, action=action, detail=detail)
-    )
 
 
 async def _check_access_change(
@@ -65,7 +57,7 @@ def _update_card(
     if changes.remove_avatar:
         card["avatar_id"] = None
     if card != member.model_dump(include=set(card)):
-        record_action(session, actor_id, member, "member.card_changed")
+        record_action(session, actor_id, "member.card_changed", member.id)
         index_card(member.sqlmodel_update(card))
 
 
@@ -82,9 +74,9 @@ async def update_member(
         ("member.paid_until_changed", member.paid_until or "-", changes.paid_until or "-"),
     ):
         if old_value != new_value:
-            record_action(session, actor_id, member, action, f"{old_value} → {new_value}")
+            record_action(session, actor_id, action, member.id, f"{old_value} → {new_value}")
     if (changes.display_name, changes.email) != (member.display_name, member.email):
-        record_action(session, actor_id, member, "member.profile_changed")
+        record_action(session, actor_id, "member.profile_changed", member.id)
     rename_member(member, changes.display_name)
     _update_card(session, member, changes, actor_id)
     if changes.email != member.email:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.audit.models import AuditEntry
+from ourela.audit.service import record_action
 from ourela.core.errors import RuleError
 from ourela.core.events import queue_reauthentication
 from ourela.core.i18n import _, ngettext
@@ -33,7 +33,7 @@ async def save_plan(
     plan.modules = [module.value for module in Module if module in modules]
     session.add(plan)
     detail = f"{name}: {', '.join(plan.modules) or '-'}"
-    session.add(AuditEntry(actor_id=actor_id, action=action, detail=detail))
+    record_action(session, actor_id, action, None, detail)
     queue_reauthentication(
         session, await session.exec(select(Member.id).filter_by(plan_id=plan.id))
     )
@@ -64,4 +64,4 @@ async def delete_plan(session: AsyncSession, plan_id: UUID, *, actor_id: UUID) -
         .values(plan_id=actor.plan_id)
     )
     await session.delete(plan)
-    session.add(AuditEntry(actor_id=actor_id, action="plan.deleted", detail=plan.name))
+    record_action(session, actor_id, "plan.deleted", None, plan.name)

@@ -15,7 +15,13 @@ from ourela.core.columns import (
     build_timestamp_field,
 )
 from ourela.core.i18n import lazy_gettext
-from ourela.sales.models import Line, Sale, build_line_constraint, build_sale_constraints
+from ourela.sales.models import (
+    Line,
+    Sale,
+    SaleCounter,
+    build_line_constraint,
+    build_sale_constraints,
+)
 
 
 class OrderStatus(StrEnum):
@@ -105,13 +111,8 @@ BALANCE = case(
 )
 
 
-class OrderCounter(SQLModel, table=True):
-    """The last order number of a member. The number of a deleted order is not reused."""
-
+class OrderCounter(SaleCounter, table=True):
     __tablename__ = "order_counters"
-
-    member_id: UUID = build_owner_field(primary_key=True)
-    created_count: int = 0
 
 
 class OrderItem(Line, table=True):

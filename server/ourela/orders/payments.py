@@ -43,13 +43,17 @@ async def _calculate_tax_share(session: AsyncSession, order: Order, amount: Deci
 
 
 async def _build_payment(
-    session: AsyncSession, caller: Caller, order: Order, body: PaymentCreate, *, amount: Decimal, digest: str
+    session: AsyncSession,
+    caller: Caller,
+    order: Order,
+    body: PaymentCreate,
+    *,
+    amount: Decimal,
+    digest: str,
 ) -> Payment:
     check_decimal_places(amount, order.currency, field="amount")
     paid_on = body.paid_on or caller.today
-    if paid_on > caller.today:
-        message = _("Choose today or an earlier date.")
-        raise RuleError("invalid", message, field="paidOn", paid_on=paid_on)
+    caller.check_not_future(paid_on, field="paidOn")
     return Payment(
         id=body.id,
         member_id=caller.id,

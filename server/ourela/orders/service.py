@@ -12,13 +12,13 @@ from ourela.core.search import normalize_search_text
 from ourela.core.versions import advance_version
 from ourela.notifications.service import delete_subject_notifications
 from ourela.orders import instalments, market_sales
-from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem, OrderStatus
-from ourela.orders.numbers import allocate_order_number
+from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderCounter, OrderItem, OrderStatus
 from ourela.orders.payments import load_payments
 from ourela.orders.schemas import OrderCreate, OrderUpdate
 from ourela.orders.status import STATUS_NAMES, check_transition
 from ourela.orders.stock import return_stock, sync_stock
 from ourela.pricing.locking import lock_pricing
+from ourela.sales.numbers import allocate_number
 from ourela.sales.service import (
     apply_changes,
     format_sale_number,
@@ -66,7 +66,7 @@ async def create_order(session: AsyncSession, caller: Caller, body: OrderCreate)
         await lock_pricing(session, caller.id)
     order = Order(
         id=body.id,
-        number=await allocate_order_number(session, caller.id),
+        number=await allocate_number(session, OrderCounter, caller.id),
         client_name="",
         due_date=body.due_date,
         member_id=caller.id,

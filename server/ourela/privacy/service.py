@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.audit.models import AuditEntry
+from ourela.audit.service import record_action
 from ourela.auth.models import OneTimeCode
 from ourela.auth.service import end_member_sessions
 from ourela.core.clock import get_now
@@ -56,9 +56,7 @@ async def cancel_deletion(session: AsyncSession, *, request_id: UUID, actor_id: 
     member = await session.get_one(Member, request.member_id)
     member.account_status = request.previous_account_status
     await session.delete(request)
-    session.add(
-        AuditEntry(actor_id=actor_id, subject_member_id=member.id, action="deletion.cancelled")
-    )
+    record_action(session, actor_id, "deletion.cancelled", member.id)
 
 
 async def expedite_deletion(session: AsyncSession, *, request_id: UUID, actor_id: UUID) -> None:
@@ -68,8 +66,4 @@ async def expedite_deletion(session: AsyncSession, *, request_id: UUID, actor_id
         raise NotFoundError(request_id=request_id)
     if request.erases_at > get_now():
         request.erases_at = get_now()
-        session.add(
-            AuditEntry(
-                actor_id=actor_id, subject_member_id=request.member_id, action="deletion.expedited"
-            )
-        )
+        record_action(session, actor_id, "deletion.expedited", request.member_id)

@@ -8,8 +8,7 @@ from sqlmodel import col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.auth.caller import Caller
-from ourela.core.errors import NotFoundError, RuleError
-from ourela.core.i18n import _
+from ourela.core.errors import NotFoundError
 from ourela.core.money import round_money
 from ourela.core.records import (
     calculate_request_digest,
@@ -88,9 +87,7 @@ async def record_purchase(
         return
     await check_amounts(session, caller.id, body, ["price"])
     purchased_on = body.purchased_on or caller.today
-    if purchased_on > caller.today:
-        message = _("Choose today or an earlier date.")
-        raise RuleError("invalid", message, field="purchasedOn", purchased_on=purchased_on)
+    caller.check_not_future(purchased_on, field="purchasedOn")
 
     expense = ExpenseCreate(
         spent_on=purchased_on,

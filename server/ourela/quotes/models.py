@@ -4,10 +4,16 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Index, UniqueConstraint
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field
 
-from ourela.core.columns import PERCENTAGE, build_enum_field, build_owner_field
-from ourela.sales.models import Line, Sale, build_line_constraint, build_sale_constraints
+from ourela.core.columns import PERCENTAGE, build_enum_field
+from ourela.sales.models import (
+    Line,
+    Sale,
+    SaleCounter,
+    build_line_constraint,
+    build_sale_constraints,
+)
 from ourela.sales.totals import calculate_percentage
 from ourela.uploads.photo_lists import ListedPhoto
 
@@ -78,10 +84,5 @@ class QuotePhoto(ListedPhoto, table=True):
     quote_id: UUID = Field(foreign_key="quotes.id", ondelete="CASCADE", index=True)
 
 
-class QuoteCounter(SQLModel, table=True):
-    """The last quote number of a member. The number of a deleted draft is not reused."""
-
+class QuoteCounter(SaleCounter, table=True):
     __tablename__ = "quote_counters"
-
-    member_id: UUID = build_owner_field(primary_key=True)
-    created_count: int = 0

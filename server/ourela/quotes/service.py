@@ -9,7 +9,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.ateliers.service import get_atelier
 from ourela.auth.caller import Caller
 from ourela.core.records import (
-    acquire_lock,
     calculate_request_digest,
     find_repeated_create,
     get_own_record,
@@ -18,6 +17,7 @@ from ourela.core.versions import advance_version
 from ourela.quotes.models import Quote, QuoteCounter, QuoteItem, QuotePhoto, QuoteStatus
 from ourela.quotes.schemas import QuoteCreate, QuoteInput, QuoteUpdate
 from ourela.quotes.status import check_status
+from ourela.sales.numbers import allocate_number
 from ourela.sales.service import apply_changes, merge_lines, refresh_sale, store_sale
 from ourela.uploads.photo_lists import replace_photos
 
@@ -28,20 +28,12 @@ async def lock_quote(session: AsyncSession, caller: Caller, quote_id: UUID) -> Q
     )
 
 
-async def _allocate_number(session: AsyncSession, member_id: UUID) -> int:
-    await acquire_lock(session, f"quote_number:{member_id}")
-    counter = await session.get(QuoteCounter, member_id) or QuoteCounter(member_id=member_id)
-    counter.created_count += 1
-    session.add(counter)
-    return counter.created_count
-
-
 async def build_draft(session: AsyncSession, caller: Caller, quote_id: UUID, digest: str) -> Quote:
     atelier = await get_atelier(session, caller.id)
     return Quote(
         id=quote_id,
         member_id=caller.id,
-        number=await _allocate_number(session, caller.id),
+        number=await allocate_number(session, QuoteCounter, caller.id),
         client_name="",
         currency=caller.currency,
         valid_until=caller.today + timedelta(days=atelier.default_validity_days),

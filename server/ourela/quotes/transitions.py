@@ -10,14 +10,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from ourela.core.clock import get_now
 from ourela.core.errors import RuleError
 from ourela.core.i18n import _
-from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderItem
-from ourela.orders.numbers import allocate_order_number
+from ourela.orders.models import IN_PROGRESS_STATUSES, Order, OrderCounter, OrderItem
 from ourela.orders.service import extend_search_text
 from ourela.quotes.links import create_link
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
 from ourela.quotes.options import select_lines
 from ourela.quotes.status import check_status
 from ourela.sales.models import Line, Sale
+from ourela.sales.numbers import allocate_number
 from ourela.sales.service import load_lines, store_sale, write_totals
 
 DEFAULT_LEAD_TIME = timedelta(days=14)
@@ -72,7 +72,7 @@ async def _create_order(
 ) -> Order:
     order = Order(
         **quote.model_dump(include=ORDER_FIELDS),
-        number=await allocate_order_number(session, quote.member_id),
+        number=await allocate_number(session, OrderCounter, quote.member_id),
         link_token=quote.link_token,
         quote_id=quote.id,
         quote_number=quote.number,

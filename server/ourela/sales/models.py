@@ -62,6 +62,13 @@ class Sale(VersionedRecord):
         return False
 
 
+class SaleCounter(SQLModel):
+    """A member's last number. That of a deleted quote or order is not reused."""
+
+    member_id: UUID = build_owner_field(primary_key=True)
+    created_count: int = 0
+
+
 class Line(SQLModel):
     id: UUID = build_id_field()
     position: int = 0

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.audit.models import AuditEntry
+from ourela.audit.service import record_action
 from ourela.core.errors import NotFoundError
 from ourela.showcase.models import Showcase, ShowcaseSettings
 from ourela.showcase.slugs import change_slug
@@ -21,15 +21,11 @@ async def update_showcase(
     showcase = await session.get(Showcase, member_id, with_for_update=True)
     if showcase is None:
         raise NotFoundError(model=Showcase.__name__, member_id=member_id)
-    actions = []
     if slug != showcase.slug:
         await change_slug(session, showcase, slug)
-        actions.append("showcase.slug_changed")
+        record_action(session, actor_id, "showcase.slug_changed", member_id)
     if is_blocked != showcase.is_blocked:
         showcase.is_blocked = is_blocked
         showcase.is_published = False
-        actions.append("showcase.blocked" if is_blocked else "showcase.unblocked")
-    session.add_all(
-        AuditEntry(actor_id=actor_id, subject_member_id=member_id, action=action)
-        for action in actions
-    )
+        action = "showcase.blocked" if is_blocked else "showcase.unblocked"
+        record_action(session, actor_id, action, member_id)

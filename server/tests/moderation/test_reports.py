@@ -94,6 +94,15 @@ def test_repeating_or_closing_a_kept_report_logs_nothing(moderator, report_id, s
     assert list_logged_actions(moderator) == ["message.removed"]
 
 
+def test_repeated_removal_is_logged_once(ana, moderator, channel_id):
+    path = f"/messages/{send_message(ana, channel_id)['id']}"
+
+    for _ in range(2):
+        moderator.delete(path)
+
+    assert list_logged_actions(moderator) == ["message.removed"]
+
+
 def test_report_shows_the_current_mute(ana, moderator, report_id):
     mute = moderator.put(f"/mutes/{ana.id}", json={"duration": "week"}).json()
 

@@ -91,11 +91,11 @@ async def set_reaction(
     queue_channel_frame(session, channel, frame, blocker_ids)
 
 
-async def remove_message(session: AsyncSession, message: Message) -> None:
-    """Remove `message` everywhere. The caller authorizes."""
+async def remove_message(session: AsyncSession, message: Message) -> bool:
+    """Remove `message` everywhere. Return False if it already was. The caller authorizes."""
     channel = await lock_message(session, message)
     if message.removed:
-        return
+        return False
     if message.attachment_id:
         await session.exec(
             update(Upload).filter_by(id=message.attachment_id).values(member_id=None)
@@ -112,3 +112,4 @@ async def remove_message(session: AsyncSession, message: Message) -> None:
         member_ids=channel.participant_ids,
         module=Module.COMMUNITY,
     )
+    return True

@@ -5,10 +5,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.audit.service import record_action
 from ourela.auth.caller import Caller
 from ourela.community.chat.frames import ChannelsChangedFrame
 from ourela.community.chat.models import Mute
-from ourela.community.moderation.log import record_action
 from ourela.community.moderation.schemas import ModerationAction, MuteDuration
 from ourela.core.clock import get_now
 from ourela.core.errors import ForbiddenError, NotFoundError
@@ -45,7 +45,7 @@ async def mute_member(
         .values(member_id=member_id, muted_until=muted_until)
         .on_conflict_do_update(index_elements=["member_id"], set_={"muted_until": muted_until})
     )
-    record_action(session, moderator, ModerationAction.MEMBER_MUTED, member_id, duration)
+    record_action(session, moderator.id, ModerationAction.MEMBER_MUTED, member_id, duration)
     queue_frame(session, ChannelsChangedFrame(), member_ids=[member_id])
     return muted_until
 
@@ -53,5 +53,5 @@ async def mute_member(
 async def unmute_member(session: AsyncSession, moderator: Caller, member_id: UUID) -> None:
     await _check_can_moderate(session, moderator, member_id)
     if (await session.exec(delete(Mute).filter_by(member_id=member_id))).rowcount:
-        record_action(session, moderator, ModerationAction.MEMBER_UNMUTED, member_id)
+        record_action(session, moderator.id, ModerationAction.MEMBER_UNMUTED, member_id)
         queue_frame(session, ChannelsChangedFrame(), member_ids=[member_id])

@@ -7,12 +7,12 @@ from sqlalchemy import ColumnElement
 from sqlmodel import and_, col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.audit.service import record_action
 from ourela.auth.caller import Caller
 from ourela.community.chat.access import get_message
 from ourela.community.chat.messages import remove_message
 from ourela.community.chat.models import Message
 from ourela.community.chat.posting_rules import check_not_removed
-from ourela.community.moderation.log import record_action
 from ourela.community.moderation.models import Report
 from ourela.community.moderation.mutes import mute_member
 from ourela.community.moderation.queries import build_report_access_condition
@@ -91,8 +91,9 @@ async def remove_message_as_moderator(
     """Remove `message`, which also resolves every report of it except `kept_report_id`."""
     if not moderator.is_moderator:
         raise ForbiddenError(member_id=moderator.id, message_id=message.id)
-    await remove_message(session, message)
-    record_action(session, moderator, ModerationAction.MESSAGE_REMOVED, message.sender_id)
+    # A report's resolution is logged even if the sender removed the message first.
+    if await remove_message(session, message) or kept_report_id:
+        record_action(session, moderator.id, ModerationAction.MESSAGE_REMOVED, message.sender_id)
     await delete_reports(
         session, and_(Report.message_id == message.id, Report.id != kept_report_id)
     )
@@ -119,7 +120,7 @@ async def resolve_report(
         message = await session.get_one(Message, report.message_id)
         await remove_message_as_moderator(session, moderator, message, kept_report_id=report_id)
     elif body.action == "dismiss" and report.action_taken is None:
-        record_action(session, moderator, ModerationAction.REPORT_DISMISSED, subject_id)
+        record_action(session, moderator.id, ModerationAction.REPORT_DISMISSED, subject_id)
 
     has_action_left = body.action != "dismiss" and report.action_taken in (None, body.action)
     if body.keep_open and report.message_id and has_action_left:

@@ -6,6 +6,7 @@ from time import monotonic
 from sqlmodel import col, delete, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.audit.service import record_action
 from ourela.community.chat.notifications import delete_inaccessible_notifications
 from ourela.core.clock import get_now
 from ourela.core.database import open_transaction
@@ -18,7 +19,6 @@ from ourela.members.service import rename_member
 from ourela.members.usernames import generate_username
 from ourela.memberships.importing.models import ImportStatus, MemberImport
 from ourela.memberships.importing.schemas import Person
-from ourela.memberships.members import record_action
 from ourela.memberships.renewals import set_paid_until
 from ourela.operator.queries import get_operator_profile
 from ourela.plans.queries import list_plans
@@ -60,7 +60,9 @@ async def _invite_people(session: AsyncSession, job: MemberImport, people: list[
     session.add_all(members)
     await session.flush()
     for member in members:
-        record_action(session, job.actor_id, member, "member.invited", plan_names[member.plan_id])
+        record_action(
+            session, job.actor_id, "member.invited", member.id, plan_names[member.plan_id]
+        )
         queue_mail(session, member, MailKind.INVITATION)
     job.invited_count += len(members)
 
@@ -83,7 +85,7 @@ async def _update_members(session: AsyncSession, job: MemberImport, people: list
         if person.plan_id in plan_ids:
             member.plan_id = person.plan_id
         await set_paid_until(session, member, person.paid_until or member.paid_until)
-        record_action(session, job.actor_id, member, "member.imported")
+        record_action(session, job.actor_id, "member.imported", member.id)
     member_ids = [member.id for member in members]
     await delete_inaccessible_notifications(session, member_ids)
     queue_reauthentication(session, member_ids)

@@ -1,4 +1,4 @@
-"""The one API route that renders a template."""
+"""Self-contained HTML, which the app prints to PDF."""
 
 from uuid import UUID
 

@@ -3,13 +3,12 @@
 from collections.abc import Collection
 from typing import Any
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from fastapi.responses import HTMLResponse
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from ourela.ateliers.service import get_atelier
-from ourela.core.clock import get_now, get_today
+from ourela.core.clock import get_local_date, get_now, get_today
 from ourela.core.i18n import set_reader
 from ourela.members.models import Member
 from ourela.quotes.models import Quote, QuoteItem, QuotePhoto, QuoteStatus
@@ -60,7 +59,7 @@ async def _build_context(
         "deposit": quote.calculate_deposit(totals.total),
         "number": format_sale_number(quote.number),
         "status": status,
-        "issued_on": (quote.sent_at or get_now()).astimezone(ZoneInfo(member.time_zone)).date(),
+        "issued_on": get_local_date(quote.sent_at or get_now(), member.time_zone),
     }
 
 

@@ -4,18 +4,18 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from ourela.orders.models import OrderCounter
+from ourela.sales.models import SaleCounter
 
 
-async def allocate_order_number(session: AsyncSession, member_id: UUID) -> int:
+async def allocate_number(session: AsyncSession, model: type[SaleCounter], member_id: UUID) -> int:
     """The counter's row stays locked until the commit, so a rollback leaves no gap."""
     statement = (
-        insert(OrderCounter)
+        insert(model)
         .values(member_id=member_id, created_count=1)
         .on_conflict_do_update(
-            index_elements=["member_id"], set_={"created_count": OrderCounter.created_count + 1}
+            index_elements=["member_id"], set_={"created_count": model.created_count + 1}
         )
-        .returning(col(OrderCounter.created_count))
+        .returning(col(model.created_count))
     )
     number: int = (await session.exec(statement)).scalar_one()
     return number
