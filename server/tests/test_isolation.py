@@ -81,11 +81,13 @@ def record_ids(client, database):
     }
 
 
-@pytest.mark.parametrize(("method", "path"), RECORD_ROUTES)
-def test_record_route_refuses_another_member(client, database, record_ids, method, path):
+def test_every_record_route_refuses_another_member(client, database, record_ids):
     outsider = create_chat_member(client, database, "rita")
-    body = None if method in ("GET", "DELETE") else REQUEST_BODIES.get(path, {})
 
-    response = outsider.request(method, path.format(**record_ids), json=body)
+    statuses = {}
+    for method, path in RECORD_ROUTES:
+        body = None if method in ("GET", "DELETE") else REQUEST_BODIES.get(path, {})
+        response = outsider.request(method, path.format(**record_ids), json=body)
+        statuses[method, path] = response.status_code
 
-    assert response.status_code == EXPECTED_STATUSES.get((method, path), 404), response.text
+    assert statuses == dict.fromkeys(RECORD_ROUTES, 404) | EXPECTED_STATUSES

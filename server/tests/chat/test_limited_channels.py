@@ -7,7 +7,7 @@ import pytest
 from ourela.community.chat.models import Channel
 from ourela.members.models import Member
 from ourela.plans.models import Plan
-from tests.support.back_office import create_administrator, read_form, submit_form
+from tests.support.back_office import create_administrator, edit_member, read_form, submit_form
 from tests.support.chat import (
     create_channel,
     get_channel,
@@ -54,11 +54,6 @@ def history(database, ana, bia, moderator, channel_id, other_plan_id):
     pin_message(moderator, voice)
     update_member(database, bia, plan_id=other_plan_id)
     return {"voice": voice, "reply": reply}
-
-
-def change_plan(client, member, plan_id):
-    path = f"/admin/members/{member.id}"
-    submit_form(client, path, **read_form(client, path) | {"plan_id": str(plan_id)})
 
 
 def test_every_route_to_a_lost_channel_answers_not_found(ana, bia, channel_id, history):
@@ -169,10 +164,10 @@ def test_plan_change_applies_to_an_open_socket(
     create_administrator(client, database)
 
     with open_socket(bia) as socket:
-        change_plan(client, bia, other_plan_id)
+        edit_member(client, bia, plan_id=str(other_plan_id))
         receive_until(socket, "member.updated")
         send_message(ana, channel_id, "While away")
-        change_plan(client, bia, plan_id)
+        edit_member(client, bia, plan_id=str(plan_id))
         send_message(ana, channel_id, "Welcome back")
 
         assert receive_until(socket, "message.new")["message"]["text"] == "Welcome back"
@@ -188,7 +183,7 @@ def test_losing_a_channel_deletes_its_notifications(
     create_administrator(client, database)
 
     if cause == "member":
-        change_plan(client, bia, other_plan_id)
+        edit_member(client, bia, plan_id=str(other_plan_id))
     elif cause == "bulk":
         run_action(client, "change-plan", f"id={bia.id}", plan_id=str(other_plan_id))
     elif cause == "import":

@@ -189,6 +189,7 @@ def sum_field(items, field):
     return sum(Decimal(item[field]) for item in items)
 
 
+@pytest.mark.slow
 @settings(max_examples=30, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(st.lists(OPERATIONS, min_size=6, max_size=14))
 def test_any_sequence_keeps_paid_within_the_total_and_instalments_at_the_balance(

@@ -62,6 +62,16 @@ def test_concurrent_retries_of_a_batch_move_stock_once(member, linen, apron):
     assert get_on_hand(member, linen) == 7
 
 
+def test_batch_repeated_with_another_quantity_is_a_conflict(member, linen, apron):
+    batch_id = str(uuid4())
+    record_batch(member, apron, 2, id=batch_id)
+
+    response = member.post(f"/products/{apron['id']}/batches", json={"id": batch_id, "qty": "3"})
+
+    assert response.json()["code"] == "conflict"
+    assert get_on_hand(member, linen) == 7
+
+
 def test_unit_change_converts_stock_and_history(member, linen, apron):
     path = f"/supplies/{linen['id']}"
     read_json(member.patch(path, json={"minimumQty": "0.9144"}))

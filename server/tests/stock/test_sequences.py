@@ -2,6 +2,7 @@
 
 from decimal import Decimal
 
+import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
@@ -101,6 +102,7 @@ class Atelier:
 STEPS = st.tuples(st.sampled_from(ACTIONS + ORDER_ACTIONS * 2), st.integers(1, 5))
 
 
+@pytest.mark.slow
 @settings(max_examples=20, suppress_health_check=[HealthCheck.function_scoped_fixture])
 @given(steps=st.lists(STEPS, min_size=10, max_size=20), is_counted=st.booleans())
 def test_stock_equals_its_movements_and_the_model(client, database, steps, is_counted):

@@ -2,10 +2,10 @@ import pytest
 from sqlmodel import select
 
 from ourela.academy.models import Lesson
-from ourela.members.models import Member
 from ourela.plans.models import Plan
 from tests.support.back_office import create_administrator, parse_form, read_form, submit_form
 from tests.support.members import update_member
+from tests.support.memberships import load_member
 
 
 @pytest.fixture(autouse=True)
@@ -18,10 +18,6 @@ def path(member):
     return f"/admin/members/{member.id}"
 
 
-def reload_member(database, member):
-    return database.get_one(Member, member.id, populate_existing=True)
-
-
 @pytest.mark.parametrize(
     ("column", "newer_value"), [("email", "new@atelie.example"), ("account_status", "suspended")]
 )
@@ -31,7 +27,7 @@ def test_untouched_field_keeps_its_newer_value(client, database, member, path, c
 
     submit_form(client, path, **form | {"role": "moderator"})
 
-    assert getattr(reload_member(database, member), column) == newer_value
+    assert getattr(load_member(database, member), column) == newer_value
 
 
 def test_edit_is_saved_when_another_field_changed_elsewhere(client, database, member, path):
@@ -40,7 +36,7 @@ def test_edit_is_saved_when_another_field_changed_elsewhere(client, database, me
 
     submit_form(client, path, **form | {"role": "moderator"})
 
-    assert reload_member(database, member).role == "moderator"
+    assert load_member(database, member).role == "moderator"
 
 
 @pytest.fixture
@@ -51,7 +47,7 @@ def conflict_page(client, database, member, path):
 
 
 def test_conflicting_edit_is_not_saved(database, member, conflict_page):
-    assert reload_member(database, member).display_name == "Newer Name"
+    assert load_member(database, member).display_name == "Newer Name"
 
 
 @pytest.mark.parametrize("markup", ['value="Typed Name"', 'class="newer-value">Newer Name'])
@@ -64,11 +60,11 @@ def test_saving_again_after_a_conflict_stores_the_edit(
 ):
     submit_form(client, path, **parse_form(conflict_page))
 
-    assert reload_member(database, member).display_name == "Typed Name"
+    assert load_member(database, member).display_name == "Typed Name"
 
 
 def test_untouched_checkboxes_keep_their_newer_value(client, database, member):
-    path = f"/admin/plans/{reload_member(database, member).plan_id}"
+    path = f"/admin/plans/{load_member(database, member).plan_id}"
     form = read_form(client, path)
     submit_form(client, path, **form | {"modules": ["pricing"]})
 

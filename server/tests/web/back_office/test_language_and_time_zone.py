@@ -1,10 +1,11 @@
 from tests.support.back_office import create_administrator, edit_member, submit_form
-from tests.support.members import PASSWORD, create_member
+from tests.support.members import PASSWORD, SAME_ORIGIN_HEADERS, create_member
 
 
 def sign_in(client, language):
-    client.headers["Accept-Language"] = language
-    return submit_form(client, "/admin/sign-in", username="alice", password=PASSWORD)
+    fields = {"username": "alice", "password": PASSWORD}
+    headers = SAME_ORIGIN_HEADERS | {"Accept-Language": language}
+    return client.post("/admin/sign-in", data=fields, headers=headers)
 
 
 def test_first_sign_in_takes_the_language_of_the_browser(client, database):

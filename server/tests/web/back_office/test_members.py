@@ -5,11 +5,10 @@ from sqlmodel import select
 from starlette.websockets import WebSocketDisconnect
 
 from ourela.members.models import Member
-from tests.support.back_office import create_administrator, read_form, submit_form
+from tests.support.back_office import create_administrator, edit_member, read_form, submit_form
+from tests.support.mail import find_link
 from tests.support.members import create_member, update_member
 from tests.support.sockets import open_socket, receive_frame
-
-LINK_PATTERN = r"http://testserver/set-password\?code=[\w-]+"
 
 
 @pytest.fixture(autouse=True)
@@ -20,17 +19,6 @@ def administrator(client, database):
 @pytest.fixture
 def plan_id(administrator):
     return administrator.get("/me").json()["planId"]
-
-
-def edit_member(client, member, **changes):
-    profile = member.get("/me").json()
-    fields = {
-        "display_name": profile["displayName"],
-        "plan_id": profile["planId"],
-        "status": "active",
-        "role": profile["role"],
-    }
-    return submit_form(client, f"/admin/members/{member.id}", **fields | changes)
 
 
 def invite_list(client, plan_id, people):
@@ -47,7 +35,7 @@ def test_invitation_shows_a_link_that_sets_the_password(client, plan_id):
         client, "/admin/members/invite", username="Rita", display_name="Rita Moura", plan_id=plan_id
     )
 
-    link = re.search(LINK_PATTERN, page.text)[0]
+    link = find_link(page.text)
 
     assert "Hello, Rita" in client.get(link).text
 
@@ -61,7 +49,7 @@ def test_replacing_an_address_revokes_the_sign_in_link(
 ):
     rita = create_member(client, database, username="rita", email=old_email)
     page = submit_form(client, f"/admin/members/{rita.id}/link")
-    link = re.search(LINK_PATTERN, page.text)[0]
+    link = find_link(page.text)
 
     edit_member(client, rita, email="rita@atelie.example")
 
