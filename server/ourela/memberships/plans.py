@@ -28,9 +28,11 @@ async def save_plan(
     existing_plan = await find_plan_by_name(session, name)
     if existing_plan is not None and existing_plan is not plan:
         raise RuleError("name_taken", _("There is already a plan with this name."), field="name")
+    values = name, description, [module.value for module in Module if module in modules]
+    if values == (plan.name, plan.description, plan.modules):
+        return
     action = "plan.changed" if plan in session else "plan.created"
-    plan.name, plan.description = name, description
-    plan.modules = [module.value for module in Module if module in modules]
+    plan.name, plan.description, plan.modules = values
     session.add(plan)
     detail = f"{name}: {', '.join(plan.modules) or '-'}"
     record_action(session, actor_id, action, None, detail)

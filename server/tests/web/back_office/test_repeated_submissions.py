@@ -4,6 +4,7 @@ import pytest
 from sqlmodel import select
 
 from ourela.academy.models import Lesson
+from ourela.audit.models import AuditEntry
 from ourela.plans.models import Plan
 from tests.support.back_office import create_administrator, parse_form, read_form, submit_form
 from tests.support.mail import deliver_mail, find_link
@@ -62,6 +63,12 @@ def test_repeated_create_with_an_edit_updates_the_one_record(client, database):
     submit_form(client, "/admin/plans/new", **form | {"name": "Golden"})
 
     assert set(database.exec(select(Plan.name))) == {"Golden", "Plan of alice"}
+
+
+def test_repeated_plan_create_is_logged_once(client, database):
+    submit_twice(client, "/admin/plans/new", name="Gold")
+
+    assert database.exec(select(AuditEntry.action)).all() == ["plan.created"]
 
 
 def test_repeated_cancellation_of_a_deletion_shows_the_success_page(client, member):
