@@ -1,8 +1,10 @@
-import { Children, Fragment } from 'react';
+import { Children, Fragment, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 import { mergeClasses } from '../theme';
+
+const FIRST_ROW_COUNT = 10;
 
 export function Card({ className, ...props }) {
   return <View className={mergeClasses('rounded-card bg-surface p-4', className)} {...props} />;
@@ -52,11 +54,13 @@ export function Divider() {
   return <View className="ml-4 h-px bg-muted" />;
 }
 
-/** A card of rows with dividers between them. */
+/** A card of rows with dividers between them. A long one mounts its first rows a frame before the rest. */
 export function RowGroup({ children, className }) {
+  const rows = Children.toArray(children);
+  const isComplete = useDeferredValue(true, rows.length <= FIRST_ROW_COUNT);
   return (
     <View className={mergeClasses('overflow-hidden rounded-card bg-surface', className)}>
-      {Children.toArray(children).map((row, index) => (
+      {(isComplete ? rows : rows.slice(0, FIRST_ROW_COUNT)).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 ? <Divider /> : null}
           {row}
