@@ -1,11 +1,9 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMember } from '../../../../session/store';
 import { useAttachmentViewer } from '../../../../files/useAttachmentViewer';
-import { stopPlayback } from '../../../../files/voicePlayback';
 import { confirmDiscard } from '../../../../ui/forms/useUnsavedChangesGuard';
 import { useBlockedIds } from '../../../moderation/api';
 import { useRoomTimeline } from '../../hooks/useRoomTimeline';
@@ -36,7 +34,6 @@ export function Room({ channel, messageId }) {
   const target = refreshSelection(chosenTarget, state.messages);
   const isEditing = target?.mode === 'edit';
   const isGroup = channel.type === 'group';
-  useFocusEffect(useCallback(() => () => stopPlayback(), []));
 
   const changeTarget = useCallback(
     async (mode, message) => {

@@ -1,8 +1,11 @@
+import { useFocusEffect } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { useIsOnline } from '../../../../api/useIsOnline';
+import { stopPlayback } from '../../../../files/voicePlayback';
 import { EmptyState } from '../../../../ui/content/EmptyState';
 import { QueryPlaceholder, RefreshError } from '../../../../ui/layout/QueryView';
 import { Skeleton, SkeletonBlock } from '../../../../ui/content/Skeleton';
@@ -49,6 +52,7 @@ function EmptyRoom({ channel }) {
 /** The messages, or the loading, failed or empty state in their place. */
 export function RoomHistory({ channel, timeline, state, rows }) {
   const isOnline = useIsOnline();
+  useFocusEffect(useCallback(() => () => stopPlayback(), []));
   const query = {
     data: rows,
     error: state.error,
