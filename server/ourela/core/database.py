@@ -110,9 +110,11 @@ async def _provide_read_session() -> AsyncIterator[AsyncSession]:
 @asynccontextmanager
 async def open_snapshot() -> AsyncIterator[AsyncSession]:
     """A session for a read whose statements must agree with each other."""
-    async with AsyncSession(get_write_engine()) as session:
+    async with AsyncSession(get_write_engine(), expire_on_commit=False) as session:
         await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
         yield session
+        # A rollback would make psycopg discard the connection's prepared statements.
+        await session.commit()
 
 
 async def _provide_snapshot() -> AsyncIterator[AsyncSession]:
