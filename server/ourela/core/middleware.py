@@ -50,11 +50,13 @@ class RequestContextMiddleware:
         try:
             await self.app(scope, receive, send_with_headers)
         finally:
-            # The route template is logged instead of the path, which can hold a client link.
+            # The path can hold a client link. The template lacks the prefix of a nested router.
+            route = scope.get("route")
             logger.info(
                 "request",
                 method=scope["method"],
-                route=getattr(scope.get("route"), "path", None),
+                route=getattr(route, "path", None),
+                endpoint=getattr(route, "name", None),
                 status=status_code,
                 duration_ms=round((perf_counter() - started_at) * 1000, 1),
             )

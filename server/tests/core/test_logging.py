@@ -44,4 +44,5 @@ def test_log_entry_has_the_request_id_of_the_response(session_log):
 
     [entry] = [json.loads(line) for line in log.splitlines() if request_id in line]
 
-    assert (entry["route"], entry["status"]) == ("/web/session", 303)
+    assert (entry["route"], entry["endpoint"]) == ("/web/session", "exchange_code")
+    assert entry["status"] == 303
