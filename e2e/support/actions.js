@@ -36,15 +36,10 @@ async function pickFile(page, locator, file) {
   await chooser.setFiles(file);
 }
 
-/** The server handles the next `method` request to `url`, and the app gets no response. */
-async function loseNextResponse(page, url, method = 'POST') {
-  let isLost = false;
-  await page.route(url, async (route) => {
-    if (isLost || route.request().method() !== method) return route.fallback();
-    isLost = true;
-    await route.fetch();
-    return route.abort();
-  });
+/** Press `locator`, and resolve to the download that it starts. */
+async function downloadFile(page, locator) {
+  const [download] = await Promise.all([page.waitForEvent('download'), locator.click()]);
+  return download;
 }
 
 /** What the app handed to the system: `[{name: 'shareText' | 'openUrl' | …, argument}]`. */
@@ -52,19 +47,25 @@ function getSystemCalls(page) {
   return page.evaluate(() => window.systemCalls ?? []);
 }
 
+/** Resolve to the first of `getSystemCalls`, once there is one. */
+async function waitForSystemCall(page) {
+  return (await page.waitForFunction(() => window.systemCalls?.[0])).jsonValue();
+}
+
 function getShownNotifications(page) {
   return page.evaluate(() => window.pushFake.shown);
 }
 
 module.exports = {
+  downloadFile,
   getButton,
   getField,
   getShownNotifications,
   getSystemCalls,
   getText,
-  loseNextResponse,
   openTab,
   pickDate,
   pickFile,
   submitSignIn,
+  waitForSystemCall,
 };

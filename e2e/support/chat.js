@@ -1,7 +1,8 @@
 const { readFileSync } = require('node:fs');
 
 const { getButton, getField, pickFile } = require('./actions');
-const { createMember, openApp } = require('./members');
+const { createMember, openApp, uploadFile } = require('./members');
+const { getModalButton } = require('./sales');
 const { expect } = require('./test');
 
 const DEMO_DIRECTORY = `${__dirname}/../../dev/demo`;
@@ -48,9 +49,8 @@ function postMessages(member, room, ...contents) {
 
 /** Upload a file of `dev/demo` as `member`. @returns {Promise<{attachmentId: string}>} */
 async function uploadDemoFile(member, path) {
-  const form = new FormData();
-  form.append('file', new Blob([readFileSync(`${DEMO_DIRECTORY}/${path}`)]), path);
-  return { attachmentId: (await member.api.post('/uploads', form)).id };
+  const file = new File([readFileSync(`${DEMO_DIRECTORY}/${path}`)], path);
+  return { attachmentId: await uploadFile(member, file) };
 }
 
 async function attachDemoPhotos(page, ...stems) {
@@ -83,7 +83,7 @@ function openMessageActions(page, text) {
 
 async function chooseMessageAction(page, text, action) {
   await openMessageActions(page, text);
-  await getButton(page.getByRole('dialog'), action).click();
+  await getModalButton(page, action).click();
 }
 
 /** Relay the page's socket, so that a test can drop frames in either direction or close it. */
@@ -103,11 +103,16 @@ async function interceptSocket(page) {
   return link;
 }
 
-async function openChatList(page, member) {
+/** Open the app at `path`, and resolve to the relay of its socket once that is ready. */
+async function openConnectedApp(page, member, path) {
   const link = await interceptSocket(page);
-  await openApp(page, member, '/community');
+  await openApp(page, member, path);
   await expect.poll(() => link.readyCount).toBe(1);
   return link;
+}
+
+function openChatList(page, member) {
+  return openConnectedApp(page, member, '/community');
 }
 
 module.exports = {
@@ -122,6 +127,7 @@ module.exports = {
   getMessage,
   interceptSocket,
   openChatList,
+  openConnectedApp,
   openMessageActions,
   postMessages,
   sendText,

@@ -39,6 +39,13 @@ function updateMember(member, changes) {
   return sendRequest('PATCH', `/dev/members/${member.id}`, changes);
 }
 
+/** Upload a `File` as `member`, and resolve to its id. */
+async function uploadFile(member, file) {
+  const form = new FormData();
+  form.append('file', file);
+  return (await member.api.post('/uploads', form)).id;
+}
+
 /** Open the app at `path` with `member`'s session already stored. */
 async function openApp(page, member, path = '/') {
   // Any static file of the app's origin will do. Playwright aborts the favicon while it routes requests.
@@ -54,4 +61,4 @@ async function openApp(page, member, path = '/') {
   await page.goto(path);
 }
 
-module.exports = { createMember, openApp, startSession, updateMember };
+module.exports = { createMember, openApp, startSession, updateMember, uploadFile };

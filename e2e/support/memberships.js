@@ -1,15 +1,10 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { getButton, getField } = require('./actions');
+const { getButton, getField, getText } = require('./actions');
 const { saveForm } = require('./backOffice');
+const { getDate } = require('./sales');
 const { API_URL } = require('./servers');
-
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-function formatDateAfter(dayCount) {
-  return new Date(Date.now() + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
 
 /** Run a job of the worker, by its function's name, and deliver the mail. */
 async function runJob(name) {
@@ -25,6 +20,18 @@ function readLatestMail(deployment, recipient) {
     .findLast((text) => text.startsWith(`To: ${recipient}\n`));
 }
 
+async function fillNewPassword(page, password) {
+  await page.getByLabel('New password').fill(password);
+  await page.getByLabel('Repeat the password').fill(password);
+}
+
+async function acceptInvitation(page, link, password) {
+  await page.goto(link);
+  await fillNewPassword(page, password);
+  await getButton(page, 'Save password').click();
+  await getText(page, 'Your password is set').waitFor();
+}
+
 /** Open the step "Check columns" for `file`. */
 async function uploadMembers(page, file) {
   await page.goto(`${API_URL}/admin/members/import`);
@@ -38,8 +45,15 @@ async function publishEvent(page, { title, planName }) {
   await getField(page, 'Title').fill(title);
   await getField(page, 'Text').fill('Bring one product.');
   await page.getByLabel(planName, { exact: true }).check();
-  await page.getByLabel('Event date and time').fill(`${formatDateAfter(2)}T19:00`);
+  await page.getByLabel('Event date and time').fill(`${getDate(2)}T19:00`);
   await saveForm(page, 'Publish');
 }
 
-module.exports = { formatDateAfter, publishEvent, readLatestMail, runJob, uploadMembers };
+module.exports = {
+  acceptInvitation,
+  fillNewPassword,
+  publishEvent,
+  readLatestMail,
+  runJob,
+  uploadMembers,
+};

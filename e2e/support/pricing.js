@@ -1,4 +1,5 @@
-const { getField, getText } = require('./actions');
+const { getButton, getField, getText } = require('./actions');
+const { expect } = require('./test');
 
 /** Linen, 2 m for 30.00, unless `fields` say otherwise. */
 function createSupply(member, fields = {}) {
@@ -39,11 +40,18 @@ function buildCsvFile(...lines) {
   return { name: 'supplies.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
 }
 
+async function openImportPreview(page) {
+  const button = getButton(page, /^Preview/);
+  await expect(button).toHaveAttribute('aria-busy', 'false');
+  await button.click();
+}
+
 module.exports = {
   backdatePrices,
-  fillMonth,
   buildCsvFile,
   createProduct,
   createSupply,
+  fillMonth,
   getPriceCardText,
+  openImportPreview,
 };

@@ -1,4 +1,5 @@
 const { getButton, getField } = require('./actions');
+const { uploadFile } = require('./members');
 
 function getDate(daysFromToday) {
   return new Date(Date.now() + daysFromToday * 86_400_000).toISOString().slice(0, 10);
@@ -53,9 +54,8 @@ async function chooseMenuAction(page, name) {
 /** Use the top left corner of `page`, of `size`, as the member's logo. */
 async function uploadLogo(page, member, size) {
   const png = await page.screenshot({ clip: { x: 0, y: 0, ...size } });
-  const form = new FormData();
-  form.append('file', new Blob([png], { type: 'image/png' }), 'logo.png');
-  await member.api.patch('/me/atelier', { logoId: (await member.api.post('/uploads', form)).id });
+  const logoId = await uploadFile(member, new File([png], 'logo.png', { type: 'image/png' }));
+  await member.api.patch('/me/atelier', { logoId });
 }
 
 module.exports = {

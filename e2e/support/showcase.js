@@ -1,4 +1,5 @@
 const { getButton, getField } = require('./actions');
+const { uploadFile } = require('./members');
 const { API_URL } = require('./servers');
 
 /** Publish `member`'s showcase through its editor's form, and return the public address. */
@@ -16,13 +17,6 @@ async function publishShowcase(playwright, member, fields = {}) {
   });
   await client.dispose();
   return (await member.api.get('/showcase')).url;
-}
-
-/** Upload an image file for `member`, and resolve to its id. */
-async function uploadPhoto(member, file) {
-  const body = new FormData();
-  body.append('file', file);
-  return (await member.api.post('/uploads', body)).id;
 }
 
 /** A JPEG with detail at every scale, which compresses as badly as a photograph of fabric. */
@@ -53,14 +47,18 @@ async function visitPage(page, url) {
   await Promise.all([page.waitForResponse(/\/visits\//), page.goto(url)]);
 }
 
-/** Fill in and send the open request form. */
-async function sendQuoteRequest(
+async function fillQuoteRequest(
   page,
   { name = 'Beatriz Alves', message = 'A veil for June' } = {},
 ) {
   await getField(page, 'What would you like made?').fill(message);
   await getField(page, 'Your name').fill(name);
   await getField(page, 'Email or phone').fill('beatriz@alves.example');
+}
+
+/** Fill in and send the open request form. */
+async function sendQuoteRequest(page, fields) {
+  await fillQuoteRequest(page, fields);
   await getButton(page, 'Send request').click();
   await page.getByRole('heading', { name: 'Request sent' }).waitFor();
 }
@@ -71,9 +69,10 @@ function getChart(page, name) {
 
 module.exports = {
   createPhotograph,
+  fillQuoteRequest,
   getChart,
   publishShowcase,
   sendQuoteRequest,
-  uploadPhoto,
+  uploadPhoto: uploadFile,
   visitPage,
 };

@@ -6,7 +6,13 @@ const {
   VIDEO_PATH,
   waitForVideo,
 } = require('../support/academy');
-const { getButton, getField, getShownNotifications, getText } = require('../support/actions');
+const {
+  downloadFile,
+  getButton,
+  getField,
+  getShownNotifications,
+  getText,
+} = require('../support/actions');
 const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
 const { API_URL } = require('../support/servers');
@@ -64,10 +70,10 @@ test('the end of a video completes its lesson', async ({ page }) => {
 test('a lesson’s file link starts its download', async ({ page }) => {
   await openDemoLesson(page, 'Time yourself honestly');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    followLink(getLessonPage(page), 'time-sheet.csv'),
-  ]);
+  const download = await downloadFile(
+    page,
+    getLessonPage(page).getByRole('link', { name: 'time-sheet.csv' }),
+  );
 
   expect(download.suggestedFilename()).toBe('time-sheet.csv');
 });
@@ -81,15 +87,18 @@ test('a download opens from a lesson preview in the in-app back office', async (
   await backOffice.getByRole('link', { name: 'Preview' }).evaluate((link) => (link.target = ''));
   await followLink(backOffice, 'Preview');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    followLink(backOffice, 'time-sheet.csv'),
-  ]);
+  const download = await downloadFile(
+    page,
+    backOffice.getByRole('link', { name: 'time-sheet.csv' }),
+  );
 
   expect(download.suggestedFilename()).toBe('time-sheet.csv');
 });
 
-test('a lesson published in the back office reaches a member', async ({ page, browser }) => {
+test('journey: a lesson is published, reaches a member, and is deleted', async ({
+  page,
+  browser,
+}) => {
   await openApp(page, await createMember(), '/academy');
   await expect(getText(page, 'Fine finishes')).toBeVisible();
   // The administrator needs separate cookies from the member.

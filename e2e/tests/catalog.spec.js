@@ -1,4 +1,11 @@
-const { getButton, getField, getSystemCalls, getText, openTab } = require('../support/actions');
+const {
+  downloadFile,
+  getButton,
+  getField,
+  getSystemCalls,
+  getText,
+  openTab,
+} = require('../support/actions');
 const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp } = require('../support/members');
 const { API_URL } = require('../support/servers');
@@ -60,9 +67,9 @@ test('the link of an item opens in the browser', async ({ page }) => {
 
   await page.getByRole('link', { name: /Open the link/ }).click();
 
-  expect(await getSystemCalls(page)).toEqual([
-    { name: 'openUrl', argument: 'https://makers.example/rolled-hem' },
-  ]);
+  await expect
+    .poll(() => getSystemCalls(page))
+    .toEqual([{ name: 'openUrl', argument: 'https://makers.example/rolled-hem' }]);
 });
 
 test('a member downloads a file that an administrator published', async ({ page, context }) => {
@@ -79,10 +86,7 @@ test('a member downloads a file that an administrator published', async ({ page,
   await page.getByRole('searchbox').fill('log cabin');
   await getButton(page, /^Log cabin quilt/).click();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, /^quilt\.pdf/).click(),
-  ]);
+  const download = await downloadFile(page, getButton(page, /^quilt\.pdf/));
 
   expect(download.suggestedFilename()).toBe('quilt.pdf');
 });

@@ -1,6 +1,6 @@
 const { readFileSync } = require('node:fs');
 
-const { getButton, getText, pickFile } = require('../support/actions');
+const { downloadFile, getButton, getText, openTab, pickFile } = require('../support/actions');
 const {
   chatFixtures,
   chooseMessageAction,
@@ -10,7 +10,8 @@ const {
   sendText,
 } = require('../support/chat');
 const { openApp } = require('../support/members');
-const { failRequests, stallRequests } = require('../support/screenshots');
+const { failRequests, stallRequests } = require('../support/requests');
+const { getModalButton } = require('../support/sales');
 const { expect, test: baseTest } = require('../support/test');
 
 const test = baseTest.extend(chatFixtures);
@@ -30,7 +31,7 @@ test('a photo is sent with its caption and opens in full screen', async ({ page 
   await expect(getButton(getMessage(page, 'New apron'), /^Sent/)).toBeVisible();
   await getButton(page, 'Open photo').click();
 
-  await expect(getButton(page.getByRole('dialog'), 'Share')).toBeVisible();
+  await expect(getModalButton(page, 'Share')).toBeVisible();
 });
 
 test('another member finds a file in Files, downloads it and goes to its message', async ({
@@ -43,10 +44,7 @@ test('another member finds a file in Files, downloads it and goes to its message
   await openApp(page, bia, '/community?tab=files');
   await page.getByRole('searchbox').fill('coracao');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, /^molde-coração/).click(),
-  ]);
+  const download = await downloadFile(page, getButton(page, /^molde-coração/));
   await getButton(page, 'Show molde-coração.pdf in its chat').click();
 
   expect(readFileSync(await download.path())).toEqual(PDF_FILE.buffer);
@@ -107,7 +105,7 @@ test('a chosen file stays with the draft after leaving the chat', async ({ page 
   await attachFile(page, PDF_FILE);
 
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: /^Community/ }).click();
+  await openTab(page, 'Community');
   await getButton(page, /^Quilters Draft: molde/).click();
   await getButton(page, 'Send').click();
 

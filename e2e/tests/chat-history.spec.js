@@ -113,7 +113,11 @@ test('a new message does not move a member who has scrolled up', async ({
   await expect(getMessage(page, 'Note 20.')).toBeInViewport();
 });
 
-test('pressing a quote goes to a message that was not loaded', async ({ page, ana, room }) => {
+test('pressing a reply’s preview goes to a message that was not loaded', async ({
+  page,
+  ana,
+  room,
+}) => {
   const messages = await postMessages(ana, room, ...buildNumberedTexts(150));
   await postMessages(ana, room, { text: 'About that', replyToId: messages[19].id });
   await openApp(page, ana, room.path);

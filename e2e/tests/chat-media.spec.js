@@ -12,7 +12,7 @@ const {
   uploadDemoFile,
 } = require('../support/chat');
 const { openApp } = require('../support/members');
-const { failRequests } = require('../support/screenshots');
+const { failRequests } = require('../support/requests');
 const { API_URL } = require('../support/servers');
 const { expect, test: baseTest } = require('../support/test');
 

@@ -3,8 +3,8 @@ const {
   buildNumberedTexts,
   chatFixtures,
   getMessage,
-  interceptSocket,
   openChatList,
+  openConnectedApp,
   postMessages,
 } = require('../support/chat');
 const { openApp } = require('../support/members');
@@ -105,9 +105,7 @@ test('reading a chat clears its unread count', async ({ page, ana, bia, room }) 
 });
 
 test('a mention during a disconnection marks the bell', async ({ page, ana, bia, room }) => {
-  const link = await interceptSocket(page);
-  await openApp(page, bia);
-  await expect.poll(() => link.readyCount).toBe(1);
+  const link = await openConnectedApp(page, bia);
   await expect(getButton(page, /^Notifications$/)).toBeVisible();
   link.isUp = false;
   await link.close();

@@ -1,4 +1,4 @@
-const { getButton, getSystemCalls, getText } = require('../support/actions');
+const { getButton, getSystemCalls, getText, openTab } = require('../support/actions');
 const {
   chatFixtures,
   getMessage,
@@ -7,7 +7,7 @@ const {
   uploadDemoFile,
 } = require('../support/chat');
 const { openApp } = require('../support/members');
-const { failRequests } = require('../support/screenshots');
+const { failRequests } = require('../support/requests');
 const { expect, test: baseTest } = require('../support/test');
 
 const test = baseTest.extend(chatFixtures);
@@ -68,7 +68,7 @@ test('playing a message ends a recording, and keeps it', async ({ page, bia, roo
 
 test('leaving during a recording asks first', async ({ page }) => {
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: /^Community/ }).click();
+  await openTab(page, 'Community');
   await getButton(page, /^Quilters/).click();
   await startRecording(page, 1);
 

@@ -159,8 +159,10 @@ test('a link opens outside the app', async ({ page, ana, bia, room }) => {
 
   await page.getByRole('link').click();
 
-  expect(await getSystemCalls(page)).toContainEqual({
-    name: 'openUrl',
-    argument: 'https://mill.example/linen',
-  });
+  await expect
+    .poll(() => getSystemCalls(page))
+    .toContainEqual({
+      name: 'openUrl',
+      argument: 'https://mill.example/linen',
+    });
 });

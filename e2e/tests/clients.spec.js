@@ -1,5 +1,6 @@
-const { getButton, getField, getText, loseNextResponse } = require('../support/actions');
+const { getButton, getField, getText, openTab } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
+const { loseNextResponse } = require('../support/requests');
 const {
   chooseMenuAction,
   createDraft,
@@ -24,7 +25,7 @@ async function enterMeasurement(page, clientId) {
 
 test('journey: a new client, then a quote that starts from her', async ({ page }) => {
   await openApp(page, member, '/orders');
-  await page.getByRole('tab', { name: 'Clients' }).click();
+  await openTab(page, 'Clients');
   await getButton(page, 'New client').first().click();
   await getField(page, 'Name').fill('Helena Prado');
   await getButton(page, 'Save').dblclick();

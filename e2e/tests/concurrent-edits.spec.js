@@ -1,12 +1,12 @@
-const { getButton, getField, getText, loseNextResponse } = require('../support/actions');
+const { getButton, getField, getText } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply, getPriceCardText } = require('../support/pricing');
+const { holdRequests } = require('../support/requests');
 const {
   addFreeTextLine,
   buildLine,
   createDraft,
   createOrder,
-  enterClient,
   listRecords,
 } = require('../support/sales');
 const { expect, test } = require('../support/test');
@@ -24,16 +24,6 @@ async function saveThroughConflict(page, label) {
   await expect(getButton(page, label)).toHaveAttribute('aria-busy', 'false');
   await getButton(page, label).click();
   await expect(getText(page, CONFLICT_TITLE)).toBeHidden();
-}
-
-async function tapTwice(page, locator, intervalMs) {
-  await locator.hover();
-  for (const delayMs of [intervalMs, 1000]) {
-    await page.mouse.down();
-    await page.mouse.up();
-    // The interval is the test's input, and the last delay lets a wrong request finish.
-    await page.waitForTimeout(delayMs);
-  }
 }
 
 test('a supply keeps the edits of two devices', async ({ page }) => {
@@ -113,77 +103,15 @@ test('a new supply cost arrives while a quantity is being typed', async ({ page 
   await getButton(page, 'Save').click();
   await getText(page, 'Product saved').waitFor();
   await member.api.patch(`/supplies/${linen.id}`, { purchasePrice: '60' });
-  let finishTyping;
-  const typing = new Promise((resolve) => (finishTyping = resolve));
-  await page.route(/\/products\/[\da-f-]{36}$/, (route) => typing.then(() => route.fallback()));
+  const releaseRequests = await holdRequests(page, /\/products\/[\da-f-]{36}$/);
   await page.clock.setFixedTime(Date.now() + 60_000);
   await getButton(page, /^Linen apron/).click();
   await getField(page, 'Quantity of Linen').fill('1');
 
-  finishTyping();
+  releaseRequests();
 
   await expect(getPriceCardText(page, '$82.50')).toBeVisible();
   await expect(getField(page, 'Quantity of Linen')).toBeFocused();
-});
-
-test('a create that is retried as a sale is stored once, delivered and paid', async ({ page }) => {
-  await openApp(page, member, '/orders/new');
-  await enterClient(page, 'Helena');
-  await addFreeTextLine(page, 'Zip pouch', '18');
-  await loseNextResponse(page, /\/orders/);
-  await getButton(page, 'Create order').click();
-  await getText(page, /We couldn’t reach Ourela/).waitFor();
-  await page.getByRole('switch', { name: 'Already delivered and paid' }).click();
-
-  await getButton(page, 'Record sale').click();
-
-  await expect(getText(page, 'Paid in full')).toBeVisible();
-  expect(await listRecords(member, '/orders')).toMatchObject([
-    { status: 'delivered', paid: '18.00' },
-  ]);
-});
-
-test('an edit that is retried after a lost response adds its line once', async ({ page }) => {
-  const order = await createOrder(member);
-  await openApp(page, member, `/orders/edit/${order.id}`);
-  await addFreeTextLine(page, 'Sleeves', '45');
-  await loseNextResponse(page, /\/orders/, 'PATCH');
-  await getButton(page, 'Save order').click();
-  await getText(page, CONFLICT_TITLE).waitFor();
-
-  await getButton(page, 'Save order').click();
-
-  await getText(page, 'Order saved').waitFor();
-  expect(await listRecords(member, '/orders')).toMatchObject([{ total: '245.00' }]);
-});
-
-test('a double tap on Start making advances one step', async ({ page }) => {
-  await openApp(page, member, `/orders/${(await createOrder(member)).id}`);
-
-  await tapTwice(page, getButton(page, 'Start making'), 300);
-
-  expect(await listRecords(member, '/orders')).toMatchObject([{ status: 'in_production' }]);
-});
-
-test('a double tap on a new order’s button does not start the order', async ({ page }) => {
-  await openApp(page, member, '/orders/new');
-  await enterClient(page, 'Helena');
-  await addFreeTextLine(page, 'Gift', '0');
-
-  await tapTwice(page, getButton(page, 'Create order'), 400);
-
-  expect(await listRecords(member, '/orders')).toMatchObject([{ status: 'received' }]);
-});
-
-test('a double tap on Charge clears one product’s own price', async ({ page }) => {
-  const linen = await createSupply(member);
-  for (const name of ['Apron', 'Tote'])
-    await createProduct(member, linen, { name, customPrice: '50' });
-  await openApp(page, member, '/products/below-margin');
-
-  await tapTwice(page, getButton(page, /^Charge/).first(), 500);
-
-  expect(await listRecords(member, '/products?belowMargin=true')).toMatchObject([{ name: 'Tote' }]);
 });
 
 test('Charge keeps an own price that another device changed', async ({ page }) => {

@@ -3,7 +3,7 @@ const { readFile } = require('node:fs/promises');
 const { getButton, getField, getText } = require('../support/actions');
 const { createTranslator } = require('../support/languages');
 const { createMember, openApp } = require('../support/members');
-const { listRecords } = require('../support/sales');
+const { getModalButton, listRecords } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 // Two aprons of 1.5 of a supply that is bought by 2, and of one hour each.
@@ -84,7 +84,7 @@ for (const region of REGIONS) {
         await pressButton('Add product');
         await fillField('Name', 'Linen apron');
         await pressButton('+ Add supply');
-        await getButton(page.getByRole('dialog'), /^Linen/).click();
+        await getModalButton(page, /^Linen/).click();
         const quantityField = getField(page, translate('Quantity of {{name}}', { name: 'Linen' }));
         await expect(quantityField).toBeFocused();
         await quantityField.fill(region.qty);
@@ -100,7 +100,7 @@ for (const region of REGIONS) {
         await fillField('Name', 'Estúdio Sol');
         await pressButton('Done');
         await pressButton('Add an item', { isPrefix: true });
-        await getButton(page.getByRole('dialog'), /^Linen apron/).click();
+        await getModalButton(page, /^Linen apron/).click();
         await fillField('Quantity', '2');
         await pressButton('Add item');
         await expect(getText(page, region.profit)).toBeVisible();

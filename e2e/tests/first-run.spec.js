@@ -2,9 +2,9 @@ const { password } = require('../../dev/logins.json');
 const {
   getButton,
   getField,
-  getSystemCalls,
   getText,
   submitSignIn,
+  waitForSystemCall,
 } = require('../support/actions');
 const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const {
@@ -12,6 +12,7 @@ const {
   runOnEmptyServer,
   startEmptyServer,
 } = require('../support/emptyServer');
+const { acceptInvitation } = require('../support/memberships');
 const { getChart, sendQuoteRequest, visitPage } = require('../support/showcase');
 const { expect, test: baseTest } = require('../support/test');
 
@@ -77,11 +78,7 @@ async function publishCourse(office) {
 }
 
 async function setPasswordAndSignIn(page, link) {
-  await page.goto(link);
-  await page.getByLabel('New password').fill(MEMBER.password);
-  await page.getByLabel('Repeat the password').fill(MEMBER.password);
-  await getButton(page, 'Save password').click();
-  await expect(getText(page, 'Your password is set')).toBeVisible();
+  await acceptInvitation(page, link, MEMBER.password);
   await page.goto('/');
   await submitSignIn(page, MEMBER);
   await expect(getButton(page, /^Academy/)).toBeVisible();
@@ -105,10 +102,10 @@ async function publishShowcase(page) {
   await expect(editor.getByRole('status')).toContainText('Anyone with the link');
   await getButton(page, 'Close').click();
   await getButton(page, 'Share showcase').click();
-  return (await getSystemCalls(page)).at(-1).argument;
+  return (await waitForSystemCall(page)).argument;
 }
 
-test('an empty database leads to a first draft quote', async ({ browser, page }) => {
+test('journey: an empty database leads to a first draft quote', async ({ browser, page }) => {
   test.slow();
   const office = await browser.newPage();
   const visitor = await browser.newPage();
@@ -137,4 +134,5 @@ test('an empty database leads to a first draft quote', async ({ browser, page })
   await expect(getText(page, 'Draft created')).toBeVisible();
   await page.goto('/quotes');
   await expect(getButton(page, /Beatriz Alves.*Draft/)).toBeVisible();
+  await Promise.all([office.close(), visitor.close()]);
 });

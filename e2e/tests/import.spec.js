@@ -1,8 +1,9 @@
 const path = require('node:path');
 
-const { getButton, getText, pickFile } = require('../support/actions');
+const { downloadFile, getButton, getText, pickFile } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
-const { buildCsvFile, createSupply } = require('../support/pricing');
+const { buildCsvFile, createSupply, openImportPreview } = require('../support/pricing');
+const { getModalButton } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 const LAYOUTS_DIRECTORY = path.join(__dirname, '../../cases/import-layouts');
@@ -25,14 +26,8 @@ async function chooseOption(page, rowName, optionName) {
     page.waitForResponse(
       (response) => response.url().includes('/layout') && response.request().method() === 'POST',
     ),
-    getButton(page.getByRole('dialog'), optionName).click(),
+    getModalButton(page, optionName).click(),
   ]);
-}
-
-async function openPreview(page) {
-  const button = getButton(page, /^Preview/);
-  await expect(button).toHaveAttribute('aria-busy', 'false');
-  await button.click();
 }
 
 test('an import explains a refused row and saves the others', async ({ page }) => {
@@ -41,7 +36,7 @@ test('an import explains a refused row and saves the others', async ({ page }) =
     buildCsvFile('Name;Unit;Qty;Price', 'Silk;metres;2;12,50', 'Wool;bag;1;3'),
   );
 
-  await openPreview(page);
+  await openImportPreview(page);
   await expect(getText(page, /Row 3, Unit: “bag” isn’t a unit/)).toBeVisible();
   await getButton(page, 'Import').click();
 
@@ -53,13 +48,10 @@ test('an exported file imports with nothing to change', async ({ page }) => {
   await openApp(page, member, '/pricing?tab=supplies');
 
   await getButton(page, 'More').click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export supplies').click(),
-  ]);
+  const download = await downloadFile(page, getButton(page, 'Export supplies'));
   await page.goto('/supplies/import');
   await pickFile(page, getButton(page, 'Choose a file'), await download.path());
-  await openPreview(page);
+  await openImportPreview(page);
 
   await expect(page.getByRole('tab', { name: /^Unchanged/ })).toContainText('1');
 });
@@ -77,7 +69,7 @@ test('an uncertain guess is confirmed by opening the preview', async ({ page }) 
   await chooseFile(page, buildCsvFile('Stuff,Unit,Qty,Price', 'Linen,m,3,12.50'));
   await expect(getText(page, /We weren’t sure/)).toBeVisible();
 
-  await openPreview(page);
+  await openImportPreview(page);
 
   await expect(getText(page, '1 to save')).toBeVisible();
 });
@@ -94,7 +86,7 @@ test('a sheet that is switched off is named in the preview', async ({ page }) =>
   await chooseFile(page, path.join(LAYOUTS_DIRECTORY, 'sheet-per-category.xlsx'));
 
   await page.getByRole('checkbox', { name: /^Fabric/ }).click();
-  await openPreview(page);
+  await openImportPreview(page);
 
   await expect(getText(page, /Sheets we didn’t read: Fabric/)).toBeVisible();
 });
@@ -102,7 +94,7 @@ test('a sheet that is switched off is named in the preview', async ({ page }) =>
 test('Back from the preview keeps the chosen meanings', async ({ page }) => {
   await chooseFile(page, buildCsvFile('Name,Unit,Qty,Price', 'Linen,m,3,12'));
   await chooseOption(page, /^Price 12/, /^Price for one/);
-  await openPreview(page);
+  await openImportPreview(page);
 
   await getButton(page, 'Back').click();
 
@@ -111,7 +103,7 @@ test('Back from the preview keeps the chosen meanings', async ({ page }) => {
 
 test('a slow import can be cancelled', async ({ page }) => {
   await chooseFile(page, buildCsvFile('Name,Unit,Qty,Price', 'Linen,m,3,12'));
-  await openPreview(page);
+  await openImportPreview(page);
   await page.route(/dryRun=false/, () => {});
 
   await getButton(page, 'Import').click();
@@ -122,7 +114,7 @@ test('a slow import can be cancelled', async ({ page }) => {
 
 test('a supply that another device added after the preview is saved once', async ({ page }) => {
   await chooseFile(page, buildCsvFile('Name,Unit,Qty,Price', 'Linen,m,3,12'));
-  await openPreview(page);
+  await openImportPreview(page);
   await expect(getText(page, '1 to save')).toBeVisible();
   await createSupply(member, { name: 'Linen' });
 

@@ -1,6 +1,14 @@
-const { getButton, getField, getText, loseNextResponse } = require('../support/actions');
+const { getButton, getField, getText } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
-const { chooseMenuAction, createOrder, getModalButton } = require('../support/sales');
+const { loseNextResponse } = require('../support/requests');
+const {
+  addFreeTextLine,
+  chooseMenuAction,
+  createOrder,
+  enterClient,
+  getModalButton,
+  listRecords,
+} = require('../support/sales');
 const { createShortage } = require('../support/stock');
 const { expect, test } = require('../support/test');
 
@@ -83,4 +91,35 @@ test('a deletion succeeds when it is retried', async ({ page }) => {
   await getModalButton(page, 'Delete').click();
 
   await expect(page).not.toHaveURL(new RegExp(id));
+});
+
+test('a create that is retried as a sale is stored once, delivered and paid', async ({ page }) => {
+  await openApp(page, member, '/orders/new');
+  await enterClient(page, 'Helena');
+  await addFreeTextLine(page, 'Zip pouch', '18');
+  await loseNextResponse(page, /\/orders/);
+  await getButton(page, 'Create order').click();
+  await getText(page, /We couldn’t reach Ourela/).waitFor();
+  await page.getByRole('switch', { name: 'Already delivered and paid' }).click();
+
+  await getButton(page, 'Record sale').click();
+
+  await expect(getText(page, 'Paid in full')).toBeVisible();
+  expect(await listRecords(member, '/orders')).toMatchObject([
+    { status: 'delivered', paid: '18.00' },
+  ]);
+});
+
+test('an edit that is retried after a lost response adds its line once', async ({ page }) => {
+  const order = await createOrder(member);
+  await openApp(page, member, `/orders/edit/${order.id}`);
+  await addFreeTextLine(page, 'Sleeves', '45');
+  await loseNextResponse(page, /\/orders/, 'PATCH');
+  await getButton(page, 'Save order').click();
+  await getText(page, 'Also changed somewhere else').waitFor();
+
+  await getButton(page, 'Save order').click();
+
+  await getText(page, 'Order saved').waitFor();
+  expect(await listRecords(member, '/orders')).toMatchObject([{ total: '245.00' }]);
 });

@@ -28,7 +28,7 @@ test('a card opens her published showcase', async ({ page, playwright }) => {
 
   await page.getByRole('link', { name: /Ateliê Rosa/ }).click();
 
-  expect(await getSystemCalls(page)).toEqual([{ name: 'openUrl', argument: url }]);
+  await expect.poll(() => getSystemCalls(page)).toEqual([{ name: 'openUrl', argument: url }]);
 });
 
 test('a profile has no card without Community', async ({ page }) => {

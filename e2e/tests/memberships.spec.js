@@ -1,25 +1,26 @@
 const { password } = require('../../dev/logins.json');
-const { getButton, getField, getText } = require('../support/actions');
+const { getButton, getText, submitSignIn } = require('../support/actions');
 const { followLink, saveForm, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp } = require('../support/members');
-const memberships = require('../support/memberships');
+const {
+  acceptInvitation,
+  publishEvent,
+  readLatestMail,
+  runJob,
+  uploadMembers,
+} = require('../support/memberships');
 const { buildCsvFile } = require('../support/pricing');
+const { getDate } = require('../support/sales');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
-const { formatDateAfter, publishEvent, readLatestMail, runJob, uploadMembers } = memberships;
 const EMAIL = 'olga.prado@example.com';
-
-async function signIn(page) {
-  await getField(page, 'Username').fill('olga.prado');
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await getButton(page, 'Sign in').click();
-}
+const LOGIN = { username: 'olga.prado', password };
 
 async function importMember(office) {
   const file = buildCsvFile(
     'Nome;E-mail;Plano;Vencimento',
-    `Olga Prado;${EMAIL};Starter;${formatDateAfter(30)}`,
+    `Olga Prado;${EMAIL};Starter;${getDate(30)}`,
   );
   await uploadMembers(office, file);
   await getButton(office, 'Preview 1 person').click();
@@ -29,7 +30,7 @@ async function importMember(office) {
   await expect(getText(office, 'Invited: 1. Updated: 0.')).toBeVisible();
 }
 
-test('an imported member signs in, sees an event, lapses and is renewed', async ({
+test('journey: an imported member signs in, sees an event, lapses and is renewed', async ({
   browser,
   deployment,
   page,
@@ -39,13 +40,10 @@ test('an imported member signs in, sees an event, lapses and is renewed', async 
   await signInToBackOffice(office);
   await importMember(office);
 
-  await page.goto(readLatestMail(deployment, EMAIL).match(/http\S+set-password\S+/)[0]);
-  await page.getByLabel('New password').fill(password);
-  await page.getByLabel('Repeat the password').fill(password);
-  await getButton(page, 'Save password').click();
-  await expect(getText(page, 'Your password is set')).toBeVisible();
+  const [link] = readLatestMail(deployment, EMAIL).match(/http\S+set-password\S+/);
+  await acceptInvitation(page, link, password);
   await page.goto('/');
-  await signIn(page);
+  await submitSignIn(page, LOGIN);
 
   await publishEvent(office, { title: 'Open studio', planName: 'Starter' });
   await getButton(page, /Open studio/).click();
@@ -54,7 +52,7 @@ test('an imported member signs in, sees an event, lapses and is renewed', async 
 
   await office.goto(`${API_URL}/admin/members?q=${EMAIL}`);
   await followLink(office, 'Olga Prado');
-  await office.getByLabel('Paid until').fill(formatDateAfter(-5));
+  await office.getByLabel('Paid until').fill(getDate(-5));
   await saveForm(office);
   await runJob('process_paid_until_dates');
   await expect(getText(page, /membership is not active/)).toBeVisible();
@@ -66,8 +64,9 @@ test('an imported member signs in, sees an event, lapses and is renewed', async 
   await expect(getText(office, 'Extend 1 member?')).toBeVisible();
   await saveForm(office, 'Confirm');
   await page.reload();
-  await signIn(page);
+  await submitSignIn(page, LOGIN);
   await expect(getButton(page, /Open studio.*Going/)).toBeVisible();
+  await office.close();
 });
 
 test('selecting a whole filter counts the members beyond the selection', async ({ page }) => {
@@ -82,11 +81,10 @@ test('selecting a whole filter counts the members beyond the selection', async (
   await expect(getText(page, 'Deactivate 2 members?')).toBeVisible();
 });
 
-test('a double tap on Going leaves her going', async ({ browser, page }) => {
+test('a double tap on Going leaves her going', async ({ page }) => {
   const member = await createMember({ modules: ['network', 'orders'] });
-  const office = await browser.newPage();
-  await signInToBackOffice(office);
-  await publishEvent(office, { title: 'Hem clinic', planName: member.plan.name });
+  await signInToBackOffice(page);
+  await publishEvent(page, { title: 'Hem clinic', planName: member.plan.name });
   await openApp(page, member, '/news');
   await getButton(page, /Hem clinic/).click();
 

@@ -1,7 +1,8 @@
-const { getButton, getField, getText, openTab, loseNextResponse } = require('../support/actions');
+const { downloadFile, getButton, getField, getText, openTab } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
-const { getDate, getModalButton } = require('../support/sales');
+const { loseNextResponse } = require('../support/requests');
+const { getDate, getModalButton, listRecords } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 let member;
@@ -10,10 +11,6 @@ test.beforeEach(async () => {
   member = await createMember();
   await createProduct(member, await createSupply(member), { customPrice: '70' });
 });
-
-async function listOrders() {
-  return (await member.api.get('/orders')).items;
-}
 
 async function chooseApron(page) {
   await openApp(page, member);
@@ -28,7 +25,7 @@ async function sellWithLostResponse(page) {
   await expect(page.getByRole('alert')).toBeVisible();
 }
 
-test('a sale and an expense give the month’s figure on Home', async ({ page }) => {
+test('journey: a sale and an expense give the month’s figure on Home', async ({ page }) => {
   await chooseApron(page);
   await getButton(page, 'Sold for $70.00').click();
   await expect(getText(page, 'Today: 1 sale · $70.00')).toBeVisible();
@@ -53,7 +50,7 @@ test('a double tap records one sale, without a client', async ({ page }) => {
   await getButton(page, /^Sold for/).dblclick();
 
   await expect(getText(page, 'Today: 1 sale · $70.00')).toBeVisible();
-  expect((await member.api.get('/clients')).items).toEqual([]);
+  expect(await listRecords(member, '/clients')).toEqual([]);
 });
 
 test('a sale that is changed and sent again after a lost response is stored once', async ({
@@ -65,7 +62,7 @@ test('a sale that is changed and sent again after a lost response is stored once
   await getButton(page, 'Sold for $140.00').click();
 
   await expect(getText(page, 'Sale of $140.00 saved')).toBeVisible();
-  expect(await listOrders()).toMatchObject([{ paid: '140.00' }]);
+  expect(await listRecords(member, '/orders')).toMatchObject([{ paid: '140.00' }]);
 });
 
 test('a sale that was emptied after a lost response is not replaced by the next', async ({
@@ -81,7 +78,7 @@ test('a sale that was emptied after a lost response is not replaced by the next'
 });
 
 test('a counted product shows what is left after a sale', async ({ page }) => {
-  const [apron] = (await member.api.get('/products')).items;
+  const [apron] = await listRecords(member, '/products');
   await member.api.post(`/products/${apron.id}/stock-counts`, { qty: '8' });
   await chooseApron(page);
 
@@ -154,7 +151,7 @@ test('Undo deletes the sale', async ({ page }) => {
   await getButton(page, 'Undo').click();
 
   await expect(getText(page, 'Sale undone')).toBeVisible();
-  expect(await listOrders()).toEqual([]);
+  expect(await listRecords(member, '/orders')).toEqual([]);
 });
 
 test('a tap on Home’s card hides its amounts', async ({ page }) => {
@@ -172,10 +169,7 @@ test('the accountant’s spreadsheet is shared', async ({ page }) => {
   await openApp(page, member, '/orders?tab=money');
   await getButton(page, 'For your accountant').click();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Share the spreadsheet').click(),
-  ]);
+  const download = await downloadFile(page, getButton(page, 'Share the spreadsheet'));
 
   expect(download.suggestedFilename()).toMatch(/^Money .+\.xlsx$/);
 });

@@ -1,4 +1,4 @@
-const { getButton, getField, getSystemCalls, getText, openTab } = require('../support/actions');
+const { getButton, getField, getText, openTab, waitForSystemCall } = require('../support/actions');
 const { followLink } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
 const { getChart, publishShowcase, sendQuoteRequest, visitPage } = require('../support/showcase');
@@ -59,7 +59,7 @@ test('visits from the browser that View opened are not counted', async ({ page, 
   const url = await publishShowcase(playwright, member);
   await openApp(page, member, '/network');
   await getButton(page, /Ateliê Rosa/).click();
-  const [{ argument: ownerUrl }] = await getSystemCalls(page);
+  const { argument: ownerUrl } = await waitForSystemCall(page);
 
   await visitPage(page, ownerUrl);
   await visitPage(page, url);

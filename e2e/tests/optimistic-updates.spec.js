@@ -1,7 +1,7 @@
 const { getButton, getText } = require('../support/actions');
 const { chatFixtures, chooseMessageAction, getMessage, postMessages } = require('../support/chat');
 const { openApp } = require('../support/members');
-const { matchApiPath } = require('../support/screenshots');
+const { matchApiPath } = require('../support/requests');
 const { expect, test: baseTest } = require('../support/test');
 
 const test = baseTest.extend(chatFixtures);

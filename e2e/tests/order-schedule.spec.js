@@ -1,13 +1,15 @@
 const {
+  downloadFile,
   getButton,
   getField,
   getSystemCalls,
   getText,
   pickDate,
-  loseNextResponse,
+  waitForSystemCall,
 } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createScheduledOrder, recordShortcutPayment } = require('../support/orders');
+const { loseNextResponse } = require('../support/requests');
 const {
   buildLine,
   chooseMenuAction,
@@ -27,11 +29,6 @@ async function openScheduledOrder(page) {
   const order = await createScheduledOrder(member);
   await openApp(page, member, `/orders/${order.id}`);
   return order;
-}
-
-async function getDownloadName(page, locator) {
-  const [download] = await Promise.all([page.waitForEvent('download'), locator.click()]);
-  return download.suggestedFilename();
 }
 
 test('journey: from a proposal with an option to delivered and paid in instalments', async ({
@@ -106,14 +103,13 @@ test('Remind opens WhatsApp with the amount due', async ({ page }) => {
     .toMatch(/^https:\/\/wa\.me\/5511900000123\?text=Hello Beatriz Lima.*\$541\.45/);
 });
 
-test('a refund whose response was lost is recorded once', async ({ page, consoleErrors }) => {
+test('a refund whose response was lost is recorded once', async ({ page }) => {
   const order = await openScheduledOrder(page);
   await loseNextResponse(page, '**/refunds');
   await chooseMenuAction(page, 'Record a refund');
   await getField(page, 'Amount').fill('96.15');
   await getButton(page, 'Record refund').click();
   await page.getByRole('alert').waitFor();
-  consoleErrors.length = 0;
 
   await getButton(page, 'Record refund').click();
 
@@ -125,9 +121,9 @@ test('the summary is shared under the order’s number', async ({ page }) => {
   await openScheduledOrder(page);
   await getButton(page, 'Share with the client').click();
 
-  const name = await getDownloadName(page, getButton(page, 'Share a summary as PDF'));
+  const download = await downloadFile(page, getButton(page, 'Share a summary as PDF'));
 
-  expect(name).toBe('Order-0001.pdf.html');
+  expect(download.suggestedFilename()).toBe('Order-0001.pdf.html');
 });
 
 test('an order without a quote gets a link of its own', async ({ page }) => {
@@ -137,9 +133,9 @@ test('an order without a quote gets a link of its own', async ({ page }) => {
 
   await getButton(page, 'Share the link').click();
 
-  await expect
-    .poll(async () => (await getSystemCalls(page))[0]?.argument)
-    .toMatch(/follow your order #0001 here: http.*\/q\//);
+  expect((await waitForSystemCall(page)).argument).toMatch(
+    /follow your order #0001 here: http.*\/q\//,
+  );
 });
 
 test('Copy Pix copies the code for the amount due', async ({ page, context }) => {
@@ -152,17 +148,4 @@ test('Copy Pix copies the code for the amount due', async ({ page, context }) =>
 
   await getButton(page, 'Copied').waitFor();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^000201.*5406541\.45/);
-});
-
-test('the due-date filter reaches a month of next year', async ({ page }) => {
-  const year = new Date().getFullYear() + 1;
-  await createOrder(member, { clientName: 'Rita', dueDate: `${year}-06-30` });
-  await createOrder(member);
-  await openApp(page, member, '/orders');
-  await getButton(page, 'Filter by due date').click();
-  await getButton(page, 'Next year').click();
-
-  await getButton(page, `Jun ${year}`).click();
-
-  await expect(getButton(page, /Cathedral veil/)).toHaveText([/Rita/]);
 });

@@ -2,9 +2,9 @@ const { getButton, getField, getText, openTab, pickFile } = require('../support/
 const { createMember, openApp } = require('../support/members');
 const {
   backdatePrices,
-  fillMonth,
   createProduct,
   createSupply,
+  fillMonth,
   getPriceCardText,
 } = require('../support/pricing');
 const { expect, test } = require('../support/test');

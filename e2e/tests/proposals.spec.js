@@ -1,12 +1,6 @@
-const { getButton, getField, getText, pickFile } = require('../support/actions');
-const { createMember, openApp } = require('../support/members');
-const {
-  buildLine,
-  createDraft,
-  createSentQuote,
-  getModalButton,
-  listRecords,
-} = require('../support/sales');
+const { getButton } = require('../support/actions');
+const { createMember } = require('../support/members');
+const { buildLine, createSentQuote, getModalButton, listRecords } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 const PROPOSAL = {
@@ -55,49 +49,4 @@ test.describe('without JavaScript', () => {
 
     await expect(page.locator('.quote-total')).toContainText('$2,320.50');
   });
-});
-
-test('the details that are asked before the first quote are saved', async ({ page }) => {
-  await openApp(page, member, `/quotes/${(await createDraft(member)).id}`);
-  await getButton(page, 'Mark sent').click();
-  await getField(page, 'Contact').fill('marina@atelie.example');
-
-  await getButton(page, 'Continue').click();
-
-  await getText(page, 'Send it to Beatriz Lima').waitFor();
-  expect((await member.api.get('/me/atelier')).contact).toBe('marina@atelie.example');
-});
-
-test('Quotes opens on a tab that has quotes', async ({ page }) => {
-  await createSentQuote(member);
-
-  await openApp(page, member, '/quotes');
-
-  await expect(getButton(page, /Beatriz Lima/)).toBeVisible();
-});
-
-test('"Work out a price" returns with the new product as a line', async ({ page }) => {
-  await openApp(page, member, '/quotes/new');
-  await getButton(page, /^Add an item/).click();
-  await getButton(page, /^Work out a price/).click();
-  await getField(page, 'Name').fill('Christening gown');
-
-  await getButton(page, 'Save').click();
-
-  await expect(getButton(page, /^Christening gown/)).toBeVisible();
-  await expect(getButton(page, 'Save draft')).toBeVisible();
-});
-
-test('a reference photo is saved with the draft', async ({ page }) => {
-  const { id } = await createDraft(member);
-  await openApp(page, member, `/quotes/${id}`);
-  await getButton(page, '+ Private note · Photos').click();
-  await getButton(page, 'Add a photo').click();
-  await pickFile(page, getButton(page, 'Choose from library'), 'dev/demo/images/bridal-dress.png');
-  await getButton(page, 'Remove photo 1').waitFor();
-
-  await getButton(page, 'Save draft').click();
-
-  await getText(page, 'Draft saved').waitFor();
-  expect((await member.api.get(`/quotes/${id}`)).photos).toHaveLength(1);
 });

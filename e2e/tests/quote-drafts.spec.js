@@ -1,4 +1,4 @@
-const { getButton, getField, getText, pickDate } = require('../support/actions');
+const { getButton, getField, getText, openTab, pickDate, pickFile } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
 const { addFreeTextLine, createDraft, enterClient, listRecords } = require('../support/sales');
@@ -26,7 +26,7 @@ test('acceptance check 5: a discount above the subtotal is rejected', async ({ p
   expect(await listRecords(member, '/quotes')).toEqual([]);
 });
 
-test('acceptance check 10: offline, the banner shows and Save is disabled', async ({
+test('acceptance check 10: offline, Quotes shows the banner and Save is disabled', async ({
   page,
   context,
 }) => {
@@ -34,13 +34,16 @@ test('acceptance check 10: offline, the banner shows and Save is disabled', asyn
   await openApp(page, member, '/quotes');
   await getButton(page, /Beatriz Lima/).click();
   await expect(getButton(page, 'Save draft')).toBeEnabled();
-
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Home');
   await context.setOffline(true);
 
+  await openTab(page, 'Quotes');
+
   await expect(getText(page, 'Connect to the internet to continue').last()).toBeVisible();
-  await expect(getButton(page, 'Save draft')).toBeDisabled();
-  await getButton(page, 'Back').click();
   await expect(getButton(page, 'New quote')).toBeDisabled();
+  await getButton(page, /Beatriz Lima/).click();
+  await expect(getButton(page, 'Save draft')).toBeDisabled();
 });
 
 test('a percentage discount follows an item that is added after saving', async ({ page }) => {
@@ -167,4 +170,41 @@ test('the atelier’s defaults fill a new quote', async ({ page }) => {
   await page.goto('/quotes/new');
 
   await expect(getText(page, 'Hand wash only.')).toBeVisible();
+});
+
+test('the details that are asked before the first quote are saved', async ({ page }) => {
+  await openApp(page, member, `/quotes/${(await createDraft(member)).id}`);
+  await getButton(page, 'Mark sent').click();
+  await getField(page, 'Contact').fill('marina@atelie.example');
+
+  await getButton(page, 'Continue').click();
+
+  await getText(page, 'Send it to Beatriz Lima').waitFor();
+  expect((await member.api.get('/me/atelier')).contact).toBe('marina@atelie.example');
+});
+
+test('"Work out a price" returns with the new product as a line', async ({ page }) => {
+  await openApp(page, member, '/quotes/new');
+  await getButton(page, /^Add an item/).click();
+  await getButton(page, /^Work out a price/).click();
+  await getField(page, 'Name').fill('Christening gown');
+
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /^Christening gown/)).toBeVisible();
+  await expect(getButton(page, 'Save draft')).toBeVisible();
+});
+
+test('a reference photo is saved with the draft', async ({ page }) => {
+  const { id } = await createDraft(member);
+  await openApp(page, member, `/quotes/${id}`);
+  await getButton(page, '+ Private note · Photos').click();
+  await getButton(page, 'Add a photo').click();
+  await pickFile(page, getButton(page, 'Choose from library'), 'dev/demo/images/bridal-dress.png');
+  await getButton(page, 'Remove photo 1').waitFor();
+
+  await getButton(page, 'Save draft').click();
+
+  await getText(page, 'Draft saved').waitFor();
+  expect((await member.api.get(`/quotes/${id}`)).photos).toHaveLength(1);
 });

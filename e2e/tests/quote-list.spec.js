@@ -49,7 +49,15 @@ test('another tab starts at its first row', async ({ page }) => {
   await page.mouse.wheel(0, 2000);
   await expect(getButton(page, /#0002/)).toBeInViewport();
 
-  await page.getByRole('tab', { name: /^Sent/ }).click();
+  await openTab(page, 'Sent');
 
   await expect(getText(page, 'Client 1')).toBeInViewport();
+});
+
+test('Quotes opens on a tab that has quotes', async ({ page }) => {
+  await createSentQuote(member);
+
+  await openApp(page, member, '/quotes');
+
+  await expect(getButton(page, /Beatriz Lima/)).toBeVisible();
 });

@@ -1,5 +1,13 @@
-const { getButton, getField, getText, pickFile, submitSignIn } = require('../support/actions');
+const {
+  downloadFile,
+  getButton,
+  getField,
+  getText,
+  pickFile,
+  submitSignIn,
+} = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
+const { getModalButton } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 async function openSettings(page) {
@@ -7,10 +15,6 @@ async function openSettings(page) {
   await openApp(page, member);
   await getButton(page, /^Settings/).click();
   return member;
-}
-
-function getDialogButton(page, name) {
-  return getButton(page.getByRole('dialog'), name);
 }
 
 test('the profile saves a name and a photo', async ({ page }) => {
@@ -34,7 +38,7 @@ test('leaving an edited form asks first', async ({ page }) => {
   await getField(page, 'Name').fill('Marina Lopes');
 
   await getButton(page, 'Back').click();
-  await getDialogButton(page, 'Keep editing').click();
+  await getModalButton(page, 'Keep editing').click();
 
   await expect(getField(page, 'Name')).toHaveValue('Marina Lopes');
 });
@@ -70,10 +74,7 @@ test('the push token is sent after sign-in', async ({ page }) => {
 test('the data export is handed to the share sheet', async ({ page }) => {
   await openSettings(page);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, 'Export my data').click(),
-  ]);
+  const download = await downloadFile(page, getButton(page, 'Export my data'));
 
   expect(download.suggestedFilename()).toBe('ourela-export.zip');
 });
@@ -82,7 +83,7 @@ test('sign-out leaves nothing in the device storage', async ({ page }) => {
   await openSettings(page);
 
   await getButton(page, 'Sign out').click();
-  await getDialogButton(page, 'Sign out').click();
+  await getModalButton(page, 'Sign out').click();
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
@@ -92,7 +93,7 @@ test('a deletion request signs out and blocks sign-in', async ({ page }) => {
   const member = await openSettings(page);
 
   await getButton(page, 'Request data deletion').click();
-  await getDialogButton(page, 'Delete my data').click();
+  await getModalButton(page, 'Delete my data').click();
   await expect(getText(page, /We have your request/)).toBeVisible();
   await submitSignIn(page, member);
 

@@ -1,13 +1,12 @@
 const { readFile } = require('node:fs/promises');
 
-const { getButton, getField, getText, pickFile } = require('../support/actions');
+const { downloadFile, getButton, getField, getText, pickFile } = require('../support/actions');
 const { followLink, saveForm } = require('../support/backOffice');
-const { createMember, openApp, startSession } = require('../support/members');
+const { createMember, openApp, startSession, uploadFile } = require('../support/members');
 const {
   createPhotograph,
   publishShowcase,
   sendQuoteRequest,
-  uploadPhoto,
   visitPage,
 } = require('../support/showcase');
 const { expect, test } = require('../support/test');
@@ -135,10 +134,7 @@ test('the QR card has the showcase’s address', async ({ page, playwright }) =>
   const url = await publishShowcase(playwright, member);
   await openApp(page, member, '/network');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    getButton(page, /^QR card/).click(),
-  ]);
+  const download = await downloadFile(page, getButton(page, /^QR card/));
 
   expect(await readFile(await download.path(), 'utf8')).toContain(new URL(url).pathname);
 });
@@ -151,10 +147,10 @@ test.describe('on a large phone with 3 pixels a point', () => {
     const photograph = await createPhotograph(page, 1500, 2000);
     const productIds = [];
     for (let index = 0; index < 12; index += 1) {
-      const product = { name: `Piece ${index}`, photoId: await uploadPhoto(member, photograph) };
+      const product = { name: `Piece ${index}`, photoId: await uploadFile(member, photograph) };
       productIds.push((await member.api.post('/products', product)).id);
     }
-    await member.api.patch('/me/atelier', { logoId: await uploadPhoto(member, photograph) });
+    await member.api.patch('/me/atelier', { logoId: await uploadFile(member, photograph) });
     const fields = { product_ids: productIds, cover: photograph };
 
     await page.goto(await publishShowcase(playwright, member, fields));

@@ -1,11 +1,6 @@
-const {
-  getButton,
-  getField,
-  getSystemCalls,
-  getText,
-  submitSignIn,
-} = require('../support/actions');
-const { createMember, openApp, updateMember } = require('../support/members');
+const { getButton, getField, getText, submitSignIn } = require('../support/actions');
+const { openConnectedApp } = require('../support/chat');
+const { createMember, updateMember } = require('../support/members');
 const { API_URL } = require('../support/servers');
 const { expect, test } = require('../support/test');
 
@@ -75,30 +70,9 @@ test('a link opened while signed out opens after sign-in', async ({ page }) => {
 
 test('suspension signs the member out and says why', async ({ page }) => {
   const member = await createMember();
-  const socketOpened = page.waitForEvent('websocket');
-  await openApp(page, member);
-  await socketOpened;
+  await openConnectedApp(page, member);
 
   await updateMember(member, { accountStatus: 'suspended' });
 
   await expect(getText(page, 'Your membership is not active')).toBeVisible();
-});
-
-test('the web environment hands other origins to the system', async ({ page }) => {
-  await openApp(page, await createMember(), '/web?path=/membership');
-
-  await page.frameLocator('iframe').getByRole('link', { name: 'hello@makers.example' }).click();
-
-  await expect
-    .poll(() => getSystemCalls(page))
-    .toEqual([{ name: 'openUrl', argument: 'mailto:hello@makers.example' }]);
-});
-
-test('the web environment loads a page on Retry after a failure', async ({ page }) => {
-  await page.route(`${API_URL}/auth/web-session`, (route) => route.abort(), { times: 1 });
-  await openApp(page, await createMember(), '/web?path=/rules');
-
-  await getButton(page, 'Retry').click();
-
-  await expect(page.frameLocator('iframe').getByText('Be kind.')).toBeVisible();
 });

@@ -3,20 +3,20 @@ const { readStoredCache, restartOffline, waitUntilStored } = require('../support
 const { chatFixtures, getMessage, postMessages } = require('../support/chat');
 const { openApp, updateMember } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
+const { failRequests, holdRequests, stallRequests } = require('../support/requests');
 const { createOrder } = require('../support/sales');
-const { failRequests, stallRequests } = require('../support/screenshots');
 const { expect, test: baseTest } = require('../support/test');
 
 const test = baseTest.extend(chatFixtures);
 
-async function readOrders(page, member) {
+async function storeOrderInCache(page, member) {
   await createOrder(member, { clientName: 'Helena Prado' });
   await openApp(page, member, '/orders');
   await waitUntilStored(page, 'Helena Prado');
 }
 
 /** Read a message, and close the app. */
-async function readMessage(page, { ana, bia, room }) {
+async function storeMessageInCache(page, { ana, bia, room }) {
   const [message] = await postMessages(bia, room, 'My supplier is Rua Nova');
   await openApp(page, ana, room.path);
   await expect(getMessage(page, 'Rua Nova')).toBeVisible();
@@ -27,7 +27,7 @@ async function readMessage(page, { ana, bia, room }) {
 
 test('prices, orders and clients can be read after an offline restart', async ({ page, ana }) => {
   await createProduct(ana, await createSupply(ana));
-  await readOrders(page, ana);
+  await storeOrderInCache(page, ana);
   await openTab(page, 'Clients');
   await expect(getText(page, 'Owes')).toBeVisible();
   await openTab(page, 'Pricing');
@@ -45,7 +45,7 @@ test('prices, orders and clients can be read after an offline restart', async ({
 });
 
 test('a chat can be read after an offline restart', async ({ page, ana, bia, room }) => {
-  await readMessage(page, { ana, bia, room });
+  await storeMessageInCache(page, { ana, bia, room });
 
   await restartOffline(page, room.path);
 
@@ -53,7 +53,7 @@ test('a chat can be read after an offline restart', async ({ page, ana, bia, roo
 });
 
 test('stored content is refreshed after a restart', async ({ page, ana }) => {
-  await readOrders(page, ana);
+  await storeOrderInCache(page, ana);
   await createOrder(ana, { clientName: 'Beatriz Lima' });
 
   await page.reload();
@@ -62,7 +62,7 @@ test('stored content is refreshed after a restart', async ({ page, ana }) => {
 });
 
 test('the next member sees nothing of an expired session', async ({ page, ana, bia }) => {
-  await readOrders(page, ana);
+  await storeOrderInCache(page, ana);
   await ana.api.post('/auth/logout');
   await expect(getButton(page, 'Sign in')).toBeVisible();
   expect(await readStoredCache(page)).toBe('');
@@ -78,7 +78,7 @@ test('a module lost while the app was closed is erased at the next start', async
   page,
   ana,
 }) => {
-  await readOrders(page, ana);
+  await storeOrderInCache(page, ana);
   await page.goto('/metadata.json');
   await updateMember(ana, { modules: ['pricing'] });
 
@@ -93,7 +93,7 @@ test('a message removed while the app was closed is erased at the first sync', a
   bia,
   room,
 }) => {
-  const message = await readMessage(page, { ana, bia, room });
+  const message = await storeMessageInCache(page, { ana, bia, room });
   await bia.api.delete(`/messages/${message.id}`);
 
   await page.goto('/');
@@ -107,7 +107,7 @@ test('a channel deleted while the app was closed is erased at the first sync', a
   bia,
   room,
 }) => {
-  await readMessage(page, { ana, bia, room });
+  await storeMessageInCache(page, { ana, bia, room });
   await bia.api.delete(`/dev/channels/${room.id}`);
 
   await page.goto('/');
@@ -133,7 +133,7 @@ test('an editor keeps a change made elsewhere while the app was closed', async (
 });
 
 test('the app starts with a half-written cache', async ({ page, ana }) => {
-  await readOrders(page, ana);
+  await storeOrderInCache(page, ana);
   await page.goto('/metadata.json');
   const text = (await readStoredCache(page)).slice(0, -20);
   await page.evaluate((value) => localStorage.setItem('cache.queryCache', value), text);
@@ -148,13 +148,11 @@ test('a purchase does not start from a stored price', async ({ page, ana }) => {
   await openApp(page, ana, `/supplies/stock/${id}`);
   await waitUntilStored(page, `["supplies","detail","${id}"]`);
   await ana.api.patch(`/supplies/${id}`, { purchasePrice: '36' });
-  let restoreConnection;
-  const connection = new Promise((resolve) => (restoreConnection = resolve));
-  await page.route(`**/supplies/${id}`, (route) => connection.then(() => route.fallback()));
+  const releaseRequests = await holdRequests(page, `**/supplies/${id}`);
   await page.reload();
   await getButton(page, 'Bought more').click();
 
-  restoreConnection();
+  releaseRequests();
 
   await expect(getField(page, 'Total paid')).toHaveValue('36');
 });

@@ -1,6 +1,7 @@
 const { getButton, getField, getText, openTab } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
+const { listRecords } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 const LIST_PATH = '/pricing?tab=supplies';
@@ -48,7 +49,7 @@ test('acceptance check 4: deleting a supply in use is blocked with an explanatio
   await getButton(page, 'Delete supply').click();
 
   await expect(getText(page, /can’t be deleted while Linen apron uses it/)).toBeVisible();
-  expect((await member.api.get('/supplies')).items).toHaveLength(1);
+  expect(await listRecords(member, '/supplies')).toHaveLength(1);
 });
 
 test('a deleted supply is removed from the list', async ({ page }) => {
@@ -118,9 +119,7 @@ test('adding a supply clears the search and category that would hide it', async 
   await page.getByRole('tab', { name: /^Fabric/ }).click();
   await page.getByPlaceholder('Search supplies').fill('linen');
   await getButton(page, 'Add supply').click();
-  await getField(page, 'Name').fill('Zip');
-  await getField(page, 'Quantity bought').fill('1');
-  await getField(page, 'Price paid').fill('2');
+  await fillSupply(page, { name: 'Zip', quantity: '1', price: '2' });
 
   await getButton(page, 'Save supply').click();
 

@@ -1,11 +1,4 @@
-const {
-  getButton,
-  getField,
-  getText,
-  openTab,
-  pickFile,
-  loseNextResponse,
-} = require('../support/actions');
+const { getButton, getField, getText, openTab, pickFile } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const {
   buildCsvFile,
@@ -13,7 +6,9 @@ const {
   createSupply,
   fillMonth,
   getPriceCardText,
+  openImportPreview,
 } = require('../support/pricing');
+const { loseNextResponse } = require('../support/requests');
 const { createDraft, getModalButton } = require('../support/sales');
 const { expect, test } = require('../support/test');
 
@@ -66,8 +61,7 @@ test('journey: her hour, a messy sheet, and a product with a component', async (
     await openTab(page, 'Supplies');
     await getButton(page, 'Import from a spreadsheet').click();
     await pickFile(page, getButton(page, 'Choose a file'), file);
-    await expect(getButton(page, /^Preview/)).toHaveAttribute('aria-busy', 'false');
-    await getButton(page, /^Preview/).click();
+    await openImportPreview(page);
     await getButton(page, 'Import').click();
     await expect(getButton(page, /^Soy wax/)).toContainText('10 lb for $28.00');
   });

@@ -2,8 +2,9 @@ const { VIDEO_PATH } = require('../support/academy');
 const { getButton, getField, getText } = require('../support/actions');
 const { followLink, signInToBackOffice } = require('../support/backOffice');
 const { createMember, openApp, startSession } = require('../support/members');
+const { fillNewPassword } = require('../support/memberships');
 const { API_URL } = require('../support/servers');
-const { publishShowcase } = require('../support/showcase');
+const { fillQuoteRequest, publishShowcase } = require('../support/showcase');
 const { expect, test } = require('../support/test');
 
 const DISCARD_TITLE = 'Discard your changes?';
@@ -113,9 +114,7 @@ test('a request that got no response is kept and can be sent again', async ({
 }) => {
   const member = await createMember();
   await page.goto(`${await publishShowcase(playwright, member)}/request`);
-  await getField(page, 'What would you like made?').fill('A veil for June');
-  await getField(page, 'Your name').fill('Beatriz Alves');
-  await getField(page, 'Email or phone').fill('beatriz@alves.example');
+  await fillQuoteRequest(page);
   await page.route(`${API_URL}/s/**`, (route) => route.abort(), { times: 1 });
   await getButton(page, 'Send request').click();
   await expect(page.getByRole('alert')).toContainText('Check your connection');
@@ -139,8 +138,7 @@ test('a double click on Save password shows the success page', async ({ page }) 
   await page.goto(`${API_URL}/admin/members/${(await createMember()).id}`);
   await getButton(page, 'New sign-in link').dblclick();
   await page.goto(await page.getByLabel('Link for').inputValue());
-  await page.getByLabel('New password').fill('linen and lace');
-  await page.getByLabel('Repeat the password').fill('linen and lace');
+  await fillNewPassword(page, 'linen and lace');
 
   await getButton(page, 'Save password').dblclick();
 

@@ -41,6 +41,11 @@ export function buildRefusal(status, body) {
   };
 }
 
+/** The body of the first of `requests` whose key is `requestKey`, such as `'POST /quotes'`. */
+export function findBody(requests, requestKey) {
+  return requests.find(({ key }) => key === requestKey)?.body;
+}
+
 function createAdapters(token) {
   const secrets = new Map(token ? [['sessionToken', token]] : []);
   return {

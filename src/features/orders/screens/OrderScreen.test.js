@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton, typeText } from '../../../testing/actions';
-import { buildRefusal, renderApp } from '../../../testing/renderApp';
+import { buildRefusal, findBody, renderApp } from '../../../testing/renderApp';
 
 const ORDER = {
   id: 'order-1',
@@ -112,7 +112,7 @@ describe('with instalments', () => {
     await pressButton('Save');
 
     await screen.findByText('Instalments saved');
-    expect(requests.find((request) => request.key === key).body).toEqual({ amount: '15' });
+    expect(findBody(requests, key)).toEqual({ amount: '15' });
   });
 });
 
@@ -137,7 +137,7 @@ test('clearing a date’s time sends no other field', async () => {
   await pressButton('Save date');
 
   await screen.findByText('Date saved');
-  expect(requests.find((request) => request.key === key).body).toEqual({ startTime: null });
+  expect(findBody(requests, key)).toEqual({ startTime: null });
 });
 
 describe('a confirmation, after the order changed on another device', () => {

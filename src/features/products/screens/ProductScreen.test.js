@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
 
 import { invalidateAfter } from '../../../api/queryClient';
-import { buildRefusal, renderApp } from '../../../testing/renderApp';
+import { buildRefusal, findBody, renderApp } from '../../../testing/renderApp';
 
 const linen = { id: 'linen', name: 'Linen', unit: 'm', purchaseQty: '2', purchasePrice: '30.00' };
 const apron = {
@@ -86,7 +86,7 @@ test('saves the changes before adding the product to a quote', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Add to quote' }));
 
   await waitFor(() => expect(getPathname()).toBe('/quotes/add-product'));
-  expect(requests.find(({ key }) => key === 'PATCH /products/apron').body.labourMinutes).toBe(180);
+  expect(findBody(requests, 'PATCH /products/apron').labourMinutes).toBe(180);
 });
 
 test('disables saving while offline', async () => {

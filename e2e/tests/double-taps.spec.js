@@ -1,0 +1,49 @@
+const { getButton } = require('../support/actions');
+const { createMember, openApp } = require('../support/members');
+const { createProduct, createSupply } = require('../support/pricing');
+const { addFreeTextLine, createOrder, enterClient, listRecords } = require('../support/sales');
+const { expect, test } = require('../support/test');
+
+let member;
+test.beforeEach(async () => {
+  member = await createMember();
+});
+
+async function tapTwice(page, locator, intervalMs) {
+  await locator.hover();
+  for (const delayMs of [intervalMs, 1000]) {
+    await page.mouse.down();
+    await page.mouse.up();
+    // The interval is the test's input, and the last delay lets a wrong request finish.
+    await page.waitForTimeout(delayMs);
+  }
+}
+
+test('a double tap on Start making advances one step', async ({ page }) => {
+  await openApp(page, member, `/orders/${(await createOrder(member)).id}`);
+
+  await tapTwice(page, getButton(page, 'Start making'), 300);
+
+  expect(await listRecords(member, '/orders')).toMatchObject([{ status: 'in_production' }]);
+});
+
+test('a double tap on a new order’s button does not start the order', async ({ page }) => {
+  await openApp(page, member, '/orders/new');
+  await enterClient(page, 'Helena');
+  await addFreeTextLine(page, 'Gift', '0');
+
+  await tapTwice(page, getButton(page, 'Create order'), 400);
+
+  expect(await listRecords(member, '/orders')).toMatchObject([{ status: 'received' }]);
+});
+
+test('a double tap on Charge clears one product’s own price', async ({ page }) => {
+  const linen = await createSupply(member);
+  for (const name of ['Apron', 'Tote'])
+    await createProduct(member, linen, { name, customPrice: '50' });
+  await openApp(page, member, '/products/below-margin');
+
+  await tapTwice(page, getButton(page, /^Charge/).first(), 500);
+
+  expect(await listRecords(member, '/products?belowMargin=true')).toMatchObject([{ name: 'Tote' }]);
+});
