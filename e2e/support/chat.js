@@ -92,13 +92,18 @@ async function interceptSocket(page) {
   await page.routeWebSocket(/\/ws\?/, (client) => {
     if (!link.isUp) return client.close();
     const server = client.connectToServer();
-    client.onMessage((frame) => link.dropsOutgoing || server.send(frame));
+    // A frame that is relayed to a closing socket makes Chromium log an error.
+    let isClosed = false;
+    client.onMessage((frame) => isClosed || link.dropsOutgoing || server.send(frame));
     server.onMessage((frame) => {
       if (link.dropsIncoming) return;
       client.send(frame);
       if (JSON.parse(frame).type === 'ready') link.readyCount += 1;
     });
-    link.close = () => Promise.all([server.close(), client.close()]);
+    link.close = () => {
+      isClosed = true;
+      return Promise.all([server.close(), client.close()]);
+    };
   });
   return link;
 }

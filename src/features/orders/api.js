@@ -4,7 +4,8 @@ import { api, createRecord } from '../../api/client';
 import { invalidateAfter, queryClient } from '../../api/queryClient';
 import { queryKeys } from '../../api/queryKeys';
 import { recordQueries } from '../../api/recordQueries';
-import { deleteSale, fetchSale, storeSale, useSaleList } from '../sales/api';
+import { deleteSale, fetchSale, storeSale, storeStatusChange, useSaleList } from '../sales/api';
+import { getPreviousStatus } from './orderRules';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -58,9 +59,17 @@ export function updateOrder(id, changes) {
   return storeSale('orders', api.patch(`/orders/${id}`, changes));
 }
 
+/** @param {Schemas['OrderUpdate']} changes Includes `status`. */
+export function changeOrderStatus(id, changes) {
+  const request = api.patch(`/orders/${id}`, changes);
+  return storeStatusChange('orders', { id, status: changes.status }, request);
+}
+
 /** `version` keeps a retry from undoing a second step. */
-export function undoOrderStatus({ id, version }) {
-  return storeSale('orders', api.post(`/orders/${id}/undo-status`, { version }));
+export function undoOrderStatus(order) {
+  const { id, version } = order;
+  const request = api.post(`/orders/${id}/undo-status`, { version });
+  return storeStatusChange('orders', { id, status: getPreviousStatus(order) }, request);
 }
 
 export function deleteOrder(id) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '../../lib/navigation';
 import { confirmAction } from '../../ui/overlays/Dialog';
 import { showToast } from '../../ui/overlays/Toast';
-import { deleteOrder, updateOrder } from './api';
+import { changeOrderStatus, deleteOrder } from './api';
 import { isInProgress } from './orderRules';
 import { useConfirmedAction } from './useConfirmedAction';
 
@@ -38,7 +38,7 @@ export function useOrderRemoval(orderId, currency) {
     getConfirmation: (order) => buildConfirmation('cancel', order),
     async perform({ hasReturnableStock, version }) {
       const shouldReturnStock = hasReturnableStock && (await confirmStockReturn());
-      await updateOrder(orderId, { status: 'cancelled', shouldReturnStock, version });
+      await changeOrderStatus(orderId, { status: 'cancelled', shouldReturnStock, version });
       showToast(t('cancel.done'));
     },
   });

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api, createRecord } from '../../api/client';
 import { invalidateAfter } from '../../api/queryClient';
 import { recordQueries } from '../../api/recordQueries';
-import { deleteSale, fetchSale, storeSale, useSaleList } from '../sales/api';
+import { deleteSale, fetchSale, storeSale, storeStatusChange, useSaleList } from '../sales/api';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
@@ -40,7 +40,15 @@ export function deleteQuote(id) {
   return deleteSale('quotes', id).then(() => invalidateAfter('quoteDeletion'));
 }
 
-/** @param {'send' | 'reject' | 'extend' | 'duplicate' | 'revise' | 'link'} action */
+export function markQuoteSent(id) {
+  return storeStatusChange('quotes', { id, status: 'sent' }, api.post(`/quotes/${id}/send`));
+}
+
+export function rejectQuote(id) {
+  return storeStatusChange('quotes', { id, status: 'rejected' }, api.post(`/quotes/${id}/reject`));
+}
+
+/** @param {'extend' | 'duplicate' | 'revise' | 'link'} action */
 export function postQuoteAction(id, action, body) {
   return storeSale('quotes', api.post(`/quotes/${id}/${action}`, body));
 }

@@ -9,7 +9,7 @@ import { useEditor } from '../../ui/forms/useEditor';
 import { confirmAction } from '../../ui/overlays/Dialog';
 import { showToast } from '../../ui/overlays/Toast';
 import { buildProductLine } from '../sales/saleForm';
-import { postQuoteAction } from './api';
+import { markQuoteSent } from './api';
 import { findMissingContent, findPastDate, QUOTE_RESOURCE } from './quoteForm';
 import { useDetailsRequest } from './useDetailsRequest';
 import { useSharePdf } from './useSharePdf';
@@ -59,7 +59,7 @@ export function useQuoteEditor(quote, { product, onSent }) {
       findMissingContent(values) ?? findPastDate(values, today),
     );
     if (!(await requestDetails())) return;
-    await postQuoteAction(saved.id, 'send');
+    await markQuoteSent(saved.id);
     onSent();
   }
 
@@ -74,7 +74,7 @@ export function useQuoteEditor(quote, { product, onSent }) {
       cancelLabel: t('editor.keepDraft'),
     });
     if (!isSent) return;
-    await postQuoteAction(saved.id, 'send');
+    await markQuoteSent(saved.id);
     showToast(t('editor.sent'));
   }
 

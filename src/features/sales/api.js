@@ -15,6 +15,8 @@ import { usePagedQuery } from '../../api/usePagedQuery';
 
 /** @typedef {import('../../api/schema').components['schemas']} Schemas */
 
+const STATUS_CHECK_TIMEOUT_MS = 2000;
+
 /** @returns {{data?: {items: Schemas['ClientListItem'][]}}} */
 export function useClients(params, queryKey = queryKeys.clients.list) {
   return usePagedQuery({ queryKey, path: '/clients', params });
@@ -75,6 +77,21 @@ export async function storeSale(resource, request) {
   } finally {
     invalidateLists(resource);
   }
+}
+
+/**
+ * `storeSale` for a `request` that moves the record `id` to `status`. If only its response was lost,
+ * it succeeds: the screen then offers the following step, which a retry would take by mistake.
+ */
+export function storeStatusChange(resource, { id, status }, request) {
+  async function recoverLostResponse(error) {
+    if (!error.isRetryable) throw error;
+    const options = { timeout: STATUS_CHECK_TIMEOUT_MS };
+    const sale = await api.get(`/${resource}/${id}`, options).catch(() => null);
+    if (sale?.status !== status) throw error;
+    return sale;
+  }
+  return storeSale(resource, request.catch(recoverLostResponse));
 }
 
 export async function deleteSale(resource, id) {

@@ -6,7 +6,7 @@ import { DoubleTapGuard } from '../../../ui/controls/DoubleTapGuard';
 import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
-import { updateOrder } from '../api';
+import { changeOrderStatus } from '../api';
 import { getNextStatus } from '../orderRules';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { PaymentSheet } from './PaymentSheet';
@@ -18,7 +18,7 @@ export function OrderFooter({ order, currency }) {
   const takesPayment = Number(order.balance) > 0;
 
   async function changeStatus(status) {
-    await updateOrder(order.id, { status });
+    await changeOrderStatus(order.id, { status });
     showToast(t(`advanced.${status}`));
   }
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { pressButton, typeText } from '../../../testing/actions';
 import { buildRefusal, findBody, renderApp } from '../../../testing/renderApp';
@@ -196,5 +197,44 @@ describe('a confirmation, after the order changed on another device', () => {
     await pressButton('Mark delivered');
 
     expect(await screen.findByText(/Helena still owes €120\.00/)).toBeOnTheScreen();
+  });
+});
+
+describe('a status change without a response', () => {
+  /** The `requestKey` of an order in production fails, and leaves it at `storedStatus`. */
+  function openWithFailingRequest(requestKey, storedStatus) {
+    let status = 'in_production';
+    return openOrder({
+      'GET /orders/order-1': () => ({ ...ORDER, status }),
+      [requestKey]: () => {
+        status = storedStatus;
+        throw new AxiosError('Network Error');
+      },
+    });
+  }
+
+  test('succeeds if the server applied it', async () => {
+    await openWithFailingRequest('PATCH /orders/order-1', 'ready');
+
+    await pressButton('Mark ready');
+
+    expect(await screen.findByText('Order ready')).toBeOnTheScreen();
+  });
+
+  test('fails if the server did not apply it', async () => {
+    await openWithFailingRequest('PATCH /orders/order-1', 'in_production');
+
+    await pressButton('Mark ready');
+
+    expect(await screen.findByText(/couldn’t reach Ourela/)).toBeOnTheScreen();
+  });
+
+  test('succeeds if the server moved the order back', async () => {
+    await openWithFailingRequest('POST /orders/order-1/undo-status', 'received');
+    await pressButton('More');
+
+    await pressButton('Move back to Received');
+
+    expect(await screen.findByText('Moved back a step')).toBeOnTheScreen();
   });
 });

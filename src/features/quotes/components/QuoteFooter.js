@@ -10,7 +10,7 @@ import { Footer } from '../../../ui/layout/Screen';
 import { showToast } from '../../../ui/overlays/Toast';
 import { useAction } from '../../../ui/controls/useAction';
 import { formatSaleNumber } from '../../sales/labels';
-import { postQuoteAction } from '../api';
+import { rejectQuote } from '../api';
 import { useCopyQuote } from '../useCopyQuote';
 import { AcceptSheet } from './AcceptSheet';
 import { ExtendSheet } from './ExtendSheet';
@@ -24,7 +24,7 @@ export function QuoteFooter({ quote, currency }) {
 
   const rejection = useAction(
     async () => {
-      await postQuoteAction(quote.id, 'reject');
+      await rejectQuote(quote.id);
       showToast(t('reject.done'));
     },
     {

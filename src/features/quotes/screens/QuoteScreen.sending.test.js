@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import { pressButton } from '../../../testing/actions';
 import { DRAFT, openQuote, SENT } from '../../../testing/quotes';
@@ -61,4 +62,20 @@ test('offers to send the quote once it is marked sent', async () => {
   await pressButton('Mark sent');
 
   expect(await screen.findByText(/^Hello, Estúdio Sol!.*q\/token$/)).toBeOnTheScreen();
+});
+
+test('offers to send the quote when only the response to Mark sent was lost', async () => {
+  let quote = DRAFT;
+  await openQuote({
+    'GET /quotes/quote-1': () => quote,
+    'PATCH /quotes/quote-1': DRAFT,
+    'POST /quotes/quote-1/send': () => {
+      quote = SENT;
+      throw new AxiosError('Network Error');
+    },
+  });
+
+  await pressButton('Mark sent');
+
+  expect(await screen.findByText('Send it to Estúdio Sol')).toBeOnTheScreen();
 });
