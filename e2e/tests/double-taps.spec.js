@@ -1,7 +1,13 @@
-const { getButton } = require('../support/actions');
+const { getButton, getField } = require('../support/actions');
 const { createMember, openApp } = require('../support/members');
 const { createProduct, createSupply } = require('../support/pricing');
-const { addFreeTextLine, createOrder, enterClient, listRecords } = require('../support/sales');
+const {
+  addFreeTextLine,
+  createOrder,
+  enterClient,
+  getModalButton,
+  listRecords,
+} = require('../support/sales');
 const { expect, test } = require('../support/test');
 
 let member;
@@ -9,8 +15,9 @@ test.beforeEach(async () => {
   member = await createMember();
 });
 
-async function tapTwice(page, locator, intervalMs) {
-  await locator.hover();
+/** `position` is relative to the top left corner of `locator`, and defaults to its centre. */
+async function tapTwice(page, locator, intervalMs, position) {
+  await locator.hover({ position });
   for (const delayMs of [intervalMs, 1000]) {
     await page.mouse.down();
     await page.mouse.up();
@@ -46,4 +53,17 @@ test('a double tap on Charge clears one product’s own price', async ({ page })
   await tapTwice(page, getButton(page, /^Charge/).first(), 500);
 
   expect(await listRecords(member, '/products?belowMargin=true')).toMatchObject([{ name: 'Tote' }]);
+});
+
+test('a double tap on a sheet’s button misses the button beneath it', async ({ page }) => {
+  await openApp(page, member, `/orders/${(await createOrder(member)).id}`);
+  await getButton(page, 'Record payment').click();
+  await getField(page, 'Amount').fill('50');
+  const overStartMaking = { x: 280, y: 25 };
+
+  await tapTwice(page, getModalButton(page, 'Record payment'), 300, overStartMaking);
+
+  await expect
+    .poll(() => listRecords(member, '/orders'))
+    .toMatchObject([{ status: 'received', paid: '50.00' }]);
 });

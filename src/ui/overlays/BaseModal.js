@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { createLazyOverlay } from './lazyOverlay';
 import { DISMISSAL_TIMEOUT_MS, markLayerClosing, waitUntilModalsClosed } from './modalStack';
+import { activateTouchShield } from './TouchShield';
 
 /** The enclosing modal's `{isOpen, isShown, addChild}`, or null outside any. */
 export const ModalContext = createContext(null);
@@ -79,6 +80,7 @@ export const BaseModal = createLazyOverlay(function BaseModal({
       isCurrent = false;
       setCanPresent(false);
       setIsShown(false);
+      activateTouchShield();
     };
   }, [shouldPresent]);
 

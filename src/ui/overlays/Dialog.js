@@ -6,6 +6,7 @@ import { BaseModal } from './BaseModal';
 import { Button } from '../controls/Button';
 import { waitUntilModalsClosed } from './modalStack';
 import { Text } from '../content/Text';
+import { TouchShield } from './TouchShield';
 
 const useDialogStore = create(() => ({ dialog: null }));
 
@@ -64,6 +65,7 @@ export function DialogHost() {
           </View>
         </View>
       ) : null}
+      <TouchShield />
     </BaseModal>
   );
 }

@@ -4,16 +4,18 @@ import { BaseModal } from './BaseModal';
 import { DialogHost } from './Dialog';
 import { addLayer, useIsTopLayer } from './modalStack';
 import { ToastHost } from './Toast';
+import { TouchShield } from './TouchShield';
 
 /** Shows the dialog and the toast while it is the topmost layer. The app's root has one too. */
 export function OverlayHost() {
   const id = useId();
   useLayoutEffect(() => addLayer(id), [id]);
-  if (!useIsTopLayer(id)) return null;
+  const isTopLayer = useIsTopLayer(id);
   return (
     <>
-      <ToastHost />
-      <DialogHost />
+      {isTopLayer ? <ToastHost /> : null}
+      {isTopLayer ? <DialogHost /> : null}
+      <TouchShield />
     </>
   );
 }

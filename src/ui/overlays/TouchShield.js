@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { create } from 'zustand';
+
+// Longer than the double-tap timeouts of Android and iOS, and shorter than a move to another control.
+const SHIELD_DURATION_MS = 400;
+
+const useShieldStore = create(() => ({ isActive: false }));
+let timer = null;
+
+/** Ignore touches briefly, so that a double tap on a closing modal misses the control beneath it. */
+export function activateTouchShield() {
+  useShieldStore.setState({ isActive: true });
+  clearTimeout(timer);
+  timer = setTimeout(() => useShieldStore.setState({ isActive: false }), SHIELD_DURATION_MS);
+}
+
+/** Covers its parent while the shield is active. Each native window needs its own. */
+export function TouchShield() {
+  const isActive = useShieldStore((state) => state.isActive);
+  return isActive ? <View collapsable={false} className="absolute inset-0" /> : null;
+}
