@@ -8,8 +8,9 @@ export function listFirstSteps({ pricing, quotes }) {
   ].filter(Boolean);
 }
 
-/** Onboarding ends with its last step, even if an earlier one was skipped. */
+/** Onboarding ends with its last step or with a sale, even if an earlier step was skipped. */
 export function isStarting(home) {
+  if (home.money?.hasSales) return false;
   const steps = listFirstSteps(home);
   return steps.length > 0 && !steps[steps.length - 1].isDone;
 }
