@@ -45,15 +45,15 @@ const EXPENSE_RESOURCE = {
   fetch: fetchExpense,
 };
 
-function MonthlyRow({ control, hasLaterMonth }) {
+function MonthlyRow({ control, expense }) {
   const { t } = useTranslation('money');
   const { field } = useController({ control, name: 'isMonthly' });
-  if (hasLaterMonth) return <Notice tone="info" message={t('expense.earlierMonth')} />;
+  if (expense.hasLaterMonth) return <Notice tone="info" message={t('expense.earlierMonth')} />;
   return (
     <RowGroup>
       <SwitchRow
         label={t('expense.monthly')}
-        hint={t('expense.monthlyHint')}
+        hint={t(expense.isMonthly ? 'expense.monthlyHint' : 'expense.startMonthlyHint')}
         value={field.value}
         onChangeText={field.onChange}
       />
@@ -146,7 +146,7 @@ export function ExpenseForm({ expense, query }) {
           label={t('expense.date')}
           maximumDate={today}
         />
-        <MonthlyRow control={control} hasLaterMonth={expense.hasLaterMonth} />
+        <MonthlyRow control={control} expense={expense} />
         <Field label={t('expense.receipt')}>
           <PhotoGrid
             photos={receipts.value}

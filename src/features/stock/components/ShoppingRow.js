@@ -12,6 +12,15 @@ export function formatPacks({ packCount, purchaseQty, unit }) {
   return `${formatNumber(packCount)} × ${formatQuantity(purchaseQty, unit)}`;
 }
 
+function describeShortage({ dueDate, onHand, shortQty, unit }, t) {
+  if (dueDate) {
+    const date = formatDate(dueDate, 'shortDayMonth');
+    return t('toBuy.short', { quantity: formatQuantity(shortQty, unit), date });
+  }
+  const quantity = formatQuantity(onHand.replace('-', ''), unit);
+  return t(Number(onHand) < 0 ? 'toBuy.belowZero' : 'toBuy.left', { quantity });
+}
+
 export function ShoppingRow({ item, isSelected, onPress }) {
   const { t } = useTranslation('stock');
   const currency = useCurrency();
@@ -19,14 +28,7 @@ export function ShoppingRow({ item, isSelected, onPress }) {
     <CheckboxRow
       isChecked={isSelected}
       title={item.name}
-      subtitle={
-        item.dueDate
-          ? t('toBuy.short', {
-              quantity: formatQuantity(item.shortQty, item.unit),
-              date: formatDate(item.dueDate, 'shortDayMonth'),
-            })
-          : t('toBuy.left', { quantity: formatQuantity(item.onHand, item.unit) })
-      }
+      subtitle={describeShortage(item, t)}
       subtitleLines={2}
       trailing={
         <RowValue value={formatPacks(item)} caption={currency.format(item.estimatedCost)} />
