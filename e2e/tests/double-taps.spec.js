@@ -4,11 +4,15 @@ const { createProduct, createSupply } = require('../support/pricing');
 const {
   addFreeTextLine,
   createOrder,
+  createSentQuote,
   enterClient,
   getModalButton,
   listRecords,
 } = require('../support/sales');
 const { expect, test } = require('../support/test');
+
+// A position in a full-width button.
+const OVER_RIGHT_FOOTER_BUTTON = { x: 280, y: 25 };
 
 let member;
 test.beforeEach(async () => {
@@ -59,11 +63,31 @@ test('a double tap on a sheet’s button misses the button beneath it', async ({
   await openApp(page, member, `/orders/${(await createOrder(member)).id}`);
   await getButton(page, 'Record payment').click();
   await getField(page, 'Amount').fill('50');
-  const overStartMaking = { x: 280, y: 25 };
 
-  await tapTwice(page, getModalButton(page, 'Record payment'), 300, overStartMaking);
+  await tapTwice(page, getModalButton(page, 'Record payment'), 300, OVER_RIGHT_FOOTER_BUTTON);
 
   await expect
     .poll(() => listRecords(member, '/orders'))
     .toMatchObject([{ status: 'received', paid: '50.00' }]);
+});
+
+test('a double tap on an editor’s Save misses the screen that it returns to', async ({ page }) => {
+  await openApp(page, member, `/orders/${(await createOrder(member)).id}`);
+  await getButton(page, 'Edit items').click();
+  await addFreeTextLine(page, 'Sleeves', '45');
+
+  await tapTwice(page, getButton(page, 'Save order'), 300, OVER_RIGHT_FOOTER_BUTTON);
+
+  await expect
+    .poll(() => listRecords(member, '/orders'))
+    .toMatchObject([{ status: 'received', total: '245.00' }]);
+});
+
+test('a double tap on Accept opens its sheet and submits nothing', async ({ page }) => {
+  await openApp(page, member, `/quotes/${(await createSentQuote(member)).id}`);
+
+  await tapTwice(page, getButton(page, 'Accept'), 250);
+
+  await expect(getButton(page, 'Create order')).toBeVisible();
+  expect(await listRecords(member, '/orders')).toEqual([]);
 });

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 
 import { i18n } from '../../i18n/i18n';
 import { confirmAction } from '../overlays/Dialog';
+import { activateTouchShield } from '../overlays/TouchShield';
 
 /** @returns {Promise<boolean>} Whether the member agrees to lose what they typed. */
 export function confirmDiscard() {
@@ -28,5 +29,6 @@ export function useUnsavedChangesGuard(isDirty) {
   });
   return () => {
     canLeaveRef.current = true;
+    activateTouchShield();
   };
 }

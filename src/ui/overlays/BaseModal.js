@@ -75,6 +75,7 @@ export const BaseModal = createLazyOverlay(function BaseModal({
   useEffect(() => {
     if (!shouldPresent) return undefined;
     let isCurrent = true;
+    activateTouchShield();
     waitUntilModalsClosed().then(() => isCurrent && setCanPresent(true));
     return () => {
       isCurrent = false;

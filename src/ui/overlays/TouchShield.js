@@ -7,7 +7,10 @@ const SHIELD_DURATION_MS = 400;
 const useShieldStore = create(() => ({ isActive: false }));
 let timer = null;
 
-/** Ignore touches briefly, so that a double tap on a closing modal misses the control beneath it. */
+/**
+ * Ignore touches briefly. Call it when a modal or a screen replaces the control just tapped, so that
+ * the second tap of a double tap misses the control that takes its position.
+ */
 export function activateTouchShield() {
   useShieldStore.setState({ isActive: true });
   clearTimeout(timer);
