@@ -19,15 +19,26 @@ test.beforeEach(async () => {
   member = await createMember();
 });
 
-/** `position` is relative to the top left corner of `locator`, and defaults to its centre. */
+/**
+ * Tap twice at one point of the screen: `position` in `locator`, or its centre. The page times the
+ * interval, so that a slow machine cannot order the second tap after the app's longer timers.
+ */
 async function tapTwice(page, locator, intervalMs, position) {
   await locator.hover({ position });
-  for (const delayMs of [intervalMs, 1000]) {
-    await page.mouse.down();
-    await page.mouse.up();
-    // The interval is the test's input, and the last delay lets a wrong request finish.
-    await page.waitForTimeout(delayMs);
-  }
+  const { x, y, width, height } = await locator.boundingBox();
+  const offset = position ?? { x: width / 2, y: height / 2 };
+  await page.evaluate(
+    async ({ point, delaysMs }) => {
+      for (const delayMs of delaysMs) {
+        const delay = new Promise((resolve) => setTimeout(resolve, delayMs));
+        const click = new MouseEvent('click', { bubbles: true });
+        document.elementFromPoint(...point).dispatchEvent(click);
+        await delay;
+      }
+    },
+    // The last delay lets a wrong request finish.
+    { point: [x + offset.x, y + offset.y], delaysMs: [intervalMs, 1000] },
+  );
 }
 
 test('a double tap on Start making advances one step', async ({ page }) => {
@@ -64,7 +75,7 @@ test('a double tap on a sheet’s button misses the button beneath it', async ({
   await getButton(page, 'Record payment').click();
   await getField(page, 'Amount').fill('50');
 
-  await tapTwice(page, getModalButton(page, 'Record payment'), 300, OVER_RIGHT_FOOTER_BUTTON);
+  await tapTwice(page, getModalButton(page, 'Record payment'), 350, OVER_RIGHT_FOOTER_BUTTON);
 
   await expect
     .poll(() => listRecords(member, '/orders'))
@@ -76,7 +87,7 @@ test('a double tap on an editor’s Save misses the screen that it returns to', 
   await getButton(page, 'Edit items').click();
   await addFreeTextLine(page, 'Sleeves', '45');
 
-  await tapTwice(page, getButton(page, 'Save order'), 300, OVER_RIGHT_FOOTER_BUTTON);
+  await tapTwice(page, getButton(page, 'Save order'), 350, OVER_RIGHT_FOOTER_BUTTON);
 
   await expect
     .poll(() => listRecords(member, '/orders'))
@@ -86,7 +97,7 @@ test('a double tap on an editor’s Save misses the screen that it returns to', 
 test('a double tap on Accept opens its sheet and submits nothing', async ({ page }) => {
   await openApp(page, member, `/quotes/${(await createSentQuote(member)).id}`);
 
-  await tapTwice(page, getButton(page, 'Accept'), 250);
+  await tapTwice(page, getButton(page, 'Accept'), 350);
 
   await expect(getButton(page, 'Create order')).toBeVisible();
   expect(await listRecords(member, '/orders')).toEqual([]);

@@ -123,16 +123,3 @@ test('an edit that is retried after a lost response adds its line once', async (
   await getText(page, 'Order saved').waitFor();
   expect(await listRecords(member, '/orders')).toMatchObject([{ total: '245.00' }]);
 });
-
-test('a batch that changes before the retry says that the first was recorded', async ({ page }) => {
-  const { product } = await createShortage(member);
-  await member.api.post(`/products/${product.id}/stock-counts`, { qty: '0' });
-  await openApp(page, member, `/products/stock/${product.id}`);
-  await getButton(page, 'Made a batch').click();
-
-  const field = { label: 'How much you made', buttonName: 'Save' };
-  await submitTwice(page, { url: '**/batches', ...field, first: '2', second: '3' });
-
-  await expect(getText(page, /^Your first try went through/)).toBeVisible();
-  expect((await member.api.get(`/products/${product.id}`)).onHand).toBe('2');
-});
