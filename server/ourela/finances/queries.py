@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import date
+from decimal import Decimal
 from uuid import UUID
 
 from dateutil.relativedelta import relativedelta
@@ -84,8 +85,15 @@ _IS_OWN_IN_PERIOD = (_ENTRIES.member_id == MEMBER_ID, _ENTRIES.day.between(START
 _OWN_ENTRIES = select_columns(*(_ENTRIES[name] for name in Entry.model_fields)).where(
     *_IS_OWN_IN_PERIOD, _ENTRIES.currency == CURRENCY
 )
+_IS_OWN_ACTIVE = (col(Order.member_id) == MEMBER_ID, IS_ACTIVE)
 _OWED = select_columns(func.coalesce(func.sum(BALANCE), 0)).where(
-    col(Order.member_id) == MEMBER_ID, col(Order.currency) == CURRENCY, IS_ACTIVE
+    *_IS_OWN_ACTIVE, col(Order.currency) == CURRENCY
+)
+_OWED_BY_CURRENCY = (
+    select(Order.currency, func.sum(BALANCE))
+    .where(*_IS_OWN_ACTIVE)
+    .group_by(Order.currency)
+    .order_by(Order.currency)
 )
 SUMMARY = select_columns(
     func.coalesce(func.sum(_ENTRIES.amount - _ENTRIES.tax), 0).label("net_amount"),
@@ -130,14 +138,17 @@ async def get_report(
         for first_day in (period.start + relativedelta(months=n) for n in range(MONTH_COUNT))
     } | {row.month: row for row in rows if row.currency == currency}
     defaults = await get_defaults(session, caller.id)
-    owed = await session.exec(_OWED, params={"member_id": caller.id, "currency": currency})
+    owed_rows = await session.exec(_OWED_BY_CURRENCY, params={"member_id": caller.id})
+    owed_amounts = {code: amount for code, amount in owed_rows if amount}
     return MoneyReport(
         **dict(months[month.replace(day=1)]) | {"currency": currency},
         months=list(months.values()),
-        owed_amount=owed.one()[0],
+        owed_amount=owed_amounts.get(currency, Decimal(0)),
         goal_amount=defaults.monthly_pay if currency == caller.currency else None,
         currencies=list(
-            dict.fromkeys([caller.currency, currency, *(row.currency for row in rows)])
+            dict.fromkeys(
+                [caller.currency, currency, *(row.currency for row in rows), *owed_amounts]
+            )
         ),
     )
 

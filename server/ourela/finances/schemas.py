@@ -35,7 +35,7 @@ class MoneyReport(MonthTotals, CurrencyModel):
     months: list[MonthTotals] = Field(description="Twelve, oldest first, with `month` among them.")
     owed_amount: MoneyText = Field(description="Today, whatever the month.")
     goal_amount: MoneyText | None
-    currencies: list[str] = Field(description="Hers, and any other with an amount in `months`.")
+    currencies: list[str] = Field(description="Hers, and any other that is owed or is in `months`.")
 
 
 class Entry(ApiModel):

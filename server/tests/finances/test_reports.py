@@ -115,6 +115,13 @@ def test_currencies_are_not_added_together(database, member):
     assert [report["expenseAmount"] for report in reports] == ["7.00", "10.00"]
 
 
+def test_earlier_currency_is_offered_while_an_order_in_it_is_owed(database, member):
+    create_order(member)
+    update_member(database, member, currency="EUR")
+
+    assert get_report(member)["currencies"] == ["EUR", "USD"]
+
+
 def test_another_members_money_is_left_out(other_member, order):
     assert {month["netAmount"] for month in get_report(other_member)["months"]} == {"0.00"}
 
