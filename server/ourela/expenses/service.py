@@ -114,6 +114,8 @@ async def update_expense(
         expense.repeat_day = None
     changes = body.get_changes()
     is_monthly = changes.pop("is_monthly", expense.next_on is not None)
+    if not is_monthly and not await _list_other_dates(session, expense):
+        expense.series_id = None
     _set_repetition(session, expense.sqlmodel_update(changes), is_monthly, caller.today)
 
 

@@ -84,6 +84,14 @@ def test_edit_that_would_repeat_a_month_is_refused(member, rent, index, changes)
     assert patch_entry(member, index, **changes).status_code == 422
 
 
+def test_expense_that_never_repeated_is_not_listed_as_monthly_once_ended(member):
+    create_expense(member, spentOn="2040-03-31", isMonthly=True)
+
+    patch_entry(member, 0, isMonthly=False)
+
+    assert list_values(member, "isMonthly") == [False]
+
+
 def test_repeated_create_stores_one_series(member):
     expense_id = str(uuid4())
 
