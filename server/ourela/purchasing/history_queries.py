@@ -1,11 +1,13 @@
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import and_, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from ourela.auth.caller import Caller
 from ourela.core.pagination import Page, PageQuery
 from ourela.core.reads import select_columns
 from ourela.orders.models import Order
+from ourela.plans.models import Module
 from ourela.pricing.movements.models import StockMovement
 from ourela.pricing.supplies.models import Supply
 from ourela.purchasing.models import Purchase
@@ -19,8 +21,10 @@ _PURCHASE_PAGE = PageQuery(
 
 
 async def list_movements(
-    session: AsyncSession, item: StockItem, *, cursor: str | None, limit: int
+    session: AsyncSession, caller: Caller, item: StockItem, *, cursor: str | None, limit: int
 ) -> Page[MovementResponse]:
+    """Without Orders in the plan, a movement does not name its order."""
+    is_visible_order = and_(Order.id == StockMovement.order_id, Module.ORDERS in caller.modules)
     item_column = StockMovement.supply_id if isinstance(item, Supply) else StockMovement.product_id
     statement = (
         select_columns(
@@ -28,11 +32,11 @@ async def list_movements(
             StockMovement.kind,
             StockMovement.qty,
             StockMovement.created_at,
-            StockMovement.order_id,
+            col(Order.id).label("order_id"),
             col(Order.number).label("order_number"),
             Order.client_name,
         )
-        .outerjoin_from(StockMovement, Order)
+        .outerjoin_from(StockMovement, Order, is_visible_order)
         .where(col(item_column) == item.id)
     )
     return await _MOVEMENT_PAGE.fetch_page(session, statement, cursor=cursor, limit=limit)

@@ -74,7 +74,7 @@ async def list_supply_movements(
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[MovementResponse]:
     supply = await get_own_record(session, Supply, member_id=caller.id, record_id=supply_id)
-    return await history_queries.list_movements(session, supply, cursor=cursor, limit=limit)
+    return await history_queries.list_movements(session, caller, supply, cursor=cursor, limit=limit)
 
 
 @router.get("/products/{product_id}/stock-movements", tags=["products"])
@@ -86,4 +86,6 @@ async def list_product_movements(
     limit: PageSize = DEFAULT_PAGE_SIZE,
 ) -> Page[MovementResponse]:
     product = await get_own_record(session, Product, member_id=caller.id, record_id=product_id)
-    return await history_queries.list_movements(session, product, cursor=cursor, limit=limit)
+    return await history_queries.list_movements(
+        session, caller, product, cursor=cursor, limit=limit
+    )

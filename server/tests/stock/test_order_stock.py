@@ -2,8 +2,10 @@ from decimal import Decimal
 from uuid import UUID
 
 import pytest
+from sqlmodel import update
 
 from ourela.orders.models import Order, OrderStatus
+from ourela.plans.models import Plan
 from tests.support.pricing import create_product, create_supply
 from tests.support.sales import create_order, get_date, patch_order, read_json, run_concurrently
 from tests.support.stock import (
@@ -33,6 +35,22 @@ def test_uncounted_items_get_no_movements(member):
 
     assert list_movements(member, supply) == []
     assert not order["hasReturnableStock"]
+
+
+@pytest.mark.parametrize(
+    ("modules", "expected_values"),
+    [(["pricing", "orders"], (1, "Helena")), (["pricing"], (None, None))],
+)
+def test_movement_names_its_order_only_with_the_orders_module(
+    member, database, linen, apron, modules, expected_values
+):
+    start_order(member, apron, 2)
+    database.exec(update(Plan).values(modules=modules))
+    database.commit()
+
+    movement = list_movements(member, linen)[0]
+
+    assert (movement["orderNumber"], movement["clientName"]) == expected_values
 
 
 def test_reduced_line_keeps_its_finished_pieces(member, linen, apron):
