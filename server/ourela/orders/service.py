@@ -45,7 +45,7 @@ async def lock_order(session: AsyncSession, caller: Caller, order_id: UUID) -> O
 
 
 def extend_search_text(order: Order) -> None:
-    """Add to the text that `refresh_sale` wrote what only an order is searched by."""
+    """Add to the text of `write_search_text` what only an order is searched by."""
     order.search_text = normalize_search_text(
         order.search_text, format_sale_number(order.number), order.notes, order.private_note
     )

@@ -16,9 +16,10 @@ from ourela.quotes.links import create_link
 from ourela.quotes.models import Quote, QuoteItem, QuoteStatus
 from ourela.quotes.options import select_lines
 from ourela.quotes.status import check_status
+from ourela.sales.clients import transfer_client
 from ourela.sales.models import Line, Sale
 from ourela.sales.numbers import allocate_number
-from ourela.sales.service import load_lines, store_sale, write_totals
+from ourela.sales.service import load_lines, store_sale, write_search_text, write_totals
 
 DEFAULT_LEAD_TIME = timedelta(days=14)
 ORDER_FIELDS = Sale.model_fields.keys() - {"id", "version", "request_digest", "created_at"}
@@ -83,7 +84,9 @@ async def _create_order(
         OrderItem(**line.model_dump(include=ORDER_LINE_FIELDS), order_id=order.id)
         for line in quote_lines
     ]
+    write_search_text(order, lines, number=quote.number)
     extend_search_text(order)
+    await transfer_client(session, quote, order)
     await store_sale(session, order, lines)
     return order
 

@@ -37,6 +37,14 @@ async def link_existing_client(session: AsyncSession, sale: Sale, client_id: UUI
     return client
 
 
+async def transfer_client(session: AsyncSession, quote: Sale, order: Sale) -> None:
+    """Make `order` the client's latest sale, and her source sale if `quote` was."""
+    if quote.client_id and (client := await _lock_client(session, quote, quote.client_id)):
+        client.last_sale_at = get_now()
+        if client.source_sale_id == quote.id:
+            client.source_sale_id = order.id
+
+
 async def _link_picked_client(
     session: AsyncSession, sale: Sale, client_id: UUID, body: SaleInput
 ) -> Client:

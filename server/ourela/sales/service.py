@@ -127,16 +127,20 @@ def write_totals(sale: Sale, included_lines: Sequence[Line]) -> None:
     sale.item_count = len(included_lines)
 
 
-def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
-    """Check the totals of `sale`, and write the columns that derive from `lines`."""
-    write_totals(sale, [line for line in lines if line.is_included])
-    _check_totals(sale, lines, locale)
+def write_search_text(sale: Sale, lines: Sequence[Line], *, number: int | None) -> None:
     sale.search_text = normalize_search_text(
         sale.client_name,
         sale.client_contact,
         format_sale_number(number) if number else None,
         *(line.description for line in lines),
     )
+
+
+def refresh_sale(sale: Sale, lines: Sequence[Line], *, number: int | None, locale: str) -> None:
+    """Check the totals of `sale`, and write the columns that derive from `lines`."""
+    write_totals(sale, [line for line in lines if line.is_included])
+    _check_totals(sale, lines, locale)
+    write_search_text(sale, lines, number=number)
 
 
 async def store_sale(session: AsyncSession, sale: Sale, lines: Sequence[Line]) -> None:

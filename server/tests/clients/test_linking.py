@@ -111,6 +111,23 @@ def test_order_keeps_the_client_of_its_quote(member):
     assert order["clientId"] == quote["clientId"]
 
 
+def test_name_corrected_on_the_order_renames_the_client_that_its_quote_created(member):
+    quote = create_quote(member, "accepted", clientName="Beatrz")
+
+    read_json(patch_order(member, {"id": quote["orderId"]}, clientId=None, clientName="Beatriz"))
+
+    assert list_client_names(member, "/clients") == ["Beatriz"]
+
+
+def test_accepted_quote_makes_its_client_the_most_recent(member):
+    quote = create_quote(member, "sent", clientName="Beatriz")
+    create_quote(member, clientName="Helena")
+
+    read_json(member.post(f"/quotes/{quote['id']}/accept"))
+
+    assert list_client_names(member, "/clients") == ["Beatriz", "Helena"]
+
+
 def test_edit_does_not_recreate_a_deleted_client(member):
     quote = create_quote(member)
     member.delete(f"/clients/{quote['clientId']}")

@@ -8,12 +8,14 @@ from ourela.plans.models import Module
 from tests.support.members import create_member, update_member
 from tests.support.sales import (
     backdate_validity,
+    build_line,
     create_quote,
     create_quote_in_status,
     get_client_path,
     get_date,
     get_quote,
     list_client_names,
+    read_json,
     run_concurrently,
 )
 
@@ -94,6 +96,17 @@ def test_accept_chooses_due_date(member, delivery_days, due_days, expected_days)
     order = member.post(f"/quotes/{quote['id']}/accept", json=body).json()
 
     assert order["dueDate"] == get_date(expected_days)
+
+
+@pytest.mark.parametrize(("query", "expected_count"), [("veil", 1), ("gloves", 0)])
+def test_order_is_found_only_by_the_chosen_options(member, query, expected_count):
+    options = [build_line(description=name, isOptional=True) for name in ("Veil", "Gloves")]
+    quote = create_quote(member, "sent", items=[build_line(), *options])
+    body = {"selectedItemIds": [quote["items"][1]["id"]]}
+
+    read_json(member.post(f"/quotes/{quote['id']}/accept", json=body))
+
+    assert len(list_client_names(member, "/orders", q=query)) == expected_count
 
 
 def test_accept_after_the_delivery_date_uses_the_default_lead_time(member):
