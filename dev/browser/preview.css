@@ -15,4 +15,6 @@ textarea {
 
 :root {
   color-scheme: light dark;
+  /* On a phone, rem does not follow the text size. */
+  font-size: 16px;
 }

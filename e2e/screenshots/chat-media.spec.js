@@ -10,13 +10,7 @@ const {
   uploadDemoFile,
 } = require('../support/chat');
 const { openApp, startSession, updateMember } = require('../support/members');
-const {
-  capture,
-  captureDialog,
-  expect,
-  failRequests,
-  test: baseTest,
-} = require('../support/screenshots');
+const { capture, expect, failRequests, test: baseTest } = require('../support/screenshots');
 
 const test = baseTest.extend(chatFixtures);
 
@@ -97,7 +91,9 @@ test('recording', async ({ page, context, ana, bia, room }) => {
   await capture(page, 'chat/video-viewer');
   await getButton(page, 'Close').click();
   await context.grantPermissions([]);
-  await captureDialog(page, getButton(page, 'Record a voice message'), 'chat/microphone-denied');
+  await getButton(page, 'Record a voice message').click();
+  await page.getByRole('dialog').last().waitFor();
+  await capture(page, 'chat/microphone-denied');
   await page.goto('/community?tab=files');
   await getButton(page, /^Voice message Ana/).click();
   await capture(page, 'chat/voice-sheet');

@@ -21,6 +21,17 @@ test('conflicting edit', async ({ page }) => {
   await capture(page, 'corrections/product-conflict');
 });
 
+test('saving a product that was deleted elsewhere', async ({ page }) => {
+  const member = await createMember();
+  const path = `/products/${(await createProduct(member, await createSupply(member))).id}`;
+  await openApp(page, member, path);
+  await getField(page, 'Quantity of Linen').fill('2');
+  await member.api.delete(path);
+  await getButton(page, 'Save').click();
+  await getText(page, /It may have been deleted/).waitFor();
+  await capture(page, 'corrections/product-deleted');
+});
+
 test('replaced quote and outdated draft', async ({ page }) => {
   const member = await createMember();
   const quote = await createSentQuote(member);

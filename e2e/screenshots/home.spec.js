@@ -10,6 +10,8 @@ test('Home states', async ({ page, context }) => {
   await getButton(page, /Left after costs/).click();
   await capture(page, 'home/hidden-amounts');
   await getButton(page, /Left after costs/).click();
+  await getButton(page, /^Academy, Lesson/).scrollIntoViewIfNeeded();
+  await capture(page, 'home/modules');
   await page.mouse.move(200, 400);
   await page.mouse.wheel(0, 2000);
   await capture(page, 'home/scrolled');

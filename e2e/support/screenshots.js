@@ -1,12 +1,16 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
+const { listTranslations } = require('./languages');
 const { API_URL } = require('./servers');
 const { expect, test: baseTest } = require('./test');
 const { applyTextScale } = require('./textScale');
+const { translateTexts } = require('./textTranslation');
 
 const SCREEN_WIDTH = process.env.SCREEN_WIDTH ?? 390;
 const TEXT_SCALE = Number(process.env.TEXT_SCALE ?? 1);
 const SCREEN_LANGUAGE = process.env.SCREEN_LANGUAGE ?? 'en';
+const IS_TRANSLATED = SCREEN_LANGUAGE !== 'en';
+const TRANSLATIONS = IS_TRANSLATED ? listTranslations(SCREEN_LANGUAGE) : [];
 const COLOR_SCHEMES = process.env.COLOR_SCHEME ? [process.env.COLOR_SCHEME] : ['dark', 'light'];
 const OUTPUT_DIRECTORY = `screenshots/${SCREEN_LANGUAGE}-${SCREEN_WIDTH}-wide-${TEXT_SCALE}x-text`;
 const PHONE_INSETS = { top: 47, bottom: 34 };
@@ -55,30 +59,30 @@ function changeLanguage(page, language) {
   }, language);
 }
 
+/** The remaining English texts are translated only for the image; axe checks the page as rendered. */
+async function saveScreenshot(page, options) {
+  const frames = IS_TRANSLATED ? page.frames() : [];
+  const restoreHandles = await Promise.all(
+    frames.map((frame) => frame.evaluateHandle(translateTexts, TRANSLATIONS)),
+  );
+  await page.evaluate(applyTextScale, TEXT_SCALE);
+  await waitUntilSettled(page);
+  await page.screenshot(options);
+  for (const handle of restoreHandles) await handle.evaluate((restoreTexts) => restoreTexts());
+}
+
 /** Save `<name>-light.png` and `<name>-dark.png`, and check each with axe. */
 async function capture(page, name, options = {}) {
-  const isTranslated = SCREEN_LANGUAGE !== 'en';
-  const previousLanguage = isTranslated && (await changeLanguage(page, SCREEN_LANGUAGE));
+  const previousLanguage = IS_TRANSLATED && (await changeLanguage(page, SCREEN_LANGUAGE));
   // Chromium can drop the change event of a media query that a render is reading.
   await waitUntilSettled(page);
   for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(applyTextScale, TEXT_SCALE);
-    await waitUntilSettled(page);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`, ...options });
+    const path = `${OUTPUT_DIRECTORY}/${name}-${colorScheme}.png`;
+    await saveScreenshot(page, { path, ...options });
     expect.soft(await findSeriousViolations(page), `axe: ${name}, ${colorScheme}`).toEqual([]);
   }
-  if (isTranslated) await changeLanguage(page, previousLanguage);
-}
-
-/** A dialog keeps the language that it opened in, so `button` is pressed in SCREEN_LANGUAGE. */
-async function captureDialog(page, button, name) {
-  const element = await button.elementHandle();
-  const previousLanguage = await changeLanguage(page, SCREEN_LANGUAGE);
-  await element.click();
-  await page.getByRole('dialog').last().waitFor();
-  await capture(page, name);
-  await changeLanguage(page, previousLanguage);
+  if (IS_TRANSLATED) await changeLanguage(page, previousLanguage);
 }
 
 function matchApiPath(path) {
@@ -98,6 +102,10 @@ const test = baseTest.extend({
   page: async ({ page, context }, provideFixture) => {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    // The browser's text size, which server-rendered pages follow.
+    await session.send('Page.setFontSizes', {
+      fontSizes: { standard: Math.round(16 * TEXT_SCALE) },
+    });
     // Read by dev/browser/fontScale.js.
     await context.addInitScript(`globalThis.fontScale = ${TEXT_SCALE}`);
     // A reload starts without the stored cache, so that it shows the loading and error states.
@@ -108,7 +116,6 @@ const test = baseTest.extend({
 
 module.exports = {
   capture,
-  captureDialog,
   expect,
   failRequests,
   matchApiPath,
