@@ -6,6 +6,22 @@
   display: none !important;
 }
 
+/* iOS follows the phone's text size only through this font. Android always does. */
+@supports (-webkit-touch-callout: none) {
+  @media screen {
+    html {
+      font: -apple-system-body;
+    }
+  }
+}
+
+/* A document has the same size on paper for every reader. */
+@media print {
+  html {
+    font-size: 16px;
+  }
+}
+
 body {
   background: var(--background);
   color: var(--foreground);
@@ -33,7 +49,7 @@ strong {
   display: flex;
   flex-direction: column;
   gap: 16px;
-  max-width: 560px;
+  max-width: 35rem;
   margin: 0 auto;
   padding: 24px 16px calc(32px + env(safe-area-inset-bottom));
 }
@@ -72,9 +88,10 @@ strong {
   text-decoration: none;
 }
 
+/* The viewport limits how far large type grows with the text size, so that a long word fits. */
 .display {
   padding: 0 4px;
-  font-size: 2rem;
+  font-size: clamp(32px, 10vw, 2rem);
   font-weight: 700;
   line-height: 1.16;
   letter-spacing: -1.2px;
@@ -88,13 +105,13 @@ strong {
   font-weight: 700;
 }
 .title {
-  font-size: 1.6875rem;
+  font-size: clamp(27px, 9.5vw, 1.6875rem);
   font-weight: 700;
   line-height: 1.19;
   letter-spacing: -0.9px;
 }
 .heading {
-  font-size: 1.25rem;
+  font-size: clamp(20px, 9vw, 1.25rem);
   font-weight: 700;
   line-height: 1.25;
   letter-spacing: -0.6px;
@@ -124,7 +141,7 @@ strong {
   margin-top: 0.75em;
 }
 .prose :is(h1, h2, h3) {
-  font-size: 1.25rem;
+  font-size: clamp(20px, 9vw, 1.25rem);
   line-height: 1.25;
   letter-spacing: -0.6px;
 }

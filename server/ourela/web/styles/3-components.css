@@ -53,7 +53,7 @@
   justify-content: center;
   gap: 8px;
   min-height: 52px;
-  padding: 0 24px;
+  padding: 4px 24px;
   border: 0;
   border-radius: 26px;
   background: var(--accent);
@@ -62,6 +62,8 @@
   font-size: 1rem;
   font-weight: 700;
   letter-spacing: -0.3px;
+  line-height: 1.2;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
@@ -188,7 +190,7 @@
 }
 .field-error .icon {
   width: 16px;
-  height: 18px;
+  height: 1.4em;
 }
 
 .upload-progress {
@@ -211,7 +213,7 @@
 }
 
 .dialog {
-  width: min(384px, 100% - 48px);
+  width: min(24rem, 100% - 48px);
   margin: auto;
   padding: 24px 20px 20px;
   border: 1px solid var(--muted);
@@ -228,7 +230,7 @@
   flex-direction: column;
   align-items: center;
   gap: 8px;
-  max-width: 340px;
+  max-width: 21.25rem;
   margin: 0 auto;
   padding: 24px 0;
   text-align: center;

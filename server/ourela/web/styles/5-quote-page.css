@@ -6,7 +6,7 @@
   .quote-page main {
     display: flex;
     flex-direction: column;
-    max-width: 560px;
+    max-width: 35rem;
     min-height: 100dvh;
     margin: 0 auto;
     padding: 24px 16px 0;
@@ -98,7 +98,7 @@
     height: 56px;
   }
   .quote-page .quote-description {
-    flex: 1 1 50%;
+    flex: 1 1 8rem;
     font-size: 1rem;
     letter-spacing: -0.3px;
   }
@@ -131,7 +131,12 @@
   .quote-page .quote-options {
     padding-block: 2px;
   }
+  .quote-page .quote-option-text {
+    flex-basis: 5rem;
+  }
   .quote-page .quote-option {
+    flex-wrap: wrap;
+    row-gap: 4px;
     min-height: 60px;
     cursor: pointer;
   }
@@ -191,6 +196,9 @@
   .quote-page .quote-totals dd {
     margin-left: auto;
   }
+  .quote-page .quote-total dd {
+    font-size: clamp(25px, 9vw, 1.7em);
+  }
   .quote-page .quote-facts:not(.paper-only) {
     display: block;
     order: 1;
@@ -198,7 +206,9 @@
   }
   .quote-page .quote-facts > :not(.paper-only) {
     display: flex;
+    flex-wrap: wrap;
     justify-content: space-between;
+    column-gap: 16px;
     padding: 3px 0;
   }
   .quote-page .quote-facts dd {
@@ -252,6 +262,7 @@
   }
   .quote-answers p {
     display: flex;
+    flex-wrap: wrap;
     justify-content: space-between;
     width: 100%;
     padding: 0 4px;
@@ -262,15 +273,15 @@
     font-weight: 500;
   }
   .quote-answers .button {
+    flex-grow: 1;
     padding-inline: clamp(12px, 20vw - 52px, 24px);
-    white-space: nowrap;
   }
   .quote-answers .button:last-child {
-    flex: 1;
+    flex-grow: 99;
   }
 
   .quote-dialog {
-    width: min(400px, 100% - 32px);
+    width: min(25rem, 100% - 32px);
     margin: auto;
     padding: 24px 20px 20px;
     border: 0;
@@ -280,5 +291,20 @@
   }
   .quote-dialog::backdrop {
     background: rgb(0 0 0 / 55%);
+  }
+}
+
+/* Large text on a phone. */
+@media screen and (max-width: 17em) {
+  .quote-page .quote-header:has(.quote-logo) {
+    flex-wrap: wrap;
+    justify-content: space-between;
+  }
+  .quote-page .quote-logo + .quote-atelier {
+    flex-basis: 100%;
+    order: 1;
+  }
+  .quote-answers {
+    position: static;
   }
 }

@@ -24,7 +24,7 @@
     align-items: center;
     gap: 6px;
     color: var(--secondary);
-    font-size: 0.75rem;
+    font-size: clamp(12px, 4vw, 0.75rem);
     text-align: center;
   }
   .order-steps .icon-circle {
@@ -69,7 +69,7 @@
   }
   .order-due-amount {
     color: var(--on-inverse);
-    font-size: 1.6875rem;
+    font-size: clamp(27px, 9.5vw, 1.6875rem);
     font-weight: 700;
     letter-spacing: -0.9px;
     white-space: nowrap;
@@ -77,7 +77,7 @@
   .order-due .button,
   .order-payment .button {
     min-height: 44px;
-    padding: 0 18px;
+    padding: 4px 18px;
     font-size: 0.9375rem;
   }
   .order-due .button {
@@ -100,14 +100,21 @@
     background: var(--surface);
   }
   .quote-page .order-rows li {
+    flex-wrap: wrap;
+    row-gap: 0;
     padding: 12px 0;
   }
   .quote-page .order-rows li:last-child {
     border: 0;
   }
   .quote-page .order-rows li > div {
+    flex-basis: 6.5rem;
     flex-direction: column;
     gap: 0;
+  }
+  .order-row-figure,
+  .order-dates a {
+    margin-left: auto;
   }
   .quote-page :is(.order-row-title, .order-row-figure) {
     font-size: 1rem;
@@ -123,6 +130,7 @@
     place-content: center;
     min-width: 48px;
     min-height: 48px;
+    padding: 4px 8px;
     border-radius: 14px;
     background: var(--muted);
     font-size: 0.6875rem;

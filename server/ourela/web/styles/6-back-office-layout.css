@@ -1,8 +1,8 @@
 .office {
   display: grid;
-  grid-template-columns: 232px minmax(0, 1fr);
+  grid-template-columns: minmax(232px, max-content) minmax(0, 1fr);
   gap: 24px;
-  max-width: 1180px;
+  max-width: 73.75rem;
   margin: 0 auto;
   padding: 24px 24px 48px 16px;
 }
@@ -44,10 +44,10 @@
   color: var(--on-accent);
 }
 .office-sidebar .count {
-  min-width: 22px;
+  min-width: 1.375rem;
   margin-left: auto;
   padding: 2px 6px;
-  border-radius: 11px;
+  border-radius: 1rem;
   background: var(--accent);
   color: var(--on-accent);
   font-size: 0.75rem;
@@ -68,24 +68,25 @@
 }
 .office-header {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   gap: 14px;
   margin-bottom: 4px;
   padding: 0 4px;
 }
 .office-header > div {
-  flex: 1;
+  flex: 1 1 9.375rem;
 }
 .office-form {
-  max-width: 640px;
+  max-width: 40rem;
 }
 .office-sign-in {
-  max-width: 420px;
+  max-width: 26.25rem;
   padding-top: 14vh;
 }
 
 /* In a lower window, the menu has to scroll with the page. */
-@media (min-width: 761px) and (min-height: 700px) {
+@media (min-width: 47.51em) and (min-height: 43.75em) {
   .office-sidebar {
     position: sticky;
     top: 24px;
@@ -93,7 +94,7 @@
   }
 }
 
-@media (max-width: 760px) {
+@media (max-width: 47.5em) {
   .office {
     grid-template-columns: minmax(0, 1fr);
     gap: 16px;
@@ -120,12 +121,6 @@
     width: auto;
     padding: 0 16px;
     background: var(--surface);
-  }
-  .office-header {
-    flex-wrap: wrap;
-  }
-  .office-header > div {
-    flex-basis: 150px;
   }
   .office-sidebar nav .icon {
     display: none;

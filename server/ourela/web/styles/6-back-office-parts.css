@@ -1,7 +1,8 @@
 .button.compact {
   flex: none;
+  max-width: 100%;
   min-height: 44px;
-  padding: 0 18px;
+  padding: 4px 18px;
   font-size: 0.9375rem;
 }
 .button-row {
@@ -35,7 +36,7 @@
 .search input {
   flex: 1;
   min-width: 0;
-  height: 46px;
+  min-height: 46px;
   border: 0;
   outline: 0;
   background: none;
@@ -107,16 +108,16 @@
   min-width: 0;
 }
 .row-body > .row-text {
-  flex-basis: 140px;
+  flex-basis: 8.75rem;
 }
 .report-heading {
   flex-wrap: wrap;
 }
 .report-heading .row-text {
-  flex-basis: 180px;
+  flex-basis: 11.25rem;
 }
 .row-cell {
-  width: clamp(110px, 10.5vw, 132px);
+  width: clamp(6.875rem, 10.5vw, 8.25rem);
 }
 a.row:hover strong {
   color: var(--accent-text);
@@ -135,6 +136,7 @@ a.row:hover strong {
 }
 .avatar {
   border-radius: 50%;
+  font-size: 15px;
   font-weight: 700;
 }
 .avatar.tone-0 {
@@ -161,7 +163,7 @@ a.row:hover strong {
 }
 .figures .card {
   display: flex;
-  flex: 1 1 110px;
+  flex: 1 1 6.875rem;
   flex-direction: column;
   justify-content: space-between;
   color: inherit;
@@ -184,7 +186,7 @@ fieldset.field legend {
 }
 .checkbox-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(140px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(8.75rem, 100%), 1fr));
   padding: 0 4px;
 }
 .form-image {

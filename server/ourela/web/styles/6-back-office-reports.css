@@ -8,7 +8,7 @@
 }
 
 .figures .weekly-chart {
-  flex-basis: 220px;
+  flex-basis: 13.75rem;
 }
 .weekly-chart svg {
   margin-top: 10px;

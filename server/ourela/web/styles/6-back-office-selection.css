@@ -1,3 +1,7 @@
+.member-list .row {
+  flex-wrap: wrap;
+  row-gap: 4px;
+}
 .member-list .row-heading {
   padding: 4px 0;
 }
@@ -8,6 +12,7 @@
   margin: 0 -10px;
 }
 .member-list a.row-text {
+  flex-basis: 5.5rem;
   justify-content: center;
   min-height: 44px;
   color: inherit;
@@ -18,6 +23,7 @@
 }
 .member-list .row-cell {
   flex: none;
+  margin-left: auto;
   font-size: 0.875rem;
 }
 
@@ -49,7 +55,7 @@
 }
 .selection-bar .button {
   flex-grow: 1;
-  padding: 0 14px;
+  padding-inline: 14px;
   font-size: 0.875rem;
 }
 .button.on-inverse {
@@ -58,10 +64,16 @@
 }
 
 .row-choice {
-  flex: 0 0 min(200px, 58%);
+  flex: 1 1 9rem;
+}
+.row:has(> .row-choice) {
+  flex-wrap: wrap;
+}
+.row:has(> .row-choice) > .row-text {
+  flex: 1 1 6rem;
 }
 .row-body .row-choice {
-  flex: 0 1 260px;
+  flex: 0 1 16.25rem;
   min-width: 0;
 }
 .one-line {

@@ -3,7 +3,7 @@
   row-gap: 0;
 }
 [data-sortable] > .row-text {
-  flex: 1 1 180px;
+  flex: 1 1 11.25rem;
 }
 .row-controls {
   display: flex;

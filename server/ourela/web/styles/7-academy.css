@@ -1,11 +1,5 @@
-/* An iOS WebView follows the phone's text size only through this font. Android's always does. */
-@supports (-webkit-touch-callout: none) {
-  html:has(.lesson) {
-    font: -apple-system-body;
-  }
-}
 .lesson {
-  max-width: 640px;
+  max-width: 40rem;
   padding: 8px 20px 24px;
 }
 .lesson header p {
@@ -106,7 +100,7 @@
   background: #000000;
 }
 
-@media (max-width: 760px) {
+@media (max-width: 47.5em) {
   .ordered-row .badge.success,
   .ordered-row span.thumbnail {
     display: none;

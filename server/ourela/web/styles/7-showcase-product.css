@@ -76,12 +76,16 @@
   justify-content: space-between;
   gap: 4px 12px;
 }
+.product-layout .showcase-actions {
+  flex-wrap: nowrap;
+  align-items: center;
+}
 .product-layout .showcase-actions .icon-button {
   flex: 0 0 52px;
 }
 
 /* The actions stay at the bottom of a phone's screen, and the operator's footer lies above them. */
-@media (max-width: 639.98px) {
+@media (max-width: 39.99em) {
   .product-layout {
     display: contents;
   }
@@ -90,7 +94,7 @@
   }
 }
 
-@media (min-width: 640px) {
+@media (min-width: 40em) {
   .product-layout {
     display: grid;
     grid-template: auto 1fr / minmax(0, 11fr) minmax(0, 10fr);

@@ -2,7 +2,7 @@
   min-height: 100dvh;
 }
 .showcase-wide {
-  max-width: 880px;
+  max-width: 55rem;
 }
 .showcase-header {
   display: flex;
@@ -31,7 +31,7 @@
   border-radius: 50%;
   background: var(--accent-soft);
   color: var(--accent-text);
-  font-size: 1.375rem;
+  font-size: 22px;
   font-weight: 700;
   object-fit: cover;
 }
@@ -74,7 +74,7 @@
 }
 .showcase-actions .button {
   flex-grow: 1;
-  padding: 0 14px;
+  padding-inline: 14px;
 }
 .showcase-actions .button:not(.secondary) {
   flex-grow: 3;
@@ -82,7 +82,7 @@
 
 .showcase-grid {
   display: grid;
-  grid-template-columns: repeat(2, minmax(0, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(max(8rem, 40%), 100%), 1fr));
   gap: 10px;
 }
 .showcase-product {
@@ -117,7 +117,7 @@
   object-fit: cover;
 }
 
-@media (min-width: 640px) {
+@media (min-width: 40em) {
   .showcase {
     padding-top: 40px;
   }
@@ -131,7 +131,7 @@
     margin-left: 20px;
   }
   .showcase-wide .showcase-actions {
-    max-width: 380px;
+    max-width: 23.75rem;
     margin-bottom: 12px;
   }
   .showcase-grid {
@@ -164,7 +164,7 @@
   width: 100%;
 }
 html:has(.fixed-actions) {
-  scroll-padding-bottom: 120px;
+  scroll-padding-bottom: 7.5rem;
 }
 
 .contact-button {
