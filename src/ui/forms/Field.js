@@ -7,11 +7,12 @@ import { Text } from '../content/Text';
 import { mergeClasses, useIsLargeText } from '../theme';
 
 export function FieldError({ message, className }) {
+  const isLargeText = useIsLargeText();
   if (!message) return null;
   return (
     <View role="alert" className={mergeClasses('flex-row gap-1.5 px-1', className)}>
-      <View className="pt-0.5">
-        <Icon icon={CircleAlert} size={14} color="danger" />
+      <View className={isLargeText ? 'pt-1.5' : 'pt-0.5'}>
+        <Icon icon={CircleAlert} size={isLargeText ? 20 : 14} color="danger" />
       </View>
       <Text variant="small" className="flex-1 text-danger">
         {message}

@@ -5,12 +5,14 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { formatDate } from '../../../lib/dates';
 import { LinkButton } from '../../../ui/controls/Button';
 import { EmptyState } from '../../../ui/content/EmptyState';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { Row, RowIcon } from '../../../ui/content/Row';
+import { useIsLargeText } from '../../../ui/theme';
 import { useModerationLog } from '../api';
 import { useUnmute } from './useUnmute';
 import { MuteSheet } from './MuteSheet';
@@ -27,6 +29,7 @@ function LogRow({ entry, onMute, onUnmute }) {
   const { t } = useTranslation('moderation');
   const { textKey, icon, tone } = ACTION_APPEARANCES[action];
   const name = subject.displayName;
+  const isLargeText = useIsLargeText();
 
   function renderAction() {
     if (isMuteActive)
@@ -42,8 +45,10 @@ function LogRow({ entry, onMute, onUnmute }) {
       titleLines={8}
       subtitleLines={2}
       subtitle={`${moderator.displayName} · ${formatDate(createdAt, 'dayMonthTime')}`}
-      trailing={renderAction()}
-    />
+      trailing={isLargeText ? null : renderAction()}
+    >
+      {isLargeText ? <View className="items-start">{renderAction()}</View> : null}
+    </Row>
   );
 }
 
