@@ -10,6 +10,9 @@ const executablePath =
   execSync('command -v chromium || command -v chromium-browser').toString().trim();
 
 const BROWSER_ARGUMENTS = ['--disable-background-networking', '--disable-quic'];
+// The browser's text size, which server-rendered pages follow.
+const FONT_SIZE = Math.round(16 * (process.env.TEXT_SCALE ?? 1));
+const FONT_SIZE_ARGUMENT = `--blink-settings=defaultFontSize=${FONT_SIZE}`;
 
 module.exports = defineConfig({
   timeout: 60_000,
@@ -35,7 +38,10 @@ module.exports = defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       timeout: 240_000,
-      use: { deviceScaleFactor: 1.5 },
+      use: {
+        deviceScaleFactor: 1.5,
+        launchOptions: { executablePath, args: [...BROWSER_ARGUMENTS, FONT_SIZE_ARGUMENT] },
+      },
     },
     {
       name: 'benchmarks',

@@ -2,11 +2,11 @@ const { readFile } = require('node:fs/promises');
 
 const { getButton, getText } = require('../support/actions');
 const { followLink } = require('../support/backOffice');
-const { createMember, openApp, startSession } = require('../support/members');
+const { createMember, openApp, startSession, uploadFile } = require('../support/members');
 const { captureBothSizes } = require('../support/pageScreenshots');
 const { capture, expect, test } = require('../support/screenshots');
 const { API_URL } = require('../support/servers');
-const { publishShowcase, uploadPhoto } = require('../support/showcase');
+const { publishShowcase } = require('../support/showcase');
 
 const LONG_NAME = 'Hand-embroidered cathedral veil in silk tulle with a Chantilly lace border, 4 m';
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
@@ -38,7 +38,7 @@ test('product pages', async ({ page }) => {
 test('products with six photos and with none', async ({ page, playwright }) => {
   const member = await createMember();
   const image = await readImage('atelier-cover');
-  const photoIds = await Promise.all(Array.from({ length: 6 }, () => uploadPhoto(member, image)));
+  const photoIds = await Promise.all(Array.from({ length: 6 }, () => uploadFile(member, image)));
   const description = 'Made to your measurements.\n\nIvory or white.';
   const products = [
     await member.api.post('/products', {
@@ -88,7 +88,7 @@ test('a showcase in Portuguese', async ({ page, playwright }) => {
     ['Véu catedral', 'bridal-veil', '1250'],
     ['Vestido de noiva', 'bridal-dress', '0'],
   ]) {
-    const photoIds = [await uploadPhoto(member, await readImage(stem))];
+    const photoIds = [await uploadFile(member, await readImage(stem))];
     const description = 'Tule de seda com barra enrolada à mão.';
     ids.push((await member.api.post('/products', { name, description, customPrice, photoIds })).id);
   }

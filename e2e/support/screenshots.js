@@ -1,7 +1,7 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 
 const { listTranslations } = require('./languages');
-const { API_URL } = require('./servers');
+const { failRequests, stallRequests } = require('./requests');
 const { expect, test: baseTest } = require('./test');
 const { applyTextScale } = require('./textScale');
 const { translateTexts } = require('./textTranslation');
@@ -85,27 +85,10 @@ async function capture(page, name, options = {}) {
   if (IS_TRANSLATED) await changeLanguage(page, previousLanguage);
 }
 
-function matchApiPath(path) {
-  return (url) => url.origin === API_URL && url.pathname === path;
-}
-
-/** Leave requests to an API `path` unanswered, for a loading state. `page.unrouteAll()` ends it. */
-function stallRequests(page, path) {
-  return page.route(matchApiPath(path), () => {});
-}
-
-function failRequests(page, path) {
-  return page.route(matchApiPath(path), (route) => route.abort());
-}
-
 const test = baseTest.extend({
   page: async ({ page, context }, provideFixture) => {
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
-    // The browser's text size, which server-rendered pages follow.
-    await session.send('Page.setFontSizes', {
-      fontSizes: { standard: Math.round(16 * TEXT_SCALE) },
-    });
     // Read by dev/browser/fontScale.js.
     await context.addInitScript(`globalThis.fontScale = ${TEXT_SCALE}`);
     // A reload starts without the stored cache, so that it shows the loading and error states.
@@ -118,7 +101,6 @@ module.exports = {
   capture,
   expect,
   failRequests,
-  matchApiPath,
   stallRequests,
   test,
 };

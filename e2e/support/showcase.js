@@ -1,5 +1,4 @@
 const { getButton, getField } = require('./actions');
-const { uploadFile } = require('./members');
 const { API_URL } = require('./servers');
 
 /** Publish `member`'s showcase through its editor's form, and return the public address. */
@@ -73,6 +72,5 @@ module.exports = {
   getChart,
   publishShowcase,
   sendQuoteRequest,
-  uploadPhoto: uploadFile,
   visitPage,
 };
