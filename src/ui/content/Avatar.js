@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { getInitials } from '../../lib/initials';
 import { Picture } from './Picture';
 import { Text } from './Text';
-import { mergeClasses, TONES } from '../theme';
+import { mergeClasses, TONES, useIsLargeText } from '../theme';
 
 const AVATAR_TONES = ['accent', 'info', 'success', 'warning'];
 
@@ -30,4 +30,9 @@ export function Avatar({ name, url, size = 44, tone = pickTone(name) }) {
       </Text>
     </View>
   );
+}
+
+/** An Avatar in a Row, which gives its width to the name when text is large. */
+export function RowAvatar(props) {
+  return useIsLargeText() ? null : <Avatar {...props} />;
 }

@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Button } from '../controls/Button';
 import { IconCircle } from './Icon';
 import { Text } from './Text';
-import { useColors } from '../theme';
+import { mergeClasses, useColors, useIsLargeText } from '../theme';
 
 function StitchedCircle({ icon }) {
   const { accent } = useColors();
@@ -32,8 +32,9 @@ function StitchedCircle({ icon }) {
 
 /** `action` holds the props of a Button. */
 export function EmptyState({ icon, title, message, action, children }) {
+  const padding = useIsLargeText() ? 'px-2 py-4' : 'px-6 py-12';
   return (
-    <View className="items-center gap-1.5 px-6 py-12">
+    <View className={mergeClasses('items-center gap-1.5', padding)}>
       <StitchedCircle icon={icon} />
       <Text variant="heading" role="heading" className="text-center">
         {title}

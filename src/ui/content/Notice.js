@@ -6,12 +6,28 @@ import { Text } from './Text';
 import { mergeClasses, TONES, useIsLargeText } from '../theme';
 import { Touchable } from '../controls/Touchable';
 
-/** A tinted message. With `onPress` it is a button; `action` is a control at its right. */
-export function Notice({ tone = 'accent', icon, title, message, action, onPress, className }) {
+/**
+ * A tinted message. With `onPress` it is a button; `action` is a control at its right.
+ * `isPinned` is for one outside the scrolling content, whose text grows less to leave that visible.
+ */
+export function Notice({
+  tone = 'accent',
+  icon,
+  title,
+  message,
+  action,
+  isPinned = false,
+  onPress,
+  className,
+}) {
   const { background, text, color } = TONES[tone];
   const Container = onPress ? Touchable : View;
   const isCalm = tone === 'accent' || tone === 'neutral';
   const isLargeText = useIsLargeText();
+  const textProps = {
+    className: isCalm ? undefined : text,
+    maxFontSizeMultiplier: isPinned ? 1.3 : 2,
+  };
   return (
     <Container
       onPress={onPress}
@@ -26,12 +42,12 @@ export function Notice({ tone = 'accent', icon, title, message, action, onPress,
       {icon && !isLargeText ? <Icon icon={icon} color={color} /> : null}
       <View className="flex-1 gap-px">
         {title ? (
-          <Text variant="strong" className={isCalm ? undefined : text}>
+          <Text variant="strong" {...textProps}>
             {title}
           </Text>
         ) : null}
         {message ? (
-          <Text variant="small" className={isCalm ? undefined : text}>
+          <Text variant="small" {...textProps}>
             {message}
           </Text>
         ) : null}

@@ -26,7 +26,6 @@ export function Row({
 }) {
   const Container = props.onPress ? Touchable : View;
   const isLargeText = useIsLargeText();
-  const lineFactor = isLargeText ? 2 : 1;
   return (
     <Container
       className={mergeClasses(
@@ -49,7 +48,7 @@ export function Row({
           >
             <Text
               variant="strong"
-              numberOfLines={titleLines * lineFactor}
+              numberOfLines={isLargeText ? titleLines * 2 : titleLines}
               className={mergeClasses('min-w-0 shrink', isDestructive && 'text-danger')}
             >
               {title}
@@ -57,7 +56,10 @@ export function Row({
             {titleAccessory}
           </View>
           {subtitle ? (
-            <Text variant="small" numberOfLines={subtitleLines * lineFactor}>
+            <Text
+              variant="small"
+              numberOfLines={isLargeText ? subtitleLines * 2 + 1 : subtitleLines}
+            >
               {subtitle}
             </Text>
           ) : null}

@@ -5,11 +5,16 @@ import { View } from 'react-native';
 import { Notice } from '../content/Notice';
 import { RefreshError } from '../layout/QueryView';
 
-export function ConflictNotice({ className }) {
+export function ConflictNotice({ isPinned, className }) {
   const { t } = useTranslation();
   return (
     <View role="alert" className={className}>
-      <Notice icon={RefreshCw} title={t('conflict.title')} message={t('conflict.message')} />
+      <Notice
+        isPinned={isPinned}
+        icon={RefreshCw}
+        title={t('conflict.title')}
+        message={t('conflict.message')}
+      />
     </View>
   );
 }
@@ -20,8 +25,8 @@ export function EditorNotices({ editor, query }) {
   const hasOwnError = query?.error && query.error.message !== editor.errors.root?.message;
   return (
     <>
-      {hasOwnError ? <RefreshError query={query} className="mx-4 mb-2.5" /> : null}
-      {editor.hasConflict ? <ConflictNotice className="mx-4 mb-2.5" /> : null}
+      {hasOwnError ? <RefreshError isPinned query={query} className="mx-4 mb-2.5" /> : null}
+      {editor.hasConflict ? <ConflictNotice isPinned className="mx-4 mb-2.5" /> : null}
     </>
   );
 }

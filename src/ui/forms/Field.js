@@ -14,7 +14,7 @@ export function FieldError({ message, className }) {
       <View className={isLargeText ? 'pt-1.5' : 'pt-0.5'}>
         <Icon icon={CircleAlert} size={isLargeText ? 20 : 14} color="danger" />
       </View>
-      <Text variant="small" className="flex-1 text-danger">
+      <Text variant="small" className="min-w-0 flex-1 text-danger">
         {message}
       </Text>
     </View>

@@ -25,7 +25,11 @@ export function NumberCell({ ref, label, prefix, suffix, error, onBlur, classNam
         className,
       )}
     >
-      {prefix ? <Text className="font-semibold text-input">{prefix}</Text> : null}
+      {prefix ? (
+        <Text className={mergeClasses('font-semibold text-input', prefix.length > 1 && 'pr-1')}>
+          {prefix}
+        </Text>
+      ) : null}
       <View className="shrink justify-center self-stretch">
         {/* An invisible copy of the text gives the input its width. */}
         <Text aria-hidden numberOfLines={1} className="pr-0.5 font-semibold text-input opacity-0">

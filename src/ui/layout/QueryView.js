@@ -51,7 +51,7 @@ export function QueryPlaceholder({ query, skeleton = <DetailSkeleton /> }) {
 }
 
 /** A failed query's message, with Retry. */
-export function QueryErrorNotice({ query, className }) {
+export function QueryErrorNotice({ query, ...props }) {
   const { t } = useTranslation();
   if (!query.error) return null;
   return (
@@ -61,14 +61,14 @@ export function QueryErrorNotice({ query, className }) {
       action={
         <LinkButton title={t('actions.retry')} className="-my-3" onPress={() => query.refetch()} />
       }
-      className={className}
+      {...props}
     />
   );
 }
 
 /** Reports a failed refresh above content that stays on screen. */
-export function RefreshError({ query, className }) {
-  return query.data ? <QueryErrorNotice query={query} className={className} /> : null;
+export function RefreshError({ query, ...props }) {
+  return query.data ? <QueryErrorNotice query={query} {...props} /> : null;
 }
 
 /** Calls `children(data)` once the query has data. */
@@ -82,7 +82,7 @@ export function QueryView({ query, skeleton, children }) {
   }
   return (
     <>
-      <RefreshError query={query} className="mx-4 mb-2.5" />
+      <RefreshError isPinned query={query} className="mx-4 mb-2.5" />
       {children(query.data)}
     </>
   );

@@ -28,6 +28,8 @@ function Heading({ overline, title, maxLength, maxLineCount, className }) {
   const isLong = title.length > maxLength;
   // A single word shrinks instead of breaking.
   const canWrap = isLong && title.includes(' ');
+  // Enlarged, such a word would break in a title that wraps.
+  const hasLongWord = title.split(' ').some((word) => word.length >= maxLength);
   return (
     <View className={className}>
       {overline ? (
@@ -41,7 +43,7 @@ function Heading({ overline, title, maxLength, maxLineCount, className }) {
           role="heading"
           numberOfLines={canWrap ? maxLineCount : 1}
           adjustsFontSizeToFit={!canWrap}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={canWrap && hasLongWord ? 1 : 1.3}
         >
           {title}
         </Text>

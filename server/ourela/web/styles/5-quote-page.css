@@ -212,6 +212,7 @@
     padding: 3px 0;
   }
   .quote-page .quote-facts dd {
+    margin-left: auto;
     font-weight: 600;
   }
 

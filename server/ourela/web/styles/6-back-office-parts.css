@@ -211,3 +211,13 @@ fieldset.field legend {
   font: inherit;
   font-weight: 600;
 }
+
+/* Large text on a phone. */
+@media (max-width: 17em) {
+  .office .row > :is(.avatar, .thumbnail) {
+    display: none;
+  }
+  .office .badge {
+    white-space: normal;
+  }
+}

@@ -106,3 +106,9 @@
     display: none;
   }
 }
+
+@media (max-width: 17em) {
+  .ordered-row form {
+    flex-direction: column;
+  }
+}

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { pickContactActions, useContactActions } from '../../../contacts/useContactActions';
 import { useCurrency } from '../../../session/store';
 import { AmountCard, AmountCardFigure, RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { ShortcutTile } from '../../../ui/controls/ShortcutTile';
 
 const CONTACT_KINDS = ['whatsapp', 'call', 'mail', 'website'];
@@ -39,7 +38,7 @@ export function ClientOverview({ client, onEdit }) {
       ) : (
         <RowGroup>
           <Row
-            leading={<IconCircle icon={actions[0]?.icon ?? Phone} tone="accent" />}
+            leading={<RowIcon icon={actions[0]?.icon ?? Phone} tone="accent" />}
             title={actions[0]?.title ?? client.clientContact ?? t('addContact')}
             subtitle={actions[0]?.subtitle}
             hasChevron

@@ -6,8 +6,7 @@ import { View } from 'react-native';
 import { formatDate } from '../../../lib/dates';
 import { formatNumber } from '../../../lib/money';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { LinkButton } from '../../../ui/controls/Button';
@@ -74,7 +73,7 @@ export function Measurements({ client }) {
       ) : (
         <RowGroup>
           <Row
-            leading={<IconCircle icon={Ruler} tone="accent" />}
+            leading={<RowIcon icon={Ruler} tone="accent" />}
             title={t('measurements.addFirst')}
             subtitle={t('measurements.addFirstHint')}
             subtitleLines={2}

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoGrid } from '../../../files/PhotoGrid';
 import { Card, RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 
@@ -20,7 +19,7 @@ export function PrivateNotes({ client: { notes, photos }, onEdit }) {
       ) : (
         <RowGroup>
           <Row
-            leading={<IconCircle icon={NotebookPen} tone="accent" />}
+            leading={<RowIcon icon={NotebookPen} tone="accent" />}
             title={t('private.add')}
             subtitle={t('private.hint')}
             subtitleLines={2}

@@ -44,7 +44,7 @@ export function ModuleTile({ isLocked = false, icon, title, caption, count, onPr
       aria-label={[title, caption, count].filter((part) => part !== undefined).join(', ')}
       onPress={onPress}
       className={mergeClasses(
-        'min-h-24 grow flex-col-reverse gap-2 rounded-bubble border-[1.5px] p-2.5',
+        'min-h-24 grow flex-col-reverse gap-2 rounded-bubble border-[1.5px] px-2 py-2.5',
         isLargeText ? 'basis-full justify-center px-3.5' : [columnClass, 'justify-end'],
         isLocked ? 'border-dashed border-stitch' : 'border-transparent bg-surface',
       )}

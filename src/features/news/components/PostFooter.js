@@ -7,6 +7,7 @@ import { Button } from '../../../ui/controls/Button';
 import { useOptimisticAction } from '../../../ui/controls/useAction';
 import { Footer } from '../../../ui/layout/Screen';
 import { showErrorToast } from '../../../ui/overlays/Toast';
+import { useIsLargeText } from '../../../ui/theme';
 import { updateAttendance } from '../api';
 
 export function PostFooter({ post }) {
@@ -15,6 +16,8 @@ export function PostFooter({ post }) {
   const { id, startsAt, isUpcoming, joinUrl } = post;
   const isGoing = useOptimisticValue('attendance', id, post.isGoing);
   const toggleAttendance = useOptimisticAction(() => updateAttendance(id, !isGoing));
+  const isLargeText = useIsLargeText();
+  const buttonClass = isLargeText ? 'shrink grow px-2' : 'flex-1';
   const hasLink = Boolean(joinUrl) && (isUpcoming || !startsAt);
   if (!isUpcoming && !hasLink) return null;
   return (
@@ -24,11 +27,11 @@ export function PostFooter({ post }) {
           title={t(isGoing ? 'going' : 'attend')}
           role="checkbox"
           aria-checked={isGoing}
-          icon={isGoing && Check}
+          icon={isGoing && !isLargeText && Check}
           variant={isGoing ? 'secondary' : 'primary'}
           isWrite
           onPress={toggleAttendance}
-          className="flex-1"
+          className={buttonClass}
         />
       ) : null}
       {hasLink ? (
@@ -36,7 +39,7 @@ export function PostFooter({ post }) {
           title={t(startsAt ? 'join' : 'openLink')}
           variant={isUpcoming && !isGoing ? 'secondary' : 'primary'}
           onPress={() => system.openUrl(joinUrl).catch(showErrorToast)}
-          className="flex-1"
+          className={buttonClass}
         />
       ) : null}
     </Footer>

@@ -5,8 +5,7 @@ import { useOptimisticValue } from '../../../api/optimistic';
 import { formatDate } from '../../../lib/dates';
 import { Badge } from '../../../ui/content/Badge';
 import { DateTile } from '../../../ui/content/DateTile';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { buildLinkProps } from '../../../ui/controls/recordLinks';
 
 export function PostRow({ post }) {
@@ -25,7 +24,7 @@ export function PostRow({ post }) {
         localStart ? (
           <DateTile date={localStart} tone={isUpcoming && 'info'} />
         ) : (
-          <IconCircle icon={Megaphone} tone="accent" size={48} iconSize={22} />
+          <RowIcon icon={Megaphone} tone="accent" size={48} iconSize={22} />
         )
       }
       title={post.title}

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '../../../session/store';
-import { Avatar } from '../../../ui/content/Avatar';
+import { RowAvatar } from '../../../ui/content/Avatar';
 import { RowGroup } from '../../../ui/content/Card';
 import { Row } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
@@ -42,7 +42,7 @@ export function OrderDetails({ order, onContact }) {
     <Section title={t('detail.details')}>
       <RowGroup>
         <Row
-          leading={<Avatar name={order.clientName} />}
+          leading={<RowAvatar name={order.clientName} />}
           title={order.clientName}
           subtitle={order.clientContact ?? t('sales:client.noContact')}
           hasChevron

@@ -9,8 +9,7 @@ import { useAdapters } from '../../../adapters/context';
 import { formatDate } from '../../../lib/dates';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { Text } from '../../../ui/content/Text';
 import { showToast } from '../../../ui/overlays/Toast';
@@ -37,7 +36,7 @@ function PaymentRow({ payment, currency, onPress }) {
   ];
   return (
     <Row
-      leading={<IconCircle {...getIconProps(payment)} size={44} iconSize={20} />}
+      leading={<RowIcon {...getIconProps(payment)} size={44} iconSize={20} />}
       title={payment.note ?? t(`${getTextKey(payment)}.untitled`)}
       subtitle={details.filter(Boolean).join(' · ')}
       subtitleLines={2}

@@ -59,7 +59,7 @@ export function ProductGrid({ products, currency, getCount, onAdd, onAddOther })
             className="aspect-[5/4] rounded-none"
           />
           <View className="p-2">
-            <Text variant="label" numberOfLines={2}>
+            <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.6}>
               {product.name}
             </Text>
             <Text variant="caption">{formatCaption(product)}</Text>

@@ -15,6 +15,8 @@ const PART_CLASSES = {
   profit: 'bg-cost-profit',
 };
 const PARTS = Object.keys(PART_CLASSES);
+// Four longer amounts, such as "R$ 298,25", share a line only in smaller type.
+const MAX_SHORT_AMOUNT_LENGTH = 8;
 
 const CostBar = memo(function CostBar({ pricing }) {
   const parts = PARTS.filter((part) => Number(pricing?.[part]) > 0);
@@ -51,13 +53,20 @@ const CostLegend = memo(function CostLegend({ pricing }) {
   const parts = PARTS.filter((part) =>
     part === 'fee' ? Number(pricing?.fee) > 0 : !pricing || part in pricing,
   );
+  const amounts = parts.map((part) => (pricing ? format(pricing[part]) : '—'));
+  const hasLongAmount = amounts.some((amount) => amount.length > MAX_SHORT_AMOUNT_LENGTH);
   return (
     <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-2 gap-y-1">
-      {parts.map((part) => (
+      {parts.map((part, index) => (
         <View key={part} accessible className={isNarrow ? 'w-[48%]' : 'grow'}>
           <PartLabel part={part} />
-          <Text isTabular maxFontSizeMultiplier={1.3} className="font-semibold text-on-inverse">
-            {pricing ? format(pricing[part]) : '—'}
+          <Text
+            variant={hasLongAmount ? 'label' : 'body'}
+            isTabular
+            maxFontSizeMultiplier={1.3}
+            className="font-semibold leading-[21px] text-on-inverse"
+          >
+            {amounts[index]}
           </Text>
         </View>
       ))}

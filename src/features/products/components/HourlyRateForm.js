@@ -40,7 +40,7 @@ function RateCard({ rates }) {
           />
         }
       >
-        <Text variant="small" className="text-on-inverse-secondary">
+        <Text variant="small" maxFontSizeMultiplier={1.3} className="text-on-inverse-secondary">
           {t(rates ? 'hour.caption' : 'hour.incomplete')}
         </Text>
       </AmountCard>

@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatUnit } from '../../../lib/units';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { LinkButton } from '../../../ui/controls/Button';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
@@ -93,7 +92,7 @@ export function RecipeLines({ form, listName, renderPicker }) {
           ))}
           {fields.length === 0 ? (
             <Row
-              leading={<IconCircle icon={Plus} tone="accent" />}
+              leading={<RowIcon icon={Plus} tone="accent" />}
               title={t('supplies.emptyTitle')}
               subtitle={t('supplies.emptyMessage')}
               onPress={openPicker}

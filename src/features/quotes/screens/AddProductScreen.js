@@ -3,9 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
 import { PagedList } from '../../../ui/layout/PagedList';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Screen } from '../../../ui/layout/Screen';
 import { ScreenHeader } from '../../../ui/layout/ScreenHeader';
 import { useProduct } from '../../products/api';
@@ -35,7 +34,7 @@ export function AddProductScreen() {
         header={
           <RowGroup>
             <Row
-              leading={<IconCircle icon={Plus} tone="solid" size={44} />}
+              leading={<RowIcon icon={Plus} tone="solid" size={44} />}
               title={t('new')}
               subtitle={t('addProduct.newHint')}
               hasChevron

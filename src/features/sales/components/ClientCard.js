@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { pickContactActions, useContactActions } from '../../../contacts/useContactActions';
-import { Avatar } from '../../../ui/content/Avatar';
+import { RowAvatar } from '../../../ui/content/Avatar';
 import { Row } from '../../../ui/content/Row';
 import { IconButton } from '../../../ui/controls/Button';
 
@@ -17,7 +17,7 @@ export function ClientCard({ sale }) {
   return (
     <View className="flex-row items-center gap-2 overflow-hidden rounded-card bg-surface pr-3">
       <Row
-        leading={<Avatar name={sale.clientName} />}
+        leading={<RowAvatar name={sale.clientName} />}
         title={sale.clientName}
         subtitle={sale.clientContact ?? t('client.noContact')}
         hasChevron={Boolean(sale.clientId) && actions.length === 0}

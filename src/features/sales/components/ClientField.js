@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar } from '../../../ui/content/Avatar';
+import { RowAvatar } from '../../../ui/content/Avatar';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { ClientNameFields } from './ClientNameFields';
 import { ClientSuggestions } from './ClientSuggestions';
 import { FormSheet } from '../../../ui/forms/FormSheet';
@@ -31,9 +30,9 @@ export function ClientField({ control, rules }) {
         <Row
           leading={
             name.value ? (
-              <Avatar name={name.value} />
+              <RowAvatar name={name.value} />
             ) : (
-              <IconCircle icon={UserPlus} tone={fieldState.error ? 'danger' : 'accent'} size={44} />
+              <RowIcon icon={UserPlus} tone={fieldState.error ? 'danger' : 'accent'} size={44} />
             )
           }
           title={name.value || t('client.add')}

@@ -9,8 +9,7 @@ import { useStableCallback } from '../../../lib/useStableCallback';
 import { useCurrency, useHasModule } from '../../../session/store';
 import { LinkButton } from '../../../ui/controls/Button';
 import { RowGroup } from '../../../ui/content/Card';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row } from '../../../ui/content/Row';
+import { Row, RowIcon } from '../../../ui/content/Row';
 import { Section } from '../../../ui/content/Section';
 import { waitUntilModalsClosed } from '../../../ui/overlays/modalStack';
 import { Sheet } from '../../../ui/overlays/Sheet';
@@ -95,7 +94,7 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
         {lines.length === 0 && (
           <Row
             leading={
-              <IconCircle icon={Plus} tone={fieldState.error ? 'danger' : 'accent'} size={44} />
+              <RowIcon icon={Plus} tone={fieldState.error ? 'danger' : 'accent'} size={44} />
             }
             title={t('lines.addFirst')}
             subtitle={t(hasPricing ? 'lines.addFirstHint' : 'lines.freeTextHint')}
@@ -113,7 +112,7 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
       >
         <RowGroup className="mx-5 mb-3">
           <Row
-            leading={<IconCircle icon={PenLine} tone="accent" />}
+            leading={<RowIcon icon={PenLine} tone="accent" />}
             title={t('lines.freeText')}
             subtitle={t('lines.freeTextHint')}
             subtitleLines={2}
@@ -122,7 +121,7 @@ export function LinesField({ control, rules, currency, canBeOptional, unpricedPr
           />
           {isOwnCurrency ? (
             <Row
-              leading={<IconCircle icon={Calculator} tone="accent" />}
+              leading={<RowIcon icon={Calculator} tone="accent" />}
               title={t('lines.newProduct')}
               subtitle={t('lines.newProductHint')}
               subtitleLines={2}

@@ -52,7 +52,7 @@ export function ProfileScreen() {
           onChange={(upload) => avatar.onChange({ id: upload?.id ?? null, url: upload?.url })}
           onUploadingChange={setIsUploading}
         />
-        <Text variant="small">
+        <Text variant="small" className="text-center">
           {t('identity', { username: member.username, plan: member.plan.name })}
         </Text>
       </View>

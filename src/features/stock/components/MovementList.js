@@ -7,8 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../../lib/dates';
 import { formatQuantity } from '../../../lib/units';
-import { IconCircle } from '../../../ui/content/Icon';
-import { Row, RowValue } from '../../../ui/content/Row';
+import { Row, RowIcon, RowValue } from '../../../ui/content/Row';
 import { Text } from '../../../ui/content/Text';
 import { PagedList } from '../../../ui/layout/PagedList';
 import { formatSaleNumber } from '../../sales/labels';
@@ -27,7 +26,7 @@ function MovementRow({ movement: { kind, qty, orderNumber, clientName, createdAt
   const sign = Number(qty) < 0 ? '−' : '+';
   return (
     <Row
-      leading={<IconCircle icon={ICONS[kind]} tone={isIncrease ? 'success' : 'neutral'} />}
+      leading={<RowIcon icon={ICONS[kind]} tone={isIncrease ? 'success' : 'neutral'} />}
       title={
         orderNumber
           ? t(`orderMovements.${kind}`, { number: formatSaleNumber(orderNumber) })
