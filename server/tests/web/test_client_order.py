@@ -253,3 +253,11 @@ def test_voided_payment_has_no_receipt(member, order):
     post_void(member, order, 0)
 
     assert member.get(get_receipt_path(member, order)).json()["code"] == "payment_voided"
+
+
+def test_a_late_order_does_not_call_its_delivery_date_upcoming(client, member):
+    order = create_link(member, create_order(member, dueDate=get_date(-2)))
+
+    heading = fetch_page(client, order).select_one(".order-dates").find_previous("h2")
+
+    assert read_text(heading) == "Dates"

@@ -12,7 +12,7 @@
 {% for item in items %}{{ date_row(item.starts_on, item.title, item.start_time, "/q/%s/dates/%s.ics" % (sale.link_token, item.id)) }}{% endfor %}
 {% endmacro %}
 <section class="quote-note screen-only">
-  <h2 class="overline">{{ _("Coming up") }}</h2>
+  <h2 class="overline">{{ _("Dates") if is_in_progress and sale.due_date < today else _("Coming up") }}</h2>
   <ul class="order-rows order-dates">
     {{ appointment_rows(appointments | selectattr("starts_on", "le", sale.due_date)) }}
     {% if is_in_progress %}{{ date_row(sale.due_date, _("Delivery")) }}{% endif %}
