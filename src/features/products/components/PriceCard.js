@@ -65,13 +65,13 @@ function SellingPriceCard({ product, pricing, status }) {
   );
 }
 
-/** The live price. It stays above the scrolling form. */
-export function PriceCard({ control }) {
+/** The price of the form's current values. */
+export function PriceCard({ control, className }) {
   const { t } = useTranslation('products');
   const live = useLivePricing(control);
   const Card = live && live.product.batchUnit !== PIECE ? BatchCostCard : SellingPriceCard;
   return (
-    <View role="region" aria-label={t('card.label')} className="px-4 pb-1.5">
+    <View role="region" aria-label={t('card.label')} className={className}>
       <Card {...live} />
     </View>
   );

@@ -7,6 +7,7 @@ import { EditorNotices } from '../../../ui/forms/EditorNotices';
 import { FormField } from '../../../ui/forms/FormField';
 import { Deferred } from '../../../ui/layout/Deferred';
 import { Footer, ScreenScroll } from '../../../ui/layout/Screen';
+import { useIsLargeText } from '../../../ui/theme';
 import { SupplyPickerSheet } from '../../supplies/components/SupplyPickerSheet';
 import { useHasNoProducts } from '../api';
 import { MAX_PHOTO_COUNT, PRODUCT_RULES } from '../productForm';
@@ -30,6 +31,7 @@ const ProductFields = memo(function ProductFields({
   form,
   productId,
   isNew,
+  hasPriceCard,
   scrollRef,
   onUploadingChange,
 }) {
@@ -49,6 +51,7 @@ const ProductFields = memo(function ProductFields({
   );
   return (
     <ScreenScroll ref={scrollRef}>
+      {hasPriceCard ? <PriceCard control={form.control} /> : null}
       {isNew ? nameField : null}
       <RecipeLines form={form} listName="supplies" renderPicker={renderSupplyPicker} />
       {isFirstProduct ? null : (
@@ -95,16 +98,19 @@ export function ProductEditor({ query }) {
   const isSellable = useIsSellable(form.control);
   const [isUploading, setIsUploading] = useState(false);
   const scrollRef = useRef(null);
+  // With large text, a pinned card would leave a short phone no room for the form.
+  const isPricePinned = !useIsLargeText();
   const buttonProps = { disabled: isUploading, className: 'flex-1' };
   return (
     <>
       <ProductHeader editor={editor} onShowPhotos={() => scrollRef.current.scrollToEnd()} />
       <EditorNotices editor={editor} query={query} />
-      <PriceCard control={form.control} />
+      {isPricePinned ? <PriceCard control={form.control} className="px-4 pb-1.5" /> : null}
       <ProductFields
         form={form}
         productId={editor.storedId}
         isNew={!query.data.id}
+        hasPriceCard={!isPricePinned}
         scrollRef={scrollRef}
         onUploadingChange={setIsUploading}
       />
