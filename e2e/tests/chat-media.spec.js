@@ -13,6 +13,7 @@ const {
 } = require('../support/chat');
 const { openApp } = require('../support/members');
 const { failRequests } = require('../support/requests');
+const { getModalButton } = require('../support/sales');
 const { API_URL } = require('../support/servers');
 const { expect, test: baseTest } = require('../support/test');
 
@@ -34,6 +35,8 @@ test('several photos arrive as one grid, whose viewer swipes', async ({
 
   await getButton(getMessage(otherPage, 'Which one?'), 'Open photo 2 of 3').click();
   await expect(getText(otherPage, '2 of 3')).toBeVisible();
+  // Hovering waits until the viewer takes touches.
+  await getModalButton(otherPage, 'Share').hover();
   await otherPage.mouse.move(340, 420);
   await otherPage.mouse.down();
   await otherPage.mouse.move(40, 420, { steps: 8 });
