@@ -56,10 +56,7 @@ export function Row({
             {titleAccessory}
           </View>
           {subtitle ? (
-            <Text
-              variant="small"
-              numberOfLines={isLargeText ? subtitleLines * 2 + 1 : subtitleLines}
-            >
+            <Text variant="small" numberOfLines={isLargeText ? subtitleLines * 3 : subtitleLines}>
               {subtitle}
             </Text>
           ) : null}

@@ -58,7 +58,7 @@ const CostLegend = memo(function CostLegend({ pricing }) {
   return (
     <View className="mt-1.5 flex-row flex-wrap justify-between gap-x-2 gap-y-1">
       {parts.map((part, index) => (
-        <View key={part} accessible className={isNarrow ? 'w-[48%]' : 'grow'}>
+        <View key={part} accessible className={isNarrow ? 'min-w-[48%]' : 'grow'}>
           <PartLabel part={part} />
           <Text
             variant={hasLongAmount ? 'label' : 'body'}
