@@ -7,6 +7,7 @@ from pathlib import Path
 from PIL import Image, ImageCms, ImageOps
 from PIL.ExifTags import Base
 
+SMALL_THUMBNAIL_SIZE = 256
 THUMBNAIL_SIZE = 640
 PREVIEW_SIZE = 2560
 PREVIEW_MIME_TYPE = "image/webp"
@@ -65,3 +66,8 @@ def reduce_image(image: Image.Image, max_size: int) -> Image.Image:
 
 def write_reduced_copy(image: Image.Image, path: Path, max_size: int) -> None:
     reduce_image(image, max_size).save(path, "WEBP", quality=82, icc_profile=None)
+
+
+def write_small_thumbnail(thumbnail_path: Path, path: Path) -> None:
+    with Image.open(thumbnail_path) as image:
+        write_reduced_copy(image, path, SMALL_THUMBNAIL_SIZE)

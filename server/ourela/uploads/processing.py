@@ -7,7 +7,7 @@ from typing import BinaryIO
 
 from anyio import CapacityLimiter, to_thread
 
-from ourela.uploads import audio, file_types, photos, storage, videos
+from ourela.uploads import audio, file_types, photos, previews, storage, videos
 from ourela.uploads.metadata.tiff import METADATA_TAGS, POSITION_TAGS
 from ourela.uploads.models import Upload
 
@@ -19,6 +19,8 @@ _large_image_limiter = CapacityLimiter(1)
 _image_limiter = CapacityLimiter(1)
 # Visitors of public pages must not delay members' photos.
 _public_image_limiter = CapacityLimiter(1)
+# A list's pictures must not wait for an upload.
+_thumbnail_limiter = CapacityLimiter(1)
 _file_limiter = CapacityLimiter(2)
 
 
@@ -67,19 +69,26 @@ async def write_files(upload: Upload, source: BinaryIO, *, is_document: bool) ->
     upload.is_sanitized = True
 
 
+async def _write_once(path: Path, write: Callable[[Path], None], limiter: CapacityLimiter) -> None:
+    def write_unless_present() -> None:
+        # Another request may have written it while this one waited for the limiter.
+        if not path.exists():
+            with storage.replace_atomically(path) as temporary_path:
+                write(temporary_path)
+
+    if not await to_thread.run_sync(path.exists):
+        await to_thread.run_sync(write_unless_present, limiter=limiter)
+
+
 async def write_missing_copy(
     upload: Upload, path: Path, write_copy: Callable[[Path, Path], None], *, is_public: bool = False
 ) -> None:
     """Create `path` with `write_copy(source_path, destination_path)`, unless it exists."""
+    pixel_count = (upload.width or 0) * (upload.height or 0)
+    limiter = _select_image_limiter(pixel_count, is_public=is_public)
+    await _write_once(path, partial(write_copy, storage.get_file_path(upload.id)), limiter)
 
-    def write_once() -> None:
-        # Another request may have written it while this one waited for the limiter.
-        if not path.exists():
-            with storage.replace_atomically(path) as temporary_path:
-                write_copy(storage.get_file_path(upload.id), temporary_path)
 
-    if not await to_thread.run_sync(path.exists):
-        limiter = _select_image_limiter(
-            (upload.width or 0) * (upload.height or 0), is_public=is_public
-        )
-        await to_thread.run_sync(write_once, limiter=limiter)
+async def write_missing_small_thumbnail(thumbnail_path: Path, path: Path) -> None:
+    write = partial(previews.write_small_thumbnail, thumbnail_path)
+    await _write_once(path, write, _thumbnail_limiter)

@@ -1,4 +1,5 @@
 from functools import partial
+from pathlib import Path
 
 from fastapi.responses import FileResponse
 
@@ -42,6 +43,14 @@ async def build_thumbnail_response(upload: Upload) -> FileResponse:
         path = storage.get_thumbnail_path(upload.id)
         await processing.write_missing_copy(upload, path, write_copy)
     return build_file_response(upload, thumbnail=True)
+
+
+async def build_small_thumbnail_response(upload: Upload) -> FileResponse:
+    """It is reduced from the thumbnail, on the first request."""
+    thumbnail = await build_thumbnail_response(upload)
+    path = storage.get_small_thumbnail_path(upload.id)
+    await processing.write_missing_small_thumbnail(Path(thumbnail.path), path)
+    return FileResponse(path, media_type=PREVIEW_MIME_TYPE, headers=FILE_HEADERS)
 
 
 def _get_photo_size(upload: Upload) -> tuple[int, int]:

@@ -10,6 +10,7 @@ from ourela.uploads.multipart import MULTIPART_BODY, receive_file
 from ourela.uploads.responses import (
     build_file_response,
     build_preview_response,
+    build_small_thumbnail_response,
     build_thumbnail_response,
 )
 from ourela.uploads.schemas import UploadResponse
@@ -48,6 +49,12 @@ async def get_upload(upload: ReadableUpload) -> Upload:
 async def download_thumbnail(upload: ReadableUpload) -> FileResponse:
     """A photo, or the first frame of a video, with no side above 640 pixels."""
     return await build_thumbnail_response(upload)
+
+
+@router.get("/{upload_id}/small-thumbnail", response_class=FileResponse)
+async def download_small_thumbnail(upload: ReadableUpload) -> FileResponse:
+    """The thumbnail with no side above 256 pixels, for a row or an avatar."""
+    return await build_small_thumbnail_response(upload)
 
 
 @router.get("/{upload_id}/preview", response_class=FileResponse)

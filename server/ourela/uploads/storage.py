@@ -26,6 +26,10 @@ def get_thumbnail_path(upload_id: UUID) -> Path:
     return get_file_path(upload_id).with_suffix(".thumbnail")
 
 
+def get_small_thumbnail_path(upload_id: UUID) -> Path:
+    return get_file_path(upload_id).with_suffix(".small-thumbnail")
+
+
 def get_preview_path(upload_id: UUID) -> Path:
     return get_file_path(upload_id).with_suffix(".preview")
 
@@ -73,7 +77,7 @@ def copy_file(source: BinaryIO, path: Path) -> None:
 
 
 def delete_files(upload_id: UUID) -> None:
-    for get_path in (get_file_path, get_thumbnail_path, get_preview_path):
+    for get_path in (get_file_path, get_thumbnail_path, get_small_thumbnail_path, get_preview_path):
         get_path(upload_id).unlink(missing_ok=True)
     for variant_name in VARIANTS:
         get_variant_path(upload_id, variant_name).unlink(missing_ok=True)

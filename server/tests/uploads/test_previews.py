@@ -1,8 +1,10 @@
 import struct
+from uuid import UUID
 
 import pytest
 from PIL import Image, ImageCms
 
+from ourela.uploads import storage
 from tests.support.uploads import (
     ROTATE_90_DEGREES,
     build_image,
@@ -65,7 +67,29 @@ def test_thumbnail_of_a_line_is_one_pixel_thick(member, size, expected_size):
     assert upload_and_get_thumbnail(member, build_image(size)).size == expected_size
 
 
-@pytest.mark.parametrize("path_suffix", ["/thumbnail", "/preview"])
+def test_small_thumbnail_fits_256_pixels(member):
+    upload = post_upload(member, "swatch", build_image((1600, 1200))).json()
+
+    assert download_image(member, upload, "/small-thumbnail").size == (256, 192)
+
+
+def test_file_that_is_no_photo_has_no_small_thumbnail(member):
+    upload = post_upload(member, "notes.txt", b"2 m of linen").json()
+
+    assert member.get(f"{upload['url']}/small-thumbnail").status_code == 404
+
+
+def test_small_thumbnail_is_deleted_with_its_upload(member):
+    upload = post_upload(member, "swatch", build_image()).json()
+    upload_id = UUID(upload["id"])
+    download_image(member, upload, "/small-thumbnail")
+
+    storage.delete_files(upload_id)
+
+    assert list(storage.get_file_path(upload_id).parent.glob(f"{upload_id.hex}*")) == []
+
+
+@pytest.mark.parametrize("path_suffix", ["/thumbnail", "/small-thumbnail", "/preview"])
 def test_reduced_copy_keeps_transparency(member, path_suffix):
     upload = upload_document(member, read_upload_case("transparent.heic"))
 

@@ -72,7 +72,9 @@ def test_markup_is_never_served_inline(member, name):
     assert headers["x-content-type-options"] == "nosniff"
 
 
-@pytest.mark.parametrize("path_suffix", ["", "/details", "/thumbnail", "/preview"])
+@pytest.mark.parametrize(
+    "path_suffix", ["", "/details", "/thumbnail", "/small-thumbnail", "/preview"]
+)
 def test_unattached_upload_is_hidden_from_other_members(member, other_member, path_suffix):
     upload = upload_photo(member)
 

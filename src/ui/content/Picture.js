@@ -9,6 +9,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { mergeClasses } from '../theme';
 
+// Up to this size in points, the small thumbnail has enough pixels.
+const MAX_SMALL_SIZE = 64;
+
+function selectCopy(size, isFullSize) {
+  if (isFullSize) return 'preview';
+  return size <= MAX_SMALL_SIZE ? 'small-thumbnail' : 'thumbnail';
+}
+
 function Placeholder({ name, icon, size }) {
   if (!name) return <Icon icon={icon} size={size > 80 ? 32 : 20} color="secondary" />;
   return (
@@ -24,7 +32,7 @@ function Placeholder({ name, icon, size }) {
 }
 
 /**
- * An image with a fixed frame. `url` is an upload's API path and loads its thumbnail, or its
+ * An image with a fixed frame. `url` is an upload's API path and loads a thumbnail, or its
  * preview with `isFullSize`; `source` is a bundled or local image. Without either, the initials
  * of `name` show, or else `icon`.
  */
@@ -40,10 +48,8 @@ export function Picture({
   className,
   style,
 }) {
-  const imageSource = useMemo(
-    () => (url ? buildMediaSource(`${url}/${isFullSize ? 'preview' : 'thumbnail'}`) : source),
-    [url, isFullSize, source],
-  );
+  const path = url && `${url}/${selectCopy(size, isFullSize)}`;
+  const imageSource = useMemo(() => (path ? buildMediaSource(path) : source), [path, source]);
   return (
     <View
       className={mergeClasses(
